@@ -10,6 +10,77 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "notices",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("portal", sa.Text(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("object", sa.Text(), nullable=False),
+        sa.Column("agency", sa.Text(), nullable=False),
+        sa.Column("agency_cnpj", sa.Text(), nullable=True),
+        sa.Column("uf", sa.CHAR(length=2), nullable=True),
+        sa.Column("municipality", sa.Text(), nullable=True),
+        sa.Column("municipality_code", sa.Text(), nullable=True),
+        sa.Column("modality", sa.Text(), nullable=False),
+        sa.Column("modality_code", sa.Integer(), nullable=True),
+        sa.Column("estimated_value", sa.Numeric(), nullable=True),
+        sa.Column("is_price_registration", sa.Boolean(), nullable=False),
+        sa.Column(
+            "small_business_benefit",
+            sa.Enum("exclusive", "partial", name="smallbusinessbenefit"),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "suspended",
+                "challenged",
+                "closed",
+                "awarded",
+                "revoked",
+                name="noticestatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("proposal_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("challenge_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_challenge_deadline_estimated", sa.Boolean(), nullable=False),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("attachments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("group_id", sa.Text(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("sectors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("secondary_cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("classification_version", sa.Text(), nullable=True),
+        sa.Column("is_match_pending", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(
+        op.f("ix_notices_classification_version"),
+        "notices",
+        ["classification_version"],
+        unique=False,
+    )
+    op.create_index("ix_notices_deadline", "notices", ["proposal_deadline", "id"], unique=False)
+    op.create_index(op.f("ix_notices_group_id"), "notices", ["group_id"], unique=False)
+    op.create_index(
+        "ix_notices_match_pending",
+        "notices",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_match_pending"),
+    )
+    op.create_index("ix_notices_newest", "notices", ["published_at", "id"], unique=False)
+    op.create_index(
+        "ix_notices_search", "notices", ["search_vector"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("legal_name", sa.Text(), nullable=False),
@@ -43,6 +114,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_match",
+                "deadline",
+                "challenge",
+                "status_change",
+                "doc_expiry",
+                "share",
+                name="alertkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_alerts_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(op.f("ix_alerts_org_id"), "alerts", ["org_id"], unique=False)
+    op.create_index(op.f("ix_alerts_user_id"), "alerts", ["user_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -66,6 +169,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "catalog_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("cnae", sa.CHAR(length=7), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_catalog_items_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
+    )
+    op.create_index(op.f("ix_catalog_items_org_id"), "catalog_items", ["org_id"], unique=False)
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "registration_certificate",
+                "federal_registry",
+                "attestation",
+                "tax_certificate",
+                "labor_certificate",
+                "other",
+                name="documenttype",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "subtype",
+            sa.Enum(
+                "federal",
+                "state",
+                "municipal",
+                "fgts",
+                "cndt",
+                "bankruptcy",
+                "balance_sheet",
+                "articles_of_association",
+                name="documentsubtype",
+            ),
+            nullable=True,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("file_key", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("issued_at", sa.Date(), nullable=False),
+        sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_documents_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_expires_at"), "documents", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_documents_org_id"), "documents", ["org_id"], unique=False)
     op.create_table(
         "email_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
@@ -119,4 +285,243 @@ def upgrade() -> None:
             "org_id", "invited_email", name=op.f("uq_members_org_id_invited_email")
         ),
         sa.UniqueConstraint("user_id", "org_id", name=op.f("uq_members_user_id_org_id")),
+    )
+    op.create_table(
+        "monitoring_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("keywords", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("ufs", postgresql.ARRAY(sa.CHAR(length=2)), nullable=False),
+        sa.Column("municipalities", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("min_value", sa.Numeric(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_monitoring_rules_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_monitoring_rules")),
+    )
+    op.create_index(
+        op.f("ix_monitoring_rules_org_id"), "monitoring_rules", ["org_id"], unique=False
+    )
+    op.create_table(
+        "notice_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "published",
+                "deadline_changed",
+                "challenge",
+                "status_changed",
+                name="noticeeventtype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "open",
+                "suspended",
+                "challenged",
+                "closed",
+                "awarded",
+                "revoked",
+                name="noticestatus",
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "new_status",
+            sa.Enum(
+                "open",
+                "suspended",
+                "challenged",
+                "closed",
+                "awarded",
+                "revoked",
+                name="noticestatus",
+            ),
+            nullable=True,
+        ),
+        sa.Column("previous_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("new_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_processed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_events_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notice_events")),
+    )
+    op.create_index(
+        op.f("ix_notice_events_notice_id"), "notice_events", ["notice_id"], unique=False
+    )
+    op.create_index(
+        "ix_notice_events_pending",
+        "notice_events",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_processed"),
+    )
+    op.create_table(
+        "notice_items",
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Numeric(), nullable=True),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("unit_value", sa.Numeric(), nullable=True),
+        sa.Column("total_value", sa.Numeric(), nullable=True),
+        sa.Column(
+            "small_business_benefit",
+            sa.Enum("exclusive", "partial", name="smallbusinessbenefit"),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_items_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notice_id", "number", name=op.f("pk_notice_items")),
+    )
+    op.create_table(
+        "opportunities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "monitoring",
+                "analysis",
+                "preparing",
+                "submitted",
+                "awarded",
+                "lost",
+                "dropped",
+                name="stage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("bid_value", sa.Numeric(), nullable=True),
+        sa.Column("awarded_value", sa.Numeric(), nullable=True),
+        sa.Column("required_doc_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["users.id"],
+            name=op.f("fk_opportunities_assignee_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_opportunities_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_opportunities_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_opportunities")),
+        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_opportunities_org_id_notice_id")),
+    )
+    op.create_index(
+        op.f("ix_opportunities_assignee_id"), "opportunities", ["assignee_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_opportunities_notice_id"), "opportunities", ["notice_id"], unique=False
+    )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=True),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "state", sa.Enum("new", "pursued", "dismissed", name="matchstate"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["notices.id"], name=op.f("fk_matches_notice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_matches_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rule_id"],
+            ["monitoring_rules.id"],
+            name=op.f("fk_matches_rule_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_matches_org_id_notice_id")),
+    )
+    op.create_index(op.f("ix_matches_notice_id"), "matches", ["notice_id"], unique=False)
+    op.create_index(op.f("ix_matches_rule_id"), "matches", ["rule_id"], unique=False)
+    op.create_table(
+        "stage_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("opportunity_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "from_stage",
+            sa.Enum(
+                "monitoring",
+                "analysis",
+                "preparing",
+                "submitted",
+                "awarded",
+                "lost",
+                "dropped",
+                name="stage",
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "to_stage",
+            sa.Enum(
+                "monitoring",
+                "analysis",
+                "preparing",
+                "submitted",
+                "awarded",
+                "lost",
+                "dropped",
+                name="stage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("by_user", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["by_user"], ["users.id"], name=op.f("fk_stage_logs_by_user"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["opportunity_id"],
+            ["opportunities.id"],
+            name=op.f("fk_stage_logs_opportunity_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_logs")),
+    )
+    op.create_index(op.f("ix_stage_logs_by_user"), "stage_logs", ["by_user"], unique=False)
+    op.create_index(
+        op.f("ix_stage_logs_opportunity_id"), "stage_logs", ["opportunity_id"], unique=False
     )
