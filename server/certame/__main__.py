@@ -1,0 +1,3 @@
+from certame.cli import cli
+
+cli(prog_name="python -m certame")

@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from certame.core.database import Base, CreatedAt, UserKey, UuidKey
+
+
+class Language(StrEnum):
+    PORTUGUESE = "pt-BR"
+    ENGLISH = "en"
+
+
+class EmailTokenPurpose(StrEnum):
+    MAGIC_LINK = "magic_link"
+    PASSWORD_RESET = "password_reset"
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UuidKey]
+    name: Mapped[str]
+    email: Mapped[str] = mapped_column(unique=True)
+    # Null after a magic link claimed an unverified account, until a new password is set.
+    password_hash: Mapped[str | None]
+    is_email_verified: Mapped[bool] = mapped_column(default=False)
+    language: Mapped[Language] = mapped_column(default=Language.PORTUGUESE)
+    created_at: Mapped[CreatedAt]
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+
+class AuthSession(Base):
+    """One sign-in on one device. Deleting the row invalidates its access and refresh tokens."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[UuidKey]
+    user_id: Mapped[UserKey] = mapped_column(index=True)
+    refresh_token_hash: Mapped[str] = mapped_column(unique=True)
+    # Stays valid until its successor is used, so that a lost response does not sign the user out.
+    previous_refresh_token_hash: Mapped[str | None] = mapped_column(index=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[CreatedAt]
+
+
+class EmailToken(Base):
+    __tablename__ = "email_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserKey] = mapped_column(index=True)
+    purpose: Mapped[EmailTokenPurpose]
+    expires_at: Mapped[datetime]

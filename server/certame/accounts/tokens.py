@@ -1,0 +1,48 @@
+"""Signed access tokens, and random tokens that are stored only as hashes."""
+
+import hashlib
+import secrets
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+
+from certame.accounts.models import AuthSession
+from certame.core.clock import get_now
+from certame.core.errors import UnauthenticatedError
+from certame.core.settings import Settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+JWT_ALGORITHM = "HS256"
+
+
+def create_access_token(settings: Settings, auth_session: AuthSession) -> str:
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "iat": get_now(),
+        "exp": get_now() + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
+def decode_auth_session_id(settings: Settings, access_token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            access_token,
+            settings.jwt_secret.get_secret_value(),
+            [JWT_ALGORITHM],
+            # `iat` is for the app; checking it would fail between servers whose clocks differ.
+            options={"require": ["exp", "sid"], "verify_iat": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("invalid_token", f"Invalid access token: {error}") from error
+    return UUID(claims["sid"])
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(32)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

@@ -1,0 +1,80 @@
+"""The operator's commands."""
+
+import json
+from datetime import datetime
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+
+from certame.app import create_api, create_app
+from certame.core.logs import configure_logging
+from certame.core.migrations import migrate_database
+from certame.core.settings import Settings
+from certame.ingestion import commands as ingestion_commands
+from certame.production import create_services
+from certame.worker import create_all_jobs, run_scheduler
+
+DATE_FORMATS = ["%Y-%m-%d"]
+
+cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+def load_settings() -> Settings:
+    """Return the settings, or exit with the name of each missing or invalid one."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        for entry in error.errors():
+            typer.echo(f"Setting {str(entry['loc'][0]).upper()}: {entry['msg']}", err=True)
+        raise typer.Exit(2) from error
+
+
+@cli.callback()
+def initialize_process() -> None:
+    """The Certame server."""
+    configure_logging()
+
+
+@cli.command("migrate")
+def apply_migrations() -> None:
+    """Bring the database schema up to date."""
+    migrate_database(load_settings().database_url)
+
+
+@cli.command("serve")
+def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
+    """Serve the HTTP API."""
+    app = create_app(create_services(load_settings()))
+    uvicorn.run(app, host=host, port=port, access_log=False)
+
+
+@cli.command()
+def run_worker() -> None:
+    """Poll the portals, match notices and send alerts."""
+    run_scheduler(create_all_jobs(create_services(load_settings())))
+
+
+@cli.command()
+def import_notices(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
+    """Store and match the PNCP records of a .jsonl or .jsonl.gz file."""
+    ingestion_commands.import_notices(create_services(load_settings()), file)
+
+
+@cli.command()
+def sync_portal(
+    portal: str,
+    start: Annotated[datetime, typer.Option("--from", formats=DATE_FORMATS)],
+    end: Annotated[datetime, typer.Option("--to", formats=DATE_FORMATS)],
+) -> None:
+    """Store and match the notices that a portal published between two dates, inclusive."""
+    services = create_services(load_settings())
+    ingestion_commands.sync_portal(services, portal, start.date(), end.date())
+
+
+@cli.command()
+def print_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(create_api().openapi(), indent=2))

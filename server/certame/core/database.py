@@ -1,0 +1,64 @@
+"""The declarative base, shared column types and the engine."""
+
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Numeric, Text, create_engine
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.engine import make_url
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
+
+from certame.core.clock import get_now
+
+
+def get_enum_values(enum_type: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_type]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric,
+        StrEnum: Enum(StrEnum, values_callable=get_enum_values),
+    }
+
+
+UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreatedAt = Annotated[datetime, mapped_column(default=get_now)]
+# Deleting an organization, a user or a notice deletes the rows that reference it through these.
+OrganizationKey = Annotated[UUID, mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))]
+UserKey = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+NoticeKey = Annotated[str, mapped_column(ForeignKey("notices.id", ondelete="CASCADE"))]
+# The organization keeps the row when the referenced user's account is deleted.
+OptionalUserKey = Annotated[
+    UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+]
+
+
+def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=pool_size,
+        pool_pre_ping=True,
+        # Bound values can be personal data or token hashes, and exceptions are logged.
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC -c jit=off"},
+    )
+
+
+def create_session_factory(engine: Engine) -> sessionmaker[Session]:
+    return sessionmaker(engine, expire_on_commit=False)

@@ -1,0 +1,60 @@
+"""FastAPI dependencies for the services and for the request's database transaction."""
+
+from collections.abc import AsyncIterator, Callable, Iterator
+from typing import Annotated, TypeVar
+
+import anyio
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.orm import Session
+
+from certame.core.services import Services
+
+ResultT = TypeVar("ResultT")
+
+
+async def get_services(request: Request) -> Services:
+    services: Services = request.app.state.services
+    return services
+
+
+AppServices = Annotated[Services, Depends(get_services)]
+
+
+async def acquire_database_permit(request: Request) -> AsyncIterator[None]:
+    # Requests wait for a connection on the event loop. If they waited in the thread pool, they
+    # would occupy every thread and the requests that hold the connections could not finish.
+    async with request.app.state.database_semaphore:
+        yield
+
+
+def open_session(
+    services: AppServices,
+    _permit: Annotated[None, Depends(acquire_database_permit, scope="function")],
+) -> Iterator[Session]:
+    with services.session_factory() as session:
+        yield session
+        session.commit()
+
+
+# The function scope commits before the response is sent, and releases the connection before a
+# body is streamed.
+DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
+
+
+async def run_without_connection(
+    request: Request, session: Session, operation: Callable[[], ResultT]
+) -> ResultT:
+    """Commit `session`, then run the blocking `operation` without holding a database connection.
+
+    An async route calls another server through this, so that a slow server takes neither the
+    connections nor the threads of other requests. `operation` must not use `session`.
+    """
+    state = request.app.state
+    await run_in_threadpool(session.commit)
+    state.database_semaphore.release()
+    try:
+        return await anyio.to_thread.run_sync(operation, limiter=state.external_call_limiter)
+    finally:
+        with anyio.CancelScope(shield=True):
+            await state.database_semaphore.acquire()

@@ -1,0 +1,19 @@
+from dataclasses import dataclass
+from typing import Protocol
+
+
+class MailDeliveryError(Exception):
+    """The mail server was unreachable or refused the message."""
+
+
+@dataclass(frozen=True)
+class Email:
+    recipient: str
+    subject: str
+    text: str
+    html: str
+
+
+class Mailer(Protocol):
+    def send(self, email: Email) -> None:
+        """Deliver `email` or raise MailDeliveryError."""

@@ -1,0 +1,74 @@
+"""Server settings, read from the environment or from `.env` in the server directory."""
+
+import base64
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, AnyUrl, BeforeValidator, Field, SecretStr, UrlConstraints
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+ENCRYPTION_KEY_BYTE_COUNT = 32
+
+PortalName = Literal["pncp", "compras_gov", "pcp"]
+
+
+def split_names(value: object) -> object:
+    if isinstance(value, str):
+        return [name.strip() for name in value.split(",") if name.strip()]
+    return value
+
+
+def validate_encryption_key(key: SecretStr) -> SecretStr:
+    byte_count = len(base64.urlsafe_b64decode(key.get_secret_value() + "=="))
+    if byte_count != ENCRYPTION_KEY_BYTE_COUNT:
+        raise ValueError(f"expected 32 bytes in URL-safe base64, got {byte_count}")
+    return key
+
+
+BaseUrl = Annotated[
+    str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
+    )
+
+    database_url: str
+    jwt_secret: SecretStr = Field(min_length=32)
+    vault_encryption_key: Annotated[SecretStr, AfterValidator(validate_encryption_key)]
+    storage_directory: Path
+    public_url: BaseUrl
+    smtp_url: Annotated[
+        AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
+    ]
+
+    mail_sender: str | None = None
+    database_pool_size: int = Field(default=15, ge=1, le=30)
+    hourly_auth_requests_per_client: int = Field(default=120, ge=1)
+
+    enabled_portals: Annotated[list[PortalName], NoDecode, BeforeValidator(split_names)] = ["pncp"]
+    portal_user_agent: str = "Certame/1.0"
+    pncp_base_url: BaseUrl = "https://pncp.gov.br"
+    pncp_request_interval_seconds: float = Field(default=3, ge=0)
+    pncp_retry_delay_seconds: float = Field(default=5, ge=0)
+    compras_gov_base_url: BaseUrl = "https://dadosabertos.compras.gov.br"
+    compras_gov_request_interval_seconds: float = Field(default=2, ge=0)
+    compras_gov_retry_delay_seconds: float = Field(default=5, ge=0)
+    pcp_base_url: BaseUrl = "https://compras.api.portaldecompraspublicas.com.br"
+    pcp_request_interval_seconds: float = Field(default=1, ge=0)
+    pcp_retry_delay_seconds: float = Field(default=5, ge=0)
+
+    push_gateway_url: BaseUrl | None = None
+    push_gateway_token: SecretStr | None = None
+
+    ai_base_url: BaseUrl | None = None
+    ai_api_key: SecretStr | None = None
+    ai_model: str = "default"
+    ai_timeout_seconds: float = Field(default=45, gt=0)
+    ai_daily_question_limit: int = Field(default=200, ge=1)
+
+    def get_vault_key(self) -> bytes:
+        return base64.urlsafe_b64decode(self.vault_encryption_key.get_secret_value() + "==")

@@ -1,0 +1,117 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import CHAR, Index, text
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column
+
+from certame.core.database import Base, NoticeKey, UuidKey
+
+
+class NoticeStatus(StrEnum):
+    OPEN = "open"
+    SUSPENDED = "suspended"
+    CHALLENGED = "challenged"
+    CLOSED = "closed"
+    AWARDED = "awarded"
+    REVOKED = "revoked"
+
+
+class NoticeEventType(StrEnum):
+    PUBLISHED = "published"
+    DEADLINE_CHANGED = "deadline_changed"
+    CHALLENGE = "challenge"
+    STATUS_CHANGED = "status_changed"
+
+
+class SmallBusinessBenefit(StrEnum):
+    """How much of a notice or an item is reserved for ME/EPP bidders."""
+
+    EXCLUSIVE = "exclusive"
+    PARTIAL = "partial"
+
+
+class Notice(Base):
+    __tablename__ = "notices"
+    __table_args__ = (
+        Index("ix_notices_newest", "published_at", "id"),
+        Index("ix_notices_deadline", "proposal_deadline", "id"),
+        Index("ix_notices_search", "search_vector", postgresql_using="gin"),
+        Index("ix_notices_match_pending", "id", postgresql_where=text("is_match_pending")),
+    )
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    portal: Mapped[str]
+    # The agency's own number, such as 10/2027.
+    number: Mapped[str | None]
+    title: Mapped[str]
+    object: Mapped[str]
+    agency: Mapped[str]
+    agency_cnpj: Mapped[str | None]
+    uf: Mapped[str | None] = mapped_column(CHAR(2))
+    municipality: Mapped[str | None]
+    # The 7-digit IBGE code.
+    municipality_code: Mapped[str | None]
+    modality: Mapped[str]
+    # PNCP's code, whichever portal sent the notice.
+    modality_code: Mapped[int | None]
+    estimated_value: Mapped[Decimal | None]
+    is_price_registration: Mapped[bool] = mapped_column(default=False)
+    small_business_benefit: Mapped[SmallBusinessBenefit | None]
+    status: Mapped[NoticeStatus]
+    published_at: Mapped[datetime]
+    proposal_deadline: Mapped[datetime | None]
+    challenge_deadline: Mapped[datetime | None]
+    is_challenge_deadline_estimated: Mapped[bool] = mapped_column(default=True)
+    source_url: Mapped[str | None]
+    attachments: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list, deferred=True)
+    # Null until the items are fetched.
+    item_count: Mapped[int | None]
+    fetched_at: Mapped[datetime]
+
+    # The records of one tender share a group, and exactly one of them is listed.
+    group_id: Mapped[str] = mapped_column(index=True)
+    is_listed: Mapped[bool] = mapped_column(default=True)
+
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+
+    sectors: Mapped[list[str]] = mapped_column(default=list)
+    cnae_codes: Mapped[list[str]] = mapped_column(default=list)
+    secondary_cnae_codes: Mapped[list[str]] = mapped_column(default=list)
+    # Null while the notice awaits classification.
+    classification_version: Mapped[str | None] = mapped_column(index=True)
+    is_match_pending: Mapped[bool] = mapped_column(default=True)
+
+
+class NoticeItem(Base):
+    __tablename__ = "notice_items"
+
+    notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
+    number: Mapped[int] = mapped_column(primary_key=True)
+    description: Mapped[str]
+    quantity: Mapped[Decimal | None]
+    unit: Mapped[str | None]
+    unit_value: Mapped[Decimal | None]
+    total_value: Mapped[Decimal | None]
+    small_business_benefit: Mapped[SmallBusinessBenefit | None]
+
+
+class NoticeEvent(Base):
+    __tablename__ = "notice_events"
+    __table_args__ = (
+        Index("ix_notice_events_pending", "at", postgresql_where=text("NOT is_processed")),
+    )
+
+    id: Mapped[UuidKey]
+    notice_id: Mapped[NoticeKey] = mapped_column(index=True)
+    type: Mapped[NoticeEventType]
+    detail: Mapped[str] = mapped_column(default="")
+    previous_status: Mapped[NoticeStatus | None]
+    new_status: Mapped[NoticeStatus | None]
+    previous_deadline: Mapped[datetime | None]
+    new_deadline: Mapped[datetime | None]
+    at: Mapped[datetime]
+    # Whether its alerts were raised and its cards updated.
+    is_processed: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,37 @@
+from datetime import datetime
+
+from certame.core.schemas import Money, ResponseModel
+from certame.notices.models import NoticeStatus, SmallBusinessBenefit
+
+
+class Attachment(ResponseModel):
+    """One entry of Notice.attachments."""
+
+    id: str
+    title: str
+    # The portal's label for the kind of document, such as Edital.
+    type: str | None
+    url: str | None
+    published_at: datetime | None
+
+
+class NoticeSummary(ResponseModel):
+    """What a list shows of a notice."""
+
+    id: str
+    portal: str
+    number: str | None
+    title: str
+    agency: str
+    uf: str | None
+    municipality: str | None
+    modality: str
+    modality_code: int | None
+    estimated_value: Money | None
+    is_price_registration: bool
+    small_business_benefit: SmallBusinessBenefit | None
+    status: NoticeStatus
+    published_at: datetime
+    proposal_deadline: datetime | None
+    challenge_deadline: datetime | None
+    is_challenge_deadline_estimated: bool

@@ -1,0 +1,22 @@
+from sqlalchemy import ColumnElement, and_
+from sqlalchemy.orm import Session
+
+from certame.core.clock import get_now
+from certame.core.errors import NotFoundError
+from certame.notices.models import Notice, NoticeStatus
+
+
+def get_notice(session: Session, notice_id: str) -> Notice:
+    notice = session.get(Notice, notice_id)
+    if notice is None:
+        raise NotFoundError("notice", notice_id)
+    return notice
+
+
+def build_open_condition() -> ColumnElement[bool]:
+    """Return the SQL condition for the listed notices that can still take proposals."""
+    return and_(
+        Notice.is_listed,
+        Notice.status.in_([NoticeStatus.OPEN, NoticeStatus.CHALLENGED]),
+        Notice.proposal_deadline.is_(None) | (Notice.proposal_deadline > get_now()),
+    )

@@ -1,0 +1,64 @@
+"""The dependency that resolves the organization and role of a request.
+
+A route declares `Reader`, `Editor` or `Owner` and scopes its queries to `org_id`.
+"""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header
+from sqlalchemy import and_, select
+from sqlalchemy.orm import Session
+
+from certame.accounts.authentication import AuthSessionId, SignedOutError
+from certame.accounts.models import AuthSession, Language, User
+from certame.core.dependencies import DatabaseSession
+from certame.core.errors import ForbiddenError, NotFoundError
+from certame.organizations.models import Member, MemberStatus, Role
+
+
+@dataclass(frozen=True)
+class Membership:
+    org_id: UUID
+    user_id: UUID
+    role: Role
+    language: Language
+
+
+def load_membership(session: Session, auth_session_id: UUID, org_id: UUID) -> Membership:
+    is_active_member = and_(
+        Member.user_id == User.id, Member.org_id == org_id, Member.status == MemberStatus.ACTIVE
+    )
+    row = session.execute(
+        select(User.id, User.language, Member.role)
+        .join(AuthSession, AuthSession.user_id == User.id)
+        .outerjoin(Member, is_active_member)
+        .where(AuthSession.id == auth_session_id)
+    ).first()
+    if row is None:
+        raise SignedOutError
+    if row.role is None:
+        raise NotFoundError("organization", org_id)
+    return Membership(org_id, row.id, row.role, row.language)
+
+
+@dataclass(frozen=True)
+class RoleRequirement:
+    allowed_roles: frozenset[Role]
+
+    def __call__(
+        self,
+        auth_session_id: AuthSessionId,
+        x_organization_id: Annotated[UUID, Header()],
+        session: DatabaseSession,
+    ) -> Membership:
+        membership = load_membership(session, auth_session_id, x_organization_id)
+        if membership.role not in self.allowed_roles:
+            raise ForbiddenError("forbidden", f"Role {membership.role} cannot use this route.")
+        return membership
+
+
+Reader = Annotated[Membership, Depends(RoleRequirement(frozenset(Role)))]
+Editor = Annotated[Membership, Depends(RoleRequirement(frozenset({Role.OWNER, Role.ANALYST})))]
+Owner = Annotated[Membership, Depends(RoleRequirement(frozenset({Role.OWNER})))]

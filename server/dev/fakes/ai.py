@@ -1,0 +1,41 @@
+from collections.abc import Sequence
+
+from certame.ai.service import ProductionAiService
+from certame.core.ports.ai import (
+    AiUnavailableError,
+    CatalogEntry,
+    ChatReply,
+    NoticeText,
+    PromptMessage,
+    Similarity,
+)
+from dev.fakes.chat import answer_from_context
+from dev.fakes.similarity import compute_shared_word_similarity
+
+
+class DevAiService(ProductionAiService):
+    """The built-in similarity, which needs no model, with the fake chat."""
+
+    def chat(self, messages: Sequence[PromptMessage]) -> ChatReply:
+        return answer_from_context(messages)
+
+
+class FakeAiService:
+    """A deterministic AiService that records its prompts and can be made unavailable."""
+
+    def __init__(self) -> None:
+        self.is_available = True
+        self.prompts: list[Sequence[PromptMessage]] = []
+
+    def similarity(self, catalog_items: tuple[CatalogEntry, ...], notice: NoticeText) -> Similarity:
+        self._check_availability()
+        return compute_shared_word_similarity(catalog_items, notice)
+
+    def chat(self, messages: Sequence[PromptMessage]) -> ChatReply:
+        self._check_availability()
+        self.prompts.append(messages)
+        return answer_from_context(messages)
+
+    def _check_availability(self) -> None:
+        if not self.is_available:
+            raise AiUnavailableError("is_available is False.")

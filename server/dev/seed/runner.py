@@ -1,0 +1,28 @@
+from sqlalchemy import select
+
+from certame.accounts.models import User
+from certame.core.services import Services
+from dev.router import run_jobs_once
+from dev.seed.accounts import seed_accounts
+from dev.seed.annotations import seed_annotations
+from dev.seed.billing import seed_billing
+from dev.seed.board import seed_board
+from dev.seed.catalog import seed_catalog
+from dev.seed.matching import seed_matching
+from dev.seed.notices import seed_notices
+from dev.seed.vault import seed_vault
+
+
+def seed_once(services: Services) -> None:
+    """Fill a database that has no users with the sample companies and their work."""
+    with services.session_factory.begin() as session:
+        if session.scalar(select(User.id).limit(1)):
+            return
+        accounts = seed_accounts(session)
+    # The rules exist before the notices, so that the first matches raise alerts.
+    for seed_feature in (seed_billing, seed_catalog, seed_matching, seed_notices, seed_vault):
+        seed_feature(services, accounts)
+    run_jobs_once(services)
+    for seed_feature in (seed_board, seed_annotations):
+        seed_feature(services, accounts)
+    run_jobs_once(services)
