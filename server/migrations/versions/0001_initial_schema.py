@@ -102,6 +102,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_rescore_pending"),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -253,6 +266,7 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("tier", sa.Enum("free", "trial", "premium", name="tier"), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_purchased", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id"],
             ["organizations.id"],
@@ -447,6 +461,49 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_opportunities_notice_id"), "opportunities", ["notice_id"], unique=False
     )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store", sa.Enum("app_store", "google_play", name="store"), nullable=False),
+        sa.Column("store_id", sa.Text(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=True),
+        sa.Column("plan", sa.Enum("professional", "consultancy", name="plan"), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "trial",
+                "active",
+                "grace_period",
+                "on_hold",
+                "paused",
+                "pending",
+                "ended",
+                name="subscriptionstate",
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_subscriptions_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_subscriptions_org_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint("store", "store_id", name=op.f("uq_subscriptions_store_store_id")),
+    )
+    op.create_index(op.f("ix_subscriptions_buyer_id"), "subscriptions", ["buyer_id"], unique=False)
+    op.create_index(
+        op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscriptions_org_id"), "subscriptions", ["org_id"], unique=False)
     op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
