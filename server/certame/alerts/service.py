@@ -1,0 +1,129 @@
+"""Creates alerts and their push deliveries."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from operator import itemgetter
+from typing import Any
+from uuid import UUID, uuid4
+
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, any_, cast, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from certame.accounts.models import AuthSession, Language, User
+from certame.alerts.drafts import AlertDraft
+from certame.alerts.models import Alert, Device, DisabledAlertKind, PushDelivery
+from certame.core.clock import get_now
+from certame.organizations.models import Member, MemberStatus, Organization
+
+MAX_PUSH_AGE = timedelta(hours=24)
+# At four bytes a character, a title and a body still fit in a push payload of 4,096 bytes.
+MAX_TEXT_LENGTH = 300
+
+
+@dataclass(frozen=True)
+class Recipient:
+    user_id: UUID
+    language: Language
+    organization_name: str
+    disabled_kinds: Collection[str]
+
+    def accepts_draft(self, draft: AlertDraft) -> bool:
+        is_addressed = draft.user_ids is None or self.user_id in draft.user_ids
+        return is_addressed and draft.kind not in self.disabled_kinds
+
+
+def create_alerts(session: Session, drafts: Sequence[AlertDraft]) -> int:
+    """Give each eligible member one alert per draft, and return the number of new alerts.
+
+    The push deliveries are written in the same transaction. Any number of drafts takes three
+    statements.
+    """
+    if not drafts:
+        return 0
+    now = get_now()
+    recipients_by_org_id = _load_recipients(session, {draft.org_id for draft in drafts})
+    rows = [
+        _build_row(draft, recipient, now)
+        for draft in drafts
+        for recipient in recipients_by_org_id[draft.org_id]
+        if recipient.accepts_draft(draft)
+    ]
+    alert_ids = _insert_alerts(session, rows)
+    if alert_ids:
+        _insert_deliveries(session, alert_ids)
+    return len(alert_ids)
+
+
+def format_title(headline: str, organization_name: str) -> str:
+    return truncate_text(f"{headline} · {organization_name}")
+
+
+def truncate_text(text: str) -> str:
+    return text if len(text) <= MAX_TEXT_LENGTH else f"{text[: MAX_TEXT_LENGTH - 1]}…"
+
+
+def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Recipient]]:
+    disabled_kinds = (
+        select(func.array_agg(cast(DisabledAlertKind.kind, Text)))
+        .where(DisabledAlertKind.user_id == User.id)
+        .scalar_subquery()
+    )
+    rows = session.execute(
+        select(Member.org_id, User.id, User.language, Organization.legal_name, disabled_kinds)
+        .join(User, User.id == Member.user_id)
+        .join(Organization, Organization.id == Member.org_id)
+        .where(Member.org_id == any_(literal(list(org_ids))), Member.status == MemberStatus.ACTIVE)
+    )
+    recipients_by_org_id = defaultdict(list)
+    for org_id, user_id, language, legal_name, kinds in rows:
+        recipients_by_org_id[org_id].append(Recipient(user_id, language, legal_name, kinds or ()))
+    return recipients_by_org_id
+
+
+def _build_row(draft: AlertDraft, recipient: Recipient, now: datetime) -> dict[str, Any]:
+    text = draft.texts[recipient.language]
+    max_push_time = now + MAX_PUSH_AGE
+    return {
+        "id": uuid4(),
+        "user_id": recipient.user_id,
+        "org_id": draft.org_id,
+        "kind": draft.kind,
+        "target_id": draft.target_id,
+        "opportunity_id": draft.opportunity_id,
+        "title": format_title(text.headline, recipient.organization_name),
+        "body": truncate_text(text.body),
+        "deduplication_key": draft.deduplication_key,
+        "read": False,
+        "created_at": now,
+        "push_expires_at": min(draft.expires_at or max_push_time, max_push_time),
+    }
+
+
+def _insert_alerts(session: Session, rows: list[dict[str, Any]]) -> list[UUID]:
+    # Two transactions that insert the same keys in the same order cannot deadlock.
+    rows.sort(key=itemgetter("deduplication_key", "org_id", "user_id"))
+    column_names = Alert.__table__.columns.keys()
+    # One JSON parameter holds every row, since a statement takes at most 65,535 parameters.
+    records = func.json_populate_recordset(
+        literal_column("NULL::alerts"), cast(literal(to_json(rows).decode(), Text), JSON)
+    ).table_valued(*column_names)
+    statement = insert(Alert).from_select(column_names, select(records)).on_conflict_do_nothing()
+    return list(session.scalars(statement.returning(Alert.id)))
+
+
+def _insert_deliveries(session: Session, alert_ids: list[UUID]) -> None:
+    deliveries = (
+        select(Device.auth_session_id, Alert.id, Alert.created_at)
+        .join(AuthSession, AuthSession.id == Device.auth_session_id)
+        .join(Alert, Alert.user_id == AuthSession.user_id)
+        .where(Alert.id == any_(literal(alert_ids)))
+        # Skips a device that is signing out, which would otherwise violate the foreign key.
+        .with_for_update(read=True, key_share=True, of=Device)
+    )
+    session.execute(
+        insert(PushDelivery).from_select(["device_id", "alert_id", "next_attempt_at"], deliveries)
+    )
