@@ -127,38 +127,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
-        "alerts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "new_match",
-                "deadline",
-                "challenge",
-                "status_change",
-                "doc_expiry",
-                "share",
-                name="alertkind",
-            ),
-            nullable=False,
-        ),
-        sa.Column("target_id", sa.Text(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("read", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["org_id"], ["organizations.id"], name=op.f("fk_alerts_org_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_alerts_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
-    )
-    op.create_index(op.f("ix_alerts_org_id"), "alerts", ["org_id"], unique=False)
-    op.create_index(op.f("ix_alerts_user_id"), "alerts", ["user_id"], unique=False)
-    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -199,6 +167,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
     )
     op.create_index(op.f("ix_catalog_items_org_id"), "catalog_items", ["org_id"], unique=False)
+    op.create_table(
+        "disabled_alert_kinds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_match",
+                "deadline",
+                "challenge",
+                "status_change",
+                "doc_expiry",
+                "share",
+                name="alertkind",
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_alert_kinds_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_disabled_alert_kinds")),
+    )
     op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -505,6 +497,76 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_subscriptions_org_id"), "subscriptions", ["org_id"], unique=False)
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_match",
+                "deadline",
+                "challenge",
+                "status_change",
+                "doc_expiry",
+                "share",
+                name="alertkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Text(), nullable=False),
+        sa.Column("opportunity_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("push_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["opportunity_id"],
+            ["opportunities.id"],
+            name=op.f("fk_alerts_opportunity_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id", "org_id"],
+            ["members.user_id", "members.org_id"],
+            name=op.f("fk_alerts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+        sa.UniqueConstraint(
+            "user_id",
+            "org_id",
+            "deduplication_key",
+            name=op.f("uq_alerts_user_id_org_id_deduplication_key"),
+        ),
+    )
+    op.create_index(op.f("ix_alerts_created_at"), "alerts", ["created_at"], unique=False)
+    op.create_index("ix_alerts_inbox", "alerts", ["user_id", "created_at", "id"], unique=False)
+    op.create_index(op.f("ix_alerts_opportunity_id"), "alerts", ["opportunity_id"], unique=False)
+    op.create_index(
+        "ix_alerts_unread",
+        "alerts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
+    )
+    op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -581,4 +643,33 @@ def upgrade() -> None:
     op.create_index(op.f("ix_stage_logs_by_user"), "stage_logs", ["by_user"], unique=False)
     op.create_index(
         op.f("ix_stage_logs_opportunity_id"), "stage_logs", ["opportunity_id"], unique=False
+    )
+    op.create_table(
+        "push_deliveries",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["alerts.id"],
+            name=op.f("fk_push_deliveries_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.auth_session_id"],
+            name=op.f("fk_push_deliveries_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", "alert_id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_alert_id"), "push_deliveries", ["alert_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_next_attempt_at"),
+        "push_deliveries",
+        ["next_attempt_at"],
+        unique=False,
     )
