@@ -10,6 +10,20 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "email_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("pt-BR", "en", name="language"), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("magic_link", "password_reset", name="emailtokenpurpose"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_email_tokens")),
+    )
+    op.create_index(op.f("ix_email_tokens_email"), "email_tokens", ["email"], unique=False)
+    op.create_table(
         "notices",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("portal", sa.Text(), nullable=False),
@@ -237,22 +251,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_documents_expires_at"), "documents", ["expires_at"], unique=False)
     op.create_index(op.f("ix_documents_org_id"), "documents", ["org_id"], unique=False)
-    op.create_table(
-        "email_tokens",
-        sa.Column("token_hash", sa.Text(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "purpose",
-            sa.Enum("magic_link", "password_reset", name="emailtokenpurpose"),
-            nullable=False,
-        ),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_email_tokens_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_email_tokens")),
-    )
-    op.create_index(op.f("ix_email_tokens_user_id"), "email_tokens", ["user_id"], unique=False)
     op.create_table(
         "entitlements",
         sa.Column("org_id", sa.Uuid(), nullable=False),
