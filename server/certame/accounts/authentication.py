@@ -40,3 +40,12 @@ def get_current_user(auth_session_id: AuthSessionId, session: DatabaseSession) -
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_optional_auth_session_id(
+    credentials: BearerCredentials, services: AppServices
+) -> UUID | None:
+    return await get_auth_session_id(credentials, services) if credentials else None
+
+
+OptionalAuthSessionId = Annotated[UUID | None, Depends(get_optional_auth_session_id)]

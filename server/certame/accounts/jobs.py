@@ -1,6 +1,19 @@
+from sqlalchemy import delete
+
+from certame.accounts.models import AuthSession, EmailToken
+from certame.core.clock import get_now
 from certame.core.jobs import Job
+from certame.core.rate_limits import RateLimitCounter
 from certame.core.services import Services
 
 
+def delete_expired_tokens(services: Services) -> None:
+    now = get_now()
+    with services.session_factory.begin() as session:
+        session.execute(delete(AuthSession).where(AuthSession.expires_at <= now))
+        session.execute(delete(EmailToken).where(EmailToken.expires_at <= now))
+        session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))
+
+
 def create_jobs(services: Services) -> list[Job]:
-    return []
+    return [Job("delete_expired_tokens", 3600, lambda: delete_expired_tokens(services))]

@@ -22,7 +22,7 @@ class User(Base):
     id: Mapped[UuidKey]
     name: Mapped[str]
     email: Mapped[str] = mapped_column(unique=True)
-    # Null after a magic link claimed an unverified account, until a new password is set.
+    # Null after a magic link created or claimed the account, until the user sets a password.
     password_hash: Mapped[str | None]
     is_email_verified: Mapped[bool] = mapped_column(default=False)
     language: Mapped[Language] = mapped_column(default=Language.PORTUGUESE)
@@ -51,6 +51,8 @@ class EmailToken(Base):
     __tablename__ = "email_tokens"
 
     token_hash: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[UserKey] = mapped_column(index=True)
+    # An address, not a user: a magic link also signs up.
+    email: Mapped[str] = mapped_column(index=True)
+    language: Mapped[Language]
     purpose: Mapped[EmailTokenPurpose]
     expires_at: Mapped[datetime]

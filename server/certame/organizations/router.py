@@ -1,3 +1,120 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, Request
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.orm import Session
+
+from certame.accounts.authentication import CurrentUser
+from certame.accounts.links import send_link_email
+from certame.accounts.schemas import EmailTokenRequest
+from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
+from certame.core.pagination import Page
+from certame.core.ports.mail import Mailer
+from certame.organizations import invitations, members, service
+from certame.organizations.access import Owner, Reader
+from certame.organizations.models import MemberStatus
+from certame.organizations.schemas import (
+    InvitationPreview,
+    InvitationRequest,
+    MemberResponse,
+    MemberRoleRequest,
+    OrganizationRequest,
+    OrganizationResponse,
+)
 
 router = APIRouter(tags=["organizations"])
+
+
+@router.get("/organizations")
+def list_organizations(user: CurrentUser, session: DatabaseSession) -> Page[OrganizationResponse]:
+    return service.list_organizations(session, user.id)
+
+
+@router.post("/organizations", status_code=201)
+def create_organization(
+    body: OrganizationRequest, user: CurrentUser, session: DatabaseSession
+) -> OrganizationResponse:
+    return service.create_organization(session, user.id, body)
+
+
+@router.put("/organization")
+def update_organization(
+    body: OrganizationRequest, member: Owner, session: DatabaseSession
+) -> OrganizationResponse:
+    return service.update_organization(session, member.org_id, body)
+
+
+@router.delete("/organization/membership", status_code=204)
+def leave_organization(member: Reader, session: DatabaseSession) -> None:
+    members.leave_organization(session, member.org_id, member.user_id)
+
+
+@router.get("/members")
+def list_members(member: Owner, session: DatabaseSession) -> Page[MemberResponse]:
+    return members.list_members(session, member.org_id, list(MemberStatus))
+
+
+@router.get("/members/active")
+def list_active_members(member: Reader, session: DatabaseSession) -> Page[MemberResponse]:
+    return members.list_members(session, member.org_id, [MemberStatus.ACTIVE])
+
+
+@router.patch("/members/{member_id}")
+def change_member_role(
+    member_id: UUID, body: MemberRoleRequest, member: Owner, session: DatabaseSession
+) -> MemberResponse:
+    return members.change_role(session, member.org_id, member_id, body.role)
+
+
+@router.delete("/members/{member_id}", status_code=204)
+def remove_member(member_id: UUID, member: Owner, session: DatabaseSession) -> None:
+    members.remove_member(session, member.org_id, member_id)
+
+
+@router.post("/members", status_code=201)
+async def invite_member(
+    body: InvitationRequest,
+    member: Owner,
+    request: Request,
+    session: DatabaseSession,
+    services: AppServices,
+) -> MemberResponse:
+    invitation = await run_in_threadpool(
+        invitations.create_invitation, session, services.settings, member, body
+    )
+    return await _deliver_invitation(request, session, services.mailer, invitation)
+
+
+@router.post("/members/{member_id}/invitation")
+async def resend_invitation(
+    member_id: UUID,
+    member: Owner,
+    request: Request,
+    session: DatabaseSession,
+    services: AppServices,
+) -> MemberResponse:
+    invitation = await run_in_threadpool(
+        invitations.renew_invitation, session, services.settings, member, member_id
+    )
+    return await _deliver_invitation(request, session, services.mailer, invitation)
+
+
+@router.post("/invitations/preview")
+def preview_invitation(body: EmailTokenRequest, session: DatabaseSession) -> InvitationPreview:
+    return invitations.preview_invitation(session, body.token)
+
+
+@router.post("/invitations/accept")
+def accept_invitation(
+    body: EmailTokenRequest, user: CurrentUser, session: DatabaseSession
+) -> OrganizationResponse:
+    return invitations.accept_invitation(session, user, body.token)
+
+
+async def _deliver_invitation(
+    request: Request, session: Session, mailer: Mailer, invitation: invitations.PendingInvitation
+) -> MemberResponse:
+    is_sent = await run_without_connection(
+        request, session, lambda: send_link_email(mailer, invitation.email)
+    )
+    return await run_in_threadpool(invitations.record_delivery, session, invitation, is_sent)

@@ -1,0 +1,148 @@
+"""Invitations. Only the e-mailed token admits a user; an equal address does not."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.accounts.links import LinkKind, build_link_email
+from certame.accounts.models import User
+from certame.accounts.tokens import generate_token, hash_token
+from certame.core.clock import get_now
+from certame.core.errors import ConflictError, InvalidInputError
+from certame.core.ports.mail import Email
+from certame.core.rate_limits import RateLimit, count_attempt
+from certame.core.settings import Settings
+from certame.organizations import members
+from certame.organizations.access import Membership
+from certame.organizations.invitation_email import (
+    INVITATION_LIFETIME_DAYS,
+    build_invitation_content,
+)
+from certame.organizations.models import Member, MemberStatus, Organization
+from certame.organizations.schemas import (
+    InvitationPreview,
+    InvitationRequest,
+    MemberResponse,
+    OrganizationResponse,
+)
+from certame.organizations.service import (
+    build_organization_response,
+    check_organization_limit,
+    lock_organization,
+)
+
+SENDER_LIMIT = RateLimit("invitation_sender", 100, timedelta(days=1))
+# High enough for a consultancy that invites one analyst to each of its 20 clients.
+RECIPIENT_LIMIT = RateLimit("invitation_recipient", 25, timedelta(hours=1))
+
+
+@dataclass(frozen=True)
+class PendingInvitation:
+    """A stored invitation whose e-mail is still to be sent."""
+
+    org_id: UUID
+    member_id: UUID
+    email: Email
+
+
+def create_invitation(
+    session: Session, settings: Settings, inviter: Membership, request: InvitationRequest
+) -> PendingInvitation:
+    _count_invitation_email(session, inviter, request.email)
+    lock_organization(session, inviter.org_id)
+    current_members = members.list_members(session, inviter.org_id, list(MemberStatus)).items
+    if any(member.email == request.email for member in current_members):
+        raise ConflictError("already_member", f"{request.email} is a member or is invited.")
+    if len(current_members) >= members.MAX_MEMBER_COUNT:
+        raise ConflictError(
+            "member_limit_reached",
+            f"An organization has at most {members.MAX_MEMBER_COUNT} members.",
+        )
+    member = Member(
+        org_id=inviter.org_id,
+        role=request.role,
+        status=MemberStatus.INVITED,
+        invited_email=request.email,
+    )
+    session.add(member)
+    session.flush()
+    return _issue_invitation(session, settings, inviter, member, request.email)
+
+
+def renew_invitation(
+    session: Session, settings: Settings, inviter: Membership, member_id: UUID
+) -> PendingInvitation:
+    member = members.get_member(session, inviter.org_id, member_id)
+    if member.invited_email is None:
+        raise ConflictError("already_member", f"Member {member_id} has accepted the invitation.")
+    _count_invitation_email(session, inviter, member.invited_email)
+    return _issue_invitation(session, settings, inviter, member, member.invited_email)
+
+
+def record_delivery(
+    session: Session, invitation: PendingInvitation, is_sent: bool
+) -> MemberResponse:
+    member = members.get_member(session, invitation.org_id, invitation.member_id)
+    member.invitation_sent_at = get_now() if is_sent else None
+    return members.build_member_response(member)
+
+
+def preview_invitation(session: Session, token: str) -> InvitationPreview:
+    member = _get_invited_member(session, token)
+    legal_name = session.get_one(Organization, member.org_id).legal_name
+    return InvitationPreview(
+        legal_name=legal_name, invited_email=member.invited_email, role=member.role
+    )
+
+
+def accept_invitation(session: Session, user: User, token: str) -> OrganizationResponse:
+    member = _get_invited_member(session, token)
+    if members.find_member(session, member.org_id, user.id):
+        raise ConflictError("already_member", f"User {user.id} is a member of {member.org_id}.")
+    check_organization_limit(session, user.id)
+    if user.email == member.invited_email:
+        user.is_email_verified = True
+    member.user_id = user.id
+    member.status = MemberStatus.ACTIVE
+    member.invited_email = None
+    member.invitation_token_hash = None
+    member.invitation_expires_at = None
+    return build_organization_response(session.get_one(Organization, member.org_id), member.role)
+
+
+def _count_invitation_email(session: Session, inviter: Membership, recipient: str) -> None:
+    count_attempt(session, SENDER_LIMIT, inviter.user_id)
+    count_attempt(session, RECIPIENT_LIMIT, recipient)
+
+
+def _issue_invitation(
+    session: Session, settings: Settings, inviter: Membership, member: Member, recipient: str
+) -> PendingInvitation:
+    token = generate_token()
+    member.invitation_token_hash = hash_token(token)
+    member.invitation_expires_at = get_now() + timedelta(days=INVITATION_LIFETIME_DAYS)
+    member.invitation_sent_at = None
+    content = build_invitation_content(
+        session.get_one(User, inviter.user_id),
+        session.get_one(Organization, member.org_id).legal_name,
+    )
+    email = build_link_email(settings, recipient, LinkKind.INVITATION, token, content)
+    return PendingInvitation(member.org_id, member.id, email)
+
+
+def _get_invited_member(session: Session, token: str) -> Member:
+    member = session.scalar(
+        select(Member)
+        .where(
+            Member.invitation_token_hash == hash_token(token),
+            Member.status == MemberStatus.INVITED,
+            Member.invitation_expires_at > get_now(),
+        )
+        .with_for_update()
+    )
+    if member is None:
+        raise InvalidInputError("invalid_invitation", "token is unknown, expired or already used.")
+    return member
