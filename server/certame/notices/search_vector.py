@@ -1,27 +1,70 @@
-"""The full-text document of a notice, in PostgreSQL's tsvector input syntax."""
+"""The full-text document of a notice, in PostgreSQL's tsvector input syntax.
 
-from collections import defaultdict
+It holds a lexeme for each word and for each pair of adjacent words, and marks the agency's lexemes
+with a prefix instead of a weight. A GIN index stores neither positions nor weights, so this lets it
+answer words and two-word phrases without reading any document.
+"""
+
 from collections.abc import Iterable
+from itertools import pairwise
 
 from certame.core.text import normalize_tokens
 
-OBJECT_WEIGHT = "A"
-ITEM_WEIGHT = "B"
-AGENCY_WEIGHT = "C"
+AGENCY_PREFIX = "@"
+# In every document. A query made only of exclusions would otherwise scan the whole index.
+UNIVERSAL_LEXEME = "_"
+
+# PostgreSQL limits a document to 1 MB, a position to 16,383 and a lexeme to 255 positions. Items
+# take turns in a few position ranges, so that thousands of them stay within the last two limits.
+MAX_DOCUMENT_BYTES = 1_000_000
 MAX_POSITION = 16_383
+POSITION_RANGE_SIZE = 1000
+ITEM_RANGE_COUNT = 15
+LEXEME_OVERHEAD_BYTES = 8
+POSITION_BYTES = 2
+
+
+def build_pair_lexeme(first: str, second: str) -> str:
+    """Return the lexeme of two adjacent tokens.
+
+    Where possible it equals the token of their joined spelling, so that micro-ondas and microondas
+    find each other.
+    """
+    are_numbers = first[-1].isdigit() and second[0].isdigit()
+    # "c/ alça" is not "calça".
+    is_abbreviation = min(len(first), len(second)) == 1 and (first + second).isalpha()
+    if are_numbers or is_abbreviation:
+        return f"{first}_{second}"
+    # Portuguese doubles r and s between vowels: moto-serra, motosserra.
+    doubled_letter = second[0] if first[-1] in "aeiou" and second[0] in "rs" else ""
+    return first + doubled_letter + (second.removesuffix("s") or second)
 
 
 def build_search_vector(object_text: str, agency: str, item_descriptions: Iterable[str]) -> str:
-    fields = [(object_text, OBJECT_WEIGHT), (agency, AGENCY_WEIGHT)]
-    fields += [(description, ITEM_WEIGHT) for description in item_descriptions]
-    positions_by_token = defaultdict(list)
-    position = 0
-    for text, weight in fields:
-        for token in normalize_tokens(text):
-            position += 1
-            positions_by_token[token].append(f"{min(position, MAX_POSITION)}{weight}")
-        # The gap keeps a phrase from matching across two fields.
-        position += 1
-    return " ".join(
-        f"{token}:{','.join(positions)}" for token, positions in positions_by_token.items()
-    )
+    fields = [("", 0, object_text), (AGENCY_PREFIX, 0, agency)]
+    fields += [
+        ("", (1 + index % ITEM_RANGE_COUNT) * POSITION_RANGE_SIZE, description)
+        for index, description in enumerate(item_descriptions)
+    ]
+    words: dict[str, set[int]] = {UNIVERSAL_LEXEME: set()}
+    pairs: dict[str, set[int]] = {}
+    for prefix, offset, text in fields:
+        tokens = normalize_tokens(text)
+        words.update((prefix + token, set()) for token in tokens)
+        for position, pair in enumerate(pairwise(tokens), start=offset + 1):
+            lexeme = prefix + build_pair_lexeme(*pair)
+            pairs.setdefault(lexeme, set()).add(min(position, MAX_POSITION))
+    # Words come first, so an oversized document loses only the phrases of its last items.
+    return _format_lexemes(words | pairs)
+
+
+def _format_lexemes(positions_by_lexeme: dict[str, set[int]]) -> str:
+    entries = []
+    byte_count = 0
+    for lexeme, positions in positions_by_lexeme.items():
+        byte_count += len(lexeme) + LEXEME_OVERHEAD_BYTES + POSITION_BYTES * len(positions)
+        if byte_count > MAX_DOCUMENT_BYTES:
+            break
+        position_list = ",".join(map(str, sorted(positions)))
+        entries.append(f"{lexeme}:{position_list}" if positions else lexeme)
+    return " ".join(entries)
