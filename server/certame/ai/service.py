@@ -1,8 +1,8 @@
 from collections.abc import Sequence
 
 from certame.ai.chat_client import request_chat_reply
+from certame.ai.similarity import compute_similarity
 from certame.core.ports.ai import (
-    AiUnavailableError,
     CatalogEntry,
     ChatReply,
     NoticeText,
@@ -17,7 +17,7 @@ class ProductionAiService:
         self._settings = settings
 
     def similarity(self, catalog_items: tuple[CatalogEntry, ...], notice: NoticeText) -> Similarity:
-        raise AiUnavailableError
+        return compute_similarity(catalog_items, notice)
 
     def chat(self, messages: Sequence[PromptMessage]) -> ChatReply:
         return request_chat_reply(self._settings, messages)

@@ -1,0 +1,109 @@
+"""Reduces catalogs and notices to product keys, so that comparing them is a set intersection."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from functools import lru_cache
+from itertools import pairwise
+
+from certame.classification.classifier import (
+    MAX_ITEM_LENGTH,
+    MAX_OBJECT_LENGTH,
+    classify_item,
+    infer_sectors,
+)
+from certame.classification.lexicon import load_lexicon
+from certame.classification.parser import Confidence, Subjects
+from certame.classification.taxonomy import Sector, get_own_sectors
+from certame.classification.tokenizer import tokenize_text
+from certame.core.ports.ai import CatalogEntry, NoticeText
+
+# A sector and one of its phrases or, for a product that the taxonomy lacks, None and the first two
+# words of its name. Portuguese names start with the product and continue with its attributes.
+ProductKey = tuple[Sector | None, str]
+
+
+@dataclass(frozen=True, slots=True)
+class CatalogIndex:
+    """Each mapping holds the name of the first catalog item that has the key."""
+
+    name_by_sector: dict[Sector, str]
+    name_by_key: dict[ProductKey, str]
+
+
+@dataclass(frozen=True, slots=True)
+class NoticeIndex:
+    subjects: Subjects
+    object_keys: frozenset[ProductKey]
+    item_numbers_by_key: dict[ProductKey, list[int]]
+
+
+class CatalogReference:
+    """A cache key that compares by identity: hashing 5,000 items costs more than a similarity."""
+
+    def __init__(self, catalog_items: tuple[CatalogEntry, ...]) -> None:
+        self.catalog_items = catalog_items
+
+    def __hash__(self) -> int:
+        return id(self.catalog_items)
+
+    def __eq__(self, other: object) -> bool:
+        return isinstance(other, CatalogReference) and other.catalog_items is self.catalog_items
+
+
+def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
+    return _index_catalog_reference(CatalogReference(catalog_items))
+
+
+@lru_cache(maxsize=4096)
+def index_notice(notice: NoticeText) -> NoticeIndex:
+    subjects = infer_sectors(notice.object, [description for _, description in notice.items])
+    object_keys = set(_build_phrase_keys(subjects))
+    if not object_keys:
+        words = _extract_product_words(notice.object[:MAX_OBJECT_LENGTH])
+        object_keys = {(None, text) for text in (*words, *map(" ".join, pairwise(words)))}
+    item_numbers_by_key = defaultdict(list)
+    for number, description in notice.items:
+        for key in _build_product_keys(description[:MAX_ITEM_LENGTH]):
+            item_numbers_by_key[key].append(number)
+    return NoticeIndex(subjects, frozenset(object_keys), item_numbers_by_key)
+
+
+@lru_cache(maxsize=16)
+def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
+    index = CatalogIndex({}, {})
+    for entry in reference.catalog_items:
+        name = entry.name[:MAX_ITEM_LENGTH]
+        subjects = classify_item(name)
+        keys = _build_product_keys(name)
+        if subjects.confidence is not Confidence.PHRASE and entry.description:
+            # The name may be a brand or a model number.
+            subjects = max(subjects, classify_item(entry.description), key=lambda s: s.confidence)
+            keys += _build_phrase_keys(subjects)
+        for key in keys:
+            index.name_by_key.setdefault(key, entry.name)
+        for sector in _choose_entry_sectors(entry, subjects):
+            index.name_by_sector.setdefault(sector, entry.name)
+    return index
+
+
+def _choose_entry_sectors(entry: CatalogEntry, subjects: Subjects) -> tuple[Sector, ...]:
+    if subjects.confidence is not Confidence.PHRASE and entry.cnae:
+        return tuple(get_own_sectors(entry.cnae)) or subjects.sectors
+    return subjects.sectors
+
+
+@lru_cache(maxsize=50_000)
+def _build_product_keys(name: str) -> tuple[ProductKey, ...]:
+    if keys := _build_phrase_keys(classify_item(name)):
+        return keys
+    words = _extract_product_words(name)
+    return ((None, " ".join(words[:2])),) if words else ()
+
+
+def _build_phrase_keys(subjects: Subjects) -> tuple[ProductKey, ...]:
+    return tuple((sector, phrase) for sector in subjects.sectors for phrase in subjects.phrases)
+
+
+def _extract_product_words(text: str) -> list[str]:
+    lexicon = load_lexicon()
+    return [token.key for token in tokenize_text(text) if not lexicon.is_generic_word(token.key)]

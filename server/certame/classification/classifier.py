@@ -1,0 +1,75 @@
+"""Infers the sectors and CNAE codes of a notice from its object and items."""
+
+import math
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+
+from certame.classification.parser import Confidence, Subjects, parse_subjects
+from certame.classification.taxonomy import Sector, compute_data_checksum, get_shared_codes
+from certame.classification.tokenizer import tokenize_text
+
+# Increment when a code change alters the classification, so that stored notices are reclassified.
+ALGORITHM_VERSION = 1
+
+MAX_OBJECT_LENGTH = 700
+# An item's description starts with its name; the rest lists attributes.
+MAX_ITEM_LENGTH = 100
+MAX_SAMPLED_ITEM_COUNT = 40
+MIN_ITEM_SHARE = 0.2
+
+
+@dataclass(frozen=True)
+class Classification:
+    sectors: list[str]
+    # Codes that only suppliers of these sectors have.
+    cnae_codes: list[str]
+    # Codes that other kinds of supplier have too.
+    secondary_cnae_codes: list[str]
+
+
+def get_classification_version() -> str:
+    return f"{ALGORITHM_VERSION}-{compute_data_checksum():08x}"
+
+
+def classify_notice(object_text: str, item_descriptions: Sequence[str] = ()) -> Classification:
+    sectors = infer_sectors(object_text, item_descriptions).sectors
+    all_codes = dict.fromkeys(code for sector in sectors for code in sector.codes)
+    all_codes |= dict.fromkeys(code for sector in sectors for code in sector.secondary_codes)
+    shared_codes = get_shared_codes()
+    return Classification(
+        sectors=[sector.id for sector in sectors],
+        cnae_codes=[code for code in all_codes if code not in shared_codes],
+        secondary_cnae_codes=[code for code in all_codes if code in shared_codes],
+    )
+
+
+def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Subjects:
+    """Return the sectors that the object names or, when it is vague, those of its items."""
+    subjects = parse_subjects(tokenize_text(object_text[:MAX_OBJECT_LENGTH]))
+    if subjects.confidence is Confidence.PHRASE:
+        return subjects
+    item_sectors = _find_main_item_sectors(item_descriptions)
+    return Subjects(item_sectors, Confidence.PHRASE) if item_sectors else subjects
+
+
+def classify_item(description: str) -> Subjects:
+    """Return the sectors of a notice's item or of a catalog item."""
+    return _classify_item_name(description[:MAX_ITEM_LENGTH])
+
+
+@lru_cache(maxsize=50_000)
+def _classify_item_name(name: str) -> Subjects:
+    return parse_subjects(tokenize_text(name), is_single_subject=True)
+
+
+def _find_main_item_sectors(item_descriptions: Sequence[str]) -> tuple[Sector, ...]:
+    step = max(math.ceil(len(item_descriptions) / MAX_SAMPLED_ITEM_COUNT), 1)
+    items = [classify_item(description) for description in item_descriptions[::step]]
+    recognized = [item for item in items if item.confidence is Confidence.PHRASE]
+    if len(recognized) < MIN_ITEM_SHARE * len(items):
+        return ()
+    counts = Counter(sector for item in recognized for sector in item.sectors)
+    min_count = min(MIN_ITEM_SHARE * len(recognized), max(counts.values(), default=0))
+    return tuple(sector for sector, count in counts.most_common() if count >= min_count)

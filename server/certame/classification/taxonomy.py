@@ -1,0 +1,123 @@
+"""The sectors of public purchasing and their CNAE codes, loaded from the files under data/."""
+
+import itertools
+import re
+import tomllib
+import zlib
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+from typing import Any, Literal
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+ALTERNATIVES_PATTERN = re.compile(r"\(([^()]*)\)")
+
+SectorKind = Literal["goods", "service", "works"]
+
+
+@dataclass(frozen=True, eq=False)
+class Sector:
+    """One kind of supplier. docs/classification.md describes each field."""
+
+    id: str
+    domain: str
+    kind: SectorKind
+    names: Mapping[str, str]
+    codes: tuple[str, ...]
+    secondary_codes: tuple[str, ...]
+    keywords: tuple[str, ...]
+    phrases: tuple[str, ...]
+    hints: tuple[str, ...]
+    sites: tuple[str, ...]
+    suffixes: tuple[str, ...]
+    redirects: Mapping[str, str]
+    has_components: bool
+
+
+@cache
+def load_sectors() -> dict[str, Sector]:
+    sectors: dict[str, Sector] = {}
+    for path in sorted((DATA_DIRECTORY / "sectors").glob("*.toml")):
+        for sector_id, fields in tomllib.loads(path.read_text(encoding="utf-8")).items():
+            if sector_id in sectors:
+                raise ValueError(f"Sector {sector_id!r} in {path.name} is already defined")
+            sectors[sector_id] = _parse_sector(sector_id, path.stem, fields)
+    return sectors
+
+
+@cache
+def load_grammar() -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / "grammar.toml").read_text(encoding="utf-8"))
+
+
+@cache
+def compute_data_checksum() -> int:
+    paths = sorted(DATA_DIRECTORY.rglob("*.toml"))
+    return zlib.crc32("".join(path.read_text(encoding="utf-8") for path in paths).encode())
+
+
+@cache
+def get_shared_codes() -> frozenset[str]:
+    """Return the codes that some sector's suppliers register without it being their own trade."""
+    return frozenset(code for sector in load_sectors().values() for code in sector.secondary_codes)
+
+
+@cache
+def _index_sectors_by_code() -> dict[str, list[Sector]]:
+    sectors_by_code: dict[str, list[Sector]] = {}
+    for sector in load_sectors().values():
+        for code in sector.codes:
+            sectors_by_code.setdefault(code, []).append(sector)
+    return sectors_by_code
+
+
+def get_own_sectors(cnae_code: str) -> list[Sector]:
+    """Return the sectors whose own trade `cnae_code` describes."""
+    return _index_sectors_by_code().get(cnae_code, [])
+
+
+def get_sectors(sector_ids: Iterable[str]) -> list[Sector]:
+    """Return the sectors of `sector_ids`, skipping ids stored by an older taxonomy."""
+    sectors = load_sectors()
+    return [sectors[sector_id] for sector_id in sector_ids if sector_id in sectors]
+
+
+def get_sector_name(sector_id: str, language: str = "pt-BR") -> str | None:
+    sector = load_sectors().get(sector_id)
+    return sector.names[language] if sector else None
+
+
+def find_sector_for_code(sector_ids: Iterable[str], cnae_code: str) -> str | None:
+    """Return the one of `sector_ids` that best explains why a notice has `cnae_code`."""
+    sectors = get_sectors(sector_ids)
+    candidates = [sector for sector in sectors if cnae_code in sector.codes]
+    candidates += [sector for sector in sectors if cnae_code in sector.secondary_codes]
+    return candidates[0].id if candidates else None
+
+
+def expand_phrases(source: str) -> tuple[str, ...]:
+    """Split `source` at commas and expand alternatives: `papel (A4|sulfite)` is two phrases."""
+    phrases: list[str] = []
+    for template in source.split(","):
+        choices = [part.split("|") for part in ALTERNATIVES_PATTERN.split(template)]
+        phrases += (" ".join("".join(parts).split()) for parts in itertools.product(*choices))
+    return tuple(phrase for phrase in phrases if phrase)
+
+
+def _parse_sector(sector_id: str, domain: str, fields: dict[str, Any]) -> Sector:
+    return Sector(
+        id=sector_id,
+        domain=domain,
+        kind=fields["kind"],
+        names={"pt-BR": fields["name"], "en": fields["name_en"]},
+        codes=tuple(fields.get("codes", "").split()),
+        secondary_codes=tuple(fields.get("secondary_codes", "").split()),
+        keywords=expand_phrases(fields["keywords"]),
+        phrases=expand_phrases(fields.get("phrases", "")),
+        hints=expand_phrases(fields.get("hints", "")),
+        sites=expand_phrases(fields.get("sites", "")),
+        suffixes=expand_phrases(fields.get("suffixes", "")),
+        redirects=fields.get("redirects", {}),
+        has_components=fields.get("has_components", False),
+    )
