@@ -1,0 +1,32 @@
+import {apiClient, NO_ORGANIZATION} from './client';
+import {downloadFile} from './fileTransfer';
+
+/** @typedef {import('./schema').UserResponse} User */
+
+/** @returns {Promise<User>} */
+export async function fetchUser(signal) {
+  const {data} = await apiClient.get('/me', {...NO_ORGANIZATION, signal});
+  return data;
+}
+
+/** @returns {Promise<User>} */
+export async function updateUser(changes) {
+  const {data} = await apiClient.patch('/me', changes, NO_ORGANIZATION);
+  return data;
+}
+
+export async function changePassword(passwords) {
+  await apiClient.put('/me/password', passwords, NO_ORGANIZATION);
+}
+
+export async function deleteAccount({password}) {
+  await apiClient.post('/me/deletion', {password}, NO_ORGANIZATION);
+}
+
+export function downloadPersonalData(files, fileName) {
+  return downloadFile(files, {
+    ...NO_ORGANIZATION,
+    path: '/me/export',
+    fileName,
+  });
+}

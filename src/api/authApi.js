@@ -1,0 +1,56 @@
+import {ANONYMOUS, apiClient, NO_ORGANIZATION} from './client';
+
+/** @typedef {import('./schema').TokenPair} TokenPair */
+
+/** @returns {Promise<TokenPair>} */
+export async function signUp(account) {
+  const {data} = await apiClient.post('/auth/sign-up', account, ANONYMOUS);
+  return data;
+}
+
+/** @returns {Promise<TokenPair>} */
+export async function signIn(credentials) {
+  const {data} = await apiClient.post('/auth/sign-in', credentials, ANONYMOUS);
+  return data;
+}
+
+export async function signOut(refreshToken) {
+  await apiClient.post(
+    '/auth/sign-out',
+    {refresh_token: refreshToken},
+    ANONYMOUS,
+  );
+}
+
+export async function requestMagicLink({email, language}) {
+  await apiClient.post('/auth/magic-link', {email, language}, ANONYMOUS);
+}
+
+/**
+ * A signed-in user sends credentials, so that the server keeps the password.
+ *
+ * @returns {Promise<TokenPair>}
+ */
+export async function consumeMagicLink({token, isSignedIn}) {
+  const config = isSignedIn ? NO_ORGANIZATION : ANONYMOUS;
+  const {data} = await apiClient.post(
+    '/auth/magic-link/consume',
+    {token},
+    config,
+  );
+  return data;
+}
+
+export async function requestPasswordReset({email, language}) {
+  await apiClient.post('/auth/password-reset', {email, language}, ANONYMOUS);
+}
+
+/** @returns {Promise<TokenPair>} */
+export async function resetPassword({token, password}) {
+  const {data} = await apiClient.post(
+    '/auth/password-reset/consume',
+    {token, password},
+    ANONYMOUS,
+  );
+  return data;
+}

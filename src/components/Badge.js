@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {getToneColor, radius, spacing, useTheme} from '../styles';
+import Icon from './Icon';
+import Text from './Text';
+
+export default function Badge({
+  label,
+  tone = 'primary',
+  icon,
+  isUppercase = true,
+  style,
+}) {
+  const backgroundColor = useTheme().tones[tone].background;
+  const color = getToneColor(tone);
+  // The outer view takes the parent's alignment, so the pill is never stretched.
+  return (
+    <View style={[styles.container, style]}>
+      <View style={[styles.pill, {backgroundColor}]}>
+        {icon && <Icon name={icon} size={12} color={color} />}
+        <Text
+          variant="badge"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={isUppercase && styles.uppercase}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {alignItems: 'flex-start'},
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.round,
+  },
+  uppercase: {textTransform: 'uppercase', letterSpacing: 0.2},
+});

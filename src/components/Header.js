@@ -1,0 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {spacing} from '../styles';
+import HeaderBackground from './HeaderBackground';
+import IconButton from './IconButton';
+import Text from './Text';
+
+export default function Header({
+  title,
+  eyebrow,
+  hasBack,
+  onBack,
+  actions,
+  children,
+  style,
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const hasBackButton = Boolean(hasBack || onBack);
+  const hasTitleRow = Boolean(title || eyebrow || actions || hasBackButton);
+
+  return (
+    <HeaderBackground
+      style={[
+        styles.header,
+        children && styles.headerWithContent,
+        {paddingTop},
+        style,
+      ]}>
+      {hasTitleRow && (
+        <View style={styles.titleRow}>
+          {hasBackButton && (
+            <IconButton
+              icon="arrow-back"
+              variant="header"
+              label={t('actions.back')}
+              onPress={onBack ?? (() => navigation.goBack())}
+              style={styles.backButton}
+            />
+          )}
+          <View style={styles.titles}>
+            {typeof eyebrow === 'string' ? (
+              <Text variant="caption" color="onHeaderMuted" numberOfLines={1}>
+                {eyebrow}
+              </Text>
+            ) : (
+              eyebrow
+            )}
+            {Boolean(title) && (
+              <Text
+                role="heading"
+                variant="title"
+                color="onHeader"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+            )}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+      )}
+      {children}
+    </HeaderBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    gap: spacing.sm,
+  },
+  headerWithContent: {paddingBottom: spacing.lg},
+  titleRow: {flexDirection: 'row', alignItems: 'center', minHeight: 44},
+  backButton: {marginLeft: -10, marginRight: spacing.xs},
+  titles: {flex: 1},
+  actions: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
+});

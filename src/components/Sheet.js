@@ -1,0 +1,124 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {useContext, useLayoutEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import Animated, {FadeOut} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
+import {createStyles, spacing} from '../styles';
+import ActionBar from './ActionBar';
+import IconButton from './IconButton';
+import SectionTitle from './SectionTitle';
+import {SheetContext} from './SheetContext';
+
+const EXIT_ANIMATION = FadeOut.duration(150);
+
+function Backdrop({style, ...backdropProps}) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+// The footer comes from context because a new `footerComponent` would remount it.
+function Footer(footerProps) {
+  const {footer, onFooterLayout} = useContext(SheetContext);
+  return (
+    <BottomSheetFooter {...footerProps}>
+      <View onLayout={onFooterLayout}>
+        <ActionBar>{footer}</ActionBar>
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+function OpenSheet({title, footer, onClose, children}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.lg;
+  const onFooterLayout = event =>
+    setFooterHeight(event.nativeEvent.layout.height);
+
+  useAndroidBackButton(onClose);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      exiting={EXIT_ANIMATION}
+      style={StyleSheet.absoluteFill}>
+      <SheetContext value={{footer, onFooterLayout}}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top}
+          maxDynamicContentSize={height - insets.top - spacing.xl}
+          keyboardBlurBehavior="restore"
+          backdropComponent={Backdrop}
+          footerComponent={footer ? Footer : undefined}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, {paddingBottom}]}>
+              <SectionTitle
+                title={title}
+                trailing={
+                  <IconButton
+                    icon="close"
+                    label={t('actions.close')}
+                    onPress={() => onClose()}
+                  />
+                }
+                style={styles.title}
+              />
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetContext>
+    </Animated.View>
+  );
+}
+
+export default function Sheet({isOpen, ...sheetProps}) {
+  // The screen's keyboard would cover the sheet. A layout effect runs before
+  // the portal mounts, so an `autoFocus` field in the sheet keeps its focus.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  return isOpen ? (
+    <Portal>
+      <OpenSheet {...sheetProps} />
+    </Portal>
+  ) : null;
+}
+
+const useStyles = createStyles(({colors, radius}) => ({
+  backdrop: {backgroundColor: colors.backdrop},
+  background: {borderRadius: radius.sheet, backgroundColor: colors.surface},
+  handle: {width: 40, backgroundColor: colors.borderStrong},
+  title: {marginRight: -10, marginBottom: -spacing.sm},
+  content: {paddingHorizontal: spacing.lg, gap: spacing.lg},
+}));

@@ -1,0 +1,68 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  changeMemberRole,
+  fetchActiveMembers,
+  fetchInvitation,
+  fetchMembers,
+  inviteMember,
+  removeMember,
+  resendInvitation,
+} from '../api/membersApi';
+import {ACCOUNT_KEY} from './useAccount';
+import {usePagedQuery} from './usePagedQuery';
+
+const MEMBERS_KEY = ['members'];
+
+/** Includes invitations; only an owner can read it. */
+export function useMembers() {
+  return usePagedQuery({
+    queryKey: MEMBERS_KEY,
+    fetchPage: ({signal}) => fetchMembers(signal),
+    meta: {persist: true},
+  });
+}
+
+export function useActiveMembers() {
+  return usePagedQuery({
+    queryKey: [...MEMBERS_KEY, 'active'],
+    fetchPage: ({signal}) => fetchActiveMembers(signal),
+    meta: {persist: true},
+  });
+}
+
+function useMemberMutation(mutationFn, affectedKeys = [MEMBERS_KEY]) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: () => {
+      affectedKeys.forEach(queryKey =>
+        queryClient.invalidateQueries({queryKey}),
+      );
+    },
+  });
+}
+
+export function useInviteMember() {
+  return useMemberMutation(inviteMember);
+}
+
+export function useResendInvitation() {
+  return useMemberMutation(resendInvitation);
+}
+
+/** Also refreshes the account, because owners can change their own role. */
+export function useChangeMemberRole() {
+  return useMemberMutation(changeMemberRole, [MEMBERS_KEY, ACCOUNT_KEY]);
+}
+
+export function useRemoveMember() {
+  return useMemberMutation(removeMember);
+}
+
+export function useInvitation(token) {
+  return useQuery({
+    queryKey: ['invitation', token],
+    queryFn: ({signal}) => fetchInvitation(token, signal),
+    gcTime: 0,
+  });
+}

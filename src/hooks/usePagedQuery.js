@@ -1,0 +1,18 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+
+/** Queries a list of `{items, next_cursor}` pages and adds the joined `items`. */
+export function usePagedQuery({fetchPage, ...queryOptions}) {
+  const query = useInfiniteQuery({
+    queryFn: ({pageParam, signal}) => fetchPage({cursor: pageParam, signal}),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+    ...queryOptions,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  );
+  return {...query, items};
+}

@@ -1,0 +1,27 @@
+import {useLayoutEffect} from 'react';
+import {useAccountSync} from '../hooks/useAccount';
+import {useEntitlement} from '../hooks/useEntitlement';
+import {useCurrentUser} from '../hooks/useSession';
+import i18n from '../locales';
+import PurchaseListener from '../screens/subscription/PurchaseListener';
+
+/** Mounted while a user is signed in. */
+export function AccountTasks() {
+  const language = useCurrentUser()?.language;
+  useAccountSync();
+
+  useLayoutEffect(() => {
+    if (language && language !== i18n.language) {
+      i18n.changeLanguage(language);
+    }
+  }, [language]);
+
+  return null;
+}
+
+/** Mounted while an organization is active. */
+export function OrganizationTasks() {
+  // Cached in advance, so that the premium gates also work offline.
+  useEntitlement();
+  return <PurchaseListener />;
+}

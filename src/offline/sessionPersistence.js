@@ -1,0 +1,67 @@
+import {
+  clearSession,
+  restoreTokens,
+  setAccount,
+  useSessionStore,
+} from '../stores/sessionStore';
+import {logStorageError} from './database';
+import {deletePreference, readPreference, writePreference} from './preferences';
+import {retainCachedQueries} from './queryPersister';
+
+const TOKENS_KEY = 'certame.tokens';
+const ACCOUNT_KEY = 'account';
+
+/** Loads the stored session without contacting the server. */
+export async function restoreSession(secureStorage) {
+  clearSession();
+  const storedTokens = await secureStorage.getItem(TOKENS_KEY);
+  if (!storedTokens) {
+    return;
+  }
+  restoreTokens(JSON.parse(storedTokens));
+  const account = await readPreference(ACCOUNT_KEY);
+  if (account?.user.id === useSessionStore.getState().userId) {
+    setAccount(account);
+  }
+}
+
+function saveTokens(secureStorage, tokens) {
+  return tokens
+    ? secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens))
+    : secureStorage.removeItem(TOKENS_KEY);
+}
+
+function saveAccount({user, organizations, organizationId}) {
+  return user
+    ? writePreference(ACCOUNT_KEY, {user, organizations, organizationId})
+    : deletePreference(ACCOUNT_KEY);
+}
+
+/**
+ * Stores each change of the session, and deletes the cached data of every
+ * organization that the session no longer includes.
+ *
+ * @returns {() => void} Unsubscribes.
+ */
+export function persistSessionChanges({secureStorage, files}) {
+  return useSessionStore.subscribe((state, previousState) => {
+    const hasChanged = field => state[field] !== previousState[field];
+    const organizationIds = state.organizations.map(({id}) => id);
+    const writes = [];
+    if (hasChanged('tokens')) {
+      writes.push(saveTokens(secureStorage, state.tokens));
+    }
+    if (['user', 'organizations', 'organizationId'].some(hasChanged)) {
+      writes.push(saveAccount(state));
+    }
+    if (hasChanged('organizations')) {
+      writes.push(retainCachedQueries(state.userId, organizationIds));
+    }
+    if (
+      previousState.organizations.some(({id}) => !organizationIds.includes(id))
+    ) {
+      writes.push(files.clearDownloads());
+    }
+    Promise.all(writes).catch(logStorageError);
+  });
+}

@@ -1,0 +1,3 @@
+import AgendaScreen from './AgendaScreen';
+
+export default [{name: 'Agenda', component: AgendaScreen}];

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {FormScreen, Header} from '../../components';
+import {useResetPassword} from '../../hooks/useAuth';
+import LinkErrorState, {isInvalidLinkError} from './LinkErrorState';
+import NewPasswordForm from './NewPasswordForm';
+
+export default function ResetPasswordScreen({navigation, route}) {
+  const {token} = route.params;
+  const {t} = useTranslation('auth');
+  const reset = useResetPassword();
+  const header = <Header hasBack title={t('newPassword.title')} />;
+
+  if (isInvalidLinkError(reset.error)) {
+    return (
+      <FormScreen header={header}>
+        <LinkErrorState purpose="passwordReset" error={reset.error} />
+      </FormScreen>
+    );
+  }
+  return (
+    <NewPasswordForm
+      header={header}
+      introduction={t('newPassword.afterReset')}
+      isBusy={reset.isPending}
+      error={reset.error}
+      onSubmit={({password}) =>
+        reset.mutate({token, password}, {onSuccess: () => navigation.goBack()})
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  Header,
+  ListCard,
+  ListRow,
+  OfflineBanner,
+  OrganizationSwitcher,
+  Screen,
+  ScreenScroll,
+  SectionTitle,
+} from '../../components';
+import {useEntitlement} from '../../hooks/useEntitlement';
+import {useCurrentUser, useRole} from '../../hooks/useSession';
+
+const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
+const MENU_SECTIONS = {
+  work: [
+    {route: 'Dashboard', icon: 'stats-chart-outline'},
+    {route: 'Agenda', icon: 'calendar-outline'},
+    {route: 'Chat', icon: 'chatbubble-ellipses-outline'},
+    {route: 'Alerts', icon: 'notifications-outline'},
+    {route: 'SharedNotices', icon: 'share-social-outline'},
+  ],
+  profile: [
+    {route: 'Rules', icon: 'options-outline'},
+    {route: 'Catalog', icon: 'cube-outline'},
+  ],
+  administration: [
+    {route: 'Organization', icon: 'business-outline'},
+    {route: 'Members', icon: 'people-outline', isOwnerOnly: true},
+    {route: 'Subscription', icon: 'diamond-outline'},
+    {route: 'Settings', icon: 'settings-outline'},
+  ],
+};
+
+export default function MoreScreen({navigation}) {
+  const {t} = useTranslation('more');
+  const user = useCurrentUser();
+  const {role, isOwner} = useRole();
+  const tier = useEntitlement().entitlement?.tier;
+  const tierBadge = tier && (
+    <Badge label={t(`tiers.${tier}`)} tone={TIER_TONES[tier]} />
+  );
+
+  function renderEntry({route, icon}) {
+    return (
+      <ListRow
+        key={route}
+        hasChevron
+        icon={icon}
+        title={t(`entries.${route}.title`)}
+        subtitle={t(`entries.${route}.subtitle`)}
+        trailing={route === 'Subscription' && tierBadge}
+        onPress={() => navigation.navigate(route)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        eyebrow={<OrganizationSwitcher />}
+        title={t('common:tabs.More')}
+      />
+      <OfflineBanner />
+      <ScreenScroll>
+        <ListCard>
+          <ListRow
+            leading={<Avatar name={user.name} size={40} />}
+            title={user.name}
+            subtitle={`${t(`common:roles.${role}`)} · ${t('settings:account.title')}`}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </ListCard>
+        {Object.entries(MENU_SECTIONS).map(([section, entries]) => (
+          <Fragment key={section}>
+            <SectionTitle title={t(`sections.${section}`)} />
+            <ListCard>
+              {entries
+                .filter(entry => isOwner || !entry.isOwnerOnly)
+                .map(renderEntry)}
+            </ListCard>
+          </Fragment>
+        ))}
+      </ScreenScroll>
+    </Screen>
+  );
+}

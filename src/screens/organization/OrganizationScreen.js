@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ConfirmDialog,
+  Header,
+  ListCard,
+  ListRow,
+  OfflineBanner,
+  Screen,
+  ScreenScroll,
+} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLeaveOrganization} from '../../hooks/useOrganizationMutations';
+import {useOrganization, useRole} from '../../hooks/useSession';
+import {showToast} from '../../stores/toastStore';
+import {formatCnpj} from '../../utils/cnpj';
+import DeleteOrganizationSheet from './DeleteOrganizationSheet';
+
+function LeaveDialog({name, onClose}) {
+  const {t} = useTranslation('organization');
+  const leave = useLeaveOrganization({
+    onSuccess: () => showToast({message: t('leave.done')}),
+  });
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={t('leave.title')}
+      message={t('leave.message', {name})}
+      confirmLabel={t('leave.confirm')}
+      isBusy={leave.isPending}
+      error={leave.error}
+      onConfirm={leave.mutate}
+      onCancel={onClose}
+    />
+  );
+}
+
+export default function OrganizationScreen({navigation}) {
+  const {t} = useTranslation('organization');
+  const {legal_name: name, cnpj, size} = useOrganization();
+  const {role, isOwner} = useRole();
+  const leaveDialog = useDisclosure();
+  const deleteSheet = useDisclosure();
+
+  return (
+    <Screen>
+      <Header hasBack title={t('title')} />
+      <OfflineBanner />
+      <ScreenScroll>
+        <ListCard>
+          <ListRow
+            icon="business-outline"
+            title={name}
+            titleLines={6}
+            subtitle={t('form.legalName')}
+          />
+          <ListRow
+            icon="card-outline"
+            title={formatCnpj(cnpj)}
+            subtitle={t('form.cnpj')}
+          />
+          <ListRow
+            icon="podium-outline"
+            title={t(`sizes.${size}.label`)}
+            subtitle={t('form.size')}
+          />
+          <ListRow
+            icon="person-outline"
+            title={t(`common:roles.${role}`)}
+            subtitle={t('yourRole')}
+          />
+        </ListCard>
+        <ListCard>
+          {isOwner && (
+            <ListRow
+              icon="create-outline"
+              title={t('edit.title')}
+              onPress={() => navigation.navigate('EditOrganization')}
+            />
+          )}
+          <ListRow
+            icon="exit-outline"
+            tone="warning"
+            title={t('leave.action')}
+            onPress={leaveDialog.open}
+          />
+          {isOwner && (
+            <ListRow
+              icon="trash-outline"
+              tone="error"
+              title={t('delete.action')}
+              titleColor="error"
+              onPress={deleteSheet.open}
+            />
+          )}
+        </ListCard>
+      </ScreenScroll>
+      {leaveDialog.isOpen && (
+        <LeaveDialog name={name} onClose={leaveDialog.close} />
+      )}
+      {deleteSheet.isOpen && (
+        <DeleteOrganizationSheet onClose={deleteSheet.close} />
+      )}
+    </Screen>
+  );
+}

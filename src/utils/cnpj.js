@@ -1,0 +1,19 @@
+import {formatCnpj as applyCnpjMask} from '@brazilian-utils/brazilian-utils/format-cnpj';
+import {isValidCnpj as checkCnpj} from '@brazilian-utils/brazilian-utils/is-valid-cnpj';
+
+// Version 2 covers both the numeric and the alphanumeric form.
+const CNPJ_OPTIONS = {version: 2};
+
+export const CNPJ_LENGTH = 14;
+
+export function normalizeCnpj(text) {
+  return text.toUpperCase().replace(/[^0-9A-Z]/g, '');
+}
+
+export function formatCnpj(text) {
+  return applyCnpjMask(normalizeCnpj(text), CNPJ_OPTIONS);
+}
+
+export function isValidCnpj(text) {
+  return checkCnpj(normalizeCnpj(text), CNPJ_OPTIONS);
+}

@@ -1,0 +1,57 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import i18n from '../locales';
+
+const TIME_ZONE = 'America/Sao_Paulo';
+const MAX_RELATIVE_DAYS = 6;
+
+export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+
+/** Accepts an instant or a `YYYY-MM-DD` date, and defaults to now. */
+export function toBrasiliaTime(value = Date.now()) {
+  return moment.tz(value, TIME_ZONE);
+}
+
+export function getToday() {
+  return toBrasiliaTime().format(ISO_DATE_FORMAT);
+}
+
+/** Counts calendar days: 0 for today, negative for the past. */
+export function getDaysUntil(value) {
+  const today = toBrasiliaTime().startOf('day');
+  return toBrasiliaTime(value).startOf('day').diff(today, 'days');
+}
+
+export function formatMonth(value) {
+  return i18n.t(`dates.months.${toBrasiliaTime(value).month()}`);
+}
+
+export function formatDay(value) {
+  return `${toBrasiliaTime(value).date()} ${formatMonth(value)}`;
+}
+
+export function formatDate(value) {
+  return `${formatDay(value)} ${toBrasiliaTime(value).year()}`;
+}
+
+export function formatTime(value) {
+  return toBrasiliaTime(value).format('HH:mm');
+}
+
+/** Includes the year when `value` is six months or more from now. */
+export function formatDateTime(value) {
+  const monthCount = toBrasiliaTime(value).diff(toBrasiliaTime(), 'months');
+  const day = Math.abs(monthCount) < 6 ? formatDay(value) : formatDate(value);
+  return `${day}, ${formatTime(value)}`;
+}
+
+export function formatRelativeTime(value) {
+  const elapsed = moment.duration(toBrasiliaTime().diff(toBrasiliaTime(value)));
+  if (Math.floor(elapsed.asDays()) > MAX_RELATIVE_DAYS) {
+    return i18n.t('dates.onDate', {date: formatDate(value)});
+  }
+  const unit = ['days', 'hours', 'minutes'].find(name => elapsed.as(name) >= 1);
+  if (!unit) {
+    return i18n.t('dates.justNow');
+  }
+  return i18n.t(`dates.ago.${unit}`, {count: Math.floor(elapsed.as(unit))});
+}

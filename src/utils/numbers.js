@@ -1,0 +1,25 @@
+const BYTES_PER_KB = 1024;
+const BYTES_PER_MB = 1024 * 1024;
+
+/** Formats with Brazilian separators, without depending on Hermes's `Intl`. */
+export function formatDecimal(value, fractionDigits) {
+  const [integer, fraction] = Number(value).toFixed(fractionDigits).split('.');
+  const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, '.');
+  return fraction ? `${groupedInteger},${fraction}` : groupedInteger;
+}
+
+/** Formats with one fraction digit, omitted when it is zero. */
+export function formatShortDecimal(value) {
+  return formatDecimal(value, 1).replace(/,0$/, '');
+}
+
+export function formatCount(count) {
+  return formatDecimal(count, 0);
+}
+
+export function formatFileSize(sizeBytes) {
+  if (sizeBytes >= BYTES_PER_MB) {
+    return `${formatShortDecimal(sizeBytes / BYTES_PER_MB)} MB`;
+  }
+  return `${formatCount(Math.ceil(sizeBytes / BYTES_PER_KB))} KB`;
+}
