@@ -24,6 +24,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_tokens_email"), "email_tokens", ["email"], unique=False)
     op.create_table(
+        "file_removals",
+        sa.Column("file_key", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("file_key", name=op.f("pk_file_removals")),
+    )
+    op.create_index(op.f("ix_file_removals_due_at"), "file_removals", ["due_at"], unique=False)
+    op.create_table(
         "notices",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("portal", sa.Text(), nullable=False),
@@ -172,6 +179,8 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("unit", sa.Text(), nullable=False),
         sa.Column("cnae", sa.CHAR(length=7), nullable=True),
+        sa.Column("sort_name", sa.Text(), nullable=False),
+        sa.Column("lookup_text", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id"],
             ["organizations.id"],
@@ -180,7 +189,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_catalog_items")),
     )
-    op.create_index(op.f("ix_catalog_items_org_id"), "catalog_items", ["org_id"], unique=False)
+    op.create_index(
+        "ix_catalog_items_name", "catalog_items", ["org_id", "sort_name", "id"], unique=False
+    )
     op.create_table(
         "disabled_alert_kinds",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -209,14 +220,15 @@ def upgrade() -> None:
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=True),
         sa.Column(
             "type",
             sa.Enum(
-                "registration_certificate",
-                "federal_registry",
-                "attestation",
                 "tax_certificate",
                 "labor_certificate",
+                "attestation",
+                "federal_registry",
+                "registration_certificate",
                 "other",
                 name="documenttype",
             ),
@@ -243,14 +255,25 @@ def upgrade() -> None:
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("issued_at", sa.Date(), nullable=False),
         sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column(
+            "sort_date",
+            sa.Date(),
+            sa.Computed(
+                "COALESCE(expires_at, '9999-12-31'::date)",
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_documents_org_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+        sa.UniqueConstraint("org_id", "upload_id", name=op.f("uq_documents_org_id_upload_id")),
     )
     op.create_index(op.f("ix_documents_expires_at"), "documents", ["expires_at"], unique=False)
-    op.create_index(op.f("ix_documents_org_id"), "documents", ["org_id"], unique=False)
+    op.create_index(
+        "ix_documents_list", "documents", ["org_id", "type", "sort_date", "id"], unique=False
+    )
     op.create_table(
         "entitlements",
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -400,58 +423,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("notice_id", "number", name=op.f("pk_notice_items")),
     )
     op.create_table(
-        "opportunities",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
-        sa.Column(
-            "stage",
-            sa.Enum(
-                "monitoring",
-                "analysis",
-                "preparing",
-                "submitted",
-                "awarded",
-                "lost",
-                "dropped",
-                name="stage",
-            ),
-            nullable=False,
-        ),
-        sa.Column("assignee_id", sa.Uuid(), nullable=True),
-        sa.Column("bid_value", sa.Numeric(), nullable=True),
-        sa.Column("awarded_value", sa.Numeric(), nullable=True),
-        sa.Column("required_doc_types", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["assignee_id"],
-            ["users.id"],
-            name=op.f("fk_opportunities_assignee_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["notice_id"],
-            ["notices.id"],
-            name=op.f("fk_opportunities_notice_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["org_id"],
-            ["organizations.id"],
-            name=op.f("fk_opportunities_org_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_opportunities")),
-        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_opportunities_org_id_notice_id")),
-    )
-    op.create_index(
-        op.f("ix_opportunities_assignee_id"), "opportunities", ["assignee_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_opportunities_notice_id"), "opportunities", ["notice_id"], unique=False
-    )
-    op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store", sa.Enum("app_store", "google_play", name="store"), nullable=False),
@@ -494,6 +465,115 @@ def upgrade() -> None:
         op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
     )
     op.create_index(op.f("ix_subscriptions_org_id"), "subscriptions", ["org_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
+    )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=True),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "state", sa.Enum("new", "pursued", "dismissed", name="matchstate"), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["notices.id"], name=op.f("fk_matches_notice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_matches_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rule_id"],
+            ["monitoring_rules.id"],
+            name=op.f("fk_matches_rule_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_matches_org_id_notice_id")),
+    )
+    op.create_index(op.f("ix_matches_notice_id"), "matches", ["notice_id"], unique=False)
+    op.create_index(op.f("ix_matches_rule_id"), "matches", ["rule_id"], unique=False)
+    op.create_table(
+        "opportunities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "monitoring",
+                "analysis",
+                "preparing",
+                "submitted",
+                "awarded",
+                "lost",
+                "dropped",
+                name="stage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("bid_value", sa.Numeric(), nullable=True),
+        sa.Column("awarded_value", sa.Numeric(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("required_doc_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stage_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id", "org_id"],
+            ["members.user_id", "members.org_id"],
+            name=op.f("fk_opportunities_assignee_id"),
+            ondelete="SET NULL (assignee_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["users.id"],
+            name=op.f("fk_opportunities_assignee_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_opportunities_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_opportunities_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_opportunities")),
+        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_opportunities_org_id_notice_id")),
+    )
+    op.create_index(
+        op.f("ix_opportunities_assignee_id"), "opportunities", ["assignee_id"], unique=False
+    )
+    op.create_index(
+        "ix_opportunities_column",
+        "opportunities",
+        ["org_id", "stage", "stage_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_opportunities_notice_id"), "opportunities", ["notice_id"], unique=False
+    )
     op.create_table(
         "alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -551,52 +631,15 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT read"),
     )
     op.create_table(
-        "devices",
-        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
-        sa.Column("token", sa.Text(), nullable=False),
-        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["auth_session_id"],
-            ["auth_sessions.id"],
-            name=op.f("fk_devices_auth_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_devices")),
-        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
-    )
-    op.create_table(
-        "matches",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
-        sa.Column("rule_id", sa.Uuid(), nullable=True),
-        sa.Column("score", sa.Integer(), nullable=False),
-        sa.Column("reasons", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column(
-            "state", sa.Enum("new", "pursued", "dismissed", name="matchstate"), nullable=False
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["notice_id"], ["notices.id"], name=op.f("fk_matches_notice_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["org_id"], ["organizations.id"], name=op.f("fk_matches_org_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["rule_id"],
-            ["monitoring_rules.id"],
-            name=op.f("fk_matches_rule_id"),
-            ondelete="SET NULL",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
-        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_matches_org_id_notice_id")),
-    )
-    op.create_index(op.f("ix_matches_notice_id"), "matches", ["notice_id"], unique=False)
-    op.create_index(op.f("ix_matches_rule_id"), "matches", ["rule_id"], unique=False)
-    op.create_table(
         "stage_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("opportunity_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("created", "moved", "reopened", "system", name="stagelogkind"),
+            nullable=False,
+        ),
         sa.Column(
             "from_stage",
             sa.Enum(
@@ -640,7 +683,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stage_logs_by_user"), "stage_logs", ["by_user"], unique=False)
     op.create_index(
-        op.f("ix_stage_logs_opportunity_id"), "stage_logs", ["opportunity_id"], unique=False
+        "ix_stage_logs_opportunity", "stage_logs", ["opportunity_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "move_conflicts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("opportunity_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("winning_move_id", sa.Uuid(), nullable=False),
+        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["opportunity_id"],
+            ["opportunities.id"],
+            name=op.f("fk_move_conflicts_opportunity_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_move_conflicts_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["winning_move_id"],
+            ["stage_logs.id"],
+            name=op.f("fk_move_conflicts_winning_move_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_move_conflicts")),
+    )
+    op.create_index(
+        op.f("ix_move_conflicts_opportunity_id"), "move_conflicts", ["opportunity_id"], unique=False
+    )
+    op.create_index(
+        "ix_move_conflicts_unacknowledged",
+        "move_conflicts",
+        ["user_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_acknowledged"),
+    )
+    op.create_index(
+        op.f("ix_move_conflicts_winning_move_id"),
+        "move_conflicts",
+        ["winning_move_id"],
+        unique=False,
     )
     op.create_table(
         "push_deliveries",
