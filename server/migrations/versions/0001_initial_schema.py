@@ -69,9 +69,31 @@ def upgrade() -> None:
         sa.Column("challenge_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_challenge_deadline_estimated", sa.Boolean(), nullable=False),
         sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("origin_url", sa.Text(), nullable=True),
         sa.Column("attachments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("item_count", sa.Integer(), nullable=True),
         sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("source_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "source_status",
+            sa.Enum(
+                "published",
+                "suspended",
+                "closed",
+                "revoked",
+                "annulled",
+                "withdrawn",
+                name="sourcestatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("has_result", sa.Boolean(), nullable=False),
+        sa.Column("is_direct_award", sa.Boolean(), nullable=False),
+        sa.Column("is_state_company", sa.Boolean(), nullable=False),
+        sa.Column("challenge_count", sa.Integer(), nullable=False),
+        sa.Column("duplicate_key", sa.BigInteger(), nullable=True),
+        sa.Column("pcp_id", sa.Integer(), nullable=True),
         sa.Column("group_id", sa.Text(), nullable=False),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
@@ -88,7 +110,15 @@ def upgrade() -> None:
         ["classification_version"],
         unique=False,
     )
+    op.create_index(
+        "ix_notices_closing",
+        "notices",
+        ["proposal_deadline"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'challenged')"),
+    )
     op.create_index("ix_notices_deadline", "notices", ["proposal_deadline", "id"], unique=False)
+    op.create_index(op.f("ix_notices_duplicate_key"), "notices", ["duplicate_key"], unique=False)
     op.create_index(op.f("ix_notices_group_id"), "notices", ["group_id"], unique=False)
     op.create_index(
         "ix_notices_match_pending",
@@ -98,6 +128,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_match_pending"),
     )
     op.create_index("ix_notices_newest", "notices", ["published_at", "id"], unique=False)
+    op.create_index(
+        "ix_notices_pcp_id",
+        "notices",
+        ["pcp_id"],
+        unique=False,
+        postgresql_where=sa.text("pcp_id IS NOT NULL"),
+    )
     op.create_index(
         "ix_notices_search", "notices", ["search_vector"], unique=False, postgresql_using="gin"
     )
@@ -123,6 +160,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_rescore_pending"),
     )
     op.create_table(
+        "poll_cursors",
+        sa.Column("portal", sa.Text(), nullable=False),
+        sa.Column("modality_code", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("portal", "modality_code", name=op.f("pk_poll_cursors")),
+    )
+    op.create_table(
+        "portal_states",
+        sa.Column("portal", sa.Text(), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("newest_record_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("windows_scheduled_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("portal", name=op.f("pk_portal_states")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -134,6 +187,34 @@ def upgrade() -> None:
         "rate_limit_counters",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "request_slots",
+        sa.Column("api_name", sa.Text(), nullable=False),
+        sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("api_name", name=op.f("pk_request_slots")),
+    )
+    op.create_table(
+        "sync_windows",
+        sa.Column("portal", sa.Text(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("published", "updated", "deadline", name="listkind"), nullable=False
+        ),
+        sa.Column("modality_code", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("next_page", sa.Integer(), nullable=False),
+        sa.Column("seen_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("incomplete_pass_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "portal",
+            "kind",
+            "modality_code",
+            "start_date",
+            "end_date",
+            name=op.f("pk_sync_windows"),
+        ),
     )
     op.create_table(
         "users",
@@ -191,6 +272,29 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_catalog_items_name", "catalog_items", ["org_id", "sort_name", "id"], unique=False
+    )
+    op.create_table(
+        "detail_fetches",
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("portal", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_recheck", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_detail_fetches_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notice_id", "portal", name=op.f("pk_detail_fetches")),
+    )
+    op.create_index(
+        "ix_detail_fetches_due",
+        "detail_fetches",
+        ["portal", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.create_table(
         "disabled_alert_kinds",
