@@ -229,6 +229,44 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "annotations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attachment_id", sa.Text(), nullable=True),
+        sa.Column("attachment_title", sa.Text(), nullable=True),
+        sa.Column("entry_name", sa.Text(), nullable=True),
+        sa.Column("page", sa.Integer(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_annotations_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["notices.id"], name=op.f("fk_annotations_notice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_annotations_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_id"],
+            ["annotations.id"],
+            name=op.f("fk_annotations_parent_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_annotations")),
+    )
+    op.create_index(op.f("ix_annotations_author_id"), "annotations", ["author_id"], unique=False)
+    op.create_index(
+        "ix_annotations_notice", "annotations", ["notice_id", "org_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_annotations_org_id"), "annotations", ["org_id"], unique=False)
+    op.create_index(op.f("ix_annotations_parent_id"), "annotations", ["parent_id"], unique=False)
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -527,6 +565,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("notice_id", "number", name=op.f("pk_notice_items")),
     )
     op.create_table(
+        "shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("from_user", sa.Uuid(), nullable=True),
+        sa.Column("to_user", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_user"], ["users.id"], name=op.f("fk_shares_from_user"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"], ["notices.id"], name=op.f("fk_shares_notice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_shares_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_user"], ["users.id"], name=op.f("fk_shares_to_user"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shares")),
+    )
+    op.create_index(op.f("ix_shares_from_user"), "shares", ["from_user"], unique=False)
+    op.create_index(op.f("ix_shares_notice_id"), "shares", ["notice_id"], unique=False)
+    op.create_index(op.f("ix_shares_org_id"), "shares", ["org_id"], unique=False)
+    op.create_index(
+        "ix_shares_recipient", "shares", ["to_user", "org_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store", sa.Enum("app_store", "google_play", name="store"), nullable=False),
@@ -569,6 +636,57 @@ def upgrade() -> None:
         op.f("ix_subscriptions_next_check_at"), "subscriptions", ["next_check_at"], unique=False
     )
     op.create_index(op.f("ix_subscriptions_org_id"), "subscriptions", ["org_id"], unique=False)
+    op.create_table(
+        "tender_pages",
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("attachment_id", sa.Text(), nullable=False),
+        sa.Column("attachment_title", sa.Text(), nullable=False),
+        sa.Column("entry_name", sa.Text(), nullable=True),
+        sa.Column("page", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_tender_pages_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notice_id", "index", name=op.f("pk_tender_pages")),
+    )
+    op.create_table(
+        "tender_summaries",
+        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "not_requested",
+                "pending",
+                "ready",
+                "scanned",
+                "no_documents",
+                "failed",
+                name="summarystatus",
+            ),
+            nullable=False,
+        ),
+        sa.Column("attachments_digest", sa.Text(), nullable=True),
+        sa.Column("facts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("unreadable_page_count", sa.Integer(), nullable=False),
+        sa.Column("is_partial", sa.Boolean(), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_tender_summaries_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notice_id", name=op.f("pk_tender_summaries")),
+    )
+    op.create_index(
+        op.f("ix_tender_summaries_run_at"), "tender_summaries", ["run_at"], unique=False
+    )
     op.create_table(
         "devices",
         sa.Column("auth_session_id", sa.Uuid(), nullable=False),
