@@ -195,6 +195,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("api_name", name=op.f("pk_request_slots")),
     )
     op.create_table(
+        "sent_reminders",
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "proposal_72_hours",
+                "proposal_24_hours",
+                "challenge_deadline",
+                "expiry_warning",
+                "expiry_day",
+                name="remindertype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("deadline", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("subject_id", "type", "deadline", name=op.f("pk_sent_reminders")),
+    )
+    op.create_index(
+        op.f("ix_sent_reminders_deadline"), "sent_reminders", ["deadline"], unique=False
+    )
+    op.create_table(
         "sync_windows",
         sa.Column("portal", sa.Text(), nullable=False),
         sa.Column(
@@ -462,9 +483,16 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("keywords", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("excluded_keywords", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("ufs", postgresql.ARRAY(sa.CHAR(length=2)), nullable=False),
         sa.Column("municipalities", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_region_required", sa.Boolean(), nullable=False),
         sa.Column("min_value", sa.Numeric(), nullable=True),
+        sa.Column("max_value", sa.Numeric(), nullable=True),
+        sa.Column("modality_codes", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("portals", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_small_business_only", sa.Boolean(), nullable=False),
+        sa.Column("is_price_registration_only", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -708,11 +736,16 @@ def upgrade() -> None:
         sa.Column("notice_id", sa.Text(), nullable=False),
         sa.Column("rule_id", sa.Uuid(), nullable=True),
         sa.Column("score", sa.Integer(), nullable=False),
-        sa.Column("reasons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "state", sa.Enum("new", "pursued", "dismissed", name="matchstate"), nullable=False
         ),
+        sa.Column("has_reached_alert_threshold", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_open", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_small_business_benefit", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["notice_id"], ["notices.id"], name=op.f("fk_matches_notice_id"), ondelete="CASCADE"
         ),
@@ -726,9 +759,23 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
-        sa.UniqueConstraint("org_id", "notice_id", name=op.f("uq_matches_org_id_notice_id")),
+        sa.UniqueConstraint("notice_id", "org_id", name=op.f("uq_matches_notice_id_org_id")),
     )
-    op.create_index(op.f("ix_matches_notice_id"), "matches", ["notice_id"], unique=False)
+    op.create_index(
+        "ix_matches_feed",
+        "matches",
+        [
+            "org_id",
+            "is_open",
+            "state",
+            "score",
+            "published_at",
+            "id",
+            "closes_at",
+            "has_small_business_benefit",
+        ],
+        unique=False,
+    )
     op.create_index(op.f("ix_matches_rule_id"), "matches", ["rule_id"], unique=False)
     op.create_table(
         "opportunities",
