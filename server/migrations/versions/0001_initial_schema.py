@@ -807,7 +807,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["assignee_id", "org_id"],
             ["members.user_id", "members.org_id"],
-            name=op.f("fk_opportunities_assignee_id"),
+            name="fk_opportunities_member",
             ondelete="SET NULL (assignee_id)",
         ),
         sa.ForeignKeyConstraint(
