@@ -97,6 +97,14 @@ def upgrade() -> None:
         sa.Column("group_id", sa.Text(), nullable=False),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column(
+            "search_facets",
+            postgresql.ARRAY(sa.Text()),
+            sa.Computed(
+                "array_remove(ARRAY['uf:' || uf::text, 'portal:' || portal, 'modality:' || modality_code::text, 'status:' || CASE status WHEN 'open' THEN 'open' WHEN 'suspended' THEN 'suspended' WHEN 'challenged' THEN 'challenged' WHEN 'closed' THEN 'closed' WHEN 'awarded' THEN 'awarded' WHEN 'revoked' THEN 'revoked' END, 'small_business:' || (small_business_benefit IS NOT NULL)::int::text, 'price_registration:' || is_price_registration::int::text, 'value_digits:' || length(trunc(estimated_value)::text)::text, 'published_at:' || ((published_at AT TIME ZONE 'UTC')::date - DATE '1970-01-01')::text, 'proposal_deadline:' || ((proposal_deadline AT TIME ZONE 'UTC')::date - DATE '1970-01-01')::text], NULL)",
+            ),
+            nullable=False,
+        ),
         sa.Column("sectors", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("secondary_cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -136,7 +144,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("pcp_id IS NOT NULL"),
     )
     op.create_index(
-        "ix_notices_search", "notices", ["search_vector"], unique=False, postgresql_using="gin"
+        "ix_notices_search",
+        "notices",
+        ["search_vector", "search_facets"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 1024},
     )
     op.create_table(
         "organizations",
