@@ -346,6 +346,52 @@ def upgrade() -> None:
         "ix_catalog_items_name", "catalog_items", ["org_id", "sort_name", "id"], unique=False
     )
     op.create_table(
+        "chat_consents",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_chat_consents")),
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Enum("user", "agent", name="chatrole"), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=True),
+        sa.Column("cited_notice_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_chat_messages_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["chat_messages.id"],
+            name=op.f("fk_chat_messages_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint("question_id", name=op.f("uq_chat_messages_question_id")),
+    )
+    op.create_index(
+        "ix_chat_messages_conversation",
+        "chat_messages",
+        ["user_id", "org_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_chat_messages_org_id"), "chat_messages", ["org_id"], unique=False)
+    op.create_table(
         "detail_fetches",
         sa.Column("notice_id", sa.Text(), nullable=False),
         sa.Column("portal", sa.Text(), nullable=False),
