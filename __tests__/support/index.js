@@ -1,0 +1,6 @@
+// renderApp is imported from its own module, because it loads every screen.
+export {apiMock, buildPage, getRequestBodies} from './api';
+export {createTestDatabase} from './database';
+export {renderScreen} from './renderScreen';
+export {buildLocalFile, createTestServices} from './services';
+export {buildTokens, ORGANIZATION, USER} from './session';

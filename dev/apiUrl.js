@@ -1,0 +1,2 @@
+export const DEV_API_URL =
+  process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000';

@@ -1,0 +1,46 @@
+import App from '../../App';
+import {openRoute} from '../../src/navigation/openRoute';
+import {openDatabase} from '../../src/services/database';
+import {loadFonts} from '../../src/services/fonts';
+import {DEV_API_URL} from '../apiUrl';
+import {createDeviceStore} from '../fakes/deviceStore';
+import {createFakeServices} from '../fakes/fakeServices';
+import {CameraView} from './CameraView';
+import {DatePicker} from './DatePicker';
+import {createBrowserFiles} from './files';
+import {PdfView} from './PdfView';
+
+const DEVICE_STATE_KEY = 'preview.device';
+const API_URL_KEY = 'preview.apiUrl';
+
+// A reload stands for a restart of the app, which the device's state outlives.
+const device = createDeviceStore(
+  JSON.parse(localStorage.getItem(DEVICE_STATE_KEY)),
+);
+device.subscribe(state => {
+  localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
+});
+
+const services = {
+  ...createFakeServices(device),
+  apiUrl: localStorage.getItem(API_URL_KEY) ?? DEV_API_URL,
+  secureStorage: {
+    getItem: async key => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async key => localStorage.removeItem(key),
+  },
+  openDatabase,
+  loadFonts,
+  hideSplash: async () => {},
+  files: createBrowserFiles(device),
+  CameraView,
+  PdfView,
+  DatePicker,
+};
+
+// End-to-end tests and the browser's console control the fakes through this.
+window.preview = {device, services, openRoute};
+
+export function Preview() {
+  return <App services={services} />;
+}

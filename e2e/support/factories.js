@@ -1,0 +1,81 @@
+import {generateCnpj} from '@brazilian-utils/brazilian-utils/generate-cnpj';
+import moment from 'moment-timezone';
+import {randomUUID} from 'node:crypto';
+
+export function createEmailAddress() {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+export function createCnpj() {
+  return generateCnpj();
+}
+
+/** An instant relative to now, as PNCP writes it: Brasília time with no offset. */
+export function formatPncpTime(offset = {}) {
+  return moment()
+    .tz('America/Sao_Paulo')
+    .add(offset)
+    .format('YYYY-MM-DDTHH:mm:ss');
+}
+
+/** A new open notice as PNCP publishes it. `overrides` use PNCP's field names. */
+export function buildPncpRecord({
+  orgaoEntidade,
+  unidadeOrgao,
+  ...overrides
+} = {}) {
+  const cnpj = createCnpj();
+  const year = moment().year();
+  const publishedAt = formatPncpTime({minutes: -5});
+  return {
+    numeroControlePNCP: `${cnpj}-1-000010/${year}`,
+    anoCompra: year,
+    sequencialCompra: 10,
+    numeroCompra: '10',
+    processo: `10/${year}`,
+    objetoCompra: 'Aquisição de material de limpeza para as escolas municipais',
+    orgaoEntidade: {
+      cnpj,
+      razaoSocial: 'MUNICIPIO DE BOTUCATU',
+      poderId: 'E',
+      esferaId: 'M',
+      ...orgaoEntidade,
+    },
+    unidadeOrgao: {
+      codigoUnidade: '1',
+      nomeUnidade: 'SECRETARIA MUNICIPAL DE EDUCACAO',
+      ufSigla: 'SP',
+      municipioNome: 'Botucatu',
+      codigoIbge: '3507506',
+      ...unidadeOrgao,
+    },
+    amparoLegal: {codigo: 1, nome: 'Lei 14.133/2021, Art. 28, I'},
+    modalidadeId: 6,
+    modalidadeNome: 'Pregão - Eletrônico',
+    tipoInstrumentoConvocatorioCodigo: 1,
+    situacaoCompraId: 1,
+    srp: false,
+    valorTotalEstimado: 486300,
+    valorTotalHomologado: null,
+    dataInclusao: publishedAt,
+    dataPublicacaoPncp: publishedAt,
+    dataAtualizacao: publishedAt,
+    dataAtualizacaoGlobal: publishedAt,
+    dataAberturaProposta: publishedAt,
+    dataEncerramentoProposta: formatPncpTime({days: 12}),
+    linkSistemaOrigem: null,
+    usuarioNome: 'Compras.gov.br',
+    ...overrides,
+  };
+}
+
+/** A newer version of `record`, such as `{situacaoCompraId: 2}` for revoked. */
+export function revisePncpRecord(record, changes) {
+  const updatedAt = formatPncpTime();
+  return {
+    ...record,
+    dataAtualizacao: updatedAt,
+    dataAtualizacaoGlobal: updatedAt,
+    ...changes,
+  };
+}
