@@ -2,9 +2,18 @@
 
 import base64
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, AnyUrl, BeforeValidator, Field, SecretStr, UrlConstraints
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    BeforeValidator,
+    Field,
+    FilePath,
+    SecretStr,
+    UrlConstraints,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
@@ -69,6 +78,23 @@ class Settings(BaseSettings):
     ai_model: str = "default"
     ai_timeout_seconds: float = Field(default=45, gt=0)
     ai_daily_question_limit: int = Field(default=200, ge=1)
+
+    app_store_issuer_id: str | None = None
+    app_store_key_id: str | None = None
+    app_store_private_key_file: FilePath | None = None
+    app_store_root_certificate_file: FilePath | None = None
+    google_play_service_account_file: FilePath | None = None
+    google_play_notification_email: str | None = None
+    allow_test_purchases: bool = False
+
+    @model_validator(mode="after")
+    def require_complete_store_settings(self) -> Self:
+        for prefix in ("app_store_", "google_play_"):
+            values = {name.upper(): value for name, value in self if name.startswith(prefix)}
+            missing_names = [name for name, value in values.items() if value is None]
+            if 0 < len(missing_names) < len(values):
+                raise ValueError(f"{', '.join(missing_names)} must also be set")
+        return self
 
     def get_vault_key(self) -> bytes:
         return base64.urlsafe_b64decode(self.vault_encryption_key.get_secret_value() + "==")

@@ -1,0 +1,99 @@
+"""Stores what a store has reported about a subscription."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.accounts.models import User
+from certame.billing.coverage import (
+    ACCESS_STATES,
+    list_owned_org_ids,
+    lock_billing,
+    sync_entitlements,
+)
+from certame.billing.models import Subscription
+from certame.core.clock import get_now
+from certame.core.errors import ConflictError
+from certame.core.ports.purchases import Store, StoreSubscription, SubscriptionState
+
+# The regular check covers notifications that were lost.
+CHECK_INTERVAL = timedelta(days=1)
+RETRY_INTERVAL = timedelta(minutes=10)
+
+
+def claim_purchase(
+    session: Session, report: StoreSubscription, *, user_id: UUID, org_id: UUID
+) -> None:
+    """Store a purchase that `user_id` submitted in `org_id`, unless it is another user's."""
+    lock_billing(session)
+    if _find_buyer_id(session, report) not in (None, user_id):
+        raise ConflictError("purchase_of_another_user", "The purchase belongs to another account.")
+    subscription = _save_report(session, report, user_id)
+    owned_org_ids = list_owned_org_ids(session, user_id)
+    # Restoring in a second organization must not move the plan there.
+    if subscription.org_id not in owned_org_ids:
+        subscription.org_id = org_id
+    sync_entitlements(session, owned_org_ids)
+
+
+def update_subscription(session: Session, report: StoreSubscription) -> None:
+    """Store a change that no user submitted. One with no known buyer waits for a restore."""
+    lock_billing(session)
+    buyer_id = _find_buyer_id(session, report)
+    if buyer_id is not None:
+        _save_report(session, report, buyer_id)
+        sync_entitlements(session, list_owned_org_ids(session, buyer_id))
+
+
+def _find_subscription(session: Session, store: Store, store_id: str | None) -> Subscription | None:
+    return session.scalar(select(Subscription).filter_by(store=store, store_id=store_id))
+
+
+def _find_buyer_id(session: Session, report: StoreSubscription) -> UUID | None:
+    if report.buyer_id is not None and session.get(User, report.buyer_id) is not None:
+        return report.buyer_id
+    for store_id in (report.store_id, report.replaced_store_id):
+        if subscription := _find_subscription(session, report.store, store_id):
+            return subscription.buyer_id
+    return None
+
+
+def _save_report(session: Session, report: StoreSubscription, buyer_id: UUID) -> Subscription:
+    subscription = _find_subscription(session, report.store, report.store_id)
+    if subscription is not None and subscription.fetched_at > report.fetched_at:
+        return subscription
+
+    replaced = _find_subscription(session, report.store, report.replaced_store_id)
+    # Until a plan change is paid for, the previous subscription stays in force.
+    if replaced is not None and report.state in ACCESS_STATES:
+        replaced.state = SubscriptionState.ENDED
+        replaced.fetched_at = report.fetched_at
+        replaced.next_check_at = None
+
+    if subscription is None:
+        org_id = replaced.org_id if replaced else None
+        subscription = Subscription(store=report.store, store_id=report.store_id, org_id=org_id)
+        session.add(subscription)
+    subscription.buyer_id = buyer_id
+    subscription.plan = report.plan
+    subscription.state = report.state
+    subscription.expires_at = report.expires_at
+    subscription.will_renew = report.will_renew
+    subscription.fetched_at = report.fetched_at
+    subscription.next_check_at = _get_next_check_time(report)
+    return subscription
+
+
+def _get_next_check_time(report: StoreSubscription) -> datetime | None:
+    now = get_now()
+    if report.state == SubscriptionState.ENDED:
+        return None
+    if report.needs_acknowledgement:
+        return now
+    if report.state not in ACCESS_STATES:
+        return now + CHECK_INTERVAL
+    if report.expires_at <= now:
+        return now + RETRY_INTERVAL
+    return min(report.expires_at, now + CHECK_INTERVAL)

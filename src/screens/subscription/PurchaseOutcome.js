@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components';
+import {getErrorMessage, getErrorStatus} from '../../utils/errors';
+
+function describeError(t, error) {
+  if (!error.isAxiosError) {
+    return t('outcome.failed');
+  }
+  // The store has charged by now, so the user must not buy again.
+  const isRefusal = getErrorStatus(error) < 500;
+  return isRefusal
+    ? getErrorMessage(error, 'subscription')
+    : t('outcome.unverified');
+}
+
+/** Explains a purchase that did not end in a subscription. */
+export default function PurchaseOutcome({mutation: {data: status, error}}) {
+  const {t} = useTranslation('subscription');
+  if (error) {
+    return <Banner isStrip tone="error" message={describeError(t, error)} />;
+  }
+  if (status === 'pending') {
+    return (
+      <Banner
+        isStrip
+        tone="warning"
+        icon="time-outline"
+        message={t('outcome.pending')}
+      />
+    );
+  }
+  return (
+    status === 'cancelled' && (
+      <Banner isStrip message={t('outcome.cancelled')} />
+    )
+  );
+}

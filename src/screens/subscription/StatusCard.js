@@ -1,0 +1,123 @@
+import {useTranslation} from 'react-i18next';
+import {Linking, View} from 'react-native';
+
+import {Badge, Button, Card, IconText, IconTile, Text} from '../../components';
+import {createStyles} from '../../styles';
+import {formatDate} from '../../utils/dates';
+import {STORES} from './stores';
+
+const STATUS_TONES = {
+  free: 'neutral',
+  granted: 'success',
+  grantedTrial: 'primary',
+  trial: 'primary',
+  active: 'success',
+  cancelled: 'warning',
+  grace_period: 'warning',
+  on_hold: 'error',
+  paused: 'neutral',
+  pending: 'warning',
+};
+
+function getStatus(entitlement, subscription) {
+  if (!subscription) {
+    return {free: 'free', trial: 'grantedTrial', premium: 'granted'}[
+      entitlement.tier
+    ];
+  }
+  const isRunning = ['trial', 'active'].includes(subscription.state);
+  return isRunning && !subscription.will_renew
+    ? 'cancelled'
+    : subscription.state;
+}
+
+function CoverageLine({subscription}) {
+  const {t} = useTranslation('subscription');
+  const {covered_organization_count: coveredCount, organization_limit: limit} =
+    subscription;
+  if (coveredCount === 0) {
+    return null;
+  }
+  if (!subscription.covers_organization) {
+    return (
+      <IconText icon="warning-outline" color="warning">
+        {t('coverage.excluded', {count: limit})}
+      </IconText>
+    );
+  }
+  return (
+    limit > 1 && (
+      <IconText icon="business-outline">
+        {t('coverage.usage', {coveredCount, limit})}
+      </IconText>
+    )
+  );
+}
+
+/** `subscription` is the user's own, or null if there is none or it has ended. */
+export default function StatusCard({entitlement, subscription}) {
+  const {t} = useTranslation('subscription');
+  const styles = useStyles();
+  const status = getStatus(entitlement, subscription);
+  const planId =
+    subscription?.plan ?? (entitlement.is_premium ? 'premium' : 'free');
+  const store = STORES[subscription?.store];
+  const date = subscription && formatDate(subscription.expires_at);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <IconTile
+          icon={status === 'free' ? 'leaf-outline' : 'diamond-outline'}
+          tone={STATUS_TONES[status]}
+        />
+        <View style={styles.titles}>
+          <View>
+            <Text variant="caption" color="textSecondary">
+              {t('currentPlan')}
+            </Text>
+            <Text role="heading" variant="heading">
+              {t(`plans.${planId}.name`)}
+            </Text>
+          </View>
+          {status !== 'free' && (
+            <View>
+              <Badge
+                label={t(`status.${status}.badge`)}
+                tone={STATUS_TONES[status]}
+              />
+            </View>
+          )}
+        </View>
+      </View>
+      <Text color="textSecondary">
+        {t(`status.${status}.message`, {date, store: store?.name})}
+      </Text>
+      {subscription && (
+        <>
+          <CoverageLine subscription={subscription} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon="open-outline"
+            label={t('actions.manage', {store: store.name})}
+            onPress={() => Linking.openURL(store.managementUrl)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({spacing}) => ({
+  card: {gap: spacing.md},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+}));

@@ -1,0 +1,3 @@
+import SubscriptionScreen from './SubscriptionScreen';
+
+export default [{name: 'Subscription', component: SubscriptionScreen}];
