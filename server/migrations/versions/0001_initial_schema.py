@@ -113,6 +113,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
     )
     op.create_index(
+        "ix_notices_challenge_deadline", "notices", ["challenge_deadline"], unique=False
+    )
+    op.create_index(
         op.f("ix_notices_classification_version"),
         "notices",
         ["classification_version"],
@@ -237,7 +240,7 @@ def upgrade() -> None:
         sa.Column("modality_code", sa.Integer(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=False),
-        sa.Column("next_page", sa.Integer(), nullable=False),
+        sa.Column("next_page", sa.Integer(), nullable=True),
         sa.Column("seen_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("incomplete_pass_count", sa.Integer(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
