@@ -1,9 +1,105 @@
+"""Downloads attachments from the configured portal hosts, and from no other host."""
+
+import time
+from functools import lru_cache
+from threading import BoundedSemaphore
+
+import httpx
+
+from certame.attachments.errors import AttachmentNotDownloadableError, AttachmentUnavailableError
+from certame.core.errors import NotFoundError, TooLargeError
 from certame.core.settings import Settings
+
+# PNCP accepts files of up to 30 MB.
+MAX_ATTACHMENT_BYTES = 32 * 1024 * 1024
+READ_TIMEOUT_SECONDS = 20
+TOTAL_TIMEOUT_SECONDS = 50
+MAX_REDIRECT_COUNT = 3
+MAX_CONCURRENT_DOWNLOAD_COUNT = 8
+# The app first asks what an attachment holds, then for the file or one of its entries.
+CACHED_DOWNLOAD_COUNT = 4
 
 
 class PortalAttachmentDownloader:
     def __init__(self, settings: Settings) -> None:
-        self._settings = settings
+        # Portal de Compras Públicas is absent because its file host forbids automated access.
+        self._origins = [
+            httpx.URL(settings.pncp_base_url),
+            httpx.URL(settings.compras_gov_base_url),
+        ]
+        self._headers = {"User-Agent": settings.portal_user_agent, "Accept-Encoding": "identity"}
+        self._semaphore = BoundedSemaphore(MAX_CONCURRENT_DOWNLOAD_COUNT)
+        self._fetch_cached = lru_cache(CACHED_DOWNLOAD_COUNT)(self._fetch_content)
+
+    def can_download(self, url: str) -> bool:
+        return self._resolve_url(url) is not None
 
     def download(self, url: str) -> bytes:
-        raise NotImplementedError
+        return self._fetch_cached(url)
+
+    def _resolve_url(self, url: str) -> httpx.URL | None:
+        """Return `url` with its portal's scheme and port, or None if its host is not a portal's."""
+        try:
+            parsed_url = httpx.URL(url)
+            host = parsed_url.host.removeprefix("www.")
+        except (httpx.InvalidURL, ValueError):
+            return None
+        for origin in self._origins:
+            if host == origin.host.removeprefix("www."):
+                # PNCP's links can carry an internal port that is unreachable from outside.
+                return parsed_url.copy_with(scheme=origin.scheme, port=origin.port, userinfo=b"")
+        return None
+
+    def _fetch_content(self, url: str) -> bytes:
+        deadline = time.monotonic() + TOTAL_TIMEOUT_SECONDS
+        try:
+            with (
+                self._semaphore,
+                httpx.Client(headers=self._headers, timeout=READ_TIMEOUT_SECONDS) as client,
+            ):
+                return self._follow_redirects(client, url, deadline)
+        except httpx.HTTPError as error:
+            raise AttachmentUnavailableError(f"The download failed: {error!r}.") from error
+
+    def _follow_redirects(self, client: httpx.Client, url: str, deadline: float) -> bytes:
+        for _ in range(MAX_REDIRECT_COUNT + 1):
+            _check_deadline(deadline)
+            portal_url = self._resolve_url(url)
+            if portal_url is None:
+                raise AttachmentNotDownloadableError(url)
+            with client.stream("GET", portal_url) as response:
+                if response.next_request is None:
+                    return _read_body(response, deadline)
+                url = str(response.next_request.url)
+        raise AttachmentUnavailableError(f"The portal redirected over {MAX_REDIRECT_COUNT} times.")
+
+
+def _read_body(response: httpx.Response, deadline: float) -> bytes:
+    if response.status_code in (httpx.codes.NOT_FOUND, httpx.codes.GONE):
+        raise NotFoundError("attachment", response.url.path)
+    if response.status_code != httpx.codes.OK or _is_maintenance_page(response):
+        detail = f"The portal sent no file (status {response.status_code})."
+        raise AttachmentUnavailableError(detail)
+    _check_size(int(response.headers.get("Content-Length", 0)))
+    content = bytearray()
+    for chunk in response.iter_bytes():
+        content += chunk
+        _check_size(len(content))
+        _check_deadline(deadline)
+    return bytes(content)
+
+
+def _is_maintenance_page(response: httpx.Response) -> bool:
+    is_html = response.headers.get("Content-Type", "").startswith("text/html")
+    return bool(is_html) and "Content-Disposition" not in response.headers
+
+
+def _check_size(byte_count: int) -> None:
+    if byte_count > MAX_ATTACHMENT_BYTES:
+        detail = f"The attachment exceeds the limit of {MAX_ATTACHMENT_BYTES >> 20} MB."
+        raise TooLargeError("attachment_too_large", detail)
+
+
+def _check_deadline(deadline: float) -> None:
+    if time.monotonic() > deadline:
+        raise AttachmentUnavailableError(f"The download exceeded {TOTAL_TIMEOUT_SECONDS} seconds.")

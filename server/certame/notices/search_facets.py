@@ -3,6 +3,8 @@
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
+from sqlalchemy import ColumnElement, func
+
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
 
@@ -33,8 +35,9 @@ def get_day_number(instant: datetime) -> int:
     return (instant - EPOCH).days
 
 
-def get_day_start(day_number: int) -> datetime:
-    return EPOCH + timedelta(days=day_number)
+def build_day_start(day_number: int) -> ColumnElement[datetime]:
+    # In SQL because portals send deadlines up to the year 9999, where Python's dates end.
+    return func.to_timestamp(timedelta(days=day_number).total_seconds())
 
 
 def count_value_digits(value: Decimal) -> int:

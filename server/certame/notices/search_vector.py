@@ -5,6 +5,7 @@ with a prefix instead of a weight. A GIN index stores neither positions nor weig
 answer words and two-word phrases without reading any document.
 """
 
+import re
 from collections.abc import Iterable
 from itertools import pairwise
 
@@ -22,6 +23,16 @@ POSITION_RANGE_SIZE = 1000
 ITEM_RANGE_COUNT = 15
 LEXEME_OVERHEAD_BYTES = 8
 POSITION_BYTES = 2
+
+# The first part of a compound that would otherwise be dropped as a stop word.
+COMPOUND_PREFIX_PATTERN = re.compile(
+    r"\b(no(?=.break)|para(?=.brisa|.choque|.lama|-raio|.raios)|e(?=-mail|-book|-social|-cpf|-cnpj))[- ]",
+    re.IGNORECASE,
+)
+
+
+def split_tokens(text: str) -> list[str]:
+    return normalize_tokens(COMPOUND_PREFIX_PATTERN.sub(r"\1", text))
 
 
 def build_pair_lexeme(first: str, second: str) -> str:
@@ -49,7 +60,7 @@ def build_search_vector(object_text: str, agency: str, item_descriptions: Iterab
     words: dict[str, set[int]] = {UNIVERSAL_LEXEME: set()}
     pairs: dict[str, set[int]] = {}
     for prefix, offset, text in fields:
-        tokens = normalize_tokens(text)
+        tokens = split_tokens(text)
         words.update((prefix + token, set()) for token in tokens)
         for position, pair in enumerate(pairwise(tokens), start=offset + 1):
             lexeme = prefix + build_pair_lexeme(*pair)

@@ -8,8 +8,12 @@ import re
 from dataclasses import dataclass
 from itertools import pairwise
 
-from certame.core.text import normalize_tokens
-from certame.notices.search_vector import AGENCY_PREFIX, UNIVERSAL_LEXEME, build_pair_lexeme
+from certame.notices.search_vector import (
+    AGENCY_PREFIX,
+    UNIVERSAL_LEXEME,
+    build_pair_lexeme,
+    split_tokens,
+)
 
 MAX_QUERY_LENGTH = 200
 OR_OPERATORS = frozenset({"ou", "or"})
@@ -40,7 +44,7 @@ def parse_query(text: str) -> SearchQuery:
     alternatives: list[list[Term]] = [[]]
     exclusions: list[Term] = []
     for match in TERM_PATTERN.finditer(text):
-        tokens = tuple(normalize_tokens(match["bare"] or match["quoted"]))
+        tokens = tuple(split_tokens(match["bare"] or match["quoted"]))
         if match[0].lower() in OR_OPERATORS:
             alternatives.append([])
         elif not tokens:

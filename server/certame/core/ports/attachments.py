@@ -2,5 +2,8 @@ from typing import Protocol
 
 
 class AttachmentDownloader(Protocol):
+    def can_download(self, url: str) -> bool:
+        """Return whether the server may copy the file at `url`. Other files are only linked."""
+
     def download(self, url: str) -> bytes:
         """Return the content of the notice attachment at `url`, or raise a DomainError."""

@@ -1,0 +1,46 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from certame.accounts.models import User
+from certame.core.database import (
+    Base,
+    CreatedAt,
+    NoticeKey,
+    OptionalUserKey,
+    OrganizationKey,
+    UuidKey,
+)
+
+
+class Annotation(Base):
+    __tablename__ = "annotations"
+    __table_args__ = (Index("ix_annotations_notice", "notice_id", "org_id", "created_at"),)
+
+    id: Mapped[UuidKey]
+    notice_id: Mapped[NoticeKey]
+    org_id: Mapped[OrganizationKey] = mapped_column(index=True)
+    author_id: Mapped[OptionalUserKey]
+    # The first annotation of the thread.
+    parent_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("annotations.id", ondelete="CASCADE"), index=True
+    )
+    body: Mapped[str]
+    attachment_id: Mapped[str | None]
+    # A copy, because the portal can remove the attachment.
+    attachment_title: Mapped[str | None]
+    # The PDF inside a ZIP attachment.
+    entry_name: Mapped[str | None]
+    page: Mapped[int | None]
+    # The row stays, without its content, so that its replies survive and a resend cannot revive it.
+    is_deleted: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreatedAt]
+    edited_at: Mapped[datetime | None]
+
+    author: Mapped[User | None] = relationship(lazy="joined")
+
+    @property
+    def author_name(self) -> str | None:
+        return self.author.name if self.author else None

@@ -1,0 +1,139 @@
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session, aliased
+
+from certame.annotations.models import Annotation
+from certame.annotations.schemas import (
+    AnnotationRequest,
+    AnnotationResponse,
+    AnnotationThread,
+    AnnotationThreadPage,
+)
+from certame.attachments.service import get_attachment
+from certame.core.clock import get_now
+from certame.core.errors import ConflictError, ForbiddenError, NotFoundError
+from certame.core.pagination import fetch_page
+from certame.notices.models import Notice
+from certame.notices.service import get_notice
+
+MAX_REPLY_COUNT = 100
+
+
+def list_threads(
+    session: Session, org_id: UUID, notice_id: str, cursor: str | None
+) -> AnnotationThreadPage:
+    """Return the threads of every record of the notice's tender, newest first."""
+    is_visible = _build_visibility_condition(org_id, get_notice(session, notice_id))
+    reply = aliased(Annotation)
+    has_replies = exists().where(reply.parent_id == Annotation.id, ~reply.is_deleted)
+    page = fetch_page(
+        session,
+        select(Annotation).where(
+            is_visible, Annotation.parent_id.is_(None), ~Annotation.is_deleted | has_replies
+        ),
+        sort_columns=[Annotation.created_at, Annotation.id],
+        cursor=cursor,
+        create_item=AnnotationResponse.model_validate,
+    )
+    replies = _load_replies(session, [root.id for root in page.items])
+    return AnnotationThreadPage(
+        items=[AnnotationThread(**dict(root), replies=replies[root.id]) for root in page.items],
+        next_cursor=page.next_cursor,
+        annotation_count=_count_annotations(session, is_visible),
+    )
+
+
+def create_annotation(
+    session: Session, org_id: UUID, author_id: UUID, notice_id: str, request: AnnotationRequest
+) -> Annotation:
+    """Store the annotation, or return the one that an earlier request with its id stored."""
+    notice = get_notice(session, notice_id)
+    if session.get(Annotation, request.id) is None:
+        values = request.model_dump()
+        if request.parent_id:
+            values["parent_id"] = _get_open_thread_id(session, org_id, notice, request.parent_id)
+        if request.attachment_id:
+            attachment = get_attachment(session, notice.id, request.attachment_id)
+            values["attachment_title"] = attachment.title
+        session.execute(
+            insert(Annotation)
+            .values(**values, notice_id=notice.id, org_id=org_id, author_id=author_id)
+            .on_conflict_do_nothing()
+        )
+    return _lock_own_annotation(session, org_id, author_id, request.id)
+
+
+def update_annotation(
+    session: Session, org_id: UUID, author_id: UUID, annotation_id: UUID, body: str
+) -> Annotation:
+    annotation = _lock_own_annotation(session, org_id, author_id, annotation_id)
+    if annotation.is_deleted:
+        raise NotFoundError("annotation", annotation_id)
+    if body != annotation.body:
+        annotation.body = body
+        annotation.edited_at = get_now()
+    return annotation
+
+
+def delete_annotation(session: Session, org_id: UUID, author_id: UUID, annotation_id: UUID) -> None:
+    annotation = _lock_own_annotation(session, org_id, author_id, annotation_id)
+    annotation.is_deleted = True
+    annotation.body = ""
+    annotation.attachment_id = annotation.attachment_title = annotation.entry_name = None
+    annotation.page = None
+
+
+def _build_visibility_condition(org_id: UUID, notice: Notice) -> ColumnElement[bool]:
+    group_notice_ids = select(Notice.id).where(Notice.group_id == notice.group_id)
+    return and_(Annotation.org_id == org_id, Annotation.notice_id.in_(group_notice_ids))
+
+
+def _count_annotations(session: Session, condition: ColumnElement[bool]) -> int:
+    return session.scalars(select(func.count()).where(condition, ~Annotation.is_deleted)).one()
+
+
+def _load_replies(
+    session: Session, thread_ids: list[UUID]
+) -> dict[UUID | None, list[AnnotationResponse]]:
+    replies_by_thread_id = defaultdict(list)
+    for reply in session.scalars(
+        select(Annotation)
+        .where(Annotation.parent_id.in_(thread_ids), ~Annotation.is_deleted)
+        .order_by(Annotation.created_at, Annotation.id)
+    ):
+        replies_by_thread_id[reply.parent_id].append(AnnotationResponse.model_validate(reply))
+    return replies_by_thread_id
+
+
+def _get_open_thread_id(session: Session, org_id: UUID, notice: Notice, parent_id: UUID) -> UUID:
+    """Return the id of the thread that contains `parent_id`, if it can take another reply."""
+    thread_id: UUID | None = session.scalar(
+        select(func.coalesce(Annotation.parent_id, Annotation.id)).where(
+            Annotation.id == parent_id, _build_visibility_condition(org_id, notice)
+        )
+    )
+    if thread_id is None:
+        raise NotFoundError("annotation", parent_id)
+    if _count_annotations(session, Annotation.parent_id == thread_id) >= MAX_REPLY_COUNT:
+        detail = f"Thread {thread_id} has reached the limit of {MAX_REPLY_COUNT} replies."
+        raise ConflictError("reply_limit_reached", detail)
+    return thread_id
+
+
+def _lock_own_annotation(
+    session: Session, org_id: UUID, author_id: UUID, annotation_id: UUID
+) -> Annotation:
+    annotation = session.scalar(
+        select(Annotation)
+        .where(Annotation.id == annotation_id, Annotation.org_id == org_id)
+        .with_for_update(of=Annotation, key_share=True)
+    )
+    if annotation is None:
+        raise NotFoundError("annotation", annotation_id)
+    if annotation.author_id != author_id:
+        detail = f"Annotation {annotation_id} has another author."
+        raise ForbiddenError("not_annotation_author", detail)
+    return annotation

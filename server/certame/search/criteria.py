@@ -1,0 +1,104 @@
+"""Translates the text and filters of a search into SQL conditions."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+
+from sqlalchemy import ColumnElement, cast, false, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.orm import aliased
+
+from certame.core.clock import BRASILIA_TIMEZONE
+from certame.core.errors import InvalidInputError
+from certame.notices.models import Notice
+from certame.notices.search_facets import count_value_digits
+from certame.search.control_numbers import find_control_number
+from certame.search.query import MAX_QUERY_LENGTH, build_tsquery, parse_query
+from certame.search.schemas import NoticeFilters
+
+MAX_VALUE_DIGIT_COUNT = 20
+
+Condition = ColumnElement[bool]
+
+
+@dataclass(frozen=True)
+class SearchCriteria:
+    # Conditions that an index answers.
+    index_conditions: tuple[Condition, ...]
+    # Conditions that are checked on each row that the indexes return.
+    row_conditions: tuple[Condition, ...]
+
+
+def build_criteria(filters: NoticeFilters) -> SearchCriteria:
+    if len(filters.q) > MAX_QUERY_LENGTH:
+        detail = f"q has {len(filters.q)} characters; the limit is {MAX_QUERY_LENGTH}."
+        raise InvalidInputError("query_too_long", detail)
+    # A control number names one tender, so filters left from an earlier search must not hide it.
+    if control_number := find_control_number(filters.q):
+        record = aliased(Notice)
+        group_id = select(record.group_id).where(record.id == control_number).scalar_subquery()
+        return SearchCriteria((Notice.group_id == group_id,), (Notice.is_listed.expression,))
+    return SearchCriteria(
+        index_conditions=(
+            *_build_text_conditions(filters.q),
+            *_build_facet_conditions(filters),
+            *build_deadline_conditions(filters),
+        ),
+        row_conditions=(Notice.is_listed.expression, *_build_value_conditions(filters)),
+    )
+
+
+def build_facet_condition(name: str, values: Iterable[object]) -> Condition:
+    return Notice.search_facets.bool_op("&&")([f"{name}:{value}" for value in values])
+
+
+def build_deadline_conditions(filters: NoticeFilters) -> list[Condition]:
+    conditions = []
+    if filters.deadline_from:
+        conditions.append(Notice.proposal_deadline >= _get_midnight(filters.deadline_from))
+    if filters.deadline_to:
+        next_day = filters.deadline_to + timedelta(days=1)
+        conditions.append(Notice.proposal_deadline < _get_midnight(next_day))
+    return conditions
+
+
+def _get_midnight(day: date) -> datetime:
+    return datetime.combine(day, time.min, BRASILIA_TIMEZONE)
+
+
+def _build_text_conditions(text: str) -> list[Condition]:
+    if not text:
+        return []
+    tsquery = build_tsquery(parse_query(text), includes_agency=True)
+    return [Notice.search_vector.bool_op("@@")(cast(tsquery, TSQUERY)) if tsquery else false()]
+
+
+def _build_facet_conditions(filters: NoticeFilters) -> list[Condition]:
+    values_by_facet: dict[str, Iterable[object]] = {
+        "uf": filters.uf,
+        "modality": filters.modality,
+        "portal": filters.portal,
+        "status": filters.status,
+    }
+    if filters.is_small_business_only:
+        values_by_facet["small_business"] = [1]
+    if filters.is_price_registration is not None:
+        values_by_facet["price_registration"] = [int(filters.is_price_registration)]
+    if filters.min_value or filters.max_value:
+        max_digit_count = (
+            count_value_digits(filters.max_value) if filters.max_value else MAX_VALUE_DIGIT_COUNT
+        )
+        min_digit_count = count_value_digits(filters.min_value) if filters.min_value else 1
+        values_by_facet["value_digits"] = range(min_digit_count, max_digit_count + 1)
+    return [
+        build_facet_condition(name, values) for name, values in values_by_facet.items() if values
+    ]
+
+
+def _build_value_conditions(filters: NoticeFilters) -> list[Condition]:
+    conditions = []
+    if filters.min_value is not None:
+        conditions.append(Notice.estimated_value >= filters.min_value)
+    if filters.max_value is not None:
+        conditions.append(Notice.estimated_value <= filters.max_value)
+    return conditions

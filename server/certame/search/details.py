@@ -1,0 +1,66 @@
+"""Reads one notice with its history, and its items."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.core.pagination import Page, fetch_page
+from certame.core.ports.attachments import AttachmentDownloader
+from certame.notices.models import Notice, NoticeEvent, NoticeItem
+from certame.notices.schemas import Attachment
+from certame.notices.service import get_notice
+from certame.search.schemas import (
+    DuplicateNotice,
+    NoticeAttachment,
+    NoticeDetail,
+    NoticeEventResponse,
+    NoticeFields,
+    NoticeItemResponse,
+)
+
+MAX_EVENT_COUNT = 200
+MAX_DUPLICATE_COUNT = 20
+
+
+def load_notice_detail(
+    session: Session, downloader: AttachmentDownloader, notice_id: str
+) -> NoticeDetail:
+    notice = get_notice(session, notice_id)
+    latest_events = session.scalars(
+        select(NoticeEvent)
+        .where(NoticeEvent.notice_id == notice.id)
+        .order_by(NoticeEvent.at.desc(), NoticeEvent.type.desc())
+        .limit(MAX_EVENT_COUNT)
+    ).all()
+    duplicates = session.execute(
+        select(Notice.id, Notice.portal, Notice.status)
+        .where(Notice.group_id == notice.group_id, Notice.id != notice.id)
+        .order_by(Notice.is_listed.desc(), Notice.id)
+        .limit(MAX_DUPLICATE_COUNT)
+    )
+    return NoticeDetail(
+        **dict(NoticeFields.model_validate(notice)),
+        attachments=[_build_attachment(downloader, values) for values in notice.attachments],
+        events=[NoticeEventResponse.model_validate(event) for event in reversed(latest_events)],
+        duplicates=[DuplicateNotice.model_validate(row) for row in duplicates],
+    )
+
+
+def list_items(
+    session: Session, notice_id: str, cursor: str | None, limit: int
+) -> Page[NoticeItemResponse]:
+    notice = get_notice(session, notice_id)
+    return fetch_page(
+        session,
+        select(NoticeItem).where(NoticeItem.notice_id == notice.id),
+        sort_columns=[NoticeItem.number],
+        is_descending=False,
+        cursor=cursor,
+        limit=limit,
+        create_item=NoticeItemResponse.model_validate,
+    )
+
+
+def _build_attachment(downloader: AttachmentDownloader, values: object) -> NoticeAttachment:
+    attachment = Attachment.model_validate(values)
+    is_downloadable = attachment.url is not None and downloader.can_download(attachment.url)
+    return NoticeAttachment(**dict(attachment), is_downloadable=is_downloadable)

@@ -1,0 +1,98 @@
+from dataclasses import replace
+from datetime import datetime
+
+from pydantic import AwareDatetime, NonNegativeInt
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.core.clock import get_now
+from certame.core.pagination import Page, decode_cursor, encode_cursor
+from certame.core.schemas import InstantInput, NoticeId
+from certame.notices.modalities import MODALITY_LABELS
+from certame.notices.models import Notice
+from certame.notices.portals import PORTAL_NAMES
+from certame.search.criteria import SearchCriteria, build_criteria, build_deadline_conditions
+from certame.search.query import parse_query
+from certame.search.results import build_results
+from certame.search.scan import NoticeScan, SortKey, count_matches, fetch_sort_keys
+from certame.search.schemas import (
+    ModalityOption,
+    NoticeCount,
+    NoticeFilters,
+    NoticeSearchRequest,
+    SearchFilterOptions,
+    SearchOrder,
+    SearchResult,
+)
+
+MAX_COUNT = 1000
+# The filter lists these first.
+FREQUENT_MODALITY_CODES = (6, 8, 4, 12, 9, 7, 5)
+# When the first page was read, the index of the scan in progress, and its last sort key.
+CURSOR_TYPES = (InstantInput, NonNegativeInt, AwareDatetime, NoticeId)
+
+
+def search_notices(session: Session, request: NoticeSearchRequest) -> Page[SearchResult]:
+    page = find_notice_ids(session, request)
+    notices = session.scalars(select(Notice).where(Notice.id.in_(page.items)))
+    ordered_notices = sorted(notices, key=lambda notice: page.items.index(notice.id))
+    results = build_results(session, ordered_notices, parse_query(request.q))
+    return Page(items=results, next_cursor=page.next_cursor)
+
+
+def find_notice_ids(session: Session, request: NoticeSearchRequest) -> Page[str]:
+    started_at, first_scan_index, last_key = get_now(), 0, None
+    if request.cursor:
+        started_at, first_scan_index, *key_values = decode_cursor(request.cursor, CURSOR_TYPES)
+        last_key = SortKey(*key_values)
+    scans = _build_scans(request, started_at)
+
+    # One more than the page shows whether a next page exists.
+    matches: list[tuple[int, SortKey]] = []
+    for scan_index in range(first_scan_index, len(scans)):
+        limit = request.limit + 1 - len(matches)
+        keys = fetch_sort_keys(session, scans[scan_index], last_key, limit)
+        matches += [(scan_index, key) for key in keys]
+        if len(matches) > request.limit:
+            break
+        last_key = None
+
+    next_cursor = None
+    if len(matches) > request.limit:
+        scan_index, key = matches[request.limit - 1]
+        next_cursor = encode_cursor([started_at, scan_index, *key])
+    notice_ids = [key.notice_id for _, key in matches[: request.limit]]
+    return Page(items=notice_ids, next_cursor=next_cursor)
+
+
+def count_notices(session: Session, filters: NoticeFilters) -> NoticeCount:
+    count = count_matches(session, _build_newest_scan(build_criteria(filters)), MAX_COUNT + 1)
+    return NoticeCount(count=min(count, MAX_COUNT), is_capped=count > MAX_COUNT)
+
+
+def build_filter_options() -> SearchFilterOptions:
+    codes = dict.fromkeys([*FREQUENT_MODALITY_CODES, *MODALITY_LABELS])
+    modalities = [ModalityOption(code=code, label=MODALITY_LABELS[code]) for code in codes]
+    return SearchFilterOptions(modalities=modalities, portals=list(PORTAL_NAMES))
+
+
+def _build_scans(request: NoticeSearchRequest, started_at: datetime) -> list[NoticeScan]:
+    """Return the scans whose matches, one scan after the other, are the results in order."""
+    criteria = build_criteria(request)
+    if request.order is SearchOrder.NEWEST:
+        return [_build_newest_scan(criteria)]
+    # With the current time instead of `started_at`, a notice whose deadline passed between two
+    # pages would be listed by both scans.
+    is_upcoming = Notice.proposal_deadline > started_at
+    upcoming_scan = NoticeScan(
+        criteria,
+        Notice.proposal_deadline,
+        is_descending=False,
+        date_conditions=(is_upcoming, *build_deadline_conditions(request)),
+    )
+    other_conditions = (*criteria.row_conditions, is_upcoming.is_not(True))
+    return [upcoming_scan, _build_newest_scan(replace(criteria, row_conditions=other_conditions))]
+
+
+def _build_newest_scan(criteria: SearchCriteria) -> NoticeScan:
+    return NoticeScan(criteria, Notice.published_at, is_descending=True)

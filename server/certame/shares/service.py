@@ -1,0 +1,75 @@
+from uuid import UUID, uuid5
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session, joinedload
+
+from certame.accounts.models import User
+from certame.alerts.drafts import build_share_draft
+from certame.alerts.service import create_alerts
+from certame.core.errors import NotFoundError
+from certame.core.pagination import Page, fetch_page
+from certame.notices.service import get_notice
+from certame.organizations.models import Member, MemberStatus
+from certame.shares.models import Share
+from certame.shares.schemas import ShareRequest, ShareResponse
+
+
+def share_notice(
+    session: Session, org_id: UUID, sender_id: UUID, notice_id: str, request: ShareRequest
+) -> None:
+    """Give each recipient a share and an alert, once per `request.request_id`."""
+    notice = get_notice(session, notice_id)
+    _check_recipients(session, org_id, request.to_users)
+    rows = [
+        {
+            "id": uuid5(request.request_id, f"{org_id}:{notice.id}:{user_id}"),
+            "notice_id": notice.id,
+            "org_id": org_id,
+            "from_user": sender_id,
+            "to_user": user_id,
+            "message": request.message,
+        }
+        for user_id in sorted(set(request.to_users))
+    ]
+    statement = insert(Share).on_conflict_do_nothing().returning(Share.id, Share.to_user)
+    sender_name = session.get_one(User, sender_id).name
+    drafts = [
+        build_share_draft(
+            org_id=org_id,
+            share_id=share_id,
+            to_user_id=user_id,
+            sender_name=sender_name,
+            notice_id=notice.id,
+            notice_title=notice.title,
+            message=request.message,
+        )
+        for share_id, user_id in session.execute(statement, rows)
+    ]
+    create_alerts(session, drafts)
+
+
+def list_received_shares(
+    session: Session, org_id: UUID, user_id: UUID, cursor: str | None
+) -> Page[ShareResponse]:
+    return fetch_page(
+        session,
+        select(Share)
+        .where(Share.org_id == org_id, Share.to_user == user_id)
+        .options(joinedload(Share.notice, innerjoin=True), joinedload(Share.sender)),
+        sort_columns=[Share.created_at, Share.id],
+        cursor=cursor,
+        create_item=ShareResponse.model_validate,
+    )
+
+
+def _check_recipients(session: Session, org_id: UUID, user_ids: list[UUID]) -> None:
+    member_user_ids = session.scalars(
+        select(Member.user_id).where(
+            Member.org_id == org_id,
+            Member.status == MemberStatus.ACTIVE,
+            Member.user_id.in_(user_ids),
+        )
+    )
+    if unknown_user_ids := set(user_ids).difference(member_user_ids):
+        raise NotFoundError("member", min(unknown_user_ids))

@@ -1,0 +1,143 @@
+"""The downloader against two HTTP servers on loopback: a portal, and a host that is not one."""
+
+from contextlib import contextmanager
+from http.server import BaseHTTPRequestHandler, HTTPServer
+from threading import Thread
+
+import pytest
+
+from certame.attachments import downloader as downloader_module
+from certame.attachments.downloader import PortalAttachmentDownloader
+from certame.core.errors import DomainError
+
+PDF_CONTENT = b"%PDF-1.7 edital"
+
+
+class MockHandler(BaseHTTPRequestHandler):
+    def do_GET(self):
+        self.server.requested_paths.append(self.path)
+        status, headers, body = self.server.responses.get(self.path, (200, {}, PDF_CONTENT))
+        if status is None:
+            return
+        self.send_response_only(status)
+        for name, value in headers.items():
+            self.send_header(name, value)
+        self.end_headers()
+        self.wfile.write(body)
+
+
+@contextmanager
+def run_server(host_name):
+    with HTTPServer(("127.0.0.1", 0), MockHandler) as server:
+        server.url = f"http://{host_name}:{server.server_port}"
+        server.responses = {}
+        server.requested_paths = []
+        Thread(target=server.serve_forever, args=(0.01,)).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()
+
+
+@pytest.fixture
+def portal():
+    with run_server("127.0.0.1") as server:
+        yield server
+
+
+@pytest.fixture
+def other_host():
+    with run_server("localhost") as server:
+        yield server
+
+
+@pytest.fixture
+def downloader(settings, portal, other_host):
+    base_urls = {"pncp_base_url": portal.url, "pcp_base_url": other_host.url}
+    return PortalAttachmentDownloader(settings.model_copy(update=base_urls))
+
+
+def get_error_code(downloader, url):
+    with pytest.raises(DomainError) as error:
+        downloader.download(url)
+    return error.value.code
+
+
+def test_file_is_downloaded_once_for_consecutive_requests(downloader, portal):
+    contents = [downloader.download(f"{portal.url}/1") for _ in range(2)]
+
+    assert contents == [PDF_CONTENT, PDF_CONTENT]
+    assert portal.requested_paths == ["/1"]
+
+
+def test_attachment_url_drops_internal_port(downloader, portal, other_host):
+    downloader.download(f"http://127.0.0.1:{other_host.server_port}/arquivos/1")
+
+    assert (portal.requested_paths, other_host.requested_paths) == (["/arquivos/1"], [])
+
+
+def test_other_host_is_linked_and_never_contacted(downloader, other_host):
+    url = f"{other_host.url}/1"
+
+    assert not downloader.can_download(url)
+    assert get_error_code(downloader, url) == "attachment_not_downloadable"
+    assert other_host.requested_paths == []
+
+
+@pytest.mark.parametrize(
+    "url", ["", "string", "/arquivos/1", "http://", "http://[", "http://xn--/"]
+)
+def test_malformed_url_cannot_be_downloaded(downloader, url):
+    assert not downloader.can_download(url)
+
+
+def test_redirect_within_the_portal_is_followed(downloader, portal):
+    portal.responses["/1"] = (302, {"Location": "/2"}, b"")
+
+    assert downloader.download(f"{portal.url}/1") == PDF_CONTENT
+
+
+def test_redirect_to_another_host_is_not_followed(downloader, portal, other_host):
+    portal.responses["/1"] = (302, {"Location": f"{other_host.url}/2"}, b"")
+
+    assert get_error_code(downloader, f"{portal.url}/1") == "attachment_not_downloadable"
+    assert other_host.requested_paths == []
+
+
+@pytest.mark.parametrize(
+    ("response", "code"),
+    [
+        ((404, {}, b""), "attachment_not_found"),
+        ((503, {}, b""), "attachment_unavailable"),
+        ((None, {}, b""), "attachment_unavailable"),
+        ((302, {"Location": "/1"}, b""), "attachment_unavailable"),
+        ((200, {"Content-Type": "text/html"}, b"<p>Em manutencao"), "attachment_unavailable"),
+        ((200, {"Content-Length": "500"}, PDF_CONTENT), "attachment_unavailable"),
+        ((200, {"Content-Length": "40000000"}, b""), "attachment_too_large"),
+    ],
+    ids=["removed", "outage", "disconnect", "redirect loop", "maintenance", "truncated", "large"],
+)
+def test_portal_failure_has_an_error_code(downloader, portal, response, code):
+    portal.responses["/1"] = response
+
+    assert get_error_code(downloader, f"{portal.url}/1") == code
+
+
+def test_failure_is_not_cached(downloader, portal):
+    portal.responses["/1"] = (503, {}, b"")
+    get_error_code(downloader, f"{portal.url}/1")
+    portal.responses.clear()
+
+    assert downloader.download(f"{portal.url}/1") == PDF_CONTENT
+
+
+def test_body_without_declared_length_is_limited(downloader, portal, monkeypatch):
+    monkeypatch.setattr(downloader_module, "MAX_ATTACHMENT_BYTES", 10)
+
+    assert get_error_code(downloader, f"{portal.url}/1") == "attachment_too_large"
+
+
+def test_download_stops_at_the_total_timeout(downloader, portal, monkeypatch):
+    monkeypatch.setattr(downloader_module, "TOTAL_TIMEOUT_SECONDS", -1)
+
+    assert get_error_code(downloader, f"{portal.url}/1") == "attachment_unavailable"

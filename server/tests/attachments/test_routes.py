@@ -1,0 +1,100 @@
+import pytest
+
+from certame.attachments.errors import AttachmentUnavailableError
+from dev.fakes.attachments import build_zip
+from tests.notice_factories import create_notice
+
+PDF_CONTENT = b"%PDF-1.7 edital"
+FILE_URL = "https://portal.example/arquivos/1"
+NOTICE_PATH = "/notices/46634101000115-1-000116/2027"
+PATH = f"{NOTICE_PATH}/attachments/1"
+
+
+@pytest.fixture
+def create_attachment(session, services):
+    def store_attachment(content=PDF_CONTENT, title="EDITAL", url=FILE_URL):
+        attachment = {"id": "1", "title": title, "type": "Edital", "url": url, "published_at": None}
+        create_notice(session, id=NOTICE_PATH.removeprefix("/notices/"), attachments=[attachment])
+        services.attachment_downloader.files[url] = content
+
+    return store_attachment
+
+
+def test_pdf_is_served_with_its_type_and_name(client, viewer, create_attachment):
+    create_attachment(title="Pregão 10/2027\r\n")
+
+    response = client.get(f"{PATH}/file", headers=viewer.headers)
+
+    assert response.content == PDF_CONTENT
+    assert response.headers["Content-Type"] == "application/pdf"
+    assert response.headers["Content-Disposition"] == (
+        "attachment; filename*=UTF-8''Preg%C3%A3o%2010-2027.pdf"
+    )
+
+
+@pytest.mark.parametrize("title", ["edital", "edital.pdf"])
+def test_zip_attachment_is_not_opened_as_pdf(client, viewer, create_attachment, title):
+    create_attachment(build_zip({"Anexos/Termo": PDF_CONTENT}), title)
+
+    contents = client.get(PATH, headers=viewer.headers).json()
+
+    assert contents["file"]["media_type"] == "application/zip"
+    assert contents["file"]["file_name"] == "edital.zip"
+    assert contents["entries"] == [
+        {
+            "entry_name": "Anexos/Termo",
+            "file_name": "Termo.pdf",
+            "media_type": "application/pdf",
+            "size_bytes": 15,
+        }
+    ]
+
+
+def test_entry_of_a_zip_is_served_alone(client, viewer, create_attachment):
+    create_attachment(build_zip({"a.txt": b"a", "Anexos/Termo.pdf": PDF_CONTENT}))
+
+    response = client.get(f"{PATH}/file?entry_name=Anexos/Termo.pdf", headers=viewer.headers)
+
+    assert response.content == PDF_CONTENT
+
+
+def test_file_of_unknown_type_keeps_its_name(client, viewer, create_attachment):
+    create_attachment(b"<script></script>", "planilha.csv")
+
+    file = client.get(PATH, headers=viewer.headers).json()["file"]
+
+    assert (file["file_name"], file["media_type"]) == ("planilha.csv", "application/octet-stream")
+
+
+@pytest.mark.parametrize(
+    ("path", "code"),
+    [
+        (f"{NOTICE_PATH}/attachments/2", "attachment_not_found"),
+        (f"{PATH}/file?entry_name=a.pdf", "archive_entry_not_found"),
+    ],
+)
+def test_unknown_file_is_not_found(client, viewer, create_attachment, path, code):
+    create_attachment()
+
+    response = client.get(path, headers=viewer.headers)
+
+    assert (response.status_code, response.json()["code"]) == (404, code)
+
+
+@pytest.mark.parametrize("url", [None, "https://portaldecompraspublicas.example/1"])
+def test_linked_file_is_not_copied(client, viewer, create_attachment, url):
+    create_attachment(url=url)
+
+    [attachment] = client.get(NOTICE_PATH, headers=viewer.headers).json()["attachments"]
+    response = client.get(f"{PATH}/file", headers=viewer.headers)
+
+    assert (attachment["url"], attachment["is_downloadable"]) == (url, False)
+    assert response.json()["code"] == "attachment_not_downloadable"
+
+
+def test_portal_outage_is_reported_as_unavailable(client, viewer, create_attachment):
+    create_attachment(AttachmentUnavailableError("The portal sent no file (status 502)."))
+
+    response = client.get(PATH, headers=viewer.headers)
+
+    assert (response.status_code, response.json()["code"]) == (503, "attachment_unavailable")

@@ -1,0 +1,117 @@
+from datetime import datetime
+from decimal import Decimal
+
+import pytest
+
+from certame.notices.models import NoticeStatus, SmallBusinessBenefit
+from tests.notice_factories import create_notice
+
+
+@pytest.mark.parametrize(
+    ("params", "column", "matching_value", "other_value"),
+    [
+        ({"uf": ["mg", "RJ"]}, "uf", "MG", "SP"),
+        ({"modality": [8, 9]}, "modality_code", 8, 6),
+        ({"portal": "Licitações-e"}, "portal", "Licitações-e", "PNCP"),
+        ({"min_value": "5000"}, "estimated_value", Decimal("5000"), Decimal("4999.99")),
+        ({"min_value": "5000"}, "estimated_value", Decimal("3E+12"), None),
+        ({"max_value": "5000"}, "estimated_value", Decimal("5000"), Decimal("5000.01")),
+        ({"max_value": "5000"}, "estimated_value", Decimal("0.50"), None),
+        (
+            {"is_small_business_only": True},
+            "small_business_benefit",
+            SmallBusinessBenefit.PARTIAL,
+            None,
+        ),
+        ({"is_price_registration": True}, "is_price_registration", True, False),
+        ({"is_price_registration": False}, "is_price_registration", False, True),
+    ],
+)
+def test_filter_keeps_only_matching_notices(
+    session, search_ids, params, column, matching_value, other_value
+):
+    create_notice(session, id="expected", **{column: matching_value})
+    create_notice(session, **{column: other_value})
+
+    assert search_ids("limpeza", **params) == ["expected"]
+
+
+@pytest.mark.parametrize("status", list(NoticeStatus))
+def test_every_status_can_be_filtered(session, search_ids, status):
+    for notice_status in NoticeStatus:
+        create_notice(session, id=notice_status.value, status=notice_status)
+
+    assert search_ids(status=status.value) == [status.value]
+
+
+def test_every_status_is_listed_without_a_filter(session, search_ids):
+    for status in NoticeStatus:
+        create_notice(session, status=status)
+
+    assert len(search_ids("limpeza")) == 6
+
+
+def test_filter_follows_a_change_of_status(session, search_ids):
+    notice = create_notice(session, id="a")
+    notice.status = NoticeStatus.REVOKED
+
+    assert (search_ids(status="open"), search_ids(status="revoked")) == ([], ["a"])
+
+
+def test_deadline_range_covers_whole_brasilia_days(session, search_ids):
+    for local_time in ("03-09T23:59", "03-10T00:00", "03-11T23:59", "03-12T00:00"):
+        deadline = datetime.fromisoformat(f"2027-{local_time}-03:00")
+        create_notice(session, id=local_time, proposal_deadline=deadline)
+
+    notice_ids = search_ids(deadline_from="2027-03-10", deadline_to="2027-03-11")
+
+    assert sorted(notice_ids) == ["03-10T00:00", "03-11T23:59"]
+
+
+@pytest.mark.parametrize(
+    "params",
+    [
+        {"uf": "São Paulo"},
+        {"status": "aberta"},
+        {"min_value": "-1"},
+        {"max_value": "1e400"},
+        {"modality": 10**20},
+        {"deadline_to": "9999-12-31"},
+        {"portal": "a\x00"},
+        {"limit": 101},
+        {"min_value": "2", "max_value": "1"},
+        {"deadline_from": "2027-03-02", "deadline_to": "2027-03-01"},
+    ],
+)
+def test_invalid_filter_is_refused_with_its_name(client, viewer, params):
+    response = client.get("/notices", params=params, headers=viewer.headers)
+
+    assert response.status_code == 422
+    assert next(iter(params)) in response.json()["detail"]
+
+
+def test_count_applies_text_and_filters(session, client, viewer):
+    for uf in ("SP", "SP", "MG"):
+        create_notice(session, uf=uf)
+    create_notice(session, object="Pneus")
+
+    response = client.get("/notices/count?q=limpeza&uf=SP", headers=viewer.headers)
+
+    assert response.json() == {"count": 2, "is_capped": False}
+
+
+def test_count_stops_at_the_cap(session, client, viewer, monkeypatch):
+    monkeypatch.setattr("certame.search.service.MAX_COUNT", 2)
+    for _ in range(3):
+        create_notice(session)
+
+    response = client.get("/notices/count", headers=viewer.headers)
+
+    assert response.json() == {"count": 2, "is_capped": True}
+
+
+def test_filter_options_name_modalities_and_portals(client, viewer):
+    options = client.get("/notices/filter-options", headers=viewer.headers).json()
+
+    assert options["modalities"][0] == {"code": 6, "label": "Pregão eletrônico"}
+    assert "Compras.gov.br" in options["portals"]

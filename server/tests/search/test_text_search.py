@@ -1,0 +1,155 @@
+import pytest
+from sqlalchemy import cast, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from certame.notices.models import Notice, NoticeStatus
+from certame.search.query import build_keyword_tsquery
+from tests.notice_factories import create_notice
+
+CONTROL_NUMBER = "46634101000115-1-000116/2027"
+
+
+@pytest.mark.parametrize(
+    ("query_text", "object_text"),
+    [
+        ("pneu", "AQUISIÇÃO DE PNEUS"),
+        ("LICITACOES", "Assessoria em licitação"),
+        ("papéis", "Papel sulfite"),
+        ("camara", "Pneus/câmaras de ar"),
+        ("ar-condicionado", "Manutenção de ar condicionado"),
+        ("ar condicionado", "Aparelhos de ar-condicionado"),
+        ("microondas", "Forno de micro-ondas"),
+        ("micro-ondas", "Forno microondas"),
+        ("micro ondas", "Forno microondas"),
+        ("microonibus", "Locação de micro-ônibus"),
+        ("moto-serra", "Peças para motosserras"),
+        ("diesel s10", "Óleo diesel S-10"),
+        ("nobreak", "Baterias para no-break"),
+        ("no-break", "Aquisição de nobreaks"),
+        ('"material limpeza"', "Materiais de limpeza"),
+    ],
+)
+def test_spelling_variants_find_the_notice(session, search_ids, query_text, object_text):
+    create_notice(session, id="expected", object=object_text)
+    create_notice(session, object="Reforma de escola")
+
+    assert search_ids(query_text) == ["expected"]
+
+
+@pytest.mark.parametrize(
+    ("query_text", "object_text"),
+    [
+        ("porta", "Serviços de portaria"),
+        ("sal", "Reforma de sala"),
+        ("calça", "Balde c/ alça"),
+        ("102027", "Edital 10/2027"),
+        ('"papel toalha"', "Papel sulfite e toalha de mesa"),
+        ("pneu -recapagem", "Recapagem de pneus"),
+        ("de para", "Pneus para a frota de ônibus"),
+    ],
+)
+def test_different_words_do_not_find_the_notice(session, search_ids, query_text, object_text):
+    create_notice(session, object=object_text)
+
+    assert search_ids(query_text) == []
+
+
+def test_words_may_be_spread_over_object_items_and_agency(session, search_ids):
+    create_notice(session, ["Detergente"], id="a", object="Limpeza", agency="Município de Jaú")
+
+    assert search_ids("limpeza detergente jau") == ["a"]
+
+
+def test_rule_keyword_does_not_cover_the_agency(session):
+    create_notice(session, id="agency", object="Pneus", agency="Fundo de Saúde")
+    create_notice(session, ["Cartão de saúde"], id="item", object="Impressos")
+    tsquery = cast(build_keyword_tsquery("saúde"), TSQUERY)
+
+    notice_ids = session.scalars(select(Notice.id).where(Notice.search_vector.op("@@")(tsquery)))
+
+    assert list(notice_ids) == ["item"]
+
+
+@pytest.mark.parametrize("phrase", ['"branco pano"', '"papel toalha azul"'])
+def test_phrase_does_not_span_two_items(session, search_ids, phrase):
+    create_notice(session, ["Papel toalha branco", "Pano toalha azul"])
+
+    assert search_ids(phrase) == []
+
+
+def test_phrase_is_found_in_the_last_of_thousands_of_similar_items(session, search):
+    descriptions = [f"Parafuso sextavado em aço carbono polido, modelo {n}" for n in range(3000)]
+    create_notice(session, [*descriptions, "Parafuso sextavado zincado"])
+
+    [result] = search('"parafuso sextavado zincado"')["items"]
+
+    assert result["snippet"]["item_number"] == 3001
+
+
+def test_oversized_document_keeps_the_words_of_its_last_item(session, search_ids):
+    descriptions = [" ".join(f"ref{item}x{n}" for n in range(100)) for item in range(400)]
+    create_notice(session, [*descriptions, "Estetoscópio"], id="large")
+
+    assert search_ids("estetoscópio") == ["large"]
+
+
+def test_exclusion_alone_lists_the_other_notices(session, search_ids):
+    create_notice(session, object="Pneus")
+    create_notice(session, id="other", object="Papel")
+
+    assert search_ids("-pneu") == ["other"]
+
+
+@pytest.mark.parametrize(
+    "pasted_text",
+    [
+        CONTROL_NUMBER,
+        f" Id contratação PNCP: {CONTROL_NUMBER}\n",
+        "46634101000115-1-116/2027",
+        "https://pncp.gov.br/app/editais/46634101000115/2027/116",
+        "pncp.gov.br/app/editais/46634101000115/2027/116?pagina=1",
+        "https://pncp.gov.br/pncp-api/v1/orgaos/46634101000115/compras/2027/116/arquivos/1",
+        "certame://notices/46634101000115-1-000116%2F2027",
+    ],
+)
+def test_pasted_reference_finds_its_notice(session, search_ids, pasted_text):
+    create_notice(session, id=CONTROL_NUMBER)
+    create_notice(session, id="46634101000115-1-000117/2027")
+
+    assert search_ids(pasted_text) == [CONTROL_NUMBER]
+
+
+def test_control_number_ignores_the_filters(session, search_ids):
+    create_notice(session, id=CONTROL_NUMBER, status=NoticeStatus.CLOSED)
+
+    assert search_ids(CONTROL_NUMBER, status="open", uf="RJ") == [CONTROL_NUMBER]
+
+
+@pytest.mark.parametrize("query_text", ["", "limpeza", CONTROL_NUMBER])
+def test_duplicate_group_is_found_as_its_listed_record(session, search_ids, query_text):
+    create_notice(session, id="listed")
+    create_notice(session, id=CONTROL_NUMBER, group_id="listed", is_listed=False)
+
+    assert search_ids(query_text) == ["listed"]
+
+
+@pytest.mark.parametrize("query_text", ["pneu\x00", "pneu & | ! ( :*", "'pneu';--", "pneu 😀"])
+def test_symbols_are_ignored(session, search_ids, query_text):
+    create_notice(session, ["Pneus"], id="a")
+
+    assert search_ids(query_text) == ["a"]
+
+
+def test_query_of_200_characters_is_accepted(search_ids):
+    assert search_ids("x" * 200) == []
+
+
+@pytest.mark.parametrize("path", ["/notices", "/notices/count"])
+def test_query_over_200_characters_is_refused(client, viewer, path):
+    response = client.get(path, params={"q": "x" * 201}, headers=viewer.headers)
+
+    assert response.status_code == 422
+    assert response.json() == {
+        "code": "query_too_long",
+        "detail": "q has 201 characters; the limit is 200.",
+    }
