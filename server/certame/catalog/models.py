@@ -1,15 +1,28 @@
-from sqlalchemy import CHAR
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CHAR, Index
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from certame.core.database import Base, OrganizationKey, UuidKey
+from certame.reference.lookup import build_lookup_text, fold_words
+
+MAX_NAME_LENGTH = 200
 
 
 class CatalogItem(Base):
     __tablename__ = "catalog_items"
+    __table_args__ = (Index("ix_catalog_items_name", "org_id", "sort_name", "id"),)
 
     id: Mapped[UuidKey]
-    org_id: Mapped[OrganizationKey] = mapped_column(index=True)
+    org_id: Mapped[OrganizationKey]
     name: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     unit: Mapped[str] = mapped_column(default="")
     cnae: Mapped[str | None] = mapped_column(CHAR(7))
+    sort_name: Mapped[str]
+    lookup_text: Mapped[str] = mapped_column(deferred=True)
+
+    @validates("name", "description")
+    def update_derived_columns(self, key: str, value: str) -> str:
+        texts = {"name": self.name or "", "description": self.description or "", key: value}
+        self.sort_name = fold_words(texts["name"])[:MAX_NAME_LENGTH]
+        self.lookup_text = build_lookup_text(" ".join(texts.values()))
+        return value

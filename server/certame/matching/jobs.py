@@ -1,6 +1,43 @@
-from certame.core.jobs import Job
+from functools import partial
+
+import structlog
+from sqlalchemy import select
+
+from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
+from certame.matching.service import match_pending_notices, run_requested_rescore
+from certame.matching.store import expire_matches
+from certame.organizations.models import Organization
+
+logger = structlog.get_logger()
 
 
 def create_jobs(services: Services) -> list[Job]:
-    return []
+    return [
+        Job("match_notices", 1, partial(match_notices, services)),
+        Job("rescore_organizations", 5, partial(rescore_organizations, services)),
+        Job("expire_matches", 24 * 3600, partial(expire_all_matches, services)),
+    ]
+
+
+def match_notices(services: Services) -> None:
+    process_batches(services.session_factory, partial(match_pending_notices, ai=services.ai))
+
+
+def rescore_organizations(services: Services) -> None:
+    with services.session_factory() as session:
+        org_ids = session.scalars(
+            select(Organization.id).where(Organization.is_rescore_pending)
+        ).all()
+    for org_id in org_ids:
+        try:
+            with services.session_factory.begin() as session:
+                run_requested_rescore(session, services.ai, org_id)
+        # One organization's failure must not stop the others. Its request stays pending.
+        except Exception:
+            logger.exception("rescore_failed", org_id=str(org_id))
+
+
+def expire_all_matches(services: Services) -> None:
+    with services.session_factory.begin() as session:
+        expire_matches(session)

@@ -1,13 +1,21 @@
+from datetime import UTC, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CHAR, ForeignKey, UniqueConstraint
-from sqlalchemy.dialects.postgresql import ARRAY
+from pydantic import TypeAdapter
+from sqlalchemy import CHAR, ForeignKey, Index, Integer, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from certame.core.clock import get_now
 from certame.core.database import Base, CreatedAt, NoticeKey, OrganizationKey, UuidKey
+from certame.matching.score import Evidence
 from certame.notices.models import Notice
+
+NO_DEADLINE = datetime(9999, 1, 1, tzinfo=UTC)
+EVIDENCE_ADAPTER = TypeAdapter(Evidence)
 
 
 class MatchState(StrEnum):
@@ -24,26 +32,61 @@ class MonitoringRule(Base):
     name: Mapped[str]
     cnae_codes: Mapped[list[str]] = mapped_column(default=list)
     keywords: Mapped[list[str]] = mapped_column(default=list)
+    excluded_keywords: Mapped[list[str]] = mapped_column(default=list)
     ufs: Mapped[list[str]] = mapped_column(ARRAY(CHAR(2)), default=list)
+    # IBGE codes. The region is the union of these and the states.
     municipalities: Mapped[list[str]] = mapped_column(default=list)
+    is_region_required: Mapped[bool] = mapped_column(default=False)
     min_value: Mapped[Decimal | None]
+    max_value: Mapped[Decimal | None]
+    modality_codes: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
+    portals: Mapped[list[str]] = mapped_column(default=list)
+    is_small_business_only: Mapped[bool] = mapped_column(default=False)
+    is_price_registration_only: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreatedAt]
 
 
 class Match(Base):
     __tablename__ = "matches"
-    __table_args__ = (UniqueConstraint("org_id", "notice_id"),)
+    __table_args__ = (
+        UniqueConstraint("notice_id", "org_id"),
+        # The last two columns let the Feed filter and count within the index.
+        Index(
+            "ix_matches_feed",
+            "org_id",
+            "is_open",
+            "state",
+            "score",
+            "published_at",
+            "id",
+            "closes_at",
+            "has_small_business_benefit",
+        ),
+    )
 
     id: Mapped[UuidKey]
     org_id: Mapped[OrganizationKey]
-    notice_id: Mapped[NoticeKey] = mapped_column(index=True)
+    # The listed record of the tender's duplicate group.
+    notice_id: Mapped[NoticeKey]
     rule_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("monitoring_rules.id", ondelete="SET NULL"), index=True
     )
+    # 0 for a notice that went to the Board before any rule matched it.
     score: Mapped[int]
-    reasons: Mapped[list[str]] = mapped_column(default=list)
+    evidence: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     state: Mapped[MatchState] = mapped_column(default=MatchState.NEW)
+    # Whether the score has ever reached the alert threshold, with an alert or in a rescore.
+    has_reached_alert_threshold: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
 
+    # Copies of the notice's data, refreshed whenever the notice is matched again.
+    is_open: Mapped[bool] = mapped_column(default=True)
+    published_at: Mapped[datetime] = mapped_column(default=get_now)
+    closes_at: Mapped[datetime] = mapped_column(default=NO_DEADLINE)
+    has_small_business_benefit: Mapped[bool] = mapped_column(default=False)
+
     notice: Mapped[Notice] = relationship(lazy="raise")
+
+    def get_evidence(self) -> Evidence:
+        return EVIDENCE_ADAPTER.validate_python(self.evidence)

@@ -1,3 +1,93 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from certame.core.schemas import NoticeId
+from certame.matching import feed, preview, rules
+from certame.matching.schemas import (
+    FeedFilter,
+    MatchDetail,
+    MatchPage,
+    MatchStateRequest,
+    RulePreview,
+    RuleRequest,
+    RuleResponse,
+    RuleSuggestions,
+    RuleTermsRequest,
+)
+from certame.notices.paths import NOTICE_PATH
+from certame.organizations.access import Editor, Reader
 
 router = APIRouter(tags=["matching"])
+
+
+@router.get("/rules")
+def list_rules(membership: Reader, session: DatabaseSession) -> Page[RuleResponse]:
+    return Page(items=rules.list_rules(session, membership.org_id), next_cursor=None)
+
+
+@router.post("/rules", status_code=201)
+def create_rule(
+    request: RuleRequest, membership: Editor, session: DatabaseSession, services: AppServices
+) -> RuleResponse:
+    return rules.create_rule(session, services.ai, membership.org_id, request)
+
+
+@router.post("/rules/preview")
+def preview_rule(
+    request: RuleRequest, membership: Editor, session: DatabaseSession, services: AppServices
+) -> RulePreview:
+    return preview.preview_rule(session, services.ai, membership.org_id, request)
+
+
+@router.post("/rules/suggestions")
+def suggest_rule_terms(request: RuleTermsRequest, _membership: Editor) -> RuleSuggestions:
+    return preview.suggest_terms(request)
+
+
+@router.put("/rules/{rule_id}")
+def update_rule(
+    rule_id: UUID,
+    request: RuleRequest,
+    membership: Editor,
+    session: DatabaseSession,
+    services: AppServices,
+) -> RuleResponse:
+    return rules.update_rule(session, services.ai, membership.org_id, rule_id, request)
+
+
+@router.delete("/rules/{rule_id}", status_code=204)
+def delete_rule(
+    rule_id: UUID, membership: Editor, session: DatabaseSession, services: AppServices
+) -> None:
+    rules.delete_rule(session, services.ai, membership.org_id, rule_id)
+
+
+@router.get("/matches")
+def list_matches(
+    membership: Reader,
+    session: DatabaseSession,
+    feed_filter: Annotated[FeedFilter, Query(alias="filter")] = FeedFilter.ALL,
+    cursor: Cursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> MatchPage:
+    return feed.list_matches(
+        session, membership.org_id, membership.language, feed_filter, cursor, limit
+    )
+
+
+@router.patch("/matches/{match_id}", status_code=204)
+def set_match_state(
+    match_id: UUID, request: MatchStateRequest, membership: Editor, session: DatabaseSession
+) -> None:
+    feed.set_match_state(session, membership.org_id, match_id, request.state)
+
+
+@router.get(f"{NOTICE_PATH}/match")
+def get_notice_match(
+    notice_id: NoticeId, membership: Reader, session: DatabaseSession
+) -> MatchDetail | None:
+    return feed.find_notice_match(session, membership.org_id, membership.language, notice_id)

@@ -1,0 +1,110 @@
+"""Adds the catalog term to the candidates of the organizations that have AI matchmaking."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from uuid import UUID
+
+import structlog
+from sqlalchemy import any_, literal, select
+from sqlalchemy.orm import Session
+
+from certame.ai.similarity import CLEAR_MATCH
+from certame.billing.gates import select_premium_org_ids
+from certame.catalog.models import CatalogItem
+from certame.core.ports.ai import (
+    AiService,
+    AiUnavailableError,
+    CatalogEntry,
+    NoticeText,
+    Similarity,
+)
+from certame.matching.candidates import Candidate
+from certame.matching.score import compute_score
+from certame.notices.models import Notice, NoticeItem
+
+MAX_NAMED_ITEM_COUNT = 3
+
+logger = structlog.get_logger()
+
+
+class CatalogTerm:
+    """Keeps the notice texts that it loads, so one instance serves one notice index."""
+
+    def __init__(self, session: Session, ai: AiService) -> None:
+        self._session = session
+        self._ai = ai
+        self._texts: dict[str, NoticeText] = {}
+
+    def update_scores(self, candidates_by_org_id: dict[UUID, list[Candidate]]) -> None:
+        catalogs = _load_catalogs(self._session, candidates_by_org_id)
+        notice_ids = {
+            candidate.notice_id for org_id in catalogs for candidate in candidates_by_org_id[org_id]
+        }
+        if missing_ids := notice_ids - self._texts.keys():
+            self._texts |= _load_texts(self._session, missing_ids)
+        try:
+            for org_id, entries in catalogs.items():
+                self._compare_catalog(tuple(entries), candidates_by_org_id[org_id])
+        except AiUnavailableError:
+            logger.warning("similarity_unavailable")
+
+    def _compare_catalog(
+        self, catalog: tuple[CatalogEntry, ...], candidates: list[Candidate]
+    ) -> None:
+        similarities = {
+            notice_id: self._ai.similarity(catalog, self._texts[notice_id])
+            for notice_id in {candidate.notice_id for candidate in candidates}
+        }
+        for candidate in candidates:
+            _add_similarity(candidate, similarities[candidate.notice_id])
+
+
+def compute_max_score(candidate: Candidate) -> int:
+    """Return the score that `candidate` would have with a catalog that fits perfectly."""
+    has_cnae_hit, keyword_share, has_region_hit = candidate.evidence.rule_terms
+    has_code = candidate.evidence.cnae_code is not None
+    return compute_score(has_cnae_hit or has_code, keyword_share, has_region_hit, 1)
+
+
+def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
+    evidence = candidate.evidence
+    # A catalog item that clearly fits confirms a secondary code.
+    if evidence.cnae_code and similarity.value >= CLEAR_MATCH:
+        evidence.has_cnae_hit = True
+    evidence.similarity = round(similarity.value, 3)
+    evidence.catalog_item_count = len(similarity.catalog_item_names)
+    evidence.catalog_item_names = similarity.catalog_item_names[:MAX_NAMED_ITEM_COUNT]
+    evidence.notice_item_numbers = similarity.notice_item_numbers
+    candidate.score = compute_score(*evidence.rule_terms, evidence.similarity)
+
+
+def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, list[CatalogEntry]]:
+    rows = session.execute(
+        select(CatalogItem.org_id, CatalogItem.name, CatalogItem.description, CatalogItem.cnae)
+        .where(
+            CatalogItem.org_id == any_(literal(list(org_ids))),
+            CatalogItem.org_id.in_(select_premium_org_ids()),
+        )
+        .order_by(CatalogItem.id)
+    )
+    catalogs = defaultdict(list)
+    for org_id, name, description, cnae in rows:
+        catalogs[org_id].append(CatalogEntry(name, description, cnae))
+    return catalogs
+
+
+def _load_texts(session: Session, notice_ids: Collection[str]) -> dict[str, NoticeText]:
+    any_id = any_(literal(list(notice_ids)))
+    item_rows = session.execute(
+        select(NoticeItem.notice_id, NoticeItem.number, NoticeItem.description)
+        .where(NoticeItem.notice_id == any_id)
+        .order_by(NoticeItem.number)
+    ).all()
+    items_by_id = defaultdict(list)
+    for notice_id, number, description in item_rows:
+        items_by_id[notice_id].append((number, description))
+    rows = session.execute(select(Notice.id, Notice.object).where(Notice.id == any_id))
+    return {
+        notice_id: NoticeText(object_text, tuple(items_by_id[notice_id]))
+        for notice_id, object_text in rows
+    }

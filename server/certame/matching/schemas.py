@@ -1,0 +1,183 @@
+from collections.abc import Hashable
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal, Self, TypeVar
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints, computed_field, model_validator
+
+from certame.core.errors import InvalidInputError
+from certame.core.pagination import Page
+from certame.core.schemas import Money, MoneyInput, RequestModel, ResponseModel, ShortText
+from certame.matching.models import MatchState
+from certame.notices.modalities import MODALITY_LABELS
+from certame.notices.schemas import NoticeSummary
+from certame.reference.cnae import Cnae, CnaeCode, get_cnae
+from certame.reference.municipalities import Municipality, MunicipalityCode, Uf, get_municipality
+from certame.search.query import SearchQuery, parse_query
+
+MAX_KEYWORD_COUNT = 30
+MAX_KEYWORDS_LENGTH = 3000
+
+ValueT = TypeVar("ValueT", bound=Hashable)
+
+
+def remove_duplicates(values: list[ValueT]) -> list[ValueT]:
+    return list(dict.fromkeys(values))
+
+
+def clean_keywords(keywords: list[str]) -> list[str]:
+    """Drop blank and repeated keywords, such as pneu after Pneus, which would skew the share."""
+    keywords_by_query: dict[SearchQuery, str] = {}
+    for keyword in filter(None, keywords):
+        query = parse_query(keyword)
+        if query.is_empty:
+            raise InvalidInputError("keyword_empty", f"Keyword {keyword!r} has no searchable word.")
+        keywords_by_query.setdefault(query, " ".join(keyword.split()))
+    # Measured as if joined, so that joining the keywords never exceeds the limit.
+    if len(" ou ".join(keywords_by_query.values())) > MAX_KEYWORDS_LENGTH:
+        raise InvalidInputError(
+            "keywords_too_long", f"The keywords exceed {MAX_KEYWORDS_LENGTH} characters in all."
+        )
+    return list(keywords_by_query.values())
+
+
+Unique = AfterValidator(remove_duplicates)
+Keyword = Annotated[str, StringConstraints(max_length=MAX_KEYWORDS_LENGTH, pattern=r"^[^\x00]*$")]
+Keywords = Annotated[
+    list[Keyword], Field(max_length=MAX_KEYWORD_COUNT), AfterValidator(clean_keywords)
+]
+ModalityCode = Annotated[int, Field(ge=1, le=999)]
+
+
+class RuleTermsRequest(RequestModel):
+    cnae_codes: Annotated[list[CnaeCode], Field(max_length=100), Unique] = []
+    keywords: Keywords = []
+
+
+class RuleRequest(RuleTermsRequest):
+    name: ShortText | None = Field(default=None, description="Derived from the terms if omitted.")
+    excluded_keywords: Keywords = []
+    ufs: Annotated[list[Uf], Field(max_length=27), Unique] = []
+    municipalities: Annotated[list[MunicipalityCode], Field(max_length=200), Unique] = []
+    is_region_required: bool = False
+    min_value: MoneyInput | None = None
+    max_value: MoneyInput | None = None
+    modality_codes: Annotated[list[ModalityCode], Field(max_length=30), Unique] = []
+    portals: Annotated[list[ShortText], Field(max_length=50), Unique] = []
+    is_small_business_only: bool = False
+    is_price_registration_only: bool = False
+    active: bool = True
+
+    @model_validator(mode="after")
+    def check_value_range(self) -> Self:
+        if self.min_value and self.max_value is not None and self.min_value > self.max_value:
+            raise InvalidInputError(
+                "rule_value_range_invalid",
+                f"min_value {self.min_value} exceeds max_value {self.max_value}.",
+            )
+        return self
+
+
+class RuleResponse(ResponseModel):
+    id: UUID
+    org_id: UUID
+    name: str
+    cnae_codes: list[str]
+    keywords: list[str]
+    excluded_keywords: list[str]
+    ufs: list[str]
+    municipalities: list[str]
+    is_region_required: bool
+    min_value: Money | None
+    max_value: Money | None
+    modality_codes: list[int]
+    portals: list[str]
+    is_small_business_only: bool
+    is_price_registration_only: bool
+    active: bool
+    is_paused: bool = Field(default=False, description="Active, but beyond the free tier's limit.")
+    created_at: datetime
+
+    @computed_field
+    def cnae_details(self) -> list[Cnae]:
+        return [get_cnae(code) for code in self.cnae_codes]
+
+    @computed_field
+    def municipality_details(self) -> list[Municipality]:
+        return [get_municipality(code) for code in self.municipalities]
+
+    @computed_field
+    def modality_names(self) -> list[str]:
+        return [MODALITY_LABELS[code] for code in self.modality_codes if code in MODALITY_LABELS]
+
+
+class RuleSuggestions(ResponseModel):
+    cnaes: list[Cnae]
+    keywords: list[str]
+
+
+class PreviewExample(ResponseModel):
+    score: int
+    notice: NoticeSummary
+
+
+class PreviewCounts(ResponseModel):
+    feed_count: int
+    alert_count: int
+
+
+class KeywordJoin(PreviewCounts):
+    keywords: list[str]
+
+
+class RulePreview(PreviewCounts):
+    examples: list[PreviewExample]
+    # Notices that have a keyword but score under the Feed's threshold.
+    near_miss_count: int
+    near_misses: list[PreviewExample]
+    # Present when joining the keywords with `ou` would raise either count.
+    keyword_join: KeywordJoin | None
+
+
+class FeedFilter(StrEnum):
+    ALL = "all"
+    CLOSING_SOON = "closing_soon"
+    SMALL_BUSINESS = "small_business"
+    DISMISSED = "dismissed"
+
+
+class MatchResponse(ResponseModel):
+    id: UUID
+    org_id: UUID
+    notice_id: str
+    rule_id: UUID | None
+    score: int
+    state: MatchState
+    reasons: list[str]
+    # The reasons, shortened to fit a card.
+    reason_line: str
+    notice: NoticeSummary
+
+
+class MatchPage(Page[MatchResponse]):
+    total_count: int
+
+
+class ScorePart(ResponseModel):
+    term: Literal["cnae", "keywords", "region", "catalog"]
+    points: float
+    # 0 for the catalog when it was not compared.
+    max_points: float
+    reason: str
+
+
+class MatchDetail(MatchResponse):
+    rule_name: str | None
+    parts: list[ScorePart]
+    # The notice's items that fit the catalog.
+    notice_item_numbers: list[int]
+
+
+class MatchStateRequest(RequestModel):
+    state: Literal[MatchState.NEW, MatchState.DISMISSED]

@@ -1,0 +1,177 @@
+"""Writes scored candidates to the matches table."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from operator import attrgetter
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Text,
+    Uuid,
+    any_,
+    cast,
+    column,
+    delete,
+    func,
+    literal,
+    select,
+    tuple_,
+    update,
+)
+from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy.orm import Session
+from typing_extensions import TypedDict
+
+from certame.core.clock import get_now
+from certame.matching.candidates import Candidate
+from certame.matching.models import NO_DEADLINE, Match, MatchState
+from certame.matching.score import ALERT_THRESHOLD, Evidence
+from certame.notices.models import Notice
+from certame.notices.service import build_open_condition
+
+WRITE_CHUNK_SIZE = 10_000
+# A match outlives its deadline because the award, weeks later, still raises an alert.
+RETENTION_PERIOD = timedelta(days=90)
+
+
+class MatchRecord(TypedDict):
+    org_id: UUID
+    notice_id: str
+    rule_id: UUID
+    score: int
+    evidence: Evidence
+
+
+RECORDS_ADAPTER = TypeAdapter(list[MatchRecord])
+
+
+def replace_matches(
+    session: Session,
+    candidates: dict[tuple[UUID, str], Candidate],
+    scored_condition: ColumnElement[bool],
+) -> list[Candidate]:
+    """Replace the matches that satisfy `scored_condition` with `candidates`.
+
+    A pursued or dismissed match keeps its state and is never deleted. Return the candidates that
+    are at the alert threshold for the first time.
+    """
+    rows = session.execute(
+        select(
+            Match.id, Match.org_id, Match.notice_id, Match.state, Match.has_reached_alert_threshold
+        ).where(scored_condition)
+    ).all()
+    stale_ids = [
+        row.id
+        for row in rows
+        if row.state == MatchState.NEW and (row.org_id, row.notice_id) not in candidates
+    ]
+    session.execute(
+        delete(Match).where(Match.id == any_(literal(stale_ids)), Match.state == MatchState.NEW)
+    )
+    # Neighboring rows then share pages of the unique index.
+    sorted_candidates = sorted(candidates.values(), key=attrgetter("notice_id"))
+    for start in range(0, len(sorted_candidates), WRITE_CHUNK_SIZE):
+        _upsert_matches(session, sorted_candidates[start : start + WRITE_CHUNK_SIZE])
+    reached_keys = {(row.org_id, row.notice_id) for row in rows if row.has_reached_alert_threshold}
+    return [
+        candidate
+        for key, candidate in candidates.items()
+        if candidate.score >= ALERT_THRESHOLD and key not in reached_keys
+    ]
+
+
+def copy_notice_data(session: Session, notice_ids: Collection[str]) -> None:
+    """Refresh the columns that the matches of the given notices copy from them."""
+    values = _build_copied_values()
+    columns = (getattr(Match, name) for name in values)
+    session.execute(
+        update(Match)
+        .where(
+            Match.notice_id == Notice.id,
+            Match.notice_id == any_(literal(list(notice_ids))),
+            tuple_(*columns) != tuple_(*values.values()),
+        )
+        .values(values)
+        .execution_options(synchronize_session=False)
+    )
+
+
+def expire_matches(session: Session) -> None:
+    """Move the matches past their deadline out of the Feed's index range, and delete old ones."""
+    now = get_now()
+    options = {"synchronize_session": False}
+    is_old = (Match.closes_at < now - RETENTION_PERIOD) & (Match.state == MatchState.NEW)
+    session.execute(delete(Match).where(is_old), execution_options=options)
+    session.execute(
+        update(Match).where(Match.is_open, Match.closes_at <= now).values(is_open=False),
+        execution_options=options,
+    )
+
+
+def _build_copied_values() -> dict[str, Any]:
+    return {
+        "is_open": build_open_condition(),
+        "published_at": Notice.published_at,
+        "closes_at": func.coalesce(Notice.proposal_deadline, NO_DEADLINE),
+        "has_small_business_benefit": Notice.small_business_benefit.is_not(None),
+    }
+
+
+def _upsert_matches(session: Session, candidates: list[Candidate]) -> None:
+    # One JSON parameter holds every row, since a statement takes at most 65,535 parameters.
+    records = (
+        func.jsonb_to_recordset(cast(literal(_serialize_candidates(candidates), Text), JSONB))
+        .table_valued(
+            column("org_id", Uuid),
+            column("notice_id", Text),
+            column("rule_id", Uuid),
+            column("score", Integer),
+            column("evidence", JSONB),
+        )
+        .render_derived(with_types=True)
+    )
+    values = {
+        **dict(records.c.items()),
+        **_build_copied_values(),
+        "id": func.gen_random_uuid(),
+        # The batch that clears `is_match_pending` raises the alert, even if a rescore came first.
+        "has_reached_alert_threshold": (records.c.score >= ALERT_THRESHOLD)
+        & ~Notice.is_match_pending,
+    }
+    statement = insert(Match).from_select(
+        list(values),
+        select(*values.values()).join_from(records, Notice, Notice.id == records.c.notice_id),
+    )
+    changes: dict[str, Any] = {
+        name: statement.excluded[name]
+        for name in ("rule_id", "score", "evidence", *_build_copied_values())
+    }
+    changes["has_reached_alert_threshold"] = (
+        Match.has_reached_alert_threshold | statement.excluded.has_reached_alert_threshold
+    )
+    stored_values = tuple_(*(getattr(Match, name) for name in changes))
+    session.execute(
+        statement.on_conflict_do_update(
+            index_elements=[Match.notice_id, Match.org_id],
+            set_=changes,
+            where=stored_values.is_distinct_from(tuple_(*changes.values())),
+        )
+    )
+
+
+def _serialize_candidates(candidates: list[Candidate]) -> str:
+    records = [
+        MatchRecord(
+            org_id=candidate.rule.org_id,
+            notice_id=candidate.notice_id,
+            rule_id=candidate.rule.id,
+            score=candidate.score,
+            evidence=candidate.evidence,
+        )
+        for candidate in candidates
+    ]
+    return RECORDS_ADAPTER.dump_json(records, exclude_defaults=True).decode()

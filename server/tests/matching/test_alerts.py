@@ -1,0 +1,125 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+from sqlalchemy import text
+
+from certame.matching import service
+from certame.matching.jobs import match_notices
+from certame.matching.rules import create_rule as save_rule
+from certame.matching.schemas import RuleRequest
+from certame.notices.search_vector import build_search_vector
+from tests.factories import create_rule
+
+CLEANING = ["4649408"]
+
+
+def receive_items(notice, item_descriptions):
+    notice.search_vector = build_search_vector(notice.object, notice.agency, item_descriptions)
+    notice.is_match_pending = True
+
+
+@pytest.fixture
+def rule(session, owner):
+    return create_rule(session, owner.org_id, cnae_codes=CLEANING, keywords=["vassoura", "rodo"])
+
+
+def test_only_a_score_of_70_alerts(rule, add_notice, run_matching, list_alerted_ids):
+    add_notice(id="score_81", object="Vassouras")
+    add_notice(id="score_63", object="Baldes")
+
+    run_matching()
+
+    assert list_alerted_ids() == ["score_81"]
+
+
+def test_items_alert_once_when_they_raise_the_score(
+    rule, add_notice, run_matching, list_alerted_ids
+):
+    notice = add_notice(id="a")
+    run_matching()
+
+    receive_items(notice, ["Vassoura"])
+    run_matching()
+    receive_items(notice, ["Vassoura", "Rodo"])
+    run_matching()
+
+    assert list_alerted_ids() == ["a"]
+
+
+def test_unclassified_notice_waits(rule, add_notice, run_matching, list_alerted_ids):
+    notice = add_notice(object="Vassouras", classification_version=None)
+
+    run_matching()
+
+    assert list_alerted_ids() == []
+    assert notice.is_match_pending
+
+
+def test_match_from_a_saved_rule_never_alerts(
+    add_notice, run_matching, post_rule, list_alerted_ids
+):
+    notice = add_notice(is_match_pending=False)
+    post_rule(keywords=["limpeza"])
+
+    receive_items(notice, ["Vassoura"])
+    run_matching()
+
+    assert list_alerted_ids() == []
+
+
+def test_pending_notice_alerts_after_a_saved_rule_matched_it(
+    add_notice, run_matching, post_rule, list_alerted_ids
+):
+    add_notice(id="a")
+    post_rule(keywords=["limpeza"])
+    assert list_alerted_ids() == []
+
+    run_matching()
+
+    assert list_alerted_ids() == ["a"]
+
+
+def test_notice_stored_while_a_rule_is_being_saved_alerts(
+    services, owner, add_notice, list_alerted_ids
+):
+    with ThreadPoolExecutor() as executor, services.session_factory.begin() as rule_session:
+        save_rule(rule_session, services.ai, owner.org_id, RuleRequest(keywords=["limpeza"]))
+        add_notice(id="a")
+        job = executor.submit(match_notices, services)
+        wait_until_blocked(rule_session, job)
+
+    assert list_alerted_ids() == ["a"]
+
+
+def wait_until_blocked(blocking_session, job):
+    is_blocked = text(
+        "SELECT true FROM pg_locks "
+        "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    while not job.done() and not blocking_session.scalar(is_blocked):
+        pass
+
+
+def test_interrupted_batch_is_matched_again(
+    services, rule, add_notice, run_matching, list_alerted_ids
+):
+    add_notice(id="a", object="Vassouras")
+    with services.session_factory() as interrupted_session:
+        service.match_pending_notices(interrupted_session, services.ai)
+
+    run_matching()
+
+    assert list_alerted_ids() == ["a"]
+
+
+def test_two_workers_alert_each_notice_once(
+    services, rule, add_notice, list_alerted_ids, monkeypatch
+):
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
+    for notice_id in "abcde":
+        add_notice(id=notice_id, object="Vassouras")
+
+    with ThreadPoolExecutor() as executor:
+        list(executor.map(match_notices, [services, services]))
+
+    assert list_alerted_ids() == ["a", "b", "c", "d", "e"]
