@@ -1,12 +1,157 @@
-from datetime import date
+"""The import-notices and sync-portal commands."""
+
+import time
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+from datetime import date, timedelta
+from functools import partial
 from pathlib import Path
 
+import typer
+from sqlalchemy import text
+
+from certame.classification.service import classify_pending_notices
+from certame.core.clock import get_now, get_today
+from certame.core.jobs import process_batches
 from certame.core.services import Services
+from certame.ingestion.connectors.factory import CONNECTOR_FACTORIES
+from certame.ingestion.connectors.interface import Connector, ListQuery
+from certame.ingestion.errors import (
+    IncompleteListError,
+    InvalidRecordError,
+    PortalError,
+    PortalUnavailableError,
+    RecordFileError,
+)
+from certame.ingestion.list_reader import build_window, iterate_pages
+from certame.ingestion.models import ListKind
+from certame.ingestion.record_file import iterate_lines, parse_line
+from certame.ingestion.records import NoticeRecord
+from certame.ingestion.service import lock_portal_state
+from certame.ingestion.store import store_records
+from certame.matching.service import match_pending_notices
+
+IMPORT_BATCH_SIZE = 2000
+MAX_REPORTED_LINE_COUNT = 20
+PROGRESS_INTERVAL_SECONDS = 2
+SYNC_WINDOW_DAY_COUNT = 7
+# Each of these rounds includes the HTTP client's own retries.
+MAX_PAGE_ROUND_COUNT = 4
+
+
+@dataclass
+class Progress:
+    read_count: int = 0
+    changed_count: int = 0
+    skipped_count: int = 0
+    reported_at: float = field(default_factory=time.monotonic)
+
+    def report_counts(self) -> None:
+        self.reported_at = time.monotonic()
+        typer.echo(
+            f"{self.read_count} records read, {self.changed_count} new or changed, "
+            f"{self.skipped_count} skipped"
+        )
 
 
 def import_notices(services: Services, path: Path) -> None:
-    raise NotImplementedError
+    progress = Progress()
+    batch: list[NoticeRecord] = []
+    errors = []
+    try:
+        for line_number, line in iterate_lines(path):
+            try:
+                batch.append(parse_line(line))
+            except InvalidRecordError as error:
+                progress.skipped_count += 1
+                if progress.skipped_count <= MAX_REPORTED_LINE_COUNT:
+                    typer.echo(f"Line {line_number} skipped: {error}", err=True)
+            if len(batch) == IMPORT_BATCH_SIZE:
+                _store_batch(services, batch, progress)
+                batch = []
+    except RecordFileError as error:
+        errors.append(str(error))
+    _store_batch(services, batch, progress)
+    if not progress.read_count and not errors:
+        errors.append(f"{path} has no valid record; expected one PNCP record a line, as JSON.")
+    _finish_command(services, progress, errors)
 
 
 def sync_portal(services: Services, portal: str, start_date: date, end_date: date) -> None:
-    raise NotImplementedError
+    create_connector = CONNECTOR_FACTORIES.get(portal.lower().replace("-", "_"))
+    if create_connector is None:
+        raise typer.BadParameter(
+            f"Portal {portal!r} is not one of {', '.join(CONNECTOR_FACTORIES)}."
+        )
+    if start_date > end_date:
+        raise typer.BadParameter(f"--from {start_date} is after --to {end_date}.")
+
+    connector = create_connector(services)
+    progress = Progress()
+    errors = []
+    typer.echo(f"Reading {connector.name} from {start_date} to {end_date}")
+    for query in _iterate_queries(connector, start_date, end_date):
+        try:
+            _store_list(services, connector, query, progress)
+        except PortalError as error:
+            errors.append(f"{error}\nThe sync is incomplete; repeat it --from {query.start_date}.")
+            if not isinstance(error, IncompleteListError):
+                break
+    if not errors and start_date <= get_today() <= end_date:
+        with services.session_factory.begin() as session:
+            lock_portal_state(session, connector.name).last_read_at = get_now()
+    _finish_command(services, progress, errors)
+
+
+def _iterate_queries(connector: Connector, start_date: date, end_date: date) -> Iterator[ListQuery]:
+    for offset in range(0, (end_date - start_date).days + 1, SYNC_WINDOW_DAY_COUNT):
+        window_start = start_date + timedelta(days=offset)
+        window_end = min(window_start + timedelta(days=SYNC_WINDOW_DAY_COUNT - 1), end_date)
+        for modality_code in connector.list_modality_codes():
+            yield ListQuery(ListKind.PUBLISHED, modality_code, window_start, window_end)
+
+
+def _store_list(
+    services: Services, connector: Connector, query: ListQuery, progress: Progress
+) -> None:
+    window = build_window(connector.name, query)
+    stored_records: set[NoticeRecord] = set()
+    failed_round_count = 0
+    while True:
+        try:
+            for page in iterate_pages(connector, window):
+                failed_round_count = 0
+                records = [record for record in page.records if record not in stored_records]
+                _store_batch(services, records, progress)
+                stored_records.update(records)
+            break
+        except PortalUnavailableError as error:
+            failed_round_count += 1
+            if failed_round_count == MAX_PAGE_ROUND_COUNT:
+                raise
+            typer.echo(f"Retrying: {error}", err=True)
+    progress.skipped_count += len(window.seen_ids) - len({record.id for record in stored_records})
+
+
+def _store_batch(services: Services, records: list[NoticeRecord], progress: Progress) -> None:
+    with services.session_factory.begin() as session:
+        progress.changed_count += store_records(session, records)
+    progress.read_count += len(records)
+    if time.monotonic() - progress.reported_at >= PROGRESS_INTERVAL_SECONDS:
+        progress.report_counts()
+
+
+def _finish_command(services: Services, progress: Progress, errors: list[str]) -> None:
+    """Match what was stored, then exit with status 1 if there are `errors`."""
+    progress.report_counts()
+    if progress.changed_count >= IMPORT_BATCH_SIZE:
+        # Until autovacuum ran, queries would be planned for the table as it was before the load.
+        with services.session_factory.begin() as session:
+            session.execute(text("ANALYZE notices"))
+    process_batches(services.session_factory, classify_pending_notices)
+    match_batch = partial(match_pending_notices, ai=services.ai)
+    notice_count = process_batches(services.session_factory, match_batch)
+    typer.echo(f"{notice_count} notices compared with the monitoring rules")
+    if errors:
+        typer.echo("\n".join(f"Error: {error}" for error in errors), err=True)
+        raise typer.Exit(1)

@@ -3,11 +3,12 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CHAR, Index, text
+from sqlalchemy import CHAR, BigInteger, Computed, Index, text
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.database import Base, NoticeKey, UuidKey
+from certame.notices.search_facets import SEARCH_FACETS_SQL
 
 
 class NoticeStatus(StrEnum):
@@ -17,6 +18,22 @@ class NoticeStatus(StrEnum):
     CLOSED = "closed"
     AWARDED = "awarded"
     REVOKED = "revoked"
+
+
+OPEN_STATUSES = (NoticeStatus.OPEN, NoticeStatus.CHALLENGED)
+# A suspended notice can resume, so its tender is not over.
+LIVE_STATUSES = (*OPEN_STATUSES, NoticeStatus.SUSPENDED)
+
+
+class SourceStatus(StrEnum):
+    """The status as a portal states it. NoticeStatus is derived from it."""
+
+    PUBLISHED = "published"
+    SUSPENDED = "suspended"
+    CLOSED = "closed"
+    REVOKED = "revoked"
+    ANNULLED = "annulled"
+    WITHDRAWN = "withdrawn"
 
 
 class NoticeEventType(StrEnum):
@@ -38,8 +55,21 @@ class Notice(Base):
     __table_args__ = (
         Index("ix_notices_newest", "published_at", "id"),
         Index("ix_notices_deadline", "proposal_deadline", "id"),
-        Index("ix_notices_search", "search_vector", postgresql_using="gin"),
+        Index("ix_notices_challenge_deadline", "challenge_deadline"),
+        Index(
+            "ix_notices_search",
+            "search_vector",
+            "search_facets",
+            postgresql_using="gin",
+            postgresql_with={"gin_pending_list_limit": 1024},
+        ),
         Index("ix_notices_match_pending", "id", postgresql_where=text("is_match_pending")),
+        Index("ix_notices_pcp_id", "pcp_id", postgresql_where=text("pcp_id IS NOT NULL")),
+        Index(
+            "ix_notices_closing",
+            "proposal_deadline",
+            postgresql_where=text("status IN ('open', 'challenged')"),
+        ),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)
@@ -66,16 +96,35 @@ class Notice(Base):
     challenge_deadline: Mapped[datetime | None]
     is_challenge_deadline_estimated: Mapped[bool] = mapped_column(default=True)
     source_url: Mapped[str | None]
+    # The page of the tender on the portal that takes the proposals.
+    origin_url: Mapped[str | None]
     attachments: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list, deferred=True)
     # Null until the items are fetched.
     item_count: Mapped[int | None]
     fetched_at: Mapped[datetime]
 
+    # The connector that supplied the stored version, and the time of that version.
+    source: Mapped[str] = mapped_column(default="pncp")
+    source_updated_at: Mapped[datetime | None]
+    source_status: Mapped[SourceStatus] = mapped_column(default=SourceStatus.PUBLISHED)
+    has_result: Mapped[bool] = mapped_column(default=False)
+    # The agency chose its supplier without taking proposals.
+    is_direct_award: Mapped[bool] = mapped_column(default=False)
+    # Lei 13.303 applies, instead of Lei 14.133.
+    is_state_company: Mapped[bool] = mapped_column(default=False)
+    challenge_count: Mapped[int] = mapped_column(default=0)
+
+    # Records that share one of these two can be the same tender.
+    duplicate_key: Mapped[int | None] = mapped_column(BigInteger, index=True)
+    pcp_id: Mapped[int | None]
     # The records of one tender share a group, and exactly one of them is listed.
     group_id: Mapped[str] = mapped_column(index=True)
     is_listed: Mapped[bool] = mapped_column(default=True)
 
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    search_facets: Mapped[list[str]] = mapped_column(
+        Computed(SEARCH_FACETS_SQL, persisted=True), deferred=True
+    )
 
     sectors: Mapped[list[str]] = mapped_column(default=list)
     cnae_codes: Mapped[list[str]] = mapped_column(default=list)

@@ -3,7 +3,7 @@ from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
 from certame.core.errors import NotFoundError
-from certame.notices.models import Notice, NoticeStatus
+from certame.notices.models import OPEN_STATUSES, Notice
 
 
 def get_notice(session: Session, notice_id: str) -> Notice:
@@ -17,6 +17,6 @@ def build_open_condition() -> ColumnElement[bool]:
     """Return the SQL condition for the listed notices that can still take proposals."""
     return and_(
         Notice.is_listed,
-        Notice.status.in_([NoticeStatus.OPEN, NoticeStatus.CHALLENGED]),
+        Notice.status.in_(OPEN_STATUSES),
         Notice.proposal_deadline.is_(None) | (Notice.proposal_deadline > get_now()),
     )

@@ -1,0 +1,164 @@
+"""The one path by which notices are written, with their events, groups and pipeline flags."""
+
+from collections.abc import Collection
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, any_, func, inspect, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import InstrumentedAttribute, Session, undefer
+
+from certame.board.notice_changes import follow_listed_notices
+from certame.core.clock import get_now
+from certame.ingestion.bulk_insert import copy_rows
+from certame.ingestion.grouping import assign_groups
+from certame.notices.duplicates import select_listed_notice
+from certame.notices.events import NoticeState, capture_state, derive_events
+from certame.notices.models import LIVE_STATUSES, Notice, NoticeEvent, NoticeEventType
+
+MATCHED_COLUMNS = (
+    "object",
+    "status",
+    "proposal_deadline",
+    "estimated_value",
+    "uf",
+    "municipality_code",
+    "modality_code",
+    "portal",
+    "is_price_registration",
+    "small_business_benefit",
+    "group_id",
+    "is_listed",
+)
+
+
+def build_any_condition(
+    column: InstrumentedAttribute[object], values: Collection[object]
+) -> ColumnElement[bool]:
+    """Return `column IN values` with one array parameter, however many the values are."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+class NoticeChangeSet:
+    """Load notices, change them in memory, add new ones, then call `save` once."""
+
+    def __init__(self, session: Session) -> None:
+        # One writer at a time: two could each insert a record of the same tender and list both.
+        session.execute(select(func.pg_advisory_xact_lock(func.hashtext("notice_writes"))))
+        self.now = get_now()
+        self._session = session
+        self._new_notices: list[Notice] = []
+        self._stored_notices: dict[str, Notice] = {}
+        self._previous_states: dict[str, NoticeState] = {}
+        self._events: list[NoticeEvent] = []
+
+    def load_notices(
+        self, condition: ColumnElement[bool], limit: int | None = None
+    ) -> dict[str, Notice]:
+        # The row locks keep a concurrent job from clearing a pipeline flag for the old version.
+        notices = self._session.scalars(
+            select(Notice)
+            .where(condition, ~build_any_condition(Notice.id, self._stored_notices))
+            .options(undefer(Notice.attachments))
+            .limit(limit)
+            .with_for_update(key_share=True)
+            .execution_options(populate_existing=True, autoflush=False)
+        ).all()
+        for notice in notices:
+            self._stored_notices[notice.id] = notice
+            self._previous_states[notice.id] = capture_state(notice)
+        return {notice.id: notice for notice in notices}
+
+    def load_groups(self) -> dict[str, list[Notice]]:
+        """Return the whole groups of the notices loaded so far, by group id."""
+        groups: dict[str, list[Notice]] = {
+            notice.group_id: [] for notice in self._stored_notices.values()
+        }
+        if groups:
+            self.load_notices(build_any_condition(Notice.group_id, groups))
+        for notice in self._stored_notices.values():
+            groups[notice.group_id].append(notice)
+        return groups
+
+    def add_notice(self, notice: Notice) -> None:
+        self._new_notices.append(notice)
+
+    def add_event(self, event: NoticeEvent) -> None:
+        self._events.append(event)
+
+    def add_derived_events(self, notice: Notice, at: datetime) -> None:
+        self._events += derive_events(notice, self._previous_states[notice.id], at)
+
+    def save(self) -> None:
+        if self._new_notices or self._events:
+            self._update_groups()
+        notices = self._stored_notices.values()
+        for notice in notices:
+            if _has_changed(notice, *MATCHED_COLUMNS):
+                notice.is_match_pending = True
+        regrouped_ids = [notice.id for notice in notices if _has_changed(notice, "is_listed")]
+        self._insert_new_notices()
+        self._session.add_all(self._events)
+        self._session.flush()
+        if regrouped_ids:
+            follow_listed_notices(self._session, regrouped_ids)
+
+    def _update_groups(self) -> None:
+        updated_ids = {event.notice_id for event in self._events}
+        self._load_duplicate_candidates()
+        self.load_groups()
+        # What users were last shown of each tender, by the id of the record that is now listed.
+        shown_states: dict[str, NoticeState] = {}
+        for group in assign_groups(self._new_notices, self._stored_notices.values()):
+            listed_notice = select_listed_notice(group, updated_ids)
+            for notice in group:
+                if notice.is_listed:
+                    shown_states[listed_notice.id] = self._previous_states[notice.id]
+                notice.is_listed = notice is listed_notice
+                if notice.id not in self._stored_notices:
+                    notice.is_match_pending = notice.status in LIVE_STATUSES or len(group) > 1
+        for event in self._events:
+            shown_state = shown_states.get(event.notice_id)
+            notice = self._stored_notices[event.notice_id]
+            event.is_processed = shown_state is None or not _is_alertable(
+                event, notice, shown_state
+            )
+
+    def _load_duplicate_candidates(self) -> None:
+        duplicate_keys = {notice.duplicate_key for notice in self._new_notices} - {None}
+        pcp_ids = {notice.pcp_id for notice in self._new_notices} - {None}
+        if duplicate_keys or pcp_ids:
+            self.load_notices(
+                or_(
+                    build_any_condition(Notice.duplicate_key, duplicate_keys),
+                    build_any_condition(Notice.pcp_id, pcp_ids) & Notice.pcp_id.is_not(None),
+                )
+            )
+
+    def _insert_new_notices(self) -> None:
+        copy_rows(self._session, Notice, [vars(notice) for notice in self._new_notices])
+        # Matching raises the alert for a new notice, so its first event needs no processing.
+        events = [
+            {
+                "notice_id": notice.id,
+                "type": NoticeEventType.PUBLISHED,
+                "at": notice.published_at,
+                "is_processed": True,
+            }
+            for notice in self._new_notices
+        ]
+        copy_rows(self._session, NoticeEvent, events)
+
+
+def _has_changed(notice: Notice, *column_names: str) -> bool:
+    state = inspect(notice)
+    return state.modified and any(state.attrs[name].history.added for name in column_names)
+
+
+def _is_alertable(event: NoticeEvent, notice: Notice, shown_state: NoticeState) -> bool:
+    """Return False for an event that repeats what another record of the tender already told."""
+    if event.type is NoticeEventType.CHALLENGE:
+        is_new = notice.challenge_count > shown_state.challenge_count
+        return is_new and notice.status in LIVE_STATUSES
+    if event.type is NoticeEventType.DEADLINE_CHANGED:
+        return notice.proposal_deadline != shown_state.proposal_deadline
+    return notice.status != shown_state.status

@@ -1,0 +1,71 @@
+"""Reads the paged responses of the portals."""
+
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass, field
+
+from certame.ingestion.connectors.fields import FieldReader
+from certame.ingestion.connectors.parsing import parse_valid_records
+from certame.ingestion.errors import InvalidRecordError, PortalUnavailableError
+from certame.ingestion.records import NoticeRecord
+
+MAX_DETAIL_PAGE_COUNT = 500
+
+
+@dataclass(frozen=True)
+class RecordPage:
+    records: list[NoticeRecord] = field(default_factory=list)
+    # The portal's id of every entry, the invalid ones included.
+    entry_ids: list[str] = field(default_factory=list)
+    total_count: int = 0
+    page_count: int = 0
+
+
+@dataclass(frozen=True)
+class PageFormat:
+    """The field names of a portal's list response."""
+
+    entries: str
+    entry_id: str
+    total_count: str
+    page_count: str
+
+    def read_entries(self, payload: object) -> tuple[list[object], int, int]:
+        """Return the entries, the total count and the page count. A None payload is empty."""
+        if payload is None:
+            return [], 0, 0
+        try:
+            fields = FieldReader(payload)
+            entries = fields.read_list(self.entries)
+            if entries is None:
+                raise fields.create_error(self.entries, "an array")
+            total_count = fields.require_integer(self.total_count)
+            return entries, total_count, fields.require_integer(self.page_count)
+        except InvalidRecordError as error:
+            raise PortalUnavailableError(f"The list response is malformed: {error}") from error
+
+    def parse_page(
+        self, payload: object, parse_record: Callable[[object], NoticeRecord]
+    ) -> RecordPage:
+        entries, total_count, page_count = self.read_entries(payload)
+        entry_ids = [
+            ascii((isinstance(entry, dict) and entry.get(self.entry_id)) or entry)
+            for entry in entries
+        ]
+        records = parse_valid_records(entries, parse_record)
+        return RecordPage(records, entry_ids, total_count, page_count)
+
+
+def iterate_entries(fetch_entries: Callable[[int], tuple[list[object], bool]]) -> Iterator[object]:
+    """Yield the entries of every page. `fetch_entries` also returns whether more pages follow."""
+    for page_number in range(1, MAX_DETAIL_PAGE_COUNT + 1):
+        entries, has_next_page = fetch_entries(page_number)
+        yield from entries
+        if not has_next_page:
+            return
+    raise PortalUnavailableError(f"The list has more than {MAX_DETAIL_PAGE_COUNT} pages.")
+
+
+def require_array(payload: object) -> list[object]:
+    if payload is not None and not isinstance(payload, list):
+        raise PortalUnavailableError(f"Expected a JSON array, got {type(payload).__name__}.")
+    return payload or []

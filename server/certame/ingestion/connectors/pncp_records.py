@@ -1,0 +1,138 @@
+"""Reads PNCP's notices, items and files."""
+
+import re
+from urllib.parse import urlsplit
+
+from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader
+from certame.ingestion.connectors.parsing import (
+    calculate_total,
+    format_number,
+    is_challenge_title,
+    parse_valid_records,
+)
+from certame.ingestion.errors import InvalidRecordError
+from certame.ingestion.records import ItemRecord, NoticeDetails, NoticeRecord
+from certame.notices.casing import format_name
+from certame.notices.modalities import MODALITY_LABELS
+from certame.notices.models import SmallBusinessBenefit, SourceStatus
+from certame.notices.portals import PCP_DOMAIN, find_portal_name
+from certame.notices.schemas import Attachment
+
+CONTROL_NUMBER_PATTERN = re.compile(r"([0-9A-Z]{14})-1-([0-9]{1,9})/([0-9]{4})")
+PCP_URL_PATTERN = re.compile(rf"{re.escape(PCP_DOMAIN)}/processos/.*-([0-9]{{5,9}})/?$", re.I)
+INTERNAL_PORT_PATTERN = re.compile(r"(?<=pncp\.gov\.br):\d+")
+STATUSES = {
+    1: SourceStatus.PUBLISHED,
+    2: SourceStatus.REVOKED,
+    3: SourceStatus.ANNULLED,
+    4: SourceStatus.SUSPENDED,
+}
+BENEFITS = {
+    1: SmallBusinessBenefit.EXCLUSIVE,
+    2: SmallBusinessBenefit.PARTIAL,
+    3: SmallBusinessBenefit.PARTIAL,
+}
+DIRECT_AWARD_INSTRUMENT_CODE = 3
+
+
+def split_control_number(control_number: str) -> tuple[str, int, int]:
+    """Return the agency's CNPJ, the year and the sequence number."""
+    match = CONTROL_NUMBER_PATTERN.fullmatch(control_number)
+    if match is None:
+        raise InvalidRecordError(
+            "numeroControlePNCP: expected a control number such as 11222333000181-1-000010/2027, "
+            f"got {control_number!r}"
+        )
+    return match[1], int(match[3]), int(match[2])
+
+
+def parse_notice(payload: object) -> NoticeRecord:
+    fields = FieldReader(payload)
+    control_number = (fields.read_text("numeroControlePNCP") or "").upper()
+    cnpj, year, sequence = split_control_number(control_number)
+    published_at = fields.require_instant("dataPublicacaoPncp")
+    unit = fields.read_object("unidadeOrgao")
+    municipality = unit.read_text("municipioNome")
+    municipality = municipality and format_name(municipality)
+    agency = fields.read_object("orgaoEntidade").read_text("razaoSocial")
+    modality_code = fields.read_integer("modalidadeId")
+    instrument_code = fields.read_integer("tipoInstrumentoConvocatorioCodigo")
+    legal_basis = fields.read_object("amparoLegal").read_text("nome")
+    origin_url = fields.read_url("linkSistemaOrigem") or ""
+    pcp_match = PCP_URL_PATTERN.search(origin_url)
+    return NoticeRecord(
+        id=control_number,
+        source="pncp",
+        published_at=published_at,
+        # Unlike dataAtualizacao, the global timestamp also moves when an item or a file changes.
+        source_updated_at=fields.read_instant("dataAtualizacaoGlobal")
+        or fields.read_instant("dataAtualizacao")
+        or published_at,
+        source_status=STATUSES.get(fields.read_integer("situacaoCompraId") or 0),
+        source_url=f"https://pncp.gov.br/app/editais/{cnpj}/{year}/{sequence}",
+        origin_url=origin_url or None,
+        portal=find_portal_name(urlsplit(origin_url).hostname, fields.read_text("usuarioNome")),
+        pcp_id=int(pcp_match[1]) if pcp_match else None,
+        number=format_number(fields.read_text("numeroCompra"), year),
+        object=fields.read_text("objetoCompra", MAX_TEXT_LENGTH),
+        agency=agency and format_name(agency, municipality),
+        agency_cnpj=cnpj,
+        uf=unit.read_uf("ufSigla"),
+        municipality=municipality,
+        municipality_code=unit.read_text("codigoIbge"),
+        modality=MODALITY_LABELS.get(modality_code or 0) or fields.read_text("modalidadeNome"),
+        modality_code=modality_code,
+        estimated_value=fields.read_amount("valorTotalEstimado"),
+        proposal_deadline=fields.read_deadline("dataEncerramentoProposta", published_at),
+        is_price_registration=fields.read_boolean("srp"),
+        is_direct_award=instrument_code == DIRECT_AWARD_INSTRUMENT_CODE
+        if instrument_code
+        else None,
+        is_state_company="13.303" in legal_basis if legal_basis else None,
+        has_result=bool(fields.read_amount("valorTotalHomologado"))
+        or fields.read_boolean("existeResultado"),
+    )
+
+
+def parse_item(payload: object) -> ItemRecord:
+    fields = FieldReader(payload)
+    quantity = fields.read_amount("quantidade")
+    unit_value = fields.read_amount("valorUnitarioEstimado")
+    return ItemRecord(
+        number=fields.require_integer("numeroItem"),
+        description=fields.read_text("descricao", MAX_TEXT_LENGTH) or "",
+        quantity=quantity,
+        unit=fields.read_text("unidadeMedida"),
+        unit_value=unit_value,
+        total_value=fields.read_amount("valorTotal") or calculate_total(quantity, unit_value),
+        small_business_benefit=BENEFITS.get(fields.read_integer("tipoBeneficio") or 0),
+    )
+
+
+def parse_file(payload: object) -> Attachment | None:
+    """Return None for a file that the agency removed."""
+    fields = FieldReader(payload)
+    if fields.read_boolean("statusAtivo") is False:
+        return None
+    sequence = fields.require_integer("sequencialDocumento")
+    document_type = fields.read_text("tipoDocumentoNome")
+    url = fields.read_url("url") or fields.read_url("uri")
+    return Attachment(
+        id=str(sequence),
+        title=fields.read_text("titulo") or document_type or str(sequence),
+        type=document_type,
+        # PNCP leaks the port of an internal server, which is unreachable from outside.
+        url=url and INTERNAL_PORT_PATTERN.sub("", url),
+        published_at=fields.read_instant("dataPublicacaoPncp"),
+    )
+
+
+def parse_details(
+    item_payloads: list[object] | None, file_payloads: list[object] | None
+) -> NoticeDetails:
+    attachments = [file for file in parse_valid_records(file_payloads or [], parse_file) if file]
+    return NoticeDetails(
+        items=None if item_payloads is None else parse_valid_records(item_payloads, parse_item),
+        attachments=attachments,
+        challenge_titles=[file.title for file in attachments if is_challenge_title(file.title)],
+    )

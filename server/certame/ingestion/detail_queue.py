@@ -1,0 +1,119 @@
+"""The queue of notices whose items and files are to be read."""
+
+from collections.abc import Collection
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, Select, literal, select, true, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session, aliased
+
+from certame.board.models import OPEN_STAGES, Opportunity
+from certame.core.clock import get_now
+from certame.ingestion.change_set import build_any_condition
+from certame.ingestion.models import DetailFetch
+from certame.matching.models import Match
+from certame.notices.models import LIVE_STATUSES, Notice, NoticeStatus
+
+CLAIM_BATCH_SIZE = 10
+# A claim is a lease. It doubles with each attempt, and so is also the backoff after a failure.
+LEASE_DURATION = timedelta(minutes=5)
+MAX_LEASE_DOUBLING_COUNT = 8
+BOARDED_RECHECK_INTERVAL = timedelta(hours=1)
+MATCHED_RECHECK_INTERVAL = timedelta(days=1)
+
+
+def enqueue_fetches(session: Session, portal: str, notice_ids: Collection[str]) -> None:
+    _enqueue_notices(session, portal, build_any_condition(Notice.id, notice_ids), is_recheck=False)
+
+
+def enqueue_rechecks(session: Session, portal: str, condition: ColumnElement[bool]) -> None:
+    _enqueue_notices(session, portal, condition, is_recheck=True)
+
+
+def schedule_rechecks(session: Session, portal: str, is_on_portal: ColumnElement[bool]) -> None:
+    """Queue the boarded and the matched notices again, because no list reports a deleted one."""
+    for condition, interval in (
+        (
+            _build_boarded_condition() & (Notice.status != NoticeStatus.REVOKED),
+            BOARDED_RECHECK_INTERVAL,
+        ),
+        (_build_matched_condition(), MATCHED_RECHECK_INTERVAL),
+    ):
+        is_current = (
+            select(DetailFetch.notice_id)
+            .where(
+                DetailFetch.notice_id == Notice.id,
+                DetailFetch.portal == portal,
+                DetailFetch.due_at.is_not(None) | (DetailFetch.completed_at > get_now() - interval),
+            )
+            .exists()
+        )
+        enqueue_rechecks(session, portal, is_on_portal & condition & ~is_current)
+
+
+def claim_fetches(session: Session, portal: str) -> list[tuple[DetailFetch, Notice]]:
+    """Lease a batch: boarded notices first, then matched, then other live ones, then the rest."""
+    now = get_now()
+    # Each group has a share of the batch, so that hourly rechecks cannot starve new notices.
+    priorities = (
+        (_build_boarded_condition(), CLAIM_BATCH_SIZE // 2),
+        (_build_matched_condition() & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),
+        (Notice.status.in_(LIVE_STATUSES) & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),
+        (true(), CLAIM_BATCH_SIZE),
+    )
+    claims: list[tuple[DetailFetch, Notice]] = []
+    for condition, max_claim_count in priorities:
+        if len(claims) == CLAIM_BATCH_SIZE:
+            break
+        rows = session.execute(
+            select(DetailFetch, Notice)
+            .join(Notice)
+            .where(DetailFetch.portal == portal, DetailFetch.due_at <= now, condition)
+            .order_by(DetailFetch.due_at)
+            .limit(max_claim_count - len(claims))
+            .with_for_update(of=DetailFetch, skip_locked=True)
+        )
+        for fetch, notice in rows.all():
+            doubling_count = min(fetch.attempt_count, MAX_LEASE_DOUBLING_COUNT)
+            fetch.due_at = now + LEASE_DURATION * 2**doubling_count
+            fetch.attempt_count += 1
+            claims.append((fetch, notice))
+    return claims
+
+
+def complete_fetch(session: Session, fetch: DetailFetch) -> None:
+    """End the lease of `fetch`, unless the notice changed and was queued again meanwhile."""
+    session.execute(
+        update(DetailFetch)
+        .filter_by(notice_id=fetch.notice_id, portal=fetch.portal, due_at=fetch.due_at)
+        .values(due_at=None, is_recheck=False, attempt_count=0, completed_at=get_now())
+    )
+
+
+def _enqueue_notices(
+    session: Session, portal: str, condition: ColumnElement[bool], *, is_recheck: bool
+) -> None:
+    values = {"due_at": get_now(), "is_recheck": is_recheck, "attempt_count": 0}
+    rows = select(Notice.id, literal(portal), *map(literal, values.values())).where(condition)
+    session.execute(
+        insert(DetailFetch)
+        .from_select(["notice_id", "portal", *values], rows)
+        .on_conflict_do_update(index_elements=["notice_id", "portal"], set_=values)
+    )
+
+
+def _build_boarded_condition() -> ColumnElement[bool]:
+    return Notice.group_id.in_(_select_boarded_group_ids())
+
+
+def _select_boarded_group_ids() -> Select[str]:
+    boarded_notice = aliased(Notice)
+    return (
+        select(boarded_notice.group_id)
+        .join(Opportunity, Opportunity.notice_id == boarded_notice.id)
+        .where(Opportunity.stage.in_(OPEN_STAGES))
+    )
+
+
+def _build_matched_condition() -> ColumnElement[bool]:
+    return Notice.status.in_(LIVE_STATUSES) & Notice.id.in_(select(Match.notice_id))

@@ -1,0 +1,73 @@
+"""Applies a portal's record to a notice in memory."""
+
+from datetime import datetime
+
+from certame.classification.classifier import classify_notice, get_classification_version
+from certame.ingestion.records import NoticeRecord
+from certame.notices.deadlines import estimate_challenge_deadline
+from certame.notices.duplicates import SOURCE_RANKS, build_duplicate_key
+from certame.notices.modalities import UNKNOWN_MODALITY_LABEL
+from certame.notices.models import Notice, SourceStatus
+from certame.notices.portals import PNCP_NAME
+from certame.notices.search_vector import build_search_vector
+from certame.notices.statuses import derive_status
+from certame.notices.titles import derive_title
+
+
+def build_notice(record: NoticeRecord, now: datetime) -> Notice:
+    """Return a new notice, alone in its group and not yet listed."""
+    defaults = {
+        "portal": PNCP_NAME,
+        "object": "",
+        "agency": "",
+        "modality": UNKNOWN_MODALITY_LABEL,
+        "source_status": SourceStatus.PUBLISHED,
+        "is_challenge_deadline_estimated": True,
+        "challenge_count": 0,
+    }
+    notice = Notice(
+        **defaults | _get_stated_values(record),
+        # Classifying now saves the classification job from rewriting the row and its indexes.
+        **vars(classify_notice(record.object or "")),
+        classification_version=get_classification_version(),
+        group_id=record.id,
+        is_listed=False,
+        fetched_at=now,
+    )
+    derive_fields(notice, now)
+    notice.search_vector = build_search_vector(notice.object, notice.agency, ())
+    return notice
+
+
+def find_changes(notice: Notice, record: NoticeRecord) -> dict[str, object]:
+    """Return the column values that `record` changes. An older or poorer record changes none."""
+    if _is_superseded(record, notice):
+        return {}
+    values = _get_stated_values(record)
+    # The list of Portal de Compras Públicas truncates the object that its detail has in full.
+    if record.source == "pcp" and notice.object.startswith((record.object or "").rstrip(". ")):
+        values.pop("object", None)
+    return {name: value for name, value in values.items() if value != getattr(notice, name)}
+
+
+def derive_fields(notice: Notice, now: datetime) -> None:
+    notice.title = (
+        derive_title(notice.object, notice.municipality)
+        or f"{notice.modality} {notice.number or notice.id}"
+    )
+    notice.status = derive_status(notice, now)
+    notice.duplicate_key = build_duplicate_key(notice)
+    if notice.is_challenge_deadline_estimated:
+        notice.challenge_deadline = estimate_challenge_deadline(notice)
+
+
+def _get_stated_values(record: NoticeRecord) -> dict[str, object]:
+    return {name: value for name, value in vars(record).items() if value is not None}
+
+
+def _is_superseded(record: NoticeRecord, notice: Notice) -> bool:
+    if record.source != notice.source:
+        return SOURCE_RANKS[record.source] < SOURCE_RANKS[notice.source]
+    if record.source_updated_at is None or notice.source_updated_at is None:
+        return False
+    return record.source_updated_at < notice.source_updated_at

@@ -1,0 +1,84 @@
+from datetime import date, datetime
+from enum import StrEnum
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from certame.core.database import Base, NoticeKey
+
+
+class ListKind(StrEnum):
+    """The date by which a portal's list selects notices."""
+
+    PUBLISHED = "published"
+    UPDATED = "updated"
+    DEADLINE = "deadline"
+
+
+class PortalState(Base):
+    __tablename__ = "portal_states"
+
+    portal: Mapped[str] = mapped_column(primary_key=True)
+    next_poll_at: Mapped[datetime | None]
+    # The end of the last poll in which every request succeeded.
+    last_read_at: Mapped[datetime | None]
+    newest_record_at: Mapped[datetime | None]
+    # The last day for which the first load or the nightly re-read was scheduled.
+    windows_scheduled_on: Mapped[date | None]
+
+
+class PollCursor(Base):
+    """The update time up to which the notices of one modality are stored."""
+
+    __tablename__ = "poll_cursors"
+
+    portal: Mapped[str] = mapped_column(primary_key=True)
+    modality_code: Mapped[int] = mapped_column(primary_key=True)
+    updated_at: Mapped[datetime]
+
+
+class SyncWindow(Base):
+    """A list that is still to be read in full. Its row is deleted once it is complete."""
+
+    __tablename__ = "sync_windows"
+
+    portal: Mapped[str] = mapped_column(primary_key=True)
+    kind: Mapped[ListKind] = mapped_column(primary_key=True)
+    modality_code: Mapped[int] = mapped_column(primary_key=True)
+    start_date: Mapped[date] = mapped_column(primary_key=True)
+    end_date: Mapped[date] = mapped_column(primary_key=True)
+    # Null at the start of a pass.
+    next_page: Mapped[int | None]
+    seen_ids: Mapped[list[str]]
+    # How many times the list was read to its end without yielding the announced number of notices.
+    incomplete_pass_count: Mapped[int]
+    due_at: Mapped[datetime]
+
+
+class DetailFetch(Base):
+    """The state of reading the items and files of one notice from one portal."""
+
+    __tablename__ = "detail_fetches"
+    __table_args__ = (
+        Index(
+            "ix_detail_fetches_due", "portal", "due_at", postgresql_where=text("due_at IS NOT NULL")
+        ),
+    )
+
+    notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
+    portal: Mapped[str] = mapped_column(primary_key=True)
+    # Null when no fetch is pending. A worker leases the row by moving this into the future.
+    due_at: Mapped[datetime | None]
+    # Whether the notice itself is read again too.
+    is_recheck: Mapped[bool] = mapped_column(default=False)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    completed_at: Mapped[datetime | None]
+
+
+class RequestSlot(Base):
+    """The earliest time at which any process may send the next request to one API."""
+
+    __tablename__ = "request_slots"
+
+    api_name: Mapped[str] = mapped_column(primary_key=True)
+    available_at: Mapped[datetime]

@@ -1,0 +1,102 @@
+"""Reads what a portal has published or changed since the last poll."""
+
+from collections.abc import Iterator
+from datetime import datetime, timedelta
+
+import structlog
+from sqlalchemy.orm import Session, sessionmaker
+
+from certame.core.clock import get_brasilia_date, get_now, get_today
+from certame.ingestion.connectors.interface import Connector, ListQuery
+from certame.ingestion.connectors.pages import RecordPage
+from certame.ingestion.errors import PortalError
+from certame.ingestion.list_reader import build_window, iterate_pages
+from certame.ingestion.models import ListKind, PollCursor
+from certame.ingestion.service import lock_portal_state
+from certame.ingestion.store import store_records
+
+CURSOR_OVERLAP = timedelta(minutes=10)
+# The update list has run hours behind the clock, so a cursor follows the data. Only that of a
+# modality with no updates follows the clock, at this distance.
+MAX_LIST_DELAY = timedelta(days=2)
+MAX_WINDOW_LENGTH = timedelta(days=364)
+FAILED_POLL_RETRY_INTERVAL = timedelta(seconds=30)
+
+logger = structlog.get_logger()
+
+
+def poll_portal(session_factory: sessionmaker[Session], connector: Connector) -> None:
+    """Poll every modality. One that fails keeps its cursor, and does not stop the others."""
+    started_at = get_now()
+    update_times = []
+    has_failed = False
+    for modality_code in connector.list_modality_codes():
+        try:
+            update_times.append(_poll_modality(session_factory, connector, modality_code))
+        except PortalError as error:
+            has_failed = True
+            logger.error("poll_failed", portal=connector.name, reason=str(error))
+
+    with session_factory.begin() as session:
+        state = lock_portal_state(session, connector.name)
+        update_times.append(state.newest_record_at)
+        state.newest_record_at = max(filter(None, update_times), default=None)
+        if has_failed:
+            state.next_poll_at = get_now() + FAILED_POLL_RETRY_INTERVAL
+        else:
+            state.next_poll_at = started_at + connector.schedule.poll_interval
+            state.last_read_at = get_now()
+
+
+def _poll_modality(
+    session_factory: sessionmaker[Session], connector: Connector, modality_code: int
+) -> datetime | None:
+    """Return the latest update time seen."""
+    if connector.schedule.poll:
+        query = connector.schedule.poll.build_query(modality_code, get_today())
+        pages = iterate_pages(connector, build_window(connector.name, query))
+        return _store_pages(session_factory, pages)
+
+    with session_factory() as session:
+        cursor = session.get(PollCursor, (connector.name, modality_code))
+    cursor_time = cursor.updated_at if cursor else None
+    pages = _iterate_updated_pages(connector, modality_code, cursor_time)
+    latest_update = _store_pages(session_factory, pages)
+    updated_at = max(filter(None, [cursor_time, latest_update, get_now() - MAX_LIST_DELAY]))
+    with session_factory.begin() as session:
+        session.merge(
+            PollCursor(portal=connector.name, modality_code=modality_code, updated_at=updated_at)
+        )
+    return latest_update
+
+
+def _iterate_updated_pages(
+    connector: Connector, modality_code: int, cursor_time: datetime | None
+) -> Iterator[RecordPage]:
+    """Yield pages from the newest back to the cursor. With no cursor, the first load reads on."""
+    now = get_now()
+    start = max((cursor_time or now - MAX_LIST_DELAY) - CURSOR_OVERLAP, now - MAX_WINDOW_LENGTH)
+    query = ListQuery(ListKind.UPDATED, modality_code, get_brasilia_date(start), get_today())
+    first_page = connector.fetch_page(query, 1)
+    if first_page.page_count <= 1:
+        yield first_page
+        return
+    for page_number in range(first_page.page_count, 0, -1):
+        page = connector.fetch_page(query, page_number)
+        yield page
+        # The first record decides, so that one entry out of order does not end the poll early.
+        if cursor_time is None or (page.records and page.records[0].get_version_time() < start):
+            return
+
+
+def _store_pages(
+    session_factory: sessionmaker[Session], pages: Iterator[RecordPage]
+) -> datetime | None:
+    """Store `pages`, and return the latest update time in them that is not in the future."""
+    started_at = get_now()
+    update_times = []
+    for page in pages:
+        with session_factory.begin() as session:
+            store_records(session, page.records)
+        update_times += [record.get_version_time() for record in page.records]
+    return max((time for time in update_times if time <= started_at), default=None)

@@ -1,0 +1,47 @@
+"""Reads a JSON Lines file of PNCP records, a line at a time."""
+
+import codecs
+import gzip
+import json
+import zlib
+from collections.abc import Iterator
+from decimal import Decimal
+from pathlib import Path
+
+from certame.ingestion.connectors.pncp_records import parse_notice
+from certame.ingestion.errors import InvalidRecordError, RecordFileError
+from certame.ingestion.records import NoticeRecord
+
+GZIP_SIGNATURE = b"\x1f\x8b"
+MAX_LINE_BYTES = 1024 * 1024
+
+
+def iterate_lines(path: Path) -> Iterator[tuple[int, bytes]]:
+    """Yield the lines that are not blank, with their numbers. The content tells if it is gzip."""
+    line_number = 0
+    try:
+        with path.open("rb") as file:
+            is_compressed = file.peek().startswith(GZIP_SIGNATURE)
+            stream = gzip.GzipFile(fileobj=file) if is_compressed else file
+            if stream.peek(2).startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
+                raise RecordFileError(f"{path} is UTF-16; save it as UTF-8.")
+            while line := stream.readline(MAX_LINE_BYTES + 1):
+                line_number += 1
+                if len(line) > MAX_LINE_BYTES:
+                    raise RecordFileError(
+                        f"Line {line_number} of {path} exceeds 1 MB; expected one record a line."
+                    )
+                if line.strip():
+                    yield line_number, line
+    except (OSError, EOFError, zlib.error) as error:
+        raise RecordFileError(f"Cannot read {path} after line {line_number}: {error}") from error
+
+
+def parse_line(line: bytes) -> NoticeRecord:
+    try:
+        payload = json.loads(line.decode("utf-8-sig"), parse_float=Decimal, strict=False)
+    except UnicodeDecodeError:
+        raise InvalidRecordError("the text is not UTF-8; save the file as UTF-8") from None
+    except (ValueError, ArithmeticError, RecursionError):
+        raise InvalidRecordError(f"expected one JSON object, got {line.strip()[:40]!r}") from None
+    return parse_notice(payload)

@@ -1,0 +1,89 @@
+"""Stores batches of records. Storing a record again, or an older version, changes nothing."""
+
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+
+from sqlalchemy.orm import Session
+
+from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
+from certame.ingestion.detail_queue import enqueue_fetches, enqueue_rechecks
+from certame.ingestion.items import load_items, reindex_notice
+from certame.ingestion.merging import build_notice, derive_fields, find_changes
+from certame.ingestion.records import NoticeRecord
+from certame.notices.models import LIVE_STATUSES, Notice
+from certame.notices.statuses import build_expired_condition, derive_status
+
+CLOSE_BATCH_SIZE = 500
+# The portals' rate limits do not allow reading the items of every notice of the past.
+MAX_DETAIL_FETCH_AGE = timedelta(days=7)
+
+
+def store_records(session: Session, records: Iterable[NoticeRecord]) -> int:
+    """Insert or update the notices of `records`, and return how many were new or changed."""
+    records_by_id = {
+        record.id: record for record in sorted(records, key=NoticeRecord.get_version_time)
+    }
+    if not records_by_id:
+        return 0
+    change_set = NoticeChangeSet(session)
+    stored_notices = change_set.load_notices(build_any_condition(Notice.id, records_by_id))
+    changed_notices, rewritten_notices = [], []
+    for record in records_by_id.values():
+        notice = stored_notices.get(record.id)
+        if notice is None:
+            notice = build_notice(record, change_set.now)
+            change_set.add_notice(notice)
+            changed_notices.append(notice)
+        elif changes := find_changes(notice, record):
+            _update_notice(change_set, notice, changes)
+            changed_notices.append(notice)
+            if changes.keys() & {"object", "agency"}:
+                rewritten_notices.append(notice)
+
+    items_by_notice = load_items(session, [notice.id for notice in rewritten_notices])
+    for notice in rewritten_notices:
+        reindex_notice(notice, items_by_notice[notice.id])
+    change_set.save()
+    _enqueue_details(session, changed_notices, change_set.now)
+    return len(changed_notices)
+
+
+def close_expired_notices(session: Session) -> int:
+    """Close one batch of the notices whose proposal period has ended, and return its size."""
+    change_set = NoticeChangeSet(session)
+    notices = change_set.load_notices(build_expired_condition(change_set.now), CLOSE_BATCH_SIZE)
+    for notice in notices.values():
+        notice.status = derive_status(notice, change_set.now)
+        change_set.add_derived_events(notice, change_set.now)
+    change_set.save()
+    return len(notices)
+
+
+def _update_notice(change_set: NoticeChangeSet, notice: Notice, changes: dict[str, object]) -> None:
+    now = change_set.now
+    for name, value in changes.items():
+        setattr(notice, name, value)
+    if "object" in changes:
+        notice.classification_version = None
+    if "proposal_deadline" in changes:
+        # A challenge deadline that the portal stated referred to the previous date.
+        notice.is_challenge_deadline_estimated = True
+    notice.fetched_at = now
+    derive_fields(notice, now)
+    change_set.add_derived_events(notice, min(notice.source_updated_at or now, now))
+
+
+def _enqueue_details(session: Session, notices: list[Notice], now: datetime) -> None:
+    recent_notices = [
+        notice
+        for notice in notices
+        if notice.status in LIVE_STATUSES
+        or notice.item_count is not None
+        or now - notice.published_at < MAX_DETAIL_FETCH_AGE
+    ]
+    for source in {notice.source for notice in recent_notices}:
+        notice_ids = [notice.id for notice in recent_notices if notice.source == source]
+        enqueue_fetches(session, source, notice_ids)
+        if source == "compras_gov":
+            # These records are partial copies of PNCP's, with no files.
+            enqueue_rechecks(session, "pncp", build_any_condition(Notice.id, notice_ids))
