@@ -57,7 +57,7 @@ def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
 @lru_cache(maxsize=4096)
 def index_notice(notice: NoticeText) -> NoticeIndex:
     subjects = infer_sectors(notice.object, [description for _, description in notice.items])
-    object_keys = set(_build_phrase_keys(subjects))
+    object_keys: set[ProductKey] = set(subjects.mentions)
     if not object_keys:
         words = _extract_product_words(notice.object[:MAX_OBJECT_LENGTH])
         object_keys = {(None, text) for text in (*words, *map(" ".join, pairwise(words)))}
@@ -78,7 +78,7 @@ def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
         if subjects.confidence is not Confidence.PHRASE and entry.description:
             # The name may be a brand or a model number.
             subjects = max(subjects, classify_item(entry.description), key=lambda s: s.confidence)
-            keys += _build_phrase_keys(subjects)
+            keys += subjects.mentions
         for key in keys:
             index.name_by_key.setdefault(key, entry.name)
         for sector in _choose_entry_sectors(entry, subjects):
@@ -94,14 +94,10 @@ def _choose_entry_sectors(entry: CatalogEntry, subjects: Subjects) -> tuple[Sect
 
 @lru_cache(maxsize=50_000)
 def _build_product_keys(name: str) -> tuple[ProductKey, ...]:
-    if keys := _build_phrase_keys(classify_item(name)):
+    if keys := classify_item(name).mentions:
         return keys
     words = _extract_product_words(name)
     return ((None, " ".join(words[:2])),) if words else ()
-
-
-def _build_phrase_keys(subjects: Subjects) -> tuple[ProductKey, ...]:
-    return tuple((sector, phrase) for sector in subjects.sectors for phrase in subjects.phrases)
 
 
 def _extract_product_words(text: str) -> list[str]:

@@ -8,7 +8,6 @@ from functools import lru_cache
 
 from certame.classification.parser import Confidence, Subjects, parse_subjects
 from certame.classification.taxonomy import Sector, compute_data_checksum, get_shared_codes
-from certame.classification.tokenizer import tokenize_text
 
 # Increment when a code change alters the classification, so that stored notices are reclassified.
 ALGORITHM_VERSION = 1
@@ -46,11 +45,16 @@ def classify_notice(object_text: str, item_descriptions: Sequence[str] = ()) -> 
 
 
 def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Subjects:
-    """Return the sectors that the object names or, when it is vague, those of its items."""
-    subjects = parse_subjects(tokenize_text(object_text[:MAX_OBJECT_LENGTH]))
-    if subjects.confidence is Confidence.PHRASE:
+    """Return the sectors of the object and of its items, which decide when the object is vague."""
+    subjects = parse_subjects(object_text[:MAX_OBJECT_LENGTH])
+    is_certain = subjects.confidence is Confidence.PHRASE
+    if not item_descriptions or (is_certain and subjects.sectors[0].kind != "goods"):
+        # The items of a service or of a work are its inputs, which the contractor buys.
         return subjects
     item_sectors = _find_main_item_sectors(item_descriptions)
+    if is_certain:
+        goods = tuple(sector for sector in item_sectors if sector.kind == "goods")
+        return subjects._replace(sectors=tuple(dict.fromkeys(subjects.sectors + goods)))
     return Subjects(item_sectors, Confidence.PHRASE) if item_sectors else subjects
 
 
@@ -61,7 +65,7 @@ def classify_item(description: str) -> Subjects:
 
 @lru_cache(maxsize=50_000)
 def _classify_item_name(name: str) -> Subjects:
-    return parse_subjects(tokenize_text(name), is_single_subject=True)
+    return parse_subjects(name, is_single_subject=True)
 
 
 def _find_main_item_sectors(item_descriptions: Sequence[str]) -> tuple[Sector, ...]:

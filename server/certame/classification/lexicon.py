@@ -1,22 +1,26 @@
 """Indexes the phrases of the taxonomy and of the grammar for longest-match lookup."""
 
-from collections.abc import Iterable, Sequence
-from dataclasses import dataclass, field
+from collections.abc import Sequence
+from dataclasses import dataclass, field, replace
 from functools import cache
 
 from certame.classification.taxonomy import Sector, expand_phrases, load_grammar, load_sectors
 from certame.classification.tokenizer import Link, Token, tokenize_text
 
 MIN_STEM_LENGTH = 3
+# Notices say "material de áudio" for "equipamento de áudio", and the reverse.
+SUBSTITUTE_HEADS = {"material": "equipment", "equipment": "material"}
 
 
 @dataclass(slots=True)
 class Term:
     """Everything that one phrase can mean."""
 
+    phrase: str
     sectors: tuple[Sector, ...] = ()
     hinted_sectors: tuple[Sector, ...] = ()
     site_sectors: tuple[Sector, ...] = ()
+    is_keyword: bool = False
     action: str | None = None
     head: str | None = None
     marker: str | None = None
@@ -38,50 +42,53 @@ class Lexicon:
         # "material elétrico" is stored as "elétrico" under its head, so that it also matches in
         # "insumos hidráulicos e elétricos".
         self._qualifier_roots: dict[str, TrieNode] = {}
-        self._suffix_terms: list[tuple[tuple[str, ...], Term]] = []
+        self._suffix_sectors: list[Sector] = []
 
-    def add_head(self, head: str, words: Iterable[str]) -> None:
+    def add_head(self, head: str, phrases: Sequence[str]) -> None:
         self._qualifier_roots[head] = TrieNode()
-        for word in words:
-            tokens = tokenize_text(word)
-            if len(tokens) == 1:
-                self._head_by_key[tokens[0].key] = head
-            for term in self._insert_tokens(self._root, tokens):
-                term.head = head
+        self._head_by_key[tokenize_text(phrases[0])[0].key] = head
+        for phrase in phrases:
+            self.add_phrase(phrase).head = head
 
-    def add_grammar_phrase(self, phrase: str, role: str, value: str) -> None:
-        for term in self._insert_tokens(self._root, tokenize_text(phrase)):
-            setattr(term, role, value)
+    def add_phrase(self, phrase: str) -> Term:
+        return self._insert_tokens(self._root, _tokenize_phrase(phrase))
 
     def add_sector(self, sector: Sector) -> None:
-        for role, phrases in (
-            ("sectors", sector.keywords + sector.phrases),
-            ("hinted_sectors", sector.hints),
-            ("site_sectors", sector.sites),
-        ):
-            for phrase in phrases:
-                for term in self._insert_sector_phrase(phrase):
-                    if sector not in getattr(term, role):
-                        setattr(term, role, (*getattr(term, role), sector))
+        for phrase in sector.keywords + sector.phrases:
+            # A keyword that is also a hint is suggested to users, but is too vague to classify.
+            if phrase not in sector.hints:
+                term = self._add_sector_phrase(phrase)
+                term.sectors = _add_unique(term.sectors, sector)
+                term.is_keyword |= phrase in sector.keywords
+        for term in map(self._add_sector_phrase, sector.hints):
+            term.hinted_sectors = _add_unique(term.hinted_sectors, sector)
+        for term in map(self._add_sector_phrase, sector.sites):
+            term.site_sectors = _add_unique(term.site_sectors, sector)
         if sector.suffixes:
-            self._suffix_terms.append((sector.suffixes, Term(sectors=(sector,))))
+            self._suffix_sectors.append(sector)
 
     def match_term(
-        self, tokens: Sequence[Token], start: int, heads: Iterable[str] = ()
+        self, tokens: Sequence[Token], start: int, heads: Sequence[str] = ()
     ) -> tuple[Term | None, int]:
         """Return the longest term at index `start` and the index after it.
 
         Qualifiers of `heads` are tried too, and win over a plain phrase of the same length.
         """
-        key = tokens[start].key
+        key, link = tokens[start]
         if key not in self.vocabulary:
             return self._match_suffix(key), start + 1
         term, end = _match_longest(self._root, tokens, start)
-        for head in heads:
-            qualifier, qualifier_end = _match_longest(self._qualifier_roots[head], tokens, start)
+        if term and term.action and self._is_overlapped(tokens, start, end):
+            return self.get_word_term(key), start + 1
+        if heads:
+            qualifier, qualifier_end = self._match_qualifier(tokens, start, heads)
+            is_unmatched = qualifier is None and not (term and term.sectors)
+            if is_unmatched and heads[-1] in SUBSTITUTE_HEADS and link is not Link.AND:
+                substitutes = [SUBSTITUTE_HEADS[heads[-1]]]
+                qualifier, qualifier_end = self._match_qualifier(tokens, start, substitutes)
             if qualifier and qualifier_end >= end:
-                term, end = qualifier, qualifier_end
-        return term, end
+                return qualifier, qualifier_end
+        return term or self._match_suffix(key), end
 
     def get_word_term(self, key: str) -> Term | None:
         node = self._root.children.get((key, False))
@@ -91,23 +98,47 @@ class Lexicon:
         term = self.get_word_term(key)
         return term is not None and bool(term.action or term.head or term.marker)
 
+    def _is_overlapped(self, tokens: Sequence[Token], start: int, end: int) -> bool:
+        """Whether a phrase cuts another short, as "locação de sistema" cuts "sistema de som"."""
+        if end - start < 2:
+            return False
+        term, overlap_end = _match_longest(self._root, tokens, start + 1)
+        return term is not None and bool(term.sectors) and overlap_end > end
+
+    def _match_qualifier(
+        self, tokens: Sequence[Token], start: int, heads: Sequence[str]
+    ) -> tuple[Term | None, int]:
+        best, best_end = None, start
+        for head in heads:
+            term, end = _match_longest(self._qualifier_roots[head], tokens, start)
+            if term and best and end == best_end:
+                # "Materiais e equipamentos odontológicos" names two sectors.
+                best = replace(best, sectors=_add_unique(best.sectors, *term.sectors))
+            elif term and end > best_end:
+                best, best_end = term, end
+        return best, best_end
+
     def _match_suffix(self, key: str) -> Term | None:
-        for suffixes, term in self._suffix_terms:
-            if key.endswith(suffixes, MIN_STEM_LENGTH):
-                return term
+        for sector in self._suffix_sectors:
+            if key.endswith(sector.suffixes, MIN_STEM_LENGTH):
+                return Term(key, sectors=(sector,))
         return None
 
-    def _insert_sector_phrase(self, phrase: str) -> list[Term]:
-        tokens = tokenize_text(phrase)
-        if not tokens:
-            raise ValueError(f"Phrase {phrase!r} has only filler words")
-        head = self._head_by_key.get(tokens[0].key)
-        if head and len(tokens) > 1 and tokens[1].link is not Link.AND:
-            return self._insert_tokens(self._qualifier_roots[head], tokens[1:])
-        return self._insert_tokens(self._root, tokens)
+    def _add_sector_phrase(self, phrase: str) -> Term:
+        first, *rest = tokens = _tokenize_phrase(phrase)
+        if first.key in self._head_by_key and rest and rest[0].link is not Link.AND:
+            term = self._insert_tokens(self._qualifier_roots[self._head_by_key[first.key]], rest)
+            term.is_keyword = True
+            return term
+        term = self._insert_tokens(self._root, tokens)
+        # "Locação de veículos" and "produtos de limpeza" also set the frame for the rest of a list.
+        if first_word := self.get_word_term(first.key):
+            term.action = term.action or first_word.action
+            term.head = term.head or first_word.head
+        return term
 
-    def _insert_tokens(self, root: TrieNode, tokens: Sequence[Token]) -> list[Term]:
-        """Return the terms of a phrase, with and without its conjunctions."""
+    def _insert_tokens(self, root: TrieNode, tokens: Sequence[Token]) -> Term:
+        """Return the term of a phrase, which is reachable with and without its conjunctions."""
         nodes = [root]
         for index, (key, link) in enumerate(tokens):
             self.vocabulary.add(key)
@@ -117,9 +148,21 @@ class Lexicon:
                 for node in nodes
                 for is_listed in variants
             ]
+        term = nodes[0].term or Term(" ".join(token.key for token in tokens))
         for node in nodes:
-            node.term = node.term or Term()
-        return [node.term for node in nodes if node.term]
+            node.term = term
+        return term
+
+
+def _tokenize_phrase(phrase: str) -> list[Token]:
+    tokens = tokenize_text(phrase)
+    if not tokens:
+        raise ValueError(f"Phrase {phrase!r} has only filler words")
+    return tokens
+
+
+def _add_unique(sectors: tuple[Sector, ...], *others: Sector) -> tuple[Sector, ...]:
+    return tuple(dict.fromkeys(sectors + others))
 
 
 def _match_longest(root: TrieNode, tokens: Sequence[Token], start: int) -> tuple[Term | None, int]:
@@ -140,12 +183,14 @@ def _match_longest(root: TrieNode, tokens: Sequence[Token], start: int) -> tuple
 def load_lexicon() -> Lexicon:
     lexicon = Lexicon()
     grammar = load_grammar()
-    for head, words in grammar["heads"].items():
-        lexicon.add_head(head, expand_phrases(words))
-    for role, table in (("action", grammar["actions"]), ("marker", grammar["markers"])):
-        for value, phrases in table.items():
-            for phrase in expand_phrases(phrases):
-                lexicon.add_grammar_phrase(phrase, role, value)
+    for head, source in grammar["heads"].items():
+        lexicon.add_head(head, expand_phrases(source))
+    for action, source in grammar["actions"].items():
+        for phrase in expand_phrases(source):
+            lexicon.add_phrase(phrase).action = action
+    for marker, source in grammar["markers"].items():
+        for phrase in expand_phrases(source):
+            lexicon.add_phrase(phrase).marker = marker
     for sector in load_sectors().values():
         lexicon.add_sector(sector)
     return lexicon

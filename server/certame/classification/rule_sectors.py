@@ -35,7 +35,7 @@ def find_keyword_sectors(keyword: str) -> tuple[Sector, ...]:
     """Return the sectors that `keyword`, in the search syntax, names in any of its alternatives."""
     sectors: list[Sector] = []
     for alternative in ALTERNATIVE_SEPARATOR_PATTERN.split(EXCLUDED_TERM_PATTERN.sub("", keyword)):
-        subjects = parse_subjects(tokenize_text(alternative))
+        subjects = parse_subjects(alternative)
         if subjects.confidence > Confidence.NONE:
             sectors += subjects.sectors
     return tuple(dict.fromkeys(sectors))

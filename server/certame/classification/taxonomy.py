@@ -32,7 +32,20 @@ class Sector:
     sites: tuple[str, ...]
     suffixes: tuple[str, ...]
     redirects: Mapping[str, str]
+    complements: Mapping[str, str]
     has_components: bool
+
+    def follow_redirect(self, *names: str) -> list["Sector"]:
+        """Return the targets of the first redirect of `names` that this sector has."""
+        for name in names:
+            if name in self.redirects:
+                return get_sectors(self.redirects[name].split())
+        return []
+
+    def apply_complement(self, complement: "Sector") -> list["Sector"]:
+        """Return the sectors that supply this sector's subjects when they are for `complement`."""
+        targets = self.complements.get(complement.id) or self.complements.get(complement.domain)
+        return get_sectors(targets.split()) if targets else [self]
 
 
 @cache
@@ -119,5 +132,6 @@ def _parse_sector(sector_id: str, domain: str, fields: dict[str, Any]) -> Sector
         sites=expand_phrases(fields.get("sites", "")),
         suffixes=expand_phrases(fields.get("suffixes", "")),
         redirects=fields.get("redirects", {}),
+        complements=fields.get("complements", {}),
         has_components=fields.get("has_components", False),
     )

@@ -45,7 +45,9 @@ def tokenize_text(text: str) -> list[Token]:
     tokens: list[Token] = []
     link = Link.NONE
     is_after_filler = False
-    folded_text = NOISE_PATTERN.sub("", fold_accents(text)).replace("bem como", ",")
+    folded_text = NOISE_PATTERN.sub("", fold_accents(text.replace("´", ""))).replace(
+        "bem como", ","
+    )
     for lexeme in LEXEME_PATTERN.findall(folded_text):
         if next_link := LINK_BY_LEXEME.get(lexeme):
             link = _merge_links(link, next_link, is_after_filler)
