@@ -14,7 +14,9 @@ from certame.ingestion.errors import InvalidRecordError
 RecordT = TypeVar("RecordT")
 
 # The internal id in "(12284) | 46-0", and the process in "78 | Processo 215".
-NUMBER_ANNOTATION_PATTERN = re.compile(r"^\(\d+\) \| |-0(?=/|$)| \| Processo [^/]*|14\.?133", re.I)
+NUMBER_ANNOTATION_PATTERN = re.compile(
+    r"^\(\d+\) \| |^\[\d+\] |^20\d\d/(?=0)|-0(?=/|$)| \| Processo [^/]*|14\.?133", re.I
+)
 NUMBER_PATTERN = re.compile(r"\D*0*(\d+)[^\d/]*(?:[/.-](20\d\d|\d\d)\b[^\d/]*)?(?:/20\d\d)?")
 MAX_NUMBER_LENGTH = 30
 

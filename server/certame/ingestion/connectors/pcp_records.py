@@ -12,6 +12,7 @@ from certame.core.text import fold_accents
 from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader, round_amount
 from certame.ingestion.connectors.parsing import calculate_total, format_number, is_challenge_title
 from certame.ingestion.records import ItemRecord, NoticeRecord
+from certame.notices.agencies import format_agency_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import Notice, SmallBusinessBenefit, SourceStatus
@@ -73,7 +74,7 @@ def parse_notice(payload: object) -> NoticeRecord:
         portal=PCP_NAME,
         number=format_number(fields.read_text("numero"), published_at.year),
         object=fields.read_text("resumo", MAX_TEXT_LENGTH),
-        agency=agency and format_name(agency, city),
+        agency=agency and format_agency_name(agency, city),
         uf=uf,
         municipality=city,
         municipality_code=municipality.code if municipality else None,

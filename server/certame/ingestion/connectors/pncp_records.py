@@ -12,6 +12,7 @@ from certame.ingestion.connectors.parsing import (
 )
 from certame.ingestion.errors import InvalidRecordError
 from certame.ingestion.records import ItemRecord, NoticeDetails, NoticeRecord
+from certame.notices.agencies import format_agency_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import SmallBusinessBenefit, SourceStatus
@@ -20,6 +21,8 @@ from certame.notices.schemas import Attachment
 
 CONTROL_NUMBER_PATTERN = re.compile(r"([0-9A-Z]{14})-1-([0-9]{1,9})/([0-9]{4})")
 PCP_URL_PATTERN = re.compile(rf"{re.escape(PCP_DOMAIN)}/processos/.*-([0-9]{{5,9}})/?$", re.I)
+# Some publishing systems put their name before the object: "[LICITANET] - ".
+PORTAL_PREFIX_PATTERN = re.compile(r"^\[[^\]]{1,40}\] ?- ?")
 INTERNAL_PORT_PATTERN = re.compile(r"(?<=pncp\.gov\.br):\d+")
 STATUSES = {
     1: SourceStatus.PUBLISHED,
@@ -51,6 +54,7 @@ def parse_notice(payload: object) -> NoticeRecord:
     control_number = (fields.read_text("numeroControlePNCP") or "").upper()
     cnpj, year, sequence = split_control_number(control_number)
     published_at = fields.require_instant("dataPublicacaoPncp")
+    object_text = fields.read_text("objetoCompra", MAX_TEXT_LENGTH) or ""
     unit = fields.read_object("unidadeOrgao")
     municipality = unit.read_text("municipioNome")
     municipality = municipality and format_name(municipality)
@@ -74,8 +78,8 @@ def parse_notice(payload: object) -> NoticeRecord:
         portal=find_portal_name(urlsplit(origin_url).hostname, fields.read_text("usuarioNome")),
         pcp_id=int(pcp_match[1]) if pcp_match else None,
         number=format_number(fields.read_text("numeroCompra"), year),
-        object=fields.read_text("objetoCompra", MAX_TEXT_LENGTH),
-        agency=agency and format_name(agency, municipality),
+        object=PORTAL_PREFIX_PATTERN.sub("", object_text) or None,
+        agency=agency and format_agency_name(agency, municipality),
         agency_cnpj=cnpj,
         uf=unit.read_uf("ufSigla"),
         municipality=municipality,
