@@ -1,6 +1,8 @@
 from alembic import context
 
-import certame.app  # noqa: F401  Registers the models of every feature.
+# The two entry points import the models of every feature.
+import certame.app
+import certame.worker  # noqa: F401
 from certame.core.database import Base, create_database_engine
 from certame.core.settings import Settings
 

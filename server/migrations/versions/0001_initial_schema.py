@@ -484,9 +484,7 @@ def upgrade() -> None:
         sa.Column(
             "sort_date",
             sa.Date(),
-            sa.Computed(
-                "COALESCE(expires_at, '9999-12-31'::date)",
-            ),
+            sa.Computed("COALESCE(expires_at, '9999-12-31'::date)", persisted=True),
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
