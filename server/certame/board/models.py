@@ -1,11 +1,21 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from certame.accounts.models import User
 from certame.core.clock import get_now
 from certame.core.database import (
     Base,
@@ -13,6 +23,7 @@ from certame.core.database import (
     NoticeKey,
     OptionalUserKey,
     OrganizationKey,
+    UserKey,
     UuidKey,
 )
 from certame.notices.models import Notice
@@ -30,11 +41,33 @@ class Stage(StrEnum):
 
 STAGES_BEFORE_SUBMISSION = (Stage.MONITORING, Stage.ANALYSIS, Stage.PREPARING)
 OPEN_STAGES = (*STAGES_BEFORE_SUBMISSION, Stage.SUBMITTED)
+FINAL_STAGES = (Stage.AWARDED, Stage.LOST)
+STAGES_WITH_REASON = (Stage.LOST, Stage.DROPPED)
+
+OpportunityKey = Annotated[UUID, mapped_column(ForeignKey("opportunities.id", ondelete="CASCADE"))]
+
+
+class StageLogKind(StrEnum):
+    CREATED = "created"
+    MOVED = "moved"
+    REOPENED = "reopened"
+    # The system dropped the card because its notice was revoked.
+    SYSTEM = "system"
 
 
 class Opportunity(Base):
     __tablename__ = "opportunities"
-    __table_args__ = (UniqueConstraint("org_id", "notice_id"),)
+    __table_args__ = (
+        UniqueConstraint("org_id", "notice_id"),
+        # Removing a member unassigns that member's cards.
+        ForeignKeyConstraint(
+            ["assignee_id", "org_id"],
+            ["members.user_id", "members.org_id"],
+            name="fk_opportunities_member",
+            ondelete="SET NULL (assignee_id)",
+        ),
+        Index("ix_opportunities_column", "org_id", "stage", "stage_changed_at", "id"),
+    )
 
     id: Mapped[UuidKey]
     org_id: Mapped[OrganizationKey]
@@ -43,22 +76,54 @@ class Opportunity(Base):
     assignee_id: Mapped[OptionalUserKey]
     bid_value: Mapped[Decimal | None]
     awarded_value: Mapped[Decimal | None]
+    # Why the card was lost or dropped.
+    reason: Mapped[str | None]
     # Each entry is a DocumentType or a DocumentSubtype value.
     required_doc_types: Mapped[list[str]] = mapped_column(default=list)
     created_at: Mapped[CreatedAt]
+    # Equals `at` of the latest stage log entry.
+    stage_changed_at: Mapped[datetime] = mapped_column(default=get_now)
+    # The time of the latest move, which decides conflicts. Other edits leave it unchanged.
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
 
     notice: Mapped[Notice] = relationship(lazy="raise")
+    assignee: Mapped[User | None] = relationship(lazy="raise")
 
 
 class StageLog(Base):
     __tablename__ = "stage_logs"
+    __table_args__ = (Index("ix_stage_logs_opportunity", "opportunity_id", "sequence"),)
 
+    # For a user's move this is the id that the app generated, so that a resend is recognized.
     id: Mapped[UuidKey]
-    opportunity_id: Mapped[UUID] = mapped_column(
-        ForeignKey("opportunities.id", ondelete="CASCADE"), index=True
-    )
+    # Orders the entries, because two of them can have the same `at`.
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    opportunity_id: Mapped[OpportunityKey]
+    kind: Mapped[StageLogKind] = mapped_column(default=StageLogKind.MOVED)
     from_stage: Mapped[Stage | None]
     to_stage: Mapped[Stage]
     by_user: Mapped[OptionalUserKey]
     at: Mapped[datetime]
+
+
+class MoveConflict(Base):
+    """A move that lost to a later one made without knowledge of it."""
+
+    __tablename__ = "move_conflicts"
+    __table_args__ = (
+        Index(
+            "ix_move_conflicts_unacknowledged",
+            "user_id",
+            "id",
+            postgresql_where=text("NOT is_acknowledged"),
+        ),
+    )
+
+    # The id of the losing move.
+    id: Mapped[UuidKey]
+    opportunity_id: Mapped[OpportunityKey] = mapped_column(index=True)
+    user_id: Mapped[UserKey]
+    winning_move_id: Mapped[UUID] = mapped_column(
+        ForeignKey("stage_logs.id", ondelete="CASCADE"), index=True
+    )
+    is_acknowledged: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,181 @@
+"""The board's reads. Each runs a fixed number of statements."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select, true
+from sqlalchemy.orm import Bundle, Session
+
+from certame.accounts.models import User
+from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity, Stage, StageLog
+from certame.board.notice_changes import select_group_notice_ids
+from certame.board.schemas import (
+    AssigneeFilter,
+    BoardColumn,
+    BoardResponse,
+    OpportunityResponse,
+    StageLogResponse,
+)
+from certame.core.clock import get_today
+from certame.core.errors import NotFoundError
+from certame.core.pagination import Page, fetch_page
+from certame.matching.models import Match
+from certame.notices.models import Notice
+from certame.notices.schemas import NoticeSummary
+from certame.vault.queries import load_candidate_documents
+from certame.vault.requirements import count_pending_requirements
+
+MAX_STAGE_LOG_LENGTH = 100
+
+# A notice without a deadline sorts last.
+DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, datetime(9999, 1, 1, tzinfo=UTC))
+NOTICE_SUMMARY: Bundle[Any] = Bundle(
+    "notice", *(getattr(Notice, field_name) for field_name in NoticeSummary.model_fields)
+)
+# A boarded notice that no rule matched has a pursued match with score 0.
+MATCH_SCORE = (
+    select(Match.score)
+    .where(
+        Match.org_id == Opportunity.org_id,
+        Match.notice_id == Opportunity.notice_id,
+        Match.score > 0,
+    )
+    .scalar_subquery()
+)
+# A reopened card keeps its awarded_value, which then counts for nothing.
+AWARDED_VALUE = case((Opportunity.stage == Stage.AWARDED, Opportunity.awarded_value))
+# The subquery runs only for the cards that have no value of their own.
+CARD_VALUE = func.coalesce(
+    AWARDED_VALUE,
+    Opportunity.bid_value,
+    select(Notice.estimated_value).where(Notice.id == Opportunity.notice_id).scalar_subquery(),
+)
+CARD_STATEMENT = (
+    select(
+        *Opportunity.__table__.columns,
+        NOTICE_SUMMARY,
+        User.name.label("assignee_name"),
+        MATCH_SCORE.label("score"),
+    )
+    .select_from(Opportunity)
+    .join(Opportunity.notice)
+    .outerjoin(Opportunity.assignee)
+)
+
+
+def summarize_board(session: Session, org_id: UUID, assignee: AssigneeFilter) -> BoardResponse:
+    rows = session.execute(
+        select(Opportunity.stage, func.count(), func.coalesce(func.sum(CARD_VALUE), 0))
+        .where(Opportunity.org_id == org_id, _build_assignee_condition(assignee))
+        .group_by(Opportunity.stage)
+    )
+    columns = {stage: BoardColumn(stage=stage, count=0, total_value=Decimal(0)) for stage in Stage}
+    for stage, count, total_value in rows:
+        columns[stage] = BoardColumn(stage=stage, count=count, total_value=total_value)
+    return BoardResponse(columns=list(columns.values()))
+
+
+def fetch_board_cards(
+    session: Session,
+    org_id: UUID,
+    *,
+    stage: Stage | None,
+    assignee: AssigneeFilter,
+    notice_id: str | None,
+    cursor: str | None,
+    limit: int,
+) -> Page[OpportunityResponse]:
+    condition = _build_assignee_condition(assignee)
+    if stage:
+        condition &= Opportunity.stage == stage
+    if notice_id:
+        condition &= Opportunity.notice_id.in_(select_group_notice_ids([notice_id]))
+    is_by_deadline = stage in STAGES_BEFORE_SUBMISSION
+    return fetch_card_page(
+        session, org_id, condition, is_by_deadline=is_by_deadline, cursor=cursor, limit=limit
+    )
+
+
+def fetch_card_page(
+    session: Session,
+    org_id: UUID,
+    condition: ColumnElement[bool],
+    *,
+    is_by_deadline: bool,
+    cursor: str | None,
+    limit: int,
+) -> Page[OpportunityResponse]:
+    """Return the cards that meet `condition`, by nearest deadline or by latest stage change."""
+    statement = select(Opportunity.id).where(Opportunity.org_id == org_id, condition)
+    sort_key: SQLColumnExpression[datetime | None] = Opportunity.stage_changed_at
+    if is_by_deadline:
+        statement = statement.join(Opportunity.notice)
+        sort_key = DEADLINE_SORT_KEY
+    id_page = fetch_page(
+        session,
+        statement,
+        sort_columns=[sort_key, Opportunity.id],
+        cursor=cursor,
+        create_item=lambda opportunity_id: opportunity_id,
+        is_descending=not is_by_deadline,
+        limit=limit,
+    )
+    return Page(items=_load_cards(session, org_id, id_page.items), next_cursor=id_page.next_cursor)
+
+
+def load_card(session: Session, org_id: UUID, opportunity_id: UUID) -> OpportunityResponse:
+    cards = _load_cards(session, org_id, [opportunity_id])
+    if not cards:
+        raise NotFoundError("opportunity", opportunity_id)
+    return cards[0]
+
+
+def _load_cards(
+    session: Session, org_id: UUID, opportunity_ids: Sequence[UUID]
+) -> list[OpportunityResponse]:
+    if not opportunity_ids:
+        return []
+    rows = session.execute(
+        CARD_STATEMENT.where(Opportunity.org_id == org_id, Opportunity.id.in_(opportunity_ids))
+    ).all()
+    stage_logs = _load_stage_logs(session, opportunity_ids)
+    documents = load_candidate_documents(session, org_id)
+    today = get_today()
+    return [
+        OpportunityResponse(
+            **row._asdict(),
+            stage_log=stage_logs[row.id][-MAX_STAGE_LOG_LENGTH:],
+            pending_document_count=count_pending_requirements(
+                row.required_doc_types if row.stage in OPEN_STAGES else [],
+                documents,
+                row.notice.proposal_deadline,
+                today,
+            ),
+        )
+        for row in sorted(rows, key=lambda row: opportunity_ids.index(row.id))
+    ]
+
+
+def _load_stage_logs(
+    session: Session, opportunity_ids: Sequence[UUID]
+) -> defaultdict[UUID, list[StageLogResponse]]:
+    rows = session.execute(
+        select(*StageLog.__table__.columns, User.name.label("by_user_name"))
+        .outerjoin(User, User.id == StageLog.by_user)
+        .where(StageLog.opportunity_id.in_(opportunity_ids))
+        .order_by(StageLog.sequence)
+    )
+    stage_logs = defaultdict(list)
+    for row in rows:
+        stage_logs[row.opportunity_id].append(StageLogResponse.model_validate(row))
+    return stage_logs
+
+
+def _build_assignee_condition(assignee: AssigneeFilter) -> ColumnElement[bool]:
+    if assignee is None:
+        return true()
+    return Opportunity.assignee_id == (None if assignee == "none" else assignee)

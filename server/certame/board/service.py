@@ -1,0 +1,130 @@
+"""Adds, finds, edits and removes cards."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import Session, selectinload
+
+from certame.board.models import (
+    FINAL_STAGES,
+    STAGES_WITH_REASON,
+    Opportunity,
+    Stage,
+    StageLog,
+    StageLogKind,
+)
+from certame.board.notice_changes import is_tender_revoked, select_group_notice_ids
+from certame.board.schemas import OpportunityUpdate
+from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
+from certame.core.clock import get_now
+from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
+from certame.matching.feed import mark_pursued, unmark_pursued
+from certame.notices.models import Notice
+from certame.notices.service import get_notice
+from certame.organizations.models import Member, MemberStatus
+from certame.vault.requirements import USUAL_REQUIREMENTS
+
+
+def get_opportunity(
+    session: Session, org_id: UUID, opportunity_id: UUID, *, for_update: bool = False
+) -> Opportunity:
+    statement = (
+        select(Opportunity)
+        .options(selectinload(Opportunity.notice))
+        .where(Opportunity.org_id == org_id, Opportunity.id == opportunity_id)
+    )
+    if for_update:
+        statement = statement.with_for_update().execution_options(populate_existing=True)
+    opportunity = session.scalar(statement)
+    if opportunity is None:
+        raise NotFoundError("opportunity", opportunity_id)
+    return opportunity
+
+
+def find_notice_opportunity(session: Session, org_id: UUID, notice_id: str) -> Opportunity | None:
+    """Return the organization's card for any record in the duplicate group of `notice_id`."""
+    return session.scalar(
+        select(Opportunity)
+        .where(
+            Opportunity.org_id == org_id,
+            Opportunity.notice_id.in_(select_group_notice_ids([notice_id])),
+        )
+        .order_by(Opportunity.updated_at.desc())
+        .limit(1)
+    )
+
+
+def add_opportunity(
+    session: Session, org_id: UUID, user_id: UUID, notice_id: str
+) -> tuple[Opportunity, bool]:
+    """Return the tender's card, and whether this call created it."""
+    notice = get_notice(session, notice_id)
+    # No unique constraint can cover a group, so concurrent additions of one tender take turns.
+    lock_key = func.hashtextextended(f"board/{org_id}/{notice.group_id}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    mark_pursued(session, org_id, notice_id)
+    existing_opportunity = find_notice_opportunity(session, org_id, notice_id)
+    if existing_opportunity:
+        return existing_opportunity, False
+    if is_tender_revoked(session, notice_id):
+        raise NoticeRevokedError(notice_id)
+
+    listed_notice_id = session.scalar(
+        select(Notice.id).where(Notice.group_id == notice.group_id, Notice.is_listed)
+    )
+    opportunity = Opportunity(
+        org_id=org_id,
+        notice_id=listed_notice_id or notice_id,
+        required_doc_types=list(USUAL_REQUIREMENTS),
+    )
+    session.add(opportunity)
+    session.flush()
+    change_stage(
+        session,
+        opportunity,
+        Stage.MONITORING,
+        kind=StageLogKind.CREATED,
+        user_id=user_id,
+        at=get_now(),
+    )
+    return opportunity, True
+
+
+def remove_opportunity(session: Session, org_id: UUID, opportunity_id: UUID) -> None:
+    """Undo `add_opportunity`. A card that has moved keeps its history and can only be dropped."""
+    opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    has_moved = exists().where(
+        StageLog.opportunity_id == opportunity_id, StageLog.kind != StageLogKind.CREATED
+    )
+    if session.scalar(select(has_moved)):
+        raise ConflictError(
+            "opportunity_has_moves",
+            f"Opportunity {opportunity_id} has moved and cannot be deleted.",
+        )
+    unmark_pursued(session, org_id, opportunity.notice_id)
+    session.delete(opportunity)
+
+
+def edit_opportunity(
+    session: Session, org_id: UUID, opportunity_id: UUID, changes: OpportunityUpdate
+) -> None:
+    opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    if changes.assignee_id:
+        _check_active_member(session, org_id, changes.assignee_id)
+    if changes.reason and opportunity.stage not in STAGES_WITH_REASON:
+        raise InvalidInputError("reason_not_allowed", f"Stage {opportunity.stage} takes no reason.")
+    had_bid_value = opportunity.bid_value is not None
+    for field_name, value in changes.model_dump(exclude_unset=True).items():
+        setattr(opportunity, field_name, value or None)
+    check_required_values(opportunity.stage, opportunity.bid_value, opportunity.awarded_value)
+    if had_bid_value and opportunity.stage in FINAL_STAGES:
+        # Reopening can return the card to Submitted.
+        check_required_values(Stage.SUBMITTED, opportunity.bid_value, opportunity.awarded_value)
+
+
+def _check_active_member(session: Session, org_id: UUID, user_id: UUID) -> None:
+    is_member = exists().where(
+        Member.org_id == org_id, Member.user_id == user_id, Member.status == MemberStatus.ACTIVE
+    )
+    if not session.scalar(select(is_member)):
+        raise NotFoundError("assignee", user_id)
