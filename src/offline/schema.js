@@ -13,4 +13,22 @@ export const SCHEMA = `
     updated_at INTEGER NOT NULL,
     PRIMARY KEY (user_id, organization_id, query_hash)
   );
+
+  CREATE TABLE IF NOT EXISTS queued_mutations (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    user_id TEXT NOT NULL,
+    organization_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    payload TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    error TEXT
+  );
+
+  CREATE TABLE IF NOT EXISTS pending_uploads (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    payload TEXT NOT NULL,
+    error TEXT
+  );
 `;

@@ -1,1 +1,7 @@
-export default [];
+import OpportunityDetailScreen from './detail/OpportunityDetailScreen';
+import UnsentChangesScreen from './UnsentChangesScreen';
+
+export default [
+  {name: 'OpportunityDetail', component: OpportunityDetailScreen},
+  {name: 'UnsentChanges', component: UnsentChangesScreen},
+];

@@ -1,0 +1,109 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback, useEffect, useMemo} from 'react';
+import {fetchBoard, fetchOpportunities} from '../api/boardApi';
+import {
+  COLUMN_KEY,
+  getPageItems,
+  invalidateBoard,
+  TOTALS_KEY,
+} from '../offline/boardCache';
+import {
+  addToTotals,
+  indexMovedCards,
+  matchesAssignee,
+  projectColumn,
+  projectTotals,
+} from '../offline/boardProjection';
+import {useQueuedMutations} from '../offline/mutationQueue';
+import {OPEN_STAGES, STAGES} from '../utils/stages';
+import {usePagedQuery} from './usePagedQuery';
+
+const OFFLINE_PAGE_COUNT = 5;
+
+export function usePendingMoves() {
+  const moves = useQueuedMutations('move');
+  return useMemo(() => moves.filter(move => !move.error), [moves]);
+}
+
+function getColumnKey(stage, assignee) {
+  return [...COLUMN_KEY, {stage, assignee}];
+}
+
+/** Totals the cached cards of `assignee`, so that the filter also works offline. */
+function sumCachedCards(queryClient, assignee) {
+  if (!queryClient.getQueryData([...TOTALS_KEY, null])) {
+    return undefined;
+  }
+  const emptyColumns = STAGES.map(stage => ({
+    stage,
+    count: 0,
+    total_value: '0',
+  }));
+  const columns = STAGES.flatMap(stage =>
+    getPageItems(queryClient.getQueryData(getColumnKey(stage, null))),
+  )
+    .filter(card => matchesAssignee(card, assignee))
+    .reduce((totals, card) => addToTotals(totals, card), emptyColumns);
+  return {columns};
+}
+
+/** Queries each column's count and total. `columns` includes the pending moves. */
+export function useBoardTotals(assignee = null) {
+  const queryClient = useQueryClient();
+  const moves = usePendingMoves();
+  const query = useQuery({
+    queryKey: [...TOTALS_KEY, assignee],
+    queryFn: ({signal}) => fetchBoard({assignee}, signal),
+    placeholderData: () => sumCachedCards(queryClient, assignee),
+    meta: {persist: true},
+  });
+  const columns = useMemo(
+    () => query.data && projectTotals(query.data.columns, moves, assignee),
+    [assignee, moves, query.data],
+  );
+  return {...query, columns};
+}
+
+/** Queries the cards of `stage`. `items` includes the pending moves. */
+export function useBoardColumn(stage, assignee = null) {
+  const queryClient = useQueryClient();
+  const moves = usePendingMoves();
+  const query = usePagedQuery({
+    queryKey: getColumnKey(stage, assignee),
+    fetchPage: ({cursor, signal}) =>
+      fetchOpportunities({stage, assignee, cursor}, signal),
+    placeholderData: () => queryClient.getQueryData(getColumnKey(stage, null)),
+    meta: {persist: true},
+  });
+  const items = useMemo(
+    () =>
+      projectColumn(query.items, [...indexMovedCards(moves).values()], {
+        stage,
+        assignee,
+      }),
+    [assignee, moves, query.items, stage],
+  );
+  return {...query, items};
+}
+
+/** Loads a column before the user scrolls to it, so that it can be read offline. */
+export function useColumnPrefetch(stage) {
+  const {data, hasNextPage, fetchStatus, isError, fetchNextPage} =
+    useBoardColumn(stage);
+  const pageCount = data?.pages.length;
+  const canFetch =
+    OPEN_STAGES.includes(stage) &&
+    hasNextPage &&
+    fetchStatus === 'idle' &&
+    !isError;
+  useEffect(() => {
+    if (canFetch && pageCount < OFFLINE_PAGE_COUNT) {
+      fetchNextPage({cancelRefetch: false});
+    }
+  }, [canFetch, fetchNextPage, pageCount]);
+}
+
+export function useRefreshBoard() {
+  const queryClient = useQueryClient();
+  return useCallback(() => invalidateBoard(queryClient), [queryClient]);
+}

@@ -1,0 +1,39 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {
+  downloadDashboardExport,
+  fetchDashboard,
+  fetchFigureOpportunities,
+} from '../api/dashboardApi';
+import {BOARD_KEY} from '../offline/boardCache';
+import {useServices} from '../services/ServicesContext';
+import {usePagedQuery} from './usePagedQuery';
+
+// Under the board's key, so that every change to a card refreshes the figures.
+const DASHBOARD_KEY = [...BOARD_KEY, 'dashboard'];
+
+export function useDashboard(period) {
+  return useQuery({
+    queryKey: [...DASHBOARD_KEY, period],
+    queryFn: ({signal}) => fetchDashboard(period, signal),
+    staleTime: 0,
+    meta: {persist: true},
+  });
+}
+
+export function useFigureOpportunities(period, figure) {
+  return usePagedQuery({
+    queryKey: [...DASHBOARD_KEY, period, figure],
+    fetchPage: ({cursor, signal}) =>
+      fetchFigureOpportunities({period, figure, cursor}, signal),
+    staleTime: 0,
+  });
+}
+
+/** Downloads the period's spreadsheet and opens the share sheet with it. */
+export function useExportDashboard() {
+  const {files, share} = useServices();
+  return useMutation({
+    mutationFn: async request =>
+      share.shareFile(await downloadDashboardExport(files, request)),
+  });
+}

@@ -1,0 +1,105 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {
+  createOpportunity,
+  deleteOpportunity,
+  fetchOpportunities,
+  fetchOpportunity,
+  reopenOpportunity,
+  updateOpportunity,
+} from '../api/boardApi';
+import {
+  findCachedCard,
+  NOTICE_OPPORTUNITY_KEY,
+  OPPORTUNITY_KEY,
+  BOARD_KEY,
+  storeCard,
+} from '../offline/boardCache';
+import {indexMovedCards} from '../offline/boardProjection';
+import {usePendingMoves} from './useBoard';
+
+export {BOARD_KEY};
+
+const MATCHES_KEY = ['matches'];
+
+/** Queries one card, starting from its copy in a cached list, with its pending moves applied. */
+function useCardQuery(isRequestedCard, queryOptions) {
+  const queryClient = useQueryClient();
+  const moves = usePendingMoves();
+  const query = useQuery({
+    ...queryOptions,
+    initialData: () => findCachedCard(queryClient, isRequestedCard)?.card,
+    initialDataUpdatedAt: () =>
+      findCachedCard(queryClient, isRequestedCard)?.updatedAt,
+    staleTime: 0,
+    // The columns are the persisted copy. A second copy could outlive them and be older.
+    gcTime: 0,
+  });
+  const data = useMemo(
+    () => indexMovedCards(moves).get(query.data?.id) ?? query.data,
+    [moves, query.data],
+  );
+  return {...query, data};
+}
+
+export function useOpportunity(opportunityId) {
+  return useCardQuery(card => card.id === opportunityId, {
+    queryKey: [...OPPORTUNITY_KEY, opportunityId],
+    queryFn: ({signal}) => fetchOpportunity(opportunityId, signal),
+  });
+}
+
+/** `data` is the card of the notice's tender, or null if it is not on the board. */
+export function useNoticeOpportunity(noticeId) {
+  return useCardQuery(card => card.notice_id === noticeId, {
+    queryKey: [...NOTICE_OPPORTUNITY_KEY, noticeId],
+    queryFn: async ({signal}) => {
+      const {items} = await fetchOpportunities({notice_id: noticeId}, signal);
+      return items[0] ?? null;
+    },
+  });
+}
+
+export function useCreateOpportunity() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: createOpportunity,
+    onSuccess(card, noticeId) {
+      queryClient.setQueryData([...NOTICE_OPPORTUNITY_KEY, noticeId], data =>
+        data === undefined ? data : card,
+      );
+      storeCard(queryClient, card);
+      queryClient.invalidateQueries({queryKey: MATCHES_KEY});
+    },
+  });
+}
+
+export function useDeleteOpportunity() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: card => deleteOpportunity(card.id),
+    onSuccess(_result, card) {
+      queryClient.invalidateQueries({
+        queryKey: BOARD_KEY,
+        predicate: ({queryKey}) => !queryKey.includes(card.id),
+      });
+      queryClient.invalidateQueries({queryKey: MATCHES_KEY});
+    },
+  });
+}
+
+export function useUpdateOpportunity(opportunityId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: changes => updateOpportunity(opportunityId, changes),
+    onSuccess: card => storeCard(queryClient, card),
+  });
+}
+
+export function useReopenOpportunity(opportunityId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => reopenOpportunity(opportunityId),
+    onSuccess: card => storeCard(queryClient, card),
+  });
+}

@@ -1,0 +1,44 @@
+import {useIsRestoring, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import i18n from '../locales';
+import {openRoute} from '../navigation/openRoute';
+import {isActiveScope} from '../stores/sessionStore';
+import {showToast} from '../stores/toastStore';
+import {getErrorMessage} from '../utils/errors';
+import {MUTATION_HANDLERS} from './mutationHandlers';
+import {startQueueSender} from './queueSender';
+
+function showRefusalToast(entry, error) {
+  showToast({
+    message: `${i18n.t(`board:unsent.refused.${entry.kind}`)} ${getErrorMessage(error, 'board')}`,
+    actionLabel: i18n.t('board:unsent.review'),
+    onAction: () => openRoute({name: 'UnsentChanges'}),
+  });
+}
+
+/** Sends the mutation queue while mounted, and applies the results to the cache. */
+export default function QueueRunner() {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+
+  useEffect(() => {
+    if (isRestoring) {
+      return undefined;
+    }
+    return startQueueSender({
+      onSent(entry, result) {
+        if (isActiveScope(entry)) {
+          MUTATION_HANDLERS[entry.kind].onSent(queryClient, result, entry);
+        }
+      },
+      onRefused(entry, error) {
+        showRefusalToast(entry, error);
+        if (isActiveScope(entry)) {
+          MUTATION_HANDLERS[entry.kind].onRefused?.(queryClient);
+        }
+      },
+    });
+  }, [isRestoring, queryClient]);
+
+  return null;
+}

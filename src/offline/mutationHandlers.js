@@ -1,0 +1,17 @@
+import annotationHandler from './annotationHandler';
+import moveHandler from './moveHandler';
+
+/**
+ * @typedef {object} MutationHandler
+ * @property {(entry: object) => Promise<object>} send
+ * @property {(queryClient: object, result: object, entry: object) => void} onSent
+ *   Writes `result` to the cache. Called only for the active organization.
+ * @property {(queryClient: object) => void} [onRefused]
+ * @property {(entry: object) => {title: string, text: string, route: object}} describe
+ */
+
+/** @type {Record<string, MutationHandler>} */
+export const MUTATION_HANDLERS = {
+  move: moveHandler,
+  annotation: annotationHandler,
+};

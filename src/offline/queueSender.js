@@ -1,0 +1,97 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {getErrorCode, getErrorStatus} from '../utils/errors';
+import {MUTATION_HANDLERS} from './mutationHandlers';
+import {
+  discardMutation,
+  findNextMutation,
+  markMutationRefused,
+  useQueueStore,
+} from './mutationQueue';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+const MAX_SERVER_ERROR_COUNT = 5;
+
+// The state outlives a listener, because a request can outlast an organization switch.
+let listener = null;
+let isSending = false;
+let failureCount = 0;
+let retryTimer;
+
+function isRefusal(error) {
+  // A response without a code comes from a proxy, not from the API.
+  if (!getErrorCode(error)) {
+    return false;
+  }
+  const status = getErrorStatus(error);
+  if (status === 500) {
+    return failureCount >= MAX_SERVER_ERROR_COUNT;
+  }
+  return status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
+}
+
+/** Resolves once `entry` is sent or refused, and rejects if it must be retried. */
+async function sendEntry(entry) {
+  try {
+    const result = await MUTATION_HANDLERS[entry.kind].send(entry);
+    await discardMutation(entry.id, () => listener?.onSent(entry, result));
+  } catch (error) {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    await markMutationRefused(entry.id, error);
+    listener?.onRefused(entry, error);
+  }
+}
+
+async function sendPendingEntries() {
+  if (isSending) {
+    return;
+  }
+  isSending = true;
+  clearTimeout(retryTimer);
+  try {
+    while (listener && onlineManager.isOnline() && findNextMutation()) {
+      await sendEntry(findNextMutation());
+      failureCount = 0;
+    }
+  } catch {
+    scheduleRetry();
+  } finally {
+    isSending = false;
+  }
+}
+
+function scheduleRetry() {
+  if (listener) {
+    const delayMs = Math.min(
+      FIRST_RETRY_DELAY_MS * 2 ** failureCount,
+      MAX_RETRY_DELAY_MS,
+    );
+    failureCount += 1;
+    retryTimer = setTimeout(sendPendingEntries, delayMs);
+  }
+}
+
+/**
+ * Sends the signed-in user's pending mutations one at a time, oldest first.
+ *
+ * @param {{onSent: Function, onRefused: Function}} newListener
+ * @returns {() => void} Stops sending.
+ */
+export function startQueueSender(newListener) {
+  listener = newListener;
+  failureCount = 0;
+  const unsubscribers = [
+    useQueueStore.subscribe(sendPendingEntries),
+    onlineManager.subscribe(sendPendingEntries),
+    focusManager.subscribe(sendPendingEntries),
+  ];
+  sendPendingEntries();
+  return () => {
+    listener = null;
+    clearTimeout(retryTimer);
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
+}

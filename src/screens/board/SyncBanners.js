@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner, OfflineBanner} from '../../components';
+import {useUserMutations} from '../../offline/mutationQueue';
+import {formatRelativeTime} from '../../utils/dates';
+
+/** Reports the connection, the changes that wait for it and the refused ones. */
+export default function SyncBanners({query}) {
+  const {t} = useTranslation('board');
+  const navigation = useNavigation();
+  const entries = useUserMutations();
+  const refusedCount = entries.filter(entry => entry.error).length;
+  const pendingCount = entries.length - refusedCount;
+  const pendingSentences = [
+    t('unsent.offline', {count: pendingCount}),
+    query.dataUpdatedAt &&
+      t('common:offline.updatedAt', {
+        time: formatRelativeTime(query.dataUpdatedAt),
+      }),
+  ];
+
+  return (
+    <>
+      <OfflineBanner
+        query={query}
+        message={
+          pendingCount > 0
+            ? pendingSentences.filter(Boolean).join(' ')
+            : undefined
+        }
+      />
+      {refusedCount > 0 && (
+        <Banner
+          isStrip
+          tone="error"
+          message={t('unsent.refusedCount', {count: refusedCount})}
+          actionLabel={t('unsent.review')}
+          onAction={() =>
+            navigation.navigate('UnsentChanges', undefined, {pop: true})
+          }
+        />
+      )}
+    </>
+  );
+}

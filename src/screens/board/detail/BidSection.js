@@ -1,0 +1,123 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Avatar,
+  Icon,
+  ListCard,
+  OptionSheet,
+  Text,
+  Touchable,
+} from '../../../components';
+import {useDisclosure} from '../../../hooks/useDisclosure';
+import {useUpdateOpportunity} from '../../../hooks/useOpportunities';
+import {useRole} from '../../../hooks/useSession';
+import {NO_ASSIGNEE} from '../../../offline/boardProjection';
+import {showErrorToast} from '../../../stores/toastStore';
+import {spacing} from '../../../styles';
+import {formatMoney} from '../../../utils/money';
+import {STAGES_WITH_REASON} from '../../../utils/stages';
+import {useAssigneeOptions} from '../useAssigneeOptions';
+import FieldSheet from './FieldSheet';
+
+function ValueRow({label, value, emptyText, actionText, leading, onPress}) {
+  const Container = onPress ? Touchable : View;
+  const emptyColor = onPress ? 'primary' : 'textSecondary';
+  return (
+    <Container onPress={onPress} style={styles.row}>
+      <Text color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      {leading}
+      <Text
+        variant={value || onPress ? 'bodyStrong' : 'body'}
+        color={value ? 'text' : emptyColor}
+        align="right"
+        style={styles.value}>
+        {value ?? (onPress ? actionText : emptyText)}
+      </Text>
+      {onPress && <Icon name="chevron-forward" size={18} />}
+    </Container>
+  );
+}
+
+export default function BidSection({card}) {
+  const {t} = useTranslation('board');
+  const {canEdit} = useRole();
+  const update = useUpdateOpportunity(card.id);
+  const assigneeOptions = useAssigneeOptions();
+  const assigneeSheet = useDisclosure();
+  const [editedField, setEditedField] = useState(null);
+  const fieldNames = [
+    'bid_value',
+    STAGES_WITH_REASON.includes(card.stage) ? 'reason' : 'awarded_value',
+  ];
+
+  function assignCard(assignee) {
+    update.mutate(
+      {assignee_id: assignee === NO_ASSIGNEE ? null : assignee},
+      {onError: error => showErrorToast(error, 'board')},
+    );
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ValueRow
+          label={t('assignee.label')}
+          value={card.assignee_name}
+          emptyText={t('assignee.none')}
+          actionText={t('fields.choose')}
+          leading={
+            Boolean(card.assignee_name) && (
+              <Avatar name={card.assignee_name} size={24} />
+            )
+          }
+          onPress={canEdit ? assigneeSheet.open : undefined}
+        />
+        {fieldNames.map(name => (
+          <ValueRow
+            key={name}
+            label={t(`fields.${name}`)}
+            value={
+              name === 'reason'
+                ? card.reason
+                : card[name] && formatMoney(card[name])
+            }
+            emptyText={t('common:notInformed')}
+            actionText={t('fields.enter')}
+            onPress={canEdit ? () => setEditedField(name) : undefined}
+          />
+        ))}
+      </ListCard>
+      <OptionSheet
+        isOpen={assigneeSheet.isOpen}
+        title={t('assignee.label')}
+        options={assigneeOptions}
+        value={card.assignee_id ?? NO_ASSIGNEE}
+        onSelect={assignCard}
+        onClose={assigneeSheet.close}
+      />
+      {editedField && (
+        <FieldSheet
+          card={card}
+          name={editedField}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 52,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  label: {flexGrow: 1, flexBasis: 96},
+  value: {flexShrink: 1},
+});

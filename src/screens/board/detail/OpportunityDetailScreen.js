@@ -1,0 +1,132 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  EmptyState,
+  Header,
+  QueryView,
+  Screen,
+  ScreenScroll,
+} from '../../../components';
+import {useRefreshBoard} from '../../../hooks/useBoard';
+import {useOpportunity} from '../../../hooks/useOpportunities';
+import {useRole} from '../../../hooks/useSession';
+import {openTab} from '../../../navigation/openRoute';
+import {getErrorCode} from '../../../utils/errors';
+import {
+  FINAL_STAGES,
+  getLockCode,
+  STAGES_WITH_REASON,
+} from '../../../utils/stages';
+import Checklist from '../../vault/Checklist';
+import MoveSheets from '../MoveSheets';
+import SyncBanners from '../SyncBanners';
+import {useCardMove} from '../useCardMove';
+import BidSection from './BidSection';
+import DeadlineSection from './DeadlineSection';
+import NoticeSection from './NoticeSection';
+import RemoveCardButton from './RemoveCardButton';
+import StageLogSection from './StageLogSection';
+
+function OpportunityDetail({card, navigation}) {
+  const {t} = useTranslation('board');
+  const {canEdit, isOwner} = useRole();
+  const refreshBoard = useRefreshBoard();
+  const move = useCardMove();
+  const lockCode = getLockCode(card);
+  const canReopen = isOwner && FINAL_STAGES.includes(card.stage);
+
+  return (
+    <>
+      <ScreenScroll onRefresh={refreshBoard}>
+        {canEdit && lockCode && !canReopen && (
+          <Banner
+            icon="lock-closed-outline"
+            message={t(`errors.${lockCode}`)}
+          />
+        )}
+        <NoticeSection card={card} />
+        <BidSection card={card} />
+        <DeadlineSection notice={card.notice} />
+        {!STAGES_WITH_REASON.includes(card.stage) && (
+          <Checklist opportunityId={card.id} />
+        )}
+        <StageLogSection stageLog={card.stage_log} />
+        {canEdit && card.stage_log.length === 1 && (
+          <RemoveCardButton card={card} />
+        )}
+      </ScreenScroll>
+      <ActionBar>
+        <Button
+          isExpanded
+          variant="secondary"
+          label={t('detail.openNotice')}
+          onPress={() =>
+            navigation.navigate(
+              'NoticeDetail',
+              {noticeId: card.notice_id},
+              {pop: true},
+            )
+          }
+        />
+        {canEdit && !lockCode && (
+          <Button
+            isExpanded
+            icon="swap-horizontal"
+            label={t('move.action')}
+            onPress={() => move.chooseStage(card)}
+          />
+        )}
+        {canReopen && (
+          <Button
+            isExpanded
+            icon="lock-open-outline"
+            label={t('detail.reopen')}
+            disabled={card.isPending}
+            onPress={() => move.confirmReopen(card)}
+          />
+        )}
+      </ActionBar>
+      <MoveSheets move={move} />
+    </>
+  );
+}
+
+export default function OpportunityDetailScreen({navigation, route}) {
+  const {t} = useTranslation('board');
+  const query = useOpportunity(route.params.opportunityId);
+  const notice = query.data?.notice;
+  return (
+    <Screen>
+      <Header
+        hasBack
+        title={t('detail.title')}
+        eyebrow={
+          notice && [notice.modality, notice.number].filter(Boolean).join(' ')
+        }
+      />
+      {getErrorCode(query.error) === 'opportunity_not_found' ? (
+        <EmptyState
+          illustration="board"
+          title={t('errors.opportunity_not_found')}
+          actionLabel={t('dashboard:empty.action')}
+          onAction={() => openTab(navigation, 'Board')}
+        />
+      ) : (
+        <>
+          <SyncBanners query={query} />
+          <QueryView query={query}>
+            {card => (
+              <OpportunityDetail
+                key={card.id}
+                card={card}
+                navigation={navigation}
+              />
+            )}
+          </QueryView>
+        </>
+      )}
+    </Screen>
+  );
+}

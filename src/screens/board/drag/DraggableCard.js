@@ -1,0 +1,62 @@
+import {memo, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
+import {useStore} from 'zustand';
+import OpportunityCard from '../OpportunityCard';
+
+const LONG_PRESS_MS = 300;
+
+function createDragGesture(card, {pointer, translation, liftCard, dropCard}) {
+  const liftThisCard = frame => liftCard(card, frame);
+  return Gesture.Pan()
+    .withTestId(`drag-${card.id}`)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(({absoluteX, absoluteY, x, y}) => {
+      pointer.set({x: absoluteX, y: absoluteY});
+      translation.set({x: 0, y: 0});
+      scheduleOnRN(liftThisCard, {
+        x: absoluteX - x,
+        y: absoluteY - y,
+        pointerOffsetY: y,
+      });
+    })
+    .onUpdate(({absoluteX, absoluteY}) => {
+      // The event's own translation shifts when the board scrolls under the pointer.
+      translation.set({
+        x: translation.get().x + absoluteX - pointer.get().x,
+        y: translation.get().y + absoluteY - pointer.get().y,
+      });
+      pointer.set({x: absoluteX, y: absoluteY});
+    })
+    .onEnd((_event, isCompleted) => {
+      scheduleOnRN(dropCard, isCompleted ? pointer.get() : null);
+    });
+}
+
+function DraggableCard({card, drag, onOpen, onMove}) {
+  const isLifted = useStore(drag.store, state => state.card?.id === card.id);
+  const gesture = useMemo(() => createDragGesture(card, drag), [card, drag]);
+
+  function openUnlessLifted() {
+    if (!drag.store.getState().card) {
+      onOpen(card);
+    }
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View collapsable={false} style={isLifted && styles.lifted}>
+        <OpportunityCard
+          card={card}
+          onOpen={openUnlessLifted}
+          onMove={onMove}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+export default memo(DraggableCard);
+
+const styles = StyleSheet.create({lifted: {opacity: 0.35}});

@@ -1,0 +1,43 @@
+import {
+  formatDay,
+  formatMonth,
+  ISO_DATE_FORMAT,
+  toBrasiliaTime,
+} from '../../utils/dates';
+
+const SEGMENT_COUNT = 12;
+const LABEL_COUNT = 4;
+const MAX_DAYS_WITH_DAY_LABELS = 90;
+
+function countDays({first_day, last_day}) {
+  return toBrasiliaTime(last_day).diff(toBrasiliaTime(first_day), 'days');
+}
+
+/** Returns `count` evenly spaced days, from the first of the period to the last. */
+function spreadDays(dashboard, count) {
+  const dayCount = countDays(dashboard);
+  return Array.from({length: count}, (_, index) =>
+    toBrasiliaTime(dashboard.first_day)
+      .add(Math.round((dayCount * index) / (count - 1)), 'days')
+      .format(ISO_DATE_FORMAT),
+  );
+}
+
+/** Returns the value won so far at evenly spaced points, starting from zero. */
+export function getCumulativeValues(dashboard) {
+  const [, ...days] = spreadDays(dashboard, SEGMENT_COUNT + 1);
+  const sumUntil = lastDay =>
+    dashboard.daily_awarded_values
+      .filter(({day}) => day <= lastDay)
+      .reduce((sum, {value}) => sum + Number(value), 0);
+  return [0, ...days.map(sumUntil)];
+}
+
+export function getAxisLabels(dashboard) {
+  const dayCount = countDays(dashboard);
+  return spreadDays(dashboard, LABEL_COUNT).map(day =>
+    dayCount <= MAX_DAYS_WITH_DAY_LABELS
+      ? formatDay(day)
+      : `${formatMonth(day)} ${toBrasiliaTime(day).year()}`,
+  );
+}
