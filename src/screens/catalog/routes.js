@@ -1,1 +1,9 @@
-export default [];
+import CatalogImportScreen from './CatalogImportScreen';
+import CatalogItemFormScreen from './CatalogItemFormScreen';
+import CatalogScreen from './CatalogScreen';
+
+export default [
+  {name: 'Catalog', component: CatalogScreen},
+  {name: 'CatalogItemForm', component: CatalogItemFormScreen},
+  {name: 'CatalogImport', component: CatalogImportScreen},
+];

@@ -1,0 +1,140 @@
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ConfirmDialog,
+  DiscardGuard,
+  FormScreen,
+  Header,
+  IconButton,
+  SelectInput,
+  TextField,
+} from '../../components';
+import {useDeleteCatalogItem, useSaveCatalogItem} from '../../hooks/useCatalog';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
+import {showErrorToast} from '../../stores/toastStore';
+import {formatCnae} from '../../utils/cnae';
+import CnaeSheet from '../rules/CnaeSheet';
+
+const MAX_LENGTHS = {name: 200, description: 2000, unit: 50};
+
+function CnaeSelectField({control}) {
+  const {t} = useTranslation('catalog');
+  const sheet = useDisclosure();
+  const {field} = useController({control, name: 'cnae'});
+  const cnae = field.value;
+  return (
+    <>
+      <SelectInput
+        label={t('form.cnae')}
+        placeholder={t('form.cnaePlaceholder')}
+        valueLabel={cnae && formatCnae(cnae.code)}
+        hint={cnae?.name}
+        onPress={sheet.open}
+        onClear={() => field.onChange(null)}
+      />
+      {sheet.isOpen && (
+        <CnaeSheet onSelect={field.onChange} onClose={sheet.close} />
+      )}
+    </>
+  );
+}
+
+export default function CatalogItemFormScreen({route}) {
+  const {t} = useTranslation('catalog');
+  const item = route.params?.item ?? {};
+  const deleteDialog = useDisclosure();
+  const saveItem = useSaveCatalogItem(item.id);
+  const deleteItem = useDeleteCatalogItem(item.id);
+  useLeaveOnSuccess(saveItem, t('form.saved'));
+  useLeaveOnSuccess(deleteItem, t('form.deleted'));
+  const {control, formState, handleSubmit, setFocus} = useForm({
+    defaultValues: {
+      name: item.name ?? '',
+      description: item.description ?? '',
+      unit: item.unit ?? '',
+      cnae: item.cnae ? {code: item.cnae, name: item.cnae_name} : null,
+    },
+  });
+  const submit = handleSubmit(values =>
+    saveItem.mutate(
+      {...values, cnae: values.cnae?.code ?? null},
+      {onError: error => showErrorToast(error, 'catalog')},
+    ),
+  );
+  const deleteButton = item.id && (
+    <IconButton
+      icon="trash-outline"
+      variant="header"
+      label={t('form.delete')}
+      onPress={deleteDialog.open}
+    />
+  );
+
+  return (
+    <FormScreen
+      header={
+        <Header
+          hasBack
+          title={t(item.id ? 'form.editTitle' : 'form.newTitle')}
+          actions={deleteButton}
+        />
+      }
+      footer={
+        <Button
+          isExpanded
+          label={t('common:actions.save')}
+          isBusy={saveItem.isPending}
+          onPress={submit}
+        />
+      }>
+      <TextField
+        isRequired
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        hint={t('form.nameHint')}
+        maxLength={MAX_LENGTHS.name}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('description')}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="description"
+        label={t('form.description')}
+        placeholder={t('form.descriptionPlaceholder')}
+        maxLength={MAX_LENGTHS.description}
+      />
+      <TextField
+        control={control}
+        name="unit"
+        label={t('form.unit')}
+        placeholder={t('form.unitPlaceholder')}
+        maxLength={MAX_LENGTHS.unit}
+        autoCapitalize="none"
+        returnKeyType="done"
+      />
+      <CnaeSelectField control={control} />
+      <ConfirmDialog
+        isDestructive
+        isOpen={deleteDialog.isOpen}
+        title={t('form.deleteTitle')}
+        message={t('form.deleteMessage', {name: item.name})}
+        confirmLabel={t('common:actions.delete')}
+        isBusy={deleteItem.isPending}
+        error={deleteItem.error}
+        onConfirm={() => deleteItem.mutate()}
+        onCancel={deleteDialog.close}
+      />
+      <DiscardGuard
+        isEnabled={
+          formState.isDirty && !saveItem.isSuccess && !deleteItem.isSuccess
+        }
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  Header,
+  PremiumGate,
+  QueryView,
+  Screen,
+} from '../../components';
+import {useEntitlement} from '../../hooks/useEntitlement';
+import {useRules} from '../../hooks/useRules';
+import RuleForm from './RuleForm';
+
+function BlockedScreen({children}) {
+  const {t} = useTranslation('rules');
+  return (
+    <Screen>
+      <Header hasBack title={t('title')} />
+      {children}
+    </Screen>
+  );
+}
+
+function LoadedScreen({
+  rules,
+  params: {ruleId, initialValues, isFirstRun} = {},
+}) {
+  const {t} = useTranslation('rules');
+  const {entitlement, isPremium} = useEntitlement();
+  // Saving or deleting changes the list while the form is still closing.
+  const [initialRules] = useState(rules);
+  const rule = initialRules.find(({id}) => id === ruleId);
+
+  if (ruleId && !rule) {
+    return (
+      <BlockedScreen>
+        <EmptyState illustration="rules" title={t('errors.rule_not_found')} />
+      </BlockedScreen>
+    );
+  }
+  if (!rule && initialRules.length > 0 && entitlement && !isPremium) {
+    return (
+      <BlockedScreen>
+        <PremiumGate feature="rules" />
+      </BlockedScreen>
+    );
+  }
+  return <RuleForm rule={rule ?? initialValues} isFirstRun={isFirstRun} />;
+}
+
+export default function RuleFormScreen({route}) {
+  const query = useRules();
+  if (query.data || route.params?.isFirstRun) {
+    return <LoadedScreen rules={query.items} params={route.params} />;
+  }
+  return (
+    <BlockedScreen>
+      <QueryView query={query} />
+    </BlockedScreen>
+  );
+}

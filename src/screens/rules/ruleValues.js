@@ -1,0 +1,74 @@
+import {formatMoneyInput, parseMoney} from '../../utils/money';
+
+export const MAX_KEYWORD_COUNT = 30;
+
+// A comma before a digit is a decimal separator, as in "cabo 2,5 mm".
+const KEYWORD_SEPARATOR_PATTERN = /[;\n]|,(?!\d)/;
+const EMPTY_CRITERIA = {
+  cnae_codes: [],
+  keywords: [],
+  ufs: [],
+  municipalities: [],
+  min_value: null,
+  max_value: null,
+  modality_codes: [],
+  portals: [],
+  is_small_business_only: false,
+  is_price_registration_only: false,
+};
+
+/** Returns the keywords of a keyword field, including the text not yet added. */
+export function listKeywords({keywords, draft}) {
+  const typedKeywords = draft
+    .split(KEYWORD_SEPARATOR_PATTERN)
+    .map(text => text.trim());
+  const entries = [...keywords, ...typedKeywords]
+    .filter(Boolean)
+    .map(keyword => [keyword.toLowerCase(), keyword]);
+  return [...new Map(entries).values()];
+}
+
+/** Converts a rule of the API, whole or partial, to the values of the form. */
+export function convertToFormValues(partialRule) {
+  const rule = {...EMPTY_CRITERIA, ...partialRule};
+  return {
+    name: rule.name ?? '',
+    cnaes: rule.cnae_details ?? [],
+    included: {keywords: rule.keywords, draft: ''},
+    excluded: {keywords: rule.excluded_keywords ?? [], draft: ''},
+    ufs: rule.ufs,
+    municipalities: rule.municipality_details ?? [],
+    is_region_required: rule.is_region_required ?? false,
+    min_value: rule.min_value ? formatMoneyInput(rule.min_value) : '',
+    max_value: rule.max_value ? formatMoneyInput(rule.max_value) : '',
+    modality_codes: rule.modality_codes,
+    portals: rule.portals,
+    is_small_business_only: rule.is_small_business_only,
+    is_price_registration_only: rule.is_price_registration_only,
+    active: rule.active ?? true,
+  };
+}
+
+export function convertToRequest({cnaes, included, excluded, ...values}) {
+  return {
+    ...values,
+    name: values.name.trim() || null,
+    cnae_codes: cnaes.map(cnae => cnae.code),
+    keywords: listKeywords(included),
+    excluded_keywords: listKeywords(excluded),
+    municipalities: values.municipalities.map(({code}) => code),
+    min_value: parseMoney(values.min_value).value ?? null,
+    max_value: parseMoney(values.max_value).value ?? null,
+  };
+}
+
+/** A rule without criteria would match every notice in the country. */
+export function hasCriteria(request) {
+  return Object.keys(EMPTY_CRITERIA).some(name =>
+    Array.isArray(request[name]) ? request[name].length > 0 : request[name],
+  );
+}
+
+export function formatMunicipality({name, uf}) {
+  return `${name}/${uf}`;
+}

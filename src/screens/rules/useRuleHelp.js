@@ -1,0 +1,38 @@
+import {useEffect, useState} from 'react';
+import {useRulePreview, useRuleSuggestions} from '../../hooks/useRules';
+import {convertToRequest, hasCriteria} from './ruleValues';
+
+const DEBOUNCE_MS = 300;
+
+/** Queries the preview and the suggestions once typing pauses, with no render per keystroke. */
+export function useRuleHelp({getValues, subscribe}) {
+  const [request, setRequest] = useState(() => convertToRequest(getValues()));
+
+  useEffect(() => {
+    let timer;
+    const unsubscribe = subscribe({
+      formState: {values: true},
+      callback({values}) {
+        clearTimeout(timer);
+        timer = setTimeout(
+          () => setRequest(convertToRequest(values)),
+          DEBOUNCE_MS,
+        );
+      },
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [subscribe]);
+
+  const preview = useRulePreview(
+    {...request, name: null, active: true},
+    {enabled: hasCriteria(request)},
+  );
+  return {
+    preview,
+    previewedKeywords: request.keywords,
+    suggestions: useRuleSuggestions(request).data,
+  };
+}
