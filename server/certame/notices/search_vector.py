@@ -26,7 +26,8 @@ POSITION_BYTES = 2
 
 # The first part of a compound that would otherwise be dropped as a stop word.
 COMPOUND_PREFIX_PATTERN = re.compile(
-    r"\b(no(?=.break)|para(?=.brisa|.choque|.lama|-raio|.raios)|e(?=-mail|-book|-social|-cpf|-cnpj))[- ]",
+    r"\b(no(?=.break)|para(?=.brisa|.choque|.lama|-raio|.raios)"
+    r"|e(?=-mail|-book|-social|-cpf|-cnpj))[- ]",
     re.IGNORECASE,
 )
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, model_validator
+from pydantic import Field, model_validator
 
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from certame.core.schemas import (
@@ -16,9 +16,9 @@ from certame.core.schemas import (
 )
 from certame.notices.models import NoticeEventType, NoticeStatus, SmallBusinessBenefit
 from certame.notices.schemas import Attachment, NoticeSummary
+from certame.reference.municipalities import Uf
 from certame.search.query import MAX_QUERY_LENGTH
 
-UfInput = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{2}$")]
 ModalityCode = Annotated[int, Field(ge=1, le=999)]
 
 
@@ -29,7 +29,7 @@ class SearchOrder(StrEnum):
 
 class NoticeFilters(RequestModel):
     q: str = Field(default="", description=f"At most {MAX_QUERY_LENGTH} characters.")
-    uf: list[UfInput] = Field(default=[], max_length=27)
+    uf: list[Uf] = Field(default=[], max_length=27)
     modality: list[ModalityCode] = Field(default=[], max_length=50)
     portal: list[ShortText] = Field(default=[], max_length=50)
     status: list[NoticeStatus] = Field(default=[], max_length=len(NoticeStatus))

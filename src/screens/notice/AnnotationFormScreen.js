@@ -1,0 +1,144 @@
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Banner,
+  Button,
+  Card,
+  DiscardGuard,
+  ErrorBanner,
+  FormScreen,
+  Header,
+  OfflineBanner,
+  Text,
+  TextField,
+} from '../../components';
+import {
+  useCreateAnnotation,
+  useUpdateAnnotation,
+} from '../../hooks/useAnnotations';
+import {useNotice} from '../../hooks/useNotices';
+import {showToast} from '../../stores/toastStore';
+import PageReferenceFields from './PageReferenceFields';
+
+const MAX_BODY_LENGTH = 4000;
+
+/** @returns {import('../../api/schema').AnnotationRequest} */
+function buildRequest({body, attachmentId, entryName, page}, parent) {
+  return {
+    body: body.trim(),
+    parent_id: parent?.id ?? null,
+    attachment_id: attachmentId,
+    entry_name: entryName ?? null,
+    page: attachmentId && page ? Number(page) : null,
+  };
+}
+
+/**
+ * With `annotation`, edits it. Otherwise writes a new one, which replies to
+ * `parent` or cites the page in `reference` when those are given.
+ */
+export default function AnnotationFormScreen({navigation, route}) {
+  const {noticeId, annotation, parent, reference} = route.params;
+  const {t} = useTranslation('notice');
+  const {data: notice} = useNotice(noticeId);
+  const creation = useCreateAnnotation(notice);
+  const update = useUpdateAnnotation();
+  const mutation = annotation ? update : creation;
+  const {control, handleSubmit, formState} = useForm({
+    defaultValues: {
+      body: annotation?.body ?? '',
+      attachmentId: null,
+      page: '',
+      ...reference,
+    },
+  });
+  const canChooseReference =
+    !annotation && !reference && notice?.attachments.length > 0;
+  const newTitle = t(parent ? 'form.replyTitle' : 'form.newTitle');
+
+  useEffect(() => {
+    if (mutation.isSuccess) {
+      showToast({message: t('form.saved')});
+      navigation.goBack();
+    }
+  }, [mutation.isSuccess, navigation, t]);
+
+  const saveAnnotation = handleSubmit(values =>
+    mutation.mutate(
+      annotation
+        ? {id: annotation.id, body: values.body}
+        : buildRequest(values, parent),
+    ),
+  );
+
+  return (
+    <FormScreen
+      header={
+        <>
+          <Header
+            hasBack
+            eyebrow={notice?.title}
+            title={annotation ? t('form.editTitle') : newTitle}
+          />
+          <OfflineBanner
+            message={t(annotation ? 'form.offlineEdit' : 'form.offline')}
+          />
+        </>
+      }
+      footer={
+        <Button
+          isExpanded
+          label={t('form.submit')}
+          isBusy={mutation.isPending || mutation.isSuccess}
+          onPress={saveAnnotation}
+        />
+      }>
+      <ErrorBanner error={mutation.error} namespace="notice" />
+      {Boolean(parent?.body) && (
+        <Card>
+          <Text variant="label">
+            {parent.authorName ?? t('notes.formerMember')}
+          </Text>
+          <Text color="textSecondary" numberOfLines={3}>
+            {parent.body}
+          </Text>
+        </Card>
+      )}
+      {reference && (
+        <Banner
+          icon="document-text-outline"
+          title={t('form.referencedPage', {page: reference.page})}
+          message={reference.fileName}
+        />
+      )}
+      <TextField
+        isRequired
+        multiline
+        autoFocus
+        control={control}
+        name="body"
+        label={t(parent ? 'form.reply' : 'form.body')}
+        placeholder={parent ? undefined : t('form.placeholder')}
+        hint={t('form.hint')}
+        rules={{
+          maxLength: {
+            value: MAX_BODY_LENGTH,
+            message: t('common:validation.maxLength', {count: MAX_BODY_LENGTH}),
+          },
+        }}
+        inputStyle={styles.body}
+      />
+      {canChooseReference && (
+        <PageReferenceFields
+          control={control}
+          attachments={notice.attachments}
+        />
+      )}
+      <DiscardGuard isEnabled={formState.isDirty && !mutation.isSuccess} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({body: {minHeight: 132}});

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {Header, Screen} from '../../components';
+import {useAttachmentContents} from '../../hooks/useAttachments';
+import {useNotice} from '../../hooks/useNotices';
+import AttachmentFileList from './AttachmentFileList';
+import AttachmentStatus from './AttachmentStatus';
+import {getEntryBaseName, isPdf} from './fileTypes';
+import PdfReader from './PdfReader';
+
+function AttachmentContent({source, entryName, page, portalUrl}) {
+  const query = useAttachmentContents(source);
+  const contents = query.data;
+  if (!contents) {
+    return <AttachmentStatus query={query} portalUrl={portalUrl} />;
+  }
+  const file =
+    contents.entries.find(entry => entry.entry_name === entryName) ??
+    contents.file;
+  return isPdf(file) ? (
+    <PdfReader
+      source={source}
+      file={file}
+      initialPage={page ?? 1}
+      portalUrl={portalUrl}
+    />
+  ) : (
+    <AttachmentFileList source={source} contents={contents} />
+  );
+}
+
+/** `entryName` selects a file inside a ZIP attachment, and `page` a page of a PDF. */
+export default function AttachmentViewerScreen({route}) {
+  const {noticeId, attachmentId, entryName, page} = route.params;
+  const {t} = useTranslation('notice');
+  const {data: notice} = useNotice(noticeId);
+  const attachment = notice?.attachments.find(({id}) => id === attachmentId);
+  return (
+    <Screen>
+      <Header
+        hasBack
+        eyebrow={notice?.title}
+        title={
+          getEntryBaseName(entryName) ?? attachment?.title ?? t('viewer.title')
+        }
+      />
+      <AttachmentContent
+        key={JSON.stringify(route.params)}
+        source={{noticeId, attachmentId}}
+        entryName={entryName}
+        page={page}
+        portalUrl={attachment?.url ?? notice?.source_url}
+      />
+    </Screen>
+  );
+}

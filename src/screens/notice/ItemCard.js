@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge, Card, Text} from '../../components';
+import {createStyles} from '../../styles';
+import {formatMoney} from '../../utils/money';
+import {formatDecimal} from '../../utils/numbers';
+import ExpandableText from './ExpandableText';
+
+// Portals send quantities and unit prices with up to four decimal places.
+const MAX_FRACTION_DIGITS = 4;
+
+function formatAmounts({quantity, unit, unit_value: unitValue}) {
+  const quantityText =
+    quantity &&
+    formatDecimal(quantity, MAX_FRACTION_DIGITS).replace(/,?0{1,4}$/, '');
+  const unitPrice =
+    unitValue &&
+    `R$ ${formatDecimal(unitValue, MAX_FRACTION_DIGITS).replace(/0{1,2}$/, '')}`;
+  return [[quantityText, unit].filter(Boolean).join(' '), unitPrice]
+    .filter(Boolean)
+    .join(' × ');
+}
+
+/** @param {{item: import('../../api/schema').NoticeItemResponse}} props */
+export default function ItemCard({item, fitsCatalog}) {
+  const {t} = useTranslation('notice');
+  const styles = useStyles();
+  const benefit = item.small_business_benefit;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="label" color="primary" style={styles.expanded}>
+          {t('items.number', {number: item.number})}
+        </Text>
+        {fitsCatalog && (
+          <Badge
+            tone="success"
+            icon="sparkles"
+            label={t('items.fitsCatalog')}
+          />
+        )}
+        {benefit && <Badge label={t(`items.benefits.${benefit}`)} />}
+      </View>
+      <ExpandableText text={item.description} collapsedLineCount={3} />
+      <View style={[styles.row, styles.amounts]}>
+        <Text variant="caption" color="textSecondary" style={styles.expanded}>
+          {formatAmounts(item)}
+        </Text>
+        {item.total_value ? (
+          <Text variant="bodyStrong">{formatMoney(item.total_value)}</Text>
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            {t('valueNotInformed')}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  card: {gap: spacing.sm, paddingVertical: spacing.md},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  expanded: {flexGrow: 1},
+  amounts: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

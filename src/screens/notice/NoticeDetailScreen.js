@@ -1,0 +1,82 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Header,
+  OfflineBanner,
+  QueryView,
+  Screen,
+  TabStrip,
+} from '../../components';
+import {useAnnotationThreads} from '../../hooks/useAnnotations';
+import {useNotice, useNoticeItems} from '../../hooks/useNotices';
+import {formatCount} from '../../utils/numbers';
+import FilesTab from './FilesTab';
+import ItemsTab from './ItemsTab';
+import NotesTab from './NotesTab';
+import NoticeActionBar from './NoticeActionBar';
+import NoticeHeader from './NoticeHeader';
+import OverviewTab from './OverviewTab';
+
+function NoticeDetail({query, tab, onSelectTab}) {
+  const {t} = useTranslation('notice');
+  const notice = query.data;
+  // Loaded with the notice, so that its offline copy has every tab.
+  const itemsQuery = useNoticeItems(notice);
+  const threadsQuery = useAnnotationThreads(notice.id);
+  const countsByTab = {
+    overview: 0,
+    items: notice.item_count,
+    files: notice.attachments.length,
+    notes: threadsQuery.annotationCount,
+  };
+  const tabs = Object.entries(countsByTab).map(([key, count]) => ({
+    key,
+    label: count
+      ? `${t(`tabs.${key}`)} ${formatCount(count)}`
+      : t(`tabs.${key}`),
+  }));
+
+  return (
+    <>
+      <NoticeHeader notice={notice} />
+      <TabStrip tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
+      <OfflineBanner query={tab === 'notes' ? threadsQuery : query} />
+      {tab === 'overview' && (
+        <OverviewTab notice={notice} onRefresh={query.refetch} />
+      )}
+      {tab === 'items' && (
+        <ItemsTab
+          notice={notice}
+          query={itemsQuery}
+          onRefresh={query.refetch}
+        />
+      )}
+      {tab === 'files' && (
+        <FilesTab notice={notice} onRefresh={query.refetch} />
+      )}
+      {tab === 'notes' && <NotesTab notice={notice} query={threadsQuery} />}
+      <NoticeActionBar noticeId={notice.id} tab={tab} />
+    </>
+  );
+}
+
+/** `tab` is `overview`, `items`, `files` or `notes`. */
+export default function NoticeDetailScreen({navigation, route}) {
+  const {noticeId, tab = 'overview'} = route.params;
+  const {t} = useTranslation('notice');
+  const query = useNotice(noticeId);
+  return (
+    <Screen>
+      {!query.data && <Header hasBack title={t('title')} />}
+      <QueryView query={query}>
+        {() => (
+          <NoticeDetail
+            key={noticeId}
+            query={query}
+            tab={tab}
+            onSelectTab={key => navigation.setParams({tab: key})}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

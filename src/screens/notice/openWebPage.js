@@ -1,0 +1,18 @@
+import {Linking} from 'react-native';
+import i18n from '../../locales';
+import {showToast} from '../../stores/toastStore';
+
+// Agencies type these addresses, and any other scheme would start another app.
+const WEB_URL_PATTERN = /^https?:\/\//i;
+
+function showFailure() {
+  showToast({message: i18n.t('notice:source.openFailed')});
+}
+
+export function openWebPage(url) {
+  if (WEB_URL_PATTERN.test(url)) {
+    Linking.openURL(url).catch(showFailure);
+  } else {
+    showFailure();
+  }
+}

@@ -1,0 +1,115 @@
+import {
+  formatDate,
+  formatDay,
+  formatTime,
+  getDaysUntil,
+} from '../../utils/dates';
+
+const RUNNING_STATUSES = ['open', 'challenged'];
+const ADVERSE_STATUSES = ['suspended', 'revoked'];
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+function formatEntryDate(instant) {
+  return Math.abs(getDaysUntil(instant)) > MAX_DAYS_WITHOUT_YEAR
+    ? formatDate(instant)
+    : formatDay(instant);
+}
+
+function describeDeadlineChange(
+  {previous_deadline: previous, new_deadline: next},
+  t,
+) {
+  if (!next) {
+    return t('timeline.deadlineRemoved');
+  }
+  if (!previous) {
+    return t('timeline.deadlineSet', {next: formatEntryDate(next)});
+  }
+  const format =
+    formatDate(previous) === formatDate(next) ? formatTime : formatEntryDate;
+  const isPostponed = Date.parse(next) > Date.parse(previous);
+  return t(
+    isPostponed ? 'timeline.deadlinePostponed' : 'timeline.deadlineAdvanced',
+    {previous: format(previous), next: format(next)},
+  );
+}
+
+function describeEvent(event, t) {
+  switch (event.type) {
+    case 'deadline_changed':
+      return {title: describeDeadlineChange(event, t)};
+    case 'challenge':
+      return {
+        title: t('timeline.challenge'),
+        subtitle: event.detail,
+        state: 'error',
+      };
+    default:
+      return {
+        title: t([
+          `timeline.status.${event.detail}`,
+          `common:noticeStatus.${event.new_status}`,
+        ]),
+        state: ADVERSE_STATUSES.includes(event.new_status) ? 'error' : 'done',
+      };
+  }
+}
+
+function listDeadlines(notice, t) {
+  const challengeKey = notice.is_challenge_deadline_estimated
+    ? 'timeline.estimatedChallengeDeadline'
+    : 'timeline.challengeDeadline';
+  return [
+    {
+      key: 'challengeDeadline',
+      at: notice.challenge_deadline,
+      title: t(challengeKey),
+    },
+    {
+      key: 'proposalDeadline',
+      at: notice.proposal_deadline,
+      title: t('timeline.proposalDeadline'),
+    },
+  ].filter(({at}) => Date.parse(at) > Date.parse(notice.published_at));
+}
+
+/**
+ * Merges the events and the deadlines in time order. The deadlines of a
+ * suspended or revoked notice no longer apply.
+ *
+ * @param {import('../../api/schema').NoticeDetail} notice
+ */
+export function buildTimelineEntries(notice, t) {
+  const publication = {
+    key: 'published',
+    at: notice.published_at,
+    title: t('timeline.published'),
+  };
+  const changes = notice.events
+    .filter(event => event.type !== 'published')
+    .map(event => ({key: event.id, at: event.at, ...describeEvent(event, t)}));
+  const deadlines = ADVERSE_STATUSES.includes(notice.status)
+    ? []
+    : listDeadlines(notice, t);
+  const hasPassed = ({at}) => Date.parse(at) <= Date.now();
+
+  const pastEntries = [
+    publication,
+    ...deadlines.filter(hasPassed),
+    ...changes,
+  ].sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+  const upcomingEntries = deadlines
+    .filter(
+      deadline =>
+        !hasPassed(deadline) && RUNNING_STATUSES.includes(notice.status),
+    )
+    .map((deadline, index) => ({
+      ...deadline,
+      state: index === 0 ? 'current' : 'upcoming',
+    }));
+
+  return [...pastEntries, ...upcomingEntries].map(({at, ...entry}) => ({
+    ...entry,
+    date: formatEntryDate(at),
+  }));
+}
