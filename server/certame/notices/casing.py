@@ -21,7 +21,7 @@ UPPERCASE_RUN_PATTERN = re.compile(r"\b[A-ZÀ-Þ][^a-zß-ÿ]*[A-ZÀ-Þº]\b")
 UNPRONOUNCEABLE_PATTERN = re.compile(r"^[^aeiouy]+$|^[^aeiouy][^aeiouyhlr]|[bcdfgjpqtv]$")
 UF_PATTERN = re.compile(
     r"(?:(?<=[/–-])|(?<=[/–-] )|(?<= )(?=..\.?$))"
-    r"(A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)\b(?<!DO-SE)"
+    r"(A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)\b(?<![AEI]-SE)(?<!DO-SE)"
 )
 ABBREVIATION_PATTERN = re.compile(r"(?<=\d) ?([MK]?G|M?L|[MCK]?M[²³]?)\b|\bN[º°]|'S\b")
 ROMAN_NUMERAL_PATTERN = re.compile(r"X{0,3}(IX|IV|V?I{0,3})")
@@ -65,7 +65,7 @@ def format_name(name: str, municipality: str | None = None) -> str:
 
 def format_sentence(text: str, municipality: str | None = None) -> str:
     """Return `text` with its uppercase passages in lowercase, except for acronyms and names."""
-    return UPPERCASE_RUN_PATTERN.sub(lambda run: _lower_passage(run[0], municipality), text)
+    return UPPERCASE_RUN_PATTERN.sub(lambda run: _lower_passage(run, municipality), text)
 
 
 def capitalize_first(text: str) -> str:
@@ -74,10 +74,13 @@ def capitalize_first(text: str) -> str:
     return text if first_word[1:2].isupper() else text[:1].upper() + text[1:]
 
 
-def _lower_passage(passage: str, municipality: str | None) -> str:
+def _lower_passage(run: re.Match[str], municipality: str | None) -> str:
+    passage = run[0]
+    # An unknown word is a product when it opens the text, and more often an acronym after that.
+    max_length = MAX_ACRONYM_LENGTH if run.start() else MAX_SHORT_WORD_LENGTH + 1
     words = WORD_PATTERN.findall(passage)
     if not any(
-        len(word) > MAX_ACRONYM_LENGTH or (len(word) > 2 and is_common_word(word)) for word in words
+        len(word) > max_length or (len(word) > 3 and is_common_word(word)) for word in words
     ):
         return passage
     passage = PLACE_NAME_PATTERN.sub(
