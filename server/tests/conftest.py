@@ -8,6 +8,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from certame.app import attach_services, create_api
+from certame.core.clock import get_now
 from certame.core.database import Base, create_database_engine, create_session_factory
 from certame.core.migrations import migrate_database
 from certame.core.settings import Settings
@@ -128,3 +129,10 @@ def viewer(session, settings, owner):
 def other_owner(session, settings):
     """The Owner of a second organization."""
     return create_actor(session, settings)
+
+
+@pytest.fixture
+def running_clock(time_machine):
+    """The real time, which the test advances with `shift`."""
+    time_machine.move_to(get_now(), tick=True)
+    return time_machine

@@ -8,7 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Query
 from pydantic import BaseModel, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import ColumnElement, Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from certame.core.errors import InvalidInputError
@@ -43,7 +43,7 @@ def fetch_page(
     session: Session,
     statement: Select[RowT],
     *,
-    sort_columns: Sequence[InstrumentedAttribute[Any]],
+    sort_columns: Sequence[InstrumentedAttribute[Any] | ColumnElement[Any]],
     cursor: str | None,
     create_item: Callable[[RowT], ItemT],
     is_descending: bool = True,

@@ -1,12 +1,22 @@
-from fastapi import APIRouter
-from sqlalchemy import select
+from typing import Literal
 
-from certame.core.dependencies import DatabaseSession
+from fastapi import APIRouter
+
+from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.schemas import ResponseModel
+from certame.ingestion.schemas import PortalReadStatus
+from certame.ingestion.service import list_portal_statuses
 
 router = APIRouter(tags=["health"])
 
 
+class HealthResponse(ResponseModel):
+    """A portal's lag does not fail the check; an unreachable database does, with 503."""
+
+    status: Literal["ok"]
+    portals: list[PortalReadStatus]
+
+
 @router.get("/health")
-def get_health(session: DatabaseSession) -> dict[str, str]:
-    session.execute(select(1))
-    return {"status": "ok"}
+def get_health(session: DatabaseSession, services: AppServices) -> HealthResponse:
+    return HealthResponse(status="ok", portals=list_portal_statuses(session, services.settings))

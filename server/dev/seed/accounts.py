@@ -1,14 +1,11 @@
 """The test logins and their organizations. Every name and CNPJ here is invented."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import User
 from certame.accounts.passwords import hash_password
-from certame.billing.models import Entitlement, Tier
-from certame.core.clock import get_now
 from certame.organizations.models import Member, MemberStatus, Organization, OrganizationSize, Role
 
 PASSWORD = "certame-dev"
@@ -59,21 +56,16 @@ def seed_accounts(session: Session) -> SeedAccounts:
     owner, analyst, viewer, consultant, free_owner = users
     team = {owner: Role.OWNER, analyst: Role.ANALYST, viewer: Role.VIEWER}
     consultancy = {consultant: Role.OWNER}
-    premium_organizations = [
+    organizations = [
         _add_organization(session, "Alvorada Higiene Ltda", "11222333000181", team),
         _add_organization(session, "Bitávia Informática Ltda", "12ABC34501DE35", consultancy),
         _add_organization(session, "Serra Verde Alimentos Ltda", "1345C3A5000106", consultancy),
         _add_organization(session, "Traço Firme Engenharia Ltda", "A0000000000709", consultancy),
+        _add_organization(
+            session, "Papelaria Ipê Ltda", "A0000000000202", {free_owner: Role.OWNER}
+        ),
     ]
-    expires_at = get_now() + timedelta(days=365)
-    session.add_all(
-        Entitlement(org_id=organization.id, tier=Tier.PREMIUM, expires_at=expires_at)
-        for organization in premium_organizations
-    )
-    free_company = _add_organization(
-        session, "Papelaria Ipê Ltda", "A0000000000202", {free_owner: Role.OWNER}
-    )
-    return SeedAccounts(*users, *premium_organizations, free_company)
+    return SeedAccounts(*users, *organizations)
 
 
 def _add_organization(

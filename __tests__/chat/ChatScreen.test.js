@@ -1,0 +1,80 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import ChatScreen from '../../src/screens/chat/ChatScreen';
+import {apiMock, buildPage, getRequestBodies, renderScreen} from '../support';
+
+const NOTICE_ID = '46634101000115-1-000001/2027';
+
+async function renderChat({messages = [], isGranted = true, ...options} = {}) {
+  apiMock.onGet('/chat/consent').reply(200, {is_granted: isGranted});
+  apiMock.onGet('/chat/messages').reply(200, buildPage(messages));
+  return renderScreen(ChatScreen, options);
+}
+
+async function sendQuestion(text) {
+  fireEvent.changeText(await screen.findByLabelText('Pergunte algo'), text);
+  fireEvent.press(screen.getByRole('button', {name: 'Enviar pergunta'}));
+}
+
+test('asks for consent before the first question', async () => {
+  await renderChat({isGranted: false});
+
+  expect(await screen.findByText('O que é enviado')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Pergunte algo')).toBeNull();
+});
+
+test('tells a viewer that the assistant needs another role', async () => {
+  await renderChat({role: 'viewer'});
+
+  expect(
+    await screen.findByText(/Seu acesso é só de leitura/),
+  ).toBeOnTheScreen();
+});
+
+test('keeps the question when the model is unavailable', async () => {
+  apiMock.onPost('/chat/messages').reply(503, {code: 'ai_unavailable'});
+  await renderChat();
+
+  await sendQuestion('Exige visita?');
+
+  await screen.findByText(/O assistente está indisponível/);
+  expect(screen.getByText('Exige visita?')).toBeOnTheScreen();
+});
+
+test('retries a question with the same id', async () => {
+  apiMock.onPost('/chat/messages').reply(503, {code: 'ai_unavailable'});
+  await renderChat();
+  await sendQuestion('Exige visita?');
+
+  fireEvent.press(await screen.findByText(/^Tentar/));
+
+  await waitFor(() => expect(apiMock.history.post).toHaveLength(2));
+  const [first, second] = getRequestBodies('post', '/chat/messages');
+  expect(second).toEqual(first);
+});
+
+test('keeps a question over the length limit in the field, unsent', async () => {
+  await renderChat();
+
+  await sendQuestion('a'.repeat(1001));
+
+  expect(screen.getByLabelText('Pergunte algo')).toHaveDisplayValue(
+    'a'.repeat(1001),
+  );
+});
+
+test('opens the cited page', async () => {
+  const page = {attachment_id: '1', entry_name: null, page: 17};
+  const citations = [{title: 'Limpeza', notice_id: NOTICE_ID, page}];
+  const {navigate} = await renderChat({
+    messages: [{id: '1', role: 'agent', text: '**Sim**.', citations}],
+  });
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Edital, p. 17'}));
+
+  expect(navigate).toHaveBeenCalledWith('AttachmentViewer', {
+    noticeId: NOTICE_ID,
+    attachmentId: '1',
+    entryName: null,
+    page: 17,
+  });
+});

@@ -1,0 +1,95 @@
+"""Retrieves the sources about the notice that a question references."""
+
+import textwrap
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.board.service import find_notice_opportunity
+from certame.chat import sources
+from certame.chat.ranking import rank_texts
+from certame.chat.sources import Source, SourceKind
+from certame.core.clock import get_today
+from certame.notices.models import Notice, NoticeItem
+from certame.summaries.clauses import split_page
+from certame.summaries.models import TenderPage
+from certame.summaries.schemas import PageReference
+from certame.summaries.service import get_summary
+from certame.vault.queries import load_candidate_documents
+from certame.vault.requirements import USUAL_REQUIREMENTS, find_best_document, get_requirement_state
+
+MAX_OBJECT_LENGTH = 700
+ITEM_COUNT = 5
+PASSAGE_COUNT = 4
+PASSAGE_LENGTH = 600
+
+
+def retrieve_notice_sources(
+    session: Session, org_id: UUID, notice: Notice, question: str
+) -> list[Source]:
+    summary = get_summary(session, notice.id)
+    notice_source = sources.build_notice_source(
+        SourceKind.NOTICE,
+        notice,
+        object=sources.shorten_text(notice.object, MAX_OBJECT_LENGTH),
+        modality=notice.modality,
+        challenge_deadline=sources.format_instant(notice.challenge_deadline),
+        small_business_benefit=notice.small_business_benefit,
+        item_count=notice.item_count,
+        tender_text=summary.status,
+    )
+    return [
+        notice_source,
+        _build_requirements_source(session, org_id, notice, summary.required_doc_types),
+        *(sources.build_fact_source(notice, fact) for fact in summary.facts),
+        *_retrieve_passages(session, notice, question),
+        *_retrieve_items(session, notice, question),
+    ]
+
+
+def _retrieve_passages(session: Session, notice: Notice, question: str) -> list[Source]:
+    pages = session.scalars(
+        select(TenderPage).where(TenderPage.notice_id == notice.id).order_by(TenderPage.index)
+    )
+    passages = [(page, text) for page in pages for text in _split_passages(page.text)]
+    indexes = rank_texts(question, [text for _, text in passages], PASSAGE_COUNT)
+    return [
+        sources.build_passage_source(notice, PageReference.model_validate(page), text)
+        for page, text in (passages[index] for index in indexes)
+    ]
+
+
+def _split_passages(page_text: str) -> list[str]:
+    """Join consecutive clauses into passages of at most PASSAGE_LENGTH characters."""
+    passages: list[str] = []
+    for clause_text in split_page(page_text):
+        if passages and len(passages[-1]) + len(clause_text) < PASSAGE_LENGTH:
+            passages[-1] += f"\n{clause_text}"
+        else:
+            passages += textwrap.wrap(clause_text, PASSAGE_LENGTH)
+    return passages
+
+
+def _retrieve_items(session: Session, notice: Notice, question: str) -> list[Source]:
+    items = session.scalars(
+        select(NoticeItem).where(NoticeItem.notice_id == notice.id).order_by(NoticeItem.number)
+    ).all()
+    indexes = rank_texts(question, [item.description for item in items], ITEM_COUNT)
+    best_items = [items[index] for index in indexes] or items[:ITEM_COUNT]
+    return [sources.build_item_source(notice, item) for item in best_items]
+
+
+def _build_requirements_source(
+    session: Session, org_id: UUID, notice: Notice, tender_requirements: list[str]
+) -> Source:
+    opportunity = find_notice_opportunity(session, org_id, notice.id)
+    checklist = opportunity.required_doc_types if opportunity else USUAL_REQUIREMENTS
+    documents = load_candidate_documents(session, org_id)
+    states = {
+        requirement: get_requirement_state(
+            find_best_document(requirement, documents), notice.proposal_deadline, get_today()
+        )
+        for requirement in (*checklist, *tender_requirements)
+    }
+    return Source(SourceKind.REQUIRED_DOCUMENTS, {"state_in_vault": states})

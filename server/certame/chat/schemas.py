@@ -1,0 +1,46 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from certame.chat.models import ChatRole
+from certame.core.schemas import NoticeId, RequestModel, ResponseModel
+from certame.summaries.schemas import PageReference
+
+MAX_QUESTION_LENGTH = 1000
+MAX_REFERENCE_COUNT = 5
+
+
+class QuestionRequest(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    text: str = Field(min_length=1, max_length=MAX_QUESTION_LENGTH, pattern=r"^[^\x00]*$")
+    notice_id: NoticeId | None = None
+    catalog_item_ids: list[UUID] = Field(default=[], max_length=MAX_REFERENCE_COUNT)
+    document_ids: list[UUID] = Field(default=[], max_length=MAX_REFERENCE_COUNT)
+
+
+class Citation(ResponseModel):
+    """Something that the app can open: a notice, a page of its documents or a vault document."""
+
+    title: str
+    notice_id: str | None = None
+    page: PageReference | None = None
+    document_id: UUID | None = None
+
+
+class ChatMessageResponse(ResponseModel):
+    id: UUID
+    role: ChatRole
+    text: str
+    cited_notice_ids: list[str]
+    citations: list[Citation]
+    created_at: datetime
+
+
+class ChatExchange(ResponseModel):
+    question: ChatMessageResponse
+    answer: ChatMessageResponse
+
+
+class ChatConsentState(RequestModel):
+    is_granted: bool

@@ -1,0 +1,102 @@
+"""What the model learns about each kind of row. A field that is not listed is never sent."""
+
+import textwrap
+from dataclasses import dataclass
+from datetime import date, datetime
+from enum import StrEnum
+
+from certame.catalog.models import CatalogItem
+from certame.chat.schemas import Citation
+from certame.core.clock import BRASILIA_TIMEZONE, get_today
+from certame.notices.models import Notice, NoticeItem
+from certame.summaries.schemas import PageReference, TenderFact
+from certame.vault.expiry import get_expiry_status
+from certame.vault.models import Document
+
+
+class SourceKind(StrEnum):
+    NOTICE = "notice"
+    NOTICE_ITEM = "notice_item"
+    TENDER_FACT = "tender_fact"
+    TENDER_PASSAGE = "tender_passage"
+    REQUIRED_DOCUMENTS = "required_documents"
+    SEARCH_RESULT = "search_result"
+    FEED_MATCH = "feed_match"
+    BOARD_CARD = "board_card"
+    CATALOG_ITEM = "catalog_item"
+    VAULT_DOCUMENT = "vault_document"
+
+
+@dataclass(frozen=True)
+class Source:
+    kind: SourceKind
+    fields: dict[str, object]
+    citation: Citation | None = None
+
+
+def build_notice_source(kind: SourceKind, notice: Notice, **extra_fields: object) -> Source:
+    fields = {
+        "title": notice.title,
+        "agency": notice.agency,
+        "uf": notice.uf,
+        "status": notice.status,
+        "value_brl": notice.estimated_value,
+        "proposal_deadline": format_instant(notice.proposal_deadline),
+    }
+    return Source(kind, fields | extra_fields, Citation(title=notice.title, notice_id=notice.id))
+
+
+def build_item_source(notice: Notice, item: NoticeItem) -> Source:
+    fields = {
+        "number": item.number,
+        "description": shorten_text(item.description, 160),
+        "quantity": item.quantity,
+        "unit": item.unit,
+        "unit_value_brl": item.unit_value,
+    }
+    return Source(SourceKind.NOTICE_ITEM, fields, Citation(title=notice.title, notice_id=notice.id))
+
+
+def build_fact_source(notice: Notice, fact: TenderFact) -> Source:
+    fields = {
+        "fact": fact.field,
+        "value": fact.value,
+        "business_days": fact.is_business_days or None,
+        "page": fact.pages[0].page,
+    }
+    citation = Citation(title=notice.title, notice_id=notice.id, page=fact.pages[0])
+    return Source(SourceKind.TENDER_FACT, fields, citation)
+
+
+def build_passage_source(notice: Notice, page: PageReference, text: str) -> Source:
+    citation = Citation(title=notice.title, notice_id=notice.id, page=page)
+    return Source(SourceKind.TENDER_PASSAGE, {"page": page.page, "text": text}, citation)
+
+
+def build_catalog_source(item: CatalogItem) -> Source:
+    description = shorten_text(item.description, 160)
+    return Source(
+        SourceKind.CATALOG_ITEM, {"name": item.name, "description": description, "unit": item.unit}
+    )
+
+
+def build_document_source(document: Document) -> Source:
+    fields: dict[str, object] = {
+        "title": document.title,
+        "expires_at": format_date(document.expires_at),
+        "status": get_expiry_status(document.expires_at, get_today()),
+    }
+    citation = Citation(title=document.title, document_id=document.id)
+    return Source(SourceKind.VAULT_DOCUMENT, fields, citation)
+
+
+def shorten_text(text: str, max_length: int) -> str:
+    return textwrap.shorten(text, max_length, placeholder="…")
+
+
+def format_instant(instant: datetime | None) -> str | None:
+    return f"{instant.astimezone(BRASILIA_TIMEZONE):%d/%m/%Y %H:%M}" if instant else None
+
+
+def format_date(day: date | None) -> str | None:
+    return f"{day:%d/%m/%Y}" if day else None

@@ -1,0 +1,54 @@
+"""The user's own data, for access and portability under the LGPD."""
+
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from certame.accounts.models import User
+from certame.accounts.schemas import UserResponse
+from certame.alerts.models import Alert
+from certame.annotations.models import Annotation
+from certame.billing.models import Subscription
+from certame.board.models import Opportunity, StageLog
+from certame.chat.models import ChatMessage
+from certame.organizations.models import Member, Organization
+from certame.shares.models import Share
+
+
+def export_account(session: Session, user: User) -> bytes:
+    """Return a JSON document. Work done in an organization that the user has left is not in it."""
+    org_ids = select(Member.org_id).where(Member.user_id == user.id)
+    statements: dict[str, Select[*tuple[Any, ...]]] = {
+        "organizations": select(Organization.id, Organization.legal_name, Member.role)
+        .join(Member)
+        .where(Member.user_id == user.id),
+        "annotations": select(
+            Annotation.org_id, Annotation.notice_id, Annotation.body, Annotation.created_at
+        ).where(
+            Annotation.author_id == user.id, Annotation.org_id.in_(org_ids), ~Annotation.is_deleted
+        ),
+        "shares": select(Share.org_id, Share.notice_id, Share.message, Share.created_at).where(
+            Share.from_user == user.id, Share.org_id.in_(org_ids)
+        ),
+        "moves": select(Opportunity.org_id, Opportunity.notice_id, StageLog.to_stage, StageLog.at)
+        .join(StageLog, StageLog.opportunity_id == Opportunity.id)
+        .where(StageLog.by_user == user.id, Opportunity.org_id.in_(org_ids)),
+        "chat_messages": select(
+            ChatMessage.org_id, ChatMessage.role, ChatMessage.text, ChatMessage.created_at
+        )
+        .where(ChatMessage.user_id == user.id, ChatMessage.org_id.in_(org_ids))
+        .order_by(ChatMessage.sequence),
+        "alerts": select(Alert.org_id, Alert.kind, Alert.title, Alert.read, Alert.created_at).where(
+            Alert.user_id == user.id
+        ),
+        "subscriptions": select(
+            Subscription.store, Subscription.plan, Subscription.state, Subscription.expires_at
+        ).where(Subscription.buyer_id == user.id),
+    }
+    sections = {
+        name: [dict(row) for row in session.execute(statement).mappings()]
+        for name, statement in statements.items()
+    }
+    return to_json({"account": UserResponse.model_validate(user), **sections}, indent=2)

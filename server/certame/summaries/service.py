@@ -1,0 +1,85 @@
+"""Returns summaries, and schedules the ones that are missing or out of date."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Text, cast, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from certame.board.models import OPEN_STAGES, Opportunity
+from certame.core.clock import get_now
+from certame.core.rate_limits import RateLimit, count_attempt
+from certame.notices.models import Notice
+from certame.notices.service import get_notice
+from certame.summaries.findings import FactField
+from certame.summaries.models import SummaryStatus, TenderSummary
+from certame.summaries.schemas import TenderSummaryResponse
+from certame.vault.models import DocumentSubtype, DocumentType
+
+REQUEST_LIMIT = RateLimit("summary_request", 300, timedelta(days=1))
+SCHEDULE_BATCH_SIZE = 500
+ATTACHMENTS_DIGEST = func.md5(cast(Notice.attachments, Text))
+REQUIREMENTS_BY_FIELD: dict[FactField, str] = {
+    FactField.REQUIRES_ATTESTATION: DocumentType.ATTESTATION,
+    FactField.REQUIRES_BALANCE_SHEET: DocumentSubtype.BALANCE_SHEET,
+    FactField.REQUIRES_BANKRUPTCY_CERTIFICATE: DocumentSubtype.BANKRUPTCY,
+}
+
+
+def get_summary(session: Session, notice_id: str) -> TenderSummaryResponse:
+    """Return the summary. One whose attachments have changed is scheduled again, not returned."""
+    get_notice(session, notice_id)
+    _schedule_outdated_summaries(session, TenderSummary.notice_id == notice_id)
+    summary = session.get(TenderSummary, notice_id, populate_existing=True)
+    if summary is None:
+        return TenderSummaryResponse(status=SummaryStatus.NOT_REQUESTED)
+    response = TenderSummaryResponse.model_validate(summary)
+    response.required_doc_types = [
+        REQUIREMENTS_BY_FIELD[fact.field]
+        for fact in response.facts
+        if fact.value and fact.field in REQUIREMENTS_BY_FIELD
+    ]
+    return response
+
+
+def request_summary(session: Session, org_id: UUID, notice_id: str) -> TenderSummaryResponse:
+    summary = get_summary(session, notice_id)
+    if summary.status not in (SummaryStatus.NOT_REQUESTED, SummaryStatus.FAILED):
+        return summary
+    count_attempt(session, REQUEST_LIMIT, org_id)
+    _schedule_summaries(session, [notice_id])
+    return TenderSummaryResponse(status=SummaryStatus.PENDING)
+
+
+def schedule_boarded_summaries(session: Session) -> int:
+    boarded_ids = select(Opportunity.notice_id).where(Opportunity.stage.in_(OPEN_STAGES))
+    return _schedule_outdated_summaries(session, Notice.id.in_(boarded_ids))
+
+
+def _schedule_outdated_summaries(session: Session, condition: ColumnElement[bool]) -> int:
+    notice_ids = session.scalars(
+        select(Notice.id)
+        .outerjoin(TenderSummary)
+        .where(
+            condition,
+            TenderSummary.run_at.is_(None),
+            TenderSummary.attachments_digest.is_distinct_from(ATTACHMENTS_DIGEST),
+        )
+        .limit(SCHEDULE_BATCH_SIZE)
+    ).all()
+    if notice_ids:
+        _schedule_summaries(session, sorted(notice_ids))
+    return len(notice_ids)
+
+
+def _schedule_summaries(session: Session, notice_ids: list[str]) -> None:
+    values = {"status": SummaryStatus.PENDING, "facts": [], "run_at": get_now(), "attempt_count": 0}
+    session.execute(
+        insert(TenderSummary).on_conflict_do_update(
+            index_elements=[TenderSummary.notice_id],
+            set_=values,
+            where=TenderSummary.run_at.is_(None),
+        ),
+        [{"notice_id": notice_id, **values} for notice_id in notice_ids],
+    )

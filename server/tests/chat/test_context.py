@@ -1,0 +1,119 @@
+from certame.core.ports.ai import ChatReply
+from certame.summaries.models import TenderPage
+from tests.factories import (
+    create_catalog_item,
+    create_document,
+    create_match,
+    create_opportunity,
+    save_row,
+)
+from tests.notice_factories import create_notice
+
+
+def get_last_prompt(services):
+    return "\n".join(message.content for message in services.ai.prompts[-1])
+
+
+def create_page(session, notice_id, page, text):
+    reference = {"attachment_id": "1", "attachment_title": "Edital", "page": page}
+    save_row(session, TenderPage(notice_id=notice_id, index=page, text=text, **reference))
+
+
+def test_answer_cites_the_feed(session, owner, ask_question):
+    notice = create_notice(session)
+    create_match(session, owner.org_id, notice.id)
+
+    assert ask_question().json()["answer"]["cited_notice_ids"] == [notice.id]
+
+
+def test_answer_cites_the_board(session, owner, ask_question):
+    notice = create_notice(session)
+    create_opportunity(session, owner.org_id, notice.id)
+
+    answer = ask_question("Quais os prazos do quadro?").json()["answer"]
+
+    assert answer["cited_notice_ids"] == [notice.id]
+
+
+def test_answer_cites_the_search_results_for_the_subject(session, ask_question):
+    create_notice(session)
+    notice = create_notice(session, object="Aquisição de pneus")
+
+    answer = ask_question("Tem licitação aberta de pneu?").json()["answer"]
+
+    assert answer["cited_notice_ids"] == [notice.id]
+
+
+def test_referenced_catalog_item_is_searched(session, owner, ask_question):
+    item = create_catalog_item(session, owner.org_id, name="Pneu")
+    notice = create_notice(session, object="Aquisição de pneus")
+
+    response = ask_question("Quem compra isto?", catalog_item_ids=[str(item.id)])
+
+    assert response.json()["answer"]["cited_notice_ids"] == [notice.id]
+
+
+def test_answer_cites_the_best_page_of_the_referenced_notice(session, ask_question):
+    notice = create_notice(session)
+    create_page(session, notice.id, 1, "O objeto consta do termo de referência.")
+    create_page(session, notice.id, 2, "É vedada a participação de consórcios.")
+
+    answer = ask_question("Aceita consórcio?", notice_id=notice.id).json()["answer"]
+
+    assert [citation["page"]["page"] for citation in answer["citations"]] == [2]
+
+
+def test_citation_that_was_not_in_the_context_is_dropped(session, services, ask_question):
+    notice = create_notice(session)
+    services.ai.chat = lambda messages: ChatReply("Sim.", ("S99", "S1"))
+
+    answer = ask_question(notice_id=notice.id).json()["answer"]
+
+    assert [citation["notice_id"] for citation in answer["citations"]] == [notice.id]
+
+
+def test_prompt_has_nothing_of_another_organization(session, services, other_owner, ask_question):
+    notice = create_notice(session)
+    create_match(session, other_owner.org_id, notice.id)
+    create_opportunity(session, other_owner.org_id, notice.id)
+    create_document(session, other_owner.org_id)
+
+    ask_question()
+
+    assert services.ai.prompts[0][0].content.endswith("SOURCES:\n")
+
+
+def test_reference_to_another_organization_gives_404(session, other_owner, ask_question):
+    document = create_document(session, other_owner.org_id)
+
+    assert ask_question(document_ids=[str(document.id)]).status_code == 404
+
+
+def test_prompt_has_only_the_title_and_state_of_a_document(session, services, owner, ask_question):
+    document = create_document(session, owner.org_id, title="CNDT")
+
+    ask_question(document_ids=[str(document.id)])
+
+    assert services.ai.prompts[0][0].content.endswith(
+        'SOURCES:\n{"id":"S1","kind":"vault_document","title":"CNDT","status":"valid"}\n'
+    )
+
+
+def test_prompt_has_the_previous_question(services, ask_question):
+    ask_question("Primeira pergunta")
+
+    ask_question()
+
+    assert "Primeira pergunta" in get_last_prompt(services)
+
+
+def test_prompt_is_bounded(session, services, owner, ask_question):
+    notice = create_notice(session, ["luva " * 400] * 50, object="luva " * 1000)
+    for page in range(1, 30):
+        create_page(session, notice.id, page, "luva " * 1000)
+        create_document(session, owner.org_id, title="x" * 200)
+
+    for _ in range(4):
+        ask_question("luva " * 200, notice_id=notice.id)
+
+    assert len(get_last_prompt(services)) < 12_000

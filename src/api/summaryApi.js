@@ -1,0 +1,17 @@
+import {apiClient} from './client';
+
+function buildSummaryPath(noticeId) {
+  return `/notices/${encodeURIComponent(noticeId)}/summary`;
+}
+
+/** @returns {Promise<import('./schema').TenderSummaryResponse>} */
+export async function fetchTenderSummary(noticeId, signal) {
+  const {data} = await apiClient.get(buildSummaryPath(noticeId), {signal});
+  return data;
+}
+
+/** @returns {Promise<import('./schema').TenderSummaryResponse>} */
+export async function requestTenderSummary(noticeId) {
+  const {data} = await apiClient.post(buildSummaryPath(noticeId));
+  return data;
+}

@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  Header,
+  KeyboardScreen,
+  PremiumGate,
+  QueryView,
+  ScreenScroll,
+} from '../../components';
+import {useChatConsent} from '../../hooks/useChat';
+import {useRole} from '../../hooks/useSession';
+import ChatMenu from './ChatMenu';
+import ConsentPrompt from './ConsentPrompt';
+import Conversation from './Conversation';
+
+export default function ChatScreen({route}) {
+  const {t} = useTranslation('chat');
+  const {canEdit} = useRole();
+  const consentQuery = useChatConsent();
+  const hasConsent = consentQuery.data?.is_granted;
+  const noticeId = route.params?.noticeId;
+
+  return (
+    <KeyboardScreen>
+      <Header
+        hasBack
+        title={t('title')}
+        actions={canEdit && hasConsent && <ChatMenu />}
+      />
+      {canEdit ? (
+        <PremiumGate feature="chat">
+          <QueryView query={consentQuery}>
+            {() =>
+              hasConsent ? (
+                <Conversation key={noticeId} initialNoticeId={noticeId} />
+              ) : (
+                <ConsentPrompt />
+              )
+            }
+          </QueryView>
+        </PremiumGate>
+      ) : (
+        <ScreenScroll>
+          <EmptyState
+            illustration="chat"
+            title={t('viewer.title')}
+            message={t('viewer.message')}
+          />
+        </ScreenScroll>
+      )}
+    </KeyboardScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components';
+import {openTenderPage} from '../../navigation/openTenderPage';
+
+/** @param {{citation: import('../../api/schema').Citation}} props */
+export default function CitationChip({citation}) {
+  const {t} = useTranslation('chat');
+  const navigation = useNavigation();
+  const {title, page, notice_id: noticeId, document_id: documentId} = citation;
+
+  if (page) {
+    return (
+      <Chip
+        icon="document-outline"
+        label={t('page', {page: page.page})}
+        onPress={() => openTenderPage(navigation, noticeId, page)}
+      />
+    );
+  }
+  if (documentId) {
+    return (
+      <Chip
+        icon="shield-checkmark-outline"
+        label={title}
+        onPress={() => navigation.navigate('DocumentDetail', {documentId})}
+      />
+    );
+  }
+  return (
+    <Chip
+      icon="open-outline"
+      label={title}
+      onPress={() => navigation.navigate('NoticeDetail', {noticeId})}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {EmptyState, ScreenScroll} from '../../components';
+import {spacing} from '../../styles';
+import MessageBubble, {WaitingBubble} from './MessageBubble';
+
+function renderMessage({item}) {
+  return <MessageBubble message={item} />;
+}
+
+export default function MessageList({
+  query,
+  unansweredQuestion,
+  isWaiting,
+  hasReference,
+}) {
+  const {t} = useTranslation('chat');
+  const listRef = useRef(null);
+  const storedMessages = query.items;
+  const messages = useMemo(() => {
+    const isStored = storedMessages.some(
+      ({id}) => id === unansweredQuestion?.id,
+    );
+    return unansweredQuestion && !isStored
+      ? [
+          {...unansweredQuestion, role: 'user', citations: []},
+          ...storedMessages,
+        ]
+      : storedMessages;
+  }, [storedMessages, unansweredQuestion]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0});
+  }, [unansweredQuestion]);
+
+  if (messages.length === 0) {
+    return (
+      <ScreenScroll>
+        <EmptyState
+          illustration="chat"
+          title={t('empty.title')}
+          message={t(hasReference ? 'empty.referenceMessage' : 'empty.message')}
+        />
+      </ScreenScroll>
+    );
+  }
+  // FlatList, because FlashList cannot be inverted to start at the newest message.
+  return (
+    <FlatList
+      inverted
+      ref={listRef}
+      data={messages}
+      renderItem={renderMessage}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={isWaiting ? <WaitingBubble /> : null}
+      onEndReached={() =>
+        query.hasNextPage && !query.isFetching && query.fetchNextPage()
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+});

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, Chip, ChipRow, Sheet, Text} from '../../components';
+import {openTenderPage} from '../../navigation/openTenderPage';
+import {createStyles} from '../../styles';
+import {formatFactValue} from './facts';
+
+export default function FactSheet({noticeId, fact, onClose}) {
+  const {t} = useTranslation('summary');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [source, ...otherSources] = fact.pages;
+
+  function openPage(reference) {
+    onClose();
+    openTenderPage(navigation, noticeId, reference);
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t(`fields.${fact.field}`)}
+      onClose={onClose}
+      footer={
+        <Button
+          isExpanded
+          icon="document-text-outline"
+          label={t('openPage', {page: source.page})}
+          onPress={() => openPage(source)}
+        />
+      }>
+      <Text variant="figure">{formatFactValue(t, fact)}</Text>
+      <View style={styles.quote}>
+        <Text selectable>{fact.passage}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('source', {
+            title: source.entry_name ?? source.attachment_title,
+            page: source.page,
+          })}
+        </Text>
+      </View>
+      {otherSources.length > 0 && (
+        <View>
+          <Text variant="label">{t('otherPages')}</Text>
+          <ChipRow isWrapped>
+            {otherSources.map((reference, index) => (
+              <Chip
+                key={index}
+                icon="document-outline"
+                label={t('pageShort', {page: reference.page})}
+                onPress={() => openPage(reference)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({colors, radius, spacing}) => ({
+  quote: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
