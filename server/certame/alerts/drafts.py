@@ -1,4 +1,4 @@
-"""The input of `create_alerts`, and the drafts of the alerts that users' actions raise."""
+"""The input of `create_alerts`, and the drafts of new matches and shares."""
 
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
@@ -32,6 +32,8 @@ class AlertDraft:
     user_ids: Collection[UUID] | None = None
     # The instant after which a push would be useless, such as the deadline that it announces.
     expires_at: datetime | None = None
+    # A silent alert enters the inbox already read, and has no push.
+    is_silent: bool = False
 
 
 def build_new_match_draft(
@@ -44,8 +46,8 @@ def build_new_match_draft(
         target_id=notice_id,
         deduplication_key=f"new_match:{group_id}",
         texts={
-            Language.PORTUGUESE: AlertText(f"Nova licitação, nota {score}", body),
-            Language.ENGLISH: AlertText(f"New tender, score {score}", body),
+            Language.PORTUGUESE: AlertText(f"Nova licitação: {score} pontos", body),
+            Language.ENGLISH: AlertText(f"New tender: {score} points", body),
         },
     )
 

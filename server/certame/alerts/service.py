@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Text, any_, cast, func, literal, literal_column, select
+from sqlalchemy import ARRAY, JSON, Text, Uuid, any_, cast, func, literal, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -76,7 +76,10 @@ def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Re
         select(Member.org_id, User.id, User.language, Organization.legal_name, disabled_kinds)
         .join(User, User.id == Member.user_id)
         .join(Organization, Organization.id == Member.org_id)
-        .where(Member.org_id == any_(literal(list(org_ids))), Member.status == MemberStatus.ACTIVE)
+        .where(
+            Member.org_id == any_(literal(list(org_ids), ARRAY(Uuid))),
+            Member.status == MemberStatus.ACTIVE,
+        )
     )
     recipients_by_org_id = defaultdict(list)
     for org_id, user_id, language, legal_name, kinds in rows:
@@ -97,7 +100,7 @@ def _build_row(draft: AlertDraft, recipient: Recipient, now: datetime) -> dict[s
         "title": format_title(text.headline, recipient.organization_name),
         "body": truncate_text(text.body),
         "deduplication_key": draft.deduplication_key,
-        "read": False,
+        "read": draft.is_silent,
         "created_at": now,
         "push_expires_at": min(draft.expires_at or max_push_time, max_push_time),
     }
@@ -120,7 +123,7 @@ def _insert_deliveries(session: Session, alert_ids: list[UUID]) -> None:
         select(Device.auth_session_id, Alert.id, Alert.created_at)
         .join(AuthSession, AuthSession.id == Device.auth_session_id)
         .join(Alert, Alert.user_id == AuthSession.user_id)
-        .where(Alert.id == any_(literal(alert_ids)))
+        .where(Alert.id == any_(literal(alert_ids, ARRAY(Uuid))), ~Alert.read)
         # Skips a device that is signing out, which would otherwise violate the foreign key.
         .with_for_update(read=True, key_share=True, of=Device)
     )

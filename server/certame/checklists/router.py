@@ -1,3 +1,36 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
+from certame.checklists import service
+from certame.checklists.schemas import ChecklistRequest, ChecklistResponse, ExpiryImpact
+from certame.core.dependencies import DatabaseSession
+from certame.organizations.access import Editor, Reader
+
 router = APIRouter(tags=["checklists"])
+
+
+@router.get("/opportunities/{opportunity_id}/checklist")
+def get_checklist(
+    opportunity_id: UUID, member: Reader, session: DatabaseSession
+) -> ChecklistResponse:
+    return service.get_checklist(session, member.org_id, opportunity_id)
+
+
+@router.put("/opportunities/{opportunity_id}/checklist")
+def replace_requirements(
+    opportunity_id: UUID, body: ChecklistRequest, member: Editor, session: DatabaseSession
+) -> ChecklistResponse:
+    return service.replace_requirements(session, member.org_id, opportunity_id, body.requirements)
+
+
+@router.post("/opportunities/{opportunity_id}/checklist")
+def add_requirements(
+    opportunity_id: UUID, body: ChecklistRequest, member: Editor, session: DatabaseSession
+) -> ChecklistResponse:
+    return service.add_requirements(session, member.org_id, opportunity_id, body.requirements)
+
+
+@router.get("/checklists/expiry-impact")
+def get_expiry_impact(member: Reader, session: DatabaseSession) -> ExpiryImpact:
+    return service.measure_expiry_impact(session, member.org_id)

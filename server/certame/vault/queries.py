@@ -1,10 +1,54 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
-from certame.vault.models import Document
+from certame.billing.gates import FREE_DOCUMENT_LIMIT, has_premium
+from certame.core.clock import get_today
+from certame.core.errors import NotFoundError
+from certame.core.pagination import Page, fetch_page
+from certame.vault.expiry import ExpiryStatus, get_expiry_ranges
+from certame.vault.models import Document, DocumentSubtype
+from certame.vault.schemas import DocumentResponse, VaultSummary
+
+# A company needs one of each of these. It can need several state or municipal certificates.
+NATIONAL_SUBTYPES = (DocumentSubtype.FEDERAL, DocumentSubtype.FGTS, DocumentSubtype.CNDT)
+
+
+def get_document(
+    session: Session, org_id: UUID, document_id: UUID, *, for_update: bool = False
+) -> Document:
+    statement = select(Document).filter_by(id=document_id, org_id=org_id)
+    document = session.scalar(statement.with_for_update() if for_update else statement)
+    if document is None:
+        raise NotFoundError("document", document_id)
+    return document
+
+
+def list_documents(
+    session: Session, org_id: UUID, status: ExpiryStatus | None, cursor: str | None, limit: int
+) -> Page[DocumentResponse]:
+    """Return the documents by type, and within a type by earliest expiry."""
+    statement = select(Document).where(Document.org_id == org_id)
+    return fetch_page(
+        session,
+        statement.where(_build_status_condition(status)) if status else statement,
+        sort_columns=[Document.type, Document.sort_date, Document.id],
+        cursor=cursor,
+        create_item=DocumentResponse.model_validate,
+        is_descending=False,
+        limit=limit,
+    )
+
+
+def summarize_vault(session: Session, org_id: UUID) -> VaultSummary:
+    columns = [func.count().filter(_build_status_condition(status)) for status in ExpiryStatus]
+    counts = session.execute(select(*columns).where(Document.org_id == org_id)).one()
+    return VaultSummary(
+        counts=dict(zip(ExpiryStatus, counts, strict=True)),
+        free_document_limit=None if has_premium(session, org_id) else FREE_DOCUMENT_LIMIT,
+    )
 
 
 def load_candidate_documents(session: Session, org_id: UUID) -> list[Document]:
@@ -18,3 +62,19 @@ def load_candidate_documents(session: Session, org_id: UUID) -> list[Document]:
             .order_by(*group, Document.expires_at.desc(), Document.issued_at.desc())
         )
     )
+
+
+def build_superseded_condition() -> ColumnElement[bool]:
+    """Match a document whose successor was uploaded beside it instead of as a renewal."""
+    successor = aliased(Document)
+    return exists().where(
+        successor.org_id == Document.org_id,
+        successor.type == Document.type,
+        successor.subtype == Document.subtype,
+        Document.subtype.in_(NATIONAL_SUBTYPES),
+        successor.expires_at > Document.expires_at,
+    )
+
+
+def _build_status_condition(status: ExpiryStatus) -> ColumnElement[bool]:
+    return Document.sort_date.between(*get_expiry_ranges(get_today())[status])

@@ -8,15 +8,15 @@ from datetime import date, datetime, timedelta
 from enum import StrEnum
 
 from certame.core.clock import get_brasilia_date
+from certame.vault.expiry import get_expiry_status
 from certame.vault.models import Document, DocumentSubtype, DocumentType
 
-EXPIRY_WARNING_PERIOD = timedelta(days=30)
 # The strictest age limit that tenders set for a certificate that prints no expiry date.
 UNDATED_CERTIFICATE_VALIDITY = timedelta(days=30)
 
 Requirement = DocumentType | DocumentSubtype
 
-# What arts. 66 to 69 of Lei 14.133/2021 let an agency demand, and most tenders do.
+# What nearly every tender demands, under arts. 66 to 69 of Lei 14.133/2021.
 USUAL_REQUIREMENTS: tuple[str, ...] = (
     DocumentSubtype.ARTICLES_OF_ASSOCIATION.value,
     DocumentSubtype.FEDERAL.value,
@@ -25,8 +25,6 @@ USUAL_REQUIREMENTS: tuple[str, ...] = (
     DocumentSubtype.FGTS.value,
     DocumentSubtype.CNDT.value,
     DocumentSubtype.BANKRUPTCY.value,
-    DocumentSubtype.BALANCE_SHEET.value,
-    DocumentType.ATTESTATION.value,
 )
 TYPES_BY_SUBTYPE = {
     DocumentSubtype.FEDERAL: DocumentType.TAX_CERTIFICATE,
@@ -45,13 +43,15 @@ CERTIFICATE_SUBTYPES = frozenset(DocumentSubtype) - {
 
 
 class RequirementState(StrEnum):
-    VALID = "valid"
+    """From the most urgent to the least."""
+
+    EXPIRED = "expired"
+    MISSING = "missing"
+    EXPIRES_BEFORE_DEADLINE = "expires_before_deadline"
     EXPIRING_SOON = "expiring_soon"
     # A certificate without an expiry date that is older than some tenders accept.
     UNKNOWN_VALIDITY = "unknown_validity"
-    EXPIRES_BEFORE_DEADLINE = "expires_before_deadline"
-    EXPIRED = "expired"
-    MISSING = "missing"
+    VALID = "valid"
 
 
 PENDING_STATES = frozenset(
@@ -71,20 +71,16 @@ def find_best_document(requirement: str, documents: Iterable[Document]) -> Docum
 def get_requirement_state(
     document: Document | None, proposal_deadline: datetime | None, today: date
 ) -> RequirementState:
-    """Return the state of a requirement that `document` meets. The expiry day is still valid."""
+    """Return the state of a requirement that `document` meets."""
     if document is None:
         return RequirementState.MISSING
     required_date = max(today, get_brasilia_date(proposal_deadline)) if proposal_deadline else today
     if document.expires_at is None:
         is_recent = _get_last_valid_date(document) >= required_date
         return RequirementState.VALID if is_recent else RequirementState.UNKNOWN_VALIDITY
-    if document.expires_at < today:
-        return RequirementState.EXPIRED
-    if document.expires_at < required_date:
+    if today <= document.expires_at < required_date:
         return RequirementState.EXPIRES_BEFORE_DEADLINE
-    if document.expires_at <= today + EXPIRY_WARNING_PERIOD:
-        return RequirementState.EXPIRING_SOON
-    return RequirementState.VALID
+    return RequirementState(get_expiry_status(document.expires_at, today))
 
 
 def count_pending_requirements(

@@ -1,0 +1,142 @@
+"""Sends the pushes that are due.
+
+A claim counts the attempt and schedules the next one before anything is sent. No lock is held while
+the gateway answers, and a killed worker's pushes are retried like failed ones.
+"""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    case,
+    delete,
+    exists,
+    func,
+    literal,
+    select,
+    tuple_,
+    update,
+)
+from sqlalchemy.orm import Session, sessionmaker
+
+from certame.accounts.models import User
+from certame.alerts.models import Alert, AlertKind, Device, PushDelivery
+from certame.alerts.push_messages import DueAlert, build_push_message, group_alerts
+from certame.core.clock import get_now
+from certame.core.ports.push import PushOutcome, PushService
+from certame.notices.models import Notice
+from certame.organizations.models import Organization
+
+DEVICE_BATCH_SIZE = 100
+RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
+# While notices are still being matched, a new match waits this long for others to share its push.
+MAX_GROUPING_DELAY = timedelta(seconds=5)
+
+
+def send_due_pushes(session_factory: sessionmaker[Session], push: PushService) -> None:
+    while True:
+        with session_factory.begin() as session:
+            now = get_now()
+            device_ids = _lock_due_devices(session, now)
+            if not device_ids:
+                return
+            alerts_by_device_id = _claim_deliveries(session, device_ids, now)
+        groups = [
+            group for alerts in alerts_by_device_id.values() for group in group_alerts(alerts)
+        ]
+        outcomes = push.send([build_push_message(group) for group in groups])
+        with session_factory.begin() as session:
+            _record_outcomes(session, groups, outcomes)
+
+
+def remove_expired_deliveries(session: Session) -> None:
+    """Delete the deliveries that used up their attempts or became moot."""
+    session.execute(
+        delete(PushDelivery).where(
+            PushDelivery.next_attempt_at.is_(None),
+            PushDelivery.alert_id == Alert.id,
+            Alert.push_expires_at <= get_now(),
+        )
+    )
+
+
+def _lock_due_devices(session: Session, now: datetime) -> Sequence[UUID]:
+    """Lock whole devices, so that two workers never split the alerts of one shared push."""
+    due_device_ids = select(PushDelivery.device_id).where(PushDelivery.next_attempt_at <= now)
+    if session.scalar(select(exists().where(Notice.is_match_pending))):
+        due_device_ids = due_device_ids.join(Alert).where(
+            (Alert.kind != AlertKind.NEW_MATCH) | (Alert.created_at <= now - MAX_GROUPING_DELAY)
+        )
+    return session.scalars(
+        select(Device.auth_session_id)
+        .where(Device.auth_session_id.in_(due_device_ids))
+        .limit(DEVICE_BATCH_SIZE)
+        .with_for_update(key_share=True, skip_locked=True)
+    ).all()
+
+
+def _claim_deliveries(
+    session: Session, device_ids: Sequence[UUID], now: datetime
+) -> dict[UUID, list[DueAlert]]:
+    retry_times = {index: now + delay for index, delay in enumerate(RETRY_DELAYS)}
+    next_retry_time = case(retry_times, value=PushDelivery.attempt_count)
+    claimed = (
+        update(PushDelivery)
+        .where(
+            PushDelivery.device_id.in_(device_ids),
+            PushDelivery.next_attempt_at <= now,
+            PushDelivery.alert_id == Alert.id,
+        )
+        .values(
+            attempt_count=PushDelivery.attempt_count + 1,
+            next_attempt_at=case((_build_relevance_condition(now), next_retry_time)),
+        )
+        .returning(PushDelivery.device_id, PushDelivery.alert_id)
+        .cte()
+    )
+    rows = session.execute(
+        select(Device, Alert, User.language, Organization.legal_name)
+        .join(claimed, claimed.c.device_id == Device.auth_session_id)
+        .join(Alert, Alert.id == claimed.c.alert_id)
+        .join(User, User.id == Alert.user_id)
+        .join(Organization, Organization.id == Alert.org_id)
+        .where(_build_relevance_condition(now))
+        .order_by(Alert.created_at)
+    )
+    alerts_by_device_id = defaultdict(list)
+    for device, alert, language, legal_name in rows:
+        due_alert = DueAlert(device, alert, language, legal_name)
+        alerts_by_device_id[device.auth_session_id].append(due_alert)
+    return alerts_by_device_id
+
+
+def _build_relevance_condition(now: datetime) -> ColumnElement[bool]:
+    return and_(~Alert.read, Alert.push_expires_at > now)
+
+
+def _record_outcomes(
+    session: Session, groups: list[list[DueAlert]], outcomes: list[PushOutcome]
+) -> None:
+    sent_alerts: list[DueAlert] = []
+    invalid_tokens = set()
+    for group, outcome in zip(groups, outcomes, strict=True):
+        if outcome is PushOutcome.ACCEPTED:
+            sent_alerts += group
+        elif outcome is PushOutcome.INVALID_TOKEN:
+            invalid_tokens.add(group[0].device.token)
+    sent_keys = select(
+        func.unnest(literal([due.device.auth_session_id for due in sent_alerts], ARRAY(Uuid))),
+        func.unnest(literal([due.alert.id for due in sent_alerts], ARRAY(Uuid))),
+    )
+    session.execute(delete(Device).where(Device.token.in_(invalid_tokens)))
+    session.execute(
+        delete(PushDelivery).where(
+            tuple_(PushDelivery.device_id, PushDelivery.alert_id).in_(sent_keys)
+        )
+    )

@@ -1,0 +1,38 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from certame.alerts.models import AlertKind
+from certame.core.ports.push import DevicePlatform
+from certame.core.schemas import RequestModel, ResponseModel
+
+
+class AlertResponse(ResponseModel):
+    id: UUID
+    user_id: UUID
+    org_id: UUID
+    kind: AlertKind
+    target_id: str
+    opportunity_id: UUID | None
+    title: str
+    body: str
+    read: bool
+    created_at: datetime
+
+
+class UnreadAlertCount(ResponseModel):
+    count: int = Field(description="At most 100.")
+
+
+class AlertPreferences(ResponseModel):
+    disabled_kinds: list[AlertKind]
+
+
+class AlertPreferenceRequest(RequestModel):
+    is_enabled: bool
+
+
+class DeviceRequest(RequestModel):
+    token: str = Field(max_length=1024, pattern=r"^[!-~]+$")
+    platform: DevicePlatform

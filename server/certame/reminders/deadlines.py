@@ -1,0 +1,105 @@
+"""Reminders of the deadlines of boarded notices.
+
+Nothing is scheduled ahead. Each run selects what is due now, so a reminder is still sent after
+downtime, and one that became moot is not.
+"""
+
+from datetime import datetime, time, timedelta
+from uuid import UUID
+
+from holidays.countries.brazil import Brazil
+from sqlalchemy import case, select
+from sqlalchemy.orm import Session, joinedload
+
+from certame.alerts.drafts import AlertDraft
+from certame.alerts.models import AlertKind
+from certame.alerts.service import create_alerts
+from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity
+from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_now
+from certame.notices.deadlines import is_business_day
+from certame.notices.models import Notice
+from certame.notices.service import build_open_condition
+from certame.reminders.claims import claim_reminders
+from certame.reminders.models import ReminderType, SentReminder
+from certame.reminders.schedule import is_before_morning
+from certame.reminders.texts import build_challenge_deadline_texts, build_notice_texts
+
+# A reminder is due while the remaining time is over the first value and at most the second.
+PROPOSAL_WINDOWS = {
+    ReminderType.PROPOSAL_72_HOURS: (timedelta(hours=24), timedelta(hours=72)),
+    ReminderType.PROPOSAL_24_HOURS: (timedelta(0), timedelta(hours=24)),
+}
+
+
+def send_proposal_reminders(session: Session) -> int:
+    now = get_now()
+    reminders: dict[UUID, SentReminder] = {}
+    for reminder_type, (min_remaining, max_remaining) in PROPOSAL_WINDOWS.items():
+        due_subjects = (
+            select(Opportunity.id, Notice.proposal_deadline)
+            .join(Opportunity.notice)
+            .where(
+                Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
+                build_open_condition(),
+                Notice.proposal_deadline > now + min_remaining,
+                Notice.proposal_deadline <= now + max_remaining,
+            )
+        )
+        reminders |= claim_reminders(session, reminder_type, due_subjects)
+    return _create_reminder_alerts(session, reminders)
+
+
+def send_challenge_reminders(session: Session) -> int:
+    """Remind of each challenge deadline from the morning of the business day before it."""
+    now = get_now()
+    if is_before_morning(now):
+        return 0
+    national_limit = _get_end_of_next_business_day(now, None)
+    limits_by_uf = {uf: _get_end_of_next_business_day(now, uf) for uf in Brazil.subdivisions}
+    due_subjects = (
+        select(Opportunity.id, Notice.challenge_deadline)
+        .join(Opportunity.notice)
+        .where(
+            Opportunity.stage.in_(OPEN_STAGES),
+            build_open_condition(),
+            Notice.challenge_deadline > now,
+            Notice.challenge_deadline <= max(limits_by_uf.values()),
+            Notice.challenge_deadline <= case(limits_by_uf, value=Notice.uf, else_=national_limit),
+        )
+    )
+    reminders = claim_reminders(session, ReminderType.CHALLENGE_DEADLINE, due_subjects)
+    return _create_reminder_alerts(session, reminders)
+
+
+def _get_end_of_next_business_day(now: datetime, uf: str | None) -> datetime:
+    day = get_brasilia_date(now) + timedelta(days=1)
+    while not is_business_day(day, uf):
+        day += timedelta(days=1)
+    return datetime.combine(day, time.max, BRASILIA_TIMEZONE)
+
+
+def _create_reminder_alerts(session: Session, reminders: dict[UUID, SentReminder]) -> int:
+    opportunities = session.scalars(
+        select(Opportunity)
+        .options(joinedload(Opportunity.notice))
+        .where(Opportunity.id.in_(reminders))
+    )
+    drafts = [_build_draft(opportunity, reminders[opportunity.id]) for opportunity in opportunities]
+    create_alerts(session, drafts)
+    return len(reminders)
+
+
+def _build_draft(opportunity: Opportunity, reminder: SentReminder) -> AlertDraft:
+    if reminder.type is ReminderType.CHALLENGE_DEADLINE:
+        texts = build_challenge_deadline_texts(opportunity.notice, reminder.deadline)
+    else:
+        texts = build_notice_texts(reminder.type, opportunity.notice, reminder.deadline)
+    return AlertDraft(
+        org_id=opportunity.org_id,
+        kind=AlertKind.DEADLINE,
+        target_id=opportunity.notice_id,
+        opportunity_id=opportunity.id,
+        deduplication_key=reminder.deduplication_key,
+        texts=texts,
+        expires_at=reminder.deadline,
+    )

@@ -1,0 +1,63 @@
+"""Reminders of the expiry of vault documents."""
+
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
+
+from certame.alerts.drafts import AlertDraft
+from certame.alerts.models import AlertKind
+from certame.alerts.service import create_alerts
+from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_now
+from certame.reminders.claims import claim_reminders
+from certame.reminders.models import ReminderType, SentReminder
+from certame.reminders.schedule import is_before_morning
+from certame.reminders.texts import build_texts
+from certame.vault.expiry import EXPIRY_WARNING_PERIOD
+from certame.vault.models import Document, DocumentSubtype
+from certame.vault.queries import build_superseded_condition
+
+# An FGTS certificate lasts only 30 days, and can be renewed in the last 10.
+FGTS_WARNING_PERIOD = timedelta(days=10)
+
+
+def send_expiry_reminders(session: Session) -> int:
+    now = get_now()
+    if is_before_morning(now):
+        return 0
+    reminders: dict[UUID, SentReminder] = {}
+    for reminder_type, is_due in _build_due_conditions(get_brasilia_date(now)).items():
+        due_subjects = select(Document.id, Document.expires_at).where(
+            is_due, ~build_superseded_condition()
+        )
+        reminders |= claim_reminders(session, reminder_type, due_subjects)
+    documents = session.scalars(select(Document).where(Document.id.in_(reminders)))
+    drafts = [_build_draft(document, reminders[document.id]) for document in documents]
+    create_alerts(session, drafts)
+    return len(reminders)
+
+
+def _build_due_conditions(today: date) -> dict[ReminderType, ColumnElement[bool]]:
+    is_expiring = Document.expires_at.between(
+        today + timedelta(days=1), today + EXPIRY_WARNING_PERIOD
+    )
+    is_renewable = Document.subtype.is_distinct_from(DocumentSubtype.FGTS) | (
+        Document.expires_at <= today + FGTS_WARNING_PERIOD
+    )
+    return {
+        ReminderType.EXPIRY_WARNING: is_expiring & is_renewable,
+        ReminderType.EXPIRY_DAY: Document.expires_at == today,
+    }
+
+
+def _build_draft(document: Document, reminder: SentReminder) -> AlertDraft:
+    expiry_date = reminder.deadline.date()
+    return AlertDraft(
+        org_id=document.org_id,
+        kind=AlertKind.DOC_EXPIRY,
+        target_id=str(document.id),
+        deduplication_key=reminder.deduplication_key,
+        texts=build_texts(reminder.type, document.title, expiry_date),
+        expires_at=datetime.combine(expiry_date, time.max, BRASILIA_TIMEZONE),
+    )

@@ -1,0 +1,158 @@
+"""Turns notice events into alerts, and drops the cards of revoked notices."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, aliased
+
+from certame.alerts.drafts import AlertDraft, AlertTexts
+from certame.alerts.models import AlertKind
+from certame.alerts.service import create_alerts
+from certame.board.models import OPEN_STAGES, Opportunity, Stage
+from certame.board.notice_changes import drop_revoked_opportunities
+from certame.core.clock import get_now
+from certame.matching.models import Match, MatchState
+from certame.notices.models import OPEN_STATUSES, Notice, NoticeEvent, NoticeEventType, NoticeStatus
+from certame.reminders.texts import build_moved_deadline_texts, build_status_texts
+
+BATCH_SIZE = 100
+KINDS_BY_EVENT_TYPE = {
+    NoticeEventType.DEADLINE_CHANGED: AlertKind.DEADLINE,
+    NoticeEventType.CHALLENGE: AlertKind.CHALLENGE,
+    NoticeEventType.STATUS_CHANGED: AlertKind.STATUS_CHANGE,
+}
+# Every tender ends in these, so they are news only to an organization that has it on the board.
+ROUTINE_STATUSES = (NoticeStatus.CLOSED, NoticeStatus.AWARDED)
+FINAL_STATUSES = (NoticeStatus.AWARDED, NoticeStatus.REVOKED)
+
+
+class Subscriber(NamedTuple):
+    """An organization that matched or boarded a tender."""
+
+    org_id: UUID
+    opportunity_id: UUID | None = None
+    stage: Stage | None = None
+
+
+def process_notice_events(session: Session) -> int:
+    events = session.scalars(
+        select(NoticeEvent)
+        .where(~NoticeEvent.is_processed)
+        .order_by(NoticeEvent.at)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    ).all()
+    if not events:
+        return 0
+    notices = _load_listed_notices(session, {event.notice_id for event in events})
+    subscribers = _load_subscribers(session, {notice.group_id for notice in notices.values()})
+    drafts = []
+    for event in _filter_current_events(events, notices):
+        notice = notices[event.notice_id]
+        drafts += _build_drafts(event, notice, subscribers[notice.group_id].values())
+    revoked_ids = {event.notice_id for event in events if event.new_status is NoticeStatus.REVOKED}
+    if revoked_ids:
+        drop_revoked_opportunities(session, revoked_ids)
+    create_alerts(session, drafts)
+    for event in events:
+        event.is_processed = True
+    return len(events)
+
+
+def _load_listed_notices(session: Session, notice_ids: Collection[str]) -> dict[str, Notice]:
+    """Map each of `notice_ids` to the listed record of its duplicate group."""
+    record = aliased(Notice)
+    rows = session.execute(
+        select(record.id, Notice)
+        .join(Notice, Notice.group_id == record.group_id)
+        .where(record.id.in_(notice_ids), Notice.is_listed)
+    )
+    return dict(rows.all())
+
+
+def _load_subscribers(
+    session: Session, group_ids: Collection[str]
+) -> dict[str, dict[UUID, Subscriber]]:
+    """Return the subscribers by group id, then by organization id."""
+    subscribers: dict[str, dict[UUID, Subscriber]] = defaultdict(dict)
+    matches = session.execute(
+        select(Notice.group_id, Match.org_id)
+        .join(Match, Match.notice_id == Notice.id)
+        .where(Notice.group_id.in_(group_ids), Match.state != MatchState.DISMISSED)
+    )
+    for group_id, org_id in matches:
+        subscribers[group_id][org_id] = Subscriber(org_id)
+    cards = session.execute(
+        select(Notice.group_id, Opportunity.org_id, Opportunity.id, Opportunity.stage)
+        .join(Opportunity, Opportunity.notice_id == Notice.id)
+        .where(Notice.group_id.in_(group_ids))
+        # Of an organization's two cards in one group, that of the listed record is kept.
+        .order_by(Notice.is_listed)
+    )
+    for group_id, org_id, opportunity_id, stage in cards:
+        subscribers[group_id][org_id] = Subscriber(org_id, opportunity_id, stage)
+    return subscribers
+
+
+def _filter_current_events(
+    events: Sequence[NoticeEvent], notices: dict[str, Notice]
+) -> Collection[NoticeEvent]:
+    """Keep every challenge that still matters, and each notice's latest status and deadline."""
+    current_events = {}
+    for event in events:
+        if event.notice_id in notices and _is_current(event, notices[event.notice_id]):
+            challenge_id = event.id if event.type is NoticeEventType.CHALLENGE else None
+            current_events[event.notice_id, event.type, challenge_id] = event
+    return current_events.values()
+
+
+def _is_current(event: NoticeEvent, notice: Notice) -> bool:
+    match event.type:
+        case NoticeEventType.STATUS_CHANGED if event.new_status is NoticeStatus.OPEN:
+            return notice.status in OPEN_STATUSES
+        case NoticeEventType.STATUS_CHANGED:
+            return notice.status is event.new_status
+        case NoticeEventType.CHALLENGE:
+            return notice.status not in FINAL_STATUSES
+        case NoticeEventType.DEADLINE_CHANGED if event.new_deadline:
+            has_passed_since_event = event.at < event.new_deadline <= get_now()
+            return (
+                event.new_deadline == notice.proposal_deadline
+                and notice.status not in (*FINAL_STATUSES, NoticeStatus.SUSPENDED)
+                and not has_passed_since_event
+            )
+    return False
+
+
+def _build_drafts(
+    event: NoticeEvent, notice: Notice, subscribers: Collection[Subscriber]
+) -> list[AlertDraft]:
+    kind = KINDS_BY_EVENT_TYPE[event.type]
+    if kind is AlertKind.DEADLINE:
+        subscribers = [subscriber for subscriber in subscribers if subscriber.stage in OPEN_STAGES]
+    texts = _build_event_texts(event, notice)
+    is_routine = kind is AlertKind.STATUS_CHANGE and event.new_status in ROUTINE_STATUSES
+    return [
+        AlertDraft(
+            org_id=subscriber.org_id,
+            kind=kind,
+            target_id=notice.id,
+            # A challenge opens the notice, which lists its file.
+            opportunity_id=None if kind is AlertKind.CHALLENGE else subscriber.opportunity_id,
+            deduplication_key=f"event:{event.id}",
+            texts=texts,
+            is_silent=is_routine and subscriber.stage in (None, Stage.DROPPED),
+        )
+        for subscriber in subscribers
+    ]
+
+
+def _build_event_texts(event: NoticeEvent, notice: Notice) -> AlertTexts:
+    if event.type is NoticeEventType.DEADLINE_CHANGED:
+        return build_moved_deadline_texts(notice, event.previous_deadline)
+    if event.type is NoticeEventType.CHALLENGE:
+        return build_status_texts(notice, NoticeStatus.CHALLENGED)
+    return build_status_texts(notice, event.new_status or notice.status, event.detail)

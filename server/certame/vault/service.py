@@ -1,0 +1,123 @@
+from collections.abc import Iterator
+from itertools import chain
+from uuid import UUID
+
+import structlog
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from certame.billing.gates import FREE_DOCUMENT_LIMIT, require_premium
+from certame.core.errors import ConflictError, UnavailableError
+from certame.core.settings import Settings
+from certame.vault.encryption import DecryptionError
+from certame.vault.file_types import AcceptedFile
+from certame.vault.models import Document
+from certame.vault.queries import get_document
+from certame.vault.removals import commit_and_remove_files, reserve_file_key
+from certame.vault.schemas import DocumentRequest
+from certame.vault.storage import read_file, write_file
+
+MAX_DOCUMENT_COUNT = 2000
+
+logger = structlog.get_logger()
+
+
+def create_document(
+    session: Session,
+    settings: Settings,
+    org_id: UUID,
+    fields: DocumentRequest,
+    file: AcceptedFile,
+    upload_id: UUID | None = None,
+) -> Document:
+    """Store a new document, or return the one that `upload_id` already created."""
+    file_key = reserve_file_key(session, org_id)
+    # Serializes the organization's uploads, so that the limit and `upload_id` hold in parallel.
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"vault:{org_id}", 0))))
+    if upload_id is not None:
+        statement = select(Document).filter_by(org_id=org_id, upload_id=upload_id)
+        if existing_document := session.scalar(statement):
+            return existing_document
+    _check_document_limit(session, org_id)
+    document = Document(org_id=org_id, upload_id=upload_id)
+    _set_fields(document, fields)
+    _store_file(session, settings, document, file_key, file)
+    return document
+
+
+def renew_document(
+    session: Session,
+    settings: Settings,
+    org_id: UUID,
+    document_id: UUID,
+    fields: DocumentRequest,
+    file: AcceptedFile,
+) -> Document:
+    """Replace the file and the fields of a document."""
+    file_key = reserve_file_key(session, org_id)
+    document = get_document(session, org_id, document_id, for_update=True)
+    # A renewal that waited on an offline phone must not overwrite a newer one.
+    if fields.issued_at < document.issued_at:
+        raise ConflictError(
+            "renewal_outdated",
+            f"issued_at {fields.issued_at} is before the stored {document.issued_at}.",
+        )
+    previous_file_key = document.file_key
+    _set_fields(document, fields)
+    _store_file(session, settings, document, file_key, file)
+    commit_and_remove_files(session, settings, [previous_file_key])
+    return document
+
+
+def update_document(
+    session: Session, org_id: UUID, document_id: UUID, fields: DocumentRequest
+) -> Document:
+    document = get_document(session, org_id, document_id, for_update=True)
+    _set_fields(document, fields)
+    return document
+
+
+def delete_document(session: Session, settings: Settings, org_id: UUID, document_id: UUID) -> None:
+    document = get_document(session, org_id, document_id, for_update=True)
+    session.delete(document)
+    commit_and_remove_files(session, settings, [document.file_key])
+
+
+def open_document_file(settings: Settings, document: Document) -> Iterator[bytes]:
+    """Return the decrypted chunks. The first is read now, while the status can report a failure."""
+    chunks = read_file(settings, document.file_key)
+    try:
+        return chain([next(chunks)], chunks)
+    except (OSError, DecryptionError) as error:
+        logger.error("file_read_failed", document_id=str(document.id), reason=str(error))
+        raise UnavailableError(
+            "file_unreadable", f"The file of document {document.id} cannot be read."
+        ) from error
+
+
+def _check_document_limit(session: Session, org_id: UUID) -> None:
+    statement = select(func.count()).where(Document.org_id == org_id)
+    document_count = session.execute(statement).scalar_one()
+    if document_count >= FREE_DOCUMENT_LIMIT:
+        require_premium(session, org_id, "document_limit_reached")
+    if document_count >= MAX_DOCUMENT_COUNT:
+        raise ConflictError("vault_full", f"A vault holds at most {MAX_DOCUMENT_COUNT} documents.")
+
+
+def _set_fields(document: Document, fields: DocumentRequest) -> None:
+    for name in DocumentRequest.model_fields:
+        setattr(document, name, getattr(fields, name))
+
+
+def _store_file(
+    session: Session, settings: Settings, document: Document, file_key: str, file: AcceptedFile
+) -> None:
+    document.file_key, document.mime, document.size_bytes = file_key, file.mime, file.size_bytes
+    session.add(document)
+    # The row comes first: its locks make a deletion of the organization wait for the file.
+    session.flush()
+    try:
+        write_file(settings, file_key, file.source)
+    except OSError as error:
+        logger.error("file_write_failed", file_key=file_key, reason=error.strerror)
+        raise UnavailableError("storage_unavailable", "The file could not be stored.") from error

@@ -1,0 +1,119 @@
+"""The adapter against a local HTTP server that answers as Gorush does."""
+
+import json
+from http.server import BaseHTTPRequestHandler, HTTPServer
+from threading import Thread
+
+import httpx
+import pytest
+
+from certame.alerts.push_gateway import GatewayPushService
+from certame.core.ports.push import DevicePlatform, PushMessage
+
+
+class GatewayHandler(BaseHTTPRequestHandler):
+    def do_POST(self):
+        gateway = self.server
+        body = self.rfile.read(int(self.headers["Content-Length"]))
+        notifications = json.loads(body)["notifications"]
+        gateway.requests.append((self.path, self.headers["Authorization"], notifications))
+        logs = [
+            {"notif_id": notification["notif_id"], "type": "failed-push", "error": error}
+            for notification in notifications
+            if (error := gateway.errors_by_token.get(notification["tokens"][0]))
+        ]
+        default_reply = (
+            200,
+            json.dumps({"success": "ok", "counts": len(notifications), "logs": logs}),
+        )
+        status_code, text = gateway.replies.pop(0) if gateway.replies else default_reply
+        if status_code is not None:
+            self.send_response_only(status_code)
+            self.end_headers()
+            self.wfile.write(text.encode())
+
+
+@pytest.fixture
+def gateway():
+    with HTTPServer(("127.0.0.1", 0), GatewayHandler) as server:
+        server.requests, server.replies, server.errors_by_token = [], [], {}
+        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        yield server
+        server.shutdown()
+
+
+@pytest.fixture
+def push(gateway):
+    return GatewayPushService(f"http://127.0.0.1:{gateway.server_port}", "secret")
+
+
+def build_message(token="token", platform=DevicePlatform.ANDROID):
+    return PushMessage(token, platform, "Prazo em 24 h", "Papel toalha", {"kind": "deadline"})
+
+
+@pytest.mark.parametrize(
+    ("platform", "expected_fields"),
+    [
+        ("ios", {"platform": 1, "topic": "br.com.certame", "sound": "default"}),
+        ("android", {"platform": 2, "android": {"notification": {"channel_id": "alerts"}}}),
+    ],
+)
+def test_request_follows_the_gateway_protocol(gateway, push, platform, expected_fields):
+    outcomes = push.send([build_message(platform=platform)])
+
+    common_fields = {
+        "notif_id": "0",
+        "tokens": ["token"],
+        "title": "Prazo em 24 h",
+        "message": "Papel toalha",
+        "data": {"kind": "deadline"},
+        "priority": "high",
+    }
+    assert outcomes == ["accepted"]
+    assert gateway.requests == [("/api/push", "Bearer secret", [common_fields | expected_fields])]
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_outcome"),
+    [
+        ("Unregistered", "invalid_token"),
+        ("ExpiredToken", "invalid_token"),
+        ("BadDeviceToken", "invalid_token"),
+        ("UNREGISTERED", "invalid_token"),
+        ("Requested entity was not found.", "invalid_token"),
+        ("ExpiredProviderToken", "failed"),
+        ("TooManyRequests", "failed"),
+        ("QUOTA_EXCEEDED", "failed"),
+    ],
+)
+def test_failure_inside_a_200_affects_only_its_message(gateway, push, error, expected_outcome):
+    gateway.errors_by_token["second"] = error
+
+    outcomes = push.send([build_message("first"), build_message("second")])
+
+    assert outcomes == ["accepted", expected_outcome]
+
+
+@pytest.mark.parametrize(
+    "reply",
+    [(401, "{}"), (503, ""), (200, "<html>"), (200, "{}"), (None, "")],
+    ids=["unauthorized", "unavailable", "not_json", "other_json", "connection_closed"],
+)
+def test_failed_request_is_retryable(gateway, push, reply):
+    gateway.replies.append(reply)
+
+    assert push.send([build_message()]) == ["failed"]
+
+
+def test_timeout_is_retryable(push, respx_mock):
+    respx_mock.post().mock(side_effect=httpx.ReadTimeout)
+
+    assert push.send([build_message()]) == ["failed"]
+
+
+def test_failure_of_a_later_batch_keeps_the_outcomes_of_earlier_ones(gateway, push):
+    gateway.replies += [(200, '{"success": "ok", "logs": null}'), (503, "")]
+
+    outcomes = push.send([build_message()] * 250)
+
+    assert outcomes == ["accepted"] * 100 + ["failed"] * 150

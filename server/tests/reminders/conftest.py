@@ -1,0 +1,25 @@
+from datetime import datetime
+
+import pytest
+from sqlalchemy import select
+
+from certame.alerts.models import Alert
+from certame.reminders.jobs import create_jobs
+
+
+@pytest.fixture
+def run_reminders(services, session, time_machine):
+    """Return a function that runs the jobs at a Brasília time and gives the new headlines."""
+    seen_ids = set()
+
+    def run_jobs(local_time):
+        time_machine.move_to(datetime.fromisoformat(f"{local_time}-03:00"), tick=False)
+        session.commit()
+        for job in create_jobs(services):
+            job.run()
+        session.expire_all()
+        alerts = session.scalars(select(Alert).where(Alert.id.not_in(seen_ids))).all()
+        seen_ids.update(alert.id for alert in alerts)
+        return sorted(alert.title.split(" · ")[0] for alert in alerts)
+
+    return run_jobs

@@ -1,0 +1,72 @@
+from datetime import date
+
+import pytest
+from sqlalchemy import select
+
+from certame.alerts.models import Alert
+from tests.factories import create_document
+
+
+@pytest.fixture
+def document(session, owner):
+    return create_document(session, owner.org_id, subtype="federal", expires_at=date(2027, 3, 1))
+
+
+def test_alerts_are_sent_once_in_the_morning_at_30_days_and_on_the_expiry_day(
+    document, run_reminders
+):
+    assert run_reminders("2027-01-29T23:59") == []
+    assert run_reminders("2027-01-30T07:59:59") == []
+    assert run_reminders("2027-01-30T08:00") == ["Documento a vencer"]
+    assert run_reminders("2027-02-28T23:59") == []
+    assert run_reminders("2027-03-01T07:59:59") == []
+    assert run_reminders("2027-03-01T08:00") == ["Último dia de validade"]
+    assert run_reminders("2027-03-01T23:59") == []
+
+
+def test_alert_names_the_document_and_its_date(session, document, run_reminders):
+    run_reminders("2027-01-30T08:00")
+
+    assert session.execute(select(Alert.kind, Alert.target_id, Alert.body)).all() == [
+        ("doc_expiry", str(document.id), "Certidão federal vence em 1 mar.")
+    ]
+
+
+@pytest.mark.parametrize(
+    ("local_time", "expected_headlines"),
+    [
+        ("2027-02-10T15:00", ["Documento a vencer"]),
+        ("2027-03-01T22:00", ["Último dia de validade"]),
+        ("2027-03-02T08:00", []),
+    ],
+)
+def test_after_downtime_only_the_alert_that_still_holds_is_sent(
+    document, run_reminders, local_time, expected_headlines
+):
+    assert run_reminders(local_time) == expected_headlines
+
+
+def test_renewal_reschedules_the_alerts(document, run_reminders):
+    run_reminders("2027-01-30T08:00")
+
+    document.expires_at = date(2027, 8, 31)
+
+    assert run_reminders("2027-03-01T08:00") == []
+    assert run_reminders("2027-08-01T08:00") == ["Documento a vencer"]
+
+
+def test_fgts_certificate_is_alerted_when_it_can_be_renewed(document, run_reminders):
+    document.type, document.subtype = "labor_certificate", "fgts"
+
+    assert run_reminders("2027-02-18T08:00") == []
+    assert run_reminders("2027-02-19T08:00") == ["Documento a vencer"]
+
+
+@pytest.mark.parametrize(("subtype", "expected_count"), [("federal", 0), ("state", 1)])
+def test_only_a_national_certificate_is_superseded_by_a_later_one(
+    session, document, run_reminders, subtype, expected_count
+):
+    document.subtype = subtype
+    create_document(session, document.org_id, subtype=subtype, expires_at=date(2027, 8, 31))
+
+    assert len(run_reminders("2027-03-01T08:00")) == expected_count
