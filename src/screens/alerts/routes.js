@@ -1,1 +1,3 @@
-export default [];
+import AlertsScreen from './AlertsScreen';
+
+export default [{name: 'Alerts', component: AlertsScreen}];

@@ -1,1 +1,11 @@
-export default [];
+import DocumentDetailScreen from './DocumentDetailScreen';
+import DocumentEditScreen from './DocumentEditScreen';
+import DocumentFormScreen from './DocumentFormScreen';
+import DocumentViewerScreen from './DocumentViewerScreen';
+
+export default [
+  {name: 'DocumentDetail', component: DocumentDetailScreen},
+  {name: 'DocumentEdit', component: DocumentEditScreen},
+  {name: 'DocumentForm', component: DocumentFormScreen},
+  {name: 'DocumentViewer', component: DocumentViewerScreen},
+];

@@ -1,0 +1,35 @@
+import {apiClient} from './client';
+
+/** @typedef {import('./schema').ChecklistResponse} Checklist */
+
+function getChecklistPath(opportunityId) {
+  return `/opportunities/${opportunityId}/checklist`;
+}
+
+/** @returns {Promise<Checklist>} */
+export async function fetchChecklist(opportunityId, signal) {
+  const {data} = await apiClient.get(getChecklistPath(opportunityId), {signal});
+  return data;
+}
+
+/** @returns {Promise<Checklist>} */
+export async function replaceRequirements({opportunityId, requirements}) {
+  const {data} = await apiClient.put(getChecklistPath(opportunityId), {
+    requirements,
+  });
+  return data;
+}
+
+/** @returns {Promise<Checklist>} */
+export async function addRequirements({opportunityId, requirements}) {
+  const {data} = await apiClient.post(getChecklistPath(opportunityId), {
+    requirements,
+  });
+  return data;
+}
+
+/** @returns {Promise<import('./schema').ExpiryImpact>} */
+export async function fetchExpiryImpact({signal}) {
+  const {data} = await apiClient.get('/checklists/expiry-impact', {signal});
+  return data;
+}

@@ -1,0 +1,98 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback, useState} from 'react';
+import {
+  deleteDocument,
+  downloadDocument,
+  fetchDocument,
+  fetchDocuments,
+  fetchVaultSummary,
+  readCertificate,
+  updateDocument,
+} from '../api/documentsApi';
+import {useServices} from '../services/ServicesContext';
+import {CHECKLISTS_KEY} from './useChecklist';
+import {BOARD_KEY} from './useOpportunities';
+import {usePagedQuery} from './usePagedQuery';
+
+const DOCUMENTS_KEY = ['documents'];
+const LIST_KEY = [...DOCUMENTS_KEY, 'list'];
+
+/** Returns a function that refetches everything that depends on documents. */
+export function useInvalidateVault() {
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    [DOCUMENTS_KEY, CHECKLISTS_KEY, BOARD_KEY].forEach(queryKey =>
+      queryClient.invalidateQueries({queryKey}),
+    );
+  }, [queryClient]);
+}
+
+/** @param {import('../api/schema').ExpiryStatus | null} status */
+export function useDocuments(status) {
+  return usePagedQuery({
+    queryKey: [...LIST_KEY, status],
+    fetchPage: ({cursor, signal}) => fetchDocuments({status, cursor}, signal),
+    meta: {persist: true},
+  });
+}
+
+export function useVaultSummary() {
+  const query = useQuery({
+    queryKey: [...DOCUMENTS_KEY, 'summary'],
+    queryFn: fetchVaultSummary,
+    meta: {persist: true},
+  });
+  const {counts = {}, free_document_limit: freeLimit = null} = query.data ?? {};
+  const documentCount = Object.values(counts).reduce(
+    (sum, count) => sum + count,
+    0,
+  );
+  const isFull = freeLimit !== null && documentCount >= freeLimit;
+  return {...query, documentCount, freeLimit, isFull};
+}
+
+export function useDocument(documentId) {
+  const listState = useQueryClient().getQueryState([...LIST_KEY, null]);
+  return useQuery({
+    queryKey: [...DOCUMENTS_KEY, 'detail', documentId],
+    queryFn: ({signal}) => fetchDocument(documentId, signal),
+    initialData: () =>
+      listState?.data?.pages
+        .flatMap(page => page.items)
+        .find(({id}) => id === documentId),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
+    refetchOnMount: 'always',
+  });
+}
+
+/** Downloads the document's file. `progress` goes from 0 to 1. */
+export function useDocumentFile(document) {
+  const {files} = useServices();
+  const [progress, setProgress] = useState(0);
+  const query = useQuery({
+    queryKey: ['documentFile', document.file_key],
+    queryFn: () => downloadDocument(files, document, setProgress),
+    // The content under a file key never changes.
+    staleTime: Infinity,
+  });
+  return {...query, progress};
+}
+
+export function useUpdateDocument(documentId) {
+  return useMutation({
+    mutationFn: fields => updateDocument(documentId, fields),
+    onSuccess: useInvalidateVault(),
+  });
+}
+
+export function useDeleteDocument() {
+  return useMutation({
+    mutationFn: deleteDocument,
+    onSuccess: useInvalidateVault(),
+  });
+}
+
+export function useReadCertificate() {
+  const {files} = useServices();
+  return useMutation({mutationFn: file => readCertificate(files, file)});
+}

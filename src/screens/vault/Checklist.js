@@ -1,0 +1,140 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Banner,
+  CardSkeleton,
+  ErrorBanner,
+  IconText,
+  ListCard,
+  MultiOptionSheet,
+  SectionTitle,
+  TextLink,
+} from '../../components';
+import {useChecklist, useReplaceRequirements} from '../../hooks/useChecklist';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useRole} from '../../hooks/useSession';
+import {spacing} from '../../styles';
+import ChecklistLine from './ChecklistLine';
+import {buildKindOptions} from './documentKinds';
+import StateRow from './StateRow';
+
+function UnclassifiedRow({document}) {
+  const {t} = useTranslation('vault');
+  const navigation = useNavigation();
+  const {canEdit} = useRole();
+  return (
+    <StateRow
+      kind={document.type}
+      state={document.status}
+      icon="help-circle-outline"
+      tone="neutral"
+      title={document.title}
+      subtitle={t('checklist.unclassified')}
+      onPress={() =>
+        navigation.navigate(canEdit ? 'DocumentEdit' : 'DocumentDetail', {
+          documentId: document.id,
+        })
+      }
+    />
+  );
+}
+
+function ChecklistContent({query}) {
+  const {t} = useTranslation('vault');
+  if (!query.data) {
+    return query.isError || query.isPaused ? (
+      <Banner
+        tone="neutral"
+        message={t('checklist.unavailable')}
+        actionLabel={t('common:actions.retry')}
+        onAction={() => query.refetch()}
+      />
+    ) : (
+      <CardSkeleton />
+    );
+  }
+  const {
+    lines,
+    proposal_deadline,
+    unclassified_documents,
+    pending_count: count,
+  } = query.data;
+  if (lines.length === 0) {
+    return <Banner tone="neutral" message={t('checklist.empty')} />;
+  }
+  return (
+    <ListCard>
+      <IconText
+        icon={count > 0 ? 'document-text-outline' : 'shield-checkmark-outline'}
+        color={count > 0 ? 'error' : 'success'}
+        variant="label"
+        style={styles.summary}>
+        {count > 0
+          ? t('checklist.pending', {count, total: lines.length})
+          : t('checklist.complete')}
+      </IconText>
+      {lines.map(line => (
+        <ChecklistLine
+          key={line.requirement}
+          line={line}
+          proposalDeadline={proposal_deadline}
+        />
+      ))}
+      {unclassified_documents.map(document => (
+        <UnclassifiedRow key={document.id} document={document} />
+      ))}
+    </ListCard>
+  );
+}
+
+/** The documents that an opportunity requires, each linked to the vault. */
+export default function Checklist({opportunityId}) {
+  const {t} = useTranslation('vault');
+  const {canEdit} = useRole();
+  const query = useChecklist(opportunityId);
+  const mutation = useReplaceRequirements();
+  const sheet = useDisclosure();
+  useRefetchOnFocus(query);
+  const savedRequirements = query.data?.lines.map(line => line.requirement);
+
+  return (
+    <View style={styles.section}>
+      <SectionTitle
+        title={t('checklist.title')}
+        trailing={
+          canEdit &&
+          query.data && (
+            <TextLink
+              label={t('common:actions.edit')}
+              aria-label={t('checklist.edit')}
+              disabled={mutation.isPending}
+              onPress={sheet.open}
+              style={styles.editLink}
+            />
+          )
+        }
+      />
+      <ErrorBanner error={mutation.error} />
+      <ChecklistContent query={query} />
+      <MultiOptionSheet
+        isOpen={sheet.isOpen}
+        title={t('checklist.sheetTitle')}
+        options={buildKindOptions(t)}
+        // After a failed save, the sheet reopens with the unsaved choice.
+        values={
+          mutation.isError ? mutation.variables.requirements : savedRequirements
+        }
+        onApply={requirements => mutation.mutate({opportunityId, requirements})}
+        onClose={sheet.close}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.md},
+  editLink: {justifyContent: 'flex-end', marginVertical: -spacing.md},
+  summary: {paddingVertical: spacing.md, paddingHorizontal: spacing.lg},
+});

@@ -1,0 +1,147 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  ConfirmDialog,
+  Header,
+  IconButton,
+  IconText,
+  ListCard,
+  ListRow,
+  OfflineBanner,
+  Screen,
+  ScreenScroll,
+} from '../../components';
+import {useExpiryImpact} from '../../hooks/useChecklist';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {useDeleteDocument} from '../../hooks/useDocuments';
+import {useOrganization, useRole} from '../../hooks/useSession';
+import {openTab} from '../../navigation/openRoute';
+import {showErrorToast, showToast} from '../../stores/toastStore';
+import DocumentFileCard from './DocumentFileCard';
+import {ISSUER_URLS} from './documentKinds';
+import DocumentLoader from './DocumentLoader';
+import ValidityCard from './ValidityCard';
+
+function DeleteButton({document}) {
+  const {t} = useTranslation('vault');
+  const navigation = useNavigation();
+  const dialog = useDisclosure();
+  const mutation = useDeleteDocument();
+
+  function leaveScreen() {
+    dialog.close();
+    showToast({message: t('deletion.success')});
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        variant="header"
+        label={t('deletion.action')}
+        onPress={dialog.open}
+      />
+      <ConfirmDialog
+        isDestructive
+        isOpen={dialog.isOpen}
+        title={t('deletion.title')}
+        message={t('deletion.message', {title: document.title})}
+        confirmLabel={t('common:actions.delete')}
+        isBusy={mutation.isPending}
+        error={mutation.error}
+        onConfirm={() => mutation.mutate(document.id, {onSuccess: leaveScreen})}
+        onCancel={dialog.close}
+      />
+    </>
+  );
+}
+
+function ImpactBanner({document}) {
+  const {t} = useTranslation('vault');
+  const navigation = useNavigation();
+  const count = useExpiryImpact().data?.[document.id];
+  const isExpired = document.status === 'expired';
+  return count > 0 ? (
+    <Banner
+      tone={isExpired ? 'error' : 'warning'}
+      title={t('affects', {count})}
+      message={t(isExpired ? 'detail.expiredImpact' : 'detail.expiringImpact')}
+      actionLabel={t('detail.openBoard')}
+      onAction={() => openTab(navigation, 'Board')}
+    />
+  ) : null;
+}
+
+function IssuerLink({subtype}) {
+  const {t} = useTranslation('vault');
+  const url = ISSUER_URLS[subtype];
+  return url ? (
+    <ListCard>
+      <ListRow
+        role="link"
+        icon="open-outline"
+        title={t('detail.issueNew')}
+        subtitle={t(`issuers.${subtype}`)}
+        onPress={() => Linking.openURL(url).catch(showErrorToast)}
+      />
+    </ListCard>
+  ) : null;
+}
+
+export default function DocumentDetailScreen({navigation, route}) {
+  const {t} = useTranslation('vault');
+  const {canEdit} = useRole();
+  const organization = useOrganization();
+  const {documentId} = route.params;
+  return (
+    <DocumentLoader documentId={documentId}>
+      {(document, query) => (
+        <Screen>
+          <Header
+            hasBack
+            eyebrow={organization.legal_name}
+            title={t('detail.title')}
+            actions={canEdit && <DeleteButton document={document} />}
+          />
+          <OfflineBanner query={query} />
+          <ScreenScroll onRefresh={query.refetch}>
+            <ValidityCard document={document} />
+            <ImpactBanner document={document} />
+            <DocumentFileCard document={document} />
+            {canEdit && <IssuerLink subtype={document.subtype} />}
+            <IconText icon="lock-closed-outline">
+              {t('detail.privacy')}
+            </IconText>
+          </ScreenScroll>
+          {canEdit && (
+            <ActionBar>
+              <Button
+                variant="secondary"
+                icon="create-outline"
+                label={t('common:actions.edit')}
+                onPress={() =>
+                  navigation.navigate('DocumentEdit', {documentId})
+                }
+              />
+              <Button
+                isExpanded
+                icon="refresh"
+                label={t(
+                  document.expires_at ? 'detail.renew' : 'detail.replace',
+                )}
+                onPress={() =>
+                  navigation.navigate('DocumentForm', {documentId})
+                }
+              />
+            </ActionBar>
+          )}
+        </Screen>
+      )}
+    </DocumentLoader>
+  );
+}

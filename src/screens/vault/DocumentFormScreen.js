@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Header, ListSkeleton, PremiumGate, Screen} from '../../components';
+import {useVaultSummary} from '../../hooks/useDocuments';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {getKind} from './documentKinds';
+import DocumentLoader from './DocumentLoader';
+import UploadForm from './UploadForm';
+
+function NewDocumentForm({kind}) {
+  const {t} = useTranslation('vault');
+  const summary = useVaultSummary();
+  useRefetchOnFocus(summary);
+  // Once shown, the form stays: the gate must not replace what the user entered.
+  const [isAllowed, setIsAllowed] = useState(false);
+  const isLoading = summary.isPending && !summary.isPaused;
+  if (!isAllowed && !isLoading && !summary.isFull) {
+    setIsAllowed(true);
+  }
+
+  return isAllowed ? (
+    <UploadForm kind={kind} />
+  ) : (
+    <Screen>
+      <Header title={t('form.create.title')} hasBack />
+      {summary.isFull ? (
+        <PremiumGate feature="vault" />
+      ) : (
+        <ListSkeleton count={2} />
+      )}
+    </Screen>
+  );
+}
+
+/** Renews the document with `documentId`, or adds one of `type` and `subtype`. */
+export default function DocumentFormScreen({route: {params = {}}}) {
+  if (!params.documentId) {
+    return <NewDocumentForm kind={getKind(params)} />;
+  }
+  return (
+    <DocumentLoader documentId={params.documentId}>
+      {document => <UploadForm kind={getKind(document)} document={document} />}
+    </DocumentLoader>
+  );
+}

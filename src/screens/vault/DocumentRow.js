@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '../../components';
+import {getKind, getKindIcon} from './documentKinds';
+import {describeExpiry} from './documentStates';
+import StateRow from './StateRow';
+
+function DocumentRow({document, affectedCount}) {
+  const {t} = useTranslation('vault');
+  const navigation = useNavigation();
+  const kind = getKind(document);
+  const isBlocking = affectedCount > 0 && document.status === 'expired';
+  const rowProps = {
+    title: document.title,
+    subtitle: isBlocking
+      ? t('affects', {count: affectedCount})
+      : describeExpiry(t, document),
+    onPress: () =>
+      navigation.navigate('DocumentDetail', {documentId: document.id}),
+    // Only a document that needs attention takes the icon of its status.
+    ...(document.status === 'valid' && {
+      icon: getKindIcon(kind),
+      tone: 'primary',
+    }),
+  };
+  return document.expires_at ? (
+    <StateRow kind={kind} state={document.status} {...rowProps} />
+  ) : (
+    <ListRow {...rowProps} />
+  );
+}
+
+export default memo(DocumentRow);

@@ -1,0 +1,139 @@
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  FloatingButton,
+  GroupedRow,
+  groupRows,
+  Header,
+  ListSkeleton,
+  OfflineBanner,
+  OrganizationSwitcher,
+  PagedList,
+  PremiumBanner,
+  Screen,
+} from '../../components';
+import {useExpiryImpact} from '../../hooks/useChecklist';
+import {useDocuments, useVaultSummary} from '../../hooks/useDocuments';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useOrganizations, useRole} from '../../hooks/useSession';
+import {usePendingUploads} from '../../offline/uploadList';
+import DocumentRow from './DocumentRow';
+import PendingUploads from './PendingUploads';
+import StatusTiles from './StatusTiles';
+
+function EmptyVault({status, onClearStatus, onAdd}) {
+  const {t} = useTranslation('vault');
+  const {canEdit} = useRole();
+  if (status) {
+    return (
+      <EmptyState
+        illustration="vault"
+        title={t(`empty.${status}`)}
+        actionLabel={t('empty.showAll')}
+        onAction={onClearStatus}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="vault"
+      title={t('empty.title')}
+      message={t(canEdit ? 'empty.message' : 'empty.viewerMessage')}
+      actionLabel={canEdit && t('empty.action')}
+      actionIcon="add"
+      onAction={onAdd}
+    />
+  );
+}
+
+export default function VaultScreen({navigation}) {
+  const {t} = useTranslation('vault');
+  const {canEdit} = useRole();
+  const hasSeveralOrganizations = useOrganizations().length > 1;
+  const [status, setStatus] = useState(null);
+  const documents = useDocuments(status);
+  const summary = useVaultSummary();
+  const impact = useExpiryImpact();
+  const uploads = usePendingUploads();
+  useRefetchOnFocus(documents);
+  useRefetchOnFocus(summary);
+  useRefetchOnFocus(impact);
+
+  const rows = useMemo(
+    () => groupRows(documents.items, document => document.type),
+    [documents.items],
+  );
+  const renderRow = useCallback(
+    ({item: {item: document, isFirst, isLast}}) => (
+      <GroupedRow
+        title={t(`sections.${document.type}`)}
+        isFirst={isFirst}
+        isLast={isLast}>
+        <DocumentRow
+          document={document}
+          affectedCount={impact.data?.[document.id]}
+        />
+      </GroupedRow>
+    ),
+    [impact.data, t],
+  );
+  const openForm = () => navigation.navigate('DocumentForm');
+  const isEmpty = !status && documents.isSuccess && rows.length === 0;
+  const hasAddButton = canEdit && !isEmpty;
+  const hasPremiumBanner = canEdit && summary.isFull;
+  const usage =
+    summary.freeLimit !== null &&
+    t('usage', {used: summary.documentCount, limit: summary.freeLimit});
+
+  return (
+    <Screen>
+      <Header
+        title={t('title')}
+        eyebrow={hasSeveralOrganizations ? <OrganizationSwitcher /> : usage}>
+        <StatusTiles
+          counts={summary.data?.counts}
+          selectedStatus={status}
+          onSelect={setStatus}
+        />
+      </Header>
+      <OfflineBanner query={documents} />
+      <PagedList
+        key={status}
+        query={documents}
+        items={rows}
+        gap={0}
+        renderItem={renderRow}
+        hasFloatingButton={hasAddButton}
+        onRefresh={() =>
+          Promise.all(
+            [documents, summary, impact].map(query => query.refetch()),
+          )
+        }
+        header={
+          (hasPremiumBanner || uploads.length > 0) && (
+            <>
+              {hasPremiumBanner && <PremiumBanner feature="vault" />}
+              {uploads.length > 0 && <PendingUploads uploads={uploads} />}
+            </>
+          )
+        }
+        skeleton={<ListSkeleton variant="row" count={6} />}
+        empty={
+          <EmptyVault
+            status={status}
+            onClearStatus={() => setStatus(null)}
+            onAdd={openForm}
+          />
+        }
+      />
+      {hasAddButton && (
+        <FloatingButton
+          icon="add"
+          label={t('common:actions.add')}
+          onPress={openForm}
+        />
+      )}
+    </Screen>
+  );
+}
