@@ -1,6 +1,11 @@
 import axios, {CanceledError} from 'axios';
-import {clearSession, setTokens, useSessionStore} from '../stores/sessionStore';
-import {getErrorStatus} from '../utils/errors';
+import {
+  clearSession,
+  isSameScope,
+  setTokens,
+  useSessionStore,
+} from '../stores/sessionStore';
+import {getErrorCode, getErrorStatus} from '../utils/errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const EXPIRY_MARGIN_MS = 30_000;
@@ -37,7 +42,7 @@ async function exchangeRefreshToken(refreshToken) {
     }
   } catch (error) {
     // Only a refusal ends the session; a network or server failure does not.
-    if (getErrorStatus(error) === 401 && isCurrentSession()) {
+    if (getErrorCode(error) === 'invalid_refresh_token' && isCurrentSession()) {
       clearSession({isExpired: true});
     }
     throw error;
@@ -55,22 +60,11 @@ function refreshSession() {
   return refreshesByToken.get(refreshToken);
 }
 
-function createScope({organizationId}) {
+function assertActiveScope({scope, organizationId, url}) {
   const session = useSessionStore.getState();
+  const isSameUser = session.userId !== null && session.userId === scope.userId;
   const isPinned = organizationId !== undefined;
-  return {
-    isPinned,
-    userId: session.userId,
-    organizationId: isPinned ? organizationId : session.organizationId,
-  };
-}
-
-function assertActiveScope({scope, url}) {
-  const {userId, organizationId} = useSessionStore.getState();
-  const isSameUser = userId !== null && userId === scope.userId;
-  const isSameOrganization =
-    scope.isPinned || organizationId === scope.organizationId;
-  if (!isSameUser || !isSameOrganization) {
+  if (!isSameUser || !(isPinned || isSameScope(scope, session))) {
     throw new CanceledError(
       `The scope of the request to ${url} is not active.`,
     );
@@ -81,11 +75,20 @@ function getAuthorization() {
   return `Bearer ${useSessionStore.getState().tokens.access_token}`;
 }
 
+function isAuthenticated(config) {
+  return Boolean(config) && !config.isAnonymous;
+}
+
+// A request copies the defaults when it is made. Interceptors run later, when
+// the organization may already have changed.
+useSessionStore.subscribe(({userId, organizationId}) => {
+  apiClient.defaults.scope = {userId, organizationId};
+});
+
 apiClient.interceptors.request.use(async config => {
   if (config.isAnonymous) {
     return config;
   }
-  config.scope ??= createScope(config);
   assertActiveScope(config);
   const {accessTokenExpiresAt} = useSessionStore.getState();
   if (!config.isRetry && Date.now() > accessTokenExpiresAt - EXPIRY_MARGIN_MS) {
@@ -93,22 +96,23 @@ apiClient.interceptors.request.use(async config => {
     assertActiveScope(config);
   }
   config.headers.set('Authorization', getAuthorization());
-  if (config.scope.organizationId) {
-    config.headers.set('X-Organization-Id', config.scope.organizationId);
+  const {organizationId = config.scope.organizationId} = config;
+  if (organizationId) {
+    config.headers.set('X-Organization-Id', organizationId);
   }
   return config;
 });
 
 apiClient.interceptors.response.use(
   response => {
-    if (response.config?.scope) {
+    if (isAuthenticated(response.config)) {
       assertActiveScope(response.config);
     }
     return response;
   },
   async error => {
     const {config} = error;
-    if (!config?.scope) {
+    if (!isAuthenticated(config)) {
       throw error;
     }
     assertActiveScope(config);

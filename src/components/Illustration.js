@@ -138,12 +138,26 @@ function EnvelopeScene({colors}) {
   );
 }
 
+function PeopleScene({colors}) {
+  return [
+    {x: 50, y: 76, scale: 0.8, color: colors.borderStrong},
+    {x: 130, y: 66, scale: 0.8, color: colors.borderStrong},
+    {x: 88, y: 62, scale: 1.1, color: colors.secondary},
+  ].map(({x, y, scale, color}) => (
+    <G key={x} transform={`translate(${x} ${y}) scale(${scale})`}>
+      <Circle r={30} fill={colors.surface} stroke={colors.borderStrong} />
+      <Circle cy={-8} r={9} fill={color} />
+      <Path d="M-16 17a16 13 0 0 1 32 0z" fill={color} />
+    </G>
+  ));
+}
+
 const ILLUSTRATIONS = {
   feed: {Scene: CardsScene, icon: 'sparkles'},
   search: {Scene: CardsScene, icon: 'search'},
   alerts: {Scene: CardsScene, icon: 'notifications'},
   catalog: {Scene: CardsScene, icon: 'cube'},
-  people: {Scene: CardsScene, icon: 'people'},
+  people: {Scene: PeopleScene, icon: 'briefcase'},
   offline: {Scene: CardsScene, icon: 'cloud-offline'},
   board: {Scene: ColumnsScene, icon: 'albums'},
   vault: {Scene: DocumentScene, icon: 'shield-checkmark'},

@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {useContext, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -19,6 +20,7 @@ import {SheetContext} from './SheetContext';
 const EXIT_ANIMATION = FadeOut.duration(150);
 
 function Backdrop({style, ...backdropProps}) {
+  const {isDismissible} = useContext(SheetContext);
   const styles = useStyles();
   return (
     <BottomSheetBackdrop
@@ -27,6 +29,8 @@ function Backdrop({style, ...backdropProps}) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      pressBehavior={isDismissible ? 'close' : 'collapse'}
+      onPress={() => Keyboard.dismiss()}
       style={[style, styles.backdrop]}
     />
   );
@@ -44,7 +48,7 @@ function Footer(footerProps) {
   );
 }
 
-function OpenSheet({title, footer, onClose, children}) {
+function OpenSheet({title, footer, isDismissible = true, onClose, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -63,12 +67,12 @@ function OpenSheet({title, footer, onClose, children}) {
       aria-label={title}
       exiting={EXIT_ANIMATION}
       style={StyleSheet.absoluteFill}>
-      <SheetContext value={{footer, onFooterLayout}}>
+      <SheetContext value={{footer, isDismissible, onFooterLayout}}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          enablePanDownToClose
+          enablePanDownToClose={isDismissible}
           topInset={insets.top}
           maxDynamicContentSize={height - insets.top - spacing.xl}
           keyboardBlurBehavior="restore"
@@ -99,7 +103,14 @@ function OpenSheet({title, footer, onClose, children}) {
   );
 }
 
+/**
+ * Set `isDismissible` to false to protect typed text: a drag or a tap on the
+ * backdrop then leaves the sheet open.
+ */
 export default function Sheet({isOpen, ...sheetProps}) {
+  // A push or a link can open another screen above the one that owns the sheet.
+  const isVisible = useIsFocused() && isOpen;
+
   // The screen's keyboard would cover the sheet. A layout effect runs before
   // the portal mounts, so an `autoFocus` field in the sheet keeps its focus.
   useLayoutEffect(() => {
@@ -108,7 +119,7 @@ export default function Sheet({isOpen, ...sheetProps}) {
     }
   }, [isOpen]);
 
-  return isOpen ? (
+  return isVisible ? (
     <Portal>
       <OpenSheet {...sheetProps} />
     </Portal>

@@ -1,4 +1,4 @@
 import {createContext} from 'react';
 
-/** Holds the footer element inside a `Sheet`, and null outside of one. */
+/** Holds the state of the enclosing `Sheet`, and null outside of one. */
 export const SheetContext = createContext(null);

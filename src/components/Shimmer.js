@@ -21,7 +21,7 @@ export default function Shimmer({
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
 
   useEffect(() => {
-    const fade = withTiming(0.45, {duration: PULSE_DURATION_MS});
+    const fade = withTiming(0.55, {duration: PULSE_DURATION_MS});
     opacity.value = withRepeat(fade, -1, true);
     return () => cancelAnimation(opacity);
   }, [opacity]);

@@ -7,14 +7,33 @@ import {
   updateUser,
 } from '../api/accountApi';
 import {fetchOrganizations} from '../api/organizationsApi';
+import i18n from '../locales';
+import {deleteUserPreferences} from '../offline/preferences';
+import {discardUnsentWork} from '../offline/unsentWork';
 import {useServices} from '../services/ServicesContext';
 import {
   clearSession,
+  findOrganization,
   setAccount,
   useSessionStore,
 } from '../stores/sessionStore';
+import {showToast} from '../stores/toastStore';
 
 export const ACCOUNT_KEY = ['account'];
+
+/** Explains the switch when the user has lost the active organization. */
+function applyAccount(account) {
+  const {organizations, organizationId} = useSessionStore.getState();
+  const activeOrganization = findOrganization(organizations, organizationId);
+  setAccount(account);
+  if (
+    activeOrganization &&
+    !findOrganization(account.organizations, organizationId)
+  ) {
+    const name = activeOrganization.legal_name;
+    showToast({message: i18n.t('organization:accessLost', {name})});
+  }
+}
 
 /**
  * Keeps the user and the organizations current. They are held in the session
@@ -29,7 +48,7 @@ export function useAccountSync() {
         fetchOrganizations(signal),
       ]);
       if (!signal.aborted) {
-        setAccount({user, organizations});
+        applyAccount({user, organizations});
       }
       return {user, organizations};
     },
@@ -73,9 +92,15 @@ export function useExportPersonalData() {
 }
 
 export function useDeleteAccount({onDeleted}) {
+  const {files} = useServices();
   return useMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => {
+    onSuccess: async () => {
+      const {userId} = useSessionStore.getState();
+      await Promise.allSettled([
+        discardUnsentWork(files),
+        deleteUserPreferences(userId),
+      ]);
       clearSession();
       onDeleted();
     },

@@ -4,6 +4,7 @@ import {AppState} from 'react-native';
 import {apiClient} from '../api/client';
 import {subscribeToLinks} from '../navigation/links';
 import {initializeDatabase} from '../offline/database';
+import {restoreMutationQueue} from '../offline/mutationQueue';
 import {sendPendingSignOuts} from '../offline/pendingSignOuts';
 import {
   persistSessionChanges,
@@ -16,6 +17,7 @@ async function loadLocalState(services) {
     services.loadFonts(),
     initializeDatabase(services.openDatabase),
   ]);
+  await restoreMutationQueue();
   await restoreSession(services.secureStorage);
 }
 

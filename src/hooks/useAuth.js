@@ -9,6 +9,7 @@ import {
 } from '../api/authApi';
 import {openRoute} from '../navigation/openRoute';
 import {queueSignOut, sendPendingSignOuts} from '../offline/pendingSignOuts';
+import {discardUnsentWork} from '../offline/unsentWork';
 import {useServices} from '../services/ServicesContext';
 import {clearSession, setTokens, useSessionStore} from '../stores/sessionStore';
 
@@ -62,10 +63,16 @@ export function useRequestEmailLink(purpose) {
   return useMutation({mutationFn: EMAIL_LINK_REQUESTS[purpose]});
 }
 
+/** Unsent work that is not discarded waits for the user's next sign-in. */
 export function useSignOut() {
-  const {secureStorage} = useServices();
+  const {files, secureStorage} = useServices();
   return useMutation({
-    mutationFn: () => revokeSession(secureStorage, useSessionStore.getState()),
+    mutationFn: async ({discardsUnsentWork} = {}) => {
+      if (discardsUnsentWork) {
+        await discardUnsentWork(files);
+      }
+      await revokeSession(secureStorage, useSessionStore.getState());
+    },
     onSettled: () => clearSession(),
   });
 }

@@ -16,7 +16,7 @@ function omitOrganization(organizations, organizationId) {
   return organizations.filter(({id}) => id !== organizationId);
 }
 
-function useOrganizationUpsert(mutationFn, {onSuccess}) {
+function useOrganizationUpsert(mutationFn, {onSuccess} = {}) {
   const updateAccount = useAccountUpdate();
   return useMutation({
     mutationFn,
@@ -25,10 +25,10 @@ function useOrganizationUpsert(mutationFn, {onSuccess}) {
         organizations: [
           ...omitOrganization(organizations, organization.id),
           organization,
-        ],
+        ].sort((a, b) => a.legal_name.localeCompare(b.legal_name)),
         organizationId: organization.id,
       }));
-      onSuccess(organization);
+      onSuccess?.(organization);
     },
   });
 }
@@ -51,8 +51,8 @@ export function useCreateOrganization(options) {
   return useOrganizationUpsert(createOrganization, options);
 }
 
-export function useUpdateOrganization(options) {
-  return useOrganizationUpsert(updateOrganization, options);
+export function useUpdateOrganization() {
+  return useOrganizationUpsert(updateOrganization);
 }
 
 export function useAcceptInvitation(options) {

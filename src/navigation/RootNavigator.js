@@ -21,9 +21,11 @@ function createInitialState(baseName, route) {
   if (!route) {
     return undefined;
   }
-  const {name, params} = route;
-  const baseRoutes = name === baseName ? [] : [{name: baseName}];
-  return {routes: [...baseRoutes, {name, params}]};
+  const {name, params, originName} = route;
+  const previousRoutes = [baseName, originName]
+    .filter(previousName => previousName && previousName !== name)
+    .map(previousName => ({name: previousName}));
+  return {routes: [...previousRoutes, {name, params}]};
 }
 
 function StageNavigator({routes, children}) {

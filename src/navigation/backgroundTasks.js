@@ -3,6 +3,10 @@ import {useAccountSync} from '../hooks/useAccount';
 import {useEntitlement} from '../hooks/useEntitlement';
 import {useCurrentUser} from '../hooks/useSession';
 import i18n from '../locales';
+import QueueRunner from '../offline/QueueRunner';
+import UploadRunner from '../offline/UploadRunner';
+import PushListener from '../screens/alerts/PushListener';
+import BoardSync from '../screens/board/BoardSync';
 import PurchaseListener from '../screens/subscription/PurchaseListener';
 
 /** Mounted while a user is signed in. */
@@ -16,12 +20,19 @@ export function AccountTasks() {
     }
   }, [language]);
 
-  return null;
+  return <QueueRunner />;
 }
 
 /** Mounted while an organization is active. */
 export function OrganizationTasks() {
   // Cached in advance, so that the premium gates also work offline.
   useEntitlement();
-  return <PurchaseListener />;
+  return (
+    <>
+      <BoardSync />
+      <PurchaseListener />
+      <PushListener />
+      <UploadRunner />
+    </>
+  );
 }

@@ -12,19 +12,27 @@ const LINK_CONFIG = {
   },
 };
 
-/** Returns the `{name, params}` that `url` opens, or null for any other URL. */
-export function parseLink(url) {
-  if (!LINK_PREFIX.test(url)) {
-    return null;
-  }
+function findRoute(url) {
   try {
-    const state = getStateFromPath(url.replace(LINK_PREFIX, ''), LINK_CONFIG);
-    const route = state?.routes[0];
-    return route?.params ? {name: route.name, params: route.params} : null;
+    return getStateFromPath(url.replace(LINK_PREFIX, ''), LINK_CONFIG)
+      ?.routes[0];
   } catch {
     // The URL has a malformed percent escape.
+    return undefined;
+  }
+}
+
+/** Returns the `{name, params}` that `url` opens, or null for any other URL. */
+export function parseLink(url) {
+  const route = LINK_PREFIX.test(url) && findRoute(url);
+  if (!route) {
     return null;
   }
+  const paramName = route.name === 'NoticeDetail' ? 'noticeId' : 'token';
+  const value = route.params?.[paramName];
+  return typeof value === 'string'
+    ? {name: route.name, params: {[paramName]: value}}
+    : null;
 }
 
 function openLink(url) {

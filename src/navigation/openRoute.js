@@ -9,9 +9,10 @@ export const usePendingRouteStore = create(() => ({pendingRoute: null}));
 
 /**
  * Opens a route as soon as a navigator that has it is mounted, after switching
- * to `organizationId` if one is given.
+ * to `organizationId` if one is given. A switch clears the history, except for
+ * the route named `originName`.
  *
- * @param {{organizationId?: string, name: string, params?: object}} route
+ * @param {{organizationId?: string, name: string, params?: object, originName?: string}} route
  * @returns {boolean} False if the user is not a member of the organization.
  */
 export function openRoute(route) {

@@ -7,17 +7,14 @@ import boardRoutes from '../screens/board/routes';
 import catalogRoutes from '../screens/catalog/routes';
 import chatRoutes from '../screens/chat/routes';
 import dashboardRoutes from '../screens/dashboard/routes';
-import feedRoutes from '../screens/feed/routes';
 import memberRoutes from '../screens/members/routes';
 import noticeRoutes from '../screens/notice/routes';
 import OrganizationSetupScreen from '../screens/organization/OrganizationSetupScreen';
 import organizationRoutes from '../screens/organization/routes';
 import ruleRoutes from '../screens/rules/routes';
-import searchRoutes from '../screens/search/routes';
 import AccountScreen from '../screens/settings/AccountScreen';
 import settingsRoutes from '../screens/settings/routes';
 import subscriptionRoutes from '../screens/subscription/routes';
-import summaryRoutes from '../screens/summary/routes';
 import vaultRoutes from '../screens/vault/routes';
 import HomeTabs from './HomeTabs';
 
@@ -39,16 +36,13 @@ export const ROUTES_BY_STAGE = {
     ...catalogRoutes,
     ...chatRoutes,
     ...dashboardRoutes,
-    ...feedRoutes,
     ...linkRoutes,
     ...memberRoutes,
     ...noticeRoutes,
     ...organizationRoutes,
     ...ruleRoutes,
-    ...searchRoutes,
     ...settingsRoutes,
     ...subscriptionRoutes,
-    ...summaryRoutes,
     ...vaultRoutes,
   ],
 };

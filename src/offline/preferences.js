@@ -18,3 +18,11 @@ export async function writePreference(key, value) {
 export async function deletePreference(key) {
   await getDatabase().runAsync('DELETE FROM preferences WHERE key = ?', [key]);
 }
+
+/** The key of a preference that belongs to a user contains the user's id. */
+export async function deleteUserPreferences(userId) {
+  await getDatabase().runAsync(
+    'DELETE FROM preferences WHERE instr(key, ?) > 0',
+    [userId],
+  );
+}

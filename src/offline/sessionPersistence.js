@@ -14,11 +14,15 @@ const ACCOUNT_KEY = 'account';
 /** Loads the stored session without contacting the server. */
 export async function restoreSession(secureStorage) {
   clearSession();
-  const storedTokens = await secureStorage.getItem(TOKENS_KEY);
-  if (!storedTokens) {
-    return;
+  try {
+    const storedTokens = await secureStorage.getItem(TOKENS_KEY);
+    if (storedTokens) {
+      restoreTokens(JSON.parse(storedTokens));
+    }
+  } catch {
+    // A restored backup can hold tokens that this device cannot decrypt.
+    clearSession({isExpired: true});
   }
-  restoreTokens(JSON.parse(storedTokens));
   const account = await readPreference(ACCOUNT_KEY);
   if (account?.user.id === useSessionStore.getState().userId) {
     setAccount(account);

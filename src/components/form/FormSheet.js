@@ -18,6 +18,7 @@ export default function FormSheet({
   return (
     <Sheet
       isOpen
+      isDismissible={false}
       footer={
         <Button
           isExpanded

@@ -17,19 +17,23 @@ function openEntry(entry) {
         name: 'OpportunityDetail',
         params: {opportunityId: entry.opportunity_id},
       };
-  openRoute({...target, organizationId: entry.org_id});
+  openRoute({...target, organizationId: entry.org_id, originName: 'Agenda'});
+}
+
+function describeEntry({kind, due_date: date, due_at: instant}, t) {
+  if (getDaysUntil(date) < 0) {
+    return t('expiredOn', {date: formatDay(date)});
+  }
+  if (kind === 'challenge_deadline' && !instant) {
+    return t('kinds.challenge_deadline_estimated');
+  }
+  return t(`kinds.${kind}`, {time: instant && formatTime(instant)});
 }
 
 export default function AgendaEntryCard({entry, hasOrganizationName}) {
   const {t} = useTranslation('agenda');
   const styles = useStyles();
   const {icon, tone} = KIND_APPEARANCES[entry.kind];
-  const description =
-    getDaysUntil(entry.due_date) < 0
-      ? t('expiredOn', {date: formatDay(entry.due_date)})
-      : t(`kinds.${entry.kind}`, {
-          time: entry.due_at && formatTime(entry.due_at),
-        });
 
   return (
     <Card isPadded={false} onPress={() => openEntry(entry)}>
@@ -40,7 +44,7 @@ export default function AgendaEntryCard({entry, hasOrganizationName}) {
           </Text>
         )}
         <Text variant="captionStrong" color={tone} style={styles.description}>
-          {description}
+          {describeEntry(entry, t)}
         </Text>
       </ListRow>
       {hasOrganizationName && (

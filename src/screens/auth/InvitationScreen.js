@@ -1,11 +1,14 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Button,
+  Card,
   EmptyState,
   ErrorBanner,
   FormScreen,
   Header,
+  ListRow,
   Text,
 } from '../../components';
 import {useInvitation} from '../../hooks/useMembers';
@@ -35,7 +38,7 @@ export default function InvitationScreen({navigation, route}) {
       });
     },
   });
-  const shouldAccept = isConfirmed === true && query.isSuccess;
+  const shouldAccept = isConfirmed && query.isSuccess;
   const header = <Header hasBack title={t('invitation.title')} />;
 
   useEffect(() => {
@@ -96,10 +99,16 @@ export default function InvitationScreen({navigation, route}) {
       <EmptyState
         illustration="people"
         title={invitation.legal_name}
-        message={t('invitation.message', {
-          role: t(`common:roles.${invitation.role}`),
-          description: t(`members:roleDescriptions.${invitation.role}`),
-        })}>
+        message={t('invitation.message')}>
+        <Card isPadded={false} style={styles.role}>
+          <ListRow
+            icon="person-outline"
+            title={t('invitation.role', {
+              role: t(`common:roles.${invitation.role}`),
+            })}
+            subtitle={t(`members:roleDescriptions.${invitation.role}`)}
+          />
+        </Card>
         {user && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('invitation.account', {email: user.email})}
@@ -109,3 +118,5 @@ export default function InvitationScreen({navigation, route}) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({role: {alignSelf: 'stretch'}});

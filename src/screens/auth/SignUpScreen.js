@@ -1,11 +1,13 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   Button,
   EmailField,
   ErrorBanner,
   FormScreen,
   Header,
+  LegalLinks,
   PasswordField,
   Text,
 } from '../../components';
@@ -73,6 +75,14 @@ export default function SignUpScreen({navigation, route}) {
           navigation.popTo('SignIn', {email: getValues('email'), nextRoute})
         }
       />
+      <View style={styles.agreement}>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('signUp.agreement')}
+        </Text>
+        <LegalLinks />
+      </View>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({agreement: {marginTop: 'auto'}});

@@ -12,8 +12,10 @@ import {
   ScreenScroll,
   SectionTitle,
 } from '../../components';
+import {useUnreadAlertCount} from '../../hooks/useAlerts';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useCurrentUser, useRole} from '../../hooks/useSession';
+import {formatCount} from '../../utils/numbers';
 
 const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
 const MENU_SECTIONS = {
@@ -41,9 +43,15 @@ export default function MoreScreen({navigation}) {
   const user = useCurrentUser();
   const {role, isOwner} = useRole();
   const tier = useEntitlement().entitlement?.tier;
-  const tierBadge = tier && (
-    <Badge label={t(`tiers.${tier}`)} tone={TIER_TONES[tier]} />
-  );
+  const unreadCount = useUnreadAlertCount();
+  const badgesByRoute = {
+    Alerts: unreadCount > 0 && (
+      <Badge label={formatCount(unreadCount)} tone="warning" />
+    ),
+    Subscription: tier && (
+      <Badge label={t(`tiers.${tier}`)} tone={TIER_TONES[tier]} />
+    ),
+  };
 
   function renderEntry({route, icon}) {
     return (
@@ -53,7 +61,7 @@ export default function MoreScreen({navigation}) {
         icon={icon}
         title={t(`entries.${route}.title`)}
         subtitle={t(`entries.${route}.subtitle`)}
-        trailing={route === 'Subscription' && tierBadge}
+        trailing={badgesByRoute[route]}
         onPress={() => navigation.navigate(route)}
       />
     );

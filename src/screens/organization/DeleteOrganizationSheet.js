@@ -6,8 +6,14 @@ import {useDeleteOrganization} from '../../hooks/useOrganizationMutations';
 import {useOrganization} from '../../hooks/useSession';
 import {showToast} from '../../stores/toastStore';
 
+/** Like the server, ignores accents, case and repeated spaces. */
 function normalizeName(name) {
-  return name.trim().replace(/\s+/g, ' ').toLowerCase();
+  return name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .replace(/\s+/g, ' ')
+    .toLowerCase();
 }
 
 export default function DeleteOrganizationSheet({onClose}) {

@@ -1,24 +1,15 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header} from '../../components';
+import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useUpdateOrganization} from '../../hooks/useOrganizationMutations';
 import {useOrganization} from '../../hooks/useSession';
-import {showToast} from '../../stores/toastStore';
 import OrganizationForm from './OrganizationForm';
 
-export default function EditOrganizationScreen({navigation}) {
+export default function EditOrganizationScreen() {
   const {t} = useTranslation('organization');
   const organization = useOrganization();
-  const update = useUpdateOrganization({
-    onSuccess: () => showToast({message: t('edit.saved')}),
-  });
-
-  // An effect, so that the form has already disabled its discard guard.
-  useEffect(() => {
-    if (update.isSuccess) {
-      navigation.goBack();
-    }
-  }, [navigation, update.isSuccess]);
+  const update = useUpdateOrganization();
+  useLeaveOnSuccess(update, t('edit.saved'));
 
   return (
     <OrganizationForm

@@ -4,6 +4,7 @@ import {ActivityIndicator} from 'react-native';
 import {
   Avatar,
   Header,
+  LegalLinks,
   ListCard,
   ListRow,
   OfflineBanner,
@@ -81,6 +82,7 @@ export default function AccountScreen() {
           />
         </ListCard>
         <SignOutButton />
+        <LegalLinks />
       </ScreenScroll>
       {openSheet === 'name' && <ChangeNameSheet onClose={closeSheet} />}
       {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}

@@ -14,6 +14,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useCurrentUser, useOrganization} from '../../hooks/useSession';
 import {LANGUAGE_NAMES} from '../../locales';
 import {showErrorToast} from '../../stores/toastStore';
+import NotificationSettings from '../alerts/NotificationSettings';
 import SignOutButton from './SignOutButton';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
@@ -58,6 +59,7 @@ export default function SettingsScreen({navigation}) {
             onPress={languageSheet.open}
           />
         </ListCard>
+        <NotificationSettings />
         <SignOutButton />
       </ScreenScroll>
       <OrganizationSheet

@@ -1,0 +1,104 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import i18n from '../../src/locales';
+import {getDatabase} from '../../src/offline/database';
+import {addUpload} from '../../src/offline/uploadList';
+import {apiMock, buildLocalFile, getRequestBodies, USER} from '../support';
+import {renderApp} from '../support/renderApp';
+
+beforeEach(() => i18n.changeLanguage('pt-BR'));
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function signOutWithUnsentUpload() {
+  await renderApp({route: 'Settings'});
+  await screen.findByText('Idioma');
+  await act(() => addUpload({file: buildLocalFile(), fields: {title: 'CNDT'}}));
+  await pressButton('Sair da conta');
+}
+
+function readPendingUploads() {
+  return getDatabase().getAllAsync('SELECT id FROM pending_uploads');
+}
+
+test('choosing English saves it and translates the screen', async () => {
+  apiMock.onPatch('/me').reply(200, {...USER, language: 'en'});
+  await renderApp({route: 'Settings'});
+
+  await pressButton(/Idioma/);
+  fireEvent.press(await screen.findByRole('radio', {name: 'English'}));
+
+  expect(
+    await screen.findByRole('heading', {name: 'Settings'}),
+  ).toBeOnTheScreen();
+  expect(getRequestBodies('patch', '/me')).toEqual([{language: 'en'}]);
+});
+
+test('sign-out with unsent work asks first, and declining keeps the work', async () => {
+  await signOutWithUnsentUpload();
+
+  expect(
+    await screen.findByText(/^1 alteração feita neste aparelho/),
+  ).toBeOnTheScreen();
+  await pressButton('Continuar na conta');
+
+  expect(await readPendingUploads()).toHaveLength(1);
+  expect(getRequestBodies('post', '/auth/sign-out')).toEqual([]);
+});
+
+test('a confirmed sign-out discards the unsent work', async () => {
+  await signOutWithUnsentUpload();
+
+  await pressButton('Sair e descartar');
+
+  expect(await screen.findByRole('button', {name: 'Entrar'})).toBeOnTheScreen();
+  expect(await readPendingUploads()).toEqual([]);
+});
+
+test('a changed name is shown at once', async () => {
+  apiMock.onPatch('/me').reply(200, {...USER, name: 'Marina Prado'});
+  await renderApp({route: 'Account'});
+
+  await pressButton('Alterar nome');
+  fireEvent.changeText(await screen.findByLabelText('Nome'), 'Marina Prado');
+  await pressButton('Salvar');
+
+  expect(await screen.findByText('Marina Prado')).toBeOnTheScreen();
+});
+
+test.each([
+  [422, 'wrong_password', 'A senha informada não confere.'],
+  [409, 'last_owner', /^Você é o único proprietário/],
+])(
+  'account deletion refused with %i %s says why',
+  async (status, code, message) => {
+    apiMock.onPost('/me/deletion').reply(status, {code});
+    await renderApp({route: 'Account'});
+
+    await pressButton('Excluir minha conta');
+    fireEvent.changeText(
+      await screen.findByLabelText('Digite sua senha para confirmar'),
+      'senha',
+    );
+    await pressButton('Excluir definitivamente');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['owner', 1],
+  ['analyst', 0],
+  ['viewer', 0],
+])(
+  'More gives the %s role %i entries for Members',
+  async (role, expectedCount) => {
+    await renderApp({role, route: 'Home', params: {screen: 'More'}});
+
+    await screen.findByText('Configurações');
+
+    expect(screen.queryAllByText('Equipe')).toHaveLength(expectedCount);
+  },
+);
