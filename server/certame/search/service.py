@@ -1,5 +1,6 @@
 from dataclasses import replace
 from datetime import datetime
+from typing import NamedTuple
 
 from pydantic import AwareDatetime, NonNegativeInt
 from sqlalchemy import select
@@ -32,15 +33,18 @@ FREQUENT_MODALITY_CODES = (6, 8, 4, 12, 9, 7, 5)
 CURSOR_TYPES = (InstantInput, NonNegativeInt, AwareDatetime, NoticeId)
 
 
+class NoticePage(NamedTuple):
+    items: list[Notice]
+    next_cursor: str | None
+
+
 def search_notices(session: Session, request: NoticeSearchRequest) -> Page[SearchResult]:
-    page = find_notice_ids(session, request)
-    notices = session.scalars(select(Notice).where(Notice.id.in_(page.items)))
-    ordered_notices = sorted(notices, key=lambda notice: page.items.index(notice.id))
-    results = build_results(session, ordered_notices, parse_query(request.q))
-    return Page(items=results, next_cursor=page.next_cursor)
+    notices, next_cursor = find_notices(session, request)
+    results = build_results(session, notices, parse_query(request.q))
+    return Page(items=results, next_cursor=next_cursor)
 
 
-def find_notice_ids(session: Session, request: NoticeSearchRequest) -> Page[str]:
+def find_notices(session: Session, request: NoticeSearchRequest) -> NoticePage:
     started_at, first_scan_index, last_key = get_now(), 0, None
     if request.cursor:
         started_at, first_scan_index, *key_values = decode_cursor(request.cursor, CURSOR_TYPES)
@@ -62,7 +66,8 @@ def find_notice_ids(session: Session, request: NoticeSearchRequest) -> Page[str]
         scan_index, key = matches[request.limit - 1]
         next_cursor = encode_cursor([started_at, scan_index, *key])
     notice_ids = [key.notice_id for _, key in matches[: request.limit]]
-    return Page(items=notice_ids, next_cursor=next_cursor)
+    notices = session.scalars(select(Notice).where(Notice.id.in_(notice_ids)))
+    return NoticePage(sorted(notices, key=lambda notice: notice_ids.index(notice.id)), next_cursor)
 
 
 def count_notices(session: Session, filters: NoticeFilters) -> NoticeCount:
