@@ -6,7 +6,7 @@ from typing import Any, cast
 import psycopg
 from psycopg import sql
 from psycopg.types.json import Jsonb
-from sqlalchemy import Column
+from sqlalchemy import Column, ColumnDefault
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
@@ -23,18 +23,17 @@ def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, A
         sql.Identifier(model.__tablename__),
         sql.SQL(", ").join(sql.Identifier(column.name) for column in columns),
     )
+    values_by_column = [_collect_values(rows, column) for column in columns]
     connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            copy.write_row([_get_value(row, column) for column in columns])
+        for values in zip(*values_by_column, strict=True):
+            copy.write_row(values)
 
 
-def _get_value(row: Mapping[str, Any], column: Column[Any]) -> object:
-    value = row.get(column.name)
-    if value is None and column.default is not None:
-        default = cast(Any, column.default)
-        value = default.arg(None) if default.is_callable else default.arg
-    if isinstance(value, str):
-        # psycopg would write the name of a StrEnum member, and the columns hold its value.
-        return str(value)
-    return Jsonb(value) if isinstance(column.type, JSONB) else value
+def _collect_values(rows: Sequence[Mapping[str, Any]], column: Column[Any]) -> list[object]:
+    name = column.name
+    values: list[object] = [row.get(name) for row in rows]
+    if isinstance(default := column.default, ColumnDefault):
+        create_default = default.arg if default.is_callable else lambda _context: default.arg
+        values = [create_default(None) if value is None else value for value in values]
+    return [Jsonb(value) for value in values] if isinstance(column.type, JSONB) else values

@@ -18,20 +18,19 @@ from certame.ingestion.connectors.factory import CONNECTOR_FACTORIES
 from certame.ingestion.connectors.interface import Connector, ListQuery
 from certame.ingestion.errors import (
     IncompleteListError,
-    InvalidRecordError,
     PortalError,
     PortalUnavailableError,
     RecordFileError,
 )
+from certame.ingestion.import_batches import iterate_batches
 from certame.ingestion.list_reader import build_window, iterate_pages
 from certame.ingestion.models import ListKind
-from certame.ingestion.record_file import iterate_lines, parse_line
 from certame.ingestion.records import NoticeRecord
 from certame.ingestion.service import lock_portal_state
 from certame.ingestion.store import store_records
 from certame.matching.service import match_pending_notices
 
-IMPORT_BATCH_SIZE = 2000
+MIN_ANALYZED_CHANGE_COUNT = 1000
 MAX_REPORTED_LINE_COUNT = 20
 PROGRESS_INTERVAL_SECONDS = 2
 SYNC_WINDOW_DAY_COUNT = 7
@@ -46,6 +45,12 @@ class Progress:
     skipped_count: int = 0
     reported_at: float = field(default_factory=time.monotonic)
 
+    def add_counts(self, read_count: int, changed_count: int) -> None:
+        self.read_count += read_count
+        self.changed_count += changed_count
+        if time.monotonic() - self.reported_at >= PROGRESS_INTERVAL_SECONDS:
+            self.report_counts()
+
     def report_counts(self) -> None:
         self.reported_at = time.monotonic()
         typer.echo(
@@ -56,22 +61,19 @@ class Progress:
 
 def import_notices(services: Services, path: Path) -> None:
     progress = Progress()
-    batch: list[NoticeRecord] = []
     errors = []
     try:
-        for line_number, line in iterate_lines(path):
-            try:
-                batch.append(parse_line(line))
-            except InvalidRecordError as error:
+        for batch in iterate_batches(path):
+            for message in batch.line_errors:
                 progress.skipped_count += 1
                 if progress.skipped_count <= MAX_REPORTED_LINE_COUNT:
-                    typer.echo(f"Line {line_number} skipped: {error}", err=True)
-            if len(batch) == IMPORT_BATCH_SIZE:
-                _store_batch(services, batch, progress)
-                batch = []
+                    typer.echo(message, err=True)
+            notices = batch.notices_by_record
+            with services.session_factory.begin() as session:
+                changed_count = store_records(session, notices, notices.__getitem__)
+            progress.add_counts(batch.record_count, changed_count)
     except RecordFileError as error:
         errors.append(str(error))
-    _store_batch(services, batch, progress)
     if not progress.read_count and not errors:
         errors.append(f"{path} has no valid record; expected one PNCP record a line, as JSON.")
     _finish_command(services, progress, errors)
@@ -122,7 +124,8 @@ def _store_list(
             for page in iterate_pages(connector, window):
                 failed_round_count = 0
                 records = [record for record in page.records if record not in stored_records]
-                _store_batch(services, records, progress)
+                with services.session_factory.begin() as session:
+                    progress.add_counts(len(records), store_records(session, records))
                 stored_records.update(records)
             break
         except PortalUnavailableError as error:
@@ -133,18 +136,10 @@ def _store_list(
     progress.skipped_count += len(window.seen_ids) - len({record.id for record in stored_records})
 
 
-def _store_batch(services: Services, records: list[NoticeRecord], progress: Progress) -> None:
-    with services.session_factory.begin() as session:
-        progress.changed_count += store_records(session, records)
-    progress.read_count += len(records)
-    if time.monotonic() - progress.reported_at >= PROGRESS_INTERVAL_SECONDS:
-        progress.report_counts()
-
-
 def _finish_command(services: Services, progress: Progress, errors: list[str]) -> None:
     """Match what was stored, then exit with status 1 if there are `errors`."""
     progress.report_counts()
-    if progress.changed_count >= IMPORT_BATCH_SIZE:
+    if progress.changed_count >= MIN_ANALYZED_CHANGE_COUNT:
         # Until autovacuum ran, queries would be planned for the table as it was before the load.
         with services.session_factory.begin() as session:
             session.execute(text("ANALYZE notices"))

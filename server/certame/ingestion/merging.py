@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from certame.classification.classifier import classify_notice, get_classification_version
+from certame.core.clock import get_now
 from certame.ingestion.records import NoticeRecord
 from certame.notices.deadlines import estimate_challenge_deadline
 from certame.notices.duplicates import SOURCE_RANKS, build_duplicate_key
@@ -14,8 +15,9 @@ from certame.notices.statuses import derive_status
 from certame.notices.titles import derive_title
 
 
-def build_notice(record: NoticeRecord, now: datetime) -> Notice:
+def build_notice(record: NoticeRecord) -> Notice:
     """Return a new notice, alone in its group and not yet listed."""
+    now = get_now()
     defaults = {
         "portal": PNCP_NAME,
         "object": "",

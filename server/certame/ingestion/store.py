@@ -1,6 +1,6 @@
 """Stores batches of records. Storing a record again, or an older version, changes nothing."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
@@ -18,8 +18,15 @@ CLOSE_BATCH_SIZE = 500
 MAX_DETAIL_FETCH_AGE = timedelta(days=7)
 
 
-def store_records(session: Session, records: Iterable[NoticeRecord]) -> int:
-    """Insert or update the notices of `records`, and return how many were new or changed."""
+def store_records(
+    session: Session,
+    records: Iterable[NoticeRecord],
+    build_new_notice: Callable[[NoticeRecord], Notice] = build_notice,
+) -> int:
+    """Insert or update the notices of `records`, and return how many were new or changed.
+
+    A caller that has built the notices in advance supplies them through `build_new_notice`.
+    """
     records_by_id = {
         record.id: record for record in sorted(records, key=NoticeRecord.get_version_time)
     }
@@ -31,7 +38,7 @@ def store_records(session: Session, records: Iterable[NoticeRecord]) -> int:
     for record in records_by_id.values():
         notice = stored_notices.get(record.id)
         if notice is None:
-            notice = build_notice(record, change_set.now)
+            notice = build_new_notice(record)
             change_set.add_notice(notice)
             changed_notices.append(notice)
         elif changes := find_changes(notice, record):

@@ -12,12 +12,13 @@ PURPOSE = r"para(?: fins)?|visando|objetivando|com vistas?|com [ao] (?:finalidad
 PROCEDURE = (
     r"pregao|concorrencia|dispensa|inexigibilidade|licitacao|certame|chamamento|chamada public[ao]"
     r"|(?:processo|procedimento) (?:licitatorio|administrativo)"
+    r"|processo(?= (?:para|destinado|referente|de (?:compra|aquisic|contratac|registro|dispensa)))"
 )
 SUPPLIER = r"empresas?|pessoas?|firmas?|prestador\w*|fornecedor\w*"
 
 # Words that say nothing about the purchase when they open an object.
 OPENING_WORDS = (
-    r"[ao]s?|aos?|e|e/ou|uma?|d[aeo]s?|n[ao]s?|em|[dn]?es[st][ae]|se|como|0?1 ?\(uma?\)",
+    r"[ao]s?|aos?|e|e/ou|uma?|d[aeo]s?|n[ao]s?|em|[dn]?es[st][ae]|se|como|0?1 ?\(?uma?\)?",
     r"presente(?: (?:termo(?: de referencia)?|edital|aviso|instrumento|proce\w+|contrato))?",
     r"(?:por )?(?:objet(?:iv)?o|finalidade)|constitu\w+|tem|visa|consiste|compreende|objetiva",
     r"trata|refere|destina|referentes?|relativ[ao]s?|destinad[ao]s?|solicit\w+|abertura(?= de pr)",
@@ -37,10 +38,12 @@ OPENING_WORDS = (
     r"(?:(?<=pessoa )|(?<=pessoas )|(?<=ou ))fisicas?|(?<=empresa )tecnica|ou|de direito privado",
     r"ramo(?: pertinente)?|(?<=[dn]a )area|com(?= fornecimento de (?!mater|mao|tod|peca|equip))",
     rf"(?:por(?: meio)?|pelo|atraves|via)(?=(?: d[eo])? (?:{PROCEDURE}|(?:sistema de )?registro))",
-    r"(?:(?:pe|processo|edital) )?(?:n\S{0,2} ?)?\d[\d.]*/(?:20)?2\d(?:-\d+)?(?= ?[–-]? [a-z])",
+    r"(?:(?:pe(?: \w{3})?|processo|edital)\W+)?"
+    r"(?:n\S{0,2} ?)?\d[\d.]*/(?:20)?2\d(?:-\d+)?(?= ?[–-]? [a-z])",
     r"(?:engenharia|construcao civil)(?: civil| eletrica)?(?: (?:e|ou|e/ou) arquitetura)?"
-    rf"(?=,? (?:{PURPOSE}|especializada|com|sob)\b)",
-    r"(?:prestacao|prestar|execucao|executar|realizacao|realizar)"
+    rf"(?=,? (?:{PURPOSE}|especializada|com|sob|devidamente)\b)",
+    r"prestacao(?! de contas)|prestar",
+    r"(?:execucao|executar|realizacao|realizar)"
     r"(?=(?: \w+){0,2}? (?:servico|obra|reforma|construcao|pavimentacao|manutencao))",
     r"(?:obras?|servicos?(?= (?:comu[mn]s? )?de engenharia))(?: comu[mn]s?)?(?: de engenharia)?"
     rf"(?= (?:de|{PURPOSE}) (?:a )?(?:\w+cao|reforma|recapeamento)\b)",

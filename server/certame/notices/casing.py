@@ -65,6 +65,9 @@ def format_name(name: str, municipality: str | None = None) -> str:
 
 def format_sentence(text: str, municipality: str | None = None) -> str:
     """Return `text` with its uppercase passages in lowercase, except for acronyms and names."""
+    if text.isascii():
+        # Some publishing systems strip every accent.
+        text = WORD_PATTERN.sub(_restore_accents, text)
     return UPPERCASE_RUN_PATTERN.sub(lambda run: _lower_passage(run, municipality), text)
 
 
@@ -72,6 +75,13 @@ def capitalize_first(text: str) -> str:
     first_word = text.partition(" ")[0]
     # Words such as eSocial and pH keep their form.
     return text if first_word[1:2].isupper() else text[:1].upper() + text[1:]
+
+
+def _restore_accents(word: re.Match[str]) -> str:
+    spelling = _load_spellings().get(word[0].lower(), word[0])
+    if spelling.isascii() or word[0].isupper():
+        return word[0]
+    return spelling.lower() if word[0].islower() else spelling.capitalize()
 
 
 def _lower_passage(run: re.Match[str], municipality: str | None) -> str:
