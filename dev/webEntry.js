@@ -7,6 +7,24 @@ import {TextInput} from 'react-native';
 // BottomSheetTextInput calls this on blur; react-native-web has only its old name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
+// Chromium scrolls an `overflow: hidden` container to reveal a focused element,
+// which displaces a sheet that is still sliding in.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>[role=dialog] > div {overflow: clip !important}</style>',
+);
+
+// Chromium would take a finger that drags a lifted board card for a scroll.
+document.addEventListener(
+  'touchmove',
+  event => {
+    if (document.querySelector('[data-testid=lifted-card]')) {
+      event.preventDefault();
+    }
+  },
+  {capture: true, passive: false},
+);
+
 // Skia's modules read CanvasKit at import time, so the app is required afterwards.
 LoadSkiaWeb({locateFile: () => canvasKitUrl}).then(() => {
   registerRootComponent(require('./web/Preview').Preview);

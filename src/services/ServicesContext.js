@@ -114,7 +114,7 @@ import {createContext, useContext} from 'react';
  * @property {(request: TransferRequest & {fileName: string})
  *   => Promise<TransferResponse>} download
  * @property {(file: LocalFile) => Promise<void>} open Opens the file in another
- *   app. Rejects if none supports it.
+ *   app, or in the share sheet if none supports it.
  * @property {(file: LocalFile) => Promise<void>} delete Ignores a missing file.
  * @property {() => Promise<void>} clearDownloads Call on sign-out.
  */

@@ -1,8 +1,21 @@
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 
+import i18n from '../locales';
 import {createEmitter} from './createEmitter';
 import {notificationPermission} from './permissions';
+
+// The server and AndroidManifest.xml name the same channel.
+const CHANNEL_ID = 'alerts';
+
+async function createAndroidChannel() {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: i18n.t('alerts:title'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
 
 /** @returns {import('./ServicesContext').PushMessage} */
 function convertNotification({request: {content, trigger}}, isOpened) {
@@ -48,6 +61,7 @@ export function createPushService() {
   return {
     permissionState: notificationPermission.getState,
     async register() {
+      await createAndroidChannel();
       let state = await notificationPermission.getState();
       if (state === 'undetermined') {
         state = await notificationPermission.request();

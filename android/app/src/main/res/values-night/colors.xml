@@ -1,0 +1,3 @@
+<resources>
+    <color name="control">#8FBBF0</color>
+</resources>
