@@ -5,11 +5,14 @@ or `-"quoted words"` excludes a notice from every alternative. Any text parses.
 """
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
 from certame.notices.search_vector import (
     AGENCY_PREFIX,
+    ITEM_PREFIX,
+    OBJECT_PREFIX,
     UNIVERSAL_LEXEME,
     build_pair_lexeme,
     split_tokens,
@@ -66,15 +69,15 @@ def build_tsquery(query: SearchQuery, *, includes_agency: bool) -> str | None:
     """
     if query.is_empty:
         return None
-    prefixes = ("", AGENCY_PREFIX) if includes_agency else ("",)
-    alternatives = [
-        " & ".join(_format_any_term(spellings, prefixes) for spellings in list_spellings(terms))
-        for terms in query.alternatives
-    ]
+    prefixes = (OBJECT_PREFIX, AGENCY_PREFIX) if includes_agency else (OBJECT_PREFIX,)
+    alternatives = [_format_alternative(terms, prefixes) for terms in query.alternatives]
     required = " | ".join(alternatives) or UNIVERSAL_LEXEME
     if not query.exclusions:
         return required
-    return f"({required}) & !{_format_any_term(list(query.exclusions), prefixes)}"
+    excluded = (
+        f"{_format_in_fields(query.exclusions, prefixes)} | {_format_in_items(query.exclusions)}"
+    )
+    return f"({required}) & !({excluded})"
 
 
 def build_keyword_tsquery(keyword: str) -> str | None:
@@ -98,10 +101,32 @@ def list_lexemes(term: Term) -> list[str]:
     return [build_pair_lexeme(*pair) for pair in pairwise(term)] or [term[0]]
 
 
-def _format_any_term(terms: list[Term], prefixes: tuple[str, ...]) -> str:
+def _format_alternative(terms: tuple[Term, ...], prefixes: tuple[str, ...]) -> str:
     operands = [
+        (_format_in_fields(spellings, prefixes), _format_in_items(spellings))
+        for spellings in list_spellings(terms)
+    ]
+    conditions = [f"({in_fields} | {in_items})" for in_fields, in_items in operands]
+    # A long list of items has almost any two words somewhere, so consecutive terms that only the
+    # items have must be in the same item.
+    conditions += [
+        f"({in_fields} | {next_in_fields} | ({in_items}) <0> ({next_in_items}))"
+        for (in_fields, in_items), (next_in_fields, next_in_items) in pairwise(operands)
+    ]
+    return " & ".join(conditions)
+
+
+def _format_in_fields(terms: Sequence[Term], prefixes: tuple[str, ...]) -> str:
+    """Return the tsquery for any of `terms` in any of the fields with those prefixes."""
+    return " | ".join(
         " <-> ".join(prefix + lexeme for lexeme in list_lexemes(term))
         for term in terms
         for prefix in prefixes
-    ]
-    return f"({' | '.join(operands)})"
+    )
+
+
+def _format_in_items(terms: Sequence[Term]) -> str:
+    """Return the tsquery for any of `terms` in an item."""
+    return " | ".join(
+        " <0> ".join(ITEM_PREFIX + lexeme for lexeme in list_lexemes(term)) for term in terms
+    )

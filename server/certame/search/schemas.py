@@ -28,7 +28,8 @@ class SearchOrder(StrEnum):
 
 
 class NoticeFilters(RequestModel):
-    q: str = Field(default="", description=f"At most {MAX_QUERY_LENGTH} characters.")
+    # The service checks the length, so that the refusal has its own error code.
+    q: str = Field(default="", json_schema_extra={"maxLength": MAX_QUERY_LENGTH})
     uf: list[Uf] = Field(default=[], max_length=27)
     modality: list[ModalityCode] = Field(default=[], max_length=50)
     portal: list[ShortText] = Field(default=[], max_length=50)

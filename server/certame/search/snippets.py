@@ -6,7 +6,7 @@ from sqlalchemy import ARRAY, ColumnElement, Text, and_, func, literal, or_, sel
 from sqlalchemy.orm import Session
 
 from certame.notices.models import NoticeItem
-from certame.search.query import Term
+from certame.search.query import Term, list_spellings
 from certame.search.schemas import SearchSnippet, TextRange
 
 LEADING_CONTEXT_LENGTH = 16
@@ -67,7 +67,9 @@ def fetch_candidate_items(
     accept more than the normalizer does. The caller verifies them.
     """
     conditions = [
-        and_(NoticeItem.notice_id.in_(notice_ids), *map(_build_term_condition, terms))
+        and_(
+            NoticeItem.notice_id.in_(notice_ids), *map(_build_term_condition, list_spellings(terms))
+        )
         for terms, notice_ids in notice_ids_by_terms.items()
     ]
     notice_ids = sorted(set().union(*notice_ids_by_terms.values()))
@@ -83,10 +85,10 @@ def fetch_candidate_items(
     return session.execute(statement.select_from(notices).join(items, true())).all()
 
 
-def _build_term_condition(term: Term) -> ColumnElement[bool]:
+def _build_term_condition(spellings: list[Term]) -> ColumnElement[bool]:
     # Up to 8 characters cover the punctuation and stop words between two words of a phrase.
-    phrase_pattern = ".{0,8}".join(map(_build_word_pattern, term))
-    return NoticeItem.description.regexp_match(f"(^|[^a-z]){phrase_pattern}([^a-z]|$)", "i")
+    pattern = "|".join(".{0,8}".join(map(_build_word_pattern, term)) for term in spellings)
+    return NoticeItem.description.regexp_match(f"(^|[^a-z])({pattern})([^a-z]|$)", "i")
 
 
 def _build_word_pattern(token: str) -> str:

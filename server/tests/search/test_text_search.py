@@ -24,6 +24,7 @@ CONTROL_NUMBER = "46634101000115-1-000116/2027"
         ("microonibus", "Locação de micro-ônibus"),
         ("moto-serra", "Peças para motosserras"),
         ("diesel s10", "Óleo diesel S-10"),
+        ("papel a4", "Papel A-4"),
         ("nobreak", "Baterias para no-break"),
         ("no-break", "Aquisição de nobreaks"),
         ('"material limpeza"', "Materiais de limpeza"),
@@ -58,6 +59,22 @@ def test_words_may_be_spread_over_object_items_and_agency(session, search_ids):
     create_notice(session, ["Detergente"], id="a", object="Limpeza", agency="Município de Jaú")
 
     assert search_ids("limpeza detergente jau") == ["a"]
+
+
+def test_words_that_only_items_have_must_share_an_item(session, search_ids):
+    create_notice(session, ["Dipirona 1 g", "Paracetamol 500 mg"])
+    create_notice(session, ["Luva", "Dipirona sódica 500 MG"], id="expected")
+
+    assert search_ids("dipirona 500mg") == ["expected"]
+
+
+@pytest.mark.parametrize("query_text", ['"prefeitura de Jaú"', "município jau"])
+def test_city_government_is_found_by_either_name(session, search_ids, query_text):
+    create_notice(session, id="a", agency="Município de Jaú")
+    create_notice(session, id="b", agency="Prefeitura Municipal de Jaú")
+    create_notice(session, agency="Câmara Municipal de Jaú")
+
+    assert search_ids(query_text) == ["b", "a"]
 
 
 def test_rule_keyword_does_not_cover_the_agency(session):
