@@ -1,5 +1,6 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
-import {getErrorCode, getErrorStatus} from '../utils/errors';
+import {getErrorStatus} from '../utils/errors';
+import {isRefusal} from '../utils/refusals';
 import {MUTATION_HANDLERS} from './mutationHandlers';
 import {
   discardMutation,
@@ -10,7 +11,6 @@ import {
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 const MAX_SERVER_ERROR_COUNT = 5;
 
 // The state outlives a listener, because a request can outlast an organization switch.
@@ -19,16 +19,13 @@ let isSending = false;
 let failureCount = 0;
 let retryTimer;
 
-function isRefusal(error) {
-  // A response without a code comes from a proxy, not from the API.
-  if (!getErrorCode(error)) {
-    return false;
-  }
-  const status = getErrorStatus(error);
-  if (status === 500) {
-    return failureCount >= MAX_SERVER_ERROR_COUNT;
-  }
-  return status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
+/** An entry that keeps causing a 500 must not block the queue either. */
+function isPermanentFailure(error) {
+  const isServerError = getErrorStatus(error) === 500;
+  return (
+    isRefusal(error) ||
+    (isServerError && failureCount >= MAX_SERVER_ERROR_COUNT)
+  );
 }
 
 /** Resolves once `entry` is sent or refused, and rejects if it must be retried. */
@@ -37,7 +34,7 @@ async function sendEntry(entry) {
     const result = await MUTATION_HANDLERS[entry.kind].send(entry);
     await discardMutation(entry.id, () => listener?.onSent(entry, result));
   } catch (error) {
-    if (!isRefusal(error)) {
+    if (!isPermanentFailure(error)) {
       throw error;
     }
     await markMutationRefused(entry.id, error);

@@ -18,7 +18,7 @@ from certame.board.models import (
 )
 from certame.board.notice_changes import drop_revoked_opportunities
 from certame.board.stages import change_stage
-from certame.core.clock import get_now
+from certame.core.clock import BRASILIA_TIMEZONE, get_now
 from certame.core.services import Services
 from certame.matching.feed import mark_pursued
 from certame.notices.models import Notice
@@ -30,7 +30,7 @@ from dev.seed.accounts import SeedAccounts
 # The stage of each open notice, by nearest deadline. None leaves the notice in the Feed.
 COMPANY_OPEN_STAGES = (
     *(None, "preparing", "analysis", None, "preparing", None, "monitoring", "analysis"),
-    *("monitoring", "submitted", None, "analysis", None, "monitoring", None, "monitoring"),
+    *("monitoring", "submitted", None, "analysis", "analysis", "monitoring", None, "monitoring"),
 )
 CLIENT_OPEN_STAGES = ("preparing", None, "analysis", None, "monitoring")
 # The stage of each past notice, latest first. The sequence repeats.
@@ -112,7 +112,11 @@ def _get_stage_times(notice: Notice, path: Sequence[Stage]) -> list[datetime]:
     """Spread the stages over the notice's life, so that only a result follows the deadline."""
     start = notice.published_at
     step = (min(notice.proposal_deadline + timedelta(days=2), get_now()) - start) / 5
-    return [start + step * number for number in range(1, len(path) + 1)]
+    office_times = [
+        (start + step * number).astimezone(BRASILIA_TIMEZONE).replace(hour=7 + 2 * number)
+        for number in range(1, len(path) + 1)
+    ]
+    return [min(max(at, start), get_now()) for at in office_times]
 
 
 def _apply_discount(value: Decimal, percent: int) -> Decimal:

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useImperativeHandle, useRef} from 'react';
+import {useImperativeHandle, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {STAGES} from '../../utils/stages';
 import BoardColumn from './BoardColumn';
@@ -7,10 +7,9 @@ import {useColumnLayout} from './useColumnLayout';
 // About 0.6 s, which leaves time to drop the card before the board scrolls again.
 const TICKS_PER_COLUMN = 19;
 
-/** Scrolls to `scrollRequest.stage` whenever `scrollRequest` is a new object. */
 export default function BoardColumns({
   columns,
-  scrollRequest,
+  visibleStage,
   drag,
   onVisibleStageChange,
   ...columnProps
@@ -19,22 +18,14 @@ export default function BoardColumns({
   const containerRef = useRef(null);
   const scrollRef = useRef(null);
   const scrollOffset = useRef(0);
-  const hasLayout = useRef(false);
 
-  const scrollToStage = useCallback(
-    (stage, animated) =>
-      scrollRef.current.scrollTo({
-        x: STAGES.indexOf(stage) * snapInterval,
-        animated,
-      }),
-    [snapInterval],
-  );
-
-  useEffect(() => {
-    scrollToStage(scrollRequest.stage, true);
-  }, [scrollRequest, scrollToStage]);
+  function scrollToStage(stage, animated) {
+    const x = STAGES.indexOf(stage) * snapInterval;
+    scrollRef.current.scrollTo({x, animated});
+  }
 
   useImperativeHandle(drag.columnsRef, () => ({
+    scrollToStage,
     measureInWindow: callback => containerRef.current.measureInWindow(callback),
     getStageAt: x =>
       STAGES[
@@ -52,20 +43,11 @@ export default function BoardColumns({
     },
   }));
 
-  // A scroll that is requested before the first layout has no effect.
-  function handleContentSizeChange() {
-    if (!hasLayout.current) {
-      hasLayout.current = true;
-      scrollToStage(scrollRequest.stage, false);
-    }
-  }
-
   function handleScroll({nativeEvent}) {
     scrollOffset.current = nativeEvent.contentOffset.x;
-    const visibleStage =
-      STAGES[Math.round(scrollOffset.current / snapInterval)];
-    if (visibleStage) {
-      onVisibleStageChange(visibleStage);
+    const stage = STAGES[Math.round(scrollOffset.current / snapInterval)];
+    if (stage) {
+      onVisibleStageChange(stage);
     }
   }
 
@@ -81,7 +63,7 @@ export default function BoardColumns({
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}
-        onContentSizeChange={handleContentSizeChange}
+        onContentSizeChange={() => scrollToStage(visibleStage, false)}
         contentContainerStyle={{paddingRight: endPadding}}>
         {columns.map(({stage, total_value}) => (
           <BoardColumn

@@ -54,8 +54,7 @@ function EmptyBoard({navigation}) {
 export default function BoardScreen({navigation, route: {params}}) {
   const {t} = useTranslation('board');
   const [assignee, setAssignee] = useState(null);
-  const [visibleStage, setVisibleStage] = useState(params?.stage ?? STAGES[0]);
-  const [scrollRequest, setScrollRequest] = useState({stage: visibleStage});
+  const [visibleStage, setVisibleStage] = useState(STAGES[0]);
   const totals = useBoardTotals(assignee);
   const assigneeOptions = useAssigneeOptions();
   const filterSheet = useDisclosure();
@@ -73,9 +72,10 @@ export default function BoardScreen({navigation, route: {params}}) {
 
   useEffect(() => {
     if (params?.stage) {
-      setScrollRequest({stage: params.stage});
+      setVisibleStage(params.stage);
+      drag.columnsRef.current?.scrollToStage(params.stage, false);
     }
-  }, [params]);
+  }, [drag, params]);
 
   return (
     <Screen ref={drag.rootRef} collapsable={false}>
@@ -108,7 +108,9 @@ export default function BoardScreen({navigation, route: {params}}) {
             columns={totals.columns}
             visibleStage={visibleStage}
             drag={drag}
-            onSelect={stage => setScrollRequest({stage})}
+            onSelect={stage =>
+              drag.columnsRef.current?.scrollToStage(stage, true)
+            }
           />
         )}
       </Header>
@@ -133,7 +135,7 @@ export default function BoardScreen({navigation, route: {params}}) {
           <BoardColumns
             columns={totals.columns}
             assignee={assignee}
-            scrollRequest={scrollRequest}
+            visibleStage={visibleStage}
             drag={drag}
             onVisibleStageChange={setVisibleStage}
             onOpen={openCard}

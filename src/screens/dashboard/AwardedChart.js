@@ -89,7 +89,7 @@ export default function AwardedChart({dashboard}) {
 }
 
 const styles = StyleSheet.create({
-  chart: {gap: spacing.xs, pointerEvents: 'none'},
+  chart: {marginTop: spacing.xs, gap: spacing.xs, pointerEvents: 'none'},
   plot: {height: HEIGHT},
   axis: {flexDirection: 'row', justifyContent: 'space-between'},
 });

@@ -20,7 +20,7 @@ function StageBar({stage, count, maxCount, onPress}) {
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {t(`stages.${stage}`)}
       </Text>
-      <View style={styles.track}>
+      <View style={[styles.track, {backgroundColor: colors.divider}]}>
         {count > 0 && (
           <View
             style={[
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   card: {paddingBottom: spacing.xs},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   label: {minWidth: 84},
-  track: {flex: 1},
+  track: {flex: 1, height: BAR_HEIGHT, borderRadius: radius.round},
   bar: {height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radius.round},
   count: {minWidth: spacing.xl},
 });

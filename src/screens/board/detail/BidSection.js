@@ -16,9 +16,22 @@ import {NO_ASSIGNEE} from '../../../offline/boardProjection';
 import {showErrorToast} from '../../../stores/toastStore';
 import {spacing} from '../../../styles';
 import {formatMoney} from '../../../utils/money';
-import {STAGES_WITH_REASON} from '../../../utils/stages';
+import {
+  STAGES_BEFORE_SUBMISSION,
+  STAGES_WITH_REASON,
+} from '../../../utils/stages';
 import {useAssigneeOptions} from '../useAssigneeOptions';
 import FieldSheet from './FieldSheet';
+
+function getFieldNames(stage) {
+  if (STAGES_BEFORE_SUBMISSION.includes(stage)) {
+    return ['bid_value'];
+  }
+  return [
+    'bid_value',
+    STAGES_WITH_REASON.includes(stage) ? 'reason' : 'awarded_value',
+  ];
+}
 
 function ValueRow({label, value, emptyText, actionText, leading, onPress}) {
   const Container = onPress ? Touchable : View;
@@ -48,10 +61,6 @@ export default function BidSection({card}) {
   const assigneeOptions = useAssigneeOptions();
   const assigneeSheet = useDisclosure();
   const [editedField, setEditedField] = useState(null);
-  const fieldNames = [
-    'bid_value',
-    STAGES_WITH_REASON.includes(card.stage) ? 'reason' : 'awarded_value',
-  ];
 
   function assignCard(assignee) {
     update.mutate(
@@ -75,7 +84,7 @@ export default function BidSection({card}) {
           }
           onPress={canEdit ? assigneeSheet.open : undefined}
         />
-        {fieldNames.map(name => (
+        {getFieldNames(card.stage).map(name => (
           <ValueRow
             key={name}
             label={t(`fields.${name}`)}
@@ -118,6 +127,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  label: {flexGrow: 1, flexBasis: 96},
+  label: {maxWidth: '60%', marginRight: 'auto'},
   value: {flexShrink: 1},
 });

@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -9,6 +9,7 @@ const LONG_PRESS_MS = 300;
 
 function createDragGesture(card, {pointer, translation, liftCard, dropCard}) {
   const liftThisCard = frame => liftCard(card, frame);
+  const dropThisCard = point => dropCard(card.id, point);
   return Gesture.Pan()
     .withTestId(`drag-${card.id}`)
     .activateAfterLongPress(LONG_PRESS_MS)
@@ -29,14 +30,20 @@ function createDragGesture(card, {pointer, translation, liftCard, dropCard}) {
       });
       pointer.set({x: absoluteX, y: absoluteY});
     })
-    .onEnd((_event, isCompleted) => {
-      scheduleOnRN(dropCard, isCompleted ? pointer.get() : null);
+    .onEnd(({absoluteX, absoluteY}, isCompleted) => {
+      scheduleOnRN(
+        dropThisCard,
+        isCompleted ? {x: absoluteX, y: absoluteY} : null,
+      );
     });
 }
 
 function DraggableCard({card, drag, onOpen, onMove}) {
   const isLifted = useStore(drag.store, state => state.card?.id === card.id);
   const gesture = useMemo(() => createDragGesture(card, drag), [card, drag]);
+
+  // A refetch can remove the card in the middle of its drag.
+  useEffect(() => () => drag.dropCard(card.id, null), [card.id, drag]);
 
   function openUnlessLifted() {
     if (!drag.store.getState().card) {

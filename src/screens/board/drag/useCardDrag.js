@@ -93,17 +93,17 @@ function createDrag({
     tickTimer = setInterval(trackPointer, TICK_INTERVAL_MS);
   }
 
-  /** `point` is null if the system cancelled the gesture. */
-  async function dropCard(point) {
-    stopTimers();
+  /** `point` is null if the drag was cancelled. */
+  async function dropCard(cardId, point) {
     const {card} = store.getState();
+    if (card?.id !== cardId) {
+      return;
+    }
+    stopTimers();
     const location = point && locatePoint(point);
     const stage = location?.zone.getStageAt(location.x);
     const isMoved =
-      card &&
-      stage &&
-      stage !== card.stage &&
-      (await onDropRef.current(card, stage));
+      stage && stage !== card.stage && (await onDropRef.current(card, stage));
     if (isMoved) {
       store.setState(IDLE_STATE);
       return;

@@ -1,0 +1,192 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {PagedList} from '../../src/components';
+import {getDatabase} from '../../src/offline/database';
+import QueueRunner from '../../src/offline/QueueRunner';
+import BoardScreen from '../../src/screens/board/BoardScreen';
+import BoardSync from '../../src/screens/board/BoardSync';
+import {
+  apiMock,
+  buildPage,
+  getRequestBodies,
+  renderScreen,
+  USER,
+} from '../support';
+import {pressControl} from '../support/pressControl';
+import {buildCard, MOVES_PATH, stubBoard, TITLE} from './fixtures';
+
+function SyncedBoard(screenProps) {
+  return (
+    <>
+      <QueueRunner />
+      <BoardSync />
+      <BoardScreen {...screenProps} />
+    </>
+  );
+}
+
+async function renderBoard(cards, options) {
+  stubBoard(cards);
+  const result = await renderScreen(SyncedBoard, options);
+  await screen.findByText(TITLE);
+  return result;
+}
+
+function withinColumn(stageName) {
+  return within(screen.getByLabelText(`Coluna ${stageName}`));
+}
+
+function disconnect(services) {
+  return act(async () => services.device.setState({isOnline: false}));
+}
+
+async function moveCardTo(stageName) {
+  await pressControl('Mover para…');
+  await pressControl(stageName);
+}
+
+test('an offline move changes the cards, counts and totals at once', async () => {
+  const {services} = await renderBoard([buildCard()]);
+  await disconnect(services);
+
+  await moveCardTo('Análise');
+
+  expect(
+    await withinColumn('Análise').findByText('Aguardando envio'),
+  ).toBeOnTheScreen();
+  expect(withinColumn('Análise').getByText('R$ 100 mil')).toBeOnTheScreen();
+  expect(withinColumn('Monitorando').queryByText(TITLE)).toBeNull();
+  expect(screen.getByRole('tab', {name: 'Monitorando 0'})).toBeOnTheScreen();
+  expect(screen.getByRole('tab', {name: 'Análise 1'})).toBeOnTheScreen();
+});
+
+test('undo returns the card to its column', async () => {
+  const {services} = await renderBoard([buildCard()]);
+  await disconnect(services);
+  await moveCardTo('Análise');
+
+  await pressControl('Desfazer');
+
+  expect(await withinColumn('Monitorando').findByText(TITLE)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', {name: 'Análise 0'})).toBeOnTheScreen();
+});
+
+test('a move that cannot be stored leaves the card and says so', async () => {
+  await renderBoard([buildCard()]);
+  await getDatabase().execAsync('DROP TABLE queued_mutations');
+
+  await moveCardTo('Análise');
+
+  expect(
+    await screen.findByText(/Não foi possível salvar a movimentação/),
+  ).toBeOnTheScreen();
+  expect(withinColumn('Monitorando').getByText(TITLE)).toBeOnTheScreen();
+});
+
+test.each([
+  ['1.234,56', '1234.56'],
+  ['1234,56', '1234.56'],
+  ['R$ 1.234', '1234.00'],
+])('a missing bid value typed as %s is sent as %s', async (text, expected) => {
+  apiMock
+    .onPost(MOVES_PATH)
+    .reply(200, {outcome: 'applied', opportunity: buildCard()});
+  await renderBoard([buildCard()]);
+  await moveCardTo('Enviada');
+
+  fireEvent.changeText(await screen.findByLabelText('Valor da proposta'), text);
+  await pressControl('Mover');
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', MOVES_PATH)).toMatchObject([
+      {to_stage: 'submitted', bid_value: expected},
+    ]),
+  );
+});
+
+test('a bid value of zero is refused in the form', async () => {
+  await renderBoard([buildCard()]);
+  await moveCardTo('Enviada');
+
+  fireEvent.changeText(await screen.findByLabelText('Valor da proposta'), '0');
+  await pressControl('Mover');
+
+  expect(
+    await screen.findByText('Informe um valor maior que zero.'),
+  ).toBeOnTheScreen();
+});
+
+test('the assignee filter works offline from the cached cards', async () => {
+  const otherCard = buildCard({id: 'card-2', notice: {title: 'Sabonete'}});
+  const {services} = await renderBoard([
+    buildCard({assignee_id: USER.id}),
+    otherCard,
+  ]);
+  await disconnect(services);
+
+  await pressControl('Filtrar por responsável');
+  await pressControl('Marina Duarte (você)', 'radio');
+
+  expect(
+    await screen.findByRole('tab', {name: 'Monitorando 1'}),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.queryByText('Sabonete')).toBeNull();
+});
+
+test('a move that a later one replaced is reported and acknowledged', async () => {
+  const conflict = {
+    id: 'move-1',
+    opportunity_id: 'card-1',
+    notice_title: 'Papel',
+    winning_stage: 'preparing',
+    winning_user_name: 'André',
+  };
+  apiMock.onGet('/move-conflicts').replyOnce(200, buildPage([conflict]));
+  apiMock.onDelete('/move-conflicts/move-1').reply(204);
+
+  await renderBoard([buildCard()]);
+
+  expect(
+    await screen.findByText(/André moveu “Papel” para Preparando/),
+  ).toBeOnTheScreen();
+  await waitFor(() => expect(apiMock.history.delete).toHaveLength(1));
+});
+
+test('a drag does not render the lists again', async () => {
+  await renderBoard([buildCard()]);
+  const getListProps = () =>
+    screen.UNSAFE_getAllByType(PagedList).map(list => list.props);
+  const propsBeforeDrag = getListProps();
+
+  await act(async () =>
+    fireGestureHandler(
+      getByGestureTestId('drag-card-1'),
+      [100, 200, 300].map(absoluteX => ({absoluteX, absoluteY: 300})),
+    ),
+  );
+
+  expect(
+    getListProps().filter(props => !propsBeforeDrag.includes(props)),
+  ).toHaveLength(0);
+});
+
+test('a viewer opens cards but cannot move them', async () => {
+  const {navigate} = await renderBoard([buildCard()], {role: 'viewer'});
+
+  fireEvent.press(screen.getByText(TITLE));
+
+  expect(navigate).toHaveBeenCalledWith('OpportunityDetail', {
+    opportunityId: 'card-1',
+  });
+  expect(screen.queryByRole('button', {name: 'Mover para…'})).toBeNull();
+});
