@@ -12,7 +12,7 @@ from certame.classification.classifier import (
     infer_sectors,
 )
 from certame.classification.lexicon import load_lexicon
-from certame.classification.parser import Confidence, Subjects
+from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
 from certame.core.ports.ai import CatalogEntry, NoticeText
@@ -58,7 +58,7 @@ def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
 def index_notice(notice: NoticeText) -> NoticeIndex:
     subjects = infer_sectors(notice.object, [description for _, description in notice.items])
     object_keys: set[ProductKey] = set(subjects.mentions)
-    if not object_keys:
+    if not object_keys or subjects.confidence is not Confidence.PHRASE:
         words = _extract_product_words(notice.object[:MAX_OBJECT_LENGTH])
         object_keys = {(None, text) for text in (*words, *map(" ".join, pairwise(words)))}
     item_numbers_by_key = defaultdict(list)
@@ -94,8 +94,9 @@ def _choose_entry_sectors(entry: CatalogEntry, subjects: Subjects) -> tuple[Sect
 
 @lru_cache(maxsize=50_000)
 def _build_product_keys(name: str) -> tuple[ProductKey, ...]:
-    if keys := classify_item(name).mentions:
-        return keys
+    subjects = classify_item(name)
+    if subjects.confidence is Confidence.PHRASE:
+        return subjects.mentions
     words = _extract_product_words(name)
     return ((None, " ".join(words[:2])),) if words else ()
 

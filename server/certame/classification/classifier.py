@@ -6,7 +6,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-from certame.classification.parser import Confidence, Subjects, parse_subjects
+from certame.classification.parser import parse_subjects
+from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector, compute_data_checksum, get_shared_codes
 
 # Increment when a code change alters the classification, so that stored notices are reclassified.
@@ -48,7 +49,8 @@ def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Su
     """Return the sectors of the object and of its items, which decide when the object is vague."""
     subjects = parse_subjects(object_text[:MAX_OBJECT_LENGTH])
     is_certain = subjects.confidence is Confidence.PHRASE
-    if not item_descriptions or (is_certain and subjects.sectors[0].kind != "goods"):
+    kind = subjects.sectors[0].kind if subjects.sectors else None
+    if not item_descriptions or kind == "works" or (is_certain and kind == "service"):
         # The items of a service or of a work are its inputs, which the contractor buys.
         return subjects
     item_sectors = _find_main_item_sectors(item_descriptions)

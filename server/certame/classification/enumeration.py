@@ -1,22 +1,17 @@
 """Reads what follows a text's first subject: further members of its list, and complements."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
 
 from certame.classification.frame import Frame
 from certame.classification.lexicon import Term, load_lexicon
+from certame.classification.subjects import Mention
 from certame.classification.taxonomy import Sector
 from certame.classification.tokenizer import LIST_LINKS, Link, Token
 
 # Only these start a second object after a complement; other actions describe the first object.
 OPENING_ACTIONS = ("buy", "rent", "execute")
 MAX_MEMBER_DISTANCE = 8
-
-
-class Mention(NamedTuple):
-    sector: Sector
-    # The normalized phrase that names the subject.
-    phrase: str
+MAX_MEMBER_OFFSET = 1
 
 
 def read_enumeration(
@@ -28,8 +23,10 @@ def read_enumeration(
     start = 0
     while start < len(tokens) and not reader.is_finished():
         link = tokens[start].link
-        can_qualify = link in LIST_LINKS or reader.distance == 0
-        term, end = lexicon.match_term(tokens, start, reader.frame.heads if can_qualify else ())
+        can_qualify = reader.distance == 0 or (link in LIST_LINKS and not reader.frame.is_service)
+        term, end = lexicon.match_term(
+            tokens, start, reader.frame.qualifiable_heads if can_qualify else ()
+        )
         reader.read_term(term, link)
         start = end
     return reader.mentions
@@ -47,6 +44,8 @@ class EnumerationReader:
         self.is_in_parentheses = False
         # Words since the latest member, action or head.
         self.distance = 0
+        # Words before the current one since the latest comma, conjunction, action or head.
+        self.member_offset = 0
         # Kinds last seen in a complement. In "pneus para veículos e máquinas" the list of goods
         # continues the complement, not the object.
         self.complement_kinds: set[str] = set()
@@ -56,6 +55,9 @@ class EnumerationReader:
 
     def read_term(self, term: Term | None, link: Link) -> None:
         self._read_link(link)
+        self.member_offset = (
+            0 if link in LIST_LINKS or self.distance == 0 else self.member_offset + 1
+        )
         self.distance += 1
         if term is None or term.marker == "ignored":
             return
@@ -68,24 +70,29 @@ class EnumerationReader:
             self._read_action(term.action, link)
         if term.head:
             self._read_head(term.head)
-        # A place further on is an address: "reforma da escola Rui Barbosa, rua das Flores".
-        is_site = bool(term.site_sectors) and self.frame.accepts_sites and self.distance <= 1
-        mentioned = term.site_sectors if is_site and link is not Link.DASH else term.sectors
-        starts_member = link in LIST_LINKS or self.distance <= 1
-        if not mentioned and starts_member and self.first_sector.kind == "goods":
-            # The list disambiguates a hint of its own domain: "cimento, areia e madeira".
-            mentioned = tuple(
-                s for s in term.hinted_sectors if s.domain == self.first_sector.domain
-            )
-        if link in LIST_LINKS and self.frame.has_goods_head and self.frame.is_purchase:
-            mentioned = tuple(sector for sector in mentioned if sector.kind == "goods")
+        mentioned = self._choose_meaning(term, link)
         sectors = self.frame.select_suppliers(mentioned)
-        if sectors and self._is_member(term, mentioned[0], sectors[0], starts_member):
+        is_candidate = self.is_member_expected and not self.is_closed
+        if is_candidate and sectors and self._is_member(term, mentioned[0], sectors[0]):
             self.mentions += [Mention(sector, term.phrase) for sector in sectors]
             self.is_member_expected = False
             self.distance = 0
-        elif self.is_closed or not self.is_member_expected:
+        elif not is_candidate or self.member_offset > MAX_MEMBER_OFFSET:
             self._read_complement(term, link)
+
+    def _choose_meaning(self, term: Term, link: Link) -> list[Sector]:
+        # A place further on is an address: "reforma da escola Rui Barbosa, rua das Flores".
+        is_adjacent = self.distance <= 1 and link is not Link.DASH
+        first = self.first_sector
+        sectors = list(term.sectors)
+        if term.site_sectors and self.frame.accepts_sites and is_adjacent:
+            sectors = list(term.site_sectors)
+        elif not sectors and self.member_offset == 0 and first.kind == "goods":
+            # The list disambiguates a hint of its own domain: "cimento, areia e madeira".
+            sectors = [sector for sector in term.hinted_sectors if sector.domain == first.domain]
+        if link in LIST_LINKS and self.frame.goods_head and self.frame.is_purchase:
+            return [sector for sector in sectors if sector.kind == "goods"]
+        return sectors
 
     def _read_link(self, link: Link) -> None:
         if link in LIST_LINKS:
@@ -119,29 +126,34 @@ class EnumerationReader:
     def _read_complement(self, term: Term, link: Link) -> None:
         for sector in term.sectors:
             # "Armário de ferramentas" only describes the member, so the list goes on after it.
-            if link not in (Link.NONE, Link.OF) or sector.kind != self.first_sector.kind:
+            is_description = (
+                link in (Link.NONE, Link.OF) and self.member_offset <= MAX_MEMBER_OFFSET
+            )
+            if not is_description or sector.kind != self.first_sector.kind:
                 self.complement_kinds.add(sector.kind)
         for complement in () if self.has_complement else term.sectors or term.hinted_sectors:
             self.has_complement = link is Link.FOR or self.is_closed
             self.mentions = [
                 Mention(sector, mention.phrase)
                 for mention in self.mentions
-                for sector in mention.sector.apply_complement(complement)
+                for sector in mention.sector.follow_complement(complement) or [mention.sector]
             ]
 
-    def _is_member(
-        self, term: Term, mentioned: Sector, sector: Sector, starts_member: bool
-    ) -> bool:
-        if self.is_closed or not self.is_member_expected or mentioned.kind in self.complement_kinds:
-            return False
+    def _is_member(self, term: Term, mentioned: Sector, supplier: Sector) -> bool:
         first = self.first_sector
-        if sector.domain == first.domain and sector.kind == first.kind:
-            return True
-        if first.has_components or first.kind == "works" or not starts_member:
+        if mentioned.kind in self.complement_kinds or self.member_offset > MAX_MEMBER_OFFSET:
             return False
-        if sector.kind == "goods":
+        if (supplier.domain, supplier.kind) == (first.domain, first.kind):
+            return True
+        if first.kind == "service" and supplier.kind == "works":
+            # "Elaboração dos projetos e execução da obra".
+            return not self.frame.actions.isdisjoint(("build", "execute"))
+        # What follows a work or a complex product, from another domain, is a part of it.
+        if first.has_components or first.kind == "works" or self.member_offset > 0:
+            return False
+        if supplier.kind == "goods":
             is_named = term.is_keyword or not self.is_in_parentheses
             return is_named and (first.kind == "goods" or self.frame.is_purchase)
-        if first.kind == "goods" and self.frame.is_purchase:
-            return False
-        return term.is_keyword
+        is_service = mentioned.kind != "goods" or bool(self.frame.actions)
+        is_accessory = first.kind == "goods" and self.frame.is_purchase
+        return term.is_keyword and is_service and not is_accessory

@@ -25,19 +25,25 @@ class Frame:
     """The actions ("manutenção") and generic heads ("materiais") that precede a subject."""
 
     actions: set[str] = field(default_factory=set)
-    heads: list[str] = field(default_factory=list)
+    is_service: bool = False
+    goods_head: str | None = None
+    qualifiable_heads: list[str] = field(default_factory=list)
     # True in "peças para veículos", false in "peças e veículos".
     has_head_complement: bool = False
 
     @property
-    def has_goods_head(self) -> bool:
-        return bool(self.heads) and self.heads[-1] != "service"
+    def is_empty(self) -> bool:
+        return not (self.actions or self.is_service or self.goods_head)
 
     @property
     def is_purchase(self) -> bool:
-        return "buy" in self.actions or (
-            self.has_goods_head and not self.actions and "service" not in self.heads
-        )
+        if self.actions:
+            return "buy" in self.actions
+        return self.goods_head is not None and not self.is_service
+
+    @property
+    def is_purchase_for_something(self) -> bool:
+        return self.is_purchase and self.has_head_complement
 
     @property
     def accepts_sites(self) -> bool:
@@ -45,7 +51,7 @@ class Frame:
         return not self.actions.isdisjoint(ACTION_REDIRECTS)
 
     def add_action(self, action: str, *, is_listed: bool) -> None:
-        if self.is_purchase and self.has_goods_head and not is_listed and action != "buy":
+        if self.is_purchase and self.goods_head and not is_listed and action != "buy":
             # "Materiais para manutenção" is still a purchase.
             self.actions |= {"buy", action}
             self.has_head_complement = True
@@ -53,19 +59,22 @@ class Frame:
             self.actions.add(action)
         elif action != "execute" or not self.accepts_sites or self.is_purchase:
             self.actions = {action}
-            self.heads = ["service"] if "service" in self.heads and action != "buy" else []
-            self.has_head_complement = False
+            self.is_service &= action != "buy"
+            self.qualifiable_heads = ["service"] if self.is_service else []
+            self.goods_head, self.has_head_complement = None, False
 
     def add_head(self, head: str, *, is_listed: bool) -> None:
-        if self.has_head_complement and self.is_purchase:
+        # A qualifier applies to every head of a list: "materiais e equipamentos odontológicos".
+        continues_list = is_listed and "service" not in (head, *self.qualifiable_heads)
+        self.qualifiable_heads = [*self.qualifiable_heads, head] if continues_list else [head]
+        if self.is_purchase_for_something:
             return
         if head == "service":
-            self.heads = [head]
+            self.is_service, self.goods_head = True, None
             self.actions.discard("buy")
         else:
-            # "Materiais e equipamentos" has both heads; "serviço de máquinas" is still a service.
-            self.heads = [other for other in self.heads if is_listed != (other == "service")]
-            self.heads.append(head)
+            # "Peças e acessórios de veículos" are still parts.
+            self.goods_head = "part" if "part" in self.qualifiable_heads else head
 
     def select_suppliers(self, mentioned: Iterable[Sector]) -> list[Sector]:
         return [
@@ -76,12 +85,12 @@ class Frame:
         ]
 
     def _apply_head(self, sector: Sector) -> list[Sector]:
-        if not (self.has_goods_head and self.is_purchase):
+        if not (self.goods_head and self.is_purchase):
             return [sector]
-        redirects = HEAD_REDIRECTS[self.heads[-1]]
+        redirects = HEAD_REDIRECTS[self.goods_head]
         if sector.kind != "goods":
             # The goods that a service needs are not sold by its providers.
-            return sector.follow_redirect(*redirects, "material")
+            return [sector] if self.is_service else sector.follow_redirect(*redirects, "material")
         return (self.has_head_complement and sector.follow_redirect(*redirects)) or [sector]
 
     def _apply_actions(self, sector: Sector) -> list[Sector]:
@@ -97,5 +106,5 @@ class Frame:
         if "build" in self.actions:
             # In "construção de depósito de medicamentos" the goods only describe the building.
             return []
-        is_service = "service" in self.heads and "install" not in self.actions
+        is_service = self.is_service and "install" not in self.actions
         return (is_service and sector.follow_redirect("service", "maintain")) or [sector]

@@ -7,7 +7,7 @@ from functools import cache
 from certame.classification.taxonomy import Sector, expand_phrases, load_grammar, load_sectors
 from certame.classification.tokenizer import Link, Token, tokenize_text
 
-MIN_STEM_LENGTH = 3
+MIN_STEM_LENGTH = 2
 # Notices say "material de áudio" for "equipamento de áudio", and the reverse.
 SUBSTITUTE_HEADS = {"material": "equipment", "equipment": "material"}
 
@@ -21,6 +21,7 @@ class Term:
     hinted_sectors: tuple[Sector, ...] = ()
     site_sectors: tuple[Sector, ...] = ()
     is_keyword: bool = False
+    is_attribute: bool = False
     action: str | None = None
     head: str | None = None
     marker: str | None = None
@@ -35,7 +36,8 @@ class TrieNode:
 
 
 class Lexicon:
-    def __init__(self) -> None:
+    def __init__(self, adjectives: Sequence[str]) -> None:
+        self._adjective_keys = {_tokenize_phrase(word)[0].key for word in adjectives}
         self.vocabulary: set[str] = set()
         self._root = TrieNode()
         self._head_by_key: dict[str, str] = {}
@@ -78,6 +80,8 @@ class Lexicon:
         if key not in self.vocabulary:
             return self._match_suffix(key), start + 1
         term, end = _match_longest(self._root, tokens, start)
+        if end == start + 1 and self._is_adjective(tokens, start):
+            term = None
         if term and term.action and self._is_overlapped(tokens, start, end):
             return self.get_word_term(key), start + 1
         if heads:
@@ -86,7 +90,8 @@ class Lexicon:
             if is_unmatched and heads[-1] in SUBSTITUTE_HEADS and link is not Link.AND:
                 substitutes = [SUBSTITUTE_HEADS[heads[-1]]]
                 qualifier, qualifier_end = self._match_qualifier(tokens, start, substitutes)
-            if qualifier and qualifier_end >= end:
+            is_named = term is not None and bool(term.sectors or term.marker)
+            if qualifier and (qualifier_end >= end or not is_named):
                 return qualifier, qualifier_end
         return term or self._match_suffix(key), end
 
@@ -97,6 +102,12 @@ class Lexicon:
     def is_generic_word(self, key: str) -> bool:
         term = self.get_word_term(key)
         return term is not None and bool(term.action or term.head or term.marker)
+
+    def _is_adjective(self, tokens: Sequence[Token], index: int) -> bool:
+        key, link = tokens[index]
+        if key not in self._adjective_keys or link is not Link.NONE or index == 0:
+            return False
+        return not self.is_generic_word(tokens[index - 1].key)
 
     def _is_overlapped(self, tokens: Sequence[Token], start: int, end: int) -> bool:
         """Whether a phrase cuts another short, as "locação de sistema" cuts "sistema de som"."""
@@ -181,8 +192,8 @@ def _match_longest(root: TrieNode, tokens: Sequence[Token], start: int) -> tuple
 
 @cache
 def load_lexicon() -> Lexicon:
-    lexicon = Lexicon()
     grammar = load_grammar()
+    lexicon = Lexicon(expand_phrases(grammar["adjectives"]))
     for head, source in grammar["heads"].items():
         lexicon.add_head(head, expand_phrases(source))
     for action, source in grammar["actions"].items():
@@ -191,6 +202,8 @@ def load_lexicon() -> Lexicon:
     for marker, source in grammar["markers"].items():
         for phrase in expand_phrases(source):
             lexicon.add_phrase(phrase).marker = marker
+    for phrase in expand_phrases(grammar["attributes"]):
+        lexicon.add_phrase(phrase).is_attribute = True
     for sector in load_sectors().values():
         lexicon.add_sector(sector)
     return lexicon

@@ -1,12 +1,12 @@
-"""The sectors that a monitoring rule asks for, which decide whether a secondary code counts."""
+"""Decides whether a monitoring rule agrees with a notice that has one of its codes as secondary."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from functools import lru_cache
 
 from certame.classification.lexicon import load_lexicon
-from certame.classification.parser import Confidence, parse_subjects
-from certame.classification.taxonomy import Sector, get_own_sectors, get_sectors
+from certame.classification.parser import parse_subjects
+from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
 
 ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\s+(?:ou|or)\s+", re.IGNORECASE)
@@ -15,40 +15,52 @@ SERVICE_REDIRECTS = ("maintain", "rent", "install", "service")
 
 
 def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> frozenset[str]:
-    """Return the ids of the sectors that `keywords` name and of the own trade of `cnae_codes`.
-
-    A code's own trade is left out when the keywords explain the code otherwise: the medical
-    wholesaler's code with the keyword "reagente" describes a laboratory supplier.
-    """
-    named = {sector for keyword in keywords for sector in _find_keyword_suppliers(keyword)}
+    """Return the ids of the sectors that `keywords` name and of the own trades of `cnae_codes`."""
+    named = {sector for keyword in keywords for sector in find_keyword_sectors(keyword)}
+    # "Ar-condicionado" is also the keyword of those who install, repair or rent it.
+    related = named.union(
+        *(sector.follow_redirect(name) for sector in named for name in SERVICE_REDIRECTS)
+    )
     sectors = set(named)
     for code in cnae_codes:
         own_sectors = get_own_sectors(code)
-        is_explained = any(code in sector.secondary_codes for sector in named)
-        if not is_explained or named.intersection(own_sectors):
+        if domains := {sector.domain for sector in own_sectors if sector in related}:
+            sectors.update(sector for sector in own_sectors if sector.domain in domains)
+        elif not any(code in sector.secondary_codes for sector in named):
+            # Otherwise the keywords explain the code: the medical wholesaler's code with the
+            # keyword "reagente" describes a laboratory supplier.
             sectors.update(own_sectors)
     return frozenset(sector.id for sector in sectors)
+
+
+def has_agreeing_keyword(
+    found_keywords: Collection[str], cnae_codes: Iterable[str], notice_sector_ids: Collection[str]
+) -> bool:
+    """Whether keywords found in a notice confirm it although they do not name its sectors.
+
+    "Frota" is found in most notices for tires, but confirms nothing: it names another trade.
+    """
+    if not found_keywords:
+        return False
+    own_sectors = (sector for code in cnae_codes for sector in get_own_sectors(code))
+    return any(sector.id in notice_sector_ids for sector in own_sectors) or any(
+        map(_is_unknown_keyword, found_keywords)
+    )
 
 
 @lru_cache(maxsize=50_000)
 def find_keyword_sectors(keyword: str) -> tuple[Sector, ...]:
     """Return the sectors that `keyword`, in the search syntax, names in any of its alternatives."""
-    sectors: list[Sector] = []
-    for alternative in ALTERNATIVE_SEPARATOR_PATTERN.split(EXCLUDED_TERM_PATTERN.sub("", keyword)):
-        subjects = parse_subjects(alternative)
-        if subjects.confidence > Confidence.NONE:
-            sectors += subjects.sectors
-    return tuple(dict.fromkeys(sectors))
+    alternatives = ALTERNATIVE_SEPARATOR_PATTERN.split(EXCLUDED_TERM_PATTERN.sub("", keyword))
+    return tuple(
+        dict.fromkeys(sector for text in alternatives for sector in parse_subjects(text).sectors)
+    )
 
 
 @lru_cache(maxsize=50_000)
-def _find_keyword_suppliers(keyword: str) -> tuple[Sector, ...]:
-    """Return the sectors of `keyword` and, if it has no action, those that service its goods."""
-    sectors = find_keyword_sectors(keyword)
-    terms = [load_lexicon().get_word_term(token.key) for token in tokenize_text(keyword)]
-    if any(term and term.action for term in terms):
-        return sectors
-    service_ids = (
-        sector.redirects.get(name, "") for sector in sectors for name in SERVICE_REDIRECTS
-    )
-    return (*sectors, *get_sectors(service_ids))
+def _is_unknown_keyword(keyword: str) -> bool:
+    tokens = tokenize_text(keyword)
+    if not tokens or find_keyword_sectors(keyword):
+        return False
+    term, end = load_lexicon().match_term(tokens, 0)
+    return term is None or end < len(tokens)

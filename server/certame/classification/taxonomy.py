@@ -42,10 +42,10 @@ class Sector:
                 return get_sectors(self.redirects[name].split())
         return []
 
-    def apply_complement(self, complement: "Sector") -> list["Sector"]:
+    def follow_complement(self, complement: "Sector") -> list["Sector"]:
         """Return the sectors that supply this sector's subjects when they are for `complement`."""
         targets = self.complements.get(complement.id) or self.complements.get(complement.domain)
-        return get_sectors(targets.split()) if targets else [self]
+        return get_sectors(targets.split()) if targets else []
 
 
 @cache

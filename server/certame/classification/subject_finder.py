@@ -1,0 +1,197 @@
+"""Reads a text up to its first subject, and keeps guesses in case it names none."""
+
+from collections.abc import Sequence
+from enum import Enum, auto
+
+from certame.classification.frame import Frame
+from certame.classification.lexicon import Term, load_lexicon
+from certame.classification.subjects import NO_SUBJECTS, Confidence, Mention, Subjects
+from certame.classification.taxonomy import Sector, get_sectors, load_grammar
+from certame.classification.tokenizer import LIST_LINKS, Link, Token
+
+# The most unknown words that can precede a subject, and a guess.
+MAX_SUBJECT_DISTANCE = 3
+MAX_GUESS_DISTANCE = 8
+
+
+class Clause(Enum):
+    MAIN = auto()
+    PURPOSE = auto()
+    BUYER = auto()
+    ACCESSORY = auto()
+
+
+class SubjectFinder:
+    def __init__(self) -> None:
+        self.frame = Frame()
+        self.clause = Clause.MAIN
+        self.link = Link.NONE
+        # Unknown words since the latest action or head. The real subject may be one of them.
+        self.unknown_count = 0
+        self.guesses: dict[Confidence, list[Mention]] = {}
+        self.default_sectors: list[Sector] = []
+
+    def find_subject(self, tokens: Sequence[Token]) -> tuple[list[Mention], int]:
+        """Return the first subject, which can have several sectors, and the index after it."""
+        lexicon = load_lexicon()
+        start = 0
+        while start < len(tokens):
+            self._read_link(tokens[start].link)
+            can_qualify = self.unknown_count <= 1 or self.link in LIST_LINKS
+            heads = self.frame.qualifiable_heads if can_qualify else ()
+            term, end = lexicon.match_term(tokens, start, heads)
+            if term is None or self._is_attribute(term):
+                self.unknown_count += self.clause in (Clause.MAIN, Clause.PURPOSE)
+            elif term.marker:
+                self._read_marker(term.marker)
+            elif sectors := self._read_term(term):
+                return self._apply_hints([Mention(sector, term.phrase) for sector in sectors]), end
+            start = end
+        return [], start
+
+    def has_skipped_words(self) -> bool:
+        """Whether the subject that was found may only be the complement of an unknown word."""
+        return self.unknown_count > 0 and self.link not in (*LIST_LINKS, Link.NONE)
+
+    def get_best_guess(self) -> Subjects:
+        confidence = max(self.guesses, default=Confidence.NONE)
+        if self.default_sectors and confidence is not Confidence.HINT:
+            return Subjects(tuple(self.default_sectors), Confidence.CONTEXT)
+        if not self.guesses:
+            return NO_SUBJECTS
+        sectors = dict.fromkeys(mention.sector for mention in self.guesses[confidence])
+        return Subjects(tuple(sectors), confidence)
+
+    def _read_link(self, link: Link) -> None:
+        self.link = link
+        if self.clause is Clause.ACCESSORY and link in (Link.FOR, Link.IN):
+            self.clause = Clause.MAIN
+        elif link is Link.FOR and self.frame.is_purchase:
+            if self.unknown_count and not self.frame.goods_head:
+                # "Garra para escavadeira" buys something for an excavator, not an excavator.
+                self.frame.add_head("material", is_listed=False)
+            self.frame.has_head_complement = self.frame.goods_head is not None
+
+    def _is_attribute(self, term: Term) -> bool:
+        """Whether `term` describes the previous word: "pinça de aço", "pinça material: aço"."""
+        if self.link is Link.AND or not self.unknown_count or self.frame.actions - {"buy"}:
+            return False
+        return term.is_attribute or (self.link is Link.NONE and term.phrase == "material")
+
+    def _read_marker(self, marker: str) -> None:
+        if marker == "purpose":
+            self._read_link(Link.FOR)
+            # "Serviços destinados à reforma" has no subject yet, so its purpose is the subject.
+            has_subject = self.unknown_count and not self.frame.is_empty
+            self.clause = Clause.PURPOSE if has_subject else Clause.MAIN
+        elif marker == "buyer":
+            self.clause = Clause.BUYER
+        elif marker == "accessory" and not self.frame.goods_head:
+            self.clause = Clause.ACCESSORY
+        elif marker != "ignored" and Confidence.HINT not in self.guesses:
+            # "Materiais para as escolas, compreendendo..." is about to name its subjects.
+            self.clause, self.unknown_count = Clause.MAIN, 0
+            self.frame.has_head_complement = False
+        elif self.frame.is_empty and not self.guesses:
+            # What precedes "registro de preços de" is a process number or an acronym.
+            self.unknown_count = 0
+
+    def _read_term(self, term: Term) -> list[Sector]:
+        """Return the sectors that `term` names if it is the subject."""
+        frame = self.frame
+        if term.action or term.head:
+            self._read_action_or_head(term)
+        elif self.link is Link.OF and frame.goods_head == "part":
+            frame.has_head_complement = True
+        if term.site_sectors and frame.accepts_sites and not (term.sectors and frame.is_purchase):
+            return self._read_site(term)
+        if term.sectors:
+            return self._read_phrase(term)
+        if term.hinted_sectors and self.clause in (Clause.MAIN, Clause.PURPOSE):
+            self._read_hint(term)
+        return []
+
+    def _read_action_or_head(self, term: Term) -> None:
+        frame = self.frame
+        if frame.is_empty and not (self.guesses and self.clause is Clause.ACCESSORY):
+            # Everything so far was a preamble: "registro de preços visando à aquisição".
+            self.clause = Clause.MAIN
+        is_supply = term.action in (None, "buy", "install")
+        if self.link is Link.WITH and is_supply and not frame.is_purchase:
+            # "Manutenção, com fornecimento de peças, em elevadores".
+            self.clause = Clause.ACCESSORY
+        elif self.clause is Clause.BUYER and self.link is Link.FOR and term.action:
+            self.clause = Clause.PURPOSE
+        if self.clause is not Clause.MAIN:
+            return
+        starts_subject = term.action == "buy" or not frame.is_purchase_for_something
+        if term.action:
+            frame.add_action(term.action, is_listed=self.link in LIST_LINKS)
+        if term.head:
+            frame.add_head(term.head, is_listed=self.link in LIST_LINKS)
+        if starts_subject:
+            self.unknown_count = 0
+            self._set_default_sectors(term.head or term.action)
+
+    def _read_phrase(self, term: Term) -> list[Sector]:
+        frame = self.frame
+        is_purchase_of_goods = frame.is_purchase and term.sectors[0].kind == "goods"
+        is_aside = self.clause in (Clause.BUYER, Clause.ACCESSORY)
+        if is_aside and is_purchase_of_goods and self.link in LIST_LINKS and not self.guesses:
+            # "Aquisição, para a secretaria de saúde, de medicamentos" resumes after the comma.
+            return list(term.sectors)
+        # A phrase with its own head, such as "kit lanche", already names the supplier.
+        is_literal = term.head and frame.is_purchase and not frame.has_head_complement
+        sectors = list(term.sectors) if is_literal else frame.select_suppliers(term.sectors)
+        if self._is_at_subject():
+            return sectors
+        is_object = self.clause is Clause.MAIN or (is_aside and self.link is Link.OF)
+        self._add_guess(Confidence.HINT if is_object else Confidence.CONTEXT, term, sectors)
+        return []
+
+    def _read_site(self, term: Term) -> list[Sector]:
+        sectors = self.frame.select_suppliers(term.site_sectors)
+        is_address = self.unknown_count > 0 and (self.link is Link.IN or self.frame.is_purchase)
+        if self._is_at_subject() and not is_address:
+            return sectors
+        self._add_guess(Confidence.CONTEXT, term, sectors)
+        return []
+
+    def _read_hint(self, term: Term) -> None:
+        frame = self.frame
+        sectors = frame.select_suppliers(term.hinted_sectors)
+        if frame.actions & {"build", "renovate"} and not frame.is_purchase:
+            sectors = [sector for sector in sectors if sector.kind == "works"]
+        # In "aquisição de sistema de filtros" a later word says more than "sistema".
+        is_unlikely = term.hinted_sectors[0].kind == "service" and frame.is_purchase
+        is_subject = self.clause is Clause.MAIN and self.unknown_count <= 1 and not is_unlikely
+        self._add_guess(Confidence.HINT if is_subject else Confidence.CONTEXT, term, sectors)
+        if sectors and sectors[0].kind == "goods":
+            self.unknown_count += 1
+
+    def _is_at_subject(self) -> bool:
+        is_near = self.unknown_count <= MAX_SUBJECT_DISTANCE or self.frame.is_empty
+        return self.clause is Clause.MAIN and is_near
+
+    def _apply_hints(self, mentions: list[Mention]) -> list[Mention]:
+        """Combine the subject with an ambiguous word that came before it."""
+        subject = mentions[0].sector
+        for hint in self.guesses.get(Confidence.HINT, []):
+            if self.link is not Link.AND and (sectors := hint.sector.follow_complement(subject)):
+                # "Sistema de contabilidade" is software.
+                return [Mention(sector, mentions[0].phrase) for sector in sectors]
+            is_related = hint.sector.domain == subject.domain or self.unknown_count <= 1
+            if self.link is Link.AND and hint.sector.kind == subject.kind == "goods" and is_related:
+                # "Madeira e cimento" is a list of two.
+                mentions = [*mentions, hint]
+        return mentions
+
+    def _add_guess(self, confidence: Confidence, term: Term, sectors: list[Sector]) -> None:
+        if sectors and self.clause is not Clause.BUYER and self.unknown_count <= MAX_GUESS_DISTANCE:
+            mentions = [Mention(sector, term.phrase) for sector in sectors]
+            self.guesses.setdefault(confidence, mentions)
+
+    def _set_default_sectors(self, action_or_head: str | None) -> None:
+        sectors = get_sectors(load_grammar()["default_sectors"].get(action_or_head, "").split())
+        if sectors and (sectors[0].kind == "goods") == self.frame.is_purchase:
+            self.default_sectors = self.default_sectors or sectors
