@@ -5,7 +5,7 @@ from enum import Enum, auto
 
 from certame.classification.frame import Frame
 from certame.classification.lexicon import Term, load_lexicon
-from certame.classification.subjects import NO_SUBJECTS, Confidence, Mention, Subjects
+from certame.classification.subjects import Confidence, Mention, Subjects
 from certame.classification.taxonomy import Sector, get_sectors, load_grammar
 from certame.classification.tokenizer import LIST_LINKS, Link, Token
 
@@ -55,12 +55,12 @@ class SubjectFinder:
 
     def get_best_guess(self) -> Subjects:
         confidence = max(self.guesses, default=Confidence.NONE)
-        if self.default_sectors and confidence is not Confidence.HINT:
+        sectors = tuple(dict.fromkeys(guess.sector for guess in self.guesses.get(confidence, [])))
+        # Goods and places in the context say less about the supplier than the action does.
+        is_specific = confidence is Confidence.HINT or (sectors and sectors[0].kind == "service")
+        if self.default_sectors and not is_specific:
             return Subjects(tuple(self.default_sectors), Confidence.CONTEXT)
-        if not self.guesses:
-            return NO_SUBJECTS
-        sectors = dict.fromkeys(mention.sector for mention in self.guesses[confidence])
-        return Subjects(tuple(sectors), confidence)
+        return Subjects(sectors, confidence)
 
     def _read_link(self, link: Link) -> None:
         self.link = link
@@ -154,14 +154,14 @@ class SubjectFinder:
         is_address = self.unknown_count > 0 and (self.link is Link.IN or self.frame.is_purchase)
         if self._is_at_subject() and not is_address:
             return sectors
-        self._add_guess(Confidence.CONTEXT, term, sectors)
+        # Any service is performed somewhere, so "realização de ... no hospital" is not a work.
+        if self.frame.actions != {"execute"}:
+            self._add_guess(Confidence.CONTEXT, term, sectors)
         return []
 
     def _read_hint(self, term: Term) -> None:
         frame = self.frame
         sectors = frame.select_suppliers(term.hinted_sectors)
-        if frame.actions & {"build", "renovate"} and not frame.is_purchase:
-            sectors = [sector for sector in sectors if sector.kind == "works"]
         # In "aquisição de sistema de filtros" a later word says more than "sistema".
         is_unlikely = term.hinted_sectors[0].kind == "service" and frame.is_purchase
         is_subject = self.clause is Clause.MAIN and self.unknown_count <= 1 and not is_unlikely
@@ -187,6 +187,8 @@ class SubjectFinder:
         return mentions
 
     def _add_guess(self, confidence: Confidence, term: Term, sectors: list[Sector]) -> None:
+        if self.frame.actions & {"build", "renovate"} and not self.frame.is_purchase:
+            sectors = [sector for sector in sectors if sector.kind == "works"]
         if sectors and self.clause is not Clause.BUYER and self.unknown_count <= MAX_GUESS_DISTANCE:
             mentions = [Mention(sector, term.phrase) for sector in sectors]
             self.guesses.setdefault(confidence, mentions)

@@ -25,6 +25,3 @@ class Subjects(NamedTuple):
     sectors: tuple[Sector, ...]
     confidence: Confidence
     mentions: tuple[Mention, ...] = ()
-
-
-NO_SUBJECTS = Subjects((), Confidence.NONE)
