@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from certame.classification.rule_sectors import infer_rule_sectors
+from certame.classification.rule_sectors import has_agreeing_keyword, infer_rule_sectors
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import NoticeFacts, NoticeIndex
 from certame.matching.score import Evidence, compute_score
@@ -43,7 +43,9 @@ def find_candidates(rule: MonitoringRule, index: NoticeIndex) -> Iterator[Candid
         if matches_everything or notice.id in primary_codes:
             has_cnae_hit = True
         elif notice.id in secondary_codes:
-            has_cnae_hit = bool(found_keywords) or not rule_sectors.isdisjoint(notice.sectors)
+            has_cnae_hit = not rule_sectors.isdisjoint(notice.sectors) or has_agreeing_keyword(
+                found_keywords, codes, notice.sectors
+            )
         else:
             are_codes_comparable = codes and (notice.cnae_codes or notice.secondary_cnae_codes)
             has_cnae_hit = bool(found_keywords) and not are_codes_comparable

@@ -33,6 +33,7 @@ from certame.reference.cnae import get_cnae
 
 PREVIEW_PERIOD = timedelta(days=7)
 EXAMPLE_COUNT = 4
+MIN_JOIN_GAIN = 1.2
 MAX_SUGGESTED_CNAE_COUNT = 3
 MAX_SUGGESTED_KEYWORD_COUNT = 8
 
@@ -57,8 +58,8 @@ def preview_rule(
     counts = _count_candidates(all_candidates, rule)
     joined_counts = _count_candidates(all_candidates, joined_rule)
     is_join_useful = (
-        joined_counts.feed_count > counts.feed_count
-        or joined_counts.alert_count > counts.alert_count
+        joined_counts.feed_count > counts.feed_count * MIN_JOIN_GAIN
+        or joined_counts.alert_count > counts.alert_count * MIN_JOIN_GAIN
     )
     keyword_join = KeywordJoin(keywords=joined_rule.keywords, **dict(joined_counts))
     return RulePreview(

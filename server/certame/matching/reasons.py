@@ -18,7 +18,7 @@ TEXTS = {
         "cnae_missing": "A atividade inferida do texto não é a da sua regra",
         "cnae_short": "seu CNAE",
         "filters_short": "atende aos filtros da sua regra",
-        "keywords_found": "Palavras-chave: {keywords} ({found_count} de {count})",
+        "keywords_found": "O texto cita {keywords} ({found_count} de {count})",
         "keywords_missing": "Nenhuma palavra-chave da regra aparece no texto",
         "keywords_unset": "Sua regra não tem palavras-chave",
         "region_hit": "Na sua região",
@@ -39,7 +39,7 @@ TEXTS = {
         "cnae_missing": "The activity inferred from the text is not your rule's",
         "cnae_short": "your CNAE",
         "filters_short": "passes your rule's filters",
-        "keywords_found": "Keywords: {keywords} ({found_count} of {count})",
+        "keywords_found": "The text mentions {keywords} ({found_count} of {count})",
         "keywords_missing": "None of the rule's keywords is in the text",
         "keywords_unset": "Your rule has no keywords",
         "region_hit": "In your region",
@@ -79,9 +79,7 @@ def build_reason_line(evidence: Evidence, language: Language) -> str:
     if not evidence.has_region_hit:
         phrases.append(texts["region_missing"].lower())
     if evidence.found_keywords:
-        other_count = len(evidence.found_keywords) - 1
-        suffix = f" +{other_count}" if other_count else ""
-        phrases.append(_quote_keywords(evidence.found_keywords[:1]) + suffix)
+        phrases.append(_quote_keywords(evidence.found_keywords[:1]))
     if count := evidence.catalog_item_count:
         phrases.append(
             texts["catalog_short" if count > 1 else "catalog_short_one"].format(count=count)

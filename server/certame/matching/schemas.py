@@ -136,7 +136,7 @@ class RulePreview(PreviewCounts):
     # Notices that have a keyword but score under the Feed's threshold.
     near_miss_count: int
     near_misses: list[PreviewExample]
-    # Present when joining the keywords with `ou` would raise either count.
+    # Present when joining the keywords with `ou` would clearly raise either count.
     keyword_join: KeywordJoin | None
 
 

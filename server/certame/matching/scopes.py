@@ -8,11 +8,11 @@ from sqlalchemy import ColumnElement, FromClause, any_, column, insert, literal,
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
-from certame.notices.models import Notice, NoticeStatus
+from certame.notices.models import OPEN_STATUSES, Notice
 from certame.notices.search_facets import get_day_number
 from certame.notices.service import build_open_condition
 
-OPEN_FACETS = [f"status:{NoticeStatus.OPEN}", f"status:{NoticeStatus.CHALLENGED}"]
+OPEN_FACETS = [f"status:{status}" for status in OPEN_STATUSES]
 CREATE_BATCH_TABLE_SQL = """
     CREATE TEMPORARY TABLE IF NOT EXISTS batch_documents (id text, search_vector tsvector);
     CREATE INDEX IF NOT EXISTS ix_batch_documents ON batch_documents

@@ -26,7 +26,7 @@ def test_reasons_name_the_evidence(notice, fetch_feed):
 
     assert match["reasons"] == [
         "Seu CNAE 4649-4/08, inferido do texto: Material de limpeza e higiene",
-        "Palavras-chave: “material de limpeza” (1 de 2)",
+        "O texto cita “material de limpeza” (1 de 2)",
         "Do seu catálogo: Papel toalha",
         "Fora da sua região",
     ]

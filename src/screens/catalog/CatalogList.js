@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   EmptyState,
   FloatingButton,
+  ListSkeleton,
   OfflineBanner,
   PagedList,
   PremiumBanner,
@@ -72,6 +73,7 @@ function CatalogList({searchText}) {
         keyboardDismissMode="on-drag"
         header={header}
         empty={empty}
+        skeleton={<ListSkeleton variant="row" count={6} />}
         renderItem={({item}) => (
           <CatalogItemCard
             item={item}

@@ -8,7 +8,7 @@ import ScoreColumn from './ScoreColumn';
 
 const MIN_COMPACT_VALUE = 1_000_000;
 
-export default function MatchCard({match, onOpenMenu}) {
+export default function MatchCard({match, disabled, onOpenMenu}) {
   const {t} = useTranslation('feed');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,6 +27,7 @@ export default function MatchCard({match, onOpenMenu}) {
         onOpenMenu={onOpenMenu && (() => onOpenMenu(match))}
       />
       <Touchable
+        disabled={disabled}
         onPress={() =>
           navigation.navigate('NoticeDetail', {noticeId: notice.id})
         }
@@ -43,7 +44,7 @@ export default function MatchCard({match, onOpenMenu}) {
             {notice.agency}
           </Text>
           {notice.uf && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.uf}>
               · {notice.uf}
             </Text>
           )}
@@ -81,6 +82,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
   },
   agencyRow: {flexDirection: 'row', gap: spacing.xs},
   agency: {flexShrink: 1},
+  uf: {flexShrink: 0},
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

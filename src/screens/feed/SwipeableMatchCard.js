@@ -1,4 +1,4 @@
-import {memo, useLayoutEffect, useRef} from 'react';
+import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -26,11 +26,13 @@ function ActionPanel({action, style}) {
 
 function SwipeableMatchCard({match, onAction, onOpenMenu}) {
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const [rightwardAction, leftwardAction] = listMatchActions(match);
 
   // The list reuses the row of a swiped match for another match.
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
+    setIsSwiping(false);
   }, [match.id]);
 
   async function handleSwipe(direction) {
@@ -51,9 +53,11 @@ function SwipeableMatchCard({match, onAction, onOpenMenu}) {
       renderRightActions={() => (
         <ActionPanel action={leftwardAction} style={styles.rightPanel} />
       )}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}>
-      <MatchCard match={match} onOpenMenu={onOpenMenu} />
+      <MatchCard match={match} disabled={isSwiping} onOpenMenu={onOpenMenu} />
     </Swipeable>
   );
 }

@@ -5,8 +5,11 @@ import {formatCount} from '../../utils/numbers';
 export default function KeywordJoinBanner({preview, onJoin}) {
   const {t} = useTranslation('rules');
   const join = preview.keyword_join;
+  const computeGain = name => join[name] - preview[name];
   const countName =
-    join.feed_count > preview.feed_count ? 'feed_count' : 'alert_count';
+    computeGain('feed_count') > computeGain('alert_count')
+      ? 'feed_count'
+      : 'alert_count';
   return (
     <Banner
       tone="warning"

@@ -1,0 +1,147 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import CatalogImportScreen from '../../src/screens/catalog/CatalogImportScreen';
+import CatalogItemFormScreen from '../../src/screens/catalog/CatalogItemFormScreen';
+import CatalogScreen from '../../src/screens/catalog/CatalogScreen';
+import {
+  apiMock,
+  buildLocalFile,
+  buildPage,
+  getRequestBodies,
+  renderScreen,
+} from '../support';
+
+const ITEM = {
+  id: 'item-1',
+  name: 'Papel toalha',
+  description: '',
+  unit: 'pacote',
+  cnae: '4646002',
+};
+const REPORT = {
+  new_item_count: 1200,
+  duplicate_count: 0,
+  error_count: 1,
+  first_items: [ITEM],
+  first_errors: [{row_number: 7, code: 'invalid_cnae', value: '4649'}],
+};
+
+function stubCatalog(items) {
+  apiMock.onGet('/catalog').reply(({params}) => [
+    200,
+    {
+      ...buildPage(items.filter(item => item.name.includes(params.q))),
+      total_count: items.length,
+    },
+  ]);
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', {name}));
+}
+
+async function pickSpreadsheet({
+  sizeBytes = 1024,
+  status = 200,
+  body = REPORT,
+} = {}) {
+  const {services} = await renderScreen(CatalogImportScreen);
+  services.files.pick.mockResolvedValue(buildLocalFile({sizeBytes}));
+  services.files.upload.mockResolvedValue({status, body: JSON.stringify(body)});
+  await pressButton('Escolher arquivo');
+  return services.files;
+}
+
+test('an empty catalog prompts for the first item', async () => {
+  stubCatalog([]);
+
+  await renderScreen(CatalogScreen);
+
+  expect(
+    await screen.findByText('Adicione seu primeiro produto ou serviço'),
+  ).toBeOnTheScreen();
+});
+
+test('a search without results does not prompt for the first item', async () => {
+  stubCatalog([ITEM]);
+  await renderScreen(CatalogScreen);
+
+  await fireEventAsync.changeText(await screen.findByRole('searchbox'), 'pneu');
+
+  expect(await screen.findByText('Nenhum item encontrado')).toBeOnTheScreen();
+});
+
+test('the free tier is told that matchmaking needs a plan', async () => {
+  stubCatalog([ITEM]);
+  const {navigate} = await renderScreen(CatalogScreen, {tier: 'free'});
+
+  await fireEventAsync.press(await screen.findByText('Ver planos'));
+
+  expect(navigate).toHaveBeenCalledWith('Subscription', {
+    feature: 'matchmaking',
+  });
+});
+
+test('a Viewer can neither add nor import', async () => {
+  stubCatalog([ITEM]);
+
+  await renderScreen(CatalogScreen, {role: 'viewer'});
+
+  await screen.findByText('pacote · CNAE 4646-0/02');
+  expect(screen.queryByText(/Adicionar item|Importar planilha/)).toBeNull();
+});
+
+test('an item is saved with a CNAE code found by name', async () => {
+  apiMock
+    .onGet('/reference/cnaes')
+    .reply(200, buildPage([{code: '4761003', name: 'Papelaria'}]));
+  apiMock.onPost('/catalog').reply(201, ITEM);
+  await renderScreen(CatalogItemFormScreen);
+
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Produto ou serviço'),
+    'Caneta',
+  );
+  await pressButton('CNAE (opcional)');
+  await fireEventAsync.changeText(
+    await screen.findByRole('searchbox'),
+    'papel',
+  );
+  await pressButton('Papelaria');
+  await pressButton('Salvar');
+
+  await screen.findByText('Item salvo.');
+  expect(getRequestBodies('post', '/catalog')).toEqual([
+    {name: 'Caneta', description: '', unit: '', cnae: '4761003'},
+  ]);
+});
+
+test('the import preview lists errors by row', async () => {
+  await pickSpreadsheet();
+
+  expect(await screen.findByText('Linha 7')).toBeOnTheScreen();
+  expect(screen.getByText(/“4649” não é um CNAE/)).toBeOnTheScreen();
+});
+
+test('a file is imported only after its preview', async () => {
+  const files = await pickSpreadsheet();
+
+  await pressButton('Importar 1.200 itens');
+
+  await screen.findByText('1.200 itens importados.');
+  expect(
+    files.upload.mock.calls.map(([{fields}]) => fields.is_preview),
+  ).toEqual(['true', 'false']);
+});
+
+test('a refused file shows the cause', async () => {
+  await pickSpreadsheet({status: 422, body: {code: 'catalog_too_many_rows'}});
+
+  expect(await screen.findByText(/passa de 5.000 linhas/)).toBeOnTheScreen();
+});
+
+test('an oversized file is not uploaded', async () => {
+  const files = await pickSpreadsheet({sizeBytes: 6 * 1024 * 1024});
+
+  expect(await screen.findByText(/passa de 5 MB/)).toBeOnTheScreen();
+  expect(files.upload).not.toHaveBeenCalled();
+});
