@@ -1,3 +1,4 @@
-from certame.cli import cli
+from certame.cli import run_cli
 
-cli(prog_name="python -m certame")
+if __name__ == "__main__":
+    run_cli()

@@ -1,13 +1,16 @@
 """The operator's commands."""
 
 import json
+import sys
 from datetime import datetime
 from pathlib import Path
 from typing import Annotated
 
 import typer
 import uvicorn
+from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from certame.app import create_api, create_app
 from certame.core.logs import configure_logging
@@ -78,3 +81,14 @@ def sync_portal(
 def print_openapi() -> None:
     """Print the OpenAPI document."""
     typer.echo(json.dumps(create_api().openapi(), indent=2))
+
+
+def run_cli() -> None:
+    try:
+        cli(prog_name="python -m certame")
+    except OperationalError as error:
+        sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        sys.exit("The database at DATABASE_URL lacks a table. Run `python -m certame migrate`.")

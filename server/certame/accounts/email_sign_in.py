@@ -98,7 +98,7 @@ def _create_email_token(
 
 
 def _consume_email_token(session: Session, token: str, purpose: EmailTokenPurpose) -> EmailToken:
-    email_token = session.scalar(
+    email_token: EmailToken | None = session.scalar(
         delete(EmailToken)
         .where(
             EmailToken.token_hash == hash_token(token),

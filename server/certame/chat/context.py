@@ -27,7 +27,7 @@ from certame.notices.models import Notice, NoticeStatus
 from certame.notices.service import build_open_condition, get_notice
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import NoticeSearchRequest
-from certame.search.service import find_notice_ids
+from certame.search.service import find_notices
 from certame.vault.models import Document
 
 NOTICE_COUNT = 5
@@ -83,11 +83,7 @@ def _retrieve_search_results(session: Session, query: str) -> list[Source]:
         status=[NoticeStatus.OPEN, NoticeStatus.CHALLENGED],
         limit=NOTICE_COUNT,
     )
-    notices = session.scalars(
-        select(Notice)
-        .where(Notice.id.in_(find_notice_ids(session, request).items))
-        .order_by(Notice.proposal_deadline, Notice.id)
-    )
+    notices = find_notices(session, request).items
     return [build_notice_source(SourceKind.SEARCH_RESULT, notice) for notice in notices]
 
 

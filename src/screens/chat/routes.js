@@ -1,1 +1,3 @@
-export default [];
+import ChatScreen from './ChatScreen';
+
+export default [{name: 'Chat', component: ChatScreen}];

@@ -1,0 +1,64 @@
+import pytest
+from sqlalchemy import select
+
+from certame.board.models import MoveConflict, StageLog
+from certame.chat.consent import set_consent
+from certame.organizations.models import Role
+from tests.alerts.factories import store_alerts
+from tests.factories import (
+    create_actor,
+    create_catalog_item,
+    create_match,
+    create_rule,
+    grant_premium,
+    save_row,
+)
+from tests.notice_factories import create_notice
+from tests.vault.uploads import upload_document
+
+
+@pytest.fixture
+def create_rows(client, session, settings):
+    """Return a function that gives an Owner one row of each kind, and returns ids by field name."""
+    url = f"{settings.pncp_base_url}/edital"
+    attachment = {"id": "1", "title": "Edital", "type": None, "url": url, "published_at": None}
+    notice_id = create_notice(session, attachments=[attachment]).id
+
+    def create_rows(actor):
+        def post_row(path, **body):
+            return client.post(path, json=body, headers=actor.headers).json()["id"]
+
+        org_id = actor.org_id
+        grant_premium(session, org_id)
+        set_consent(session, actor.user_id, is_granted=True)
+        store_alerts(session, org_id)
+        teammate_id = str(create_actor(session, settings, org_id=org_id, role=Role.ANALYST).user_id)
+        item_id = str(create_catalog_item(session, org_id).id)
+        match_id = str(create_match(session, org_id, notice_id).id)
+        document_id = upload_document(client, actor).json()["id"]
+        annotation_id = post_row(f"/notices/{notice_id}/annotations", body="Nota")
+        opportunity_id = post_row("/opportunities", notice_id=notice_id)
+        move_id = session.scalar(select(StageLog.id).filter_by(opportunity_id=opportunity_id))
+        conflict = MoveConflict(
+            opportunity_id=opportunity_id, user_id=actor.user_id, winning_move_id=move_id
+        )
+        return {
+            "notice_id": notice_id,
+            "attachment_id": "1",
+            "alert_id": client.get("/alerts", headers=actor.headers).json()["items"][0]["id"],
+            "annotation_id": annotation_id,
+            "assignee_id": teammate_id,
+            "catalog_item_ids": [item_id],
+            "conflict_id": str(save_row(session, conflict).id),
+            "document_id": document_id,
+            "document_ids": [document_id],
+            "item_id": item_id,
+            "match_id": match_id,
+            "member_id": post_row("/members", email="convite@example.com", role="viewer"),
+            "opportunity_id": opportunity_id,
+            "parent_id": annotation_id,
+            "rule_id": str(create_rule(session, org_id).id),
+            "to_users": [teammate_id],
+        }
+
+    return create_rows
