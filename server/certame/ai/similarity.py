@@ -1,12 +1,13 @@
 """The built-in catalog similarity. docs/classification.md explains the calibration."""
 
 from certame.ai.products import index_catalog, index_notice
-from certame.classification.subjects import Confidence
+from certame.classification.subjects import Confidence, Subjects
+from certame.classification.taxonomy import Sector
 from certame.core.ports.ai import CatalogEntry, NoticeText, Similarity
 
 SAME_PRODUCT = 1.0
 # With the CNAE and region hits, this reaches the alert threshold without any keyword.
-SAME_SECTORS = 0.98
+SAME_TRADE = 0.98
 CLEAR_MATCH = 0.9
 UNCERTAIN_MATCH = 0.5
 # The share of a notice's items that makes a clear match whatever its sectors are.
@@ -28,8 +29,8 @@ def compute_similarity(catalog_items: tuple[CatalogEntry, ...], notice: NoticeTe
     has_many_items = len(item_numbers) >= max(CLEAR_ITEM_SHARE * len(notice.items), 1)
     if has_certain_sector and (object_keys or item_keys):
         value = SAME_PRODUCT
-    elif has_certain_sector and len(sectors) == len(demand.subjects.sectors):
-        value = SAME_SECTORS
+    elif has_certain_sector and _covers_trade(sectors, demand.subjects):
+        value = SAME_TRADE
     elif has_certain_sector or has_many_items or object_keys:
         value = CLEAR_MATCH
     else:
@@ -39,3 +40,9 @@ def compute_similarity(catalog_items: tuple[CatalogEntry, ...], notice: NoticeTe
     names += sorted(catalog.name_by_key[key] for key in item_keys)
     names = names or [catalog.name_by_sector[sector] for sector in sectors]
     return Similarity(value, tuple(dict.fromkeys(names)), tuple(sorted(item_numbers)))
+
+
+def _covers_trade(catalog_sectors: list[Sector], subjects: Subjects) -> bool:
+    # "Material de limpeza" includes a catalog's detergent; "vassouras" does not.
+    is_whole_trade = subjects.is_typical or subjects.sectors[0].kind != "goods"
+    return is_whole_trade and len(catalog_sectors) == len(subjects.sectors)

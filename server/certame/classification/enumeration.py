@@ -42,6 +42,7 @@ class EnumerationReader:
         self.has_complement = False
         self.is_member_expected = False
         self.is_in_parentheses = False
+        self.is_after_preposition = False
         # Words since the latest member, action or head.
         self.distance = 0
         # Words before the current one since the latest comma, conjunction, action or head.
@@ -63,7 +64,8 @@ class EnumerationReader:
             return
         if term.marker:
             self.is_member_expected = self.is_in_parentheses = True
-            self.has_complement |= term.marker == "accessory"
+            self.is_after_preposition = False
+            self.has_complement |= term.marker in ("accessory", "list")
             self.is_closed |= term.marker != "list" or self.first_sector.kind != "goods"
             return
         if term.action:
@@ -75,7 +77,7 @@ class EnumerationReader:
         is_candidate = self.is_member_expected and not self.is_closed
         if is_candidate and sectors and self._is_member(term, mentioned[0], sectors[0]):
             self.mentions += [Mention(sector, term.phrase) for sector in sectors]
-            self.is_member_expected = False
+            self.is_member_expected = self.is_after_preposition = False
             self.distance = 0
         elif not is_candidate or self.member_offset > MAX_MEMBER_OFFSET:
             self._read_complement(term, link)
@@ -99,7 +101,7 @@ class EnumerationReader:
             self.is_member_expected = True
             self.is_in_parentheses |= link is Link.DASH
         elif link in (Link.FOR, Link.WITH, Link.IN):
-            self.is_member_expected = False
+            self.is_member_expected, self.is_after_preposition = False, True
             if link is Link.WITH:
                 self.complement_kinds.update(("goods", "service", "action"))
 
@@ -142,6 +144,8 @@ class EnumerationReader:
     def _is_member(self, term: Term, mentioned: Sector, supplier: Sector) -> bool:
         first = self.first_sector
         if mentioned.kind in self.complement_kinds or self.member_offset > MAX_MEMBER_OFFSET:
+            return False
+        if self.is_after_preposition and not term.is_keyword and first.kind != "works":
             return False
         if (supplier.domain, supplier.kind) == (first.domain, first.kind):
             return True

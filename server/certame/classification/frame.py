@@ -46,6 +46,10 @@ class Frame:
         return self.is_purchase and self.has_head_complement
 
     @property
+    def is_construction(self) -> bool:
+        return not self.is_purchase and not self.actions.isdisjoint(("build", "renovate"))
+
+    @property
     def accepts_sites(self) -> bool:
         """Whether a place such as "escola" can be the subject, as it is after "reforma"."""
         return not self.actions.isdisjoint(ACTION_REDIRECTS)
@@ -90,7 +94,8 @@ class Frame:
         redirects = HEAD_REDIRECTS[self.goods_head]
         if sector.kind != "goods":
             # The goods that a service needs are not sold by its providers.
-            return [sector] if self.is_service else sector.follow_redirect(*redirects, "material")
+            fallback = () if sector.kind == "works" else ("material",)
+            return [sector] if self.is_service else sector.follow_redirect(*redirects, *fallback)
         return (self.has_head_complement and sector.follow_redirect(*redirects)) or [sector]
 
     def _apply_actions(self, sector: Sector) -> list[Sector]:

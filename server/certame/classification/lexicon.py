@@ -8,8 +8,6 @@ from certame.classification.taxonomy import Sector, expand_phrases, load_grammar
 from certame.classification.tokenizer import Link, Token, tokenize_text
 
 MIN_STEM_LENGTH = 2
-# Notices say "material de áudio" for "equipamento de áudio", and the reverse.
-SUBSTITUTE_HEADS = {"material": "equipment", "equipment": "material"}
 
 
 @dataclass(slots=True)
@@ -87,9 +85,9 @@ class Lexicon:
         if heads:
             qualifier, qualifier_end = self._match_qualifier(tokens, start, heads)
             is_unmatched = qualifier is None and not (term and term.sectors)
-            if is_unmatched and heads[-1] in SUBSTITUTE_HEADS and link is not Link.AND:
-                substitutes = [SUBSTITUTE_HEADS[heads[-1]]]
-                qualifier, qualifier_end = self._match_qualifier(tokens, start, substitutes)
+            if is_unmatched and heads[-1] == "material" and link is not Link.AND:
+                # Notices also say "material de climatização" for "equipamento de climatização".
+                qualifier, qualifier_end = self._match_qualifier(tokens, start, ["equipment"])
             is_named = term is not None and bool(term.sectors or term.marker)
             if qualifier and (qualifier_end >= end or not is_named):
                 return qualifier, qualifier_end

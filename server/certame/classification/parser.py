@@ -27,4 +27,4 @@ def _parse_tokens(tokens: Sequence[Token], is_single_subject: bool) -> Subjects:
     mentions = read_enumeration(tokens[end:], mentions, finder.frame, is_single_subject)
     sectors = tuple(dict.fromkeys(mention.sector for mention in mentions))
     confidence = Confidence.HINT if finder.has_skipped_words() else Confidence.PHRASE
-    return Subjects(sectors, confidence, tuple(mentions))
+    return Subjects(sectors, confidence, tuple(mentions), finder.is_typical)

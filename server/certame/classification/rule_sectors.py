@@ -6,6 +6,7 @@ from functools import lru_cache
 
 from certame.classification.lexicon import load_lexicon
 from certame.classification.parser import parse_subjects
+from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
 
@@ -16,7 +17,10 @@ SERVICE_REDIRECTS = ("maintain", "rent", "install", "service")
 
 def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> frozenset[str]:
     """Return the ids of the sectors that `keywords` name and of the own trades of `cnae_codes`."""
-    named = {sector for keyword in keywords for sector in find_keyword_sectors(keyword)}
+    subjects = [entry for keyword in keywords for entry in _parse_keyword(keyword)]
+    # An ambiguous keyword, such as "cobertura", means whatever the rule's clear keywords mean.
+    clear_subjects = [entry for entry in subjects if entry.confidence is Confidence.PHRASE]
+    named = {sector for entry in clear_subjects or subjects for sector in entry.sectors}
     # "Ar-condicionado" is also the keyword of those who install, repair or rent it.
     related = named.union(
         *(sector.follow_redirect(name) for sector in named for name in SERVICE_REDIRECTS)
@@ -48,13 +52,15 @@ def has_agreeing_keyword(
     )
 
 
+def find_keyword_sectors(keyword: str) -> list[Sector]:
+    return list(dict.fromkeys(s for subjects in _parse_keyword(keyword) for s in subjects.sectors))
+
+
 @lru_cache(maxsize=50_000)
-def find_keyword_sectors(keyword: str) -> tuple[Sector, ...]:
-    """Return the sectors that `keyword`, in the search syntax, names in any of its alternatives."""
+def _parse_keyword(keyword: str) -> tuple[Subjects, ...]:
+    """Return the subjects of each alternative of `keyword`, which has the search syntax."""
     alternatives = ALTERNATIVE_SEPARATOR_PATTERN.split(EXCLUDED_TERM_PATTERN.sub("", keyword))
-    return tuple(
-        dict.fromkeys(sector for text in alternatives for sector in parse_subjects(text).sectors)
-    )
+    return tuple(map(parse_subjects, alternatives))
 
 
 @lru_cache(maxsize=50_000)

@@ -30,6 +30,7 @@ class SubjectFinder:
         self.unknown_count = 0
         self.guesses: dict[Confidence, list[Mention]] = {}
         self.default_sectors: list[Sector] = []
+        self.is_typical = False
 
     def find_subject(self, tokens: Sequence[Token]) -> tuple[list[Mention], int]:
         """Return the first subject, which can have several sectors, and the index after it."""
@@ -45,6 +46,7 @@ class SubjectFinder:
             elif term.marker:
                 self._read_marker(term.marker)
             elif sectors := self._read_term(term):
+                self.is_typical = term.is_keyword
                 return self._apply_hints([Mention(sector, term.phrase) for sector in sectors]), end
             start = end
         return [], start
@@ -106,7 +108,13 @@ class SubjectFinder:
         if term.site_sectors and frame.accepts_sites and not (term.sectors and frame.is_purchase):
             return self._read_site(term)
         if term.sectors:
-            return self._read_phrase(term)
+            # "Construção de espaço de fisioterapia" builds for a service; it does not hire it.
+            is_built_for = "build" in frame.actions and self.link is Link.OF and not term.action
+            return (
+                []
+                if is_built_for and term.sectors[0].kind == "service"
+                else self._read_phrase(term)
+            )
         if term.hinted_sectors and self.clause in (Clause.MAIN, Clause.PURPOSE):
             self._read_hint(term)
         return []
@@ -151,7 +159,8 @@ class SubjectFinder:
 
     def _read_site(self, term: Term) -> list[Sector]:
         sectors = self.frame.select_suppliers(term.site_sectors)
-        is_address = self.unknown_count > 0 and (self.link is Link.IN or self.frame.is_purchase)
+        is_work = self.frame.is_construction and self.link is not Link.IN
+        is_address = self.unknown_count > 0 and not is_work
         if self._is_at_subject() and not is_address:
             return sectors
         # Any service is performed somewhere, so "realização de ... no hospital" is not a work.
@@ -187,7 +196,7 @@ class SubjectFinder:
         return mentions
 
     def _add_guess(self, confidence: Confidence, term: Term, sectors: list[Sector]) -> None:
-        if self.frame.actions & {"build", "renovate"} and not self.frame.is_purchase:
+        if self.frame.is_construction:
             sectors = [sector for sector in sectors if sector.kind == "works"]
         if sectors and self.clause is not Clause.BUYER and self.unknown_count <= MAX_GUESS_DISTANCE:
             mentions = [Mention(sector, term.phrase) for sector in sectors]

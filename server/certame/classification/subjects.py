@@ -25,3 +25,5 @@ class Subjects(NamedTuple):
     sectors: tuple[Sector, ...]
     confidence: Confidence
     mentions: tuple[Mention, ...] = ()
+    # Whether the first subject is one of its sector's keywords, which name the trade as a whole.
+    is_typical: bool = False
