@@ -6,6 +6,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, any_, func, inspect, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session, undefer
+from sqlalchemy.orm.attributes import flag_modified
 
 from certame.board.notice_changes import follow_listed_notices
 from certame.core.clock import get_now
@@ -38,12 +39,16 @@ def build_any_condition(
     return column == any_(literal(list(values), ARRAY(column.type)))
 
 
+def lock_notice_writes(session: Session) -> None:
+    """Wait for other writers, because two could each insert and list a record of one tender."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtext("notice_writes"))))
+
+
 class NoticeChangeSet:
     """Load notices, change them in memory, add new ones, then call `save` once."""
 
     def __init__(self, session: Session) -> None:
-        # One writer at a time: two could each insert a record of the same tender and list both.
-        session.execute(select(func.pg_advisory_xact_lock(func.hashtext("notice_writes"))))
+        lock_notice_writes(session)
         self.now = get_now()
         self._session = session
         self._new_notices: list[Notice] = []
@@ -91,11 +96,18 @@ class NoticeChangeSet:
     def save(self) -> None:
         if self._new_notices or self._events:
             self._update_groups()
-        notices = self._stored_notices.values()
-        for notice in notices:
-            if _has_changed(notice, *MATCHED_COLUMNS):
-                notice.is_match_pending = True
-        regrouped_ids = [notice.id for notice in notices if _has_changed(notice, "is_listed")]
+        changes = {
+            notice: column_names
+            for notice in self._stored_notices.values()
+            if (column_names := _find_changed_columns(notice))
+        }
+        written_columns = {"is_match_pending"}.union(*changes.values())
+        for notice, column_names in changes.items():
+            notice.is_match_pending |= not column_names.isdisjoint(MATCHED_COLUMNS)
+            # SQLAlchemy sends rows in one batch only if they update the same columns.
+            for name in written_columns - inspect(notice).unloaded:
+                flag_modified(notice, name)
+        regrouped_ids = [notice.id for notice in changes if "is_listed" in changes[notice]]
         self._insert_new_notices()
         self._session.add_all(self._events)
         self._session.flush()
@@ -149,9 +161,11 @@ class NoticeChangeSet:
         copy_rows(self._session, NoticeEvent, events)
 
 
-def _has_changed(notice: Notice, *column_names: str) -> bool:
+def _find_changed_columns(notice: Notice) -> set[str]:
     state = inspect(notice)
-    return state.modified and any(state.attrs[name].history.added for name in column_names)
+    if not state.modified:
+        return set()
+    return {attribute.key for attribute in state.attrs if attribute.history.added}
 
 
 def _is_alertable(event: NoticeEvent, notice: Notice, shown_state: NoticeState) -> bool:

@@ -34,6 +34,9 @@ MIN_ANALYZED_CHANGE_COUNT = 1000
 MAX_REPORTED_LINE_COUNT = 20
 PROGRESS_INTERVAL_SECONDS = 2
 SYNC_WINDOW_DAY_COUNT = 7
+# A mistyped year would otherwise send requests for days. PNCP opened in 2021.
+EARLIEST_SYNC_DATE = date(2021, 1, 1)
+MAX_SYNC_LOOKAHEAD = timedelta(days=730)
 # Each of these rounds includes the HTTP client's own retries.
 MAX_PAGE_ROUND_COUNT = 4
 
@@ -87,6 +90,11 @@ def sync_portal(services: Services, portal: str, start_date: date, end_date: dat
         )
     if start_date > end_date:
         raise typer.BadParameter(f"--from {start_date} is after --to {end_date}.")
+    if start_date < EARLIEST_SYNC_DATE or end_date > get_today() + MAX_SYNC_LOOKAHEAD:
+        raise typer.BadParameter(
+            f"--from {start_date} and --to {end_date} must be between {EARLIEST_SYNC_DATE} and "
+            f"{get_today() + MAX_SYNC_LOOKAHEAD}."
+        )
 
     connector = create_connector(services)
     progress = Progress()

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, aliased
 
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
-from certame.ingestion.change_set import build_any_condition
+from certame.ingestion.change_set import build_any_condition, lock_notice_writes
 from certame.ingestion.models import DetailFetch
 from certame.matching.models import Match
 from certame.notices.models import LIVE_STATUSES, Notice, NoticeStatus
@@ -32,6 +32,7 @@ def enqueue_rechecks(session: Session, portal: str, condition: ColumnElement[boo
 
 def schedule_rechecks(session: Session, portal: str, is_on_portal: ColumnElement[bool]) -> None:
     """Queue the boarded and the matched notices again, because no list reports a deleted one."""
+    lock_notice_writes(session)
     for condition, interval in (
         (
             _build_boarded_condition() & (Notice.status != NoticeStatus.REVOKED),
@@ -54,7 +55,7 @@ def schedule_rechecks(session: Session, portal: str, is_on_portal: ColumnElement
 def claim_fetches(session: Session, portal: str) -> list[tuple[DetailFetch, Notice]]:
     """Lease a batch: boarded notices first, then matched, then other live ones, then the rest."""
     now = get_now()
-    # Each group has a share of the batch, so that hourly rechecks cannot starve new notices.
+    # Boarded notices take half of a batch at most, so their rechecks cannot starve new notices.
     priorities = (
         (_build_boarded_condition(), CLAIM_BATCH_SIZE // 2),
         (_build_matched_condition() & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),

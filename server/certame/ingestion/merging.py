@@ -46,6 +46,11 @@ def find_changes(notice: Notice, record: NoticeRecord) -> dict[str, object]:
     if _is_superseded(record, notice):
         return {}
     values = _get_stated_values(record)
+    # PNCP's timestamp moves with every change, so a copy of the stored version only fills gaps.
+    if notice.source == "pncp" and record.source_updated_at == notice.source_updated_at:
+        return {
+            name: value for name, value in values.items() if value and not getattr(notice, name)
+        }
     # The list of Portal de Compras Públicas truncates the object that its detail has in full.
     if record.source == "pcp" and notice.object.startswith((record.object or "").rstrip(". ")):
         values.pop("object", None)

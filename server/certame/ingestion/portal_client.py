@@ -70,7 +70,7 @@ class PortalClient:
         if status == HTTPStatus.OK:
             try:
                 return json.loads(response.content, parse_float=Decimal, strict=False)
-            except ValueError:
+            except (ValueError, ArithmeticError, RecursionError):
                 raise PortalUnavailableError(f"{summary} with a body that is not JSON") from None
         if status == HTTPStatus.TOO_MANY_REQUESTS:
             self._start_cooldown(response)

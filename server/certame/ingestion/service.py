@@ -23,7 +23,7 @@ def lock_portal_state(session: Session, portal: str) -> PortalState:
 def list_portal_statuses(session: Session, settings: Settings) -> list[PortalReadStatus]:
     """Return the enabled portals or, in a process that enables none, those that have been read."""
     states = {state.portal: state for state in session.scalars(select(PortalState))}
-    portals = settings.enabled_portals or sorted(states)
+    portals = sorted({*settings.enabled_portals} or states.keys())
     return [_build_status(states.get(portal) or PortalState(portal=portal)) for portal in portals]
 
 

@@ -73,7 +73,7 @@ def _read_window_page(session_factory: sessionmaker[Session], connector: Connect
         window = session.scalar(
             select(SyncWindow)
             .where(SyncWindow.portal == connector.name, SyncWindow.due_at <= get_now())
-            .order_by(SyncWindow.due_at)
+            .order_by(SyncWindow.due_at, SyncWindow.kind.desc(), SyncWindow.modality_code)
             .limit(1)
         )
         if window is None:

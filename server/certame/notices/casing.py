@@ -125,7 +125,7 @@ def _spell_word(word: str, is_set_apart: bool) -> str:
     if spelling := _load_spellings().get(key):
         # The agency's own accents tell short words apart, such as maca and maçã.
         has_own_accents = not word.isascii() and (spelling.isascii() or len(word) <= 5)
-        return word.lower() if has_own_accents and spelling.islower() else spelling
+        return word.lower() if has_own_accents and not spelling.istitle() else spelling
     max_length = MAX_ACRONYM_LENGTH if is_set_apart else MAX_SHORT_WORD_LENGTH
     is_acronym = len(word) <= max_length or UNPRONOUNCEABLE_PATTERN.search(key)
     return word if is_acronym and word.isascii() else word.lower()

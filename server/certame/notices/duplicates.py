@@ -10,6 +10,8 @@ from certame.notices.portals import PNCP_NAME
 
 # PNCP is the official record, and has the most fields.
 SOURCE_RANKS = {"pncp": 2, "compras_gov": 1, "pcp": 0}
+# Agencies enter R$ 0.01 or R$ 1.00 for a tender that has no price.
+MAX_PLACEHOLDER_VALUE = 1
 
 
 def build_duplicate_key(notice: Notice) -> int | None:
@@ -35,6 +37,7 @@ def is_same_tender(first: Notice, second: Notice) -> bool:
     has_same_value = (
         first.estimated_value is not None
         and second.estimated_value is not None
+        and first.estimated_value > MAX_PLACEHOLDER_VALUE
         and round(first.estimated_value, 2) == round(second.estimated_value, 2)
     )
     if first.proposal_deadline is None:

@@ -48,6 +48,11 @@ class FieldReader:
             raise InvalidRecordError(f"expected a JSON object, got {reprlib.repr(payload)}")
         self._payload = payload
 
+    def alias_fields(self, names_by_alias: dict[str, str]) -> dict[str, object]:
+        """Return the payload, with each named field also under its alias."""
+        aliases = {alias: self._payload.get(name) for alias, name in names_by_alias.items()}
+        return self._payload | aliases
+
     def read_object(self, name: str) -> "FieldReader":
         value = self._payload.get(name) or {}
         if not isinstance(value, dict):

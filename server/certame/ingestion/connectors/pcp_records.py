@@ -18,6 +18,7 @@ from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import Notice, SmallBusinessBenefit, SourceStatus
 from certame.notices.portals import PCP_DOMAIN, PCP_NAME
 from certame.notices.schemas import Attachment
+from certame.notices.statuses import REVOKING_STATUSES
 from certame.reference.municipalities import Municipality, get_municipality, parse_municipality_code
 
 ValueT = TypeVar("ValueT")
@@ -86,17 +87,16 @@ def parse_notice(payload: object) -> NoticeRecord:
 
 
 def parse_detail(fields: FieldReader, notice: Notice, items: list[ItemRecord]) -> NoticeRecord:
+    """Read what the list lacks. Two sources for the deadline could raise an event at each poll."""
+    status = _match_label(fields, "statusProcesso", STATUSES_BY_PATTERN)
     totals = [item.total_value for item in items if item.total_value]
     return NoticeRecord(
         id=notice.id,
         source="pcp",
         published_at=notice.published_at,
-        source_status=_match_label(fields, "statusProcesso", STATUSES_BY_PATTERN),
+        source_status=status if status in REVOKING_STATUSES else None,
         object=fields.read_text("resumo", MAX_TEXT_LENGTH),
         estimated_value=round_amount(sum(totals, Decimal())) if len(totals) == len(items) else None,
-        proposal_deadline=fields.read_deadline(
-            "dataHoraFinalRecebimentoPropostas", notice.published_at
-        ),
         is_state_company=fields.read_boolean("leiDasEstatais13303"),
     )
 

@@ -1,0 +1,29 @@
+import time
+from urllib.parse import urlsplit
+
+import pytest
+
+from certame.ingestion.connectors.pncp import PncpConnector
+from tests.fake_pncp import FakePncp
+from tests.portal_payloads import NOW
+
+
+@pytest.fixture(autouse=True)
+def clock(time_machine):
+    time_machine.move_to(NOW, tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def simulated_sleep(clock, monkeypatch):
+    monkeypatch.setattr(time, "sleep", clock.shift)
+
+
+@pytest.fixture
+def pncp(respx_mock, settings):
+    return FakePncp(respx_mock, urlsplit(settings.pncp_base_url).hostname)
+
+
+@pytest.fixture
+def pncp_connector(services, pncp):
+    return PncpConnector(services)
