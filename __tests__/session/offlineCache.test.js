@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {openRoute} from '../../src/navigation/openRoute';
 import {getDatabase} from '../../src/offline/database';
+import {createQueryPersister} from '../../src/offline/queryPersister';
 import {
   selectOrganization,
   useSessionStore,
@@ -58,6 +59,21 @@ test('cached data is readable after a cold start with no network', async () => {
 
   expect(await screen.findByText('André Nogueira')).toBeOnTheScreen();
   expect(screen.getByText('Sem conexão. Atualizado agora.')).toBeOnTheScreen();
+});
+
+test('only the first ten pages of a list are stored', async () => {
+  await renderMembers();
+  const persister = createQueryPersister(useSessionStore.getState());
+  const pages = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
+  const state = {data: {pages, pageParams: pages}, dataUpdatedAt: Date.now()};
+
+  await persister.persistClient({
+    clientState: {queries: [{queryHash: 'list', state}]},
+  });
+
+  const {clientState} = await persister.restoreClient();
+  const query = clientState.queries.find(({queryHash}) => queryHash === 'list');
+  expect(query.state.data.pages).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 });
 
 test('the plan is known after a cold start with no network', async () => {

@@ -1,4 +1,5 @@
-import {expect, test} from '../support';
+import {buildPncpRecord, expect, test} from '../support';
+import {getButton, getField} from '../support/locators';
 
 test('more and settings', async ({app, page, server, capture}) => {
   const owner = await server.createAccount();
@@ -31,7 +32,7 @@ test('more and settings', async ({app, page, server, capture}) => {
 test('account', async ({app, page, server, capture}) => {
   await app.open(await server.createAccount());
   await app.navigate('Account');
-  await expect(page.getByText('Privacidade')).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Privacidade'})).toBeVisible();
   await capture('account');
 
   for (const [captureName, name] of [
@@ -43,4 +44,24 @@ test('account', async ({app, page, server, capture}) => {
     await capture(captureName);
     await page.getByRole('button', {name: 'Fechar'}).click();
   }
+});
+
+test('sign-out with unsent work', async ({app, page, server, capture}) => {
+  const record = buildPncpRecord();
+  await server.publishNotices([record]);
+  await app.open(await server.createAccount());
+  await app.navigate('NoticeDetail', {
+    noticeId: record.numeroControlePNCP,
+    tab: 'notes',
+  });
+  await getButton(page, 'Escrever nota').click();
+  await app.goOffline();
+  await getField(page, 'Nota').fill('Confirmar o frete.');
+  await getButton(page, 'Salvar nota').click();
+  await expect(page.getByText('Aguardando envio')).toBeVisible();
+
+  await app.navigate('Account');
+  await getButton(page, 'Sair da conta').click();
+  await expect(page.getByText('Sair sem enviar?')).toBeVisible();
+  await capture('sign-out-unsent');
 });

@@ -1,10 +1,17 @@
-import {useBottomInset} from '../hooks/useBottomInset';
+import {useBottomInset, useIsInsideTabs} from '../hooks/useBottomInset';
+import {useToastStore} from '../stores/toastStore';
 import {createStyles, spacing} from '../styles';
 import Button from './Button';
 
+const TOAST_CLEARANCE = 100;
+
 export default function FloatingButton({style, ...buttonProps}) {
   const styles = useStyles();
-  const bottom = useBottomInset() + spacing.lg;
+  const hasToast = useToastStore(state => state.toast !== null);
+  // The tab bar raises the button to the height at which toasts appear.
+  const isCoveredByToast = useIsInsideTabs() && hasToast;
+  const bottom =
+    useBottomInset() + (isCoveredByToast ? TOAST_CLEARANCE : spacing.lg);
   return <Button style={[styles.button, {bottom}, style]} {...buttonProps} />;
 }
 

@@ -60,7 +60,7 @@ export default function Header({
               </Text>
             )}
           </View>
-          <View style={styles.actions}>{actions}</View>
+          {actions && <View style={styles.actions}>{actions}</View>}
         </View>
       )}
       {children}

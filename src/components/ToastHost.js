@@ -1,4 +1,5 @@
 import {Portal, Snackbar} from 'react-native-paper';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {hideToast, useToastStore} from '../stores/toastStore';
 import {createStyles} from '../styles';
 import Text from './Text';
@@ -10,6 +11,7 @@ const BOTTOM_BAR_CLEARANCE = 72;
 export default function ToastHost() {
   const styles = useStyles();
   const toast = useToastStore(state => state.toast);
+  useAnnouncement(toast?.message);
   if (!toast) {
     return null;
   }

@@ -5,9 +5,13 @@ import {spacing} from '../styles';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
 
+export function useIsInsideTabs() {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** Returns the bottom safe-area inset, or 0 if the tab bar already covers it. */
 export function useBottomInset() {
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInsideTabs = useIsInsideTabs();
   const insets = useSafeAreaInsets();
   return isInsideTabs ? 0 : insets.bottom;
 }

@@ -4,9 +4,21 @@ import {getDatabase, logStorageError} from './database';
 // Increment when a release changes the shape of a persisted response.
 const CACHE_VERSION = 1;
 const MAX_QUERY_COUNT = 500;
+const MAX_PAGE_COUNT = 10;
 const IN_SCOPE = 'user_id = ? AND organization_id = ?';
 
 export const MAX_CACHE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** Bounds the row's size, and the number of requests that refetch the list. */
+function limitPages(data) {
+  if (!data?.pageParams) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
 
 /** Drops the last error, whose request config contains the access token. */
 function serializeQuery({queryKey, queryHash, queryType, meta, state}) {
@@ -17,6 +29,7 @@ function serializeQuery({queryKey, queryHash, queryType, meta, state}) {
     meta,
     state: {
       ...state,
+      data: limitPages(state.data),
       status: 'success',
       fetchStatus: 'idle',
       error: null,

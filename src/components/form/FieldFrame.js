@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing} from '../../styles';
 import Text from '../Text';
 
@@ -10,6 +11,7 @@ export default function FieldFrame({
   children,
   style,
 }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import OptionSheet from '../OptionSheet';
 import SwitchRow from '../SwitchRow';
@@ -27,7 +28,9 @@ export function SelectField({
   options,
   ...inputProps
 }) {
-  const {field, error} = useField({control, name, rules, isRequired});
+  const {t} = useTranslation();
+  const required = isRequired && t('validation.choice');
+  const {field, error} = useField({control, name, rules: {required, ...rules}});
   const sheet = useDisclosure();
   const selectedOption = options.find(option => option.value === field.value);
   return (

@@ -7,8 +7,9 @@ import {formatDay, formatTime, getDaysUntil} from '../../utils/dates';
 const KIND_APPEARANCES = {
   proposal_deadline: {icon: 'calendar-outline', tone: 'primary'},
   challenge_deadline: {icon: 'flag-outline', tone: 'warning'},
-  document_expiry: {icon: 'document-text-outline', tone: 'error'},
+  document_expiry: {icon: 'time-outline', tone: 'warning'},
 };
+const OVERDUE_APPEARANCE = {icon: 'alert-circle-outline', tone: 'error'};
 
 function openEntry(entry) {
   const target = entry.document_id
@@ -33,7 +34,10 @@ function describeEntry({kind, due_date: date, due_at: instant}, t) {
 export default function AgendaEntryCard({entry, hasOrganizationName}) {
   const {t} = useTranslation('agenda');
   const styles = useStyles();
-  const {icon, tone} = KIND_APPEARANCES[entry.kind];
+  const {icon, tone} =
+    getDaysUntil(entry.due_date) < 0
+      ? OVERDUE_APPEARANCE
+      : KIND_APPEARANCES[entry.kind];
 
   return (
     <Card isPadded={false} onPress={() => openEntry(entry)}>

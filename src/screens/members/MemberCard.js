@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, Card, Icon, IconText, ListRow} from '../../components';
+import {Avatar, Card, Icon, IconText, ListRow, Text} from '../../components';
 import {getToneColor} from '../../styles';
 import {formatRelativeTime} from '../../utils/dates';
 import {getInvitationState} from './invitationState';
@@ -20,6 +20,7 @@ function InvitationRow({member, roleName, ...rowProps}) {
       icon="mail-outline"
       tone={tone}
       title={member.email}
+      titleLines={1}
       subtitle={roleName}
       {...rowProps}>
       <IconText
@@ -48,9 +49,12 @@ export default function MemberCard({member, isCurrentUser, onPress}) {
         <ListRow
           leading={<Avatar name={member.name} size={40} />}
           title={isCurrentUser ? t('you', {name: member.name}) : member.name}
-          subtitle={`${roleName}\n${member.email}`}
-          {...rowProps}
-        />
+          subtitle={roleName}
+          {...rowProps}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {member.email}
+          </Text>
+        </ListRow>
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Avatar,
   Badge,
@@ -15,6 +16,7 @@ import {
 import {useUnreadAlertCount} from '../../hooks/useAlerts';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useCurrentUser, useRole} from '../../hooks/useSession';
+import {spacing} from '../../styles';
 import {formatCount} from '../../utils/numbers';
 
 const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
@@ -85,7 +87,10 @@ export default function MoreScreen({navigation}) {
         </ListCard>
         {Object.entries(MENU_SECTIONS).map(([section, entries]) => (
           <Fragment key={section}>
-            <SectionTitle title={t(`sections.${section}`)} />
+            <SectionTitle
+              title={t(`sections.${section}`)}
+              style={styles.sectionTitle}
+            />
             <ListCard>
               {entries
                 .filter(entry => isOwner || !entry.isOwnerOnly)
@@ -97,3 +102,5 @@ export default function MoreScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({sectionTitle: {marginTop: spacing.sm}});
