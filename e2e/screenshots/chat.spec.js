@@ -19,6 +19,7 @@ test('conversation', async ({app, capture, page, server}) => {
   await capture('subject');
   await getButton(page, 'Fechar').click();
 
+  await getButton(page, 'Voltar').click();
   await app.navigate('Chat', {noticeId});
   await getButton(page, 'Qual é o prazo de entrega?').click();
   await getButton(page, 'Minha documentação está em dia?').click();
