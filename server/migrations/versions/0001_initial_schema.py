@@ -122,16 +122,16 @@ def upgrade() -> None:
         ["classification_version"],
         unique=False,
     )
-    op.create_index(
-        "ix_notices_closing",
-        "notices",
-        ["proposal_deadline"],
-        unique=False,
-        postgresql_where=sa.text("status IN ('open', 'challenged')"),
-    )
     op.create_index("ix_notices_deadline", "notices", ["proposal_deadline", "id"], unique=False)
     op.create_index(op.f("ix_notices_duplicate_key"), "notices", ["duplicate_key"], unique=False)
     op.create_index(op.f("ix_notices_group_id"), "notices", ["group_id"], unique=False)
+    op.create_index(
+        "ix_notices_live",
+        "notices",
+        ["proposal_deadline"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'challenged', 'suspended')"),
+    )
     op.create_index(
         "ix_notices_match_pending",
         "notices",
