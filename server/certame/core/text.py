@@ -28,6 +28,8 @@ IRREGULAR_PLURALS = {
     "contabeis": "contabil",
     "estereis": "esteril",
 }
+# Their masculine forms are other things that governments buy: calçado and estrado.
+FEMININE_NOUNS = frozenset({"calcada", "estrada"})
 PLURAL_SUFFIXES = (
     ("oes", "ao"),
     ("aes", "ao"),
@@ -69,7 +71,7 @@ def normalize_word(word: str) -> str:
     key = re.sub(r"(?<=...)il$", "i", key)
     key = re.sub(r"(?<=[aeiou])n$", "m", key)
     # Adjective gender: elétrica and elétrico.
-    if len(key) > 5 and key.endswith(("ica", "iva", "ada")):
+    if len(key) > 5 and key.endswith(("ica", "iva", "ada")) and key not in FEMININE_NOUNS:
         key = key[:-1] + "o"
     return key[:MAX_TOKEN_LENGTH]
 
