@@ -111,6 +111,14 @@ describe('plans', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a change of plan offers no trial', async () => {
+    await renderSubscription({billing: buildBilling()});
+
+    await screen.findByRole('radio', {name: /Consultoria/});
+
+    expect(screen.queryByText(/grátis/)).toBeNull();
+  });
+
   test('an Analyst sees the tier and cannot buy', async () => {
     await renderSubscription({role: 'analyst', tier: 'free'});
 
@@ -119,6 +127,7 @@ describe('plans', () => {
   });
 
   test('the terms open from the server', async () => {
+    Linking.openURL.mockResolvedValue();
     await renderSubscription();
 
     fireEvent.press(await screen.findByRole('link', {name: 'Termos de uso'}));

@@ -1,4 +1,3 @@
-const {once} = require('node:events');
 const {parseArgs} = require('node:util');
 
 const {startExpo, startPython} = require('./commands');
@@ -38,13 +37,14 @@ function printEmail({to, subject, links}) {
 }
 
 /** Never resolves: rejects when a service fails to start or exits. */
-async function runServices({live, reset}) {
+async function runServices({host, live, reset}) {
   const apiPort = await readPortSetting('API_PORT', 8000);
   const metroPort = await readPortSetting('METRO_PORT', 8081);
-  const apiUrl = `http://${LOOPBACK_HOST}:${apiPort}`;
+  const apiUrl = `http://${host}:${apiPort}`;
   const metroUrl = `http://${LOOPBACK_HOST}:${metroPort}`;
   const smtpSink = await startSmtpSink(printEmail);
   const env = {PUBLIC_URL: apiUrl, SMTP_URL: smtpSink.url};
+  const metroHostArg = host === LOOPBACK_HOST ? '--localhost' : '--lan';
   const liveArgs = live ? ['--live'] : [];
   const resetArgs = reset ? ['--reset'] : [];
 
@@ -53,12 +53,19 @@ async function runServices({live, reset}) {
   }
 
   const metro = trackProcess(
-    startExpo(['start', '--localhost', '--port', metroPort], {
-      EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? apiUrl,
+    startExpo(['start', metroHostArg, '--port', metroPort], {
+      EXPO_PUBLIC_API_URL: apiUrl,
     }),
   );
   await waitForSuccess(startServerCommand('prepare', ...resetArgs));
-  const api = startServerCommand('serve', '--port', apiPort, ...liveArgs);
+  const api = startServerCommand(
+    'serve',
+    '--host',
+    host,
+    '--port',
+    apiPort,
+    ...liveArgs,
+  );
   const worker = startServerCommand('run-worker', ...liveArgs);
   await waitForUrl(`${apiUrl}/health`, api);
   await waitForUrl(`${metroUrl}/status`, metro);
@@ -77,11 +84,18 @@ Certame is running. Press Ctrl-C to stop.
 
 runScript(async () => {
   const {values: flags} = parseArgs({
-    options: {live: {type: 'boolean'}, reset: {type: 'boolean'}},
+    options: {
+      host: {type: 'string', default: LOOPBACK_HOST},
+      live: {type: 'boolean'},
+      reset: {type: 'boolean'},
+    },
   });
-  const stopRequests = STOP_SIGNALS.map(signal => once(process, signal));
+  // The listeners stay, because npm forwards Ctrl-C as a second signal.
+  const stopRequest = new Promise(resolve =>
+    STOP_SIGNALS.forEach(signal => process.on(signal, resolve)),
+  );
   try {
-    await Promise.race([runServices(flags), ...stopRequests]);
+    await Promise.race([runServices(flags), stopRequest]);
   } finally {
     await Promise.all(children.map(stopProcess));
   }

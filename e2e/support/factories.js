@@ -29,20 +29,14 @@ export function buildPncpRecord({
   const publishedAt = formatPncpTime({minutes: -5});
   return {
     numeroControlePNCP: `${cnpj}-1-000010/${year}`,
-    anoCompra: year,
-    sequencialCompra: 10,
-    numeroCompra: '10',
     processo: `10/${year}`,
     objetoCompra: 'Aquisição de material de limpeza para as escolas municipais',
     orgaoEntidade: {
       cnpj,
       razaoSocial: 'MUNICIPIO DE BOTUCATU',
-      poderId: 'E',
-      esferaId: 'M',
       ...orgaoEntidade,
     },
     unidadeOrgao: {
-      codigoUnidade: '1',
       nomeUnidade: 'SECRETARIA MUNICIPAL DE EDUCACAO',
       ufSigla: 'SP',
       municipioNome: 'Botucatu',
@@ -50,20 +44,10 @@ export function buildPncpRecord({
       ...unidadeOrgao,
     },
     amparoLegal: {codigo: 1, nome: 'Lei 14.133/2021, Art. 28, I'},
-    modalidadeId: 6,
-    modalidadeNome: 'Pregão - Eletrônico',
-    tipoInstrumentoConvocatorioCodigo: 1,
-    situacaoCompraId: 1,
-    srp: false,
     valorTotalEstimado: 486300,
-    valorTotalHomologado: null,
-    dataInclusao: publishedAt,
     dataPublicacaoPncp: publishedAt,
-    dataAtualizacao: publishedAt,
-    dataAtualizacaoGlobal: publishedAt,
     dataAberturaProposta: publishedAt,
     dataEncerramentoProposta: formatPncpTime({days: 12}),
-    linkSistemaOrigem: null,
     usuarioNome: 'Compras.gov.br',
     ...overrides,
   };
@@ -71,11 +55,5 @@ export function buildPncpRecord({
 
 /** A newer version of `record`, such as `{situacaoCompraId: 2}` for revoked. */
 export function revisePncpRecord(record, changes) {
-  const updatedAt = formatPncpTime();
-  return {
-    ...record,
-    dataAtualizacao: updatedAt,
-    dataAtualizacaoGlobal: updatedAt,
-    ...changes,
-  };
+  return {...record, ...changes};
 }

@@ -17,11 +17,17 @@ export function useBilling() {
   });
 }
 
-export function usePlans() {
+function removeTrials(plans) {
+  return plans.map(plan => ({...plan, trialPeriod: null}));
+}
+
+/** A change of plan has no trial, whatever the store account is eligible for. */
+export function usePlans({isPlanChange}) {
   const {billing} = useServices();
   return useQuery({
     queryKey: PLANS_KEY,
     queryFn: () => billing.getPlans(),
+    select: isPlanChange ? removeTrials : undefined,
     staleTime: 0,
     meta: {persist: true},
   });

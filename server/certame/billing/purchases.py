@@ -30,12 +30,12 @@ def claim_purchase(
     lock_billing(session)
     if _find_buyer_id(session, report) not in (None, user_id):
         raise ConflictError("purchase_of_another_user", "The purchase belongs to another account.")
+    affected_org_ids = _list_affected_org_ids(session, report, user_id)
     subscription = _save_report(session, report, user_id)
-    owned_org_ids = list_owned_org_ids(session, user_id)
     # Restoring in a second organization must not move the plan there.
-    if subscription.org_id not in owned_org_ids:
+    if subscription.org_id not in list_owned_org_ids(session, user_id):
         subscription.org_id = org_id
-    sync_entitlements(session, owned_org_ids)
+    sync_entitlements(session, affected_org_ids)
 
 
 def update_subscription(session: Session, report: StoreSubscription) -> None:
@@ -43,8 +43,9 @@ def update_subscription(session: Session, report: StoreSubscription) -> None:
     lock_billing(session)
     buyer_id = _find_buyer_id(session, report)
     if buyer_id is not None:
+        affected_org_ids = _list_affected_org_ids(session, report, buyer_id)
         _save_report(session, report, buyer_id)
-        sync_entitlements(session, list_owned_org_ids(session, buyer_id))
+        sync_entitlements(session, affected_org_ids)
 
 
 def _find_subscription(session: Session, store: Store, store_id: str | None) -> Subscription | None:
@@ -58,6 +59,15 @@ def _find_buyer_id(session: Session, report: StoreSubscription) -> UUID | None:
         if subscription := _find_subscription(session, report.store, store_id):
             return subscription.buyer_id
     return None
+
+
+def _list_affected_org_ids(
+    session: Session, report: StoreSubscription, buyer_id: UUID
+) -> list[UUID]:
+    # The App Store keeps a subscription's id when its account resubscribes for another user.
+    previous = _find_subscription(session, report.store, report.store_id)
+    user_ids = {buyer_id, previous.buyer_id} if previous else {buyer_id}
+    return [org_id for user_id in user_ids for org_id in list_owned_org_ids(session, user_id)]
 
 
 def _save_report(session: Session, report: StoreSubscription, buyer_id: UUID) -> Subscription:

@@ -105,9 +105,12 @@ def _create_google_play_client(settings: Settings, urls: StoreUrls) -> GooglePla
     key_file = settings.google_play_service_account_file
     if not (key_file and settings.google_play_notification_email):
         return None
+    credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
+        key_file, scopes=[GOOGLE_PLAY_SCOPE]
+    )
     return GooglePlayClient(
         base_url=urls.google_play,
-        credentials=Credentials.from_service_account_file(key_file, scopes=[GOOGLE_PLAY_SCOPE]),
+        credentials=credentials,
         allow_test_purchases=settings.allow_test_purchases,
         jwks_client=jwt.PyJWKClient(urls.google_signing_keys, timeout=TIMEOUT_SECONDS),
         notification_audience=f"{settings.public_url}/billing/notifications/google-play",

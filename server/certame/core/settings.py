@@ -12,6 +12,7 @@ from pydantic import (
     FilePath,
     SecretStr,
     UrlConstraints,
+    ValidationError,
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -90,10 +91,13 @@ class Settings(BaseSettings):
     @model_validator(mode="after")
     def require_complete_store_settings(self) -> Self:
         for prefix in ("app_store_", "google_play_"):
-            values = {name.upper(): value for name, value in self if name.startswith(prefix)}
+            values = {name: value for name, value in self if name.startswith(prefix)}
             missing_names = [name for name, value in values.items() if value is None]
             if 0 < len(missing_names) < len(values):
-                raise ValueError(f"{', '.join(missing_names)} must also be set")
+                raise ValidationError.from_exception_data(
+                    "Settings",
+                    [{"type": "missing", "loc": (name,), "input": None} for name in missing_names],
+                )
         return self
 
     def get_vault_key(self) -> bytes:

@@ -26,7 +26,7 @@ def create_paid_receipt(plan: Plan, buyer_id: UUID) -> str:
 
 @dataclass(frozen=True)
 class FakeStoreClient:
-    """Keeps no state: every read reports a period that has just begun."""
+    """Keeps no state: a store id is the plan's paid receipt, and each read begins a period."""
 
     store: Store
 
@@ -43,15 +43,17 @@ class FakeStoreClient:
             state, duration = PERIODS[period_name]
         except (KeyError, ValueError) as error:
             raise InvalidPurchaseError("The receipt is not from the fake store.") from error
+        (other_plan,) = set(Plan) - {plan}
         return StoreSubscription(
             store=self.store,
-            store_id=store_id,
+            store_id=create_paid_receipt(plan, buyer_id),
             plan=plan,
             state=state,
             expires_at=get_now() + duration,
             will_renew=True,
             fetched_at=get_now(),
             buyer_id=buyer_id,
+            replaced_store_id=create_paid_receipt(other_plan, buyer_id),
         )
 
     def acknowledge_purchase(self, subscription: StoreSubscription) -> None:

@@ -45,7 +45,8 @@ export default function OwnerSubscription({
   const {t} = useTranslation('subscription');
   const {store} = useServices().billing;
   const isOnline = useIsOnline();
-  const plansQuery = usePlans();
+  const isPlanChange = Boolean(subscription);
+  const plansQuery = usePlans({isPlanChange});
   const purchase = usePurchasePlan();
   const restore = useRestorePurchases();
   const [chosenPlanId, setChosenPlanId] = useState(null);
@@ -111,7 +112,7 @@ export default function OwnerSubscription({
       {hasPlanList && selectedPlan && selectedPlanId !== currentPlanId && (
         <PurchaseBar
           plan={selectedPlan}
-          isPlanChange={Boolean(subscription)}
+          isPlanChange={isPlanChange}
           isBusy={purchase.isPending || plansQuery.isFetching}
           disabled={isBusy || !isOnline || plansQuery.isError}
           onPress={purchaseSelectedPlan}

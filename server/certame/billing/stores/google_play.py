@@ -157,8 +157,9 @@ class GooglePlayClient:
 
     def _get_access_token(self) -> str:
         if not self.credentials.valid:
+            transport = partial(Request(), timeout=TIMEOUT_SECONDS)
             try:
-                self.credentials.refresh(partial(Request(), timeout=TIMEOUT_SECONDS))
+                self.credentials.refresh(transport)  # type: ignore[no-untyped-call]
             except GoogleAuthError as error:
                 raise StoreUnavailableError("Google issued no access token.") from error
         return str(self.credentials.token)

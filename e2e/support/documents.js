@@ -1,0 +1,61 @@
+import {buildPncpRecord, formatPncpTime} from './factories';
+import {getButton} from './locators';
+
+const MEGABYTE = 1024 * 1024;
+
+/** Returns the Brasília date `dayCount` days from today, as YYYY-MM-DD. */
+export function formatDateInDays(dayCount) {
+  return formatPncpTime({days: dayCount}).slice(0, 10);
+}
+
+/** A file that the server accepts as a PDF, and that has no page or text. */
+export function buildPdfFile({name = 'certidao.pdf', megabytes = 0.1} = {}) {
+  const buffer = Buffer.alloc(Math.round(megabytes * MEGABYTE), ' ');
+  buffer.write('%PDF-1.7\n');
+  return {name, mimeType: 'application/pdf', buffer};
+}
+
+/** Downloads a readable certificate of the seed's main company. */
+export async function fetchSeedCertificate(server, subtype) {
+  const {api} = await server.signIn('owner@example.com');
+  const {data: page} = await api.get('/documents');
+  const {id} = page.items.find(document => document.subtype === subtype);
+  const {data: buffer} = await api.get(`/documents/${id}/file`, {
+    responseType: 'arraybuffer',
+  });
+  return {name: `certidao-${subtype}.pdf`, mimeType: 'application/pdf', buffer};
+}
+
+export async function createDocument(account, fields) {
+  const parts = {
+    file: new Blob([buildPdfFile().buffer]),
+    type: 'tax_certificate',
+    subtype: 'federal',
+    title: 'Certidão federal',
+    issued_at: formatDateInDays(-170),
+    ...fields,
+  };
+  const form = new FormData();
+  Object.entries(parts).forEach(([name, value]) => form.append(name, value));
+  const {data} = await account.api.post('/documents', form);
+  return data;
+}
+
+export async function createCard(server, account, deadlineOffset) {
+  const record = buildPncpRecord({
+    dataEncerramentoProposta: formatPncpTime(deadlineOffset),
+  });
+  await server.publishNotices([record]);
+  const {data} = await account.api.post('/opportunities', {
+    notice_id: record.numeroControlePNCP,
+  });
+  return {card: data, record};
+}
+
+/** Fills the open document form as a CNDT issued yesterday, without a file. */
+export async function fillDocumentFields({app, page}) {
+  await getButton(page, 'Tipo de documento').click();
+  await page.getByRole('radio', {name: 'CNDT'}).click();
+  await getButton(page, 'Emissão').click();
+  await app.pickDate(formatDateInDays(-1));
+}
