@@ -58,4 +58,6 @@ export async function fillDocumentFields({app, page}) {
   await page.getByRole('radio', {name: 'CNDT'}).click();
   await getButton(page, 'Emissão').click();
   await app.pickDate(formatDateInDays(-1));
+  await getButton(page, 'Validade').click();
+  await app.pickDate(formatDateInDays(179));
 }

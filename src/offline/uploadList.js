@@ -2,8 +2,9 @@ import {useMemo} from 'react';
 import {create} from 'zustand';
 import {uploadDocument} from '../api/documentsApi';
 import {isSameScope, useSessionStore} from '../stores/sessionStore';
-import {isRefusal} from '../utils/refusals';
+import {getErrorCode} from '../utils/errors';
 import {createUuid} from '../utils/ids';
+import {isRefusal} from '../utils/refusals';
 import {getDatabase} from './database';
 
 /**
@@ -101,6 +102,22 @@ export async function releaseFile(files, file) {
   }
 }
 
+async function recordFailure(files, upload, error) {
+  // No screen would list the upload of an organization that the user has left.
+  if (getErrorCode(error) === 'organization_not_found') {
+    await discardUpload(files, upload);
+    return;
+  }
+  const {status, data} = error.response ?? {};
+  const refusal = isRefusal(error)
+    ? JSON.stringify({response: {status, data}})
+    : null;
+  await writeUploads('UPDATE pending_uploads SET error = ? WHERE id = ?', [
+    refusal,
+    upload.id,
+  ]);
+}
+
 /** Sends `upload` once. If this rejects, the upload stays in the list. */
 export async function sendUpload(files, upload) {
   const {id} = upload;
@@ -115,14 +132,7 @@ export async function sendUpload(files, upload) {
     useUploadStore.setState({lastSentUpload: upload});
     await discardUpload(files, upload);
   } catch (error) {
-    const {status, data} = error.response ?? {};
-    const refusal = isRefusal(error)
-      ? JSON.stringify({response: {status, data}})
-      : null;
-    await writeUploads('UPDATE pending_uploads SET error = ? WHERE id = ?', [
-      refusal,
-      id,
-    ]);
+    await recordFailure(files, upload, error);
     throw error;
   } finally {
     setProgress(id, undefined);

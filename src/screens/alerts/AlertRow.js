@@ -21,7 +21,7 @@ function AlertRow({alert}) {
   return (
     <Touchable
       aria-label={labels.filter(Boolean).join('. ')}
-      onPress={() => openAlert(queryClient, alert)}
+      onPress={() => openAlert(queryClient, alert, 'Alerts')}
       style={styles.row}>
       <IconTile
         icon="notifications-outline"
@@ -40,7 +40,7 @@ function AlertRow({alert}) {
         </View>
         <Text
           color={alert.read ? 'textSecondary' : 'text'}
-          numberOfLines={3}
+          numberOfLines={4}
           style={styles.body}>
           {alert.body}
         </Text>

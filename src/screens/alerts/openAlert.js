@@ -17,10 +17,15 @@ function getTargetRoute({kind, target_id, opportunity_id}) {
 }
 
 /** Marks `alert` as read and opens its target, in the alert's organization. */
-export function openAlert(queryClient, alert) {
+export function openAlert(queryClient, alert, originName) {
   // The alert reports a change that a cached copy of its target may lack.
   queryClient.invalidateQueries({refetchType: 'none'});
-  if (!openRoute({organizationId: alert.org_id, ...getTargetRoute(alert)})) {
+  const route = {
+    ...getTargetRoute(alert),
+    organizationId: alert.org_id,
+    originName,
+  };
+  if (!openRoute(route)) {
     showToast({message: i18n.t('errors.organization_not_found')});
   } else if (alert.id && !alert.read) {
     addOpenedAlert(alert.id);

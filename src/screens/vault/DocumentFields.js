@@ -2,20 +2,26 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DateField, SelectField, TextField} from '../../components';
 import {getToday} from '../../utils/dates';
-import {buildKindOptions} from './documentKinds';
+import {buildKindOptions, isCertificate} from './documentKinds';
 
 const MAX_TITLE_LENGTH = 200;
+// These always print an expiry date, and without it no reminder would be sent.
+const DATED_KINDS = ['federal', 'fgts', 'cndt'];
 
 function getExpiryHintKey(kind, expiresAt) {
   if (expiresAt) {
     return expiresAt < getToday() ? 'form.expiredHint' : 'form.reminderHint';
   }
-  return kind === 'bankruptcy' ? 'form.bankruptcyHint' : 'form.expiryHint';
+  if (kind === 'bankruptcy') {
+    return 'form.bankruptcyHint';
+  }
+  return isCertificate(kind) ? 'form.certificateHint' : 'form.expiryHint';
 }
 
 export default function DocumentFields({form: {control, proposeTitle}}) {
   const {t} = useTranslation('vault');
   const [kind, expiresAt] = useWatch({control, name: ['kind', 'expires_at']});
+  const isExpiryRequired = DATED_KINDS.includes(kind);
 
   function validateExpiry(value, {issued_at}) {
     return (
@@ -56,7 +62,10 @@ export default function DocumentFields({form: {control, proposeTitle}}) {
         control={control}
         name="expires_at"
         label={t('fields.expiresAt')}
-        placeholder={t('expiry.none')}
+        isRequired={isExpiryRequired}
+        placeholder={t(
+          isExpiryRequired ? 'form.datePlaceholder' : 'expiry.none',
+        )}
         hint={t(getExpiryHintKey(kind, expiresAt))}
         rules={{validate: validateExpiry}}
       />

@@ -1,5 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -12,7 +10,7 @@ import {
   PremiumBanner,
   Text,
 } from '../../components';
-import {showToast} from '../../stores/toastStore';
+import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {spacing} from '../../styles';
 import {getErrorCode} from '../../utils/errors';
 import ProgressBar from './ProgressBar';
@@ -27,17 +25,11 @@ export default function DocumentFormLayout({
   children,
 }) {
   const {t} = useTranslation('vault');
-  const navigation = useNavigation();
   const {isDirty, errors} = useFormState({control: form.control});
   const {error, isPending, isSuccess, progress} = mutation;
   const isUploading = progress !== undefined;
 
-  useEffect(() => {
-    if (isSuccess) {
-      showToast({message: successMessage});
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation, successMessage]);
+  useLeaveOnSuccess(mutation, successMessage);
 
   const footer = (
     <View style={styles.footer}>

@@ -82,7 +82,7 @@ export default function FileField({control, isLocked, onChange}) {
   return (
     <FieldFrame
       label={t('file.label')}
-      hint={!file && t('file.hint')}
+      hint={!file && !refusal && t('file.hint')}
       error={!refusal && fieldState.error?.message}>
       {file ? (
         <SelectedFile

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {Banner, IconTile, Text, Touchable} from '../../components';
@@ -26,6 +27,8 @@ export default function FileSourceButtons({onSelect, onError}) {
   const styles = useStyles();
   const {files, permissions} = useServices();
   const camera = useDisclosure();
+  // The camera would otherwise cover a screen that a tapped push opens.
+  const isFocused = useIsFocused();
   const {permission, requestPermission} = usePermission({
     name: 'camera',
     getState: permissions.getCameraState,
@@ -54,7 +57,7 @@ export default function FileSourceButtons({onSelect, onError}) {
 
   function selectPhoto(photo) {
     camera.close();
-    onSelect(photo);
+    onSelect({...photo, name: `${t('camera.photo')}.jpg`});
   }
 
   return (
@@ -82,7 +85,7 @@ export default function FileSourceButtons({onSelect, onError}) {
           onAction={() => permissions.openSettings()}
         />
       )}
-      {camera.isOpen && (
+      {camera.isOpen && isFocused && (
         <CameraOverlay
           onConfirm={selectPhoto}
           onError={reportCameraError}

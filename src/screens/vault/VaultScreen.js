@@ -79,8 +79,8 @@ export default function VaultScreen({navigation}) {
     [impact.data, t],
   );
   const openForm = () => navigation.navigate('DocumentForm');
-  const isEmpty = !status && documents.isSuccess && rows.length === 0;
-  const hasAddButton = canEdit && !isEmpty;
+  const hasUploads = uploads.length > 0;
+  const hasAddButton = canEdit && (rows.length > 0 || hasUploads);
   const hasPremiumBanner = canEdit && summary.isFull;
   const usage =
     summary.freeLimit !== null &&
@@ -111,20 +111,22 @@ export default function VaultScreen({navigation}) {
           )
         }
         header={
-          (hasPremiumBanner || uploads.length > 0) && (
+          (hasPremiumBanner || hasUploads) && (
             <>
               {hasPremiumBanner && <PremiumBanner feature="vault" />}
-              {uploads.length > 0 && <PendingUploads uploads={uploads} />}
+              {hasUploads && <PendingUploads uploads={uploads} />}
             </>
           )
         }
         skeleton={<ListSkeleton variant="row" count={6} />}
         empty={
-          <EmptyVault
-            status={status}
-            onClearStatus={() => setStatus(null)}
-            onAdd={openForm}
-          />
+          !hasUploads && (
+            <EmptyVault
+              status={status}
+              onClearStatus={() => setStatus(null)}
+              onAdd={openForm}
+            />
+          )
         }
       />
       {hasAddButton && (

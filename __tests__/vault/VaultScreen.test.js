@@ -1,0 +1,78 @@
+import {screen} from '@testing-library/react-native';
+import VaultScreen from '../../src/screens/vault/VaultScreen';
+import {renderScreen} from '../support';
+import {buildDocument, pressButton, stubVault} from './fixtures';
+
+const DOCUMENTS = [
+  buildDocument({
+    id: 'municipal',
+    subtype: 'municipal',
+    title: 'Certidão municipal',
+    status: 'expired',
+  }),
+  buildDocument(),
+  buildDocument({
+    id: 'fgts',
+    type: 'labor_certificate',
+    subtype: 'fgts',
+    title: 'FGTS',
+    status: 'expiring_soon',
+  }),
+];
+
+test('lists documents by type with their badges', async () => {
+  stubVault(DOCUMENTS);
+  await renderScreen(VaultScreen);
+
+  expect(await screen.findByText('Certidões fiscais')).toBeOnTheScreen();
+  expect(screen.getByText('Certidões trabalhistas')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /municipal/})).toHaveTextContent(
+    /Vencida/,
+  );
+  expect(screen.getByRole('button', {name: /federal/})).toHaveTextContent(
+    /Válida/,
+  );
+  expect(screen.getByRole('button', {name: /FGTS/})).toHaveTextContent(
+    /Vence em breve/,
+  );
+});
+
+test('says how many cards an expired document affects', async () => {
+  stubVault(DOCUMENTS, {affectedCounts: {municipal: 2}});
+  await renderScreen(VaultScreen);
+
+  expect(
+    await screen.findByText('Afeta 2 licitações no quadro'),
+  ).toBeOnTheScreen();
+});
+
+test('a status tile filters the list', async () => {
+  stubVault(DOCUMENTS);
+  await renderScreen(VaultScreen);
+
+  await pressButton('1 vencido');
+
+  expect(await screen.findByText('Certidão municipal')).toBeOnTheScreen();
+  expect(screen.queryByText('Certidão federal')).toBeNull();
+});
+
+test('the free plan shows its usage and, when full, the plans', async () => {
+  stubVault(DOCUMENTS, {freeLimit: 3});
+  const {navigate} = await renderScreen(VaultScreen, {tier: 'free'});
+
+  await pressButton(/planos/);
+
+  expect(
+    screen.getByText('Plano gratuito: 3 de 3 documentos'),
+  ).toBeOnTheScreen();
+  expect(navigate).toHaveBeenCalledWith('Subscription', {feature: 'vault'});
+});
+
+test('a Viewer cannot add a document', async () => {
+  stubVault(DOCUMENTS);
+  await renderScreen(VaultScreen, {role: 'viewer'});
+
+  await screen.findByText('Certidão federal');
+
+  expect(screen.queryByRole('button', {name: /Adicionar/})).toBeNull();
+});

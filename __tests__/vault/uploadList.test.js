@@ -1,0 +1,116 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {addUpload, useUploadStore} from '../../src/offline/uploadList';
+import UploadRunner from '../../src/offline/UploadRunner';
+import VaultScreen from '../../src/screens/vault/VaultScreen';
+import {buildLocalFile, ORGANIZATION, renderScreen, USER} from '../support';
+import {pressButton, stubVault} from './fixtures';
+
+function VaultWithRunner(props) {
+  return (
+    <>
+      <VaultScreen {...props} />
+      <UploadRunner />
+    </>
+  );
+}
+
+/** Stores an upload while offline, closes the app and restores the network. */
+async function prepareStoredUpload() {
+  stubVault([]);
+  const {services} = await renderScreen(VaultWithRunner, {
+    device: {isOnline: false},
+  });
+  const upload = await act(() =>
+    addUpload({file: buildLocalFile(), fields: {title: 'CNDT'}}),
+  );
+  await screen.unmountAsync();
+  useUploadStore.setState(useUploadStore.getInitialState());
+  services.device.setState({isOnline: true});
+  return {services, upload};
+}
+
+test('a stored upload is sent after a restart, to the organization that it was made in', async () => {
+  const {services, upload} = await prepareStoredUpload();
+
+  await renderScreen(VaultWithRunner, {
+    services,
+    organizations: [{...ORGANIZATION, id: 'other'}],
+  });
+
+  await waitFor(() =>
+    expect(services.files.delete).toHaveBeenCalledWith(upload.file),
+  );
+  expect(services.files.upload.mock.calls).toMatchObject([
+    [{headers: {'X-Organization-Id': ORGANIZATION.id}}],
+  ]);
+});
+
+test('a retry repeats the upload id', async () => {
+  const {services, upload} = await prepareStoredUpload();
+  services.files.upload.mockRejectedValueOnce(new Error('Connection reset.'));
+  await renderScreen(VaultWithRunner, {services});
+  await waitFor(() => expect(services.files.upload).toHaveBeenCalled());
+
+  await pressButton('Reenviar');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Envios pendentes')).toBeNull(),
+  );
+  expect(
+    services.files.upload.mock.calls.map(([{fields}]) => fields.upload_id),
+  ).toEqual([upload.id, upload.id]);
+});
+
+test('a refused upload shows its cause and is not sent again on its own', async () => {
+  const {services} = await prepareStoredUpload();
+  services.files.upload.mockResolvedValue({
+    status: 402,
+    body: '{"code": "document_limit_reached"}',
+  });
+  await renderScreen(VaultWithRunner, {services});
+  await screen.findByText(/Exclua um ou assine/);
+  await screen.unmountAsync();
+
+  await renderScreen(VaultWithRunner, {services});
+
+  expect(await screen.findByText(/Exclua um ou assine/)).toBeOnTheScreen();
+  expect(services.files.upload).toHaveBeenCalledTimes(1);
+});
+
+test('discarding an upload deletes its file after a confirmation', async () => {
+  const {services, upload} = await prepareStoredUpload();
+  services.device.setState({isOnline: false});
+  await renderScreen(VaultWithRunner, {services});
+
+  await pressButton('Descartar');
+  await pressButton('Descartar envio');
+
+  await waitFor(() =>
+    expect(services.files.delete).toHaveBeenCalledWith(upload.file),
+  );
+  expect(screen.queryByText('Envios pendentes')).toBeNull();
+});
+
+test("another user of the phone neither sees nor sends the first user's upload", async () => {
+  const {services} = await prepareStoredUpload();
+
+  await renderScreen(VaultWithRunner, {services, user: {...USER, id: 'other'}});
+  await screen.findByText('Seu cofre está vazio');
+
+  expect(screen.queryByText('Envios pendentes')).toBeNull();
+  expect(services.files.upload).not.toHaveBeenCalled();
+});
+
+test('the upload of an organization that the user has left is deleted', async () => {
+  const {services, upload} = await prepareStoredUpload();
+  services.files.upload.mockResolvedValue({
+    status: 404,
+    body: '{"code": "organization_not_found"}',
+  });
+
+  await renderScreen(VaultWithRunner, {services});
+
+  await waitFor(() =>
+    expect(services.files.delete).toHaveBeenCalledWith(upload.file),
+  );
+});

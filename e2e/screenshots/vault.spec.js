@@ -1,0 +1,173 @@
+import {expect, test} from '../support';
+import {
+  buildPdfFile,
+  createCard,
+  createDocument,
+  fetchSeedCertificate,
+  fillDocumentFields,
+  formatDateInDays,
+} from '../support/documents';
+import {getButton} from '../support/locators';
+
+const VAULT_TAB = {screen: 'Vault'};
+
+test('list and detail', async ({app, capture, page, server}) => {
+  await app.open(await server.signIn('owner@example.com'));
+  await app.navigate('Home', VAULT_TAB);
+  await expect(page.getByText(/Afeta/)).toBeVisible();
+  await capture('list');
+  await app.goOffline();
+  await capture('list-offline');
+  await app.goOnline();
+  await getButton(page, '1 a vencer').click();
+  await expect(getButton(page, /FGTS/)).toBeVisible();
+  await capture('list-filtered');
+
+  await getButton(page, /FGTS/).click();
+  await expect(page.getByTestId('pdf-page-1')).toBeVisible();
+  await capture('detail');
+  await getButton(page, 'Excluir documento').click();
+  await capture('detail-delete');
+  await getButton(page, 'Cancelar').click();
+  await getButton(page, 'Ver arquivo').click();
+  await expect(page.getByText('Página 1 de 1')).toBeVisible();
+  await capture('file-pdf');
+  await getButton(page, 'Voltar').click();
+  await getButton(page, 'Editar').click();
+  await capture('form-edit');
+});
+
+test('form', async ({app, capture, page, server}) => {
+  await app.open(await server.signIn('owner@example.com'));
+  await app.navigate('DocumentForm');
+  const pickButton = getButton(page, 'Escolher arquivo');
+  await expect(pickButton).toBeVisible();
+  await capture('form');
+  await getButton(page, 'Salvar no cofre').click();
+  await app.pickFile(pickButton, buildPdfFile({megabytes: 25}));
+  await expect(page.getByText(/limite é de 20 MB/)).toBeVisible();
+  await capture('form-errors');
+  await app.pickFile(pickButton, await fetchSeedCertificate(server, 'cndt'));
+  await expect(page.getByText(/Lemos a certidão/)).toBeVisible();
+  await capture('form-read');
+
+  await app.setDevice({cameraPermission: 'denied'});
+  await getButton(page, 'Remover arquivo').click();
+  await expect(page.getByText(/câmera está bloqueada/)).toBeVisible();
+  await capture('form-camera-denied');
+});
+
+test('uploads', async ({app, capture, page, server}) => {
+  await app.open(await server.createAccount({tier: 'free'}));
+  await app.navigate('Home', VAULT_TAB);
+  await expect(page.getByText('Seu cofre está vazio')).toBeVisible();
+  await capture('list-empty');
+  await getButton(page, 'Adicionar documento').click();
+  await app.pickFile(
+    getButton(page, 'Escolher arquivo'),
+    await fetchSeedCertificate(server, 'federal'),
+  );
+  await expect(page.getByText(/outra empresa/)).toBeVisible();
+  await app.stallRequests('/documents');
+  await getButton(page, 'Salvar no cofre').click();
+  await capture('form-uploading');
+  await getButton(page, 'Voltar').click();
+  await capture('list-uploading');
+
+  await page.route('**/documents', route => route.abort());
+  await page.route('**/documents?*', route => route.continue());
+  await page.route('**/documents/summary', route => route.continue());
+  await app.restart();
+  await app.navigate('Home', VAULT_TAB);
+  await expect(page.getByText(/O envio falhou/)).toBeVisible();
+  await capture('list-upload-failed');
+});
+
+test('camera', async ({app, capture, page, server}) => {
+  await app.open(await server.createAccount());
+  await app.navigate('Home', VAULT_TAB);
+  await getButton(page, 'Adicionar documento').click();
+  await getButton(page, 'Fotografar').click();
+  await capture('camera');
+  await getButton(page, 'Tirar foto').click();
+  await capture('camera-review');
+  await getButton(page, 'Usar foto').click();
+  await fillDocumentFields({app, page});
+  await capture('form-photo');
+  await getButton(page, 'Salvar no cofre').click();
+  await getButton(page, /CNDT/).click();
+  await getButton(page, 'Ver arquivo').click();
+  await getButton(page, 'Ampliar').click();
+  await capture('file-image');
+});
+
+test('checklist and free limit', async ({app, capture, page, server}) => {
+  const owner = await server.createAccount({tier: 'free'});
+  const documents = [
+    {expires_at: formatDateInDays(90)},
+    {
+      subtype: 'state',
+      title: 'Certidão estadual',
+      expires_at: formatDateInDays(3),
+    },
+    {
+      subtype: 'municipal',
+      title:
+        'Certidão conjunta de tributos mobiliários e imobiliários de São José dos Campos',
+      expires_at: formatDateInDays(-5),
+    },
+    {
+      type: 'labor_certificate',
+      subtype: 'cndt',
+      title: 'CNDT',
+      expires_at: formatDateInDays(20),
+    },
+    {type: 'other', subtype: 'bankruptcy', title: 'Certidão de falência'},
+  ];
+  await Promise.all(documents.map(fields => createDocument(owner, fields)));
+  const {card} = await createCard(server, owner, {days: 10});
+  await app.open(owner);
+  await app.navigate('Home', VAULT_TAB);
+  await expect(page.getByText(/5 de 5/)).toBeVisible();
+  await capture('list-full');
+  await getButton(page, 'Adicionar').click();
+  await capture('form-gate');
+
+  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await getButton(page, /Certidão federal/).scrollIntoViewIfNeeded();
+  await capture('checklist');
+  await getButton(page, 'Editar documentos exigidos').click();
+  await capture('checklist-edit');
+});
+
+test('read-only', async ({app, capture, page, server}) => {
+  const viewer = await server.createAccount({role: 'viewer'});
+  const {id} = await createDocument(viewer.owner, {
+    expires_at: formatDateInDays(-5),
+  });
+  await app.open(viewer);
+  await app.navigate('DocumentDetail', {documentId: id});
+  await expect(page.getByText('Venceu há 5 dias')).toBeVisible();
+  await capture('detail-viewer');
+  await getButton(page, 'Ver arquivo').click();
+  await expect(page.getByText(/danificado/)).toBeVisible();
+  await capture('file-damaged');
+
+  await viewer.owner.api.delete(`/documents/${id}`);
+  await app.navigate('DocumentDetail', {documentId: id});
+  await expect(getButton(page, 'Ir para o cofre')).toBeVisible();
+  await capture('detail-deleted');
+});
+
+test('loading and error', async ({app, capture, page, server}) => {
+  await app.stallRequests('/documents');
+  await app.open(await server.signIn('consultancy@example.com'));
+  await app.navigate('Home', VAULT_TAB);
+  await expect(page.getByRole('heading', {name: 'Cofre'})).toBeVisible();
+  await capture('list-loading');
+  await app.failRequests('/documents');
+  await app.restart();
+  await app.navigate('Home', VAULT_TAB);
+  await expect(getButton(page, /Tentar/)).toBeVisible();
+  await capture('list-error');
+});
