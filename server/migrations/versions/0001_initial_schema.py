@@ -114,6 +114,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
     )
     op.create_index(
+        "ix_notices_board",
+        "notices",
+        ["id"],
+        unique=False,
+        postgresql_include=[
+            "status",
+            "proposal_deadline",
+            "challenge_deadline",
+            "estimated_value",
+            "is_price_registration",
+        ],
+    )
+    op.create_index(
         "ix_notices_challenge_deadline", "notices", ["challenge_deadline"], unique=False
     )
     op.create_index(
@@ -836,6 +849,14 @@ def upgrade() -> None:
             "has_small_business_benefit",
         ],
         unique=False,
+    )
+    op.create_index(
+        "ix_matches_pursued",
+        "matches",
+        ["org_id", "notice_id"],
+        unique=False,
+        postgresql_include=["score"],
+        postgresql_where=sa.text("state = 'pursued'"),
     )
     op.create_index(op.f("ix_matches_rule_id"), "matches", ["rule_id"], unique=False)
     op.create_table(
