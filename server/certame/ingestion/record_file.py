@@ -42,6 +42,9 @@ def parse_line(line: bytes) -> NoticeRecord:
         payload = json.loads(line.decode("utf-8-sig"), parse_float=Decimal, strict=False)
     except UnicodeDecodeError:
         raise InvalidRecordError("the text is not UTF-8; save the file as UTF-8") from None
+    except json.JSONDecodeError as error:
+        reason = f"{error.msg} at character {error.pos + 1}"
+        raise InvalidRecordError(f"expected one JSON object a line ({reason})") from None
     except (ValueError, ArithmeticError, RecursionError):
-        raise InvalidRecordError(f"expected one JSON object, got {line.strip()[:40]!r}") from None
+        raise InvalidRecordError("a number is too large, or the nesting is too deep") from None
     return parse_notice(payload)

@@ -7,6 +7,7 @@ from certame.notices.casing import format_name
 
 # São Paulo state prefixes its budget units: "(UO) ESP-".
 BUDGET_PREFIX_PATTERN = re.compile(r"^(\(UO\) ?)?(ESP-)?")
+NAMES_WITH_ARTICLE = ("Rio de Janeiro", "Recife", "Rio Grande")
 GENERIC_NAME_PATTERN = re.compile(
     r"(Prefeitura|Câmara)( Municipal)?( d\w+ Vereadores)?"
     r"|(Fundo|Secretaria|Fundação) Municipal d\w+ (Saúde|Educação|Assistência Social|Administração)"
@@ -21,5 +22,6 @@ def format_agency_name(legal_name: str, municipality: str | None) -> str:
     # The tax registry inverts some names: "JAU CAMARA MUNICIPAL".
     body_name = name.removeprefix(f"{municipality} ")
     if municipality and GENERIC_NAME_PATTERN.fullmatch(body_name):
-        return f"{body_name} de {municipality}"
+        preposition = "do" if municipality in NAMES_WITH_ARTICLE else "de"
+        return f"{body_name} {preposition} {municipality}"
     return name

@@ -7,7 +7,9 @@ import re
 
 from certame.notices.casing import WORD_PATTERN, fold_letters
 
-PURCHASE = r"a?quisic\w+|aq(?:uis)?(?=\.)|contratac\w+|compras?|fornecimento|credenciamento"
+PURCHASE = (
+    r"a?q?uis?ic(?:ao|oes)\w*|aq(?:uis)?(?=\.)|contratac\w+|compras?|fornecimento|credenciamento"
+)
 PURPOSE = r"para(?: fins)?|visando|objetivando|com vistas?|com [ao] (?:finalidade|objetivo)"
 PROCEDURE = (
     r"pregao|concorrencia|dispensa|inexigibilidade|licitacao|certame|chamamento|chamada public[ao]"
@@ -23,6 +25,10 @@ OPENING_WORDS = (
     r"(?:por )?(?:objet(?:iv)?o|finalidade)|constitu\w+|tem|visa|consiste|compreende|objetiva",
     r"trata|refere|destina|referentes?|relativ[ao]s?|destinad[ao]s?|solicit\w+|abertura(?= de pr)",
     r"(?:formaliz|form|realiz|implant)acao(?= d[eo] (?:sistema de )?(?:ata|registro|pregao|licit))",
+    r"\d(?:\.\d)*(?=\.? (?:do objeto|[ao] |constitui|aquisi|contrata|registro|pregao))|\d+(?= - )",
+    r"(?:termo de referencia|instrumento(?: de contrato)?|edital)(?=,? (?:tem|visa|e|a|o) )",
+    r"consignad[ao] em ata|(?:contendo o |tipo )?menor preco(?: (?:unitario|global|por \w+))*",
+    r"despesas?(?= refer)|(?<=ao )pagamento",
     r"estabelecer (?:as )?(?:condicoes|diretrizes|requisitos)",
     r"(?:escolha|selecao|obtencao)(?= d\w+ (?:melhor|proposta|empresa|pessoa))",
     r"melhor(?:es)?|propostas?|mais vantajosas?(?: para a administracao(?: publica)?)?",
@@ -41,10 +47,11 @@ OPENING_WORDS = (
     r"(?:(?:pe(?: \w{3})?|processo|edital)\W+)?"
     r"(?:n\S{0,2} ?)?\d[\d.]*/(?:20)?2\d(?:-\d+)?(?= ?[–-]? [a-z])",
     r"(?:engenharia|construcao civil)(?: civil| eletrica)?(?: (?:e|ou|e/ou) arquitetura)?"
-    rf"(?=,? (?:{PURPOSE}|especializada|com|sob|devidamente)\b)",
+    rf"(?=,? (?:{PURPOSE}|especializada|com|sob|devidamente|na prestacao)\b)",
     r"prestacao(?! de contas)|prestar",
     r"(?:execucao|executar|realizacao|realizar)"
-    r"(?=(?: \w+){0,2}? (?:servico|obra|reforma|construcao|pavimentacao|manutencao))",
+    r"(?=(?: \w+){0,2}? (?:servico|obra|reforma|construcao|pavimentacao|manutencao)"
+    r"|,? (?:sob|por|pelo|em regime|com)\b)",
     r"(?:obras?|servicos?(?= (?:comu[mn]s? )?de engenharia))(?: comu[mn]s?)?(?: de engenharia)?"
     rf"(?= (?:de|{PURPOSE}) (?:a )?(?:\w+cao|reforma|recapeamento)\b)",
 )
@@ -70,7 +77,7 @@ CLOSINGS = (
     r"a fim de|com (?:vistas|[ao] (?:finalidade|objetivo|intuito))|visando|objetivando",
     r"(?:para|destinad[ao]s?|que) (?:aos? |[ao]s? )?(?:atend\w+|suprir) (?:d?[aeo]s? )?"
     r"(?:diversas )?(?:necessidade|demanda|solicitac|secretaria)",
-    r"(?:para|destinad[ao]s? a) atender\b|em atendimento\b|de interesse d",
+    r"(?:para|destinad[ao]s? a) atender\b|em atendimento\b|atendendo\b|de interesse d",
     r"com recursos|por menor preco|do tipo menor",
 )
 CLOSING_PATTERN = re.compile(rf"[ ,(](?:{'|'.join(CLOSINGS)})|\. (?<=[a-z]{{4}}[aeolmrs)]\. )")

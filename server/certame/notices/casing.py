@@ -31,6 +31,11 @@ PLACE_NAME_PATTERN = re.compile(
     rf"((?:(?!(?:{'|'.join(sorted(STOP_WORDS))}|à|nest[ea]|dest[ea])\b)[^\W\d]+\b ?){{1,3}})",
     re.IGNORECASE,
 )
+INSTITUTION_PATTERN = re.compile(
+    r"\b(?:(?:secretaria(?: municipal)?|fundo municipal)(?: de \w+(?: social)?)|"
+    r"(?:secretaria|prefeitura|câmara|hospital|escola) (?:municipal|estadual))\b",
+    re.IGNORECASE,
+)
 FIXED_PHRASES = (
     "Rio de Janeiro",
     "Minas Gerais",
@@ -97,6 +102,7 @@ def _lower_passage(run: re.Match[str], municipality: str | None) -> str:
         lambda match: match[0].removesuffix(match[1]) + _capitalize_words(match[1]),
         ABBREVIATION_PATTERN.sub(lambda match: match[0].lower(), _lower_words(passage)),
     )
+    passage = INSTITUTION_PATTERN.sub(lambda match: _capitalize_words(match[0]), passage)
     return _restore_names(passage, municipality)
 
 

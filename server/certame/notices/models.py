@@ -66,9 +66,9 @@ class Notice(Base):
         Index("ix_notices_match_pending", "id", postgresql_where=text("is_match_pending")),
         Index("ix_notices_pcp_id", "pcp_id", postgresql_where=text("pcp_id IS NOT NULL")),
         Index(
-            "ix_notices_closing",
+            "ix_notices_live",
             "proposal_deadline",
-            postgresql_where=text("status IN ('open', 'challenged')"),
+            postgresql_where=text("status IN ('open', 'challenged', 'suspended')"),
         ),
     )
 

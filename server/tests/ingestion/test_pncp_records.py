@@ -36,6 +36,11 @@ def test_modality_label_follows_the_code():
     assert (record.modality_code, record.modality) == (6, "Pregão eletrônico")
 
 
+@pytest.mark.parametrize("code", [8, "8", 8.0])
+def test_code_is_read_from_a_number_or_a_string(code):
+    assert parse_fields(modalidadeId=code).modality_code == 8
+
+
 def test_control_number_accepts_an_alphanumeric_cnpj():
     record = parse_fields(numeroControlePNCP="12ABC34501DE35-1-000007/2027")
 

@@ -152,7 +152,8 @@ class FieldReader:
             return ""
         if isinstance(value, dict | list):
             raise self.create_error(name, "a single value")
-        return str(value).strip()
+        # Data-frame exports write the integer 8 as 8.0.
+        return value.strip() if isinstance(value, str) else str(value).removesuffix(".0")
 
 
 def round_amount(amount: Decimal) -> Decimal | None:
