@@ -18,6 +18,8 @@ MAX_OBJECT_LENGTH = 700
 MAX_ITEM_LENGTH = 100
 MAX_SAMPLED_ITEM_COUNT = 40
 MIN_ITEM_SHARE = 0.2
+# A single item that disagrees with a specific object is often misclassified.
+MIN_ADDED_SECTOR_ITEM_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -53,11 +55,15 @@ def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Su
     if not item_descriptions or kind == "works" or (is_certain and kind == "service"):
         # The items of a service or of a work are its inputs, which the contractor buys.
         return subjects
-    item_sectors = _find_main_item_sectors(item_descriptions)
+    item_counts = _count_main_item_sectors(item_descriptions)
     if is_certain:
-        goods = tuple(sector for sector in item_sectors if sector.kind == "goods")
+        goods = tuple(
+            sector
+            for sector, count in item_counts.items()
+            if sector.kind == "goods" and count >= MIN_ADDED_SECTOR_ITEM_COUNT
+        )
         return subjects._replace(sectors=tuple(dict.fromkeys(subjects.sectors + goods)))
-    return Subjects(item_sectors, Confidence.PHRASE) if item_sectors else subjects
+    return Subjects(tuple(item_counts), Confidence.PHRASE) if item_counts else subjects
 
 
 def classify_item(description: str) -> Subjects:
@@ -70,12 +76,12 @@ def _classify_item_name(name: str) -> Subjects:
     return parse_subjects(name, is_single_subject=True)
 
 
-def _find_main_item_sectors(item_descriptions: Sequence[str]) -> tuple[Sector, ...]:
+def _count_main_item_sectors(item_descriptions: Sequence[str]) -> dict[Sector, int]:
     step = max(math.ceil(len(item_descriptions) / MAX_SAMPLED_ITEM_COUNT), 1)
     items = [classify_item(description) for description in item_descriptions[::step]]
     recognized = [item for item in items if item.confidence is Confidence.PHRASE]
     if len(recognized) < MIN_ITEM_SHARE * len(items):
-        return ()
+        return {}
     counts = Counter(sector for item in recognized for sector in item.sectors)
     min_count = min(MIN_ITEM_SHARE * len(recognized), max(counts.values(), default=0))
-    return tuple(sector for sector, count in counts.most_common() if count >= min_count)
+    return {sector: count for sector, count in counts.most_common() if count >= min_count}

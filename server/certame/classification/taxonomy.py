@@ -35,6 +35,13 @@ class Sector:
     complements: Mapping[str, str]
     has_components: bool
 
+    # Threads that load the taxonomy at the same time each get their own instances.
+    def __eq__(self, other: object) -> bool:
+        return isinstance(other, Sector) and other.id == self.id
+
+    def __hash__(self) -> int:
+        return hash(self.id)
+
     def follow_redirect(self, *names: str) -> list["Sector"]:
         """Return the targets of the first redirect of `names` that this sector has."""
         for name in names:
