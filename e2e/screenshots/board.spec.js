@@ -85,6 +85,10 @@ test('offline and refused', async ({app, capture, page, server}) => {
   await dragToChip(page, getCard(page, 'Monitorando'), 'Análise');
   await getChip(page, 'Análise').click();
   await capture('offline');
+  await getCard(page, 'Análise', 'Papel higiênico').click();
+  await page.getByText('Adicionada ao quadro').scrollIntoViewIfNeeded();
+  await capture('detail-offline');
+  await getButton(page, 'Voltar').click();
 
   await owner.api.post(`${card.path}/moves`, {to_stage: 'lost'});
   await app.goOnline();

@@ -26,6 +26,7 @@ from certame.core.database import (
     UserKey,
     UuidKey,
 )
+from certame.matching.models import Match
 from certame.notices.models import Notice
 
 
@@ -127,3 +128,24 @@ class MoveConflict(Base):
         ForeignKey("stage_logs.id", ondelete="CASCADE"), index=True
     )
     is_acknowledged: Mapped[bool] = mapped_column(default=False)
+
+
+# Totals and figures read these columns for every card of a board, from the index alone.
+Index(
+    "ix_notices_board",
+    Notice.id,
+    postgresql_include=[
+        "status",
+        "proposal_deadline",
+        "challenge_deadline",
+        "estimated_value",
+        "is_price_registration",
+    ],
+)
+Index(
+    "ix_matches_pursued",
+    Match.org_id,
+    Match.notice_id,
+    postgresql_include=["score"],
+    postgresql_where=text("state = 'pursued'"),
+)

@@ -10,14 +10,17 @@ from certame.board.stages import change_stage
 from certame.core.clock import get_now
 from certame.notices.models import Notice, NoticeStatus
 
+# Building an alias costs more than running these statements, so each is built once.
+GIVEN_RECORD = aliased(Notice)
+GROUP_RECORD = aliased(Notice)
+
 
 def select_group_notice_ids(notice_ids: Collection[str]) -> Select[str]:
     """Select the id of every record in the duplicate groups of `notice_ids`."""
-    given, record = aliased(Notice), aliased(Notice)
     return (
-        select(record.id)
-        .join(given, given.group_id == record.group_id)
-        .where(given.id.in_(notice_ids))
+        select(GROUP_RECORD.id)
+        .join(GIVEN_RECORD, GIVEN_RECORD.group_id == GROUP_RECORD.group_id)
+        .where(GIVEN_RECORD.id.in_(notice_ids))
     )
 
 
@@ -84,7 +87,6 @@ def drop_opportunity(session: Session, opportunity: Opportunity) -> None:
 
 
 def _build_revoked_condition() -> ColumnElement[bool]:
-    record = aliased(Notice)
     return ~exists().where(
-        record.group_id == Notice.group_id, record.status != NoticeStatus.REVOKED
+        GROUP_RECORD.group_id == Notice.group_id, GROUP_RECORD.status != NoticeStatus.REVOKED
     )

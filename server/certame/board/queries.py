@@ -4,10 +4,11 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, select, true
+from sqlalchemy import ColumnElement, case, func, select, true
 from sqlalchemy.orm import Bundle, Session
 
 from certame.accounts.models import User
@@ -111,7 +112,7 @@ def fetch_card_page(
 ) -> Page[OpportunityResponse]:
     """Return the cards that meet `condition`, by nearest deadline or by latest stage change."""
     statement = select(Opportunity.id).where(Opportunity.org_id == org_id, condition)
-    sort_key: SQLColumnExpression[datetime | None] = Opportunity.stage_changed_at
+    sort_key: ColumnElement[Any] = Opportunity.stage_changed_at.expression
     if is_by_deadline:
         statement = statement.join(Opportunity.notice)
         sort_key = DEADLINE_SORT_KEY
@@ -144,16 +145,19 @@ def _load_cards(
     ).all()
     stage_logs = _load_stage_logs(session, opportunity_ids)
     documents = load_candidate_documents(session, org_id)
-    today = get_today()
+
+    # Most cards of a page share their requirements, and many share a deadline.
+    @cache
+    def count_pending_documents(requirements: tuple[str, ...], deadline: datetime | None) -> int:
+        return count_pending_requirements(requirements, documents, deadline, get_today())
+
     return [
         OpportunityResponse(
             **row._asdict(),
             stage_log=stage_logs[row.id][-MAX_STAGE_LOG_LENGTH:],
-            pending_document_count=count_pending_requirements(
-                row.required_doc_types if row.stage in OPEN_STAGES else [],
-                documents,
+            pending_document_count=count_pending_documents(
+                tuple(row.required_doc_types) if row.stage in OPEN_STAGES else (),
                 row.notice.proposal_deadline,
-                today,
             ),
         )
         for row in sorted(rows, key=lambda row: opportunity_ids.index(row.id))

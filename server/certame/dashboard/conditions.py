@@ -1,6 +1,6 @@
 """Which cards each figure counts. A figure and its list of cards use the same condition."""
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, exists, literal
 
 from certame.board.models import (
     FINAL_STAGES,
@@ -9,10 +9,10 @@ from certame.board.models import (
     Opportunity,
     Stage,
 )
-from certame.board.queries import MATCH_SCORE
 from certame.core.clock import get_now
 from certame.dashboard.periods import PeriodBounds
 from certame.dashboard.schemas import DashboardFigure
+from certame.matching.models import Match, MatchState
 from certame.notices.models import OPEN_STATUSES, Notice
 
 
@@ -29,6 +29,17 @@ def build_countdown_condition() -> ColumnElement[bool]:
     )
 
 
+def build_scored_match_condition() -> ColumnElement[bool]:
+    """Join a card to its match, unless the notice was boarded without a rule matching it."""
+    return and_(
+        Match.org_id == Opportunity.org_id,
+        Match.notice_id == Opportunity.notice_id,
+        # A prepared statement uses the partial index only if the state is a literal.
+        Match.state == literal(MatchState.PURSUED, Match.state.type, literal_execute=True),
+        Match.score > 0,
+    )
+
+
 def build_figure_condition(figure: DashboardFigure | Stage) -> ColumnElement[bool]:
     match figure:
         case DashboardFigure.WIN_RATE:
@@ -37,9 +48,9 @@ def build_figure_condition(figure: DashboardFigure | Stage) -> ColumnElement[boo
             is_price_registration = Opportunity.notice.has(is_price_registration=True)
             return (Opportunity.stage == Stage.AWARDED) & is_price_registration
         case DashboardFigure.AVERAGE_SCORE:
-            return MATCH_SCORE.is_not(None)
+            return exists().where(build_scored_match_condition())
         case DashboardFigure.DEADLINES:
-            has_countdown = Opportunity.notice.has(build_countdown_condition())
-            return Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION) & has_countdown
+            # The statement joins the notices, because it sorts by their deadline.
+            return Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION) & build_countdown_condition()
         case stage:
             return Opportunity.stage == stage

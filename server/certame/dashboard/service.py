@@ -1,11 +1,11 @@
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from sqlalchemy import Date, case, cast, func, select
+from sqlalchemy import Date, and_, case, cast, func, select
 from sqlalchemy.orm import Session
 
 from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity, Stage
-from certame.board.queries import MATCH_SCORE, fetch_card_page
+from certame.board.queries import fetch_card_page
 from certame.board.schemas import OpportunityResponse
 from certame.core.clock import BRASILIA_TIMEZONE, get_now
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Page
@@ -13,6 +13,7 @@ from certame.dashboard.conditions import (
     build_countdown_condition,
     build_figure_condition,
     build_period_condition,
+    build_scored_match_condition,
 )
 from certame.dashboard.periods import DashboardPeriod, PeriodBounds, get_period_bounds
 from certame.dashboard.schemas import (
@@ -22,6 +23,7 @@ from certame.dashboard.schemas import (
     StageCount,
     UpcomingDeadline,
 )
+from certame.matching.models import Match
 from certame.notices.models import Notice
 
 UPCOMING_DEADLINE_COUNT = 5
@@ -30,15 +32,13 @@ UPCOMING_DEADLINE_COUNT = 5
 def build_dashboard(session: Session, org_id: UUID, period: DashboardPeriod) -> DashboardResponse:
     bounds = get_period_bounds(period)
     in_period = (Opportunity.org_id == org_id) & build_period_condition(bounds)
-    counts = dict.fromkeys(Stage, 0) | dict(
-        session.execute(
-            select(Opportunity.stage, func.count()).where(in_period).group_by(Opportunity.stage)
-        ).all()
-    )
+    counts, previous_awarded_value = _summarize_stages(session, org_id, bounds)
     awarded_count, lost_count = counts[Stage.AWARDED], counts[Stage.LOST]
     decided_count = awarded_count + lost_count
     average_score = session.scalar(
-        select(func.avg(MATCH_SCORE)).select_from(Opportunity).where(in_period)
+        select(func.avg(Match.score))
+        .join(Opportunity, build_scored_match_condition())
+        .where(in_period)
     )
     daily_values, price_registration_value = _sum_awarded_values(session, org_id, bounds)
     return DashboardResponse(
@@ -51,7 +51,7 @@ def build_dashboard(session: Session, org_id: UUID, period: DashboardPeriod) -> 
         if decided_count
         else None,
         awarded_value=sum((entry.value for entry in daily_values), Decimal(0)),
-        previous_awarded_value=_sum_previous_awarded_value(session, org_id, bounds),
+        previous_awarded_value=previous_awarded_value,
         price_registration_value=price_registration_value,
         daily_awarded_values=daily_values,
         average_score=None if average_score is None else _round_half_up(average_score),
@@ -99,24 +99,46 @@ def _sum_awarded_values(
         .group_by(day)
         .order_by(day)
     ).all()
-    price_registration_value = sum((row.registered or 0 for row in rows), Decimal(0))
+    price_registration_value = sum((Decimal(row.registered or 0) for row in rows), Decimal(0))
     return [DailyAwardedValue.model_validate(row) for row in rows], price_registration_value
 
 
-def _sum_previous_awarded_value(session: Session, org_id: UUID, bounds: PeriodBounds) -> Decimal:
-    value = session.scalar(
-        select(func.sum(Opportunity.awarded_value)).where(
-            Opportunity.org_id == org_id,
-            Opportunity.stage == Stage.AWARDED,
-            Opportunity.stage_changed_at >= bounds.previous_starts_at,
-            Opportunity.stage_changed_at < bounds.starts_at,
-        )
+def _summarize_stages(
+    session: Session, org_id: UUID, bounds: PeriodBounds
+) -> tuple[dict[Stage, int], Decimal]:
+    """Return the period's card count for each stage, and the value won in the previous period."""
+    is_previous_win = and_(
+        Opportunity.stage == Stage.AWARDED,
+        Opportunity.stage_changed_at >= bounds.previous_starts_at,
+        Opportunity.stage_changed_at < bounds.starts_at,
     )
-    return value or Decimal(0)
+    rows = session.execute(
+        select(
+            Opportunity.stage,
+            func.count().filter(build_period_condition(bounds)).label("card_count"),
+            func.sum(Opportunity.awarded_value).filter(is_previous_win).label("previous_value"),
+        )
+        .where(Opportunity.org_id == org_id)
+        .group_by(Opportunity.stage)
+    ).all()
+    counts = dict.fromkeys(Stage, 0) | {row.stage: row.card_count for row in rows}
+    return counts, Decimal(sum(row.previous_value or 0 for row in rows))
 
 
 def _fetch_upcoming_deadlines(session: Session, org_id: UUID) -> list[UpcomingDeadline]:
     challenge_deadline = case((Notice.challenge_deadline > get_now(), Notice.challenge_deadline))
+    nearest_card_ids = (
+        select(Opportunity.id)
+        .join(Opportunity.notice)
+        .where(
+            Opportunity.org_id == org_id,
+            Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
+            build_countdown_condition(),
+        )
+        .order_by(func.least(challenge_deadline, Notice.proposal_deadline), Opportunity.id)
+        .limit(UPCOMING_DEADLINE_COUNT)
+        .correlate(None)
+    )
     rows = session.execute(
         select(
             Opportunity.id,
@@ -127,13 +149,7 @@ def _fetch_upcoming_deadlines(session: Session, org_id: UUID) -> list[UpcomingDe
             Notice.is_challenge_deadline_estimated,
         )
         .join(Opportunity.notice)
-        .where(
-            Opportunity.org_id == org_id,
-            Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
-            build_countdown_condition(),
-        )
-        .order_by(func.least(challenge_deadline, Notice.proposal_deadline), Opportunity.id)
-        .limit(UPCOMING_DEADLINE_COUNT)
+        .where(Opportunity.id.in_(nearest_card_ids))
     )
     deadlines = [
         UpcomingDeadline(
