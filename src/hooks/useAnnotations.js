@@ -15,6 +15,7 @@ import {
   hasAnnotation,
   prependThread,
 } from '../utils/annotationThreads';
+import {useNotice} from './useNotices';
 import {usePagedQuery} from './usePagedQuery';
 import {useCurrentUser} from './useSession';
 
@@ -71,16 +72,17 @@ export function useAnnotationThreads(noticeId) {
 }
 
 /** `mutate(request)` succeeds once the annotation is stored in the offline queue. */
-export function useCreateAnnotation(notice) {
+export function useCreateAnnotation(noticeId) {
+  const {data: notice} = useNotice(noticeId);
   return useMutation({
     mutationFn: request =>
       enqueueMutation({
         kind: 'annotation',
         payload: {
           request,
-          noticeId: notice.id,
-          noticeTitle: notice.title,
-          attachmentTitle: notice.attachments.find(
+          noticeId,
+          noticeTitle: notice?.title,
+          attachmentTitle: notice?.attachments.find(
             ({id}) => id === request.attachment_id,
           )?.title,
         },

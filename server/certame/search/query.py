@@ -19,6 +19,8 @@ from certame.notices.search_vector import (
 )
 
 MAX_QUERY_LENGTH = 200
+# Later terms of an alternative are ignored. GIN's setup time grows with the square of the count.
+MAX_TERM_COUNT = 30
 OR_OPERATORS = frozenset({"ou", "or"})
 # Phone keyboards replace quotes and hyphens with typographic ones.
 PUNCTUATION_TABLE = str.maketrans("“”„«»‐‑–—−", '"""""-----')
@@ -59,7 +61,9 @@ def parse_query(text: str) -> SearchQuery:
             alternatives[-1].append(tokens)
         else:
             alternatives[-1].extend((token,) for token in tokens)
-    return SearchQuery(tuple(tuple(terms) for terms in alternatives if terms), tuple(exclusions))
+    return SearchQuery(
+        tuple(tuple(terms[:MAX_TERM_COUNT]) for terms in alternatives if terms), tuple(exclusions)
+    )
 
 
 def build_tsquery(query: SearchQuery, *, includes_agency: bool) -> str | None:

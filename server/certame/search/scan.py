@@ -94,7 +94,7 @@ def _iterate_windows(
         days = range(get_day_number(start), get_day_number(start) + step * day_count, step)
         in_window = build_facet_condition(column.key, days)
         # OFFSET 0 keeps the planner from walking the B-tree and testing each document instead.
-        yield _select_candidates(scan, bounds).where(in_window).offset(0).subquery()
+        yield _select_candidates(scan, bounds, in_window).offset(0).subquery()
         if scan.is_descending:
             bounds = [*scan.date_conditions, column < build_day_start(days[-1])]
         else:
@@ -102,10 +102,14 @@ def _iterate_windows(
     yield _select_candidates(scan, bounds).offset(0).subquery()
 
 
-def _select_candidates(scan: NoticeScan, bounds: list[Condition]) -> Select[str, Any, bool]:
+def _select_candidates(
+    scan: NoticeScan, bounds: list[Condition], *window_conditions: Condition
+) -> Select[str, Any, bool]:
     is_match = and_(*scan.criteria.row_conditions, *bounds)
     return select(Notice.id, scan.date_column.label("instant"), is_match.label("is_match")).where(
-        *scan.criteria.index_conditions
+        # GIN tests the conditions in order, and the window excludes most rows.
+        *window_conditions,
+        *scan.criteria.index_conditions,
     )
 
 

@@ -59,6 +59,12 @@ def test_keyword_without_searchable_word_has_no_tsquery(keyword):
     assert build_keyword_tsquery(keyword) is None
 
 
+def test_terms_after_the_thirtieth_are_ignored():
+    [terms] = parse_query(" ".join(map(str, range(1, 41)))).alternatives
+
+    assert terms[-1] == ("30",)
+
+
 @seed(1)
 @property_settings
 @given(query_text=query_texts)

@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -18,8 +17,8 @@ import {
   useCreateAnnotation,
   useUpdateAnnotation,
 } from '../../hooks/useAnnotations';
+import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useNotice} from '../../hooks/useNotices';
-import {showToast} from '../../stores/toastStore';
 import PageReferenceFields from './PageReferenceFields';
 
 const MAX_BODY_LENGTH = 4000;
@@ -39,11 +38,11 @@ function buildRequest({body, attachmentId, entryName, page}, parent) {
  * With `annotation`, edits it. Otherwise writes a new one, which replies to
  * `parent` or cites the page in `reference` when those are given.
  */
-export default function AnnotationFormScreen({navigation, route}) {
+export default function AnnotationFormScreen({route}) {
   const {noticeId, annotation, parent, reference} = route.params;
   const {t} = useTranslation('notice');
   const {data: notice} = useNotice(noticeId);
-  const creation = useCreateAnnotation(notice);
+  const creation = useCreateAnnotation(noticeId);
   const update = useUpdateAnnotation();
   const mutation = annotation ? update : creation;
   const {control, handleSubmit, formState} = useForm({
@@ -58,12 +57,7 @@ export default function AnnotationFormScreen({navigation, route}) {
     !annotation && !reference && notice?.attachments.length > 0;
   const newTitle = t(parent ? 'form.replyTitle' : 'form.newTitle');
 
-  useEffect(() => {
-    if (mutation.isSuccess) {
-      showToast({message: t('form.saved')});
-      navigation.goBack();
-    }
-  }, [mutation.isSuccess, navigation, t]);
+  useLeaveOnSuccess(mutation, t('form.saved'));
 
   const saveAnnotation = handleSubmit(values =>
     mutation.mutate(

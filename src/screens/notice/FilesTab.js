@@ -41,7 +41,7 @@ export default function FilesTab({notice, onRefresh}) {
             icon={getFileIcon(attachment.title)}
             title={attachment.title}
             subtitle={joinParts(
-              attachment.type,
+              attachment.type !== attachment.title && attachment.type,
               attachment.published_at && formatDate(attachment.published_at),
               !attachment.is_downloadable && t('files.opensInBrowser'),
             )}

@@ -67,7 +67,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
     flexGrow: 1,
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.md,
     borderTopWidth: 1,
     borderLeftWidth: 1,
     borderColor: colors.divider,

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Card, DeadlineBadge, Text} from '../../components';
-import {spacing} from '../../styles';
+import {createStyles} from '../../styles';
 import {formatWholeMoney} from '../../utils/money';
 import HighlightedText from './HighlightedText';
 import {joinParts} from './noticeText';
@@ -9,6 +9,7 @@ import {joinParts} from './noticeText';
 /** A notice in a list. A search result also has highlights and a snippet. */
 export default function NoticeCard({notice, header, onPress}) {
   const {t} = useTranslation('notice');
+  const styles = useStyles();
   const {snippet} = notice;
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -16,19 +17,21 @@ export default function NoticeCard({notice, header, onPress}) {
       <Text variant="cardTitle" numberOfLines={4}>
         <HighlightedText text={notice.title} ranges={notice.title_highlights} />
       </Text>
-      {snippet && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {snippet.item_number !== null &&
-            `${t('items.number', {number: snippet.item_number})}: `}
-          <HighlightedText text={snippet.text} ranges={snippet.highlights} />
-        </Text>
-      )}
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
         <HighlightedText
           text={joinParts(notice.agency, notice.uf, notice.modality)}
           ranges={notice.agency_highlights}
         />
       </Text>
+      {snippet && (
+        <View style={styles.snippet}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {snippet.item_number !== null &&
+              `${t('items.number', {number: snippet.item_number})}: `}
+            <HighlightedText text={snippet.text} ranges={snippet.highlights} />
+          </Text>
+        </View>
+      )}
       <View style={styles.footer}>
         <Text variant="bodyStrong">
           {notice.estimated_value
@@ -44,8 +47,14 @@ export default function NoticeCard({notice, header, onPress}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors, spacing}) => ({
   card: {gap: spacing.xs, paddingVertical: spacing.md},
+  snippet: {
+    marginVertical: 2,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.accent,
+  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -53,4 +62,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-});
+}));

@@ -1,0 +1,81 @@
+import {expect, test} from '../support';
+import {getButton, getField} from '../support/locators';
+
+async function openSearch(app, account) {
+  await app.open(account);
+  await app.navigate('Home', {screen: 'Search'});
+}
+
+async function submitSearch(page, text, expectedText) {
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByText(expectedText).last()).toBeVisible();
+}
+
+test('results', async ({app, page, server, capture}) => {
+  await openSearch(app, await server.createAccount());
+  await expect(page.getByText(/^\d+ licitações/)).toBeVisible();
+  await capture('start');
+  await submitSearch(page, 'papel toalha', /^Item \d+:/);
+  await capture('results');
+  await submitSearch(page, 'xilofone', 'Nada encontrado');
+  await capture('empty-filtered');
+  await getButton(page, 'Buscar sem filtros').click();
+  await expect(page.getByText('busca a expressão exata')).toBeVisible();
+  await capture('empty');
+  await submitSearch(page, 'papel '.repeat(40), 'Busca longa demais');
+  await capture('too-long');
+  await submitSearch(page, '', 'Buscas recentes');
+  await capture('recent');
+});
+
+test('sheets', async ({app, page, server, capture}) => {
+  await openSearch(app, await server.createAccount());
+  await getButton(page, 'Estado').click();
+  await page.getByRole('checkbox', {name: 'São Paulo (SP)'}).click();
+  await capture('filter-state');
+  await getButton(page, 'Aplicar').click();
+  await getButton(page, 'Modalidade').click();
+  await page.getByRole('checkbox', {name: 'Dispensa'}).click();
+  await capture('filter-modality');
+  await getButton(page, 'Aplicar').click();
+  await getButton(page, 'Prazo').click();
+  await getButton(page, '15 dias').click();
+  await capture('filter-deadline');
+  await getButton(page, 'Aplicar').click();
+  await getButton(page, 'Valor').click();
+  await getField(page, 'Valor mínimo').fill('80000');
+  await getField(page, 'Valor máximo').fill('500');
+  await getButton(page, 'Aplicar').click();
+  await capture('filter-value');
+  await getButton(page, 'Fechar').click();
+  await getButton(page, 'Filtros').click();
+  await capture('filter-all');
+  await getButton(page, 'Fechar').click();
+  await page.getByText('Mais recentes').click();
+  await capture('order');
+});
+
+test('saving', async ({app, page, server, capture}) => {
+  await openSearch(app, await server.signIn('free@example.com'));
+  await getButton(page, 'Registro de preços').click();
+  await submitSearch(page, 'papel toalha', /^Item \d+:/);
+  await getButton(page, 'Monitorar esta busca').click();
+  await capture('save');
+  await getButton(page, 'Criar regra').click();
+  await expect(getButton(page, 'Editar a regra atual')).toBeVisible();
+  await capture('save-gate');
+});
+
+test('failures', async ({app, page, server, capture}) => {
+  await app.stallRequests('/notices');
+  await openSearch(app, await server.signIn('viewer@example.com'));
+  await expect(page.getByText('Mais recentes')).toBeVisible();
+  await capture('loading');
+  await app.failRequests('/notices');
+  await submitSearch(page, 'pneu', 'Não foi possível carregar');
+  await capture('error');
+  await app.goOffline();
+  await submitSearch(page, 'luva', 'Tentar novamente');
+  await capture('offline');
+});

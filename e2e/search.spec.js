@@ -1,0 +1,89 @@
+import {buildPncpRecord, expect, formatPncpTime, test} from './support';
+import {getButton, getField} from './support/locators';
+
+async function openSearch(app, account) {
+  await app.open(account);
+  await app.navigate('Home', {screen: 'Search'});
+}
+
+async function submitSearch(page, text) {
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('searchbox').press('Enter');
+}
+
+test('acceptance 4: a search filtered by SP is saved as a rule with that state', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount({tier: 'free'});
+  await openSearch(app, owner);
+
+  await getButton(page, 'Estado').click();
+  await page.getByRole('checkbox', {name: 'São Paulo (SP)'}).click();
+  await getButton(page, 'Aplicar').click();
+  await getButton(page, 'Monitorar esta busca').click();
+  await getButton(page, 'Criar regra').click();
+
+  await expect(page.getByText('Estamos monitorando esta busca.')).toBeVisible();
+  const {data: rules} = await owner.api.get('/rules');
+  expect(rules.items).toMatchObject([
+    {ufs: ['SP'], keywords: [], is_region_required: true},
+  ]);
+  const {data: matches} = await owner.api.get('/matches');
+  expect(new Set(matches.items.map(match => match.notice.uf))).toEqual(
+    new Set(['SP']),
+  );
+});
+
+test('a word that only an item has finds its notice and names the item', async ({
+  app,
+  page,
+  server,
+}) => {
+  await server.publishNotices([
+    buildPncpRecord({
+      objetoCompra: 'Aquisição de utensílios de laboratório',
+      itens: [{descricao: 'Pipeta'}, {descricao: 'BÉQUERES de vidro'}],
+    }),
+  ]);
+  await openSearch(app, await server.createAccount());
+
+  await submitSearch(page, 'bequer');
+  await page.getByText(/Item 2: BÉQUERES de vidro/i).click();
+
+  await expect(
+    page.getByRole('heading', {name: 'Utensílios de laboratório'}),
+  ).toBeVisible();
+});
+
+test('results follow the value filter and the deadline order', async ({
+  app,
+  page,
+  server,
+}) => {
+  const buildRecord = (name, value, days) =>
+    buildPncpRecord({
+      objetoCompra: `Telescópio ${name}`,
+      valorTotalEstimado: value,
+      dataEncerramentoProposta: formatPncpTime({days}),
+    });
+  await server.publishNotices([
+    buildRecord('solar', 9000, 20),
+    buildRecord('escolar', 900, 5),
+    buildRecord('refletor', 5000, 8),
+  ]);
+  await openSearch(app, await server.createAccount());
+
+  await submitSearch(page, 'telescópios');
+  await getButton(page, 'Valor').click();
+  await getField(page, 'Valor mínimo').fill('1.000');
+  await getButton(page, 'Aplicar').click();
+  await page.getByText('2 licitações').click();
+  await page.getByRole('radio', {name: 'Prazo mais próximo'}).click();
+
+  await expect(page.getByRole('button', {name: /^Telescópio/})).toContainText([
+    'refletor',
+    'solar',
+  ]);
+});
