@@ -52,8 +52,8 @@ def select_listed_notice(group: Iterable[Notice], updated_ids: Collection[str]) 
         group,
         key=lambda notice: (
             notice.status in LIVE_STATUSES,
-            notice.status is not NoticeStatus.REVOKED,
-            SOURCE_RANKS[notice.source],
+            # Among revoked records the last one is listed, so that its event raises the alert.
+            -1 if notice.status is NoticeStatus.REVOKED else SOURCE_RANKS[notice.source],
             notice.id in updated_ids,
             notice.is_listed,
             notice.estimated_value is not None,

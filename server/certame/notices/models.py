@@ -58,8 +58,9 @@ class Notice(Base):
         Index("ix_notices_challenge_deadline", "challenge_deadline"),
         Index(
             "ix_notices_search",
-            "search_vector",
+            # GIN tests its columns in order, and the facets rule out most rows.
             "search_facets",
+            "search_vector",
             postgresql_using="gin",
             postgresql_with={"gin_pending_list_limit": 1024},
         ),

@@ -154,6 +154,16 @@ def test_pncp_record_is_listed_instead_of_its_pcp_record(session):
     assert visibility == {"pncp": True, "pcp": False}
 
 
+def test_revocation_alerts_when_the_pcp_record_is_the_last_to_report_it(session):
+    store_pcp_notice(session)
+    store_payloads(session, LINKED_PNCP_NOTICE | {"situacaoCompraId": 2})
+    revoked_notice = build_pcp_notice(statusProcessoPublico={"descricao": "Revogado"})
+
+    store_payloads(session, revoked_notice, parse_record=parse_notice)
+
+    assert [event.is_processed for event in list_change_events(session)] == [False]
+
+
 @pytest.mark.parametrize("has_pcp_record", [True, False])
 def test_challenge_documents_create_one_event_on_the_pncp_notice(
     session, owner, fetch_details, respx_mock, clock, has_pcp_record
