@@ -163,7 +163,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_notices_search",
         "notices",
-        ["search_vector", "search_facets"],
+        ["search_facets", "search_vector"],
         unique=False,
         postgresql_using="gin",
         postgresql_with={"gin_pending_list_limit": 1024},
