@@ -9,8 +9,11 @@ from certame.classification.taxonomy import expand_phrases, load_grammar
 from certame.core.text import STOP_WORDS, fold_accents, normalize_word
 
 LEXEME_PATTERN = re.compile(r"[a-z0-9]+|,(?!\d)|[;+(:/–]|(?<=\s)-|[-.](?=\s)")
-# A portal's name in brackets, and the optional plural of "empresa(s)".
-NOISE_PATTERN = re.compile(r"^\s*\[[^\]]{0,60}\]|\((?:s|es|is|as?|oes)\)")
+NOISE_PATTERN = re.compile(
+    r"^\s*\[[^\]]{0,60}\]"  # A portal's name in brackets.
+    r"|\((?:s|es|is|as?|oes)\)"  # The optional plural of "empresa(s)".
+    r"|\bsem [^,.;]{0,50}exclusiva(?: de mao.de.obras?)?"  # "Sem dedicação exclusiva".
+)
 
 
 class Link(Enum):
@@ -45,10 +48,8 @@ def tokenize_text(text: str) -> list[Token]:
     tokens: list[Token] = []
     link = Link.NONE
     is_after_filler = False
-    folded_text = NOISE_PATTERN.sub("", fold_accents(text.replace("´", ""))).replace(
-        "bem como", ","
-    )
-    for lexeme in LEXEME_PATTERN.findall(folded_text):
+    folded_text = fold_accents(text.replace("´", "")).replace("bem como", ",")
+    for lexeme in LEXEME_PATTERN.findall(NOISE_PATTERN.sub("", folded_text)):
         if next_link := LINK_BY_LEXEME.get(lexeme):
             link = _merge_links(link, next_link, is_after_filler)
             is_after_filler = False

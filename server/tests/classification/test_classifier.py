@@ -119,6 +119,11 @@ def test_vague_object_has_no_codes():
     assert classify_notice("Aquisição de material de consumo") == Classification([], [], [])
 
 
+def test_negated_exclusive_labor_is_not_outsourcing():
+    assert get_sectors("Serviços com dedicação exclusiva de mão de obra") == ["outsourced_staff"]
+    assert get_sectors("Serviços sem dedicação exclusiva de mão de obra") == []
+
+
 def test_items_decide_when_the_object_is_vague():
     items = ["Seringa 5 ml", "Gaze estéril", "Cateter 22G", "Sonda uretral", "Atadura", "Caderno"]
 
