@@ -190,3 +190,26 @@ test('a viewer opens cards but cannot move them', async () => {
   });
   expect(screen.queryByRole('button', {name: 'Mover para…'})).toBeNull();
 });
+
+test('a long column loads 100 cards for offline use and mounts only the visible ones', async () => {
+  stubBoard([buildCard()]);
+  apiMock.onGet('/opportunities').reply(({params: {stage, cursor}}) => {
+    const offset = Number(cursor);
+    const cards = Array.from({length: 20}, (_, index) =>
+      buildCard({id: `card-${offset + index}`}),
+    );
+    return [
+      200,
+      stage === 'monitoring'
+        ? buildPage(cards, String(offset + 20))
+        : buildPage([]),
+    ];
+  });
+  const getCursors = () =>
+    apiMock.history.get.map(({params}) => params?.cursor).filter(Boolean);
+
+  await renderScreen(SyncedBoard);
+
+  await waitFor(() => expect(getCursors()).toEqual(['20', '40', '60', '80']));
+  expect(screen.getAllByText(TITLE).length).toBeLessThan(20);
+});

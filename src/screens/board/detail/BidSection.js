@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  Avatar,
   Icon,
   ListCard,
   OptionSheet,
@@ -33,7 +32,7 @@ function getFieldNames(stage) {
   ];
 }
 
-function ValueRow({label, value, emptyText, actionText, leading, onPress}) {
+function ValueRow({label, value, emptyText, actionText, onPress}) {
   const Container = onPress ? Touchable : View;
   const emptyColor = onPress ? 'primary' : 'textSecondary';
   return (
@@ -41,7 +40,6 @@ function ValueRow({label, value, emptyText, actionText, leading, onPress}) {
       <Text color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      {leading}
       <Text
         variant={value || onPress ? 'bodyStrong' : 'body'}
         color={value ? 'text' : emptyColor}
@@ -77,11 +75,6 @@ export default function BidSection({card}) {
           value={card.assignee_name}
           emptyText={t('assignee.none')}
           actionText={t('fields.choose')}
-          leading={
-            Boolean(card.assignee_name) && (
-              <Avatar name={card.assignee_name} size={24} />
-            )
-          }
           onPress={canEdit ? assigneeSheet.open : undefined}
         />
         {getFieldNames(card.stage).map(name => (
