@@ -35,6 +35,9 @@ test('list and detail', async ({app, capture, page, server}) => {
   await getButton(page, 'Voltar').click();
   await getButton(page, 'Editar').click();
   await capture('form-edit');
+  await getButton(page, 'Voltar').click();
+  await getButton(page, 'Renovar').click();
+  await capture('form-renew');
 });
 
 test('form', async ({app, capture, page, server}) => {
@@ -134,7 +137,7 @@ test('checklist and free limit', async ({app, capture, page, server}) => {
   await capture('form-gate');
 
   await app.navigate('OpportunityDetail', {opportunityId: card.id});
-  await getButton(page, /Certidão federal/).scrollIntoViewIfNeeded();
+  await getButton(page, /FGTS/).scrollIntoViewIfNeeded();
   await capture('checklist');
   await getButton(page, 'Editar documentos exigidos').click();
   await capture('checklist-edit');

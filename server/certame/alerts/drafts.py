@@ -13,6 +13,7 @@ from certame.alerts.models import AlertKind
 class AlertText(NamedTuple):
     # The alert's title is the headline followed by the organization's name.
     headline: str
+    # The first line names the notice or the document, and the others give details.
     body: str
 
 
@@ -39,7 +40,7 @@ class AlertDraft:
 def build_new_match_draft(
     *, org_id: UUID, notice_id: str, group_id: str, notice_title: str, agency: str, score: int
 ) -> AlertDraft:
-    body = f"{notice_title} — {agency}"
+    body = f"{notice_title}\n{agency}"
     return AlertDraft(
         org_id=org_id,
         kind=AlertKind.NEW_MATCH,
@@ -62,7 +63,7 @@ def build_share_draft(
     notice_title: str,
     message: str,
 ) -> AlertDraft:
-    body = f"“{message}” — {notice_title}" if message else notice_title
+    body = f"{notice_title}\n“{message}”" if message else notice_title
     return AlertDraft(
         org_id=org_id,
         kind=AlertKind.SHARE,

@@ -10,48 +10,48 @@ from certame.notices.models import Notice, NoticeStatus
 # Alerts stay in the inbox, so they state dates and never say "tomorrow".
 TEMPLATES = {
     Language.PORTUGUESE: {
-        "proposal_72_hours": ("Prazo em até 72 h", "Propostas até {date}.\n{subject}"),
-        "proposal_24_hours": ("Prazo em até 24 h", "Propostas até {date}.\n{subject}"),
-        "challenge_deadline": ("Prazo de impugnação", "Impugnação até {date}.\n{subject}"),
+        "proposal_72_hours": ("Prazo em até 72 h", "Propostas até {date}"),
+        "proposal_24_hours": ("Prazo em até 24 h", "Propostas até {date}"),
+        "challenge_deadline": ("Prazo de impugnação", "Até {date}"),
         "estimated_challenge_deadline": (
             "Prazo de impugnação",
-            "Impugnação até {date} (estimativa; confira no edital).\n{subject}",
+            "Até {date} (estimativa; confira no edital)",
         ),
-        "deadline_set": ("Prazo definido", "Propostas até {date}.\n{subject}"),
-        "deadline_postponed": ("Prazo adiado", "Propostas agora até {date}.\n{subject}"),
-        "deadline_advanced": ("Prazo antecipado", "Propostas agora até {date}.\n{subject}"),
-        "resumed": ("Licitação retomada", "{subject}"),
-        "challenged": ("Edital impugnado", "{subject}"),
-        "suspended": ("Licitação suspensa", "{subject}"),
-        "closed": ("Propostas encerradas", "{subject}"),
-        "awarded": ("Resultado publicado", "{subject}"),
-        "revoked": ("Licitação revogada", "{subject}"),
-        "annulled": ("Licitação anulada", "{subject}"),
-        "withdrawn": ("Licitação retirada do portal", "{subject}"),
-        "expiry_warning": ("Documento a vencer", "{subject} vence em {date}."),
-        "expiry_day": ("Último dia de validade", "{subject} vence em {date}. Renove no cofre."),
+        "deadline_set": ("Prazo definido", "Propostas até {date}"),
+        "deadline_postponed": ("Prazo adiado", "Propostas agora até {date}"),
+        "deadline_advanced": ("Prazo antecipado", "Propostas agora até {date}"),
+        "resumed": ("Licitação retomada", ""),
+        "challenged": ("Edital impugnado", ""),
+        "suspended": ("Licitação suspensa", ""),
+        "closed": ("Propostas encerradas", ""),
+        "awarded": ("Resultado publicado", ""),
+        "revoked": ("Licitação revogada", ""),
+        "annulled": ("Licitação anulada", ""),
+        "withdrawn": ("Licitação retirada do portal", ""),
+        "expiry_warning": ("Documento a vencer", "Vence em {date}"),
+        "expiry_day": ("Último dia de validade", "Vence em {date}. Renove no cofre."),
     },
     Language.ENGLISH: {
-        "proposal_72_hours": ("Deadline within 72 h", "Proposals until {date}.\n{subject}"),
-        "proposal_24_hours": ("Deadline within 24 h", "Proposals until {date}.\n{subject}"),
-        "challenge_deadline": ("Challenge deadline", "Challenges until {date}.\n{subject}"),
+        "proposal_72_hours": ("Deadline within 72 h", "Proposals until {date}"),
+        "proposal_24_hours": ("Deadline within 24 h", "Proposals until {date}"),
+        "challenge_deadline": ("Challenge deadline", "Until {date}"),
         "estimated_challenge_deadline": (
             "Challenge deadline",
-            "Challenges until {date} (an estimate; check the notice).\n{subject}",
+            "Until {date} (an estimate; check the notice)",
         ),
-        "deadline_set": ("Deadline set", "Proposals until {date}.\n{subject}"),
-        "deadline_postponed": ("Deadline postponed", "Proposals now until {date}.\n{subject}"),
-        "deadline_advanced": ("Deadline moved earlier", "Proposals now until {date}.\n{subject}"),
-        "resumed": ("Tender resumed", "{subject}"),
-        "challenged": ("Notice challenged", "{subject}"),
-        "suspended": ("Tender suspended", "{subject}"),
-        "closed": ("Proposals closed", "{subject}"),
-        "awarded": ("Result published", "{subject}"),
-        "revoked": ("Tender revoked", "{subject}"),
-        "annulled": ("Tender annulled", "{subject}"),
-        "withdrawn": ("Tender withdrawn from the portal", "{subject}"),
-        "expiry_warning": ("Document expires soon", "{subject} expires on {date}."),
-        "expiry_day": ("Last valid day", "{subject} expires on {date}. Renew it in the vault."),
+        "deadline_set": ("Deadline set", "Proposals until {date}"),
+        "deadline_postponed": ("Deadline postponed", "Proposals now until {date}"),
+        "deadline_advanced": ("Deadline moved earlier", "Proposals now until {date}"),
+        "resumed": ("Tender resumed", ""),
+        "challenged": ("Notice challenged", ""),
+        "suspended": ("Tender suspended", ""),
+        "closed": ("Proposals closed", ""),
+        "awarded": ("Result published", ""),
+        "revoked": ("Tender revoked", ""),
+        "annulled": ("Tender annulled", ""),
+        "withdrawn": ("Tender withdrawn from the portal", ""),
+        "expiry_warning": ("Document expires soon", "Expires on {date}"),
+        "expiry_day": ("Last valid day", "Expires on {date}. Renew it in the vault."),
     },
 }
 MONTH_ABBREVIATIONS = {
@@ -62,17 +62,19 @@ MONTH_ABBREVIATIONS = {
 STATUS_REASONS = ("resumed", "annulled", "withdrawn")
 
 
-def build_texts(template_name: str, subject: str, due: date | None = None) -> AlertTexts:
+def build_texts(
+    template_name: str, subject: str, due: date | None = None, agency: str = ""
+) -> AlertTexts:
     texts = {}
     for language, templates in TEMPLATES.items():
-        headline, body = templates[template_name]
-        formatted_date = _format_date(due, language) if due else ""
-        texts[language] = AlertText(headline, body.format(subject=subject, date=formatted_date))
+        headline, date_template = templates[template_name]
+        date_line = date_template.format(date=_format_date(due, language)) if due else ""
+        texts[language] = AlertText(headline, "\n".join(filter(None, [subject, date_line, agency])))
     return texts
 
 
 def build_notice_texts(template_name: str, notice: Notice, due: date | None = None) -> AlertTexts:
-    return build_texts(template_name, f"{notice.title} — {notice.agency}", due)
+    return build_texts(template_name, notice.title, due, notice.agency)
 
 
 def build_challenge_deadline_texts(notice: Notice, deadline: datetime) -> AlertTexts:

@@ -41,7 +41,7 @@ def test_push_carries_the_text_and_the_target_once(services, session, owner):
             token="device-token",
             platform="android",
             title="Nova licitação: 85 pontos · Alvorada Higiene Ltda",
-            body="Materiais de limpeza — Município de Botucatu",
+            body="Materiais de limpeza\nMunicípio de Botucatu",
             data={
                 "alert_id": str(session.scalar(select(Alert.id))),
                 "org_id": str(owner.org_id),

@@ -28,7 +28,7 @@ def test_alert_names_the_document_and_its_date(session, document, run_reminders)
     run_reminders("2027-01-30T08:00")
 
     assert session.execute(select(Alert.kind, Alert.target_id, Alert.body)).all() == [
-        ("doc_expiry", str(document.id), "Certidão federal vence em 1 mar.")
+        ("doc_expiry", str(document.id), "Certidão federal\nVence em 1 mar")
     ]
 
 

@@ -2,8 +2,8 @@ import {useQueryClient} from '@tanstack/react-query';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconTile, Text, Touchable} from '../../components';
-import {createStyles} from '../../styles';
+import {Badge, IconTile, Text, Touchable} from '../../components';
+import {createStyles, getToneColor} from '../../styles';
 import {formatTime} from '../../utils/dates';
 import {ALERT_KINDS} from './alertKinds';
 import {openAlert} from './openAlert';
@@ -16,6 +16,10 @@ function AlertRow({alert}) {
   const styles = useStyles();
   const queryClient = useQueryClient();
   const [headline, ...organizationName] = alert.title.split(TITLE_SEPARATOR);
+  const [subject, ...details] = alert.body.split('\n');
+  // A newer server can send a kind that this version lacks.
+  const kind = ALERT_KINDS[alert.kind] ?? ALERT_KINDS.status_change;
+  const tone = alert.read ? 'neutral' : kind.tone;
   const time = formatTime(alert.created_at);
   const labels = [!alert.read && t('unread'), alert.title, alert.body, time];
   return (
@@ -23,30 +27,35 @@ function AlertRow({alert}) {
       aria-label={labels.filter(Boolean).join('. ')}
       onPress={() => openAlert(queryClient, alert, 'Alerts')}
       style={styles.row}>
-      <IconTile
-        icon="notifications-outline"
-        {...ALERT_KINDS[alert.kind]}
-        {...(alert.read && {tone: 'neutral'})}
-      />
+      <IconTile icon={kind.icon} tone={tone} />
       <View style={styles.texts}>
         <View style={styles.headlineRow}>
           <Text
-            variant={alert.read ? 'body' : 'bodyStrong'}
+            variant="captionStrong"
+            color={getToneColor(tone)}
             numberOfLines={2}
             style={styles.headline}>
             {headline}
           </Text>
+          <Text variant="caption" color="textSecondary">
+            {time}
+          </Text>
           {!alert.read && <View style={styles.unreadDot} />}
         </View>
-        <Text
-          color={alert.read ? 'textSecondary' : 'text'}
-          numberOfLines={4}
-          style={styles.body}>
-          {alert.body}
+        <Text variant={alert.read ? 'body' : 'bodyStrong'} numberOfLines={2}>
+          {subject}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {[time, ...organizationName].join(TITLE_SEPARATOR)}
-        </Text>
+        {details.length > 0 && (
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            {details.join('\n')}
+          </Text>
+        )}
+        <Badge
+          tone="neutral"
+          isUppercase={false}
+          label={organizationName.join(TITLE_SEPARATOR)}
+          style={styles.organization}
+        />
       </View>
     </Touchable>
   );
@@ -64,7 +73,7 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
   texts: {flex: 1, gap: 2},
   headlineRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   headline: {flex: 1},
-  body: {fontSize: 13, lineHeight: 18},
+  organization: {marginTop: spacing.xs, overflow: 'hidden'},
   unreadDot: {
     width: 8,
     height: 8,

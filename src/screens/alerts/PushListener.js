@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useInvalidateAlerts, useOpenedAlertSync} from '../../hooks/useAlerts';
 import {useDeviceRegistration} from '../../hooks/useDeviceRegistration';
+import {MATCHES_KEY} from '../../hooks/useMatches';
 import i18n from '../../locales';
 import {useServices} from '../../services/ServicesContext';
 import {showToast} from '../../stores/toastStore';
@@ -21,6 +22,9 @@ export default function PushListener() {
         const openTarget = () =>
           openAlert(queryClient, {...data, id: data.alert_id});
         invalidateAlerts();
+        if (data.kind === 'new_match') {
+          queryClient.invalidateQueries({queryKey: MATCHES_KEY});
+        }
         if (isOpened) {
           openTarget();
         } else {
