@@ -123,7 +123,7 @@ test('an expired token is refreshed and the move is sent', async () => {
 });
 
 test('the queue survives a forced sign-out for the same user', async () => {
-  apiMock.onPost('/auth/refresh').reply(401, UNAUTHENTICATED);
+  apiMock.onPost('/auth/refresh').reply(401, {code: 'invalid_refresh_token'});
   apiMock.onPost(MOVES_PATH).replyOnce(401, UNAUTHENTICATED);
   apiMock.onPost(MOVES_PATH).reply(200, APPLIED);
   const {services} = await renderQueue();
