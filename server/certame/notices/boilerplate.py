@@ -38,6 +38,7 @@ OPENING_WORDS = (
     rf"(?:{PURCHASE})(?!(?:,| e| com) (?!{PURCHASE})(?:\w+(?:cao|gem)|transporte|entrega)\b)",
     rf"adquirir|contratar|fornecer|{PURPOSE}|sob demanda|de forma",
     r"(?:futur|parcelad|imediat|continu|continuad|diret|indiret|fracionad)[ao]s?",
+    r"(?:compartilhad|centralizad|unificad)[ao]s?|conjunta|anual|urgente",
     r"eventua(?:l|is)|possive(?:l|is)|emergencial|integral|corporativo",
     rf"{SUPPLIER}|servicos?(?= de (?:empresa|pessoa))|instituicao(?= especializada)",
     r"(?:esp\w{3,5}i[sz]a?d|juridic|qualificad|habilitad|capacitad|idone|apt|interessad)[ao]s?",

@@ -10,6 +10,7 @@ from certame.notices.titles import derive_title
     "object_text",
     [
         "Aquisição de papel toalha.",
+        "Compra compartilhada de papel toalha",
         "REGISTRO DE PREÇOS PARA FUTURA E EVENTUAL AQUISIÇÃO DE PAPEL TOALHA",
         "Contratação de empresa(s) especializada(s) no fornecimento parcelado de Papel Toalha",
         "O presente pregão eletrônico tem por objeto a compra de papel toalha, conforme o edital",
