@@ -32,7 +32,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_file_removals_due_at"), "file_removals", ["due_at"], unique=False)
     op.create_table(
         "notices",
-        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
         sa.Column("portal", sa.Text(), nullable=False),
         sa.Column("number", sa.Text(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
@@ -94,7 +94,7 @@ def upgrade() -> None:
         sa.Column("challenge_count", sa.Integer(), nullable=False),
         sa.Column("duplicate_key", sa.BigInteger(), nullable=True),
         sa.Column("pcp_id", sa.Integer(), nullable=True),
-        sa.Column("group_id", sa.Text(), nullable=False),
+        sa.Column("group_id", sa.Text(collation="C"), nullable=False),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column(
@@ -152,7 +152,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_match_pending"),
     )
-    op.create_index("ix_notices_newest", "notices", ["published_at", "id"], unique=False)
+    op.create_index(
+        "ix_notices_newest",
+        "notices",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_include=["proposal_deadline", "estimated_value"],
+    )
     op.create_index(
         "ix_notices_pcp_id",
         "notices",
@@ -282,7 +288,7 @@ def upgrade() -> None:
     op.create_table(
         "annotations",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.Column("parent_id", sa.Uuid(), nullable=True),
@@ -410,7 +416,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_chat_messages_org_id"), "chat_messages", ["org_id"], unique=False)
     op.create_table(
         "detail_fetches",
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column("portal", sa.Text(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_recheck", sa.Boolean(), nullable=False),
@@ -583,7 +589,7 @@ def upgrade() -> None:
     op.create_table(
         "notice_events",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "type",
             sa.Enum(
@@ -646,7 +652,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "notice_items",
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("quantity", sa.Numeric(), nullable=True),
@@ -669,7 +675,7 @@ def upgrade() -> None:
     op.create_table(
         "shares",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("from_user", sa.Uuid(), nullable=True),
         sa.Column("to_user", sa.Uuid(), nullable=False),
@@ -740,7 +746,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_subscriptions_org_id"), "subscriptions", ["org_id"], unique=False)
     op.create_table(
         "tender_pages",
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column("index", sa.Integer(), nullable=False),
         sa.Column("attachment_id", sa.Text(), nullable=False),
         sa.Column("attachment_title", sa.Text(), nullable=False),
@@ -757,7 +763,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "tender_summaries",
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -807,7 +813,7 @@ def upgrade() -> None:
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column("rule_id", sa.Uuid(), nullable=True),
         sa.Column("score", sa.Integer(), nullable=False),
         sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -863,7 +869,7 @@ def upgrade() -> None:
         "opportunities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("notice_id", sa.Text(), nullable=False),
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "stage",
             sa.Enum(
