@@ -37,12 +37,17 @@ class Base(DeclarativeBase):
     }
 
 
+# Control numbers share long prefixes, and a locale compares them several times slower than bytes.
+NOTICE_ID_TYPE = Text(collation="C")
+
 UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_now)]
 # Deleting an organization, a user or a notice deletes the rows that reference it through these.
 OrganizationKey = Annotated[UUID, mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))]
 UserKey = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
-NoticeKey = Annotated[str, mapped_column(ForeignKey("notices.id", ondelete="CASCADE"))]
+NoticeKey = Annotated[
+    str, mapped_column(NOTICE_ID_TYPE, ForeignKey("notices.id", ondelete="CASCADE"))
+]
 # The organization keeps the row when the referenced user's account is deleted.
 OptionalUserKey = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)

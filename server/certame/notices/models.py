@@ -7,7 +7,7 @@ from sqlalchemy import CHAR, BigInteger, Computed, Index, text
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
-from certame.core.database import Base, NoticeKey, UuidKey
+from certame.core.database import NOTICE_ID_TYPE, Base, NoticeKey, UuidKey
 from certame.notices.search_facets import SEARCH_FACETS_SQL
 
 
@@ -53,7 +53,13 @@ class SmallBusinessBenefit(StrEnum):
 class Notice(Base):
     __tablename__ = "notices"
     __table_args__ = (
-        Index("ix_notices_newest", "published_at", "id"),
+        # The included columns let a search skip the days that its ranges rule out.
+        Index(
+            "ix_notices_newest",
+            "published_at",
+            "id",
+            postgresql_include=["proposal_deadline", "estimated_value"],
+        ),
         Index("ix_notices_deadline", "proposal_deadline", "id"),
         Index("ix_notices_challenge_deadline", "challenge_deadline"),
         Index(
@@ -73,7 +79,7 @@ class Notice(Base):
         ),
     )
 
-    id: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True)
     portal: Mapped[str]
     # The agency's own number, such as 10/2027.
     number: Mapped[str | None]
@@ -119,7 +125,7 @@ class Notice(Base):
     duplicate_key: Mapped[int | None] = mapped_column(BigInteger, index=True)
     pcp_id: Mapped[int | None]
     # The records of one tender share a group, and exactly one of them is listed.
-    group_id: Mapped[str] = mapped_column(index=True)
+    group_id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, index=True)
     is_listed: Mapped[bool] = mapped_column(default=True)
 
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
