@@ -1,5 +1,8 @@
 import {apiClient} from './client';
 
+// The server rescores the open notices before it answers a change of rule.
+const RESCORE_CONFIG = {timeout: 60_000};
+
 /** @returns {Promise<{items: import('./schema').RuleResponse[], next_cursor: null}>} */
 export async function fetchRules(signal) {
   const {data} = await apiClient.get('/rules', {signal});
@@ -11,7 +14,7 @@ export async function fetchRules(signal) {
  * @returns {Promise<import('./schema').RuleResponse>}
  */
 export async function createRule(rule) {
-  const {data} = await apiClient.post('/rules', rule);
+  const {data} = await apiClient.post('/rules', rule, RESCORE_CONFIG);
   return data;
 }
 
@@ -20,12 +23,12 @@ export async function createRule(rule) {
  * @returns {Promise<import('./schema').RuleResponse>}
  */
 export async function updateRule(ruleId, rule) {
-  const {data} = await apiClient.put(`/rules/${ruleId}`, rule);
+  const {data} = await apiClient.put(`/rules/${ruleId}`, rule, RESCORE_CONFIG);
   return data;
 }
 
 export async function deleteRule(ruleId) {
-  await apiClient.delete(`/rules/${ruleId}`);
+  await apiClient.delete(`/rules/${ruleId}`, RESCORE_CONFIG);
 }
 
 /** @returns {Promise<import('./schema').RulePreview>} */

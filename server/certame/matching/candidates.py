@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from certame.classification.rule_sectors import has_agreeing_keyword, infer_rule_sectors
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import NoticeFacts, NoticeIndex
-from certame.matching.score import Evidence, compute_score
+from certame.matching.score import Evidence, compute_keyword_share, compute_score
 
 
 @dataclass(slots=True)
@@ -20,8 +20,10 @@ class Candidate:
     score: int
 
 
-def find_candidates(rule: MonitoringRule, index: NoticeIndex) -> Iterator[Candidate]:
-    """Yield the candidates of `rule`, scored by the rule terms alone."""
+def find_candidates(
+    rule: MonitoringRule, index: NoticeIndex, min_score: int
+) -> Iterator[Candidate]:
+    """Yield the candidates that could reach `min_score`, scored by the rule terms alone."""
     codes, keyword_count = rule.cnae_codes, len(rule.keywords)
     primary_codes = _map_ids_to_codes(codes, index.ids_by_code)
     secondary_codes = _map_ids_to_codes(codes, index.ids_by_secondary_code)
@@ -49,15 +51,22 @@ def find_candidates(rule: MonitoringRule, index: NoticeIndex) -> Iterator[Candid
         else:
             are_codes_comparable = codes and (notice.cnae_codes or notice.secondary_cnae_codes)
             has_cnae_hit = bool(found_keywords) and not are_codes_comparable
+        cnae_code = primary_codes.get(notice.id) or secondary_codes.get(notice.id)
+        share = compute_keyword_share(len(found_keywords), keyword_count)
+        has_region_hit = not regions or notice.id in region_ids
+        # A catalog can add its own term and confirm a secondary code.
+        if compute_score(has_cnae_hit or bool(cnae_code), share, has_region_hit, 1) < min_score:
+            continue
         evidence = Evidence(
             has_cnae_hit=has_cnae_hit,
-            cnae_code=primary_codes.get(notice.id) or secondary_codes.get(notice.id),
+            cnae_code=cnae_code,
             found_keywords=found_keywords,
             keyword_count=keyword_count,
             has_region=bool(regions),
-            has_region_hit=not regions or notice.id in region_ids,
+            has_region_hit=has_region_hit,
         )
-        yield Candidate(rule, notice.id, evidence, compute_score(*evidence.rule_terms, None))
+        score = compute_score(has_cnae_hit, share, has_region_hit, None)
+        yield Candidate(rule, notice.id, evidence, score)
 
 
 def _map_ids_to_codes(codes: list[str], ids_by_code: dict[str, set[str]]) -> dict[str, str]:

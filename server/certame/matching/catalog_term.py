@@ -1,15 +1,14 @@
-"""Adds the catalog term to the candidates of the organizations that have AI matchmaking."""
+"""Adds the catalog term to the candidates of the organizations that have a catalog."""
 
 from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
 import structlog
-from sqlalchemy import any_, literal, select
+from sqlalchemy import any_, func, literal, select
 from sqlalchemy.orm import Session
 
 from certame.ai.similarity import CLEAR_MATCH
-from certame.billing.gates import select_premium_org_ids
 from certame.catalog.models import CatalogItem
 from certame.core.ports.ai import (
     AiService,
@@ -59,13 +58,6 @@ class CatalogTerm:
             _add_similarity(candidate, similarities[candidate.notice_id])
 
 
-def compute_max_score(candidate: Candidate) -> int:
-    """Return the score that `candidate` would have with a catalog that fits perfectly."""
-    has_cnae_hit, keyword_share, has_region_hit = candidate.evidence.rule_terms
-    has_code = candidate.evidence.cnae_code is not None
-    return compute_score(has_cnae_hit or has_code, keyword_share, has_region_hit, 1)
-
-
 def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
     evidence = candidate.evidence
     # A catalog item that clearly fits confirms a secondary code.
@@ -81,12 +73,9 @@ def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
 def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, list[CatalogEntry]]:
     rows = session.execute(
         select(CatalogItem.org_id, CatalogItem.name, CatalogItem.description, CatalogItem.cnae)
-        .where(
-            CatalogItem.org_id == any_(literal(list(org_ids))),
-            CatalogItem.org_id.in_(select_premium_org_ids()),
-        )
-        .order_by(CatalogItem.id)
-    )
+        .where(CatalogItem.org_id.in_(select(func.unnest(literal(list(org_ids))))))
+        .order_by(CatalogItem.org_id, CatalogItem.sort_name, CatalogItem.id)
+    ).all()
     catalogs = defaultdict(list)
     for org_id, name, description, cnae in rows:
         catalogs[org_id].append(CatalogEntry(name, description, cnae))

@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, any_, cast, func, literal, select, text, true
+from sqlalchemy import ColumnElement, any_, cast, func, literal, or_, select, text, true
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
@@ -15,7 +15,7 @@ from certame.matching.scopes import NoticeScope
 from certame.notices.models import Notice, SmallBusinessBenefit
 
 # Bounds the memory that the item descriptions of one index take.
-MAX_INDEX_SIZE = 1000
+MAX_INDEX_SIZE = 1500
 
 
 class NoticeFacts(NamedTuple):
@@ -103,8 +103,8 @@ def _build_candidate_condition(
         return true()
     codes = list({code for rule in rules for code in rule.cnae_codes})
     keyword_hit_ids = list(set().union(*ids_by_tsquery.values()))
-    return (
-        (Notice.id == any_(literal(keyword_hit_ids)))
-        | Notice.cnae_codes.overlap(codes)
-        | Notice.secondary_cnae_codes.overlap(codes)
+    return or_(
+        Notice.id == any_(literal(keyword_hit_ids)),
+        Notice.cnae_codes.overlap(codes),
+        Notice.secondary_cnae_codes.overlap(codes),
     )

@@ -14,10 +14,8 @@ from certame.notices.service import build_open_condition
 
 OPEN_FACETS = [f"status:{status}" for status in OPEN_STATUSES]
 CREATE_BATCH_TABLE_SQL = """
-    CREATE TEMPORARY TABLE IF NOT EXISTS batch_documents (id text, search_vector tsvector);
-    CREATE INDEX IF NOT EXISTS ix_batch_documents ON batch_documents
-        USING gin (search_vector) WITH (fastupdate = off);
-    TRUNCATE batch_documents
+    DROP TABLE IF EXISTS pg_temp.batch_documents;
+    CREATE TEMPORARY TABLE batch_documents (id text, search_vector tsvector) ON COMMIT DROP
 """
 
 
@@ -43,7 +41,7 @@ def build_recent_scope(start: datetime) -> NoticeScope:
 
 
 def create_batch_scope(session: Session, notice_ids: Collection[str]) -> NoticeScope:
-    """Return a scope of the given notices, valid until the next call with `session`.
+    """Return a scope of the given notices, valid until the next call or the commit.
 
     The batch gets an index of its own, so that looking up every keyword of every rule costs the
     same however many notices are stored.
@@ -56,6 +54,7 @@ def create_batch_scope(session: Session, notice_ids: Collection[str]) -> NoticeS
             ["id", "search_vector"], select(Notice.id, Notice.search_vector).where(condition)
         )
     )
+    session.execute(text("CREATE INDEX ON batch_documents USING gin (search_vector)"))
     return NoticeScope(condition, documents)
 
 

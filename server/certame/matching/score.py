@@ -20,6 +20,10 @@ class Points(NamedTuple):
     catalog: float
 
 
+def compute_keyword_share(found_count: int, keyword_count: int) -> float:
+    return found_count / keyword_count if keyword_count else 0
+
+
 def compute_points(
     has_cnae_hit: bool, keyword_share: float, has_region_hit: bool, similarity: float | None
 ) -> Points:
@@ -62,5 +66,5 @@ class Evidence:
     @property
     def rule_terms(self) -> tuple[bool, float, bool]:
         """The first three arguments of `compute_score`."""
-        keyword_share = len(self.found_keywords) / self.keyword_count if self.keyword_count else 0
+        keyword_share = compute_keyword_share(len(self.found_keywords), self.keyword_count)
         return self.has_cnae_hit, keyword_share, self.has_region_hit

@@ -2,19 +2,24 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
+from itertools import chain
+from operator import attrgetter
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid, func, literal, select
 from sqlalchemy.orm import Session
 
+from certame.billing.gates import select_premium_org_ids
+from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate, find_candidates
-from certame.matching.catalog_term import CatalogTerm, compute_max_score
+from certame.matching.catalog_term import CatalogTerm
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import NoticeIndex
 from certame.matching.score import FEED_THRESHOLD
 
-# The number of organizations whose catalogs are in memory at once.
-ORGANIZATION_CHUNK_SIZE = 200
+# Bounds the number of catalogs in memory at once.
+RULE_CHUNK_SIZE = 100
 
 
 def score_rules(
@@ -25,24 +30,20 @@ def score_rules(
     min_score: int = FEED_THRESHOLD,
 ) -> Iterator[Candidate]:
     """Yield each pair of rule and notice that scores at least `min_score`."""
-    rules_by_org_id = defaultdict(list)
-    for rule in rules:
-        rules_by_org_id[rule.org_id].append(rule)
-    org_ids = list(rules_by_org_id)
+    org_ids = select(func.unnest(literal([rule.org_id for rule in rules], ARRAY(Uuid))))
+    premium_org_ids = set(
+        session.scalars(select_premium_org_ids().where(Entitlement.org_id.in_(org_ids)))
+    )
+    free_rules = [rule for rule in rules if rule.org_id not in premium_org_ids]
+    premium_rules = [rule for rule in rules if rule.org_id in premium_org_ids]
+    # The rules of one organization then share a chunk, and with it their similarities.
+    premium_rules.sort(key=attrgetter("org_id"))
     for index in indexes:
-        catalog_term = CatalogTerm(session, ai)
-        for start in range(0, len(org_ids), ORGANIZATION_CHUNK_SIZE):
-            candidates_by_org_id = {
-                org_id: candidates
-                for org_id in org_ids[start : start + ORGANIZATION_CHUNK_SIZE]
-                if (
-                    candidates := _list_viable_candidates(rules_by_org_id[org_id], index, min_score)
-                )
-            }
-            if candidates_by_org_id:
-                catalog_term.update_scores(candidates_by_org_id)
-            for candidates in candidates_by_org_id.values():
-                yield from (candidate for candidate in candidates if candidate.score >= min_score)
+        candidates = chain(
+            chain.from_iterable(find_candidates(rule, index, min_score) for rule in free_rules),
+            _score_with_catalogs(CatalogTerm(session, ai), premium_rules, index, min_score),
+        )
+        yield from (candidate for candidate in candidates if candidate.score >= min_score)
 
 
 def select_best_candidates(candidates: Iterable[Candidate]) -> dict[tuple[UUID, str], Candidate]:
@@ -55,12 +56,14 @@ def select_best_candidates(candidates: Iterable[Candidate]) -> dict[tuple[UUID, 
     return best
 
 
-def _list_viable_candidates(
-    rules: list[MonitoringRule], index: NoticeIndex, min_score: int
-) -> list[Candidate]:
-    return [
-        candidate
-        for rule in rules
-        for candidate in find_candidates(rule, index)
-        if candidate.score >= min_score or compute_max_score(candidate) >= min_score
-    ]
+def _score_with_catalogs(
+    catalog_term: CatalogTerm, rules: list[MonitoringRule], index: NoticeIndex, min_score: int
+) -> Iterator[Candidate]:
+    for start in range(0, len(rules), RULE_CHUNK_SIZE):
+        candidates_by_org_id: dict[UUID, list[Candidate]] = defaultdict(list)
+        for rule in rules[start : start + RULE_CHUNK_SIZE]:
+            if candidates := list(find_candidates(rule, index, min_score)):
+                candidates_by_org_id[rule.org_id] += candidates
+        if candidates_by_org_id:
+            catalog_term.update_scores(candidates_by_org_id)
+        yield from chain.from_iterable(candidates_by_org_id.values())

@@ -34,7 +34,8 @@ from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
 from certame.organizations.models import Organization
 
-BATCH_SIZE = 500
+# A larger batch clears a backlog sooner, but keeps a rule that is being saved waiting longer.
+BATCH_SIZE = 1500
 
 
 def match_pending_notices(session: Session, ai: AiService) -> int:

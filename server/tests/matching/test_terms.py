@@ -61,10 +61,11 @@ def test_keyword_is_the_cnae_hit_only_when_the_notice_has_no_codes(add_notice, s
 
 
 def test_secondary_code_counts_when_a_keyword_agrees(add_notice, score_rule):
-    add_notice(id="agrees", object="Luvas descartáveis", **SECONDARY_CLEANING)
-    add_notice(id="differs", object="Seringas", **SECONDARY_CLEANING)
+    sectors = classify_notice("Seringas e agulhas").sectors
+    add_notice(id="agrees", object="Seringas", sectors=sectors, **SECONDARY_CLEANING)
+    add_notice(id="differs", object="Pneus", **SECONDARY_CLEANING)
 
-    assert score_rule(cnae_codes=CLEANING, keywords=["luva", "rodo"]) == {"agrees": 81}
+    assert score_rule(cnae_codes=CLEANING, keywords=["seringa", "rodo"]) == {"agrees": 81}
 
 
 def test_secondary_code_counts_when_a_catalog_item_agrees(session, owner, add_notice, score_rule):
