@@ -137,6 +137,7 @@ def upgrade() -> None:
     )
     op.create_index("ix_notices_deadline", "notices", ["proposal_deadline", "id"], unique=False)
     op.create_index(op.f("ix_notices_duplicate_key"), "notices", ["duplicate_key"], unique=False)
+    op.create_index("ix_notices_estimated_value", "notices", ["estimated_value"], unique=False)
     op.create_index(op.f("ix_notices_group_id"), "notices", ["group_id"], unique=False)
     op.create_index(
         "ix_notices_live",
@@ -152,19 +153,20 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_match_pending"),
     )
-    op.create_index(
-        "ix_notices_newest",
-        "notices",
-        ["published_at", "id"],
-        unique=False,
-        postgresql_include=["proposal_deadline", "estimated_value"],
-    )
+    op.create_index("ix_notices_newest", "notices", ["published_at", "id"], unique=False)
     op.create_index(
         "ix_notices_pcp_id",
         "notices",
         ["pcp_id"],
         unique=False,
         postgresql_where=sa.text("pcp_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notices_published_late",
+        "notices",
+        ["proposal_deadline"],
+        unique=False,
+        postgresql_where=sa.text("published_at > proposal_deadline"),
     )
     op.create_index(
         "ix_notices_search",
