@@ -1,6 +1,6 @@
 """Decides each fact of a tender from the findings of all its clauses."""
 
-import textwrap
+import re
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -8,9 +8,9 @@ from dataclasses import dataclass
 from certame.summaries.clauses import split_clauses
 from certame.summaries.demands import find_demands
 from certame.summaries.findings import FactField, Finding
+from certame.summaries.passages import build_passage, list_page_indexes
+from certame.summaries.rules.payment import HIGHEST_BID_CRITERION
 from certame.summaries.terms import find_terms
-
-MAX_PASSAGE_LENGTH = 600
 
 
 @dataclass(frozen=True)
@@ -24,10 +24,13 @@ class Fact:
 
 def extract_facts(page_texts: Sequence[str]) -> dict[FactField, Fact]:
     """Return the facts that the pages state. One that they contradict themselves on is left out."""
+    clauses = list(split_clauses(page_texts))
     findings_by_field = defaultdict(list)
-    for clause in split_clauses(page_texts):
+    for clause in clauses:
         for finding in (*find_terms(clause), *find_demands(clause)):
             findings_by_field[finding.field].append(finding)
+    if any(re.search(HIGHEST_BID_CRITERION, clause.search_text) for clause in clauses):
+        findings_by_field.pop(FactField.PAYMENT_DAYS, None)
     facts = {field: _decide_fact(findings) for field, findings in findings_by_field.items()}
     return {field: fact for field, fact in facts.items() if fact}
 
@@ -41,9 +44,10 @@ def _decide_fact(findings: list[Finding]) -> Fact | None:
         return None
     source = next(finding for finding in strongest if finding.value == value)
     agreeing = [source, *(finding for finding in findings if finding.value == value)]
+    page_indexes = (index for finding in agreeing for index in list_page_indexes(finding))
     return Fact(
         value=value,
         is_business_days=source.is_business_days,
-        passage=textwrap.shorten(source.clause.text, MAX_PASSAGE_LENGTH, placeholder="…"),
-        page_indexes=list(dict.fromkeys(finding.clause.page_index for finding in agreeing)),
+        passage=build_passage(source),
+        page_indexes=list(dict.fromkeys(page_indexes)),
     )

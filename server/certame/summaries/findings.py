@@ -18,10 +18,14 @@ class FactField(StrEnum):
 
 
 class Strength(IntEnum):
-    """An explicit statement overrides what other clauses, often a template's, only imply."""
+    """Only the strongest findings of a field decide it."""
 
-    IMPLIED = 1
-    EXPLICIT = 2
+    # The clause presupposes the fact, as one that says where samples are sent.
+    WEAK = 1
+    # The fact follows from the clause, as from an item in the list of documents.
+    IMPLIED = 2
+    # The clause exists to state the fact.
+    EXPLICIT = 3
 
 
 @dataclass(frozen=True)
@@ -32,4 +36,6 @@ class Finding:
     value: bool | int
     strength: Strength
     clause: Clause
+    # The start and end offsets, in clause.search_text, of the words that state the fact.
+    span: tuple[int, int]
     is_business_days: bool = False

@@ -1,54 +1,13 @@
-import pytest
+from hypothesis import given, settings, strategies
 
 from certame.summaries.facts import extract_facts
+from tests.summaries.extraction import extract_values
 
-
-def extract_values(*page_texts):
-    return {field: fact.value for field, fact in extract_facts(page_texts).items()}
-
-
-@pytest.mark.parametrize(
-    ("text", "field", "expected_days"),
-    [
-        ("Validade da proposta: 90 (noventa) dias.", "proposal_validity_days", 90),
-        ("As propostas serão válidas por cento e vinte dias.", "proposal_validity_days", 120),
-        ("Os bens deverão ser entregues em até\n15(quinze) dias.", "delivery_days", 15),
-        ("O pagamento ocorrerá até o 30º dia após o aceite.", "payment_days", 30),
-        ("Cabe impugnar até o segundo dia útil anterior à sessão.", "challenge_business_days", 2),
-    ],
-)
-def test_term_is_read(text, field, expected_days):
-    assert extract_values(text) == {field: expected_days}
-
-
-@pytest.mark.parametrize(
-    ("text", "field", "is_required"),
-    [
-        ("b) Certidão(ões) negativa(s) de falência;", "requires_bankruptcy_certificate", True),
-        ("Será exigida a garantia da contratação.", "requires_contract_guarantee", True),
-        ("Não haverá exigência da garantia da contratação.", "requires_contract_guarantee", False),
-        ("A visita técnica é facultativa.", "requires_site_visit", False),
-        ("Exige amostra? ( ) Sim (X) Não", "requires_sample", False),
-        ("Exige amostra? (X) Sim ( ) Não", "requires_sample", True),
-        ("9. DA QUALIFICAÇÃO TÉCNICA\n9.1. Não se aplica.", "requires_attestation", False),
-    ],
-)
-def test_demand_is_read(text, field, is_required):
-    assert extract_values(text) == {field: is_required}
-
-
-@pytest.mark.parametrize(
-    "text",
-    [
-        "O pagamento da multa será efetuado em 5 (cinco) dias.",
-        "O pagamento será efetuado até o 10º dia do mês seguinte.",
-        "O prazo de entrega é de 48 horas, e a conferência leva 5 dias.",
-        "Caso o termo de referência exija amostra, o licitante deverá apresentar a amostra.",
-        "Não poderão participar empresas sem certidão por estarem em falência.",
-    ],
-)
-def test_clause_on_another_subject_or_under_a_condition_gives_no_fact(text):
-    assert extract_values(text) == {}
+PAGE_PARTS = [
+    *("Prazo de entrega", "Amostra", "não", "Sim", "5 dias", "<5>", "(X)", "( )", "1.1."),
+    *(":", "?", ".", " ", "\n"),
+]
+PAGE_TEXTS = strategies.lists(strategies.sampled_from(PAGE_PARTS)).map("".join)
 
 
 def test_business_days_are_marked():
@@ -61,9 +20,43 @@ def test_contradicting_clauses_give_no_fact():
     assert extract_values("Prazo de entrega: 5 dias.", "Prazo de entrega: 20 dias.") == {}
 
 
+def test_two_thirds_of_the_clauses_decide_a_fact():
+    pages = ["Prazo de entrega: 5 dias.", "Entrega: 20 dias.", "A entrega será feita em 20 dias."]
+
+    fact = extract_facts(pages)["delivery_days"]
+
+    assert (fact.value, fact.page_indexes) == (20, [1, 2])
+
+
 def test_explicit_waiver_overrides_a_template_clause():
     values = extract_values(
         "As amostras deverão ser entregues na sede.", "Não será exigida amostra."
     )
 
     assert values == {"requires_sample": False}
+
+
+def test_page_of_the_passage_comes_first():
+    pages = ["As amostras deverão ser entregues na sede.", "Será exigida amostra."]
+
+    fact = extract_facts(pages)["requires_sample"]
+
+    assert (fact.passage, fact.page_indexes) == ("Será exigida amostra.", [1, 0])
+
+
+def test_passage_of_a_page_without_punctuation_contains_the_statement():
+    table = "caneta azul com 12 (doze) meses de uso " * 250
+    statement = "o pagamento será efetuado em até 25 (vinte e cinco) dias"
+
+    fact = extract_facts([f"{table}{statement} {table}"])["payment_days"]
+
+    assert statement in fact.passage
+    assert len(fact.passage) <= 600
+
+
+@settings(deadline=None)
+@given(strategies.lists(PAGE_TEXTS, max_size=4))
+def test_facts_refer_to_existing_pages(page_texts):
+    for fact in extract_facts(page_texts).values():
+        assert fact.page_indexes
+        assert set(fact.page_indexes) <= set(range(len(page_texts)))
