@@ -22,7 +22,7 @@ export default function Badge({
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
-          style={isUppercase && styles.uppercase}>
+          style={[styles.label, isUppercase && styles.uppercase]}>
           {label}
         </Text>
       </View>
@@ -31,14 +31,16 @@ export default function Badge({
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'flex-start'},
+  container: {maxWidth: '100%', alignItems: 'flex-start'},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.round,
   },
+  label: {flexShrink: 1},
   uppercase: {textTransform: 'uppercase', letterSpacing: 0.2},
 });

@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
-import {createStyles} from '../styles';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {Modal} from 'react-native-paper';
+import {createStyles, spacing} from '../styles';
 import Button from './Button';
 import ErrorBanner from './ErrorBanner';
+import Overlay from './Overlay';
 import Text from './Text';
+
+const MAX_WIDTH = 400;
 
 export default function ConfirmDialog({
   isOpen,
@@ -21,22 +24,28 @@ export default function ConfirmDialog({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper applies a `maxWidth` to the content but not to its background.
+  const width = Math.min(
+    MAX_WIDTH,
+    useWindowDimensions().width - 2 * spacing.xl,
+  );
   if (!isOpen) {
     return null;
   }
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         dismissable={!isBusy}
         onDismiss={onCancel}
         overlayAccessibilityLabel={t('actions.close')}
         style={styles.overlay}
-        contentContainerStyle={styles.dialog}>
+        contentContainerStyle={[styles.dialog, {width}]}>
         <ScrollView
           role="alertdialog"
           aria-label={title}
           keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
           contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
@@ -60,20 +69,21 @@ export default function ConfirmDialog({
           </View>
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
-const useStyles = createStyles(({colors, radius, spacing}) => ({
+const useStyles = createStyles(({colors, radius}) => ({
   overlay: {padding: spacing.xl},
   dialog: {
-    width: '100%',
-    maxWidth: 400,
+    flexShrink: 1,
     maxHeight: '100%',
     alignSelf: 'center',
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  // A scroll view grows by default, which on a phone fills the screen's height.
+  scroll: {flexGrow: 0},
   content: {padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md},
   actions: {marginTop: spacing.sm, gap: spacing.xs},
 }));

@@ -1,5 +1,6 @@
 import {Portal, Snackbar} from 'react-native-paper';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {hideToast, useToastStore} from '../stores/toastStore';
 import {createStyles} from '../styles';
 import Text from './Text';
@@ -11,6 +12,7 @@ const BOTTOM_BAR_CLEARANCE = 72;
 export default function ToastHost() {
   const styles = useStyles();
   const toast = useToastStore(state => state.toast);
+  const bottom = useKeyboardHeight() + BOTTOM_BAR_CLEARANCE;
   useAnnouncement(toast?.message);
   if (!toast) {
     return null;
@@ -31,7 +33,7 @@ export default function ToastHost() {
         action={action}
         duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
         onDismiss={() => hideToast(toast.id)}
-        wrapperStyle={styles.wrapper}
+        wrapperStyle={{bottom}}
         style={styles.toast}>
         <Text color="onHeader">{toast.message}</Text>
       </Snackbar>
@@ -40,7 +42,6 @@ export default function ToastHost() {
 }
 
 const useStyles = createStyles(({radius, spacing, typography}) => ({
-  wrapper: {bottom: BOTTOM_BAR_CLEARANCE},
   toast: {marginHorizontal: spacing.lg, borderRadius: radius.control},
   actionLabel: {...typography.bodyStrong, marginVertical: spacing.md},
 }));

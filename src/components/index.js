@@ -34,6 +34,7 @@ export {default as OptionRow} from './OptionRow';
 export {default as OptionSheet} from './OptionSheet';
 export {default as OrganizationSheet} from './OrganizationSheet';
 export {default as OrganizationSwitcher} from './OrganizationSwitcher';
+export {default as Overlay} from './Overlay';
 export {default as PagedList} from './PagedList';
 export {default as PremiumBanner} from './PremiumBanner';
 export {default as PremiumGate} from './PremiumGate';

@@ -12,6 +12,7 @@ import {useTheme} from '../styles';
 import {createNavigationTheme} from '../styles/libraryThemes';
 import {AccountTasks, OrganizationTasks} from './backgroundTasks';
 import {clearPendingRoute, usePendingRouteStore} from './openRoute';
+import ScreenLayer from './ScreenLayer';
 import {getSessionStage, ROUTES_BY_STAGE} from './stages';
 
 const Stack = createStackNavigator();
@@ -59,11 +60,13 @@ function StageNavigator({routes, children}) {
       initialState={createInitialState(baseName, initialRoute)}
       onReady={() => setIsReady(true)}>
       <Portal.Host>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          {routes.map(screen => (
-            <Stack.Screen key={screen.name} {...screen} />
-          ))}
-        </Stack.Navigator>
+        <ScreenLayer>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            {routes.map(screen => (
+              <Stack.Screen key={screen.name} {...screen} />
+            ))}
+          </Stack.Navigator>
+        </ScreenLayer>
         {children}
       </Portal.Host>
     </NavigationContainer>

@@ -1,7 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import ConfirmDialog from '../ConfirmDialog';
 
 /** Asks for confirmation before the screen is removed, while `isEnabled`. */
@@ -10,10 +9,7 @@ export default function DiscardGuard({isEnabled}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isEnabled, ({data}) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isEnabled, ({data}) => setBlockedAction(data.action));
 
   function discardChanges() {
     setBlockedAction(null);

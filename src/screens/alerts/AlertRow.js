@@ -73,7 +73,7 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
   texts: {flex: 1, gap: 2},
   headlineRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   headline: {flex: 1},
-  organization: {marginTop: spacing.xs, overflow: 'hidden'},
+  organization: {marginTop: spacing.xs},
   unreadDot: {
     width: 8,
     height: 8,

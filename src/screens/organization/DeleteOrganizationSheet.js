@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner, FormSheet, Input, Text} from '../../components';
+import {Banner, FormSheet, Text, TextField} from '../../components';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useDeleteOrganization} from '../../hooks/useOrganizationMutations';
 import {useOrganization} from '../../hooks/useSession';
@@ -20,7 +20,8 @@ export default function DeleteOrganizationSheet({onClose}) {
   const {t} = useTranslation('organization');
   const name = useOrganization().legal_name;
   const {isPremium} = useEntitlement();
-  const [typedName, setTypedName] = useState('');
+  const {control} = useForm({defaultValues: {typedName: ''}});
+  const typedName = useWatch({control, name: 'typedName'});
   const deletion = useDeleteOrganization({
     onSuccess: () => showToast({message: t('delete.done')}),
   });
@@ -38,12 +39,13 @@ export default function DeleteOrganizationSheet({onClose}) {
       {isPremium && (
         <Banner tone="warning" message={t('delete.billingWarning')} />
       )}
-      <Input
+      <TextField
+        control={control}
+        name="typedName"
         label={t('delete.nameLabel')}
         hint={name}
-        value={typedName}
+
         autoCorrect={false}
-        onChangeText={setTypedName}
       />
     </FormSheet>
   );

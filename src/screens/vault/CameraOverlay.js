@@ -2,9 +2,8 @@ import {useMutation} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button, IconButton, Text, Touchable} from '../../components';
+import {Button, IconButton, Overlay, Text, Touchable} from '../../components';
 import {useAndroidBackButton} from '../../hooks/useAndroidBackButton';
 import {logStorageError} from '../../offline/database';
 import {useServices} from '../../services/ServicesContext';
@@ -39,7 +38,7 @@ export default function CameraOverlay({onConfirm, onError, onClose}) {
   useAndroidBackButton(closeCamera);
 
   return (
-    <Portal>
+    <Overlay>
       <View
         role="dialog"
         aria-modal
@@ -109,7 +108,7 @@ export default function CameraOverlay({onConfirm, onError, onClose}) {
           )}
         </View>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -27,11 +27,13 @@ function FilePreview({document}) {
   }
   return (
     <View aria-hidden style={styles.preview}>
-      {document.mime === PDF_MIME_TYPE ? (
-        <PdfView uri={file.uri} {...viewProps} />
-      ) : (
-        <Image source={{uri: file.uri}} {...viewProps} />
-      )}
+      <View style={styles.page}>
+        {document.mime === PDF_MIME_TYPE ? (
+          <PdfView uri={file.uri} {...viewProps} />
+        ) : (
+          <Image source={{uri: file.uri}} {...viewProps} />
+        )}
+      </View>
     </View>
   );
 }
@@ -69,11 +71,6 @@ const useStyles = createStyles(({colors}) => ({
     pointerEvents: 'none',
   },
   // An A4 page at full width, of which the preview shows the top.
-  file: {
-    width: '100%',
-    aspectRatio: 210 / 297,
-    flexGrow: 0,
-    flexShrink: 0,
-    flexBasis: 'auto',
-  },
+  page: {width: '100%', aspectRatio: 210 / 297},
+  file: {flex: 1},
 }));

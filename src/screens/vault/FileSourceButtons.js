@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {Banner, IconTile, Text, Touchable} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {usePermission} from '../../hooks/usePermission';
@@ -48,7 +48,6 @@ export default function FileSourceButtons({onSelect, onError}) {
   }
 
   function openCamera() {
-    Keyboard.dismiss();
     requestPermission(undefined, {
       onSuccess: result => result === 'granted' && camera.open(),
       onError: reportCameraError,
