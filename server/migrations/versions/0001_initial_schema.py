@@ -440,6 +440,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.create_table(
+        "detail_requests",
+        sa.Column("notice_id", sa.Text(collation="C"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_detail_requests_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notice_id", name=op.f("pk_detail_requests")),
+    )
+    op.create_table(
         "disabled_alert_kinds",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
