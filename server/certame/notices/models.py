@@ -53,15 +53,15 @@ class SmallBusinessBenefit(StrEnum):
 class Notice(Base):
     __tablename__ = "notices"
     __table_args__ = (
-        # The included columns let a search skip the days that its ranges rule out.
-        Index(
-            "ix_notices_newest",
-            "published_at",
-            "id",
-            postgresql_include=["proposal_deadline", "estimated_value"],
-        ),
+        Index("ix_notices_newest", "published_at", "id"),
         Index("ix_notices_deadline", "proposal_deadline", "id"),
         Index("ix_notices_challenge_deadline", "challenge_deadline"),
+        Index("ix_notices_estimated_value", "estimated_value"),
+        Index(
+            "ix_notices_published_late",
+            "proposal_deadline",
+            postgresql_where=text("published_at > proposal_deadline"),
+        ),
         Index(
             "ix_notices_search",
             # GIN tests its columns in order, and the facets rule out most rows.
@@ -152,6 +152,14 @@ class NoticeItem(Base):
     unit_value: Mapped[Decimal | None]
     total_value: Mapped[Decimal | None]
     small_business_benefit: Mapped[SmallBusinessBenefit | None]
+
+
+class DetailRequest(Base):
+    """A user opened the notice before its items and files were read, so they are read first."""
+
+    __tablename__ = "detail_requests"
+
+    notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
 
 
 class NoticeEvent(Base):

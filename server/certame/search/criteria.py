@@ -27,6 +27,9 @@ class SearchCriteria:
     index_conditions: tuple[Condition, ...]
     # Conditions that are checked on each row that the indexes return.
     row_conditions: tuple[Condition, ...]
+    # The index conditions on the deadline, and the instant that every match's deadline precedes.
+    deadline_conditions: tuple[Condition, ...] = ()
+    deadline_end: datetime | None = None
 
 
 def build_criteria(filters: NoticeFilters) -> SearchCriteria:
@@ -38,13 +41,20 @@ def build_criteria(filters: NoticeFilters) -> SearchCriteria:
         record = aliased(Notice)
         group_id = select(record.group_id).where(record.id == control_number).scalar_subquery()
         return SearchCriteria((Notice.group_id == group_id,), (Notice.is_listed.expression,))
+    deadline_conditions = build_deadline_conditions(filters)
+    value_conditions = build_value_conditions(filters)
+    # The facet is about as selective as one bound, but two bounds can be far more so.
+    has_value_range = filters.min_value and filters.max_value
     return SearchCriteria(
         index_conditions=(
             *_build_text_conditions(filters.q),
             *_build_facet_conditions(filters),
-            *build_deadline_conditions(filters),
+            *deadline_conditions,
+            *(value_conditions if has_value_range else ()),
         ),
-        row_conditions=(Notice.is_listed.expression, *_build_value_conditions(filters)),
+        row_conditions=(Notice.is_listed.expression, *value_conditions),
+        deadline_conditions=tuple(deadline_conditions),
+        deadline_end=_get_deadline_end(filters),
     )
 
 
@@ -56,10 +66,13 @@ def build_deadline_conditions(filters: NoticeFilters) -> list[Condition]:
     conditions = []
     if filters.deadline_from:
         conditions.append(Notice.proposal_deadline >= _get_midnight(filters.deadline_from))
-    if filters.deadline_to:
-        next_day = filters.deadline_to + timedelta(days=1)
-        conditions.append(Notice.proposal_deadline < _get_midnight(next_day))
+    if deadline_end := _get_deadline_end(filters):
+        conditions.append(Notice.proposal_deadline < deadline_end)
     return conditions
+
+
+def _get_deadline_end(filters: NoticeFilters) -> datetime | None:
+    return _get_midnight(filters.deadline_to + timedelta(days=1)) if filters.deadline_to else None
 
 
 def _get_midnight(day: date) -> datetime:
@@ -95,7 +108,7 @@ def _build_facet_conditions(filters: NoticeFilters) -> list[Condition]:
     ]
 
 
-def _build_value_conditions(filters: NoticeFilters) -> list[Condition]:
+def build_value_conditions(filters: NoticeFilters) -> list[Condition]:
     conditions = []
     if filters.min_value is not None:
         conditions.append(Notice.estimated_value >= filters.min_value)

@@ -3,8 +3,8 @@ from datetime import datetime
 from typing import NamedTuple
 
 from pydantic import AwareDatetime, NonNegativeInt
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import any_, func, select
+from sqlalchemy.orm import Session, undefer
 
 from certame.core.clock import get_now
 from certame.core.pagination import Page, decode_cursor, encode_cursor
@@ -12,7 +12,7 @@ from certame.core.schemas import InstantInput, NoticeId
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import Notice
 from certame.notices.portals import PORTAL_NAMES
-from certame.search.criteria import SearchCriteria, build_criteria, build_deadline_conditions
+from certame.search.criteria import SearchCriteria, build_criteria
 from certame.search.query import parse_query
 from certame.search.results import build_results
 from certame.search.scan import NoticeScan, SortKey, count_matches, fetch_sort_keys
@@ -66,12 +66,16 @@ def find_notices(session: Session, request: NoticeSearchRequest) -> NoticePage:
         scan_index, key = matches[request.limit - 1]
         next_cursor = encode_cursor([started_at, scan_index, *key])
     notice_ids = [key.notice_id for _, key in matches[: request.limit]]
-    notices = session.scalars(select(Notice).where(Notice.id.in_(notice_ids)))
+    notices = session.scalars(
+        select(Notice).where(Notice.id.in_(notice_ids)).options(undefer(Notice.attachments))
+    )
     return NoticePage(sorted(notices, key=lambda notice: notice_ids.index(notice.id)), next_cursor)
 
 
 def count_notices(session: Session, filters: NoticeFilters) -> NoticeCount:
-    count = count_matches(session, _build_newest_scan(build_criteria(filters)), MAX_COUNT + 1)
+    count = 0
+    for scan in _build_newest_scans(build_criteria(filters)):
+        count += count_matches(session, scan, MAX_COUNT + 1 - count)
     return NoticeCount(count=min(count, MAX_COUNT), is_capped=count > MAX_COUNT)
 
 
@@ -85,7 +89,7 @@ def _build_scans(request: NoticeSearchRequest, started_at: datetime) -> list[Not
     """Return the scans whose matches, one scan after the other, are the results in order."""
     criteria = build_criteria(request)
     if request.order is SearchOrder.NEWEST:
-        return [_build_newest_scan(criteria)]
+        return _build_newest_scans(criteria)
     # With the current time instead of `started_at`, a notice whose deadline passed between two
     # pages would be listed by both scans.
     is_upcoming = Notice.proposal_deadline > started_at
@@ -93,11 +97,27 @@ def _build_scans(request: NoticeSearchRequest, started_at: datetime) -> list[Not
         criteria,
         Notice.proposal_deadline,
         is_descending=False,
-        date_conditions=(is_upcoming, *build_deadline_conditions(request)),
+        date_conditions=(is_upcoming, *criteria.deadline_conditions),
     )
     other_conditions = (*criteria.row_conditions, is_upcoming.is_not(True))
-    return [upcoming_scan, _build_newest_scan(replace(criteria, row_conditions=other_conditions))]
+    return [upcoming_scan, *_build_newest_scans(replace(criteria, row_conditions=other_conditions))]
 
 
-def _build_newest_scan(criteria: SearchCriteria) -> NoticeScan:
-    return NoticeScan(criteria, Notice.published_at, is_descending=True)
+def _build_newest_scans(criteria: SearchCriteria) -> list[NoticeScan]:
+    scan = NoticeScan(criteria, Notice.published_at, is_descending=True)
+    if criteria.deadline_end is None:
+        return [scan]
+    # The few matches newer than the deadline range were published after their own deadline, and
+    # have their own index. The second scan can then skip the months since the range.
+    late_ids = select(Notice.id).where(
+        Notice.published_at > Notice.proposal_deadline, *criteria.deadline_conditions
+    )
+    is_late = Notice.id == any_(func.array(late_ids.correlate(None).scalar_subquery()))
+    return [
+        replace(
+            scan,
+            criteria=replace(criteria, index_conditions=(is_late, *criteria.index_conditions)),
+            date_conditions=(Notice.published_at >= criteria.deadline_end,),
+        ),
+        replace(scan, date_conditions=(Notice.published_at < criteria.deadline_end,)),
+    ]

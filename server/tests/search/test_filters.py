@@ -17,6 +17,7 @@ from tests.notice_factories import create_notice
         ({"min_value": "5000"}, "estimated_value", Decimal("3E+12"), None),
         ({"max_value": "5000"}, "estimated_value", Decimal("5000"), Decimal("5000.01")),
         ({"max_value": "5000"}, "estimated_value", Decimal("0.50"), None),
+        ({"min_value": "50", "max_value": "51"}, "estimated_value", Decimal("51"), Decimal("52")),
         (
             {"is_small_business_only": True},
             "small_business_benefit",
@@ -66,6 +67,23 @@ def test_deadline_range_covers_whole_brasilia_days(session, search_ids):
     notice_ids = search_ids(deadline_from="2027-03-10", deadline_to="2027-03-11")
 
     assert sorted(notice_ids) == ["03-10T00:00", "03-11T23:59"]
+
+
+def test_deadline_range_lists_and_counts_a_notice_published_after_it(
+    client, session, viewer, search
+):
+    deadline = datetime.fromisoformat("2026-03-10T09:00-03:00")
+    for day in ("03-01", "03-11", "06-01"):
+        published_at = datetime.fromisoformat(f"2026-{day}T09:00-03:00")
+        create_notice(session, id=day, published_at=published_at, proposal_deadline=deadline)
+    params = {"deadline_to": "2026-03-11"}
+
+    first_page = search(**params, limit=1)
+    second_page = search(**params, cursor=first_page["next_cursor"])
+
+    notice_ids = [item["id"] for item in first_page["items"] + second_page["items"]]
+    assert notice_ids == ["06-01", "03-11", "03-01"]
+    assert client.get("/notices/count", params=params, headers=viewer.headers).json()["count"] == 3
 
 
 @pytest.mark.parametrize(
