@@ -6,9 +6,10 @@ from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from certame.board.models import OPEN_STAGES, Opportunity
+from certame.board.queries import fetch_card_page
 from certame.catalog.models import CatalogItem
 from certame.chat.notice_context import retrieve_notice_sources
 from certame.chat.ranking import extract_subject_words
@@ -22,9 +23,11 @@ from certame.chat.sources import (
 )
 from certame.core.clock import get_now, get_today
 from certame.core.errors import NotFoundError
-from certame.matching.models import Match, MatchState
+from certame.matching.feed import FEED_SORT_COLUMNS, build_feed_conditions
+from certame.matching.models import Match
+from certame.matching.schemas import FeedFilter
 from certame.notices.models import Notice, NoticeStatus
-from certame.notices.service import build_open_condition, get_notice
+from certame.notices.service import get_notice
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import NoticeSearchRequest
 from certame.search.service import find_notices
@@ -88,32 +91,27 @@ def _retrieve_search_results(session: Session, query: str) -> list[Source]:
 
 
 def _retrieve_board_cards(session: Session, org_id: UUID) -> list[Source]:
-    rows = session.execute(
-        select(Notice, Opportunity.stage)
-        .join(Opportunity, Opportunity.notice_id == Notice.id)
-        .where(
-            Opportunity.org_id == org_id,
-            Opportunity.stage.in_(OPEN_STAGES),
-            Notice.proposal_deadline > get_now(),
-        )
-        .order_by(Notice.proposal_deadline, Notice.id)
-        .limit(NOTICE_COUNT)
+    is_upcoming = Opportunity.stage.in_(OPEN_STAGES) & (Notice.proposal_deadline > get_now())
+    page = fetch_card_page(
+        session, org_id, is_upcoming, is_by_deadline=True, cursor=None, limit=NOTICE_COUNT
     )
     return [
-        build_notice_source(SourceKind.BOARD_CARD, notice, stage=stage) for notice, stage in rows
+        build_notice_source(SourceKind.BOARD_CARD, card.notice, stage=card.stage)
+        for card in page.items
     ]
 
 
 def _retrieve_feed_matches(session: Session, org_id: UUID) -> list[Source]:
-    rows = session.execute(
-        select(Notice, Match.score)
-        .join(Match, Match.notice_id == Notice.id)
-        .where(Match.org_id == org_id, Match.state == MatchState.NEW, build_open_condition())
-        .order_by(Match.score.desc(), Notice.id)
+    matches = session.scalars(
+        select(Match)
+        .where(*build_feed_conditions(org_id, FeedFilter.ALL))
+        .options(selectinload(Match.notice))
+        .order_by(*(column.desc() for column in FEED_SORT_COLUMNS))
         .limit(NOTICE_COUNT)
     )
     return [
-        build_notice_source(SourceKind.FEED_MATCH, notice, score=score) for notice, score in rows
+        build_notice_source(SourceKind.FEED_MATCH, match.notice, score=match.score)
+        for match in matches
     ]
 
 

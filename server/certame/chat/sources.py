@@ -9,6 +9,7 @@ from certame.catalog.models import CatalogItem
 from certame.chat.schemas import Citation
 from certame.core.clock import BRASILIA_TIMEZONE, get_today
 from certame.notices.models import Notice, NoticeItem
+from certame.notices.schemas import NoticeSummary
 from certame.summaries.schemas import PageReference, TenderFact
 from certame.vault.expiry import get_expiry_status
 from certame.vault.models import Document
@@ -34,7 +35,9 @@ class Source:
     citation: Citation | None = None
 
 
-def build_notice_source(kind: SourceKind, notice: Notice, **extra_fields: object) -> Source:
+def build_notice_source(
+    kind: SourceKind, notice: Notice | NoticeSummary, **extra_fields: object
+) -> Source:
     fields = {
         "title": notice.title,
         "agency": notice.agency,

@@ -18,6 +18,7 @@ from certame.matching.score import FEED_THRESHOLD
 from certame.notices.models import Notice
 
 CLOSING_SOON_PERIOD = timedelta(hours=72)
+FEED_SORT_COLUMNS = (Match.score, Match.published_at, Match.id)
 
 
 def list_matches(
@@ -28,11 +29,11 @@ def list_matches(
     cursor: str | None = None,
     limit: int = DEFAULT_PAGE_SIZE,
 ) -> MatchPage:
-    conditions = _build_feed_conditions(org_id, feed_filter)
+    conditions = build_feed_conditions(org_id, feed_filter)
     page = fetch_page(
         session,
         select(Match).where(*conditions).options(selectinload(Match.notice)),
-        sort_columns=[Match.score, Match.published_at, Match.id],
+        sort_columns=FEED_SORT_COLUMNS,
         cursor=cursor,
         create_item=lambda match: _build_response(match, language),
         limit=limit,
@@ -101,7 +102,7 @@ def unmark_pursued(session: Session, org_id: UUID, notice_id: str) -> None:
     session.execute(update(Match).where(is_tender).values(state=MatchState.NEW))
 
 
-def _build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnElement[bool]]:
+def build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnElement[bool]]:
     now = get_now()
     state = MatchState.DISMISSED if feed_filter == FeedFilter.DISMISSED else MatchState.NEW
     conditions = [
