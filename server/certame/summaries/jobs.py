@@ -15,7 +15,11 @@ from certame.summaries.documents import TenderText, is_readable_text, read_tende
 from certame.summaries.facts import extract_facts
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
 from certame.summaries.schemas import PageReference, TenderFact
-from certame.summaries.service import ATTACHMENTS_DIGEST, schedule_boarded_summaries
+from certame.summaries.service import (
+    ATTACHMENTS_DIGEST,
+    schedule_amended_summaries,
+    schedule_boarded_summaries,
+)
 
 # A claim expires after this time, so that another worker takes over from one that died.
 LEASE_DURATION = timedelta(minutes=10)
@@ -37,6 +41,12 @@ def create_jobs(services: Services) -> list[Job]:
             "schedule_boarded_summaries",
             15,
             lambda: process_batches(services.session_factory, schedule_boarded_summaries),
+        ),
+        # Seldom, because it reads every boarded notice. Opening a summary checks it at once.
+        Job(
+            "schedule_amended_summaries",
+            600,
+            lambda: process_batches(services.session_factory, schedule_amended_summaries),
         ),
         Job("summarize_tenders", 2, lambda: summarize_tenders(services)),
     ]

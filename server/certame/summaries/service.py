@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, cast, func, select
+from sqlalchemy import ColumnElement, Select, Text, cast, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -20,6 +20,7 @@ from certame.vault.models import DocumentSubtype, DocumentType
 REQUEST_LIMIT = RateLimit("summary_request", 300, timedelta(days=1))
 SCHEDULE_BATCH_SIZE = 500
 ATTACHMENTS_DIGEST = func.md5(cast(Notice.attachments, Text))
+BOARDED_NOTICE_IDS = select(Opportunity.notice_id).where(Opportunity.stage.in_(OPEN_STAGES))
 REQUIREMENTS_BY_FIELD: dict[FactField, str] = {
     FactField.REQUIRES_ATTESTATION: DocumentType.ATTESTATION,
     FactField.REQUIRES_BALANCE_SHEET: DocumentSubtype.BALANCE_SHEET,
@@ -53,21 +54,31 @@ def request_summary(session: Session, org_id: UUID, notice_id: str) -> TenderSum
 
 
 def schedule_boarded_summaries(session: Session) -> int:
-    boarded_ids = select(Opportunity.notice_id).where(Opportunity.stage.in_(OPEN_STAGES))
-    return _schedule_outdated_summaries(session, Notice.id.in_(boarded_ids))
+    """Schedule one batch of the boarded notices that have no summary, and return its size."""
+    has_summary = exists().where(TenderSummary.notice_id == Opportunity.notice_id)
+    return _schedule_batch(session, BOARDED_NOTICE_IDS.where(~has_summary))
+
+
+def schedule_amended_summaries(session: Session) -> int:
+    """Schedule one batch of the boarded notices whose attachments changed, and return its size."""
+    return _schedule_outdated_summaries(session, Notice.id.in_(BOARDED_NOTICE_IDS))
 
 
 def _schedule_outdated_summaries(session: Session, condition: ColumnElement[bool]) -> int:
-    notice_ids = session.scalars(
+    return _schedule_batch(
+        session,
         select(Notice.id)
-        .outerjoin(TenderSummary)
+        .join(TenderSummary)
         .where(
             condition,
             TenderSummary.run_at.is_(None),
             TenderSummary.attachments_digest.is_distinct_from(ATTACHMENTS_DIGEST),
-        )
-        .limit(SCHEDULE_BATCH_SIZE)
-    ).all()
+        ),
+    )
+
+
+def _schedule_batch(session: Session, statement: Select[str]) -> int:
+    notice_ids = set(session.scalars(statement.limit(SCHEDULE_BATCH_SIZE)))
     if notice_ids:
         _schedule_summaries(session, sorted(notice_ids))
     return len(notice_ids)
