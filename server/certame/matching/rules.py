@@ -77,7 +77,7 @@ def _lock_rule(session: Session, org_id: UUID, rule_id: UUID) -> MonitoringRule:
 
 def _apply_rule(session: Session, ai: AiService, rule: MonitoringRule) -> RuleResponse:
     session.flush()
-    rescore_organization(session, ai, rule.org_id)
+    rescore_organization(session, ai, rule.org_id, changed_rule=rule)
     is_running = session.scalars(
         select(build_running_condition()).where(MonitoringRule.id == rule.id)
     ).one()

@@ -1,6 +1,7 @@
 """Matches new notices against every rule, and an organization's rules against the open notices."""
 
 from collections.abc import Collection, Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import (
@@ -22,12 +23,13 @@ from certame.alerts.service import create_alerts
 from certame.billing.gates import select_premium_org_ids
 from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
-from certame.matching.candidates import Candidate
+from certame.matching.candidates import Candidate, find_candidates
 from certame.matching.duplicates import move_matches_to_listed_records
 from certame.matching.locks import lock_all_matches, lock_organization_matches
 from certame.matching.models import Match, MonitoringRule
 from certame.matching.notice_index import load_indexes
 from certame.matching.scopes import NoticeScope, build_open_scope, create_batch_scope
+from certame.matching.score import FEED_THRESHOLD
 from certame.matching.scorer import score_rules, select_best_candidates
 from certame.matching.store import copy_notice_data, replace_matches
 from certame.notices.models import Notice
@@ -68,14 +70,24 @@ def match_pending_notices(session: Session, ai: AiService) -> int:
     return len(rows)
 
 
-def rescore_organization(session: Session, ai: AiService, org_id: UUID) -> None:
-    """Bring the organization's matches in line with its rules, catalog and plan, with no alert."""
+def rescore_organization(
+    session: Session, ai: AiService, org_id: UUID, changed_rule: MonitoringRule | None = None
+) -> None:
+    """Bring the organization's matches in line with its rules, catalog and plan, with no alert.
+
+    With `changed_rule`, the notices that it neither matched nor could match are left as they are.
+    """
     lock_organization_matches(session, org_id)
     move_matches_to_listed_records(session, (Match.org_id == org_id) & Notice.is_match_pending)
     rules = load_running_rules(session, MonitoringRule.org_id == org_id)
-    candidates = find_best_candidates(session, ai, rules, build_open_scope())
+    scope = build_open_scope()
     is_scored = (Match.org_id == org_id) & Match.is_open & Match.notice.has(build_open_condition())
-    replace_matches(session, candidates, is_scored)
+    # On the free tier, a change to one rule can make another the only running one.
+    if changed_rule and len(rules) > 1:
+        any_id = any_(literal(_list_affected_ids(session, changed_rule, scope)))
+        scope = replace(scope, condition=(Notice.id == any_id) & build_open_condition())
+        is_scored &= Match.notice_id == any_id
+    replace_matches(session, find_best_candidates(session, ai, rules, scope), is_scored)
 
 
 def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None:
@@ -135,6 +147,16 @@ def build_running_condition() -> ColumnElement[bool]:
         select_premium_org_ids().where(Entitlement.org_id == MonitoringRule.org_id).exists()
     )
     return MonitoringRule.active & (is_premium | ~has_older_rule)
+
+
+def _list_affected_ids(session: Session, rule: MonitoringRule, scope: NoticeScope) -> list[str]:
+    matched_ids = session.scalars(select(Match.notice_id).where(Match.rule_id == rule.id)).all()
+    candidate_ids = {
+        candidate.notice_id
+        for index in load_indexes(session, [rule], scope)
+        for candidate in find_candidates(rule, index, FEED_THRESHOLD)
+    }
+    return list(candidate_ids.union(matched_ids))
 
 
 def _create_match_alerts(session: Session, candidates: list[Candidate]) -> None:

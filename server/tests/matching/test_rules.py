@@ -105,6 +105,20 @@ def test_editing_a_rule_replaces_its_matches(client, owner, add_notice, post_rul
     assert fetch_scores() == {"buckets": 100}
 
 
+def test_editing_one_of_two_rules_replaces_only_its_matches(
+    client, session, owner, add_notice, post_rule, fetch_scores
+):
+    grant_premium(session, owner.org_id)
+    for name in ("rodo", "rodo e balde", "balde", "vassoura"):
+        add_notice(id=name, object=name)
+    post_rule(keywords=["rodo", "pano"])
+    rule = post_rule(keywords=["balde"]).json()
+
+    client.put(f"/rules/{rule['id']}", json={"keywords": ["vassoura"]}, headers=owner.headers)
+
+    assert fetch_scores() == {"rodo": 81, "rodo e balde": 81, "vassoura": 100}
+
+
 def test_deleting_a_rule_keeps_the_matches_of_other_rules(
     client, session, owner, add_notice, post_rule, fetch_scores
 ):
