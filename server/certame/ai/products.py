@@ -1,9 +1,10 @@
 """Reduces catalogs and notices to product keys, so that comparing them is a set intersection."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from dataclasses import dataclass
 from functools import lru_cache
-from itertools import pairwise
+from itertools import chain, pairwise
+from operator import attrgetter
 
 from certame.classification.classifier import (
     MAX_ITEM_LENGTH,
@@ -12,7 +13,7 @@ from certame.classification.classifier import (
     infer_sectors,
 )
 from certame.classification.lexicon import load_lexicon
-from certame.classification.subjects import Confidence, Subjects
+from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
 from certame.core.ports.ai import CatalogEntry, NoticeText
@@ -20,6 +21,10 @@ from certame.core.ports.ai import CatalogEntry, NoticeText
 # A sector and one of its phrases or, for a product that the taxonomy lacks, None and the first two
 # words of its name. Portuguese names start with the product and continue with its attributes.
 ProductKey = tuple[Sector | None, str]
+
+# A few misclassified items of a long catalog must not make it match a whole other trade.
+MIN_SECTOR_SHARE = 0.03
+SUFFICIENT_SECTOR_ITEM_COUNT = 20
 
 
 @dataclass(frozen=True, slots=True)
@@ -70,26 +75,31 @@ def index_notice(notice: NoticeText) -> NoticeIndex:
 
 @lru_cache(maxsize=16)
 def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
+    entries = reference.catalog_items
+    entry_subjects = [_classify_entry(entry) for entry in entries]
+    entry_sectors = resolve_ambiguous_subjects(entry_subjects)
+    counts = Counter(chain.from_iterable(entry_sectors))
+    min_count = min(MIN_SECTOR_SHARE * len(entries), SUFFICIENT_SECTOR_ITEM_COUNT)
     index = CatalogIndex({}, {})
-    for entry in reference.catalog_items:
-        name = entry.name[:MAX_ITEM_LENGTH]
-        subjects = classify_item(name)
-        keys = _build_product_keys(name)
-        if subjects.confidence is not Confidence.PHRASE and entry.description:
-            # The name may be a brand or a model number.
-            subjects = max(subjects, classify_item(entry.description), key=lambda s: s.confidence)
-            keys += subjects.mentions
-        for key in keys:
+    for entry, subjects, sectors in zip(entries, entry_subjects, entry_sectors, strict=True):
+        for key in _build_product_keys(entry.name[:MAX_ITEM_LENGTH]) + subjects.mentions:
             index.name_by_key.setdefault(key, entry.name)
-        for sector in _choose_entry_sectors(entry, subjects):
-            index.name_by_sector.setdefault(sector, entry.name)
+        for sector in sectors:
+            if counts[sector] >= min_count:
+                index.name_by_sector.setdefault(sector, entry.name)
     return index
 
 
-def _choose_entry_sectors(entry: CatalogEntry, subjects: Subjects) -> tuple[Sector, ...]:
-    if subjects.confidence is not Confidence.PHRASE and entry.cnae:
-        return tuple(get_own_sectors(entry.cnae)) or subjects.sectors
-    return subjects.sectors
+def _classify_entry(entry: CatalogEntry) -> Subjects:
+    # The name may be a brand or a model number.
+    subjects = classify_item(entry.name)
+    if subjects.confidence is not Confidence.PHRASE and entry.description:
+        subjects = max(subjects, classify_item(entry.description), key=attrgetter("confidence"))
+    if subjects.confidence is Confidence.PHRASE:
+        return subjects
+    if entry.cnae and (sectors := get_own_sectors(entry.cnae)):
+        return Subjects(tuple(sectors), Confidence.PHRASE)
+    return subjects._replace(mentions=())
 
 
 @lru_cache(maxsize=50_000)

@@ -6,20 +6,24 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
+import structlog
+
 from certame.classification.parser import parse_subjects
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector, compute_data_checksum, get_shared_codes
 
+logger = structlog.get_logger()
+
 # Increment when a code change alters the classification, so that stored notices are reclassified.
-ALGORITHM_VERSION = 1
+ALGORITHM_VERSION = 2
 
 MAX_OBJECT_LENGTH = 700
 # An item's description starts with its name; the rest lists attributes.
 MAX_ITEM_LENGTH = 100
 MAX_SAMPLED_ITEM_COUNT = 40
 MIN_ITEM_SHARE = 0.2
-# A single item that disagrees with a specific object is often misclassified.
-MIN_ADDED_SECTOR_ITEM_COUNT = 2
+# A single item that disagrees with the object or with many other items is often misclassified.
+MIN_SECTOR_ITEM_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -27,7 +31,7 @@ class Classification:
     sectors: list[str]
     # Codes that only suppliers of these sectors have.
     cnae_codes: list[str]
-    # Codes that other kinds of supplier have too.
+    # Codes that other kinds of supplier have too, and codes guessed from the context.
     secondary_cnae_codes: list[str]
 
 
@@ -36,9 +40,17 @@ def get_classification_version() -> str:
 
 
 def classify_notice(object_text: str, item_descriptions: Sequence[str] = ()) -> Classification:
-    sectors = infer_sectors(object_text, item_descriptions).sectors
+    try:
+        sectors, confidence, *_ = infer_sectors(object_text, item_descriptions)
+    except Exception:
+        # Notices are classified in batches, which one failing text would block on every retry.
+        logger.exception("classification_failed")
+        return Classification(sectors=[], cnae_codes=[], secondary_cnae_codes=[])
     all_codes = dict.fromkeys(code for sector in sectors for code in sector.codes)
     all_codes |= dict.fromkeys(code for sector in sectors for code in sector.secondary_codes)
+    if confidence is Confidence.CONTEXT:
+        # Most such guesses are wrong, so a keyword of the rule must confirm each code.
+        return Classification(sectors=[], cnae_codes=[], secondary_cnae_codes=list(all_codes))
     shared_codes = get_shared_codes()
     return Classification(
         sectors=[sector.id for sector in sectors],
@@ -52,15 +64,15 @@ def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Su
     subjects = parse_subjects(object_text[:MAX_OBJECT_LENGTH])
     is_certain = subjects.confidence is Confidence.PHRASE
     kind = subjects.sectors[0].kind if subjects.sectors else None
-    if not item_descriptions or kind == "works" or (is_certain and kind == "service"):
+    if not item_descriptions or kind == "works" or (subjects.mentions and kind == "service"):
         # The items of a service or of a work are its inputs, which the contractor buys.
         return subjects
-    item_counts = _count_main_item_sectors(item_descriptions)
+    item_counts = _count_main_item_sectors(item_descriptions, subjects.sectors)
     if is_certain:
         goods = tuple(
             sector
             for sector, count in item_counts.items()
-            if sector.kind == "goods" and count >= MIN_ADDED_SECTOR_ITEM_COUNT
+            if sector.kind == "goods" and count >= MIN_SECTOR_ITEM_COUNT
         )
         return subjects._replace(sectors=tuple(dict.fromkeys(subjects.sectors + goods)))
     return Subjects(tuple(item_counts), Confidence.PHRASE) if item_counts else subjects
@@ -76,12 +88,25 @@ def _classify_item_name(name: str) -> Subjects:
     return parse_subjects(name, is_single_subject=True)
 
 
-def _count_main_item_sectors(item_descriptions: Sequence[str]) -> dict[Sector, int]:
+def _count_main_item_sectors(
+    item_descriptions: Sequence[str], object_sectors: Sequence[Sector]
+) -> dict[Sector, int]:
     step = max(math.ceil(len(item_descriptions) / MAX_SAMPLED_ITEM_COUNT), 1)
     items = [classify_item(description) for description in item_descriptions[::step]]
     recognized = [item for item in items if item.confidence is Confidence.PHRASE]
     if len(recognized) < MIN_ITEM_SHARE * len(items):
         return {}
-    counts = Counter(sector for item in recognized for sector in item.sectors)
-    min_count = min(MIN_ITEM_SHARE * len(recognized), max(counts.values(), default=0))
+    counts = Counter(sector for item in recognized for sector in _refine_item(item, object_sectors))
+    min_count = max(
+        MIN_ITEM_SHARE * len(recognized), min(MIN_ITEM_SHARE * len(items), MIN_SECTOR_ITEM_COUNT)
+    )
+    min_count = min(min_count, max(counts.values(), default=0))
     return {sector: count for sector, count in counts.most_common() if count >= min_count}
+
+
+def _refine_item(item: Subjects, object_sectors: Sequence[Sector]) -> Sequence[Sector]:
+    """Return the sectors of `item` in its notice: a vet's "dipirona" is a veterinary product."""
+    sector = item.sectors[0]
+    if not object_sectors or sector in object_sectors:
+        return item.sectors
+    return sector.follow_complement(object_sectors[0]) or item.sectors

@@ -10,6 +10,7 @@ from certame.classification.tokenizer import LIST_LINKS, Link, Token
 
 # These always start a second object; other actions may only describe the first.
 OPENING_ACTIONS = ("buy", "rent", "execute")
+DESIGN_SECTOR_ID = "engineering_design"
 MAX_MEMBER_DISTANCE = 8
 MAX_MEMBER_OFFSET = 1
 
@@ -29,6 +30,7 @@ class EnumerationReader:
         # A closed list takes no more members, but one complement can still refine them.
         self.is_closed = is_closed
         self.accepts_complement = True
+        self.has_listed_execution = False
         self.is_member_expected = False
         self.is_in_parentheses = False
         self.is_after_preposition = False
@@ -99,6 +101,8 @@ class EnumerationReader:
         if self.is_closed or not (self.is_member_expected and is_near):
             self._read_complement(term, link)
         elif sectors and self._is_member(term, mentioned[0], sectors[0]):
+            if self._is_design_and_build(sectors[0]):
+                self.mentions, self.first_sector = [], sectors[0]
             self.mentions += [Mention(sector, term.phrase) for sector in sectors]
             self.is_member_expected = self.is_after_preposition = False
             self.distance = 0
@@ -113,6 +117,7 @@ class EnumerationReader:
             self.is_member_expected = False
         elif action in (*OPENING_ACTIONS, "build") or not self.frame.is_purchase:
             self.frame = Frame({action})
+            self.has_listed_execution |= action in ("execute", "build") and link is Link.AND
             self.complement_kinds.clear()
             self.distance, self.is_after_preposition = 0, False
 
@@ -158,9 +163,14 @@ class EnumerationReader:
 
     def _leaves_complement(self, term: Term, mentioned: Sector) -> bool:
         """Whether the object resumes, as in "tinta para impressora e copos descartáveis"."""
-        is_goods_list = self.first_sector.kind == "goods" and self.complement_kinds == {"goods"}
-        is_unrelated = self.complement_domain not in (None, mentioned.domain)
+        is_goods_list = self.first_sector.kind == "goods" and "service" not in self.complement_kinds
+        is_unrelated = mentioned.domain != self.complement_domain and not mentioned.has_components
         return is_goods_list and is_unrelated and term.is_keyword and self.frame.is_purchase
+
+    def _is_design_and_build(self, supplier: Sector) -> bool:
+        """Whether a contractor does it all, as in "elaboração do projeto e execução da obra"."""
+        is_executed = self.has_listed_execution and self.frame.accepts_sites
+        return is_executed and supplier.kind == "works" and self.first_sector.id == DESIGN_SECTOR_ID
 
     def _is_member(self, term: Term, mentioned: Sector, supplier: Sector) -> bool:
         first = self.first_sector
@@ -171,8 +181,7 @@ class EnumerationReader:
         if (supplier.domain, supplier.kind) == (first.domain, first.kind):
             return True
         if first.kind == "service" and supplier.kind == "works":
-            # "Elaboração dos projetos e execução da obra".
-            return self.frame.is_construction
+            return self._is_design_and_build(supplier) or self.frame.is_construction
         # What follows a work or a complex product, from another domain, is a part of it.
         if first.has_components or first.kind == "works" or self.member_offset > 0:
             return False

@@ -101,10 +101,13 @@ class Frame:
     def _apply_actions(self, sector: Sector) -> list[Sector]:
         if "rent" in self.actions:
             return sector.follow_redirect("rent") or [sector]
-        if "buy" in self.actions:
+        # In "serviços de manutenção e fornecimento de peças" the workshop supplies the parts.
+        if "buy" in self.actions and not (self.is_service and "maintain" in self.actions):
             return [sector]
+        # "Execução de sonorização" hires the service; only goods are built or installed that way.
+        actions = self.actions - {"execute"} if sector.kind == "service" else self.actions
         for action, redirects in ACTION_REDIRECTS.items():
-            if action in self.actions and (suppliers := sector.follow_redirect(*redirects)):
+            if action in actions and (suppliers := sector.follow_redirect(*redirects)):
                 return suppliers
         if sector.kind != "goods":
             return [sector]

@@ -20,6 +20,7 @@ class Term:
     site_sectors: tuple[Sector, ...] = ()
     is_keyword: bool = False
     is_attribute: bool = False
+    is_step: bool = False
     action: str | None = None
     head: str | None = None
     marker: str | None = None
@@ -74,13 +75,13 @@ class Lexicon:
 
         Qualifiers of `heads` are tried too, and win over a plain phrase of the same length.
         """
-        key, link = tokens[start]
+        key, link, _ = tokens[start]
         if key not in self.vocabulary:
             return self._match_suffix(key), start + 1
         term, end = _match_longest(self._root, tokens, start)
         if end == start + 1 and self._is_adjective(tokens, start):
             term = None
-        if term and term.action and self._is_overlapped(tokens, start, end):
+        if term and term.action and term.sectors and self._is_overlapped(tokens, start, end):
             return self.get_word_term(key), start + 1
         if heads:
             qualifier, qualifier_end = self._match_qualifier(tokens, start, heads)
@@ -89,6 +90,9 @@ class Lexicon:
                 # Notices also say "material de climatização" for "equipamento de climatização".
                 qualifier, qualifier_end = self._match_qualifier(tokens, start, ["equipment"])
             is_named = term is not None and bool(term.sectors or term.marker)
+            # "Material de limpeza e copa" lists two kinds of goods; it is not for one service.
+            if term and term.sectors and term.sectors[0].kind != "goods" and "service" not in heads:
+                is_named = qualifier_end >= end or tokens[qualifier_end].link is not Link.AND
             if qualifier and (qualifier_end >= end or not is_named):
                 return qualifier, qualifier_end
         return term or self._match_suffix(key), end
@@ -102,7 +106,7 @@ class Lexicon:
         return term is not None and bool(term.action or term.head or term.marker)
 
     def _is_adjective(self, tokens: Sequence[Token], index: int) -> bool:
-        key, link = tokens[index]
+        key, link, _ = tokens[index]
         if key not in self._adjective_keys or link is not Link.NONE or index == 0:
             return False
         return not self.is_generic_word(tokens[index - 1].key)
@@ -144,12 +148,14 @@ class Lexicon:
         if first_word := self.get_word_term(first.key):
             term.action = term.action or first_word.action
             term.head = term.head or first_word.head
+        if term.action and len(rest) > 1 and self._head_by_key.get(rest[0].key) == "equipment":
+            term.head = "equipment"
         return term
 
     def _insert_tokens(self, root: TrieNode, tokens: Sequence[Token]) -> Term:
         """Return the term of a phrase, which is reachable with and without its conjunctions."""
         nodes = [root]
-        for index, (key, link) in enumerate(tokens):
+        for index, (key, link, _) in enumerate(tokens):
             self.vocabulary.add(key)
             variants = (False, True) if index > 0 and link is Link.AND else (False,)
             nodes = [
@@ -202,6 +208,8 @@ def load_lexicon() -> Lexicon:
             lexicon.add_phrase(phrase).marker = marker
     for phrase in expand_phrases(grammar["attributes"]):
         lexicon.add_phrase(phrase).is_attribute = True
+    for phrase in expand_phrases(grammar["steps"]):
+        lexicon.add_phrase(phrase).is_step = True
     for sector in load_sectors().values():
         lexicon.add_sector(sector)
     return lexicon

@@ -6,8 +6,10 @@ from operator import attrgetter
 from certame.classification.enumeration import read_enumeration
 from certame.classification.spelling import correct_tokens
 from certame.classification.subject_finder import SubjectFinder
-from certame.classification.subjects import Confidence, Subjects
-from certame.classification.tokenizer import Token, tokenize_text
+from certame.classification.subjects import Confidence, Mention, Subjects
+from certame.classification.tokenizer import Link, Token, tokenize_text
+
+SECOND_PURCHASE_TOKEN = Token("aquisicao", Link.AND)
 
 
 def parse_subjects(text: str, *, is_single_subject: bool = False) -> Subjects:
@@ -25,6 +27,16 @@ def _parse_tokens(tokens: Sequence[Token], is_single_subject: bool) -> Subjects:
     if not mentions:
         return finder.get_best_guess()
     mentions = read_enumeration(tokens[end:], mentions, finder.frame, is_single_subject)
+    if not is_single_subject:
+        mentions += _parse_second_purchase(tokens[end:])
     sectors = tuple(dict.fromkeys(mention.sector for mention in mentions))
     confidence = Confidence.HINT if finder.has_skipped_words() else Confidence.PHRASE
     return Subjects(sectors, confidence, tuple(mentions), finder.is_typical)
+
+
+def _parse_second_purchase(tokens: Sequence[Token]) -> tuple[Mention, ...]:
+    """Return the subjects after "e aquisição de", which can follow the first purpose clause."""
+    if SECOND_PURCHASE_TOKEN not in tokens:
+        return ()
+    subjects = _parse_tokens(tokens[tokens.index(SECOND_PURCHASE_TOKEN) :], is_single_subject=False)
+    return subjects.mentions if subjects.confidence is Confidence.PHRASE else ()

@@ -1,12 +1,14 @@
 """Decides whether a monitoring rule agrees with a notice that has one of its codes as secondary."""
 
 import re
+from collections import Counter
 from collections.abc import Collection, Iterable
 from functools import lru_cache
+from itertools import chain
 
 from certame.classification.lexicon import load_lexicon
 from certame.classification.parser import parse_subjects
-from certame.classification.subjects import Confidence, Subjects
+from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
 
@@ -17,14 +19,9 @@ SERVICE_REDIRECTS = ("maintain", "rent", "install", "service")
 
 def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> frozenset[str]:
     """Return the ids of the sectors that `keywords` name and of the own trades of `cnae_codes`."""
-    subjects = [entry for keyword in keywords for entry in _parse_keyword(keyword)]
-    # An ambiguous keyword, such as "cobertura", means whatever the rule's clear keywords mean.
-    clear_subjects = [entry for entry in subjects if entry.confidence is Confidence.PHRASE]
-    named = {sector for entry in clear_subjects or subjects for sector in entry.sectors}
+    named = set(count_keyword_sectors(keywords))
     # "Ar-condicionado" is also the keyword of those who install, repair or rent it.
-    related = named.union(
-        *(sector.follow_redirect(name) for sector in named for name in SERVICE_REDIRECTS)
-    )
+    related = named.union(*map(list_service_sectors, named))
     sectors = set(named)
     for code in cnae_codes:
         own_sectors = get_own_sectors(code)
@@ -34,7 +31,7 @@ def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> fr
             # Otherwise the keywords explain the code: the medical wholesaler's code with the
             # keyword "reagente" describes a laboratory supplier.
             sectors.update(own_sectors)
-    return frozenset(sector.id for sector in sectors)
+    return frozenset(sector_id for sector in sectors for sector_id in (sector.id, *sector.includes))
 
 
 def has_agreeing_keyword(
@@ -43,17 +40,25 @@ def has_agreeing_keyword(
     """Whether keywords found in a notice confirm it although they do not name its sectors.
 
     "Frota" is found in most notices for tires, but confirms nothing: it names another trade.
+    A notice without sectors has guessed codes, which any keyword confirms.
     """
-    if not found_keywords:
-        return False
+    if not (found_keywords and notice_sector_ids):
+        return bool(found_keywords)
     own_sectors = (sector for code in cnae_codes for sector in get_own_sectors(code))
-    return any(sector.id in notice_sector_ids for sector in own_sectors) or any(
-        map(_is_unknown_keyword, found_keywords)
-    )
+    if any(sector.id in notice_sector_ids for sector in own_sectors):
+        return not all(map(_is_certain_keyword, found_keywords))
+    return any(map(_is_unknown_keyword, found_keywords))
 
 
-def find_keyword_sectors(keyword: str) -> list[Sector]:
-    return list(dict.fromkeys(s for subjects in _parse_keyword(keyword) for s in subjects.sectors))
+def count_keyword_sectors(keywords: Iterable[str]) -> Counter[Sector]:
+    """Return how many of `keywords` and of their alternatives name each sector."""
+    subjects = [entry for keyword in keywords for entry in _parse_keyword(keyword)]
+    return Counter(chain.from_iterable(resolve_ambiguous_subjects(subjects)))
+
+
+def list_service_sectors(sector: Sector) -> list[Sector]:
+    """Return the sectors that repair, rent, install or operate the goods of `sector`."""
+    return [target for name in SERVICE_REDIRECTS for target in sector.follow_redirect(name)]
 
 
 @lru_cache(maxsize=50_000)
@@ -63,10 +68,12 @@ def _parse_keyword(keyword: str) -> tuple[Subjects, ...]:
     return tuple(map(parse_subjects, alternatives))
 
 
+def _is_certain_keyword(keyword: str) -> bool:
+    return all(entry.confidence is Confidence.PHRASE for entry in _parse_keyword(keyword))
+
+
 @lru_cache(maxsize=50_000)
 def _is_unknown_keyword(keyword: str) -> bool:
-    tokens = tokenize_text(keyword)
-    if not tokens or find_keyword_sectors(keyword):
-        return False
-    term, end = load_lexicon().match_term(tokens, 0)
-    return term is None or end < len(tokens)
+    vocabulary = load_lexicon().vocabulary
+    has_unknown_word = any(token.key not in vocabulary for token in tokenize_text(keyword))
+    return has_unknown_word and not count_keyword_sectors([keyword])

@@ -17,7 +17,7 @@ def correct_tokens(tokens: Iterable[Token]) -> list[Token]:
     corrected: list[Token] = []
     for token in tokens:
         if len(token.key) >= MIN_CORRECTED_LENGTH and (keys := _correct_key(token.key)):
-            corrected.append(Token(keys[0], token.link))
+            corrected.append(token._replace(key=keys[0]))
             corrected += (Token(key, Link.NONE) for key in keys[1:])
         else:
             corrected.append(token)

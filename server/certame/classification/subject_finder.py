@@ -12,6 +12,8 @@ from certame.classification.tokenizer import LIST_LINKS, Link, Token
 # The most unknown words that can precede a subject, and a guess.
 MAX_SUBJECT_DISTANCE = 3
 MAX_GUESS_DISTANCE = 8
+# Endings of the nouns that name an activity, such as "parametrização".
+ACTIVITY_SUFFIXES = ("cao", "sao", "mento", "agem")
 
 
 class Clause(Enum):
@@ -41,8 +43,12 @@ class SubjectFinder:
             can_qualify = self.unknown_count <= 1 or self.link in LIST_LINKS
             heads = self.frame.qualifiable_heads if can_qualify else ()
             term, end = lexicon.match_term(tokens, start, heads)
+            if term and tokens[start].follows_aside:
+                self._resume_main_clause(term)
             if term is None or self._is_attribute(term):
-                self.unknown_count += self.clause in (Clause.MAIN, Clause.PURPOSE)
+                self._read_unknown_word(tokens[start].key)
+            elif term.is_step and self._is_listed_step(tokens, end):
+                self._add_guess(Confidence.CONTEXT, term, [*term.sectors, *term.hinted_sectors])
             elif term.marker:
                 self._read_marker(term.marker)
             elif sectors := self._read_term(term):
@@ -74,6 +80,23 @@ class SubjectFinder:
                 self.frame.add_head("material", is_listed=False)
             self.frame.has_head_complement = self.frame.goods_head is not None
 
+    def _resume_main_clause(self, term: Term) -> None:
+        is_subject_pending = self.frame.actions and not self.frame.goods_head
+        is_near = self.unknown_count <= MAX_SUBJECT_DISTANCE
+        if is_subject_pending and is_near and (term.sectors or term.head):
+            self.clause, self.link, self.unknown_count = Clause.MAIN, Link.OF, 0
+
+    def _read_unknown_word(self, key: str) -> None:
+        # The subject of "coleta, triagem e tratamento de resíduos" follows the activities.
+        is_listed_activity = self.link is Link.AND and key.endswith(ACTIVITY_SUFFIXES)
+        if self.clause is Clause.PURPOSE or (self.clause is Clause.MAIN and not is_listed_activity):
+            self.unknown_count += 1
+
+    def _is_listed_step(self, tokens: Sequence[Token], end: int) -> bool:
+        """Whether the term before index `end` is inside a list of activities."""
+        is_continued = end < len(tokens) and tokens[end].link is not Link.FOR
+        return self.link is Link.AND and is_continued and bool(self.frame.actions)
+
     def _is_attribute(self, term: Term) -> bool:
         """Whether `term` describes the previous word: "pinça de aço", "pinça material: aço"."""
         if self.link is Link.AND or not self.unknown_count or self.frame.actions - {"buy"}:
@@ -84,7 +107,8 @@ class SubjectFinder:
         if marker == "purpose":
             self._read_link(Link.FOR)
             # "Serviços destinados à reforma" has no subject yet, so its purpose is the subject.
-            has_subject = self.unknown_count and not self.frame.is_empty
+            has_words = self.unknown_count or self._has_hinted_subject()
+            has_subject = has_words and not self.frame.is_empty
             self.clause = Clause.PURPOSE if has_subject else Clause.MAIN
         elif marker == "buyer":
             self.clause = Clause.BUYER
@@ -97,6 +121,10 @@ class SubjectFinder:
         elif self.frame.is_empty and not self.guesses:
             # What precedes "registro de preços de" is a process number or an acronym.
             self.unknown_count = 0
+
+    def _has_hinted_subject(self) -> bool:
+        # The hints of works, such as "engenharia", leave the subject to the purpose clause.
+        return any(hint.sector.kind != "works" for hint in self.guesses.get(Confidence.HINT, []))
 
     def _read_term(self, term: Term) -> list[Sector]:
         """Return the sectors that `term` names if it is the subject."""
@@ -124,7 +152,7 @@ class SubjectFinder:
         if frame.is_empty and not (self.guesses and self.clause is Clause.ACCESSORY):
             # Everything so far was a preamble: "registro de preços visando à aquisição".
             self.clause = Clause.MAIN
-        is_supply = term.action in (None, "buy", "install")
+        is_supply = term.action in (None, "buy", "install", "rent")
         if self.link is Link.WITH and is_supply and not frame.is_purchase:
             # "Manutenção, com fornecimento de peças, em elevadores".
             self.clause = Clause.ACCESSORY
@@ -134,7 +162,13 @@ class SubjectFinder:
             return
         starts_subject = term.action == "buy" or not frame.is_purchase_for_something
         if term.action:
-            frame.add_action(term.action, is_listed=self.link in LIST_LINKS)
+            # "Aquisição com instalação" and "locação montagem e operação" are lists too.
+            is_added = term.action in ("install", "maintain") and self.link in (
+                Link.WITH,
+                Link.NONE,
+            )
+            is_added &= not frame.goods_head and not frame.actions.isdisjoint(("buy", "rent"))
+            frame.add_action(term.action, is_listed=is_added or self.link in LIST_LINKS)
         if term.head:
             frame.add_head(term.head, is_listed=self.link in LIST_LINKS)
         if starts_subject:
@@ -151,11 +185,22 @@ class SubjectFinder:
         # A phrase with its own head, such as "kit lanche", already names the supplier.
         is_literal = term.head and frame.is_purchase and not frame.has_head_complement
         sectors = list(term.sectors) if is_literal else frame.select_suppliers(term.sectors)
+        if self._is_accessory(term):
+            self._add_guess(Confidence.CONTEXT, term, sectors)
+            return []
         if self._is_at_subject():
             return sectors
         is_object = self.clause is Clause.MAIN or (is_aside and self.link is Link.OF)
+        # The purpose of a work is the work: "obra no bairro Centro visando à pavimentação".
+        is_object |= frame.accepts_sites and term.sectors[0].kind == "works"
         self._add_guess(Confidence.HINT if is_object else Confidence.CONTEXT, term, sectors)
         return []
+
+    def _is_accessory(self, term: Term) -> bool:
+        """Whether `term` comes with the subject: "locação com motorista", "cantil com bússola"."""
+        is_after_subject = self.frame.is_purchase and self.unknown_count > 0
+        is_rental = "rent" in self.frame.actions and not term.action
+        return self.link is Link.WITH and (is_after_subject or is_rental)
 
     def _read_site(self, term: Term) -> list[Sector]:
         sectors = self.frame.select_suppliers(term.site_sectors)
@@ -175,7 +220,7 @@ class SubjectFinder:
         is_unlikely = term.hinted_sectors[0].kind == "service" and frame.is_purchase
         is_subject = self.clause is Clause.MAIN and self.unknown_count <= 1 and not is_unlikely
         self._add_guess(Confidence.HINT if is_subject else Confidence.CONTEXT, term, sectors)
-        if sectors and sectors[0].kind == "goods":
+        if sectors and sectors[0].kind == "goods" and not term.head:
             self.unknown_count += 1
 
     def _is_at_subject(self) -> bool:

@@ -26,6 +26,8 @@ class Sector:
     names: Mapping[str, str]
     codes: tuple[str, ...]
     secondary_codes: tuple[str, ...]
+    suggested_codes: tuple[str, ...]
+    includes: tuple[str, ...]
     keywords: tuple[str, ...]
     phrases: tuple[str, ...]
     hints: tuple[str, ...]
@@ -133,6 +135,8 @@ def _parse_sector(sector_id: str, domain: str, fields: dict[str, Any]) -> Sector
         names={"pt-BR": fields["name"], "en": fields["name_en"]},
         codes=tuple(fields.get("codes", "").split()),
         secondary_codes=tuple(fields.get("secondary_codes", "").split()),
+        suggested_codes=tuple(fields.get("suggested_codes", "").split()),
+        includes=tuple(fields.get("includes", "").split()),
         keywords=expand_phrases(fields["keywords"]),
         phrases=expand_phrases(fields.get("phrases", "")),
         hints=expand_phrases(fields.get("hints", "")),

@@ -1,7 +1,7 @@
 """Splits a text into content words, each with the connective that precedes it."""
 
 import re
-from enum import Enum, auto
+from enum import IntEnum, auto
 from functools import cache, lru_cache
 from typing import NamedTuple
 
@@ -9,14 +9,14 @@ from certame.classification.taxonomy import expand_phrases, load_grammar
 from certame.core.text import STOP_WORDS, fold_accents, normalize_word
 
 LEXEME_PATTERN = re.compile(r"[a-z0-9]+|,(?!\d)|[;+(:/–]|(?<=\s)-|[-.](?=\s)")
+PORTAL_PREFIX_PATTERN = re.compile(r"\s*\[[^\]]{0,60}\]")
 NOISE_PATTERN = re.compile(
-    r"^\s*\[[^\]]{0,60}\]"  # A portal's name in brackets.
-    r"|\((?:s|es|is|as?|oes)\)"  # The optional plural of "empresa(s)".
-    r"|\bsem [^,.;]{0,50}exclusiva(?: de mao.de.obras?)?"  # "Sem dedicação exclusiva".
+    r"\((?:s|es|is|as?|oes)\)"  # The optional plural of "empresa(s)".
+    r"|sem [^,.;]{0,50}exclusiva(?: de mao.de.obras?)?"  # "Sem dedicação exclusiva".
 )
 
 
-class Link(Enum):
+class Link(IntEnum):
     NONE = auto()
     OF = auto()
     FOR = auto()
@@ -41,24 +41,37 @@ LIST_LINKS = (Link.AND, Link.DASH)
 class Token(NamedTuple):
     key: str
     link: Link
+    # Whether a comma and "de" precede the word, as in "locação, sem motorista, de vans".
+    follows_aside: bool = False
 
 
 def tokenize_text(text: str) -> list[Token]:
     """Return the content words of `text`, without numbers and the grammar's filler words."""
     tokens: list[Token] = []
     link = Link.NONE
-    is_after_filler = False
-    folded_text = fold_accents(text.replace("´", "")).replace("bem como", ",")
-    for lexeme in LEXEME_PATTERN.findall(NOISE_PATTERN.sub("", folded_text)):
+    is_after_filler = follows_aside = False
+    previous_lexeme = ""
+    for lexeme in LEXEME_PATTERN.findall(_clean_text(text)):
         if next_link := LINK_BY_LEXEME.get(lexeme):
             link = _merge_links(link, next_link, is_after_filler)
             is_after_filler = False
-        elif key := _get_content_key(lexeme):
-            tokens.append(Token(key, link))
-            link, is_after_filler = Link.NONE, False
+            follows_aside = previous_lexeme == "," and next_link is Link.OF
+        elif token := _build_token(lexeme, link, follows_aside):
+            tokens.append(token)
+            link, is_after_filler, follows_aside = Link.NONE, False, False
         else:
             is_after_filler = True
+        previous_lexeme = lexeme
     return tokens
+
+
+def _clean_text(text: str) -> str:
+    folded_text = fold_accents(text.replace("´", "")).replace("bem como", ",")
+    # The preposition of "em geral" would end a list: "ferragens em geral e tintas".
+    folded_text = folded_text.replace(" em geral", "")
+    if prefix := PORTAL_PREFIX_PATTERN.match(folded_text):
+        folded_text = folded_text[prefix.end() :]
+    return NOISE_PATTERN.sub("", folded_text)
 
 
 def _merge_links(link: Link, next_link: Link, is_after_filler: bool) -> Link:
@@ -71,9 +84,11 @@ def _merge_links(link: Link, next_link: Link, is_after_filler: bool) -> Link:
 
 
 @lru_cache(maxsize=100_000)
-def _get_content_key(word: str) -> str | None:
+def _build_token(word: str, link: Link, follows_aside: bool) -> Token | None:
     key = normalize_word(word)
-    return None if word in STOP_WORDS or word.isdigit() or key in _load_filler_keys() else key
+    if word in STOP_WORDS or word.isdigit() or key in _load_filler_keys():
+        return None
+    return Token(key, link, follows_aside)
 
 
 @cache

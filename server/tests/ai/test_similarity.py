@@ -64,6 +64,18 @@ def test_one_stray_item_is_an_uncertain_match():
     assert compute_similarity(CLEANING_CATALOG, notice).value == 0.5
 
 
+def test_one_stray_item_of_a_long_catalog_does_not_match_its_whole_trade():
+    catalog = (*CLEANING_CATALOG * 25, CatalogEntry("Dipirona"))
+
+    assert compute_similarity(catalog, build_notice("Aquisição de medicamentos")).value == 0.0
+
+
+def test_ambiguous_item_adds_no_trade_to_a_catalog():
+    catalog = (*CLEANING_CATALOG, CatalogEntry("Luva amarela"))
+
+    assert compute_similarity(catalog, build_notice("Aquisição de EPI")).value == 0.0
+
+
 def test_product_unknown_to_the_taxonomy_matches_by_its_name():
     catalog = (CatalogEntry("Ovitrampa"),)
 

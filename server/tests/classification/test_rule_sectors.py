@@ -3,6 +3,7 @@ from certame.classification.rule_sectors import has_agreeing_keyword, infer_rule
 MEDICAL_WHOLESALER = "4645101"
 PARTS_RETAILER = "4530703"
 APPLIANCE_RETAILER = "4753900"
+GROCERY_STORE = "4712100"
 
 
 def test_code_without_keywords_means_its_own_trade():
@@ -45,5 +46,25 @@ def test_found_keyword_unknown_to_the_taxonomy_agrees():
     assert has_agreeing_keyword(["Pirelli"], [PARTS_RETAILER], ["tires"])
 
 
-def test_any_found_keyword_agrees_in_the_own_trade_of_the_code():
+def test_general_store_includes_its_specialties():
+    assert "produce" in infer_rule_sectors([GROCERY_STORE], ["gêneros alimentícios"])
+
+
+def test_specialist_with_the_general_code_keeps_its_specialty():
+    assert infer_rule_sectors([GROCERY_STORE], ["carne"]) == {"meat"}
+
+
+def test_found_fragment_of_a_phrase_does_not_agree():
+    assert not has_agreeing_keyword(["rede"], [PARTS_RETAILER], ["tires"])
+
+
+def test_any_found_keyword_agrees_with_guessed_codes():
+    assert has_agreeing_keyword(["frota"], [PARTS_RETAILER], [])
+
+
+def test_found_certain_keyword_does_not_agree_in_the_own_trade_of_the_code():
+    assert not has_agreeing_keyword(["reagente"], [MEDICAL_WHOLESALER], ["medical_supplies"])
+
+
+def test_found_ambiguous_keyword_agrees_in_the_own_trade_of_the_code():
     assert has_agreeing_keyword(["luva"], [MEDICAL_WHOLESALER], ["medical_supplies"])

@@ -11,6 +11,22 @@ def test_main_code_of_each_sector_comes_first():
     assert codes[:2] == ["8122200", "4530705"]
 
 
+def test_ambiguous_keyword_suggests_no_other_trade():
+    codes = suggest_cnae_codes(["limpeza", "material de limpeza"])
+
+    assert codes == ["4649408", "4789005", "4649409", "2061400"]
+
+
+def test_reseller_codes_precede_the_maker_code():
+    assert suggest_cnae_codes(["reagente"]) == ["4645101", "4684299", "4664800", "2123800"]
+
+
+def test_goods_that_describe_a_service_suggest_no_seller():
+    codes = suggest_cnae_codes(["transporte escolar", "fretamento", "ônibus"])
+
+    assert codes == ["4924800", "4929901", "4929902", "4929903"]
+
+
 def test_unknown_keyword_suggests_no_code():
     assert suggest_cnae_codes(["xyzzy", "", "de"]) == []
 

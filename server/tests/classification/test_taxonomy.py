@@ -25,6 +25,16 @@ def test_no_sector_has_a_code_as_both_own_and_secondary():
     assert [s.id for s in SECTORS if set(s.codes) & set(s.secondary_codes)] == []
 
 
+def test_every_suggested_code_is_a_code_of_its_sector():
+    assert [s.id for s in SECTORS if set(s.suggested_codes) - {*s.codes, *s.secondary_codes}] == []
+
+
+def test_every_included_id_is_a_sector():
+    included_ids = {sector_id for sector in SECTORS for sector_id in sector.includes}
+
+    assert included_ids - load_sectors().keys() == set()
+
+
 def test_every_kind_is_known():
     assert {sector.kind for sector in SECTORS} == {"goods", "service", "works"}
 
