@@ -9,7 +9,7 @@ import {useAppStartup} from './src/hooks/useAppStartup';
 import RootNavigator from './src/navigation/RootNavigator';
 import QueryScope from './src/offline/QueryScope';
 import {ServicesContext} from './src/services/ServicesContext';
-import PaperThemeProvider from './src/styles/PaperThemeProvider';
+import ThemeProvider from './src/styles/ThemeProvider';
 
 function AppContent({services}) {
   const isReady = useAppStartup(services);
@@ -30,12 +30,12 @@ export default function App({services}) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaperThemeProvider>
+        <ThemeProvider>
           <StatusBar barStyle="light-content" />
           <ErrorBoundary>
             <AppContent services={services} />
           </ErrorBoundary>
-        </PaperThemeProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

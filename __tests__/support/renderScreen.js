@@ -13,7 +13,7 @@ import {useCurrentUser} from '../../src/hooks/useSession';
 import QueryScope from '../../src/offline/QueryScope';
 import {ServicesContext} from '../../src/services/ServicesContext';
 import {setAccount} from '../../src/stores/sessionStore';
-import PaperThemeProvider from '../../src/styles/PaperThemeProvider';
+import ThemeProvider from '../../src/styles/ThemeProvider';
 import {createTestServices} from './services';
 import {prepareSession} from './session';
 
@@ -62,7 +62,7 @@ export async function renderScreen(
   await renderAsync(
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <PaperThemeProvider>
+        <ThemeProvider>
           <SignedInScope services={services} account={account}>
             <NavigationContainer onUnhandledAction={recordAction}>
               <Portal.Host>
@@ -77,7 +77,7 @@ export async function renderScreen(
               </Portal.Host>
             </NavigationContainer>
           </SignedInScope>
-        </PaperThemeProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>,
   );

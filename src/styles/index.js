@@ -1,10 +1,13 @@
-import {StyleSheet, useColorScheme} from 'react-native';
-import {darkTheme, lightTheme} from './theme';
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {lightTheme} from './theme';
 
 export {fonts, getToneColor, radius, spacing} from './theme';
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme() {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /**

@@ -9,7 +9,7 @@ export default function ScoreColumn({score, menuLabel, onOpenMenu}) {
   const {t} = useTranslation('feed');
   const styles = useStyles();
   const isStrong = score >= ALERT_THRESHOLD;
-  const color = isStrong ? 'onPrimary' : 'primary';
+  const color = isStrong ? 'onHeader' : 'primary';
   return (
     <View style={[styles.column, isStrong && styles.strong]}>
       <View accessible style={styles.score}>
@@ -39,6 +39,6 @@ const useStyles = createStyles(({colors, spacing}) => ({
     justifyContent: 'space-between',
     backgroundColor: colors.primaryTint,
   },
-  strong: {backgroundColor: colors.primary},
+  strong: {backgroundColor: colors.primaryFill},
   score: {alignItems: 'center', paddingVertical: spacing.md},
 }));
