@@ -177,6 +177,44 @@ test('a signed-out user accepts an invitation by signing in', async ({
   ).toBeVisible();
 });
 
+test('an invitation survives a sign-in by magic link', async ({
+  app,
+  page,
+  request,
+  server,
+}) => {
+  const email = createEmailAddress();
+  const inviter = await server.createAccount({legalName: 'Boa Vista Ltda'});
+  await inviter.api.post('/members', {email, role: 'analyst'});
+  await app.open(null, {link: await readAppLink({request, server}, email)});
+  await expect(page.getByText('Seu papel: Analista')).toBeVisible();
+  await getButton(page, 'Entrar').click();
+  await requestLink(page, 'Receber link por e-mail', email);
+  const {token} = await server.waitForEmail(email, /magic-link/);
+
+  await app.restart({link: `certame://magic-link?token=${token}`});
+  await getField(page, 'Nova senha').fill('uma senha nova');
+  await getButton(page, 'Salvar senha').click();
+
+  await expect(
+    getButton(page, 'Boa Vista Ltda, trocar de empresa'),
+  ).toBeVisible();
+});
+
+test('the language chosen at Sign-in survives a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await getButton(page, 'Idioma').click();
+  await page.getByRole('radio', {name: 'English'}).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await app.restart();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
 test('a user exports their data', async ({app, page, server}) => {
   await app.open(await server.createAccount());
   await app.navigate('Account');

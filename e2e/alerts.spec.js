@@ -32,7 +32,7 @@ test('a deadline reminder reaches the inbox and opens its card', async ({
   await getButton(page, 'Alertas, 1 não lido').click();
   await getButton(page, /^Não lido. Prazo em até 24 h/).click();
   await expect(
-    page.getByRole('heading', {name: 'Documentos exigidos'}),
+    page.getByRole('heading', {name: 'Checklist de habilitação'}),
   ).toBeVisible();
 
   await getButton(page, 'Voltar').click();

@@ -133,3 +133,18 @@ test('the Feed is readable after an offline restart', async ({
   await expect(card).toBeVisible();
   await expect(page.getByText(/Sem conexão/)).toBeVisible();
 });
+
+test('dismissing from the notice returns to the Feed and can be undone', async ({
+  app,
+  page,
+  server,
+}) => {
+  const {card} = await openFeedWithMatch({app, page, server});
+  await card.click();
+
+  await getButton(page, 'Descartar').click();
+  await expect(page.getByText('Nenhuma licitação ainda')).toBeVisible();
+  await getButton(page, 'Desfazer').click();
+
+  await expect(card).toBeVisible();
+});

@@ -185,3 +185,23 @@ test('a retry after a lost response makes no duplicate', async ({
   ).toBeHidden();
   expect(await fetchDocuments(owner)).toHaveLength(1);
 });
+
+test('a card that was never opened has its checklist offline', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount();
+  const {card} = await createCard(server, owner, {days: 7});
+  const prefetch = page.waitForEvent('requestfinished', {
+    predicate: request => request.url().endsWith('/checklist'),
+    timeout: 60_000,
+  });
+  await app.open(owner);
+  await prefetch;
+
+  await app.goOffline();
+  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+
+  await expect(getButton(page, /CNDT/)).toContainText('Falta');
+});

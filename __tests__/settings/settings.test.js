@@ -40,7 +40,7 @@ test('sign-out with unsent work asks first, and declining keeps the work', async
   await signOutWithUnsentUpload();
 
   expect(
-    await screen.findByText(/^1 alteração feita neste aparelho/),
+    await screen.findByText(/^1 alteração feita neste celular/),
   ).toBeOnTheScreen();
   await pressButton('Continuar na conta');
 

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsShortWindow} from '../hooks/useWindowSize';
 import {spacing} from '../styles';
 import HeaderBackground from './HeaderBackground';
 import IconButton from './IconButton';
@@ -18,18 +19,17 @@ export default function Header({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const isCompact = useIsShortWindow();
+  const paddingTop =
+    useSafeAreaInsets().top + (isCompact ? spacing.xs : spacing.md);
+  const paddingBottom =
+    (isCompact ? spacing.sm : spacing.md) + (children ? spacing.xs : 0);
   const hasBackButton = Boolean(hasBack || onBack);
   const hasTitleRow = Boolean(title || eyebrow || actions || hasBackButton);
 
   return (
     <HeaderBackground
-      style={[
-        styles.header,
-        children && styles.headerWithContent,
-        {paddingTop},
-        style,
-      ]}>
+      style={[styles.header, {paddingTop, paddingBottom}, style]}>
       {hasTitleRow && (
         <View style={styles.titleRow}>
           {hasBackButton && (
@@ -71,10 +71,8 @@ export default function Header({
 const styles = StyleSheet.create({
   header: {
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
     gap: spacing.sm,
   },
-  headerWithContent: {paddingBottom: spacing.lg},
   titleRow: {flexDirection: 'row', alignItems: 'center', minHeight: 44},
   backButton: {marginLeft: -10, marginRight: spacing.xs},
   titles: {flex: 1},

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
+import {useIsShortWindow} from '../hooks/useWindowSize';
 import {createStyles, useTheme} from '../styles';
 import Icon from './Icon';
 
@@ -170,14 +171,16 @@ const ILLUSTRATIONS = {
   premium: {Scene: ChartScene, icon: 'diamond'},
   calendar: {Scene: CalendarScene, icon: 'checkmark'},
   mail: {Scene: EnvelopeScene, icon: 'link'},
+  sent: {Scene: EnvelopeScene, icon: 'checkmark'},
 };
 
 export default function Illustration({name}) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isCompact = useIsShortWindow();
   const {Scene, icon} = ILLUSTRATIONS[name];
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, isCompact && styles.compactFrame]}>
       <Svg width={180} height={140}>
         <Circle cx={90} cy={70} r={68} fill={colors.primaryTint} />
         <Circle cx={157} cy={22} r={5} fill={colors.accent} />
@@ -193,6 +196,8 @@ export default function Illustration({name}) {
 
 const useStyles = createStyles(({colors, radius}) => ({
   frame: {width: 180, height: 140, alignSelf: 'center'},
+  // A transform does not affect layout, so the margin removes the freed height.
+  compactFrame: {transform: [{scale: 0.7}], marginVertical: -21},
   emblem: {
     position: 'absolute',
     right: 18,

@@ -4,16 +4,17 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
-import {useContext, useLayoutEffect, useState} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
+import {useScrollToFocusedInput} from '../hooks/useScrollToFocusedInput';
 import {createStyles, spacing} from '../styles';
 import ActionBar from './ActionBar';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import SectionTitle from './SectionTitle';
 import {SheetContext} from './SheetContext';
 
@@ -54,6 +55,7 @@ function OpenSheet({title, footer, isDismissible = true, onClose, children}) {
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useScrollToFocusedInput(footer ? footerHeight : 0);
   const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.lg;
   const onFooterLayout = event =>
     setFooterHeight(event.nativeEvent.layout.height);
@@ -66,6 +68,7 @@ function OpenSheet({title, footer, isDismissible = true, onClose, children}) {
       aria-modal
       aria-label={title}
       exiting={EXIT_ANIMATION}
+      onAccessibilityEscape={() => onClose()}
       style={StyleSheet.absoluteFill}>
       <SheetContext value={{footer, isDismissible, onFooterLayout}}>
         <BottomSheet
@@ -81,8 +84,11 @@ function OpenSheet({title, footer, isDismissible = true, onClose, children}) {
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
           onClose={onClose}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, {paddingBottom}]}>
+          <BottomSheetScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}>
+            <View style={styles.titleBar}>
               <SectionTitle
                 title={title}
                 trailing={
@@ -92,10 +98,9 @@ function OpenSheet({title, footer, isDismissible = true, onClose, children}) {
                     onPress={() => onClose()}
                   />
                 }
-                style={styles.title}
               />
-              {children}
             </View>
+            <View style={[styles.content, {paddingBottom}]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetContext>
@@ -111,18 +116,10 @@ export default function Sheet({isOpen, ...sheetProps}) {
   // A push or a link can open another screen above the one that owns the sheet.
   const isVisible = useIsFocused() && isOpen;
 
-  // The screen's keyboard would cover the sheet. A layout effect runs before
-  // the portal mounts, so an `autoFocus` field in the sheet keeps its focus.
-  useLayoutEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-    }
-  }, [isOpen]);
-
   return isVisible ? (
-    <Portal>
+    <Overlay>
       <OpenSheet {...sheetProps} />
-    </Portal>
+    </Overlay>
   ) : null;
 }
 
@@ -130,6 +127,14 @@ const useStyles = createStyles(({colors, radius}) => ({
   backdrop: {backgroundColor: colors.backdrop},
   background: {borderRadius: radius.sheet, backgroundColor: colors.surface},
   handle: {width: 40, backgroundColor: colors.borderStrong},
-  title: {marginRight: -10, marginBottom: -spacing.sm},
-  content: {paddingHorizontal: spacing.lg, gap: spacing.lg},
+  titleBar: {
+    paddingLeft: spacing.lg,
+    paddingRight: 6,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    gap: spacing.lg,
+  },
 }));

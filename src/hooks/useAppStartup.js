@@ -3,7 +3,8 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {apiClient} from '../api/client';
 import {subscribeToLinks} from '../navigation/links';
-import {initializeDatabase} from '../offline/database';
+import {initializeDatabase, logStorageError} from '../offline/database';
+import {restoreLanguage} from '../offline/languagePreference';
 import {restoreMutationQueue} from '../offline/mutationQueue';
 import {sendPendingSignOuts} from '../offline/pendingSignOuts';
 import {
@@ -15,8 +16,11 @@ async function loadLocalState(services) {
   apiClient.defaults.baseURL = services.apiUrl;
   await Promise.all([
     services.loadFonts(),
+    // No stored query refers to a download, so the previous run's are unused.
+    services.files.clearDownloads().catch(logStorageError),
     initializeDatabase(services.openDatabase),
   ]);
+  await restoreLanguage();
   await restoreMutationQueue();
   await restoreSession(services.secureStorage);
 }

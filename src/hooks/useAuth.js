@@ -8,6 +8,8 @@ import {
   signUp,
 } from '../api/authApi';
 import {openRoute} from '../navigation/openRoute';
+import {logStorageError} from '../offline/database';
+import {consumeNextRoute, saveNextRoute} from '../offline/nextRoute';
 import {queueSignOut, sendPendingSignOuts} from '../offline/pendingSignOuts';
 import {discardUnsentWork} from '../offline/unsentWork';
 import {useServices} from '../services/ServicesContext';
@@ -23,16 +25,22 @@ async function revokeSession(secureStorage, {tokens}) {
   sendPendingSignOuts(secureStorage);
 }
 
-/** Starts a session with the tokens from `mutationFn`, then opens `nextRoute`. */
-function useSessionStart(mutationFn, nextRoute) {
+/**
+ * Starts a session with the tokens from `mutationFn`. It then opens `nextRoute`
+ * or, with `isEmailLink`, the route that was saved when the link was requested.
+ */
+function useSessionStart(mutationFn, {nextRoute, isEmailLink}) {
   const {secureStorage} = useServices();
   return useMutation({
     mutationFn,
     onSuccess: async tokens => {
+      const savedRoute =
+        await consumeNextRoute(secureStorage).catch(logStorageError);
+      const route = isEmailLink ? savedRoute : nextRoute;
       const previousSession = useSessionStore.getState();
       setTokens(tokens);
-      if (nextRoute) {
-        openRoute(nextRoute);
+      if (route) {
+        openRoute(route);
       }
       const {userId} = useSessionStore.getState();
       if (previousSession.userId && previousSession.userId !== userId) {
@@ -43,24 +51,29 @@ function useSessionStart(mutationFn, nextRoute) {
 }
 
 export function useSignIn(nextRoute) {
-  return useSessionStart(signIn, nextRoute);
+  return useSessionStart(signIn, {nextRoute});
 }
 
 export function useSignUp(nextRoute) {
-  return useSessionStart(signUp, nextRoute);
+  return useSessionStart(signUp, {nextRoute});
 }
 
 export function useConsumeMagicLink() {
-  return useSessionStart(consumeMagicLink);
+  return useSessionStart(consumeMagicLink, {isEmailLink: true});
 }
 
 export function useResetPassword() {
-  return useSessionStart(resetPassword);
+  return useSessionStart(resetPassword, {isEmailLink: true});
 }
 
 /** @param {'magicLink' | 'passwordReset'} purpose */
-export function useRequestEmailLink(purpose) {
-  return useMutation({mutationFn: EMAIL_LINK_REQUESTS[purpose]});
+export function useRequestEmailLink(purpose, nextRoute) {
+  const {secureStorage} = useServices();
+  return useMutation({
+    mutationFn: EMAIL_LINK_REQUESTS[purpose],
+    onSuccess: () =>
+      saveNextRoute(secureStorage, nextRoute).catch(logStorageError),
+  });
 }
 
 /** Unsent work that is not discarded waits for the user's next sign-in. */

@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {
   addRequirements,
   fetchChecklist,
@@ -9,13 +10,34 @@ import {BOARD_KEY} from './useOpportunities';
 
 export const CHECKLISTS_KEY = ['checklists'];
 
-export function useChecklist(opportunityId) {
-  return useQuery({
+function buildChecklistQuery(opportunityId) {
+  return {
     queryKey: [...CHECKLISTS_KEY, opportunityId],
     queryFn: ({signal}) => fetchChecklist(opportunityId, signal),
-    enabled: Boolean(opportunityId),
+    staleTime: 0,
     meta: {persist: true},
+  };
+}
+
+export function useChecklist(opportunityId) {
+  return useQuery({
+    ...buildChecklistQuery(opportunityId),
+    enabled: Boolean(opportunityId),
   });
+}
+
+/** Fetches the checklist of `card` for offline use, unless the cached one agrees with the card. */
+export function useChecklistPrefetch(card) {
+  const queryClient = useQueryClient();
+  const {id, pending_document_count: pendingCount} = card;
+  useEffect(() => {
+    const query = buildChecklistQuery(id);
+    if (
+      queryClient.getQueryData(query.queryKey)?.pending_count !== pendingCount
+    ) {
+      queryClient.prefetchQuery(query);
+    }
+  }, [id, pendingCount, queryClient]);
 }
 
 /** `data` maps a document id to the number of open cards that its expiry affects. */

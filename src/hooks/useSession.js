@@ -14,6 +14,12 @@ export function useOrganization() {
   );
 }
 
+/** The active organization's name for a user who has several, otherwise undefined. */
+export function useClientName() {
+  const organization = useOrganization();
+  return useOrganizations().length > 1 ? organization?.legal_name : undefined;
+}
+
 export function useRole() {
   const role = useOrganization()?.role;
   const isOwner = role === 'owner';

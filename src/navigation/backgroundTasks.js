@@ -3,6 +3,7 @@ import {useAccountSync} from '../hooks/useAccount';
 import {useEntitlement} from '../hooks/useEntitlement';
 import {useCurrentUser} from '../hooks/useSession';
 import i18n from '../locales';
+import {setLanguage} from '../offline/languagePreference';
 import QueueRunner from '../offline/QueueRunner';
 import UploadRunner from '../offline/UploadRunner';
 import PushListener from '../screens/alerts/PushListener';
@@ -16,7 +17,7 @@ export function AccountTasks() {
 
   useLayoutEffect(() => {
     if (language && language !== i18n.language) {
-      i18n.changeLanguage(language);
+      setLanguage(language);
     }
   }, [language]);
 

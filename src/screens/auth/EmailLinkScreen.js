@@ -13,9 +13,9 @@ import {useRequestEmailLink} from '../../hooks/useAuth';
 
 /** Requests a magic link or a password reset link, according to `purpose`. */
 export default function EmailLinkScreen({route}) {
-  const {purpose, email = ''} = route.params;
+  const {purpose, email = '', nextRoute} = route.params;
   const {t, i18n} = useTranslation('auth');
-  const request = useRequestEmailLink(purpose);
+  const request = useRequestEmailLink(purpose, nextRoute);
   const {control, handleSubmit} = useForm({defaultValues: {email}});
   const submit = handleSubmit(values =>
     request.mutate({email: values.email.trim(), language: i18n.language}),

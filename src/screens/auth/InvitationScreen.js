@@ -38,7 +38,9 @@ export default function InvitationScreen({navigation, route}) {
       });
     },
   });
-  const shouldAccept = isConfirmed && query.isSuccess;
+  // An account with another address confirms first.
+  const shouldAccept =
+    isConfirmed && query.isSuccess && invitation.invited_email === user?.email;
   const header = <Header hasBack title={t('invitation.title')} />;
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   Banner,
@@ -16,16 +16,17 @@ import {
   TextLink,
 } from '../../components';
 import {useSignIn} from '../../hooks/useAuth';
+import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {useSessionStore} from '../../stores/sessionStore';
 import {spacing} from '../../styles';
 import AccountPrompt from './AccountPrompt';
-
-const COMPACT_WINDOW_HEIGHT = 700;
+import LanguageButton from './LanguageButton';
 
 function BrandHeader() {
   const {t} = useTranslation('auth');
-  const paddingTop = useSafeAreaInsets().top + spacing.xl;
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const {top} = useSafeAreaInsets();
+  const paddingTop = top + spacing.xl;
+  const isCompact = useIsShortWindow();
   return (
     <HeaderBackground
       style={[styles.header, !isCompact && styles.tallHeader, {paddingTop}]}>
@@ -38,6 +39,7 @@ function BrandHeader() {
       <Text variant={isCompact ? 'body' : 'bodyLarge'} color="onHeaderMuted">
         {t('tagline')}
       </Text>
+      <LanguageButton style={[styles.languageButton, {top}]} />
     </HeaderBackground>
   );
 }
@@ -62,7 +64,11 @@ export default function SignInScreen({navigation, route}) {
   }, [invitedEmail, setValue]);
 
   function openScreen(name, params) {
-    navigation.navigate(name, {email: getValues('email').trim(), ...params});
+    navigation.navigate(name, {
+      email: getValues('email').trim(),
+      nextRoute,
+      ...params,
+    });
   }
 
   return (
@@ -110,7 +116,7 @@ export default function SignInScreen({navigation, route}) {
             <AccountPrompt
               question={t('signIn.noAccount')}
               actionLabel={t('signUp.title')}
-              onPress={() => openScreen('SignUp', {nextRoute})}
+              onPress={() => openScreen('SignUp')}
             />
           </View>
         </View>
@@ -127,6 +133,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  languageButton: {position: 'absolute', right: spacing.sm},
   tallHeader: {paddingBottom: spacing.xxl},
   brand: {gap: spacing.md},
   compactBrand: {flexDirection: 'row', alignItems: 'center'},

@@ -6,6 +6,7 @@ import {
   Header,
   IconButton,
   OptionSheet,
+  OrganizationSwitcher,
   QueryView,
   Screen,
   ScreenScroll,
@@ -13,7 +14,7 @@ import {
 import {useBoardTotals, useRefreshBoard} from '../../hooks/useBoard';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
-import {useRole} from '../../hooks/useSession';
+import {useOrganizations, useRole} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
 import {formatCompactMoney} from '../../utils/money';
 import {OPEN_STAGES, STAGES} from '../../utils/stages';
@@ -53,6 +54,7 @@ function EmptyBoard({navigation}) {
 
 export default function BoardScreen({navigation, route: {params}}) {
   const {t} = useTranslation('board');
+  const hasSeveralOrganizations = useOrganizations().length > 1;
   const [assignee, setAssignee] = useState(null);
   const [visibleStage, setVisibleStage] = useState(STAGES[0]);
   const totals = useBoardTotals(assignee);
@@ -63,6 +65,8 @@ export default function BoardScreen({navigation, route: {params}}) {
   const drag = useCardDrag(move.requestMove);
   const {cardWidth} = useColumnLayout();
   const openValue = sumOpenValue(totals.columns);
+  const openValueText =
+    openValue > 0 && t('inProgress', {value: formatCompactMoney(openValue)});
   const isEmpty = !assignee && totals.columns?.every(({count}) => count === 0);
   const assigneeName = assigneeOptions.find(
     ({value}) => value === assignee,
@@ -82,9 +86,7 @@ export default function BoardScreen({navigation, route: {params}}) {
       <Header
         title={t('title')}
         eyebrow={
-          openValue > 0
-            ? t('inProgress', {value: formatCompactMoney(openValue)})
-            : undefined
+          hasSeveralOrganizations ? <OrganizationSwitcher /> : openValueText
         }
         actions={
           <>

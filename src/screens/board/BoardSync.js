@@ -1,5 +1,10 @@
 import {useEffect} from 'react';
-import {useBoardTotals, useColumnPrefetch} from '../../hooks/useBoard';
+import {
+  useBoardColumn,
+  useBoardTotals,
+  useColumnPrefetch,
+} from '../../hooks/useBoard';
+import {useChecklistPrefetch} from '../../hooks/useChecklist';
 import {
   useAcknowledgeMoveConflicts,
   useMoveConflicts,
@@ -7,7 +12,9 @@ import {
 import i18n from '../../locales';
 import {showToast} from '../../stores/toastStore';
 import {openRoute} from '../../navigation/openRoute';
-import {STAGES} from '../../utils/stages';
+import {STAGES, STAGES_BEFORE_SUBMISSION} from '../../utils/stages';
+
+const OFFLINE_CHECKLISTS_PER_COLUMN = 10;
 
 function showConflictToast(conflicts) {
   const t = i18n.getFixedT(null, 'board');
@@ -35,9 +42,20 @@ function showConflictToast(conflicts) {
   });
 }
 
-function ColumnPrefetch({stage}) {
-  useColumnPrefetch(stage);
+function ChecklistPrefetch({card}) {
+  useChecklistPrefetch(card);
   return null;
+}
+
+function ColumnPrefetch({stage}) {
+  const {items: cards} = useBoardColumn(stage);
+  useColumnPrefetch(stage);
+  return (
+    STAGES_BEFORE_SUBMISSION.includes(stage) &&
+    cards
+      .slice(0, OFFLINE_CHECKLISTS_PER_COLUMN)
+      .map(card => <ChecklistPrefetch key={card.id} card={card} />)
+  );
 }
 
 /** On every screen, keeps the board's offline copy current and reports lost conflicts. */

@@ -54,7 +54,7 @@ export default function UnsentChangesScreen() {
         ))}
         {entries.length === 0 && (
           <EmptyState
-            illustration="mail"
+            illustration="sent"
             title={t('unsent.emptyTitle')}
             message={t('unsent.emptyMessage')}
           />

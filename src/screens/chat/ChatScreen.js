@@ -8,13 +8,14 @@ import {
   ScreenScroll,
 } from '../../components';
 import {useChatConsent} from '../../hooks/useChat';
-import {useRole} from '../../hooks/useSession';
+import {useClientName, useRole} from '../../hooks/useSession';
 import ChatMenu from './ChatMenu';
 import ConsentPrompt from './ConsentPrompt';
 import Conversation from './Conversation';
 
 export default function ChatScreen({route}) {
   const {t} = useTranslation('chat');
+  const clientName = useClientName();
   const {canEdit} = useRole();
   const consentQuery = useChatConsent();
   const hasConsent = consentQuery.data?.is_granted;
@@ -25,6 +26,7 @@ export default function ChatScreen({route}) {
       <Header
         hasBack
         title={t('title')}
+        eyebrow={clientName}
         actions={canEdit && hasConsent && <ChatMenu />}
       />
       {canEdit ? (

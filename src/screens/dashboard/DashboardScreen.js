@@ -12,6 +12,7 @@ import {
   ScreenScroll,
 } from '../../components';
 import {useDashboard, useExportDashboard} from '../../hooks/useDashboard';
+import {useClientName} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
 import {showErrorToast} from '../../stores/toastStore';
 import {getToday} from '../../utils/dates';
@@ -25,6 +26,7 @@ const PERIODS = ['30d', '90d', '12m'];
 
 export default function DashboardScreen({navigation}) {
   const {t} = useTranslation('dashboard');
+  const clientName = useClientName();
   const [period, setPeriod] = useState('90d');
   const query = useDashboard(period);
   const spreadsheetExport = useExportDashboard();
@@ -46,6 +48,7 @@ export default function DashboardScreen({navigation}) {
       <Header
         hasBack
         title={t('title')}
+        eyebrow={clientName}
         actions={
           <IconButton
             variant="header"

@@ -4,7 +4,7 @@ const PURSUE = {
   icon: 'albums-outline',
   tone: 'success',
 };
-const DISMISS = {
+export const DISMISS = {
   name: 'dismiss',
   state: 'dismissed',
   icon: 'eye-off-outline',

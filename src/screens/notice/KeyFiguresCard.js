@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Text} from '../../components';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {createStyles} from '../../styles';
 import {formatDateTime} from '../../utils/dates';
 import {formatWholeMoney} from '../../utils/money';
@@ -8,6 +9,7 @@ import {formatWholeMoney} from '../../utils/money';
 function Figure({label, value, caption}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View accessible style={styles.figure}>
       <Text variant="caption" color="textSecondary">
@@ -17,7 +19,7 @@ function Figure({label, value, caption}) {
         variant="figure"
         color={value ? 'text' : 'textSecondary'}
         maxFontSizeMultiplier={1.4}
-        style={!value && styles.missingValue}>
+        style={(isNarrow || !value) && styles.smallValue}>
         {value ?? t('notInformed')}
       </Text>
       {Boolean(caption) && (
@@ -72,5 +74,5 @@ const useStyles = createStyles(({colors, spacing}) => ({
     borderLeftWidth: 1,
     borderColor: colors.divider,
   },
-  missingValue: {fontSize: 20},
+  smallValue: {fontSize: 20},
 }));

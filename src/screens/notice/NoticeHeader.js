@@ -1,62 +1,95 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Header, IconText, StatusBadge, Text} from '../../components';
+import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../styles';
+import DismissButton from '../feed/DismissButton';
 import {formatModality, joinParts} from './noticeText';
 import ShareButton from './ShareButton';
 
-// Below this window height, or its equivalent with large text, the full header would leave
-// too little room for the tabs' content.
-const MIN_FULL_HEADER_HEIGHT = 700;
-
-export default function NoticeHeader({notice}) {
-  const {height, fontScale} = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_HEADER_HEIGHT;
-  const agency = joinParts(notice.agency, notice.uf);
-  const title = (
+function NoticeTitle({notice, ...textProps}) {
+  return (
     <Text
       role="heading"
-      variant={isCompact ? 'heading' : 'title'}
       color="onHeader"
-      numberOfLines={isCompact ? 2 : 3}
-      maxFontSizeMultiplier={1.4}>
+      maxFontSizeMultiplier={1.4}
+      {...textProps}>
       {notice.title}
     </Text>
   );
+}
 
+/** The status, modality and agency, with `children` between the two lines. */
+function NoticeOrigin({notice, color, style, children}) {
   return (
-    <Header
-      hasBack
-      eyebrow={isCompact && title}
-      actions={<ShareButton notice={notice} />}>
-      <View style={[styles.statusRow, !isCompact && styles.fullStatusRow]}>
+    <View style={[styles.origin, style]}>
+      <View style={styles.row}>
         <StatusBadge status={notice.status} />
         <Text
           variant="caption"
-          color="onHeaderMuted"
+          color={color}
           numberOfLines={1}
-          style={styles.statusText}>
-          {isCompact
-            ? agency
-            : joinParts(formatModality(notice), notice.portal)}
+          style={styles.expanded}>
+          {joinParts(formatModality(notice), notice.portal)}
         </Text>
       </View>
-      {!isCompact && (
+      {children}
+      <IconText icon="business-outline" color={color} numberOfLines={2}>
+        {joinParts(notice.agency, notice.uf)}
+      </IconText>
+    </View>
+  );
+}
+
+/** What the header omits in a short window, for the top of the scrolling content. */
+export function NoticeSubheader({notice}) {
+  const isCompact = useIsShortWindow();
+  return (
+    isCompact && (
+      <View style={styles.row}>
+        <NoticeOrigin
+          notice={notice}
+          color="textSecondary"
+          style={styles.expanded}
+        />
+        <DismissButton noticeId={notice.id} variant="tinted" />
+      </View>
+    )
+  );
+}
+
+export default function NoticeHeader({notice}) {
+  const isCompact = useIsShortWindow();
+  return (
+    <Header
+      hasBack
+      eyebrow={
+        isCompact && (
+          <NoticeTitle notice={notice} variant="heading" numberOfLines={2} />
+        )
+      }
+      actions={
         <>
-          {title}
-          <IconText
-            icon="business-outline"
-            color="onHeaderMuted"
-            numberOfLines={2}>
-            {agency}
-          </IconText>
+          {!isCompact && (
+            <DismissButton noticeId={notice.id} variant="header" />
+          )}
+          <ShareButton notice={notice} />
         </>
+      }>
+      {!isCompact && (
+        <NoticeOrigin
+          notice={notice}
+          color="onHeaderMuted"
+          style={styles.headerOrigin}>
+          <NoticeTitle notice={notice} variant="title" numberOfLines={3} />
+        </NoticeOrigin>
       )}
     </Header>
   );
 }
 
 const styles = StyleSheet.create({
-  statusRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  fullStatusRow: {marginTop: -spacing.sm},
-  statusText: {flex: 1},
+  origin: {gap: spacing.sm},
+  headerOrigin: {marginTop: -spacing.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  expanded: {flex: 1},
 });

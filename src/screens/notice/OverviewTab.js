@@ -14,6 +14,7 @@ import TenderSummaryCard from '../summary/TenderSummaryCard';
 import ExpandableText from './ExpandableText';
 import KeyFiguresCard from './KeyFiguresCard';
 import NoticeFactsCard from './NoticeFactsCard';
+import {NoticeSubheader} from './NoticeHeader';
 import SourceLinks from './SourceLinks';
 import {buildTimelineEntries} from './timelineEntries';
 
@@ -21,6 +22,7 @@ export default function OverviewTab({notice, onRefresh}) {
   const {t} = useTranslation('notice');
   return (
     <ScreenScroll onRefresh={onRefresh}>
+      <NoticeSubheader notice={notice} />
       <KeyFiguresCard notice={notice} />
       <Card style={styles.card}>
         <SectionTitle title={t('timeline.title')} />

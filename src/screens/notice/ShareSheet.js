@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,7 +14,7 @@ import {
   TextField,
 } from '../../components';
 import {useActiveMembers} from '../../hooks/useMembers';
-import {useCurrentUser} from '../../hooks/useSession';
+import {useCurrentUser, useRole} from '../../hooks/useSession';
 import {useShareNotice} from '../../hooks/useShares';
 import {showToast} from '../../stores/toastStore';
 import {createUuid} from '../../utils/ids';
@@ -31,6 +32,8 @@ export function useShareForm() {
 
 export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {
   const {t} = useTranslation('notice');
+  const navigation = useNavigation();
+  const {isOwner} = useRole();
   const user = useCurrentUser();
   const membersQuery = useActiveMembers();
   const sharing = useShareNotice(noticeId);
@@ -48,6 +51,11 @@ export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {
         ? recipients.value.filter(id => id !== userId)
         : [...recipients.value, userId],
     );
+  }
+
+  function openMembers() {
+    onClose();
+    navigation.navigate('Members');
   }
 
   function confirmShare() {
@@ -86,7 +94,14 @@ export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {
         query={membersQuery}
         skeleton={<ListSkeleton variant="row" count={2} />}
         isEmpty={() => otherMembers.length === 0}
-        empty={<Banner icon="people-outline" message={t('share.noMembers')} />}>
+        empty={
+          <Banner
+            icon="people-outline"
+            message={t('share.noMembers')}
+            actionLabel={isOwner && t('members:invite.title')}
+            onAction={openMembers}
+          />
+        }>
         {() => (
           <>
             <FieldFrame label={t('share.members')}>

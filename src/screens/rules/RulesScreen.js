@@ -10,11 +10,12 @@ import {
   Text,
 } from '../../components';
 import {useRules} from '../../hooks/useRules';
-import {useRole} from '../../hooks/useSession';
+import {useClientName, useRole} from '../../hooks/useSession';
 import RuleCard from './RuleCard';
 
 export default function RulesScreen({navigation}) {
   const {t} = useTranslation('rules');
+  const clientName = useClientName();
   const {canEdit} = useRole();
   const query = useRules();
   const hasRules = query.items.length > 0;
@@ -22,7 +23,7 @@ export default function RulesScreen({navigation}) {
 
   return (
     <Screen>
-      <Header hasBack title={t('title')} />
+      <Header hasBack title={t('title')} eyebrow={clientName} />
       <OfflineBanner query={query} />
       <PagedList
         query={query}

@@ -4,12 +4,12 @@ import {EmptyState, OfflineBanner, PagedList} from '../../components';
 import {useNoticeCount, useNoticeSearch} from '../../hooks/useNotices';
 import NoticeCard from '../notice/NoticeCard';
 import ResultsToolbar from './ResultsToolbar';
-import SearchTips from './SearchTips';
 
 export default function SearchResults({
   params,
   order,
   header,
+  tips,
   onOrderChange,
   onOpenNotice,
   onSave,
@@ -58,7 +58,7 @@ export default function SearchResults({
             )}
             actionLabel={t('empty.clearFilters')}
             onAction={onClearFilters}>
-            {!onClearFilters && !header && <SearchTips />}
+            {!onClearFilters && !header && tips}
           </EmptyState>
         }
       />

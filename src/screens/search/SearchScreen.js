@@ -54,8 +54,8 @@ export default function SearchScreen({navigation}) {
     }
   }
 
-  function repeatSearch(recentText) {
-    submitText(recentText);
+  function applySuggestion(suggestedText) {
+    submitText(suggestedText);
     setFieldKey(key => key + 1);
   }
 
@@ -70,15 +70,16 @@ export default function SearchScreen({navigation}) {
     [addRecentSearch, navigation, text],
   );
 
+  const tips = <SearchTips onSelect={applySuggestion} />;
   const suggestions =
     recentSearches.length > 0 ? (
       <RecentSearches
         texts={recentSearches}
-        onSelect={repeatSearch}
+        onSelect={applySuggestion}
         onClear={clearRecentSearches}
       />
     ) : (
-      <SearchTips />
+      tips
     );
 
   return (
@@ -118,6 +119,7 @@ export default function SearchScreen({navigation}) {
           params={buildSearchParams(text, filters)}
           order={order}
           header={!text && !hasLastingFilter && suggestions}
+          tips={tips}
           onOrderChange={setOrder}
           onOpenNotice={openNotice}
           onSave={canSave ? () => setIsSaving(true) : undefined}

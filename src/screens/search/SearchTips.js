@@ -1,33 +1,64 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from '../../components';
+import {ChipRow, IconTile, Text, Touchable} from '../../components';
 import {createStyles} from '../../styles';
 
-const TIP_NAMES = ['phrase', 'alternative', 'exclusion', 'reference'];
+const TIPS = [
+  {name: 'phrase', icon: 'text-outline', isQuery: true},
+  {name: 'alternative', icon: 'git-branch-outline', isQuery: true},
+  {name: 'exclusion', icon: 'remove-circle-outline', isQuery: true},
+  {name: 'reference', icon: 'link-outline', isQuery: false},
+];
 
-export default function SearchTips() {
+function SearchTip({tip: {name, icon, isQuery}, onSelect}) {
+  const {t} = useTranslation('search');
+  const styles = useStyles();
+  const example = t(`tips.${name}.example`);
+  const onPress = isQuery ? () => onSelect(example) : undefined;
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={styles.tip}>
+      <IconTile icon={icon} size={36} />
+      <View>
+        <Text variant="label">{example}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t(`tips.${name}.meaning`)}
+        </Text>
+      </View>
+    </Container>
+  );
+}
+
+/** Examples of the query syntax. `onSelect` receives the pressed example. */
+export default function SearchTips({onSelect}) {
   const {t} = useTranslation('search');
   const styles = useStyles();
   return (
-    <View style={styles.box}>
-      {TIP_NAMES.map(name => (
-        <Text key={name} variant="caption" color="primary">
-          <Text variant="captionStrong" color="primary">
-            {t(`tips.${name}.example`)}
-          </Text>{' '}
-          {t(`tips.${name}.meaning`)}
-        </Text>
-      ))}
+    <View style={styles.section}>
+      <Text role="heading" variant="bodyStrong">
+        {t('tips.title')}
+      </Text>
+      <ChipRow>
+        {TIPS.map(tip => (
+          <SearchTip key={tip.name} tip={tip} onSelect={onSelect} />
+        ))}
+      </ChipRow>
     </View>
   );
 }
 
 const useStyles = createStyles(({colors, radius, spacing}) => ({
-  box: {
-    alignSelf: 'stretch',
-    gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.primaryTint,
+  section: {alignSelf: 'stretch', gap: spacing.sm},
+  tip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
 }));

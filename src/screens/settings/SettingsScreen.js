@@ -4,7 +4,6 @@ import {
   ListCard,
   ListRow,
   OfflineBanner,
-  OptionSheet,
   OrganizationSheet,
   Screen,
   ScreenScroll,
@@ -15,11 +14,8 @@ import {useCurrentUser, useOrganization} from '../../hooks/useSession';
 import {LANGUAGE_NAMES} from '../../locales';
 import {showErrorToast} from '../../stores/toastStore';
 import NotificationSettings from '../alerts/NotificationSettings';
+import LanguageSheet from './LanguageSheet';
 import SignOutButton from './SignOutButton';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
-  ([value, label]) => ({value, label}),
-);
 
 export default function SettingsScreen({navigation}) {
   const {t, i18n} = useTranslation('settings');
@@ -66,11 +62,8 @@ export default function SettingsScreen({navigation}) {
         isOpen={organizationSheet.isOpen}
         onClose={organizationSheet.close}
       />
-      <OptionSheet
+      <LanguageSheet
         isOpen={languageSheet.isOpen}
-        title={t('language')}
-        options={LANGUAGE_OPTIONS}
-        value={i18n.language}
         onSelect={changeLanguage}
         onClose={languageSheet.close}
       />

@@ -52,7 +52,6 @@ export default function FactList({noticeId, summary}) {
 
   return (
     <>
-      <View>{FACT_FIELDS.map(renderField)}</View>
       {summary.unreadable_page_count > 0 && (
         <Banner
           tone="warning"
@@ -63,6 +62,7 @@ export default function FactList({noticeId, summary}) {
         />
       )}
       {summary.is_partial && <Banner tone="warning" message={t('partial')} />}
+      <View>{FACT_FIELDS.map(renderField)}</View>
       <AddToChecklistButton
         noticeId={noticeId}
         requirements={summary.required_doc_types}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
@@ -18,6 +19,12 @@ import FactList from './FactList';
 
 const SHIMMER_WIDTHS = ['90%', '70%', '80%'];
 const REQUESTABLE_STATUSES = ['not_requested', 'failed'];
+const UNREADABLE_STATUSES = ['scanned', 'no_documents'];
+const WARNING_ICONS = {
+  scanned: 'image-outline',
+  no_documents: 'document-outline',
+  failed: 'warning-outline',
+};
 
 function FactShimmer() {
   return SHIMMER_WIDTHS.map(width => (
@@ -27,13 +34,27 @@ function FactShimmer() {
 
 function SummaryStatus({noticeId, status}) {
   const {t} = useTranslation('summary');
+  const navigation = useNavigation();
   const {canEdit} = useRole();
   const request = useRequestTenderSummary(noticeId);
+  const message = t(`status.${status}`, {
+    context: canEdit ? undefined : 'viewer',
+  });
   return (
     <>
-      <Text color="textSecondary">
-        {t(`status.${status}`, {context: canEdit ? undefined : 'viewer'})}
-      </Text>
+      {status in WARNING_ICONS ? (
+        <Banner tone="warning" icon={WARNING_ICONS[status]} message={message} />
+      ) : (
+        <Text color="textSecondary">{message}</Text>
+      )}
+      {UNREADABLE_STATUSES.includes(status) && (
+        <Button
+          variant="secondary"
+          icon="folder-open-outline"
+          label={t('openFiles')}
+          onPress={() => navigation.setParams({tab: 'files'})}
+        />
+      )}
       {status === 'pending' && <FactShimmer />}
       <ErrorBanner error={request.error} />
       {canEdit && REQUESTABLE_STATUSES.includes(status) && (

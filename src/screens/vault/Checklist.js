@@ -43,8 +43,17 @@ function UnclassifiedRow({document}) {
 
 function ChecklistContent({query}) {
   const {t} = useTranslation('vault');
+  if (!query.data && query.isPaused) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message={t('common:offline.message')}
+      />
+    );
+  }
   if (!query.data) {
-    return query.isError || query.isPaused ? (
+    return query.isError ? (
       <Banner
         tone="neutral"
         message={t('checklist.unavailable')}

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
+import {useClientName} from '../../hooks/useSession';
 import {spacing} from '../../styles';
 import {getErrorCode} from '../../utils/errors';
 import ProgressBar from './ProgressBar';
@@ -25,6 +26,7 @@ export default function DocumentFormLayout({
   children,
 }) {
   const {t} = useTranslation('vault');
+  const clientName = useClientName();
   const {isDirty, errors} = useFormState({control: form.control});
   const {error, isPending, isSuccess, progress} = mutation;
   const isUploading = progress !== undefined;
@@ -59,7 +61,9 @@ export default function DocumentFormLayout({
   );
 
   return (
-    <FormScreen header={<Header title={title} hasBack />} footer={footer}>
+    <FormScreen
+      header={<Header title={title} eyebrow={clientName} hasBack />}
+      footer={footer}>
       {children}
       <DiscardGuard isEnabled={isDirty && !isPending && !isSuccess} />
     </FormScreen>

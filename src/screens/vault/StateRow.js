@@ -1,16 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Badge, ListRow} from '../../components';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../styles';
 import {getStateLabel, STATE_STYLES} from './documentStates';
-
-const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
 
 /** A row with the icon and the badge of `state`. */
 export default function StateRow({kind, state, ...rowProps}) {
   const {t} = useTranslation('vault');
-  const {width, fontScale} = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
+  const isStacked = useIsNarrowWindow();
   const {icon, tone} = STATE_STYLES[state];
   const badge = (
     <Badge

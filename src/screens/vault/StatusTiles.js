@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, Touchable} from '../../components';
+import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {createStyles} from '../../styles';
 import {formatCount} from '../../utils/numbers';
 
@@ -9,6 +10,7 @@ const STATUSES = ['valid', 'expiring_soon', 'expired'];
 function StatusTile({status, count, isSelected, onPress}) {
   const {t} = useTranslation('vault');
   const styles = useStyles();
+  const isCompact = useIsShortWindow();
   const figure = count === undefined ? '–' : formatCount(count);
   const label = t(`tiles.${status}`, {count: count ?? 0});
   return (
@@ -17,7 +19,11 @@ function StatusTile({status, count, isSelected, onPress}) {
       aria-selected={isSelected}
       accessibilityHint={t('tiles.hint')}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}>
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        isSelected && styles.selectedTile,
+      ]}>
       <Text
         variant="figure"
         color={isSelected ? 'headerEnd' : 'onHeader'}
@@ -62,5 +68,6 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
     borderRadius: radius.control,
     backgroundColor: colors.headerControl,
   },
+  compactTile: {paddingTop: 0, paddingBottom: spacing.xs},
   selectedTile: {backgroundColor: colors.onHeader},
 }));
