@@ -207,6 +207,22 @@ test('an entry that keeps causing a server error stops blocking the queue', asyn
   expect(getSentStages()).toEqual([...Array(6).fill('dropped'), 'analysis']);
 });
 
+test('network failures do not count toward the limit of server errors', async () => {
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+    apiMock.onPost(MOVES_PATH).networkErrorOnce();
+  }
+  apiMock.onPost(MOVES_PATH).replyOnce(500, {code: 'internal_error'});
+  apiMock.onPost(MOVES_PATH).reply(200, APPLIED);
+  const {services} = await renderQueue();
+  await enqueueMove('analysis');
+  jest.useFakeTimers();
+
+  await reconnect(services);
+  await act(() => jest.advanceTimersByTimeAsync(64_000));
+
+  expect(screen.getByText('Tudo enviado')).toBeOnTheScreen();
+});
+
 test('a refused entry can be resent', async () => {
   apiMock.onPost(MOVES_PATH).replyOnce(403, {code: 'forbidden'});
   apiMock.onPost(MOVES_PATH).reply(200, APPLIED);

@@ -164,6 +164,7 @@ test('a loss of membership deletes the cache and opens another organization', as
 
 test('sign-out deletes the tokens, the cache and the downloads', async () => {
   const services = await renderMembers();
+  services.files.clearDownloads.mockClear();
 
   await signOut();
 
@@ -188,4 +189,24 @@ test('an offline sign-out reaches the server on reconnection', async () => {
       {refresh_token: 'refresh-1'},
     ]),
   );
+});
+
+test('a cold start deletes the files that the previous run downloaded', async () => {
+  const services = await renderMembers();
+  services.files.clearDownloads.mockClear();
+
+  await restartApp(services);
+
+  expect(services.files.clearDownloads).toHaveBeenCalledTimes(1);
+});
+
+test('sign-out deletes the downloads of a user who has no organization', async () => {
+  const {services} = await renderApp({route: 'Account', organizations: []});
+  const button = await screen.findByRole('button', {name: 'Sair da conta'});
+  services.files.clearDownloads.mockClear();
+
+  fireEvent.press(button);
+  await screen.findByRole('button', {name: 'Entrar'});
+
+  expect(services.files.clearDownloads).toHaveBeenCalledTimes(1);
 });

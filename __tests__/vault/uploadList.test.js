@@ -2,7 +2,14 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {addUpload, useUploadStore} from '../../src/offline/uploadList';
 import UploadRunner from '../../src/offline/UploadRunner';
 import VaultScreen from '../../src/screens/vault/VaultScreen';
-import {buildLocalFile, ORGANIZATION, renderScreen, USER} from '../support';
+import {setTokens} from '../../src/stores/sessionStore';
+import {
+  buildLocalFile,
+  buildTokens,
+  ORGANIZATION,
+  renderScreen,
+  USER,
+} from '../support';
 import {pressButton, stubVault} from './fixtures';
 
 function VaultWithRunner(props) {
@@ -113,4 +120,43 @@ test('the upload of an organization that the user has left is deleted', async ()
   await waitFor(() =>
     expect(services.files.delete).toHaveBeenCalledWith(upload.file),
   );
+});
+
+test('a retry in progress sends no further upload once another user signs in', async () => {
+  const {services} = await renderScreen(<UploadRunner />, {
+    device: {isOnline: false},
+  });
+  await act(async () => {
+    await addUpload({file: buildLocalFile(), fields: {title: 'CNDT'}});
+    await addUpload({file: buildLocalFile(), fields: {title: 'CRF'}});
+  });
+  services.files.upload.mockImplementationOnce(async () => {
+    setTokens(buildTokens({userId: 'other'}));
+    throw new Error('Connection reset.');
+  });
+
+  await act(async () => services.device.setState({isOnline: true}));
+
+  expect(services.files.upload).toHaveBeenCalledTimes(1);
+  expect(useUploadStore.getState().uploads).toHaveLength(2);
+});
+
+test('a failed renewal is dropped once a later renewal of the document is sent', async () => {
+  const {services} = await renderScreen(<UploadRunner />, {
+    device: {isOnline: false},
+  });
+  const addRenewal = (documentId, title) =>
+    act(() => addUpload({documentId, file: buildLocalFile(), fields: {title}}));
+  await addRenewal('document-1', 'Wrong file');
+  await addRenewal('document-2', 'Other document');
+  await addRenewal('document-1', 'Correct file');
+  services.files.upload
+    .mockRejectedValueOnce(new Error('Connection reset.'))
+    .mockRejectedValueOnce(new Error('Connection reset.'));
+
+  await act(async () => services.device.setState({isOnline: true}));
+
+  expect(useUploadStore.getState().uploads).toMatchObject([
+    {fields: {title: 'Other document'}},
+  ]);
 });

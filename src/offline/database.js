@@ -2,12 +2,33 @@ import {SCHEMA} from './schema';
 
 let database = null;
 
-export async function initializeDatabase(openDatabase) {
-  database = await openDatabase();
-  await database.execAsync(SCHEMA);
+/**
+ * On a phone, expo-sqlite runs statements on a thread pool, where a cache write
+ * could finish after the later deletion at sign-out.
+ */
+function serializeStatements(connection) {
+  let lastStatement = Promise.resolve();
+
+  function enqueueStatement(method, args) {
+    const result = lastStatement.then(() => connection[method](...args));
+    lastStatement = Promise.allSettled([result]);
+    return result;
+  }
+
+  return {
+    runAsync: (...args) => enqueueStatement('runAsync', args),
+    getAllAsync: (...args) => enqueueStatement('getAllAsync', args),
+    getFirstAsync: (...args) => enqueueStatement('getFirstAsync', args),
+  };
 }
 
-/** @returns {import('expo-sqlite').SQLiteDatabase} */
+export async function initializeDatabase(openDatabase) {
+  const connection = await openDatabase();
+  await connection.execAsync(SCHEMA);
+  database = serializeStatements(connection);
+}
+
+/** Statements run one at a time, in the order of the calls. */
 export function getDatabase() {
   if (!database) {
     throw new Error('getDatabase was called before initializeDatabase.');

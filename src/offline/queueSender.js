@@ -17,15 +17,12 @@ const MAX_SERVER_ERROR_COUNT = 5;
 let listener = null;
 let isSending = false;
 let failureCount = 0;
+let serverErrorCount = 0;
 let retryTimer;
 
-/** An entry that keeps causing a 500 must not block the queue either. */
-function isPermanentFailure(error) {
-  const isServerError = getErrorStatus(error) === 500;
-  return (
-    isRefusal(error) ||
-    (isServerError && failureCount >= MAX_SERVER_ERROR_COUNT)
-  );
+function resetFailureCounts() {
+  failureCount = 0;
+  serverErrorCount = 0;
 }
 
 /** Resolves once `entry` is sent or refused, and rejects if it must be retried. */
@@ -34,7 +31,11 @@ async function sendEntry(entry) {
     const result = await MUTATION_HANDLERS[entry.kind].send(entry);
     await discardMutation(entry.id, () => listener?.onSent(entry, result));
   } catch (error) {
-    if (!isPermanentFailure(error)) {
+    if (getErrorStatus(error) === 500) {
+      serverErrorCount += 1;
+    }
+    // An entry that keeps causing a 500 must not block the queue either.
+    if (!isRefusal(error) && serverErrorCount <= MAX_SERVER_ERROR_COUNT) {
       throw error;
     }
     await markMutationRefused(entry.id, error);
@@ -51,7 +52,7 @@ async function sendPendingEntries() {
   try {
     while (listener && onlineManager.isOnline() && findNextMutation()) {
       await sendEntry(findNextMutation());
-      failureCount = 0;
+      resetFailureCounts();
     }
   } catch {
     scheduleRetry();
@@ -79,7 +80,7 @@ function scheduleRetry() {
  */
 export function startQueueSender(newListener) {
   listener = newListener;
-  failureCount = 0;
+  resetFailureCounts();
   const unsubscribers = [
     useQueueStore.subscribe(sendPendingEntries),
     onlineManager.subscribe(sendPendingEntries),

@@ -1,4 +1,6 @@
 export const SCHEMA = `
+  PRAGMA journal_mode = WAL;
+
   CREATE TABLE IF NOT EXISTS preferences (
     key TEXT PRIMARY KEY,
     value TEXT NOT NULL

@@ -62,6 +62,7 @@ export function persistSessionChanges({secureStorage, files}) {
       writes.push(retainCachedQueries(state.userId, organizationIds));
     }
     if (
+      hasChanged('userId') ||
       previousState.organizations.some(({id}) => !organizationIds.includes(id))
     ) {
       writes.push(files.clearDownloads());

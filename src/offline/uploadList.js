@@ -38,11 +38,12 @@ async function loadUploads() {
   return uploads;
 }
 
+function isOwnUpload({userId}) {
+  return userId === useSessionStore.getState().userId;
+}
+
 async function loadUserUploads() {
-  const uploads = await loadUploads();
-  return uploads.filter(
-    ({userId}) => userId === useSessionStore.getState().userId,
-  );
+  return (await loadUploads()).filter(isOwnUpload);
 }
 
 async function writeUploads(statement, values) {
@@ -102,6 +103,17 @@ export async function releaseFile(files, file) {
   }
 }
 
+/** A retry of an earlier renewal would overwrite the file that was just stored. */
+async function discardEarlierRenewals(files, {id, documentId}) {
+  const renewals = (await loadUploads()).filter(
+    upload => documentId && upload.documentId === documentId,
+  );
+  const index = renewals.findIndex(upload => upload.id === id);
+  for (const renewal of renewals.slice(0, Math.max(index, 0))) {
+    await discardUpload(files, renewal);
+  }
+}
+
 async function recordFailure(files, upload, error) {
   // No screen would list the upload of an organization that the user has left.
   if (getErrorCode(error) === 'organization_not_found') {
@@ -130,6 +142,7 @@ export async function sendUpload(files, upload) {
       fraction => isSending(id) && setProgress(id, fraction),
     );
     useUploadStore.setState({lastSentUpload: upload});
+    await discardEarlierRenewals(files, upload);
     await discardUpload(files, upload);
   } catch (error) {
     await recordFailure(files, upload, error);
@@ -139,12 +152,15 @@ export async function sendUpload(files, upload) {
   }
 }
 
-/** Sends `upload` unless it is being sent or is gone. The list shows a failure. */
+/**
+ * Sends `upload` unless it is being sent, is gone or is another user's. The list
+ * shows a failure.
+ */
 export async function retryUpload(files, upload) {
   const isListed = useUploadStore
     .getState()
     .uploads.some(({id}) => id === upload.id);
-  if (isListed && !isSending(upload.id)) {
+  if (isListed && isOwnUpload(upload) && !isSending(upload.id)) {
     await Promise.allSettled([sendUpload(files, upload)]);
   }
 }
