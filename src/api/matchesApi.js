@@ -1,4 +1,5 @@
 import {apiClient} from './client';
+import {getNoticePath} from './noticesApi';
 
 /** @returns {Promise<import('./schema').MatchPage>} */
 export async function fetchMatches(params, signal) {
@@ -8,7 +9,7 @@ export async function fetchMatches(params, signal) {
 
 /** @returns {Promise<import('./schema').MatchDetail | null>} */
 export async function fetchNoticeMatch(noticeId, signal) {
-  const path = `/notices/${encodeURIComponent(noticeId)}/match`;
+  const path = `${getNoticePath(noticeId)}/match`;
   const {data} = await apiClient.get(path, {signal});
   return data;
 }

@@ -1,7 +1,8 @@
 import {apiClient} from './client';
+import {getNoticePath} from './noticesApi';
 
 function buildSummaryPath(noticeId) {
-  return `/notices/${encodeURIComponent(noticeId)}/summary`;
+  return `${getNoticePath(noticeId)}/summary`;
 }
 
 /** @returns {Promise<import('./schema').TenderSummaryResponse>} */

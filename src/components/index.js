@@ -17,6 +17,7 @@ export {default as FloatingButton} from './FloatingButton';
 export {default as GroupedRow, groupRows} from './GroupedRow';
 export {default as Header} from './Header';
 export {default as HeaderBackground} from './HeaderBackground';
+export {default as HeaderDeleteButton} from './HeaderDeleteButton';
 export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';
 export {default as IconText} from './IconText';

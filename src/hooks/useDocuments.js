@@ -85,9 +85,9 @@ export function useUpdateDocument(documentId) {
   });
 }
 
-export function useDeleteDocument() {
+export function useDeleteDocument(documentId) {
   return useMutation({
-    mutationFn: deleteDocument,
+    mutationFn: () => deleteDocument(documentId),
     onSuccess: useInvalidateVault(),
   });
 }

@@ -2,11 +2,10 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  ConfirmDialog,
   DiscardGuard,
   FormScreen,
   Header,
-  IconButton,
+  HeaderDeleteButton,
   SelectInput,
   TextField,
 } from '../../components';
@@ -44,7 +43,6 @@ function CnaeSelectField({control}) {
 export default function CatalogItemFormScreen({route}) {
   const {t} = useTranslation('catalog');
   const item = route.params?.item ?? {};
-  const deleteDialog = useDisclosure();
   const saveItem = useSaveCatalogItem(item.id);
   const deleteItem = useDeleteCatalogItem(item.id);
   useLeaveOnSuccess(saveItem, t('form.saved'));
@@ -64,11 +62,11 @@ export default function CatalogItemFormScreen({route}) {
     ),
   );
   const deleteButton = item.id && (
-    <IconButton
-      icon="trash-outline"
-      variant="header"
+    <HeaderDeleteButton
       label={t('form.delete')}
-      onPress={deleteDialog.open}
+      title={t('form.deleteTitle')}
+      message={t('form.deleteMessage', {name: item.name})}
+      mutation={deleteItem}
     />
   );
 
@@ -85,7 +83,7 @@ export default function CatalogItemFormScreen({route}) {
         <Button
           isExpanded
           label={t('common:actions.save')}
-          isBusy={saveItem.isPending}
+          isBusy={saveItem.isPending || saveItem.isSuccess}
           onPress={submit}
         />
       }>
@@ -119,17 +117,6 @@ export default function CatalogItemFormScreen({route}) {
         returnKeyType="done"
       />
       <CnaeSelectField control={control} />
-      <ConfirmDialog
-        isDestructive
-        isOpen={deleteDialog.isOpen}
-        title={t('form.deleteTitle')}
-        message={t('form.deleteMessage', {name: item.name})}
-        confirmLabel={t('common:actions.delete')}
-        isBusy={deleteItem.isPending}
-        error={deleteItem.error}
-        onConfirm={() => deleteItem.mutate()}
-        onCancel={deleteDialog.close}
-      />
       <DiscardGuard
         isEnabled={
           formState.isDirty && !saveItem.isSuccess && !deleteItem.isSuccess

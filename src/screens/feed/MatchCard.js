@@ -43,7 +43,7 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
             style={styles.agency}>
             {notice.agency}
           </Text>
-          {notice.uf && (
+          {Boolean(notice.uf) && (
             <Text variant="caption" color="textSecondary" style={styles.uf}>
               · {notice.uf}
             </Text>

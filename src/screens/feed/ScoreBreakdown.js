@@ -62,7 +62,7 @@ export default function ScoreBreakdown({noticeId}) {
       <View style={styles.row}>
         <View style={styles.label}>
           <SectionTitle title={t('breakdown.title')} />
-          {match.rule_name && (
+          {Boolean(match.rule_name) && (
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {t('breakdown.rule', {name: match.rule_name})}
             </Text>

@@ -1,14 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Sheet} from '../../components';
 import {useCnaeSearch} from '../../hooks/useReference';
 import {formatCnae} from '../../utils/cnae';
-import LookupSheet from './LookupSheet';
+import Lookup from './Lookup';
 
-export default function CnaeSheet(sheetProps) {
+function CnaeLookup(lookupProps) {
   const {t} = useTranslation('rules');
   const [text, setText] = useState('');
   return (
-    <LookupSheet
+    <Lookup
       labels={t('cnaes.lookup', {returnObjects: true})}
       text={text}
       query={useCnaeSearch(text)}
@@ -17,7 +18,16 @@ export default function CnaeSheet(sheetProps) {
         description: formatCnae(code),
       })}
       onChangeText={setText}
-      {...sheetProps}
+      {...lookupProps}
     />
+  );
+}
+
+export default function CnaeSheet({onSelect, onClose}) {
+  const {t} = useTranslation('rules');
+  return (
+    <Sheet isOpen title={t('cnaes.lookup.title')} onClose={onClose}>
+      <CnaeLookup onSelect={onSelect} onClose={onClose} />
+    </Sheet>
   );
 }

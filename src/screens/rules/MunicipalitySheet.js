@@ -1,20 +1,30 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Sheet} from '../../components';
 import {useMunicipalitySearch} from '../../hooks/useReference';
-import LookupSheet from './LookupSheet';
+import Lookup from './Lookup';
 import {formatMunicipality} from './ruleValues';
 
-export default function MunicipalitySheet(sheetProps) {
+function MunicipalityLookup(lookupProps) {
   const {t} = useTranslation('rules');
   const [text, setText] = useState('');
   return (
-    <LookupSheet
+    <Lookup
       labels={t('region.lookup', {returnObjects: true})}
       text={text}
       query={useMunicipalitySearch(text)}
       describeEntry={entry => ({label: formatMunicipality(entry)})}
       onChangeText={setText}
-      {...sheetProps}
+      {...lookupProps}
     />
+  );
+}
+
+export default function MunicipalitySheet({onSelect, onClose}) {
+  const {t} = useTranslation('rules');
+  return (
+    <Sheet isOpen title={t('region.lookup.title')} onClose={onClose}>
+      <MunicipalityLookup onSelect={onSelect} onClose={onClose} />
+    </Sheet>
   );
 }

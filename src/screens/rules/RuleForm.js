@@ -5,11 +5,10 @@ import {StyleSheet} from 'react-native';
 import {
   Button,
   Card,
-  ConfirmDialog,
   DiscardGuard,
   FormScreen,
   Header,
-  IconButton,
+  HeaderDeleteButton,
   SectionTitle,
   SwitchField,
   Text,
@@ -77,7 +76,6 @@ export default function RuleForm({rule = {}, isFirstRun}) {
   const {control, formState} = form;
   const {preview, previewedKeywords, suggestions} = useRuleHelp(form);
   const previewSheet = useDisclosure();
-  const deleteDialog = useDisclosure();
   const createRule = useCreateRule();
   const updateRule = useUpdateRule(rule.id);
   const deleteRule = useDeleteRule(rule.id);
@@ -106,11 +104,11 @@ export default function RuleForm({rule = {}, isFirstRun}) {
       <KeywordJoinBanner preview={preview.data} onJoin={joinKeywords} />
     );
   const deleteButton = rule.id && (
-    <IconButton
-      icon="trash-outline"
-      variant="header"
+    <HeaderDeleteButton
       label={t('form.delete')}
-      onPress={deleteDialog.open}
+      title={t('form.deleteTitle')}
+      message={t('form.deleteMessage')}
+      mutation={deleteRule}
     />
   );
 
@@ -132,7 +130,7 @@ export default function RuleForm({rule = {}, isFirstRun}) {
           <PreviewSummary query={preview} onOpen={previewSheet.open} />
           <Button
             label={t('common:actions.save')}
-            isBusy={saveRule.isPending}
+            isBusy={saveRule.isPending || saveRule.isSuccess}
             onPress={submit}
           />
         </>
@@ -185,17 +183,6 @@ export default function RuleForm({rule = {}, isFirstRun}) {
           onClose={previewSheet.close}
         />
       )}
-      <ConfirmDialog
-        isDestructive
-        isOpen={deleteDialog.isOpen}
-        title={t('form.deleteTitle')}
-        message={t('form.deleteMessage')}
-        confirmLabel={t('common:actions.delete')}
-        isBusy={deleteRule.isPending}
-        error={deleteRule.error}
-        onConfirm={() => deleteRule.mutate()}
-        onCancel={deleteDialog.close}
-      />
       <DiscardGuard
         isEnabled={
           formState.isDirty && !saveRule.isSuccess && !deleteRule.isSuccess

@@ -5,9 +5,8 @@ import {
   ActionBar,
   Banner,
   Button,
-  ConfirmDialog,
   Header,
-  IconButton,
+  HeaderDeleteButton,
   IconText,
   ListCard,
   ListRow,
@@ -16,11 +15,11 @@ import {
   ScreenScroll,
 } from '../../components';
 import {useExpiryImpact} from '../../hooks/useChecklist';
-import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDeleteDocument} from '../../hooks/useDocuments';
+import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useOrganization, useRole} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
-import {showErrorToast, showToast} from '../../stores/toastStore';
+import {showErrorToast} from '../../stores/toastStore';
 import DocumentFileCard from './DocumentFileCard';
 import {ISSUER_URLS} from './documentKinds';
 import DocumentLoader from './DocumentLoader';
@@ -28,36 +27,16 @@ import ValidityCard from './ValidityCard';
 
 function DeleteButton({document}) {
   const {t} = useTranslation('vault');
-  const navigation = useNavigation();
-  const dialog = useDisclosure();
-  const mutation = useDeleteDocument();
-
-  function leaveScreen() {
-    dialog.close();
-    showToast({message: t('deletion.success')});
-    navigation.goBack();
-  }
+  const deletion = useDeleteDocument(document.id);
+  useLeaveOnSuccess(deletion, t('deletion.success'));
 
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        variant="header"
-        label={t('deletion.action')}
-        onPress={dialog.open}
-      />
-      <ConfirmDialog
-        isDestructive
-        isOpen={dialog.isOpen}
-        title={t('deletion.title')}
-        message={t('deletion.message', {title: document.title})}
-        confirmLabel={t('common:actions.delete')}
-        isBusy={mutation.isPending}
-        error={mutation.error}
-        onConfirm={() => mutation.mutate(document.id, {onSuccess: leaveScreen})}
-        onCancel={dialog.close}
-      />
-    </>
+    <HeaderDeleteButton
+      label={t('deletion.action')}
+      title={t('deletion.title')}
+      message={t('deletion.message', {title: document.title})}
+      mutation={deletion}
+    />
   );
 }
 

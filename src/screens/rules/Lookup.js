@@ -4,14 +4,13 @@ import {
   OptionRow,
   QueryView,
   SearchInput,
-  Sheet,
   Text,
 } from '../../components';
 
 const MAX_QUERY_LENGTH = 100;
 
-/** An open sheet that searches a reference table. `query` holds the results for `text`. */
-export default function LookupSheet({
+/** Searches a reference table. `query` holds the results for `text`. */
+export default function Lookup({
   labels,
   text,
   query,
@@ -26,7 +25,7 @@ export default function LookupSheet({
   }
 
   return (
-    <Sheet isOpen title={labels.title} onClose={onClose}>
+    <>
       <SearchInput
         autoFocus
         value={text}
@@ -56,7 +55,7 @@ export default function LookupSheet({
           <Text color="textSecondary">{labels.hint}</Text>
         )}
       </View>
-    </Sheet>
+    </>
   );
 }
 
