@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {openWebPage} from '../navigation/openWebPage';
 import {useServices} from '../services/ServicesContext';
-import {showErrorToast} from '../stores/toastStore';
 import {spacing} from '../styles';
 import TextLink from './TextLink';
 
@@ -17,9 +17,7 @@ export default function LegalLinks() {
           key={page}
           role="link"
           label={t(`legal.${page}`)}
-          onPress={() =>
-            Linking.openURL(`${apiUrl}/${page}`).catch(showErrorToast)
-          }
+          onPress={() => openWebPage(`${apiUrl}/${page}`)}
         />
       ))}
     </View>

@@ -6,7 +6,7 @@ import {
   fetchExpiryImpact,
   replaceRequirements,
 } from '../api/checklistsApi';
-import {BOARD_KEY} from './useOpportunities';
+import {BOARD_KEY} from '../offline/boardCache';
 
 export const CHECKLISTS_KEY = ['checklists'];
 

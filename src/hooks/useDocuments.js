@@ -9,9 +9,9 @@ import {
   readCertificate,
   updateDocument,
 } from '../api/documentsApi';
+import {BOARD_KEY} from '../offline/boardCache';
 import {useServices} from '../services/ServicesContext';
 import {CHECKLISTS_KEY} from './useChecklist';
-import {BOARD_KEY} from './useOpportunities';
 import {usePagedQuery} from './usePagedQuery';
 
 const DOCUMENTS_KEY = ['documents'];

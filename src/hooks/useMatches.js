@@ -6,10 +6,10 @@ import {
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {fetchMatches, fetchNoticeMatch, setMatchState} from '../api/matchesApi';
+import {MATCHES_KEY} from './matchesKey';
 import {useCreateOpportunity} from './useOpportunities';
 import {usePagedQuery} from './usePagedQuery';
 
-export const MATCHES_KEY = ['matches'];
 const FEED_KEY = [...MATCHES_KEY, 'feed'];
 const STATE_CHANGE_KEY = ['setMatchState'];
 

@@ -16,11 +16,8 @@ import {
   storeCard,
 } from '../offline/boardCache';
 import {indexMovedCards} from '../offline/boardProjection';
+import {MATCHES_KEY} from './matchesKey';
 import {usePendingMoves} from './useBoard';
-
-export {BOARD_KEY};
-
-const MATCHES_KEY = ['matches'];
 
 /** Queries one card, starting from its copy in a cached list, with its pending moves applied. */
 function useCardQuery(isRequestedCard, queryOptions) {

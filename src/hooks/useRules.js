@@ -12,7 +12,7 @@ import {
   fetchRuleSuggestions,
   updateRule,
 } from '../api/rulesApi';
-import {MATCHES_KEY} from './useMatches';
+import {MATCHES_KEY} from './matchesKey';
 import {usePagedQuery} from './usePagedQuery';
 import {usePushPermission} from './usePushPermission';
 

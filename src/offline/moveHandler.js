@@ -1,6 +1,7 @@
 import {moveOpportunity} from '../api/boardApi';
 import i18n from '../locales';
 import {formatMoney} from '../utils/money';
+import {joinParts} from '../utils/text';
 import {invalidateBoard, storeCard, storeMoveInTotals} from './boardCache';
 
 const MAX_KNOWN_MOVE_COUNT = 100;
@@ -45,7 +46,7 @@ export default {
     ];
     return {
       title: opportunity.notice.title,
-      text: lines.filter(Boolean).join(' · '),
+      text: joinParts(...lines),
       route: {
         name: 'OpportunityDetail',
         params: {opportunityId: opportunity.id},

@@ -1,8 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {MATCHES_KEY} from '../../hooks/matchesKey';
 import {useInvalidateAlerts, useOpenedAlertSync} from '../../hooks/useAlerts';
 import {useDeviceRegistration} from '../../hooks/useDeviceRegistration';
-import {MATCHES_KEY} from '../../hooks/useMatches';
 import i18n from '../../locales';
 import {useServices} from '../../services/ServicesContext';
 import {showToast} from '../../stores/toastStore';

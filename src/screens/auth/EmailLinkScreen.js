@@ -17,7 +17,7 @@ export default function EmailLinkScreen({route}) {
   const {t, i18n} = useTranslation('auth');
   const request = useRequestEmailLink(purpose, nextRoute);
   const {control, handleSubmit} = useForm({defaultValues: {email}});
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     request.mutate({email: values.email.trim(), language: i18n.language}),
   );
   const header = <Header hasBack title={t(`${purpose}.title`)} />;
@@ -46,7 +46,7 @@ export default function EmailLinkScreen({route}) {
           isExpanded
           label={t('emailLink.submit')}
           isBusy={request.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }>
       <Text color="textSecondary">{t(`${purpose}.introduction`)}</Text>
@@ -55,7 +55,7 @@ export default function EmailLinkScreen({route}) {
         control={control}
         name="email"
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={request.error} namespace="auth" />
     </FormScreen>

@@ -22,7 +22,7 @@ export default function NewPasswordForm({
   const {control, handleSubmit} = useForm({
     defaultValues: {name: initialName, password: ''},
   });
-  const submit = handleSubmit(onSubmit);
+  const submitForm = handleSubmit(onSubmit);
   return (
     <FormScreen
       header={header}
@@ -31,7 +31,7 @@ export default function NewPasswordForm({
           isExpanded
           label={t('newPassword.submit')}
           isBusy={isBusy}
-          onPress={submit}
+          onPress={submitForm}
         />
       }>
       <Text color="textSecondary">{introduction}</Text>
@@ -42,7 +42,7 @@ export default function NewPasswordForm({
         name="password"
         label={t('newPassword.label')}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={error} namespace="auth" />
     </FormScreen>

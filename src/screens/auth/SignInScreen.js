@@ -53,7 +53,7 @@ export default function SignInScreen({navigation, route}) {
   const {control, getValues, handleSubmit, setFocus, setValue} = useForm({
     defaultValues: {email: '', password: ''},
   });
-  const submit = handleSubmit(({email, password}) =>
+  const submitForm = handleSubmit(({email, password}) =>
     signIn.mutate({email: email.trim(), password}),
   );
 
@@ -91,7 +91,7 @@ export default function SignInScreen({navigation, route}) {
             control={control}
             name="password"
             returnKeyType="go"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             labelAction={
               <TextLink
                 label={t('signIn.forgotPassword')}
@@ -106,7 +106,7 @@ export default function SignInScreen({navigation, route}) {
             <Button
               label={t('signIn.submit')}
               isBusy={signIn.isPending}
-              onPress={submit}
+              onPress={submitForm}
             />
             <Button
               variant="secondary"

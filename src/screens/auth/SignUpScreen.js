@@ -22,7 +22,7 @@ export default function SignUpScreen({navigation, route}) {
   const {control, getValues, handleSubmit, setFocus} = useForm({
     defaultValues: {name: '', email, password: ''},
   });
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     signUp.mutate({
       name: values.name.trim(),
       email: values.email.trim(),
@@ -43,7 +43,7 @@ export default function SignUpScreen({navigation, route}) {
           isExpanded
           label={t('signUp.submit')}
           isBusy={signUp.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }>
       <ErrorBanner error={signUp.error} namespace="auth" />
@@ -66,7 +66,7 @@ export default function SignUpScreen({navigation, route}) {
         control={control}
         name="password"
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <AccountPrompt
         question={t('signUp.hasAccount')}

@@ -14,6 +14,7 @@ import {spacing} from '../../styles';
 import {formatDate} from '../../utils/dates';
 import {formatWholeMoney} from '../../utils/money';
 import {getCardValue, OPEN_STAGES} from '../../utils/stages';
+import {joinParts} from '../../utils/text';
 import {STAGE_APPEARANCES} from './stageAppearance';
 
 const AVATAR_SIZE = 28;
@@ -93,9 +94,11 @@ export default function OpportunityCard({card, label, onOpen, onMove, style}) {
           {notice.title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {[notice.municipality ?? notice.agency, notice.uf, card.reason]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinParts(
+            notice.municipality ?? notice.agency,
+            notice.uf,
+            card.reason,
+          )}
         </Text>
         <View style={styles.valueRow}>
           <Text

@@ -18,6 +18,7 @@ import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
 import {formatRelativeTime} from '../../utils/dates';
 import {getErrorMessage} from '../../utils/errors';
+import {joinParts} from '../../utils/text';
 
 export default function UnsentChangeCard({entry, onDiscard, onEnterValue}) {
   const {t} = useTranslation('board');
@@ -42,9 +43,7 @@ export default function UnsentChangeCard({entry, onDiscard, onEnterValue}) {
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {[organization?.legal_name, formatRelativeTime(createdAt)]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinParts(organization?.legal_name, formatRelativeTime(createdAt))}
         </Text>
       </View>
       <Text selectable>{text}</Text>

@@ -40,7 +40,7 @@ function ImportPreview({header, file, onPickFile}) {
   const count = preview.data?.new_item_count ?? 0;
   const countValues = {count, total: formatCount(count)};
   useLeaveOnSuccess(importCatalog, t('import.done', countValues));
-  const submit = () =>
+  const submitForm = () =>
     importCatalog.mutate(undefined, {
       onError: error => showErrorToast(error, 'catalog'),
     });
@@ -54,7 +54,7 @@ function ImportPreview({header, file, onPickFile}) {
             isExpanded
             label={t('import.submit', countValues)}
             isBusy={importCatalog.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         ) : (
           <Button

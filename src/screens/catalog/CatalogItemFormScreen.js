@@ -55,7 +55,7 @@ export default function CatalogItemFormScreen({route}) {
       cnae: item.cnae ? {code: item.cnae, name: item.cnae_name} : null,
     },
   });
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     saveItem.mutate(
       {...values, cnae: values.cnae?.code ?? null},
       {onError: error => showErrorToast(error, 'catalog')},
@@ -84,7 +84,7 @@ export default function CatalogItemFormScreen({route}) {
           isExpanded
           label={t('common:actions.save')}
           isBusy={saveItem.isPending || saveItem.isSuccess}
-          onPress={submit}
+          onPress={submitForm}
         />
       }>
       <TextField

@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import {spacing} from '../../styles';
 import {formatDateTime, formatDay} from '../../utils/dates';
+import {joinParts} from '../../utils/text';
 import {useOpenCard} from '../board/useOpenCard';
 
 const DEADLINE_APPEARANCES = {
@@ -28,7 +29,7 @@ function DeadlineRow({deadline}) {
       title={t(`board:detail.${deadline.kind}Deadline`, {date})}
       onPress={() => openCard({id: deadline.opportunity_id})}>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {[deadline.municipality, deadline.title].filter(Boolean).join(' · ')}
+        {joinParts(deadline.municipality, deadline.title)}
       </Text>
     </ListRow>
   );

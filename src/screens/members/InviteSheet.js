@@ -14,7 +14,7 @@ export default function InviteSheet({onClose}) {
     defaultValues: {email: '', role: 'analyst'},
   });
   const {field: roleField} = useController({control, name: 'role'});
-  const submit = handleSubmit(({email, role}) =>
+  const submitForm = handleSubmit(({email, role}) =>
     invite.mutate(
       {email: email.trim(), role},
       {
@@ -32,7 +32,7 @@ export default function InviteSheet({onClose}) {
       submitLabel={t('invite.submit')}
       mutation={invite}
       errorNamespace="members"
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}>
       <EmailField
         control={control}

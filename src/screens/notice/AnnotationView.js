@@ -12,8 +12,8 @@ import {retryMutation} from '../../offline/mutationQueue';
 import {spacing} from '../../styles';
 import {formatRelativeTime} from '../../utils/dates';
 import {getErrorMessage} from '../../utils/errors';
+import {joinParts} from '../../utils/text';
 import {getEntryBaseName} from './fileTypes';
-import {joinParts} from './noticeText';
 
 export default function AnnotationView({
   annotation,

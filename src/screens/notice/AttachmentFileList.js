@@ -14,8 +14,8 @@ import {useOpenAttachmentFile} from '../../hooks/useAttachments';
 import {showErrorToast} from '../../stores/toastStore';
 import {useTheme} from '../../styles';
 import {formatFileSize} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
 import {getFileIcon, isPdf} from './fileTypes';
-import {joinParts} from './noticeText';
 
 function getEntryDirectory(entryName) {
   return entryName.split('/').slice(0, -1).join(' / ');

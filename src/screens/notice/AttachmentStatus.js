@@ -8,8 +8,8 @@ import {
   Shimmer,
   Text,
 } from '../../components';
+import {openWebPage} from '../../navigation/openWebPage';
 import {spacing} from '../../styles';
-import {openWebPage} from './openWebPage';
 
 const LINE_WIDTHS = [
   '55%',
@@ -23,7 +23,7 @@ const LINE_WIDTHS = [
   '40%',
 ];
 
-export function AttachmentSkeleton({progress}) {
+function AttachmentSkeleton({progress}) {
   const {t} = useTranslation('notice');
   return (
     <ScreenScroll>

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Icon, ListCard, ListRow, ScreenScroll} from '../../components';
+import {openWebPage} from '../../navigation/openWebPage';
 import {formatDate} from '../../utils/dates';
+import {joinParts} from '../../utils/text';
 import {getFileIcon} from './fileTypes';
 import MissingDetailsState from './MissingDetailsState';
-import {joinParts} from './noticeText';
-import {openWebPage} from './openWebPage';
 
 export default function FilesTab({notice, onRefresh}) {
   const {t} = useTranslation('notice');

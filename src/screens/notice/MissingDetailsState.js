@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState, ScreenScroll} from '../../components';
-import {openWebPage} from './openWebPage';
+import {openWebPage} from '../../navigation/openWebPage';
 
 /** Explains why the notice has no items, or no files. */
 export default function MissingDetailsState({

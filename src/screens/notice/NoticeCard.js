@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {Card, DeadlineBadge, Text} from '../../components';
 import {createStyles} from '../../styles';
 import {formatWholeMoney} from '../../utils/money';
+import {joinParts} from '../../utils/text';
 import HighlightedText from './HighlightedText';
-import {joinParts} from './noticeText';
 
 /** A notice in a list. A search result also has highlights and a snippet. */
 export default function NoticeCard({notice, header, onPress}) {

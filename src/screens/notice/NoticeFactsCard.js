@@ -4,7 +4,8 @@ import {Card, SectionTitle, Text} from '../../components';
 import {spacing} from '../../styles';
 import {formatCnpj} from '../../utils/cnpj';
 import {formatMoney} from '../../utils/money';
-import {formatFullDateTime, formatModality, joinParts} from './noticeText';
+import {joinParts} from '../../utils/text';
+import {formatFullDateTime, formatModality} from './noticeText';
 
 export default function NoticeFactsCard({notice}) {
   const {t} = useTranslation('notice');

@@ -2,8 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {Header, IconText, StatusBadge, Text} from '../../components';
 import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../styles';
+import {joinParts} from '../../utils/text';
 import DismissButton from '../feed/DismissButton';
-import {formatModality, joinParts} from './noticeText';
+import {formatModality} from './noticeText';
 import ShareButton from './ShareButton';
 
 function NoticeTitle({notice, ...textProps}) {

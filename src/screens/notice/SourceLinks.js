@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow} from '../../components';
-import {joinParts} from './noticeText';
-import {openWebPage} from './openWebPage';
+import {openWebPage} from '../../navigation/openWebPage';
+import {joinParts} from '../../utils/text';
 
 function getHostName(url) {
   return url.split('/')[2]?.replace(/^www\./, '');

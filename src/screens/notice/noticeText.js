@@ -1,11 +1,7 @@
 import i18n from '../../locales';
 import {formatDate, formatTime} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
-
-/** Joins the parts that are present with a middle dot. */
-export function joinParts(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
+import {joinParts} from '../../utils/text';
 
 export function formatModality({modality, number}) {
   return number ? `${modality} ${number}` : modality;

@@ -39,7 +39,7 @@ export default function OrganizationForm({
     },
   });
   const {errors, isDirty} = formState;
-  const submit = handleSubmit(values =>
+  const submitForm = handleSubmit(values =>
     mutation.mutate({
       legal_name: values.legal_name.trim(),
       cnpj: normalizeCnpj(values.cnpj),
@@ -72,7 +72,7 @@ export default function OrganizationForm({
           isExpanded
           label={submitLabel}
           isBusy={mutation.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }>
       <ErrorBanner error={mutation.error} namespace="organization" />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Banner, Card, Sheet, Text} from '../../components';
 import {createStyles} from '../../styles';
 import {formatCount} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
 import ScoreColumn from '../feed/ScoreColumn';
 
 function Figure({count, label}) {
@@ -42,7 +43,7 @@ function ExampleList({title, hint, examples}) {
               {notice.title}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {[notice.uf, notice.agency].filter(Boolean).join(' · ')}
+              {joinParts(notice.uf, notice.agency)}
             </Text>
           </View>
         </Card>

@@ -4,6 +4,7 @@ import {Badge, Card, Icon, IconText, Text} from '../../components';
 import {spacing} from '../../styles';
 import {formatCnae} from '../../utils/cnae';
 import {formatWholeMoney} from '../../utils/money';
+import {joinParts} from '../../utils/text';
 import {listSearchFilters} from './ruleFilters';
 import {formatMunicipality} from './ruleValues';
 
@@ -42,7 +43,7 @@ function describeFilters(rule, t) {
     rule.is_small_business_only && t('filters.smallBusiness'),
     ...listSearchFilters(rule, t).map(filter => filter.label),
   ];
-  return labels.filter(Boolean).join(' · ');
+  return joinParts(...labels);
 }
 
 export default function RuleCard({rule, onPress}) {

@@ -85,7 +85,7 @@ export default function RuleForm({rule = {}, isFirstRun}) {
 
   const changeValue = (name, value) =>
     form.setValue(name, value, {shouldDirty: true});
-  const submit = form.handleSubmit(values =>
+  const submitForm = form.handleSubmit(values =>
     saveRule.mutate(convertToRequest(values), {
       onError: error => showErrorToast(error, 'rules'),
     }),
@@ -131,7 +131,7 @@ export default function RuleForm({rule = {}, isFirstRun}) {
           <Button
             label={t('common:actions.save')}
             isBusy={saveRule.isPending || saveRule.isSuccess}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }>

@@ -14,15 +14,14 @@ import {
 import {useCreateRule} from '../../hooks/useRules';
 import {showToast} from '../../stores/toastStore';
 import {getErrorCode} from '../../utils/errors';
+import {joinParts} from '../../utils/text';
 import {buildRuleRequest, getLastingFilters} from './searchFilters';
 import {useActiveFilters} from './useFilterLabels';
 
 const MAX_NAME_LENGTH = 80;
 
 function suggestRuleName(text, filterLabels) {
-  const name = [text.replace(/\s+/g, ' '), ...filterLabels]
-    .filter(Boolean)
-    .join(' · ');
+  const name = joinParts(text.replace(/\s+/g, ' '), ...filterLabels);
   return (
     name.charAt(0).toUpperCase() +
     Array.from(name.slice(1))

@@ -15,7 +15,7 @@ export function ChangeNameSheet({onClose}) {
   const user = useCurrentUser();
   const update = useUpdateUser();
   const {control, handleSubmit} = useForm({defaultValues: {name: user.name}});
-  const submit = handleSubmit(({name}) =>
+  const submitForm = handleSubmit(({name}) =>
     update.mutate({name: name.trim()}, {onSuccess: onClose}),
   );
 
@@ -23,13 +23,13 @@ export function ChangeNameSheet({onClose}) {
     <FormSheet
       title={t('name.action')}
       mutation={update}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}>
       <NameField
         control={control}
         name="name"
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );
@@ -41,7 +41,7 @@ export function ChangePasswordSheet({onClose}) {
   const {control, handleSubmit, setFocus} = useForm({
     defaultValues: {current_password: '', new_password: ''},
   });
-  const submit = handleSubmit(passwords =>
+  const submitForm = handleSubmit(passwords =>
     change.mutate(passwords, {
       onSuccess: () => {
         onClose();
@@ -54,7 +54,7 @@ export function ChangePasswordSheet({onClose}) {
     <FormSheet
       title={t('password.action')}
       mutation={change}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onClose={onClose}>
       <PasswordField
         control={control}
@@ -70,7 +70,7 @@ export function ChangePasswordSheet({onClose}) {
         name="new_password"
         label={t('auth:newPassword.label')}
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

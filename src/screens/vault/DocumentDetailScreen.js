@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {
   ActionBar,
   Banner,
@@ -19,7 +18,7 @@ import {useDeleteDocument} from '../../hooks/useDocuments';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useOrganization, useRole} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
-import {showErrorToast} from '../../stores/toastStore';
+import {openWebPage} from '../../navigation/openWebPage';
 import DocumentFileCard from './DocumentFileCard';
 import {ISSUER_URLS} from './documentKinds';
 import DocumentLoader from './DocumentLoader';
@@ -66,7 +65,7 @@ function IssuerLink({subtype}) {
         icon="open-outline"
         title={t('detail.issueNew')}
         subtitle={t(`issuers.${subtype}`)}
-        onPress={() => Linking.openURL(url).catch(showErrorToast)}
+        onPress={() => openWebPage(url)}
       />
     </ListCard>
   ) : null;

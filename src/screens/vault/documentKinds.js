@@ -23,7 +23,7 @@ const ICONS_BY_KIND = {
   registration_certificate: 'id-card-outline',
 };
 
-export const DOCUMENT_KINDS = Object.keys(TYPES_BY_KIND);
+const DOCUMENT_KINDS = Object.keys(TYPES_BY_KIND);
 
 /** Where the nationwide certificates are issued. */
 export const ISSUER_URLS = {

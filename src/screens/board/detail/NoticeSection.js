@@ -10,6 +10,7 @@ import {
 import {spacing} from '../../../styles';
 import {formatMoney} from '../../../utils/money';
 import {OPEN_STAGES} from '../../../utils/stages';
+import {joinParts} from '../../../utils/text';
 import {STAGE_APPEARANCES} from '../stageAppearance';
 
 export default function NoticeSection({card: {stage, notice, isPending}}) {
@@ -35,7 +36,7 @@ export default function NoticeSection({card: {stage, notice, isPending}}) {
         {notice.title}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {[notice.agency, notice.uf].filter(Boolean).join(' · ')}
+        {joinParts(notice.agency, notice.uf)}
       </Text>
       <View style={styles.estimate}>
         <Text variant="caption" color="textSecondary">

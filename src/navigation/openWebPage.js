@@ -1,12 +1,12 @@
 import {Linking} from 'react-native';
-import i18n from '../../locales';
-import {showToast} from '../../stores/toastStore';
+import i18n from '../locales';
+import {showToast} from '../stores/toastStore';
 
-// Agencies type these addresses, and any other scheme would start another app.
+// Agencies type some of these addresses, and another scheme would start an app.
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
 function showFailure() {
-  showToast({message: i18n.t('notice:source.openFailed')});
+  showToast({message: i18n.t('linkFailed')});
 }
 
 export function openWebPage(url) {
