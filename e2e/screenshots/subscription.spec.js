@@ -35,6 +35,8 @@ test('purchase', async ({app, capture, page, server}) => {
 
   await app.setDevice({storeAvailability: 'available'});
   await expect(page.getByText(/Seu teste vai até/)).toBeVisible();
+  await expect(page.getByText('Assinatura confirmada.')).toBeVisible();
+  await expect(page.getByText('Assinatura confirmada.')).toBeHidden();
   await capture('trial');
 
   await page.getByRole('link', {name: 'Privacidade'}).scrollIntoViewIfNeeded();

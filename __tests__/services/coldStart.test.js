@@ -1,0 +1,17 @@
+import {waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+
+import {getRequestBodies} from '../support';
+import {renderApp} from '../support/renderApp';
+
+test('the link that launched the app is opened once the app is ready', async () => {
+  Linking.getInitialURL.mockResolvedValue('certame://magic-link?token=abc');
+
+  await renderApp({isSignedIn: false});
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/auth/magic-link/consume')).toEqual([
+      {token: 'abc'},
+    ]),
+  );
+});
