@@ -14,6 +14,17 @@ document.head.insertAdjacentHTML(
   '<style>[role=dialog] > div {overflow: clip !important}</style>',
 );
 
+// react-native-screens hides a covered screen with `display: none`. FlashList would
+// measure each row as 0 high, mount every row and lose the scroll offset.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  `<style>
+    #root div[style*="display: none"] {display: flex !important}
+    #root div[style*="display: none"],
+    #root div[style*="display: none"] * {visibility: hidden !important}
+  </style>`,
+);
+
 // Chromium would take a finger that drags a lifted board card for a scroll.
 document.addEventListener(
   'touchmove',

@@ -148,3 +148,31 @@ test('dismissing from the notice returns to the Feed and can be undone', async (
 
   await expect(card).toBeVisible();
 });
+
+test('a long Feed mounts only the visible cards and keeps its offset behind a notice', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount();
+  const keyword = `lote${owner.userId.slice(0, 8)}`;
+  await server.publishNotices(
+    Array.from({length: 60}, (_, index) =>
+      buildPncpRecord({objetoCompra: `Vassouras ${index} do ${keyword}`}),
+    ),
+  );
+  await owner.api.post('/rules', {keywords: [keyword]});
+  await server.runJobs();
+  await app.open(owner);
+  await expect(page.getByText('60 novas para você')).toBeVisible();
+  const titles = page.getByText(/^Vassouras \d/);
+  const title = await titles.nth(5).textContent();
+  const card = page.getByRole('button', {name: new RegExp(`^${title}`)});
+
+  await card.click();
+  await expect(page.getByText('Prazos e histórico')).toBeVisible();
+  await getButton(page, 'Voltar').click();
+
+  await expect(card).toBeInViewport();
+  expect(await titles.count()).toBeLessThan(20);
+});
