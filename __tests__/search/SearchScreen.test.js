@@ -215,3 +215,14 @@ test('a Viewer cannot save a search', async () => {
   await screen.findByText('1 licitação');
   expect(screen.queryByText('Monitorar esta busca')).toBeNull();
 });
+
+test('pressing a tip searches for its example', async () => {
+  await renderScreen(SearchScreen);
+
+  fireEvent.press(await screen.findByText('notebook ou laptop'));
+
+  await waitForSearch({q: 'notebook ou laptop'});
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue(
+    'notebook ou laptop',
+  );
+});

@@ -61,3 +61,20 @@ test('does not let a viewer request the summary', async () => {
   await screen.findByText(/alguém da equipe/);
   expect(screen.queryByRole('button')).toBeNull();
 });
+
+test('says when some of the files could not be read', async () => {
+  await renderCard({is_partial: true});
+
+  expect(await screen.findByText(/Parte dos arquivos/)).toBeOnTheScreen();
+});
+
+test('a failed reading can be requested again', async () => {
+  apiMock.onPost('/notices/1/summary').reply(200, {status: 'pending'});
+  await renderCard({status: 'failed'});
+
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Tentar novamente'}),
+  );
+
+  expect(await screen.findByText(/Lendo o edital/)).toBeOnTheScreen();
+});

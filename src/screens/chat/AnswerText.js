@@ -4,6 +4,7 @@ import {spacing} from '../../styles';
 
 const LIST_MARKER_PATTERN = /^\s*[-*] /;
 const BOLD_PATTERN = /\*\*(.+?)\*\*/;
+const NO_BREAK_SPACE = '\u00A0';
 
 function Paragraph({text}) {
   // Splitting on the capturing group puts the bold parts at the odd indexes.
@@ -29,6 +30,7 @@ function Paragraph({text}) {
 /** Shows the two formats that the model may use: bold text and list items. */
 export default function AnswerText({text}) {
   return text
+    .replaceAll('R$ ', `R$${NO_BREAK_SPACE}`)
     .split('\n')
     .filter(line => line.trim())
     .map((line, index) => <Paragraph key={index} text={line} />);

@@ -43,12 +43,19 @@ export default function Conversation({initialNoticeId}) {
   const [reference, setReference] = useState(
     initialNoticeId ? {kind: 'notice', id: initialNoticeId} : null,
   );
+  const [askedTexts, setAskedTexts] = useState([]);
   const isWaiting = Boolean(unanswered) && !unanswered.error;
   const suggestions = t(`suggestions.${reference?.kind ?? 'general'}`, {
     returnObjects: true,
-  });
+  }).filter(text => !askedTexts.includes(text));
+
+  function changeReference(nextReference) {
+    setReference(nextReference);
+    setAskedTexts([]);
+  }
 
   function sendQuestion(text) {
+    setAskedTexts([...askedTexts, text]);
     askQuestion.mutate(buildQuestion(text, reference));
   }
 
@@ -59,7 +66,7 @@ export default function Conversation({initialNoticeId}) {
         <ReferenceCard
           key={reference.id}
           reference={reference}
-          onRemove={() => setReference(null)}
+          onRemove={() => changeReference(null)}
         />
       )}
       <View style={styles.messages}>
@@ -101,7 +108,7 @@ export default function Conversation({initialNoticeId}) {
         onAttach={picker.open}
       />
       {picker.isOpen && (
-        <ReferenceSheet onSelect={setReference} onClose={picker.close} />
+        <ReferenceSheet onSelect={changeReference} onClose={picker.close} />
       )}
     </>
   );

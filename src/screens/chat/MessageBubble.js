@@ -13,12 +13,16 @@ function QuestionBubble({message}) {
   return (
     <View style={styles.question}>
       {reference && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          numberOfLines={1}>
           {t('about', {title: reference.title})}
         </Text>
       )}
       <View style={styles.questionBubble}>
-        <Text selectable color="onPrimary">
+        <Text selectable color="onHeader">
           {message.text}
         </Text>
       </View>
@@ -72,7 +76,7 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     borderBottomRightRadius: spacing.xs,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.primaryFill,
   },
   answer: {
     alignSelf: 'flex-start',

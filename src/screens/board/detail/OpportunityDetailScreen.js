@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import {useRefreshBoard} from '../../../hooks/useBoard';
 import {useOpportunity} from '../../../hooks/useOpportunities';
-import {useRole} from '../../../hooks/useSession';
+import {useClientName, useRole} from '../../../hooks/useSession';
 import {openTab} from '../../../navigation/openRoute';
 import {getErrorCode} from '../../../utils/errors';
 import {
@@ -19,6 +19,8 @@ import {
   getLockCode,
   STAGES_WITH_REASON,
 } from '../../../utils/stages';
+import {joinParts} from '../../../utils/text';
+import {formatModality} from '../../notice/noticeText';
 import Checklist from '../../vault/Checklist';
 import MoveSheets from '../MoveSheets';
 import SyncBanners from '../SyncBanners';
@@ -96,15 +98,14 @@ function OpportunityDetail({card, navigation}) {
 export default function OpportunityDetailScreen({navigation, route}) {
   const {t} = useTranslation('board');
   const query = useOpportunity(route.params.opportunityId);
+  const clientName = useClientName();
   const notice = query.data?.notice;
   return (
     <Screen>
       <Header
         hasBack
         title={t('detail.title')}
-        eyebrow={
-          notice && [notice.modality, notice.number].filter(Boolean).join(' ')
-        }
+        eyebrow={joinParts(clientName, notice && formatModality(notice))}
       />
       {getErrorCode(query.error) === 'opportunity_not_found' ? (
         <EmptyState
