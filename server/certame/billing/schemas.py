@@ -1,5 +1,6 @@
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -12,6 +13,7 @@ StorePayload = Annotated[str, Field(max_length=60_000, pattern=r"^[!-~]+$")]
 
 
 class EntitlementResponse(ResponseModel):
+    org_id: UUID
     tier: Tier
     expires_at: datetime | None
     is_premium: bool

@@ -22,10 +22,10 @@ def get_entitlement(session: Session, org_id: UUID) -> EntitlementResponse:
         sync_entitlements(session, [org_id])
         is_premium = has_premium(session, org_id)
     if not is_premium:
-        return EntitlementResponse(tier=Tier.FREE, expires_at=None, is_premium=False)
+        return EntitlementResponse(org_id=org_id, tier=Tier.FREE, expires_at=None, is_premium=False)
     entitlement = session.get_one(Entitlement, org_id)
     return EntitlementResponse(
-        tier=entitlement.tier, expires_at=entitlement.expires_at, is_premium=True
+        org_id=org_id, tier=entitlement.tier, expires_at=entitlement.expires_at, is_premium=True
     )
 
 

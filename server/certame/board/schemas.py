@@ -59,6 +59,7 @@ class MoveCreate(RequestModel):
 
 class StageLogResponse(ResponseModel):
     id: UUID
+    opportunity_id: UUID
     kind: StageLogKind
     from_stage: Stage | None
     to_stage: Stage
@@ -71,6 +72,7 @@ class OpportunityResponse(ResponseModel):
     """A card with all of its detail, so that a cached column can open it offline."""
 
     id: UUID
+    org_id: UUID
     notice_id: str
     notice: NoticeSummary
     stage: Stage

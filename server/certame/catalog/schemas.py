@@ -17,6 +17,7 @@ class CatalogItemRequest(RequestModel):
 
 class CatalogItemResponse(ResponseModel):
     id: UUID
+    org_id: UUID
     name: str
     description: str
     unit: str

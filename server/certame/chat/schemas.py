@@ -30,6 +30,8 @@ class Citation(ResponseModel):
 
 class ChatMessageResponse(ResponseModel):
     id: UUID
+    org_id: UUID
+    user_id: UUID
     role: ChatRole
     text: str
     cited_notice_ids: list[str]

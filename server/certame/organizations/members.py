@@ -63,6 +63,7 @@ def get_member(session: Session, org_id: UUID, member_id: UUID) -> Member:
 def build_member_response(member: Member) -> MemberResponse:
     return MemberResponse(
         id=member.id,
+        org_id=member.org_id,
         user_id=member.user_id,
         name=member.user.name if member.user else None,
         email=member.user.email if member.user else member.invited_email,

@@ -44,6 +44,7 @@ class InvitationRequest(MemberRoleRequest):
 
 class MemberResponse(ResponseModel):
     id: UUID
+    org_id: UUID
     user_id: UUID | None
     name: str | None
     email: str | None

@@ -46,6 +46,9 @@ class ResultBuilder:
     def build_result(self) -> SearchResult:
         return SearchResult(
             **dict(NoticeSummary.model_validate(self.notice)),
+            object=self.notice.object,
+            attachments=self.notice.attachments,
+            fetched_at=self.notice.fetched_at,
             title_highlights=self._title.ranges,
             agency_highlights=self._agency.ranges,
             snippet=self._snippet,

@@ -74,6 +74,9 @@ class SearchSnippet(ResponseModel):
 
 
 class SearchResult(NoticeSummary):
+    object: str
+    attachments: list[Attachment]
+    fetched_at: datetime
     title_highlights: list[TextRange]
     agency_highlights: list[TextRange]
     snippet: SearchSnippet | None

@@ -17,6 +17,7 @@ class ShareRequest(RequestModel):
 class ShareResponse(ResponseModel):
     id: UUID
     notice_id: str
+    org_id: UUID
     # Both are null once the sender's account is deleted.
     from_user: UUID | None
     sender_name: str | None

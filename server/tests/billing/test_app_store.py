@@ -15,6 +15,7 @@ def test_purchase_grants_premium(client, owner, app_store):
             "tier": "premium",
             "expires_at": "2027-03-31T13:00:00Z",
             "is_premium": True,
+            "org_id": str(owner.org_id),
         },
         "subscription": {
             "store": "app_store",

@@ -20,6 +20,7 @@ def test_item_is_created_with_a_masked_cnae(client, owner):
 
     assert item == {
         "id": item["id"],
+        "org_id": str(owner.org_id),
         "name": "Papel A4",
         "description": "",
         "unit": "resma",
