@@ -10,6 +10,8 @@ import {usePagedQuery} from './usePagedQuery';
 
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const SEARCH_GC_TIME_MS = 60_000;
+// Opening a notice asks the server for its items and files if it lacks them.
+const DETAILS_POLL_INTERVAL_MS = 10_000;
 
 export function useNoticeSearch(params, order) {
   return usePagedQuery({
@@ -42,6 +44,8 @@ export function useNotice(noticeId) {
     queryKey: ['notices', noticeId],
     queryFn: ({signal}) => fetchNotice(noticeId, signal),
     enabled: Boolean(noticeId),
+    refetchInterval: ({state}) =>
+      state.data?.item_count === null && DETAILS_POLL_INTERVAL_MS,
     meta: {persist: true},
   });
 }

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Select, literal, select, true, update
+from sqlalchemy import ColumnElement, Select, delete, exists, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
@@ -12,7 +12,7 @@ from certame.core.clock import get_now
 from certame.ingestion.change_set import build_any_condition, lock_notice_writes
 from certame.ingestion.models import DetailFetch
 from certame.matching.models import Match
-from certame.notices.models import LIVE_STATUSES, Notice, NoticeStatus
+from certame.notices.models import LIVE_STATUSES, DetailRequest, Notice, NoticeStatus
 
 CLAIM_BATCH_SIZE = 10
 # A claim is a lease. It doubles with each attempt, and so is also the backoff after a failure.
@@ -20,6 +20,8 @@ LEASE_DURATION = timedelta(minutes=5)
 MAX_LEASE_DOUBLING_COUNT = 8
 BOARDED_RECHECK_INTERVAL = timedelta(hours=1)
 MATCHED_RECHECK_INTERVAL = timedelta(days=1)
+# A deleted notice never gets items, and is requested each time that it is opened.
+MIN_REQUESTED_FETCH_INTERVAL = timedelta(hours=1)
 
 
 def enqueue_fetches(session: Session, portal: str, notice_ids: Collection[str]) -> None:
@@ -40,23 +42,22 @@ def schedule_rechecks(session: Session, portal: str, is_on_portal: ColumnElement
         ),
         (_build_matched_condition(), MATCHED_RECHECK_INTERVAL),
     ):
-        is_current = (
-            select(DetailFetch.notice_id)
-            .where(
-                DetailFetch.notice_id == Notice.id,
-                DetailFetch.portal == portal,
-                DetailFetch.due_at.is_not(None) | (DetailFetch.completed_at > get_now() - interval),
-            )
-            .exists()
-        )
+        is_current = _build_current_condition(portal, interval)
         enqueue_rechecks(session, portal, is_on_portal & condition & ~is_current)
 
 
 def claim_fetches(session: Session, portal: str) -> list[tuple[DetailFetch, Notice]]:
-    """Lease a batch: boarded notices first, then matched, then other live ones, then the rest."""
+    """Lease a batch: opened notices first, then boarded, matched, other live ones and the rest."""
+    requested_ids = session.scalars(select(DetailRequest.notice_id)).all()
+    is_requested = build_any_condition(Notice.id, requested_ids)
+    is_current = _build_current_condition(portal, MIN_REQUESTED_FETCH_INTERVAL)
+    needs_queueing = is_requested & (Notice.source == portal) & ~is_current
+    _enqueue_notices(session, portal, needs_queueing, is_recheck=False)
+
     now = get_now()
-    # Boarded notices take half of a batch at most, so their rechecks cannot starve new notices.
+    # Opened and boarded notices take half of a batch at most, so they cannot starve new notices.
     priorities = (
+        (is_requested, CLAIM_BATCH_SIZE // 2),
         (_build_boarded_condition(), CLAIM_BATCH_SIZE // 2),
         (_build_matched_condition() & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),
         (Notice.status.in_(LIVE_STATUSES) & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),
@@ -89,6 +90,7 @@ def complete_fetch(session: Session, fetch: DetailFetch) -> None:
         .filter_by(notice_id=fetch.notice_id, portal=fetch.portal, due_at=fetch.due_at)
         .values(due_at=None, is_recheck=False, attempt_count=0, completed_at=get_now())
     )
+    session.execute(delete(DetailRequest).filter_by(notice_id=fetch.notice_id))
 
 
 def _enqueue_notices(
@@ -100,6 +102,15 @@ def _enqueue_notices(
         insert(DetailFetch)
         .from_select(["notice_id", "portal", *values], rows)
         .on_conflict_do_update(index_elements=["notice_id", "portal"], set_=values)
+    )
+
+
+def _build_current_condition(portal: str, interval: timedelta) -> ColumnElement[bool]:
+    """Match the notices whose fetch is pending, or was completed within `interval`."""
+    return exists().where(
+        DetailFetch.notice_id == Notice.id,
+        DetailFetch.portal == portal,
+        DetailFetch.due_at.is_not(None) | (DetailFetch.completed_at > get_now() - interval),
     )
 
 

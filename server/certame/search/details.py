@@ -1,11 +1,12 @@
 """Reads one notice with its history, and its items."""
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.core.pagination import Page, fetch_page
 from certame.core.ports.attachments import AttachmentDownloader
-from certame.notices.models import Notice, NoticeEvent, NoticeItem
+from certame.notices.models import DetailRequest, Notice, NoticeEvent, NoticeItem
 from certame.notices.schemas import Attachment
 from certame.notices.service import get_notice
 from certame.search.schemas import (
@@ -24,7 +25,10 @@ MAX_DUPLICATE_COUNT = 20
 def load_notice_detail(
     session: Session, downloader: AttachmentDownloader, notice_id: str
 ) -> NoticeDetail:
+    """Return the notice, and ask the worker for its items and files if they were never read."""
     notice = get_notice(session, notice_id)
+    if notice.item_count is None:
+        session.execute(insert(DetailRequest).values(notice_id=notice.id).on_conflict_do_nothing())
     latest_events = session.scalars(
         select(NoticeEvent)
         .where(NoticeEvent.notice_id == notice.id)
