@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, any_, func, inspect, literal, or_, select
+from sqlalchemy import ColumnElement, any_, exists, func, inspect, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session, undefer
 from sqlalchemy.orm.attributes import flag_modified
@@ -12,9 +12,10 @@ from certame.board.notice_changes import follow_listed_notices
 from certame.core.clock import get_now
 from certame.ingestion.bulk_insert import copy_rows
 from certame.ingestion.grouping import assign_groups
+from certame.matching.models import Match
 from certame.notices.duplicates import select_listed_notice
 from certame.notices.events import NoticeState, capture_state, derive_events
-from certame.notices.models import LIVE_STATUSES, Notice, NoticeEvent, NoticeEventType
+from certame.notices.models import LIVE_STATUSES, Notice, NoticeEvent, NoticeEventType, NoticeStatus
 
 MATCHED_COLUMNS = (
     "object",
@@ -134,6 +135,21 @@ class NoticeChangeSet:
             event.is_processed = shown_state is None or not _is_alertable(
                 event, notice, shown_state
             )
+        self._add_republication_events(shown_states)
+
+    def _add_republication_events(self, shown_states: dict[str, NoticeState]) -> None:
+        """Announce a revoked tender that returns as a new record to those who have its match.
+
+        They get no new match for it, and a card of theirs was dropped.
+        """
+        for notice in self._new_notices:
+            state = shown_states.get(notice.id)
+            if state and state.status is NoticeStatus.REVOKED and notice.status in LIVE_STATUSES:
+                is_matched = exists().where(
+                    Match.notice_id == Notice.id, Notice.group_id == notice.group_id
+                )
+                if self._session.scalar(select(is_matched).execution_options(autoflush=False)):
+                    self._events += derive_events(notice, state, self.now)
 
     def _load_duplicate_candidates(self) -> None:
         duplicate_keys = {notice.duplicate_key for notice in self._new_notices} - {None}

@@ -3,6 +3,8 @@ from sqlalchemy import select
 
 from certame.alerts.models import Alert
 from certame.matching.service import match_pending_notices
+from certame.reminders.events import process_notice_events
+from tests.board_requests import post_card
 from tests.factories import create_opportunity, create_rule
 from tests.portal_payloads import (
     build_control_number,
@@ -109,3 +111,27 @@ def test_third_record_joins_two_groups(session):
 
     assert {notice.group_id for notice in list_notices(session)} == {build_control_number(1)}
     assert sum(list_visibility(session)) == 1
+
+
+def test_followed_tender_that_is_annulled_and_published_again_alerts_its_return(
+    client, session, owner
+):
+    store_payloads(session, build_pncp_notice(1))
+    post_card(client, owner, build_control_number(1))
+    store_payloads(session, build_pncp_update(1, situacaoCompraId=3))
+    process_notice_events(session)
+
+    store_payloads(session, build_pncp_notice(2, numeroCompra="1"))
+    process_notice_events(session)
+
+    assert dict(session.execute(select(Alert.target_id, Alert.title)).all()) == {
+        build_control_number(1): "Licitação anulada · Alvorada Higiene Ltda",
+        build_control_number(2): "Licitação retomada · Alvorada Higiene Ltda",
+    }
+
+
+def test_unfollowed_tender_that_is_published_again_has_no_change_event(session):
+    store_payloads(session, build_pncp_notice(1, situacaoCompraId=3))
+    store_payloads(session, build_pncp_notice(2, numeroCompra="1"))
+
+    assert list_change_events(session) == []
