@@ -80,6 +80,8 @@ def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Re
             Member.org_id == any_(literal(list(org_ids), ARRAY(Uuid))),
             Member.status == MemberStatus.ACTIVE,
         )
+        # Omits a member who is being removed, which would otherwise violate the foreign key.
+        .with_for_update(read=True, key_share=True, of=Member)
     )
     recipients_by_org_id = defaultdict(list)
     for org_id, user_id, language, legal_name, kinds in rows:

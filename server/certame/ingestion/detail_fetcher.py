@@ -23,7 +23,11 @@ def fetch_queued_details(session_factory: sessionmaker[Session], connector: Conn
         if not claims:
             return
         for fetch, notice in claims:
-            _fetch_notice_details(session_factory, connector, fetch, notice)
+            try:
+                _fetch_notice_details(session_factory, connector, fetch, notice)
+            # The rest of the batch would otherwise be retried behind this notice every time.
+            except Exception:
+                logger.exception("detail_fetch_failed", notice_id=notice.id)
 
 
 def queue_due_rechecks(session_factory: sessionmaker[Session], connector: Connector) -> None:

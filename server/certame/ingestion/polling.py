@@ -36,6 +36,9 @@ def poll_portal(session_factory: sessionmaker[Session], connector: Connector) ->
         except PortalError as error:
             has_failed = True
             logger.error("poll_failed", portal=connector.name, reason=str(error))
+        except Exception:
+            has_failed = True
+            logger.exception("poll_failed", portal=connector.name, modality_code=modality_code)
 
     with session_factory.begin() as session:
         state = lock_portal_state(session, connector.name)

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import Engine, func, select
+from sqlalchemy import Connection, Engine, func, select
 from sqlalchemy.orm import Session, sessionmaker
 
 from certame.core.clock import get_brasilia_date, get_now, get_today
@@ -28,26 +28,29 @@ logger = structlog.get_logger()
 
 def synchronize_portal(services: Services, connector: Connector) -> None:
     """Do all the work that is due. Return at once if another worker is reading this portal."""
-    with _try_advisory_lock(services.engine, f"synchronize_{connector.name}") as is_locked:
-        has_work = is_locked
-        while has_work:
+    with _try_advisory_lock(services.engine, f"synchronize_{connector.name}") as lock_connection:
+        while lock_connection:
+            # The lock ends with its connection. This then raises, since another worker can have it.
+            lock_connection.execute(select(1))
             with services.session_factory.begin() as session:
                 next_poll_at = lock_portal_state(session, connector.name).next_poll_at
             if next_poll_at is None or next_poll_at <= get_now():
                 poll_portal(services.session_factory, connector)
                 _schedule_windows(services.session_factory, connector)
-            has_work = _read_window_page(services.session_factory, connector)
+            if not _read_window_page(services.session_factory, connector):
+                return
 
 
 @contextmanager
-def _try_advisory_lock(engine: Engine, name: str) -> Iterator[bool]:
+def _try_advisory_lock(engine: Engine, name: str) -> Iterator[Connection | None]:
+    """Yield the connection that holds the lock, or None if another one does."""
     key = func.hashtext(name)
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         is_locked = bool(connection.scalar(select(func.pg_try_advisory_lock(key))))
         try:
-            yield is_locked
+            yield connection if is_locked else None
         finally:
-            if is_locked:
+            if is_locked and not connection.invalidated:
                 connection.execute(select(func.pg_advisory_unlock(key)))
 
 
@@ -90,5 +93,10 @@ def _read_window_page(session_factory: sessionmaker[Session], connector: Connect
             window.due_at = get_now() + WINDOW_RETRY_INTERVAL * 2**window.incomplete_pass_count
             if window.incomplete_pass_count >= MAX_INCOMPLETE_PASS_COUNT:
                 session.delete(window)
+        # The window would otherwise stay first in the queue, and no other would be read.
+        except Exception:
+            logger.exception("window_read_failed", portal=connector.name)
+            session.rollback()
+            window.due_at = get_now() + WINDOW_RETRY_INTERVAL
         session.commit()
     return True

@@ -41,11 +41,15 @@ class CatalogTerm:
         }
         if missing_ids := notice_ids - self._texts.keys():
             self._texts |= _load_texts(self._session, missing_ids)
-        try:
-            for org_id, entries in catalogs.items():
+        for org_id, entries in catalogs.items():
+            try:
                 self._compare_catalog(tuple(entries), candidates_by_org_id[org_id])
-        except AiUnavailableError:
-            logger.warning("similarity_unavailable")
+            except AiUnavailableError:
+                logger.warning("similarity_unavailable")
+                return
+            # One catalog must not fail the batch of every organization.
+            except Exception:
+                logger.exception("similarity_failed", org_id=str(org_id))
 
     def _compare_catalog(
         self, catalog: tuple[CatalogEntry, ...], candidates: list[Candidate]

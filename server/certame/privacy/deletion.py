@@ -10,6 +10,7 @@ from certame.accounts.service import confirm_password
 from certame.core.errors import InvalidInputError
 from certame.core.settings import Settings
 from certame.core.text import fold_accents
+from certame.matching.locks import lock_organization_matches
 from certame.organizations.members import leave_organization, list_members
 from certame.organizations.models import Member, MemberStatus
 from certame.organizations.service import lock_organization
@@ -19,6 +20,8 @@ from certame.vault.removals import commit_and_remove_organization_files
 def delete_organization(
     session: Session, settings: Settings, org_id: UUID, typed_name: str
 ) -> None:
+    # A batch that has read the rules would otherwise insert matches of a deleted organization.
+    lock_organization_matches(session, org_id)
     organization = lock_organization(session, org_id)
     if fold_accents(typed_name).split() != fold_accents(organization.legal_name).split():
         raise InvalidInputError(
@@ -37,6 +40,8 @@ def delete_account(session: Session, settings: Settings, user: User, password: s
     org_ids = session.scalars(
         select(Member.org_id).where(Member.user_id == user.id).order_by(Member.org_id)
     ).all()
+    for org_id in org_ids:
+        lock_organization_matches(session, org_id)
     deleted_org_ids = []
     for org_id in org_ids:
         organization = lock_organization(session, org_id)

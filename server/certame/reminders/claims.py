@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
+from certame.organizations.models import Organization
 from certame.reminders.models import ReminderType, SentReminder
 
 BATCH_SIZE = 500
@@ -28,9 +29,12 @@ def claim_reminders(
     )
     batch = (
         due_subjects.add_columns(literal(reminder_type, SentReminder.type.type))
+        .join(Organization)
         .where(~is_sent)
         .limit(BATCH_SIZE)
-        .with_for_update(of=subject_id, key_share=True, skip_locked=True)
+        # Removing a member locks the member and then the cards, the reverse of this job. Both
+        # therefore lock the organization.
+        .with_for_update(of=[subject_id, Organization.id], key_share=True, skip_locked=True)
     )
     reminders = session.scalars(
         insert(SentReminder)

@@ -53,10 +53,11 @@ def process_notice_events(session: Session) -> int:
     for event in _filter_current_events(events, notices):
         notice = notices[event.notice_id]
         drafts += _build_drafts(event, notice, subscribers[notice.group_id].values())
+    # This locks the members before the cards, in the same order as the removal of a member.
+    create_alerts(session, drafts)
     revoked_ids = {event.notice_id for event in events if event.new_status is NoticeStatus.REVOKED}
     if revoked_ids:
         drop_revoked_opportunities(session, revoked_ids)
-    create_alerts(session, drafts)
     for event in events:
         event.is_processed = True
     return len(events)
