@@ -51,7 +51,7 @@ def apply_migrations() -> None:
 def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Serve the HTTP API."""
     app = create_app(create_services(load_settings()))
-    uvicorn.run(app, host=host, port=port, access_log=False)
+    uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
 
 
 @cli.command()

@@ -6,6 +6,7 @@ import signal
 import structlog
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.blocking import BlockingScheduler
+from sqlalchemy.exc import OperationalError
 
 from certame.accounts import jobs as accounts_jobs
 from certame.alerts import jobs as alerts_jobs
@@ -44,6 +45,9 @@ def run_job(job: Job) -> None:
     with structlog.contextvars.bound_contextvars(job=job.name):
         try:
             job.run()
+        except OperationalError as error:
+            # During an outage every job fails at every interval, so tracebacks would flood the log.
+            logger.error("job_failed", reason=str(error.orig).partition("\n")[0])
         except Exception:
             logger.exception("job_failed")
 

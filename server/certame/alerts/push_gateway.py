@@ -68,7 +68,13 @@ class GatewayPushService:
         entries = GatewayResponse.model_validate_json(response.content).logs or []
         errors = {entry.notif_id: entry.error for entry in entries if entry.type == "failed-push"}
         if errors:
-            logger.warning("pushes_failed", count=len(errors), errors=sorted(set(errors.values())))
+            # A network error quotes the APNs URL, which ends in the device token.
+            redacted_errors = {
+                errors[str(index)].replace(message.token, "<token>")
+                for index, message in enumerate(messages)
+                if str(index) in errors
+            }
+            logger.warning("pushes_failed", count=len(errors), errors=sorted(redacted_errors))
         return [_get_outcome(errors.get(str(index))) for index in range(len(messages))]
 
 

@@ -26,6 +26,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if isinstance(error.__cause__, OSError):
+            # FastAPI reports a failed write of an upload's temporary file as the client's error.
+            logger.error("upload_buffering_failed", reason=error.__cause__.strerror)
+            return create_error_response(503, "storage_unavailable", "The file was not stored.")
         code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
         return create_error_response(error.status_code, code, error.detail)
 
@@ -54,7 +58,3 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(request: Request, error: OperationalError) -> JSONResponse:
         logger.error("database_unavailable", error_type=type(error.orig).__name__)
         return create_error_response(503, "service_unavailable", "The database is unavailable.")
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return create_error_response(500, "internal_error", "The request failed unexpectedly.")

@@ -16,6 +16,8 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 ENCRYPTION_KEY_BYTE_COUNT = 32
@@ -27,6 +29,15 @@ def split_names(value: object) -> object:
     if isinstance(value, str):
         return [name.strip() for name in value.split(",") if name.strip()]
     return value
+
+
+def validate_database_url(url: str) -> str:
+    try:
+        make_url(url)
+    except (ArgumentError, ValueError):
+        # The parser's own message can quote the password.
+        raise ValueError("expected postgresql://user:password@host/database") from None
+    return url
 
 
 def validate_encryption_key(key: SecretStr) -> SecretStr:
@@ -46,7 +57,7 @@ class Settings(BaseSettings):
         env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
     )
 
-    database_url: str
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
     jwt_secret: SecretStr = Field(min_length=32)
     vault_encryption_key: Annotated[SecretStr, AfterValidator(validate_encryption_key)]
     storage_directory: Path

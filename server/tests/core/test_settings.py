@@ -28,3 +28,9 @@ def test_short_encryption_key_is_reported_without_its_value(run_migrate):
     assert run_migrate(VAULT_ENCRYPTION_KEY="c2hvcnQ=").output == (
         "Setting VAULT_ENCRYPTION_KEY: Value error, expected 32 bytes in URL-safe base64, got 5\n"
     )
+
+
+def test_malformed_database_url_is_reported_without_its_password(run_migrate):
+    assert run_migrate(DATABASE_URL="postgresql://certame:secret").output == (
+        "Setting DATABASE_URL: Value error, expected postgresql://user:password@host/database\n"
+    )
