@@ -1,4 +1,6 @@
-from fastapi import APIRouter, BackgroundTasks
+from functools import partial
+
+from fastapi import APIRouter, BackgroundTasks, Request
 from fastapi.responses import HTMLResponse
 
 from certame.accounts import auth_sessions, email_sign_in, service
@@ -19,7 +21,7 @@ from certame.accounts.schemas import (
     UserResponse,
     UserUpdateRequest,
 )
-from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.dependencies import AppServices, DatabaseSession, run_external_call
 
 router = APIRouter(tags=["accounts"])
 
@@ -48,10 +50,14 @@ def sign_out(body: RefreshTokenRequest, session: DatabaseSession) -> None:
 
 @router.post("/auth/magic-link", status_code=204, dependencies=CLIENT_LIMIT)
 def send_magic_link(
-    body: EmailLinkRequest, session: DatabaseSession, services: AppServices, tasks: BackgroundTasks
+    body: EmailLinkRequest,
+    request: Request,
+    session: DatabaseSession,
+    services: AppServices,
+    tasks: BackgroundTasks,
 ) -> None:
     email = email_sign_in.create_magic_link_email(session, services.settings, body)
-    tasks.add_task(send_link_email, services.mailer, email)
+    tasks.add_task(run_external_call, request, partial(send_link_email, services.mailer, email))
 
 
 @router.post("/auth/magic-link/consume")
@@ -66,11 +72,15 @@ def consume_magic_link(
 
 @router.post("/auth/password-reset", status_code=204, dependencies=CLIENT_LIMIT)
 def send_password_reset_link(
-    body: EmailLinkRequest, session: DatabaseSession, services: AppServices, tasks: BackgroundTasks
+    body: EmailLinkRequest,
+    request: Request,
+    session: DatabaseSession,
+    services: AppServices,
+    tasks: BackgroundTasks,
 ) -> None:
     if email := email_sign_in.create_password_reset_email(session, services.settings, body):
         # Sent after the response, whose timing would otherwise reveal a registered address.
-        tasks.add_task(send_link_email, services.mailer, email)
+        tasks.add_task(run_external_call, request, partial(send_link_email, services.mailer, email))
 
 
 @router.post("/auth/password-reset/consume")

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import ColumnElement, and_, delete, func, select
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import require_premium
@@ -82,6 +82,12 @@ def refund_question(session: Session, settings: Settings, member: Membership) ->
 def store_exchange(
     session: Session, member: Membership, prepared: PreparedQuestion, reply: ChatReply
 ) -> ChatExchange:
+    """Store the exchange, or return the one that a resend of the question stored meanwhile."""
+    lock_key = func.hashtextextended(f"chat:{prepared.request.id}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    if exchange := find_exchange(session, member, prepared.request.id):
+        return exchange
+
     citations: list[Citation] = []
     for source_id in reply.cited_ids:
         citation = prepared.prompt.citations_by_id.get(source_id)

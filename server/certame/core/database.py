@@ -61,7 +61,14 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
         pool_pre_ping=True,
         # Bound values can be personal data or token hashes, and exceptions are logged.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC -c jit=off"},
+        connect_args={
+            # The keepalives detect a host that vanished, whose locks would be held for two hours.
+            "options": "-c timezone=UTC -c jit=off "
+            "-c tcp_keepalives_idle=60 -c tcp_keepalives_interval=10",
+            "keepalives_idle": 60,
+            "keepalives_interval": 10,
+            "connect_timeout": 10,
+        },
     )
 
 

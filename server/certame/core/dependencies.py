@@ -42,6 +42,12 @@ def open_session(
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
 
 
+async def run_external_call(request: Request, operation: Callable[[], ResultT]) -> ResultT:
+    """Run the blocking `operation` outside the thread pool of the routes."""
+    limiter = request.app.state.external_call_limiter
+    return await anyio.to_thread.run_sync(operation, limiter=limiter)
+
+
 async def run_without_connection(
     request: Request, session: Session, operation: Callable[[], ResultT]
 ) -> ResultT:
@@ -54,7 +60,7 @@ async def run_without_connection(
     await run_in_threadpool(session.commit)
     state.database_semaphore.release()
     try:
-        return await anyio.to_thread.run_sync(operation, limiter=state.external_call_limiter)
+        return await run_external_call(request, operation)
     finally:
         with anyio.CancelScope(shield=True):
             await state.database_semaphore.acquire()
