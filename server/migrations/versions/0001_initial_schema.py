@@ -109,6 +109,7 @@ def upgrade() -> None:
         sa.Column("sectors", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("secondary_cnae_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("product_index", sa.Text(), nullable=True),
         sa.Column("classification_version", sa.Text(), nullable=True),
         sa.Column("is_match_pending", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
