@@ -19,6 +19,8 @@ def read_enumeration(
     tokens: Sequence[Token], mentions: list[Mention], frame: Frame, is_single_subject: bool
 ) -> list[Mention]:
     """Return `mentions`, refined by the complements in `tokens`, and the subjects listed there."""
+    if is_single_subject and not any(mention.sector.complements for mention in mentions):
+        return mentions
     return EnumerationReader(mentions, frame, is_closed=is_single_subject).read_tokens(tokens)
 
 
