@@ -1,6 +1,7 @@
 """The built-in catalog similarity. docs/classification.md explains the calibration."""
 
-from certame.ai.products import index_catalog, index_notice
+from certame.classification.products import index_catalog
+from certame.classification.stored_products import load_product_index
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector
 from certame.core.ports.ai import CatalogEntry, NoticeText, Similarity
@@ -17,7 +18,7 @@ NO_SIMILARITY = Similarity(0.0)
 
 def compute_similarity(catalog_items: tuple[CatalogEntry, ...], notice: NoticeText) -> Similarity:
     catalog = index_catalog(catalog_items)
-    demand = index_notice(notice)
+    demand = load_product_index(notice)
     sectors = [sector for sector in demand.subjects.sectors if sector in catalog.name_by_sector]
     object_keys = [key for key in demand.object_keys if key in catalog.name_by_key]
     item_keys = demand.item_numbers_by_key.keys() & catalog.name_by_key.keys()
@@ -26,7 +27,7 @@ def compute_similarity(catalog_items: tuple[CatalogEntry, ...], notice: NoticeTe
 
     item_numbers = {number for key in item_keys for number in demand.item_numbers_by_key[key]}
     has_certain_sector = bool(sectors) and demand.subjects.confidence is Confidence.PHRASE
-    has_many_items = len(item_numbers) >= max(CLEAR_ITEM_SHARE * len(notice.items), 1)
+    has_many_items = len(item_numbers) >= max(CLEAR_ITEM_SHARE * demand.item_count, 1)
     if has_certain_sector and (object_keys or item_keys):
         value = SAME_PRODUCT
     elif has_certain_sector and _covers_trade(sectors, demand.subjects):

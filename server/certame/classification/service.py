@@ -1,10 +1,9 @@
-from collections import defaultdict
-
 from sqlalchemy import ColumnElement, or_, select, update
 from sqlalchemy.orm import Session
 
 from certame.classification.classifier import classify_notice, get_classification_version
-from certame.notices.models import Notice, NoticeItem, NoticeStatus
+from certame.classification.stored_products import load_notice_texts, serialize_product_index
+from certame.notices.models import Notice, NoticeStatus
 from certame.organizations.models import Organization
 
 BATCH_SIZE = 1000
@@ -43,33 +42,25 @@ def _is_outdated() -> ColumnElement[bool]:
 
 
 def _classify_batch(session: Session, condition: ColumnElement[bool]) -> int:
-    notices = session.execute(
-        select(Notice.id, Notice.object)
+    notice_ids = session.scalars(
+        select(Notice.id)
         .where(condition)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True, key_share=True)
     ).all()
-    if not notices:
+    if not notice_ids:
         return 0
-    descriptions = _load_item_descriptions(session, [notice.id for notice in notices])
     version = get_classification_version()
     session.execute(
         update(Notice),
         [
-            {"id": notice.id, "classification_version": version}
-            | vars(classify_notice(notice.object, descriptions[notice.id]))
-            for notice in notices
+            {
+                "id": notice_id,
+                "classification_version": version,
+                "product_index": serialize_product_index(notice),
+                **vars(classify_notice(notice.object, [text for _, text in notice.items])),
+            }
+            for notice_id, notice in load_notice_texts(session, notice_ids).items()
         ],
     )
-    return len(notices)
-
-
-def _load_item_descriptions(session: Session, notice_ids: list[str]) -> dict[str, list[str]]:
-    descriptions = defaultdict(list)
-    for notice_id, description in session.execute(
-        select(NoticeItem.notice_id, NoticeItem.description)
-        .where(NoticeItem.notice_id.in_(notice_ids))
-        .order_by(NoticeItem.notice_id, NoticeItem.number)
-    ):
-        descriptions[notice_id].append(description)
-    return descriptions
+    return len(notice_ids)

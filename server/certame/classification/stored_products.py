@@ -4,17 +4,46 @@ Parsing the items takes milliseconds a notice, and saving a rule compares thousa
 """
 
 import json
+from collections import defaultdict
+from collections.abc import Collection
 from functools import lru_cache
 from operator import attrgetter
 
 import structlog
+from sqlalchemy import any_, case, literal, select
+from sqlalchemy.orm import Session
 
+from certame.classification.classifier import get_classification_version
 from certame.classification.products import NoticeIndex, index_notice
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import load_sectors
 from certame.core.ports.ai import NoticeText
+from certame.notices.models import Notice, NoticeItem
 
 logger = structlog.get_logger()
+
+
+def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str, NoticeText]:
+    """Return each notice with its product index if that is current, or else with its items."""
+    is_current = Notice.classification_version == get_classification_version()
+    rows = session.execute(
+        select(Notice.id, Notice.object, case((is_current, Notice.product_index))).where(
+            Notice.id == any_(literal(list(notice_ids)))
+        )
+    ).all()
+    unindexed_ids = [notice_id for notice_id, _, product_index in rows if product_index is None]
+    item_rows = session.execute(
+        select(NoticeItem.notice_id, NoticeItem.number, NoticeItem.description)
+        .where(NoticeItem.notice_id == any_(literal(unindexed_ids)))
+        .order_by(NoticeItem.number)
+    ).all()
+    items_by_id = defaultdict(list)
+    for notice_id, number, description in item_rows:
+        items_by_id[notice_id].append((number, description))
+    return {
+        notice_id: NoticeText(object_text, tuple(items_by_id[notice_id]), product_index)
+        for notice_id, object_text, product_index in rows
+    }
 
 
 def serialize_product_index(notice: NoticeText) -> str | None:

@@ -5,11 +5,12 @@ from collections.abc import Collection
 from uuid import UUID
 
 import structlog
-from sqlalchemy import any_, func, literal, select
+from sqlalchemy import func, literal, select
 from sqlalchemy.orm import Session
 
 from certame.ai.similarity import CLEAR_MATCH
 from certame.catalog.models import CatalogItem
+from certame.classification.stored_products import load_notice_texts
 from certame.core.ports.ai import (
     AiService,
     AiUnavailableError,
@@ -19,7 +20,6 @@ from certame.core.ports.ai import (
 )
 from certame.matching.candidates import Candidate
 from certame.matching.score import compute_score
-from certame.notices.models import Notice, NoticeItem
 
 MAX_NAMED_ITEM_COUNT = 3
 
@@ -40,7 +40,7 @@ class CatalogTerm:
             candidate.notice_id for org_id in catalogs for candidate in candidates_by_org_id[org_id]
         }
         if missing_ids := notice_ids - self._texts.keys():
-            self._texts |= _load_texts(self._session, missing_ids)
+            self._texts |= load_notice_texts(self._session, missing_ids)
         for org_id, entries in catalogs.items():
             try:
                 self._compare_catalog(tuple(entries), candidates_by_org_id[org_id])
@@ -84,20 +84,3 @@ def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, li
     for org_id, name, description, cnae in rows:
         catalogs[org_id].append(CatalogEntry(name, description, cnae))
     return catalogs
-
-
-def _load_texts(session: Session, notice_ids: Collection[str]) -> dict[str, NoticeText]:
-    any_id = any_(literal(list(notice_ids)))
-    item_rows = session.execute(
-        select(NoticeItem.notice_id, NoticeItem.number, NoticeItem.description)
-        .where(NoticeItem.notice_id == any_id)
-        .order_by(NoticeItem.number)
-    ).all()
-    items_by_id = defaultdict(list)
-    for notice_id, number, description in item_rows:
-        items_by_id[notice_id].append((number, description))
-    rows = session.execute(select(Notice.id, Notice.object).where(Notice.id == any_id))
-    return {
-        notice_id: NoticeText(object_text, tuple(items_by_id[notice_id]))
-        for notice_id, object_text in rows
-    }

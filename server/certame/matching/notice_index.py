@@ -14,8 +14,8 @@ from certame.matching.models import MonitoringRule
 from certame.matching.scopes import NoticeScope
 from certame.notices.models import Notice, SmallBusinessBenefit
 
-# Bounds the memory that the item descriptions of one index take.
-MAX_INDEX_SIZE = 1500
+# Bounds the memory that the notice texts of one index take.
+MAX_INDEX_SIZE = 5000
 
 
 class NoticeFacts(NamedTuple):

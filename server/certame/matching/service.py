@@ -20,7 +20,7 @@ from sqlalchemy.orm import Session, aliased
 
 from certame.alerts.drafts import build_new_match_draft
 from certame.alerts.service import create_alerts
-from certame.billing.gates import select_premium_org_ids
+from certame.billing.gates import has_premium, select_premium_org_ids
 from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate, find_candidates
@@ -82,8 +82,9 @@ def rescore_organization(
     rules = load_running_rules(session, MonitoringRule.org_id == org_id)
     scope = build_open_scope()
     is_scored = (Match.org_id == org_id) & Match.is_open & Match.notice.has(build_open_condition())
+    has_other_rules = any(rule is not changed_rule for rule in rules)
     # On the free tier, a change to one rule can make another the only running one.
-    if changed_rule and len(rules) > 1:
+    if changed_rule and has_other_rules and has_premium(session, org_id):
         any_id = any_(literal(_list_affected_ids(session, changed_rule, scope)))
         scope = replace(scope, condition=(Notice.id == any_id) & build_open_condition())
         is_scored &= Match.notice_id == any_id

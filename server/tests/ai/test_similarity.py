@@ -1,5 +1,5 @@
-from certame.ai.products import index_catalog
 from certame.ai.similarity import compute_similarity
+from certame.classification.products import index_catalog
 from certame.core.ports.ai import CatalogEntry, NoticeText, Similarity
 from dev.fakes.similarity import compute_shared_word_similarity
 

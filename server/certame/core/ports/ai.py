@@ -19,6 +19,8 @@ class NoticeText:
     object: str
     # Pairs of item number and description.
     items: tuple[tuple[int, str], ...] = ()
+    # `Notice.product_index`. It stands for the items, which are then left empty.
+    product_index: str | None = None
 
 
 @dataclass(frozen=True)
