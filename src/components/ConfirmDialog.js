@@ -45,7 +45,7 @@ export default function ConfirmDialog({
           role="alertdialog"
           aria-label={title}
           keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
+
           contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
@@ -82,8 +82,6 @@ const useStyles = createStyles(({colors, radius}) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  // A scroll view grows by default, which on a phone fills the screen's height.
-  scroll: {flexGrow: 0},
   content: {padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md},
   actions: {marginTop: spacing.sm, gap: spacing.xs},
 }));
