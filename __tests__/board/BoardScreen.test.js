@@ -82,7 +82,7 @@ test('undo returns the card to its column', async () => {
 
 test('a move that cannot be stored leaves the card and says so', async () => {
   await renderBoard([buildCard()]);
-  await getDatabase().execAsync('DROP TABLE queued_mutations');
+  await getDatabase().runAsync('DROP TABLE queued_mutations');
 
   await moveCardTo('Análise');
 

@@ -26,7 +26,7 @@ test('tells a viewer that the assistant needs another role', async () => {
   await renderChat({role: 'viewer'});
 
   expect(
-    await screen.findByText(/Seu acesso é só de leitura/),
+    await screen.findByText(/Seu acesso é somente de leitura/),
   ).toBeOnTheScreen();
 });
 

@@ -37,6 +37,8 @@ const BlobUtil = {
     dirs: {DocumentDir: '/documents', CacheDir: '/cache'},
     mkdir: async () => {},
     exists: async path => listPaths(path).length > 0,
+    ls: async path =>
+      listPaths(path).map(key => key.slice(path.length).split('/')[1]),
     readFile: async path => readFile(path),
     stat: async path => ({size: readFile(path).length}),
     cp: async (source, destination) => disk.set(destination, readFile(source)),

@@ -230,6 +230,16 @@ test('a file is found after an update has moved the app directory', async () => 
   expect(disk.size).toBe(0);
 });
 
+test('a picked file that no upload refers to is deleted', async () => {
+  const directory = `${BlobUtil.fs.dirs.DocumentDir}/uploads`;
+  disk.set(`${directory}/1/cnd.pdf`, '%PDF');
+  disk.set(`${directory}/2/cnd.pdf`, '%PDF');
+
+  await files.retainUploads([{uri: 'file:///old/uploads/2/cnd.pdf'}]);
+
+  expect([...disk.keys()]).toEqual([`${directory}/2/cnd.pdf`]);
+});
+
 test('a file that no app can view opens in the share sheet', async () => {
   BlobUtil.android.actionViewIntent.mockRejectedValue({code: 'ENOAPP'});
   const uri = 'file:///cache/downloads/1/edital.rar';

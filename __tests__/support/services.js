@@ -54,6 +54,7 @@ function createMockFiles() {
     })),
     open: jest.fn(async () => {}),
     delete: jest.fn(async () => {}),
+    retainUploads: jest.fn(async () => {}),
     clearDownloads: jest.fn(async () => {}),
   };
 }

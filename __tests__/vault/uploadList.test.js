@@ -160,3 +160,11 @@ test('a failed renewal is dropped once a later renewal of the document is sent',
     {fields: {title: 'Other document'}},
   ]);
 });
+
+test('a cold start keeps only the files of stored uploads', async () => {
+  const {services, upload} = await prepareStoredUpload();
+
+  await renderScreen(VaultWithRunner, {services, user: {...USER, id: 'other'}});
+
+  expect(services.files.retainUploads).toHaveBeenLastCalledWith([upload.file]);
+});

@@ -60,6 +60,8 @@ export function createBrowserFiles(device) {
       link.click();
     },
     delete: deleteLocalFile,
+    // A leftover file costs the preview nothing.
+    retainUploads: async () => {},
     // Downloads are held in memory only.
     clearDownloads: async () => {},
   };

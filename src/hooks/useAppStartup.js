@@ -11,6 +11,7 @@ import {
   persistSessionChanges,
   restoreSession,
 } from '../offline/sessionPersistence';
+import {restoreUploadList} from '../offline/uploadList';
 
 async function loadLocalState(services) {
   apiClient.defaults.baseURL = services.apiUrl;
@@ -22,6 +23,7 @@ async function loadLocalState(services) {
   ]);
   await restoreLanguage();
   await restoreMutationQueue();
+  await restoreUploadList(services.files).catch(logStorageError);
   await restoreSession(services.secureStorage);
 }
 

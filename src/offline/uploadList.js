@@ -38,6 +38,12 @@ async function loadUploads() {
   return uploads;
 }
 
+/** Also deletes the file of a form that was open when the app was killed. */
+export async function restoreUploadList(files) {
+  const uploads = await loadUploads();
+  await files.retainUploads(uploads.map(upload => upload.file));
+}
+
 function isOwnUpload({userId}) {
   return userId === useSessionStore.getState().userId;
 }

@@ -33,6 +33,8 @@ export function CameraView({ref, onError, style}) {
       device="back"
       isActive
       enableNativeTapToFocusGesture
+      // The sensor's orientation is arbitrary while the phone is flat over a page.
+      orientationSource="interface"
       outputs={[photoOutput]}
       onError={onError}
       style={style}

@@ -8,8 +8,7 @@ import {createContext, useContext} from 'react';
  * @property {string} apiUrl Server address, without a trailing slash.
  * @property {SecureStorage} secureStorage
  * @property {() => Promise<import('expo-sqlite').SQLiteDatabase>} openDatabase
- *   Use only `execAsync`, `runAsync`, `getAllAsync`, `getFirstAsync` and
- *   `withTransactionAsync`.
+ *   Use only `execAsync`, `runAsync`, `getAllAsync` and `getFirstAsync`.
  * @property {NetworkService} network
  * @property {() => Promise<void>} loadFonts
  * @property {() => Promise<void>} hideSplash
@@ -116,7 +115,9 @@ import {createContext, useContext} from 'react';
  * @property {(file: LocalFile) => Promise<void>} open Opens the file in another
  *   app, or in the share sheet if none supports it.
  * @property {(file: LocalFile) => Promise<void>} delete Ignores a missing file.
- * @property {() => Promise<void>} clearDownloads Call on sign-out.
+ * @property {(files: LocalFile[]) => Promise<void>} retainUploads Deletes every
+ *   other picked file and photo. Call only while no form is open.
+ * @property {() => Promise<void>} clearDownloads
  */
 
 /**

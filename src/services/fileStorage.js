@@ -67,3 +67,16 @@ export async function deleteDirectory(directory) {
 export function deleteStoredFile(path) {
   return deleteDirectory(path.slice(0, path.lastIndexOf('/')));
 }
+
+/** Deletes every picked file and photo except `retainedFiles`. */
+export async function retainUploads(retainedFiles) {
+  const root = getAreaDirectory('uploads');
+  const retainedPaths = retainedFiles.map(resolveFilePath);
+  const names = (await fs.exists(root)) ? await fs.ls(root) : [];
+  for (const name of names) {
+    const directory = `${root}/${name}`;
+    if (!retainedPaths.some(path => path.startsWith(`${directory}/`))) {
+      await fs.unlink(directory);
+    }
+  }
+}

@@ -9,6 +9,7 @@ import {
   describeFile,
   getAreaDirectory,
   resolveFilePath,
+  retainUploads,
   sanitizeFileName,
 } from './fileStorage';
 import {share} from './share';
@@ -103,5 +104,6 @@ export const files = {
   download: downloadFile,
   open: openFile,
   delete: file => deleteStoredFile(resolveFilePath(file)),
+  retainUploads,
   clearDownloads: () => deleteDirectory(getAreaDirectory('downloads')),
 };

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../../components';
-import {getErrorMessage, getErrorStatus} from '../../utils/errors';
+import {getErrorMessage} from '../../utils/errors';
+import {isRefusal} from '../../utils/refusals';
 
 function describeError(t, error) {
   if (!error.isAxiosError) {
     return t('outcome.failed');
   }
   // The store has charged by now, so the user must not buy again.
-  const isRefusal = getErrorStatus(error) < 500;
-  return isRefusal
+  return isRefusal(error)
     ? getErrorMessage(error, 'subscription')
     : t('outcome.unverified');
 }

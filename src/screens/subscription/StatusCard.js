@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Badge, Button, Card, IconText, IconTile, Text} from '../../components';
+import {openWebPage} from '../../navigation/openWebPage';
 import {createStyles} from '../../styles';
 import {formatDate} from '../../utils/dates';
 import {STORES} from './stores';
@@ -101,7 +102,7 @@ export default function StatusCard({entitlement, subscription}) {
             variant="secondary"
             icon="open-outline"
             label={t('actions.manage', {store: store.name})}
-            onPress={() => Linking.openURL(store.managementUrl)}
+            onPress={() => openWebPage(store.managementUrl)}
           />
         </>
       )}

@@ -54,7 +54,7 @@ export default function DocumentFormLayout({
             ? t('uploads.progress', {percentage: Math.round(progress * 100)})
             : t('form.submit')
         }
-        isBusy={isPending}
+        isBusy={isPending || isSuccess}
         onPress={form.handleSubmit(onSubmit)}
       />
     </View>
