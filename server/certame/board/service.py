@@ -62,6 +62,7 @@ def add_opportunity(
     # No unique constraint can cover a group, so concurrent additions of one tender take turns.
     lock_key = func.hashtextextended(f"board/{org_id}/{notice.group_id}", 0)
     session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    listed_notice_id = _lock_listed_notice(session, notice.group_id)
     mark_pursued(session, org_id, notice_id)
     existing_opportunity = find_notice_opportunity(session, org_id, notice_id)
     if existing_opportunity:
@@ -69,9 +70,6 @@ def add_opportunity(
     if is_tender_revoked(session, notice_id):
         raise NoticeRevokedError(notice_id)
 
-    listed_notice_id = session.scalar(
-        select(Notice.id).where(Notice.group_id == notice.group_id, Notice.is_listed)
-    )
     opportunity = Opportunity(
         org_id=org_id,
         notice_id=listed_notice_id or notice_id,
@@ -120,6 +118,17 @@ def edit_opportunity(
     if had_bid_value and opportunity.stage in FINAL_STAGES:
         # Reopening can return the card to Submitted.
         check_required_values(Stage.SUBMITTED, opportunity.bid_value, opportunity.awarded_value)
+
+
+def _lock_listed_notice(session: Session, group_id: str) -> str | None:
+    """Return the listed record's id. It cannot be revoked or unlisted until the commit."""
+    statement = (
+        select(Notice.id)
+        .where(Notice.group_id == group_id, Notice.is_listed)
+        .with_for_update(read=True)
+    )
+    # The statement returns nothing if the record that it waited for was unlisted.
+    return session.scalar(statement) or session.scalar(statement)
 
 
 def _check_active_member(session: Session, org_id: UUID, user_id: UUID) -> None:

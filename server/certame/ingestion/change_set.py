@@ -96,7 +96,9 @@ class NoticeChangeSet:
 
     def save(self) -> None:
         if self._new_notices or self._events:
-            self._update_groups()
+            # A flush would erase the history from which the changed columns are found.
+            with self._session.no_autoflush:
+                self._update_groups()
         changes = {
             notice: column_names
             for notice in self._stored_notices.values()
@@ -148,7 +150,7 @@ class NoticeChangeSet:
                 is_matched = exists().where(
                     Match.notice_id == Notice.id, Notice.group_id == notice.group_id
                 )
-                if self._session.scalar(select(is_matched).execution_options(autoflush=False)):
+                if self._session.scalar(select(is_matched)):
                     self._events += derive_events(notice, state, self.now)
 
     def _load_duplicate_candidates(self) -> None:

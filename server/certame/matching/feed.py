@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select, update
+from sqlalchemy import ColumnElement, Select, any_, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased, joinedload, selectinload
 
@@ -127,7 +127,9 @@ def _select_group_notice_ids(notice_id: str) -> Select[str]:
 
 
 def _build_tender_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]:
-    return (Match.org_id == org_id) & Match.notice_id.in_(_select_group_notice_ids(notice_id))
+    # With IN, a write that waited for a match would miss it if it moved to another record.
+    notice_ids = func.array(_select_group_notice_ids(notice_id).scalar_subquery())
+    return (Match.org_id == org_id) & (Match.notice_id == any_(notice_ids))
 
 
 def _build_response(match: Match, language: Language) -> MatchResponse:

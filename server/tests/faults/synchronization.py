@@ -1,7 +1,8 @@
 """Stops another thread or process at a known statement, and ends its database connections."""
 
 import time
-from contextlib import contextmanager
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, contextmanager
 
 from sqlalchemy import text
 
@@ -40,6 +41,15 @@ def count_blocked_statements(engine, prefix=""):
         " AND wait_event_type = 'Lock' AND starts_with(query, :prefix)",
         prefix=prefix,
     )
+
+
+def run_across_commit(session, operation):
+    """Commit `session` once `operation` has ended or waits for a lock, and return its result."""
+    with ThreadPoolExecutor() as executor, closing(session):
+        result = executor.submit(operation)
+        wait_until(lambda: result.done() or count_blocked_statements(session.bind))
+        session.commit()
+    return result.result()
 
 
 def terminate_connections(engine, application_name):

@@ -22,7 +22,7 @@ from tests.factories import (
     create_organization,
     create_rule,
 )
-from tests.faults.synchronization import count_blocked_statements, wait_until
+from tests.faults.synchronization import count_blocked_statements, run_across_commit, wait_until
 from tests.notice_factories import create_notice
 
 
@@ -85,16 +85,12 @@ def test_organization_deleted_during_matching_does_not_fail_the_batch(
 
 
 def test_member_removed_during_matching_does_not_fail_the_batch(
-    services, session, engine, owner, analyst, other_owner, notice
+    services, session, owner, analyst, other_owner, notice
 ):
     remove_member(session, owner.org_id, analyst.member_id)
 
-    with ThreadPoolExecutor() as executor, closing(session):
-        job = executor.submit(match_notices, services)
-        wait_until(lambda: count_blocked_statements(engine))
-        session.commit()
+    run_across_commit(session, partial(match_notices, services))
 
-    job.result()
     assert set(session.scalars(select(Alert.user_id))) == {owner.user_id, other_owner.user_id}
 
 

@@ -130,6 +130,16 @@ def test_followed_tender_that_is_annulled_and_published_again_alerts_its_return(
     }
 
 
+def test_card_follows_a_revoked_tender_that_is_published_again(session, owner):
+    store_payloads(session, build_pncp_notice(1, situacaoCompraId=3))
+    card = create_opportunity(session, owner.org_id, build_control_number(1))
+
+    store_payloads(session, build_pncp_notice(2, numeroCompra="1"))
+
+    session.refresh(card)
+    assert card.notice_id == build_control_number(2)
+
+
 def test_unfollowed_tender_that_is_published_again_has_no_change_event(session):
     store_payloads(session, build_pncp_notice(1, situacaoCompraId=3))
     store_payloads(session, build_pncp_notice(2, numeroCompra="1"))
