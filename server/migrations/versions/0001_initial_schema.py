@@ -121,6 +121,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=[
             "status",
+            "is_listed",
             "proposal_deadline",
             "challenge_deadline",
             "estimated_value",
@@ -135,6 +136,13 @@ def upgrade() -> None:
         "notices",
         ["classification_version"],
         unique=False,
+    )
+    op.create_index(
+        "ix_notices_codes",
+        "notices",
+        ["cnae_codes", "secondary_cnae_codes"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_index("ix_notices_deadline", "notices", ["proposal_deadline", "id"], unique=False)
     op.create_index(op.f("ix_notices_duplicate_key"), "notices", ["duplicate_key"], unique=False)
@@ -154,7 +162,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_match_pending"),
     )
-    op.create_index("ix_notices_newest", "notices", ["published_at", "id"], unique=False)
+    op.create_index(
+        "ix_notices_newest",
+        "notices",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_include=["proposal_deadline"],
+    )
     op.create_index(
         "ix_notices_pcp_id",
         "notices",
