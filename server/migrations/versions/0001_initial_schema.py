@@ -137,13 +137,6 @@ def upgrade() -> None:
         ["classification_version"],
         unique=False,
     )
-    op.create_index(
-        "ix_notices_codes",
-        "notices",
-        ["cnae_codes", "secondary_cnae_codes"],
-        unique=False,
-        postgresql_using="gin",
-    )
     op.create_index("ix_notices_deadline", "notices", ["proposal_deadline", "id"], unique=False)
     op.create_index(op.f("ix_notices_duplicate_key"), "notices", ["duplicate_key"], unique=False)
     op.create_index("ix_notices_estimated_value", "notices", ["estimated_value"], unique=False)
