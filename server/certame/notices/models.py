@@ -53,7 +53,8 @@ class SmallBusinessBenefit(StrEnum):
 class Notice(Base):
     __tablename__ = "notices"
     __table_args__ = (
-        Index("ix_notices_newest", "published_at", "id"),
+        # The included column lets a search skip the days that its deadline range rules out.
+        Index("ix_notices_newest", "published_at", "id", postgresql_include=["proposal_deadline"]),
         Index("ix_notices_deadline", "proposal_deadline", "id"),
         Index("ix_notices_challenge_deadline", "challenge_deadline"),
         Index("ix_notices_estimated_value", "estimated_value"),

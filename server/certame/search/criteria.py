@@ -27,7 +27,7 @@ class SearchCriteria:
     index_conditions: tuple[Condition, ...]
     # Conditions that are checked on each row that the indexes return.
     row_conditions: tuple[Condition, ...]
-    # The index conditions on the deadline, and the instant that every match's deadline precedes.
+    # The row conditions on the deadline, and the instant that every match's deadline precedes.
     deadline_conditions: tuple[Condition, ...] = ()
     deadline_end: datetime | None = None
 
@@ -49,10 +49,9 @@ def build_criteria(filters: NoticeFilters) -> SearchCriteria:
         index_conditions=(
             *_build_text_conditions(filters.q),
             *_build_facet_conditions(filters),
-            *deadline_conditions,
             *(value_conditions if has_value_range else ()),
         ),
-        row_conditions=(Notice.is_listed.expression, *value_conditions),
+        row_conditions=(Notice.is_listed.expression, *value_conditions, *deadline_conditions),
         deadline_conditions=tuple(deadline_conditions),
         deadline_end=_get_deadline_end(filters),
     )

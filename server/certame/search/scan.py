@@ -17,9 +17,6 @@ from certame.notices.models import Notice
 from certame.notices.search_facets import build_day_start, get_day_number
 from certame.search.criteria import Condition, SearchCriteria, build_facet_condition
 
-# A last window, with no bound, follows these.
-WINDOW_DAY_COUNTS = (2, 16, 64)
-
 # psycopg prepares repeated statements, and a generic plan ignores how selective the values are.
 # A bitmap that exceeds work_mem turns lossy, and PostgreSQL then reads every candidate's document.
 PLANNER_SETTINGS = text(
@@ -42,6 +39,8 @@ class NoticeScan:
     is_descending: bool
     # Conditions on `date_column` alone. The first window starts within them.
     date_conditions: tuple[Condition, ...] = ()
+    # A last window, with no bound, follows these.
+    window_day_counts: tuple[int, ...] = (2, 16)
 
 
 def fetch_sort_keys(
@@ -85,9 +84,10 @@ def _iterate_windows(
         yield _select_candidates(scan, bounds).subquery()
         return
     first_instant = func.max(column) if scan.is_descending else func.min(column)
-    for day_count in WINDOW_DAY_COUNTS:
+    start_conditions = [*bounds, *scan.criteria.deadline_conditions]
+    for day_count in scan.window_day_counts:
         # Starting at the next stored row skips the days that have no notices.
-        start = session.scalar(select(first_instant).where(*bounds))
+        start = session.scalar(select(first_instant).where(*start_conditions))
         if start is None:
             return
         step = -1 if scan.is_descending else 1
@@ -99,7 +99,8 @@ def _iterate_windows(
             bounds = [*scan.date_conditions, column < build_day_start(days[-1])]
         else:
             bounds = [*scan.date_conditions, column >= build_day_start(days[-1] + 1)]
-    yield _select_candidates(scan, bounds).offset(0).subquery()
+        start_conditions = bounds
+    yield _select_candidates(scan, bounds, *scan.criteria.deadline_conditions).offset(0).subquery()
 
 
 def _select_candidates(

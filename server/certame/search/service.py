@@ -118,6 +118,7 @@ def _build_newest_scans(criteria: SearchCriteria) -> list[NoticeScan]:
             scan,
             criteria=replace(criteria, index_conditions=(is_late, *criteria.index_conditions)),
             date_conditions=(Notice.published_at >= criteria.deadline_end,),
+            window_day_counts=(),
         ),
         replace(scan, date_conditions=(Notice.published_at < criteria.deadline_end,)),
     ]
