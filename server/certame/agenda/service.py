@@ -1,6 +1,7 @@
 """The coming deadlines and expiring documents of all the organizations of a user."""
 
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -9,21 +10,23 @@ from sqlalchemy import (
     Row,
     Select,
     Text,
+    bindparam,
     cast,
-    false,
+    column,
     func,
     literal,
     null,
     select,
-    true,
     tuple_,
     union_all,
+    values,
 )
 from sqlalchemy.orm import Session
 
 from certame.agenda.schemas import AgendaEntry, AgendaKind
 from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity
-from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_now, get_today
+from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_today
+from certame.core.database import NOW
 from certame.core.pagination import Page, decode_cursor, encode_cursor
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
@@ -33,6 +36,7 @@ from certame.vault.queries import build_superseded_condition
 
 PAGE_SIZE = 40
 DOCUMENT_HORIZON = timedelta(days=30)
+FIRST_SORT_KEY = (datetime(1900, 1, 1, tzinfo=UTC), "", UUID(int=0))
 
 
 def list_agenda(session: Session, user_id: UUID, cursor: str | None) -> Page[AgendaEntry]:
@@ -42,19 +46,18 @@ def list_agenda(session: Session, user_id: UUID, cursor: str | None) -> Page[Age
         .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
     )
     names_by_org_id = {org_id: legal_name for org_id, legal_name in organizations}  # noqa: C416
-    org_ids = list(names_by_org_id)
-    entries = union_all(
-        _select_deadlines(org_ids, AgendaKind.PROPOSAL_DEADLINE),
-        _select_deadlines(org_ids, AgendaKind.CHALLENGE_DEADLINE),
-        _select_expiries(org_ids),
-    ).subquery()
-    sort_columns = (entries.c.due_at, entries.c.kind, entries.c.target_id)
-    statement = select(entries).order_by(*sort_columns).limit(PAGE_SIZE + 1)
-    if cursor:
-        last_key = decode_cursor(cursor, (datetime, str, UUID))
-        statement = statement.where(tuple_(*sort_columns) > last_key)
-
-    rows = session.execute(statement).all()
+    last_due_at, last_kind, last_target_id = (
+        decode_cursor(cursor, (datetime, str, UUID)) if cursor else FIRST_SORT_KEY
+    )
+    parameters = {
+        "org_ids": list(names_by_org_id),
+        "first_expiry_date": get_today() - DOCUMENT_HORIZON,
+        "last_expiry_date": get_today() + DOCUMENT_HORIZON,
+        "last_due_at": last_due_at,
+        "last_kind": last_kind,
+        "last_target_id": last_target_id,
+    }
+    rows = session.execute(_select_page(), parameters).all()
     next_cursor = None
     if len(rows) > PAGE_SIZE:
         last_row = rows[PAGE_SIZE - 1]
@@ -63,43 +66,73 @@ def list_agenda(session: Session, user_id: UUID, cursor: str | None) -> Page[Age
     return Page(items=items, next_cursor=next_cursor)
 
 
-def _select_deadlines(org_ids: list[UUID], kind: AgendaKind) -> Select[*tuple[Any, ...]]:
-    is_challenge = kind == AgendaKind.CHALLENGE_DEADLINE
-    due_at = Notice.challenge_deadline if is_challenge else Notice.proposal_deadline
-    has_time = ~Notice.is_challenge_deadline_estimated if is_challenge else true()
+@cache
+def _select_page() -> Select[*tuple[Any, ...]]:
+    """Sort the entries by their indexed columns, and read the notices of one page only."""
+    entries = union_all(_select_deadlines(), _select_expiries()).subquery()
+    sort_columns = (entries.c.due_at, entries.c.kind, entries.c.target_id)
+    last_key = (bindparam(f"last_{column.name}", type_=column.type) for column in sort_columns)
+    page = (
+        select(entries)
+        .where(tuple_(*sort_columns) > tuple_(*last_key))
+        .order_by(*sort_columns)
+        .limit(PAGE_SIZE + 1)
+        .subquery()
+    )
+    is_proposal = page.c.kind == AgendaKind.PROPOSAL_DEADLINE.value
     return (
         select(
-            literal(kind.value).label("kind"),
+            page,
+            func.coalesce(Notice.title, page.c.document_title).label("title"),
+            Notice.agency,
+            (is_proposal | ~Notice.is_challenge_deadline_estimated).label("has_time"),
+        )
+        .outerjoin_from(page, Notice, Notice.id == page.c.notice_id)
+        .order_by(page.c.due_at, page.c.kind, page.c.target_id)
+    )
+
+
+def _select_deadlines() -> Select[*tuple[Any, ...]]:
+    deadlines = (
+        values(column("kind", Text), column("due_at", DateTime(timezone=True)), name="deadlines")
+        .data(
+            [
+                (AgendaKind.PROPOSAL_DEADLINE.value, Notice.proposal_deadline),
+                (AgendaKind.CHALLENGE_DEADLINE.value, Notice.challenge_deadline),
+            ]
+        )
+        .lateral()
+    )
+    return (
+        select(
+            deadlines.c.kind,
+            deadlines.c.due_at,
             Opportunity.id.label("target_id"),
             Opportunity.org_id,
-            Notice.title,
-            Notice.agency,
-            due_at.label("due_at"),
-            has_time.label("has_time"),
+            Opportunity.notice_id,
+            cast(null(), Text).label("document_title"),
         )
-        .join(Notice, Notice.id == Opportunity.notice_id)
+        .join_from(Opportunity, Notice)
+        .join(deadlines, deadlines.c.due_at > NOW)
         .where(
-            Opportunity.org_id.in_(org_ids),
+            Opportunity.org_id.in_(bindparam("org_ids")),
             Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
             build_open_condition(),
-            due_at > get_now(),
         )
     )
 
 
-def _select_expiries(org_ids: list[UUID]) -> Select[*tuple[Any, ...]]:
-    today = get_today()
+def _select_expiries() -> Select[*tuple[Any, ...]]:
     return select(
         literal(AgendaKind.DOCUMENT_EXPIRY.value),
+        func.timezone(BRASILIA_TIMEZONE.key, cast(Document.expires_at, DateTime)),
         Document.id,
         Document.org_id,
+        null(),
         Document.title,
-        cast(null(), Text),
-        func.timezone(BRASILIA_TIMEZONE.key, cast(Document.expires_at, DateTime)),
-        false(),
     ).where(
-        Document.org_id.in_(org_ids),
-        Document.expires_at.between(today - DOCUMENT_HORIZON, today + DOCUMENT_HORIZON),
+        Document.org_id.in_(bindparam("org_ids")),
+        Document.sort_date.between(bindparam("first_expiry_date"), bindparam("last_expiry_date")),
         ~build_superseded_condition(),
     )
 

@@ -20,6 +20,8 @@ from certame.notices.models import Notice
 from certame.notices.service import get_notice
 
 MAX_REPLY_COUNT = 100
+REPLY = aliased(Annotation)
+HAS_REPLIES = exists().where(REPLY.parent_id == Annotation.id, ~REPLY.is_deleted)
 
 
 def list_threads(
@@ -27,12 +29,10 @@ def list_threads(
 ) -> AnnotationThreadPage:
     """Return the threads of every record of the notice's tender, newest first."""
     is_visible = _build_visibility_condition(org_id, get_notice(session, notice_id))
-    reply = aliased(Annotation)
-    has_replies = exists().where(reply.parent_id == Annotation.id, ~reply.is_deleted)
     page = fetch_page(
         session,
         select(Annotation).where(
-            is_visible, Annotation.parent_id.is_(None), ~Annotation.is_deleted | has_replies
+            is_visible, Annotation.parent_id.is_(None), ~Annotation.is_deleted | HAS_REPLIES
         ),
         sort_columns=[Annotation.created_at, Annotation.id],
         cursor=cursor,

@@ -136,6 +136,7 @@ Index(
     Notice.id,
     postgresql_include=[
         "status",
+        "is_listed",
         "proposal_deadline",
         "challenge_deadline",
         "estimated_value",

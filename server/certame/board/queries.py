@@ -4,11 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from decimal import Decimal
-from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select, true
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, case, func, select, true
 from sqlalchemy.orm import Bundle, Session
 
 from certame.accounts.models import User
@@ -19,7 +18,6 @@ from certame.board.schemas import (
     BoardColumn,
     BoardResponse,
     OpportunityResponse,
-    StageLogResponse,
 )
 from certame.core.clock import get_today
 from certame.core.errors import NotFoundError
@@ -28,7 +26,7 @@ from certame.matching.models import Match
 from certame.notices.models import Notice
 from certame.notices.schemas import NoticeSummary
 from certame.vault.queries import load_candidate_documents
-from certame.vault.requirements import count_pending_requirements
+from certame.vault.requirements import count_pending_requirements, find_best_documents
 
 MAX_STAGE_LOG_LENGTH = 100
 
@@ -55,6 +53,7 @@ CARD_VALUE = func.coalesce(
     Opportunity.bid_value,
     select(Notice.estimated_value).where(Notice.id == Opportunity.notice_id).scalar_subquery(),
 )
+ANY_OPPORTUNITY_ID = any_(bindparam("opportunity_ids", type_=ARRAY(Uuid)))
 CARD_STATEMENT = (
     select(
         *Opportunity.__table__.columns,
@@ -65,6 +64,13 @@ CARD_STATEMENT = (
     .select_from(Opportunity)
     .join(Opportunity.notice)
     .outerjoin(Opportunity.assignee)
+    .where(Opportunity.org_id == bindparam("org_id"), Opportunity.id == ANY_OPPORTUNITY_ID)
+)
+STAGE_LOG_STATEMENT = (
+    select(*StageLog.__table__.columns, User.name.label("by_user_name"))
+    .outerjoin(User, User.id == StageLog.by_user)
+    .where(StageLog.opportunity_id == ANY_OPPORTUNITY_ID)
+    .order_by(StageLog.sequence)
 )
 
 
@@ -140,43 +146,26 @@ def _load_cards(
 ) -> list[OpportunityResponse]:
     if not opportunity_ids:
         return []
-    rows = session.execute(
-        CARD_STATEMENT.where(Opportunity.org_id == org_id, Opportunity.id.in_(opportunity_ids))
-    ).all()
-    stage_logs = _load_stage_logs(session, opportunity_ids)
-    documents = load_candidate_documents(session, org_id)
-
-    # Most cards of a page share their requirements, and many share a deadline.
-    @cache
-    def count_pending_documents(requirements: tuple[str, ...], deadline: datetime | None) -> int:
-        return count_pending_requirements(requirements, documents, deadline, get_today())
-
+    parameters = {"org_id": org_id, "opportunity_ids": opportunity_ids}
+    rows = session.execute(CARD_STATEMENT, parameters).all()
+    stage_logs = defaultdict(list)
+    for entry in session.execute(STAGE_LOG_STATEMENT, parameters):
+        stage_logs[entry.opportunity_id].append(entry._asdict())
+    best_documents = find_best_documents(load_candidate_documents(session, org_id))
+    today = get_today()
     return [
         OpportunityResponse(
             **row._asdict(),
             stage_log=stage_logs[row.id][-MAX_STAGE_LOG_LENGTH:],
-            pending_document_count=count_pending_documents(
-                tuple(row.required_doc_types) if row.stage in OPEN_STAGES else (),
+            pending_document_count=count_pending_requirements(
+                row.required_doc_types if row.stage in OPEN_STAGES else (),
+                best_documents,
                 row.notice.proposal_deadline,
+                today,
             ),
         )
         for row in sorted(rows, key=lambda row: opportunity_ids.index(row.id))
     ]
-
-
-def _load_stage_logs(
-    session: Session, opportunity_ids: Sequence[UUID]
-) -> defaultdict[UUID, list[StageLogResponse]]:
-    rows = session.execute(
-        select(*StageLog.__table__.columns, User.name.label("by_user_name"))
-        .outerjoin(User, User.id == StageLog.by_user)
-        .where(StageLog.opportunity_id.in_(opportunity_ids))
-        .order_by(StageLog.sequence)
-    )
-    stage_logs = defaultdict(list)
-    for row in rows:
-        stage_logs[row.opportunity_id].append(StageLogResponse.model_validate(row))
-    return stage_logs
 
 
 def _build_assignee_condition(assignee: AssigneeFilter) -> ColumnElement[bool]:

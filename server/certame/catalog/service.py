@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
 from certame.catalog.import_parser import parse_catalog_file
@@ -26,8 +26,8 @@ def list_items(
     session: Session, org_id: UUID, query: str, cursor: str | None, limit: int
 ) -> CatalogPage:
     conditions = [
-        CatalogItem.lookup_text.contains(prefix) | CatalogItem.lookup_text.contains(word)
-        for prefix, word in build_lookup_terms(query)
+        or_(*(func.strpos(CatalogItem.lookup_text, substring) > 0 for substring in substrings))
+        for substrings in build_lookup_terms(query)
     ]
     page = fetch_page(
         session,

@@ -18,6 +18,7 @@ from certame.vault.requirements import (
     TYPES_BY_SUBTYPE,
     RequirementState,
     find_best_document,
+    find_best_documents,
     get_requirement_state,
 )
 
@@ -47,8 +48,8 @@ def add_requirements(
 def measure_expiry_impact(session: Session, org_id: UUID) -> ExpiryImpact:
     documents = load_candidate_documents(session, org_id)
     requirements_by_document = defaultdict(list)
-    for requirement in (*DocumentType, *DocumentSubtype):
-        requirements_by_document[find_best_document(requirement, documents)].append(requirement)
+    for requirement, document in find_best_documents(documents).items():
+        requirements_by_document[document].append(requirement)
     conditions = {
         document.id: _build_affected_condition(requirements, document.expires_at)
         for document, requirements in requirements_by_document.items()
@@ -73,7 +74,7 @@ def _build_affected_condition(requirements: Iterable[str], expires_at: date) -> 
     if expires_at < get_today():
         return is_required
     last_valid_instant = datetime.combine(expires_at, time.max, BRASILIA_TIMEZONE)
-    return is_required & (Notice.proposal_deadline > last_valid_instant)
+    return (Notice.proposal_deadline > last_valid_instant) & is_required
 
 
 def _build_checklist(session: Session, opportunity: Opportunity) -> ChecklistResponse:

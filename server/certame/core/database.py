@@ -6,7 +6,17 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, Enum, ForeignKey, MetaData, Numeric, Text, create_engine
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Numeric,
+    Text,
+    bindparam,
+    create_engine,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine import make_url
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
@@ -39,6 +49,9 @@ class Base(DeclarativeBase):
 
 # Control numbers share long prefixes, and a locale compares them several times slower than bytes.
 NOTICE_ID_TYPE = Text(collation="C")
+
+# The time of execution, for the statements that are built once. Building one takes a millisecond.
+NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
 
 UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_now)]

@@ -1,6 +1,10 @@
 """Which cards each figure counts. A figure and its list of cards use the same condition."""
 
-from sqlalchemy import ColumnElement, and_, exists, literal
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, literal, select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from certame.board.models import (
     FINAL_STAGES,
@@ -9,38 +13,37 @@ from certame.board.models import (
     Opportunity,
     Stage,
 )
-from certame.core.clock import get_now
-from certame.dashboard.periods import PeriodBounds
+from certame.core.database import NOW
 from certame.dashboard.schemas import DashboardFigure
 from certame.matching.models import Match, MatchState
 from certame.notices.models import OPEN_STATUSES, Notice
 
+# The notices whose proposal deadline is ahead and not suspended.
+HAS_COUNTDOWN = Notice.status.in_(OPEN_STATUSES) & (Notice.proposal_deadline > NOW)
+# The matches of the cards, except those of the notices that no rule matched.
+IS_SCORED_MATCH = and_(
+    # A prepared statement uses the partial index only if the state is a literal.
+    Match.state == literal(MatchState.PURSUED, Match.state.type, literal_execute=True),
+    Match.score > 0,
+)
 
-def build_period_condition(bounds: PeriodBounds) -> ColumnElement[bool]:
+
+def build_period_condition(starts_at: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Match the period's cards: those still open, and those that closed within it."""
-    return Opportunity.stage.in_(OPEN_STAGES) | (Opportunity.stage_changed_at >= bounds.starts_at)
+    return Opportunity.stage.in_(OPEN_STAGES) | (Opportunity.stage_changed_at >= starts_at)
 
 
-def build_countdown_condition() -> ColumnElement[bool]:
-    """Match the notices whose proposal deadline is ahead and not suspended."""
-    return and_(
-        Notice.status.in_(OPEN_STATUSES),
-        Notice.proposal_deadline > get_now(),
-    )
+def build_hashed_condition(
+    column: InstrumentedAttribute[str], values: Select[str]
+) -> ColumnElement[bool]:
+    """Return `column IN values` in the form that PostgreSQL tests against a hash table.
+
+    It expects the few cards of a typical board, and would otherwise look each one up in an index.
+    """
+    return column.in_(values).is_(True)
 
 
-def build_scored_match_condition() -> ColumnElement[bool]:
-    """Join a card to its match, unless the notice was boarded without a rule matching it."""
-    return and_(
-        Match.org_id == Opportunity.org_id,
-        Match.notice_id == Opportunity.notice_id,
-        # A prepared statement uses the partial index only if the state is a literal.
-        Match.state == literal(MatchState.PURSUED, Match.state.type, literal_execute=True),
-        Match.score > 0,
-    )
-
-
-def build_figure_condition(figure: DashboardFigure | Stage) -> ColumnElement[bool]:
+def build_figure_condition(org_id: UUID, figure: DashboardFigure | Stage) -> ColumnElement[bool]:
     match figure:
         case DashboardFigure.WIN_RATE:
             return Opportunity.stage.in_(FINAL_STAGES)
@@ -48,9 +51,10 @@ def build_figure_condition(figure: DashboardFigure | Stage) -> ColumnElement[boo
             is_price_registration = Opportunity.notice.has(is_price_registration=True)
             return (Opportunity.stage == Stage.AWARDED) & is_price_registration
         case DashboardFigure.AVERAGE_SCORE:
-            return exists().where(build_scored_match_condition())
+            scored_ids = select(Match.notice_id).where(Match.org_id == org_id, IS_SCORED_MATCH)
+            return build_hashed_condition(Opportunity.notice_id, scored_ids)
         case DashboardFigure.DEADLINES:
             # The statement joins the notices, because it sorts by their deadline.
-            return Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION) & build_countdown_condition()
+            return Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION) & HAS_COUNTDOWN
         case stage:
             return Opportunity.stage == stage

@@ -63,12 +63,13 @@ COLUMNS = (
 def export_opportunities(
     session: Session, org_id: UUID, period: DashboardPeriod, language: Language
 ) -> bytes:
+    starts_at = get_period_bounds(period).starts_at
     rows = session.execute(
         select(*(column.expression for column in COLUMNS))
         .select_from(Opportunity)
         .join(Opportunity.notice)
         .outerjoin(Opportunity.assignee)
-        .where(Opportunity.org_id == org_id, build_period_condition(get_period_bounds(period)))
+        .where(Opportunity.org_id == org_id, build_period_condition(starts_at))
         .order_by(Opportunity.stage, Opportunity.stage_changed_at.desc())
         .limit(MAX_EXPORT_ROW_COUNT + 1)
     ).all()

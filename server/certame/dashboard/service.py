@@ -1,21 +1,14 @@
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from sqlalchemy import Date, and_, case, cast, func, select
 from sqlalchemy.orm import Session
 
-from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity, Stage
+from certame.board.models import STAGES_BEFORE_SUBMISSION, Stage
 from certame.board.queries import fetch_card_page
 from certame.board.schemas import OpportunityResponse
-from certame.core.clock import BRASILIA_TIMEZONE, get_now
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Page
-from certame.dashboard.conditions import (
-    build_countdown_condition,
-    build_figure_condition,
-    build_period_condition,
-    build_scored_match_condition,
-)
-from certame.dashboard.periods import DashboardPeriod, PeriodBounds, get_period_bounds
+from certame.dashboard.conditions import build_figure_condition, build_period_condition
+from certame.dashboard.periods import DashboardPeriod, get_period_bounds
 from certame.dashboard.schemas import (
     DailyAwardedValue,
     DashboardFigure,
@@ -23,24 +16,29 @@ from certame.dashboard.schemas import (
     StageCount,
     UpcomingDeadline,
 )
-from certame.matching.models import Match
-from certame.notices.models import Notice
+from certame.dashboard.statements import (
+    AVERAGE_SCORE_STATEMENT,
+    DAILY_VALUE_STATEMENT,
+    DEADLINE_STATEMENT,
+    STAGE_STATEMENT,
+    UPCOMING_DEADLINE_COUNT,
+)
 
-UPCOMING_DEADLINE_COUNT = 5
+Parameters = dict[str, object]
 
 
 def build_dashboard(session: Session, org_id: UUID, period: DashboardPeriod) -> DashboardResponse:
     bounds = get_period_bounds(period)
-    in_period = (Opportunity.org_id == org_id) & build_period_condition(bounds)
-    counts, previous_awarded_value = _summarize_stages(session, org_id, bounds)
+    parameters: Parameters = {
+        "org_id": org_id,
+        "starts_at": bounds.starts_at,
+        "previous_starts_at": bounds.previous_starts_at,
+    }
+    counts, previous_awarded_value = _summarize_stages(session, parameters)
     awarded_count, lost_count = counts[Stage.AWARDED], counts[Stage.LOST]
     decided_count = awarded_count + lost_count
-    average_score = session.scalar(
-        select(func.avg(Match.score))
-        .join(Opportunity, build_scored_match_condition())
-        .where(in_period)
-    )
-    daily_values, price_registration_value = _sum_awarded_values(session, org_id, bounds)
+    average_score = session.scalar(AVERAGE_SCORE_STATEMENT, parameters)
+    daily_values, price_registration_value = _sum_awarded_values(session, parameters)
     return DashboardResponse(
         first_day=bounds.first_day,
         last_day=bounds.last_day,
@@ -55,7 +53,7 @@ def build_dashboard(session: Session, org_id: UUID, period: DashboardPeriod) -> 
         price_registration_value=price_registration_value,
         daily_awarded_values=daily_values,
         average_score=None if average_score is None else _round_half_up(average_score),
-        upcoming_deadlines=_fetch_upcoming_deadlines(session, org_id),
+        upcoming_deadlines=_fetch_upcoming_deadlines(session, parameters),
     )
 
 
@@ -66,10 +64,11 @@ def fetch_figure_cards(
     figure: DashboardFigure | Stage,
     cursor: str | None,
 ) -> Page[OpportunityResponse]:
+    is_in_period = build_period_condition(get_period_bounds(period).starts_at)
     return fetch_card_page(
         session,
         org_id,
-        build_period_condition(get_period_bounds(period)) & build_figure_condition(figure),
+        is_in_period & build_figure_condition(org_id, figure),
         is_by_deadline=figure in (DashboardFigure.DEADLINES, *STAGES_BEFORE_SUBMISSION),
         cursor=cursor,
         limit=DEFAULT_PAGE_SIZE,
@@ -77,80 +76,23 @@ def fetch_figure_cards(
 
 
 def _sum_awarded_values(
-    session: Session, org_id: UUID, bounds: PeriodBounds
+    session: Session, parameters: Parameters
 ) -> tuple[list[DailyAwardedValue], Decimal]:
     """Return the value won on each day, and the part of the total that is price registration."""
-    day = cast(func.timezone(BRASILIA_TIMEZONE.key, Opportunity.stage_changed_at), Date).label(
-        "day"
-    )
-    value = func.sum(Opportunity.awarded_value)
-    rows = session.execute(
-        select(
-            day,
-            value.label("value"),
-            value.filter(Notice.is_price_registration).label("registered"),
-        )
-        .join(Opportunity.notice)
-        .where(
-            Opportunity.org_id == org_id,
-            Opportunity.stage == Stage.AWARDED,
-            Opportunity.stage_changed_at >= bounds.starts_at,
-        )
-        .group_by(day)
-        .order_by(day)
-    ).all()
+    rows = session.execute(DAILY_VALUE_STATEMENT, parameters).all()
     price_registration_value = sum((Decimal(row.registered or 0) for row in rows), Decimal(0))
     return [DailyAwardedValue.model_validate(row) for row in rows], price_registration_value
 
 
-def _summarize_stages(
-    session: Session, org_id: UUID, bounds: PeriodBounds
-) -> tuple[dict[Stage, int], Decimal]:
+def _summarize_stages(session: Session, parameters: Parameters) -> tuple[dict[Stage, int], Decimal]:
     """Return the period's card count for each stage, and the value won in the previous period."""
-    is_previous_win = and_(
-        Opportunity.stage == Stage.AWARDED,
-        Opportunity.stage_changed_at >= bounds.previous_starts_at,
-        Opportunity.stage_changed_at < bounds.starts_at,
-    )
-    rows = session.execute(
-        select(
-            Opportunity.stage,
-            func.count().filter(build_period_condition(bounds)).label("card_count"),
-            func.sum(Opportunity.awarded_value).filter(is_previous_win).label("previous_value"),
-        )
-        .where(Opportunity.org_id == org_id)
-        .group_by(Opportunity.stage)
-    ).all()
+    rows = session.execute(STAGE_STATEMENT, parameters).all()
     counts = dict.fromkeys(Stage, 0) | {row.stage: row.card_count for row in rows}
     return counts, Decimal(sum(row.previous_value or 0 for row in rows))
 
 
-def _fetch_upcoming_deadlines(session: Session, org_id: UUID) -> list[UpcomingDeadline]:
-    challenge_deadline = case((Notice.challenge_deadline > get_now(), Notice.challenge_deadline))
-    nearest_card_ids = (
-        select(Opportunity.id)
-        .join(Opportunity.notice)
-        .where(
-            Opportunity.org_id == org_id,
-            Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
-            build_countdown_condition(),
-        )
-        .order_by(func.least(challenge_deadline, Notice.proposal_deadline), Opportunity.id)
-        .limit(UPCOMING_DEADLINE_COUNT)
-        .correlate(None)
-    )
-    rows = session.execute(
-        select(
-            Opportunity.id,
-            Notice.title,
-            Notice.municipality,
-            Notice.proposal_deadline,
-            challenge_deadline.label("challenge_deadline"),
-            Notice.is_challenge_deadline_estimated,
-        )
-        .join(Opportunity.notice)
-        .where(Opportunity.id.in_(nearest_card_ids))
-    )
+def _fetch_upcoming_deadlines(session: Session, parameters: Parameters) -> list[UpcomingDeadline]:
+    rows = session.execute(DEADLINE_STATEMENT, parameters)
     deadlines = [
         UpcomingDeadline(
             opportunity_id=row.id,

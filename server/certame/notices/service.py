@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement, and_
 from sqlalchemy.orm import Session
 
-from certame.core.clock import get_now
+from certame.core.database import NOW
 from certame.core.errors import NotFoundError
 from certame.notices.models import OPEN_STATUSES, Notice
 
@@ -18,5 +18,5 @@ def build_open_condition() -> ColumnElement[bool]:
     return and_(
         Notice.is_listed,
         Notice.status.in_(OPEN_STATUSES),
-        Notice.proposal_deadline.is_(None) | (Notice.proposal_deadline > get_now()),
+        Notice.proposal_deadline.is_(None) | (Notice.proposal_deadline > NOW),
     )

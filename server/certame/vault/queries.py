@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, aliased
 
@@ -14,6 +14,13 @@ from certame.vault.schemas import DocumentResponse, VaultSummary
 
 # A company needs one of each of these. It can need several state or municipal certificates.
 NATIONAL_SUBTYPES = (DocumentSubtype.FEDERAL, DocumentSubtype.FGTS, DocumentSubtype.CNDT)
+CANDIDATE_GROUP = (Document.type, Document.subtype, Document.expires_at.is_(None))
+CANDIDATE_STATEMENT = (
+    select(Document)
+    .ext(distinct_on(*CANDIDATE_GROUP))
+    .where(Document.org_id == bindparam("org_id"))
+    .order_by(*CANDIDATE_GROUP, Document.expires_at.desc(), Document.issued_at.desc())
+)
 
 
 def get_document(
@@ -53,15 +60,7 @@ def summarize_vault(session: Session, org_id: UUID) -> VaultSummary:
 
 def load_candidate_documents(session: Session, org_id: UUID) -> list[Document]:
     """Return the few documents among which `find_best_document` finds every best one."""
-    group = (Document.type, Document.subtype, Document.expires_at.is_(None))
-    return list(
-        session.scalars(
-            select(Document)
-            .ext(distinct_on(*group))
-            .where(Document.org_id == org_id)
-            .order_by(*group, Document.expires_at.desc(), Document.issued_at.desc())
-        )
-    )
+    return list(session.scalars(CANDIDATE_STATEMENT, {"org_id": org_id}))
 
 
 def build_superseded_condition() -> ColumnElement[bool]:

@@ -3,7 +3,7 @@
 A requirement is the value of a DocumentType or of a DocumentSubtype.
 """
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Mapping
 from datetime import date, datetime, timedelta
 from enum import StrEnum
 
@@ -68,6 +68,12 @@ def find_best_document(requirement: str, documents: Iterable[Document]) -> Docum
     )
 
 
+def find_best_documents(documents: Collection[Document]) -> dict[str, Document | None]:
+    """Return the best document for every requirement."""
+    requirements = (*DocumentType, *DocumentSubtype)
+    return {requirement: find_best_document(requirement, documents) for requirement in requirements}
+
+
 def get_requirement_state(
     document: Document | None, proposal_deadline: datetime | None, today: date
 ) -> RequirementState:
@@ -85,13 +91,13 @@ def get_requirement_state(
 
 def count_pending_requirements(
     requirements: Iterable[str],
-    documents: Collection[Document],
+    best_documents: Mapping[str, Document | None],
     proposal_deadline: datetime | None,
     today: date,
 ) -> int:
     """Count the requirements that would disqualify a bid: see PENDING_STATES."""
     return sum(
-        get_requirement_state(find_best_document(requirement, documents), proposal_deadline, today)
+        get_requirement_state(best_documents[requirement], proposal_deadline, today)
         in PENDING_STATES
         for requirement in requirements
     )
