@@ -1,5 +1,6 @@
 """The operator's commands."""
 
+import gc
 import json
 import sys
 from datetime import datetime
@@ -21,6 +22,7 @@ from certame.production import create_services
 from certame.worker import create_all_jobs, run_scheduler
 
 DATE_FORMATS = ["%Y-%m-%d"]
+GC_ALLOCATION_THRESHOLD = 20_000
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -39,6 +41,9 @@ def load_settings() -> Settings:
 def initialize_process() -> None:
     """The Certame server."""
     configure_logging()
+    # By default the collector scans every loaded module many times during a large batch.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @cli.command("migrate")

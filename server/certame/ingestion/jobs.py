@@ -16,7 +16,7 @@ def create_jobs(services: Services) -> list[Job]:
         connector = CONNECTOR_FACTORIES[portal](services)
         jobs += [
             Job(f"synchronize_{portal}", 10, partial(synchronize_portal, services, connector)),
-            Job(f"queue_{portal}_rechecks", 60, partial(queue_due_rechecks, sessions, connector)),
+            Job(f"queue_{portal}_rechecks", 600, partial(queue_due_rechecks, sessions, connector)),
             Job(f"fetch_{portal}_details", 5, partial(fetch_queued_details, sessions, connector)),
         ]
     return jobs
