@@ -18,16 +18,15 @@ def build_sibling_url(name_suffix: str) -> str:
     return url.set(database=f"{url.database}_{name_suffix}").render_as_string(hide_password=False)
 
 
-def create_database(database_url: str) -> None:
-    """Create the database unless it exists."""
+def create_database(database_url: str, template_name: str = "template0") -> None:
+    """Create the database as a copy of `template_name`, unless it exists."""
     name = make_url(database_url).database
     with _connect_to_server(database_url) as connection:
         statement = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(statement, {"name": name}):
-            quoted_name = connection.dialect.identifier_preparer.quote(name)
-            connection.execute(
-                text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
-            )
+            quote = connection.dialect.identifier_preparer.quote
+            options = f"ENCODING 'UTF8' TEMPLATE {quote(template_name)}"
+            connection.execute(text(f"CREATE DATABASE {quote(name)} {options}"))
 
 
 def drop_database(database_url: str) -> None:
