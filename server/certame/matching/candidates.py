@@ -37,6 +37,8 @@ def find_candidates(
     )
     if regions and rule.is_region_required:
         notice_ids = notice_ids & region_ids
+    if not notice_ids:
+        return
     needs_sectors = not notice_ids.isdisjoint(secondary_codes)
     rule_sectors = infer_rule_sectors(codes, rule.keywords) if needs_sectors else frozenset()
 

@@ -8,7 +8,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
 from certame.accounts.authentication import AuthSessionId, SignedOutError
@@ -16,6 +16,18 @@ from certame.accounts.models import AuthSession, Language, User
 from certame.core.dependencies import DatabaseSession
 from certame.core.errors import ForbiddenError, NotFoundError
 from certame.organizations.models import Member, MemberStatus, Role
+
+IS_ACTIVE_MEMBER = and_(
+    Member.user_id == User.id,
+    Member.org_id == bindparam("org_id"),
+    Member.status == MemberStatus.ACTIVE,
+)
+MEMBERSHIP_STATEMENT = (
+    select(User.id, User.language, Member.role)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .outerjoin(Member, IS_ACTIVE_MEMBER)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -27,15 +39,8 @@ class Membership:
 
 
 def load_membership(session: Session, auth_session_id: UUID, org_id: UUID) -> Membership:
-    is_active_member = and_(
-        Member.user_id == User.id, Member.org_id == org_id, Member.status == MemberStatus.ACTIVE
-    )
-    row = session.execute(
-        select(User.id, User.language, Member.role)
-        .join(AuthSession, AuthSession.user_id == User.id)
-        .outerjoin(Member, is_active_member)
-        .where(AuthSession.id == auth_session_id)
-    ).first()
+    parameters = {"auth_session_id": auth_session_id, "org_id": org_id}
+    row = session.execute(MEMBERSHIP_STATEMENT, parameters).first()
     if row is None:
         raise SignedOutError
     if row.role is None:

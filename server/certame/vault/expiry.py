@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 from enum import StrEnum
+from functools import lru_cache
 
 EXPIRY_WARNING_PERIOD = timedelta(days=30)
 
@@ -10,6 +11,7 @@ class ExpiryStatus(StrEnum):
     EXPIRED = "expired"
 
 
+@lru_cache(maxsize=1)
 def get_expiry_ranges(today: date) -> dict[ExpiryStatus, tuple[date, date]]:
     """Return the first and last expiry date of each status. The expiry day is still valid."""
     last_warning_date = today + EXPIRY_WARNING_PERIOD
