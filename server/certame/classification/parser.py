@@ -1,6 +1,7 @@
 """Finds what a text buys: its first subject, and then the subjects listed with it."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from operator import attrgetter
 
 from certame.classification.enumeration import read_enumeration
@@ -12,6 +13,8 @@ from certame.classification.tokenizer import Link, Token, tokenize_text
 SECOND_PURCHASE_TOKEN = Token("aquisicao", Link.AND)
 
 
+# A new notice is parsed for its codes and, right after, for its product index.
+@lru_cache(maxsize=8)
 def parse_subjects(text: str, *, is_single_subject: bool = False) -> Subjects:
     tokens = tokenize_text(text)
     subjects = _parse_tokens(tokens, is_single_subject)

@@ -60,7 +60,6 @@ def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
     return _index_catalog_reference(CatalogReference(catalog_items))
 
 
-@lru_cache(maxsize=4096)
 def index_notice(notice: NoticeText) -> NoticeIndex:
     subjects = infer_sectors(notice.object, [description for _, description in notice.items])
     object_keys: set[ProductKey] = set(subjects.mentions)

@@ -1,6 +1,6 @@
-"""The JSON form of a notice's product index, which is stored when its items are classified.
+"""The JSON form of a notice's product index, which is stored when it is classified.
 
-Parsing the items takes milliseconds a notice, and saving a rule compares thousands of notices.
+Parsing a notice takes up to milliseconds, and saving a rule compares thousands of them.
 """
 
 import json
@@ -26,12 +26,13 @@ logger = structlog.get_logger()
 def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str, NoticeText]:
     """Return each notice with its product index if that is current, or else with its items."""
     is_current = Notice.classification_version == get_classification_version()
+    product_index = case((is_current, Notice.product_index)).label("product_index")
     rows = session.execute(
-        select(Notice.id, Notice.object, case((is_current, Notice.product_index))).where(
+        select(Notice.id, Notice.object, Notice.item_count, product_index).where(
             Notice.id == any_(literal(list(notice_ids)))
         )
     ).all()
-    unindexed_ids = [notice_id for notice_id, _, product_index in rows if product_index is None]
+    unindexed_ids = [row.id for row in rows if row.item_count and row.product_index is None]
     item_rows = session.execute(
         select(NoticeItem.notice_id, NoticeItem.number, NoticeItem.description)
         .where(NoticeItem.notice_id == any_(literal(unindexed_ids)))
@@ -41,15 +42,13 @@ def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str
     for notice_id, number, description in item_rows:
         items_by_id[notice_id].append((number, description))
     return {
-        notice_id: NoticeText(object_text, tuple(items_by_id[notice_id]), product_index)
-        for notice_id, object_text, product_index in rows
+        row.id: NoticeText(row.object, tuple(items_by_id[row.id]), row.product_index)
+        for row in rows
     }
 
 
 def serialize_product_index(notice: NoticeText) -> str | None:
-    """Return the value of `Notice.product_index`. An object alone is quick to parse again."""
-    if not notice.items:
-        return None
+    """Return the value of `Notice.product_index`."""
     try:
         index = index_notice(notice)
     except Exception:
@@ -66,11 +65,11 @@ def serialize_product_index(notice: NoticeText) -> str | None:
     return json.dumps(values, default=attrgetter("id"), separators=(",", ":"))
 
 
+@lru_cache(maxsize=4096)
 def load_product_index(notice: NoticeText) -> NoticeIndex:
     return _parse_index(notice.product_index) if notice.product_index else index_notice(notice)
 
 
-@lru_cache(maxsize=4096)
 def _parse_index(content: str) -> NoticeIndex:
     subject_values, object_keys, item_entries, item_count = json.loads(content)
     sector_ids, confidence, is_typical = subject_values

@@ -3,12 +3,14 @@
 from datetime import datetime
 
 from certame.classification.classifier import classify_notice, get_classification_version
+from certame.classification.stored_products import serialize_product_index
 from certame.core.clock import get_now
+from certame.core.ports.ai import NoticeText
 from certame.ingestion.records import NoticeRecord
 from certame.notices.deadlines import estimate_challenge_deadline
 from certame.notices.duplicates import SOURCE_RANKS, build_duplicate_key
 from certame.notices.modalities import UNKNOWN_MODALITY_LABEL
-from certame.notices.models import Notice, SourceStatus
+from certame.notices.models import LIVE_STATUSES, Notice, SourceStatus
 from certame.notices.portals import PNCP_NAME
 from certame.notices.search_vector import build_search_vector
 from certame.notices.statuses import derive_status
@@ -38,6 +40,8 @@ def build_notice(record: NoticeRecord) -> Notice:
     )
     derive_fields(notice, now)
     notice.search_vector = build_search_vector(notice.object, notice.agency, ())
+    if notice.status in LIVE_STATUSES:
+        notice.product_index = serialize_product_index(NoticeText(notice.object))
     return notice
 
 

@@ -137,7 +137,7 @@ class Notice(Base):
     sectors: Mapped[list[str]] = mapped_column(default=list)
     cnae_codes: Mapped[list[str]] = mapped_column(default=list)
     secondary_cnae_codes: Mapped[list[str]] = mapped_column(default=list)
-    # What a catalog is compared with, as JSON. Null for a notice that has no items.
+    # What a catalog is compared with, as JSON. Null for a notice that arrived already ended.
     product_index: Mapped[str | None] = mapped_column(deferred=True)
     # Null while the notice awaits classification.
     classification_version: Mapped[str | None] = mapped_column(index=True)

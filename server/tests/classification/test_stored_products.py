@@ -14,6 +14,7 @@ CATALOG = (CatalogEntry("Detergente neutro"), CatalogEntry("Xilofonezinho azul")
     [
         ("Aquisição de material de limpeza", ["Vassoura", "Detergente 500 ml"], (2,)),
         ("Aquisição de material de limpeza", ["Vassoura"], ()),
+        ("Aquisição de xilofonezinho azul", [], ()),
         ("Aquisição de pneus", ["Xilofonezinho azul", *["Pneu aro 15"] * 9], (1,)),
     ],
 )
