@@ -53,9 +53,7 @@ BaseUrl = Annotated[
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
-    )
+    model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY / ".env", extra="ignore")
 
     database_url: Annotated[str, AfterValidator(validate_database_url)]
     jwt_secret: SecretStr = Field(min_length=32)
@@ -98,6 +96,16 @@ class Settings(BaseSettings):
     google_play_service_account_file: FilePath | None = None
     google_play_notification_email: str | None = None
     allow_test_purchases: bool = False
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_values(cls, values: dict[str, object]) -> dict[str, object]:
+        """Treat an empty setting as unset, except that an empty ENABLED_PORTALS enables none."""
+        return {
+            name: value
+            for name, value in values.items()
+            if value != "" or name == "enabled_portals"
+        }
 
     @model_validator(mode="after")
     def require_complete_store_settings(self) -> Self:

@@ -34,3 +34,15 @@ def test_malformed_database_url_is_reported_without_its_password(run_migrate):
     assert run_migrate(DATABASE_URL="postgresql://certame:secret").output == (
         "Setting DATABASE_URL: Value error, expected postgresql://user:password@host/database\n"
     )
+
+
+def test_empty_list_of_portals_enables_none(monkeypatch):
+    monkeypatch.setenv("ENABLED_PORTALS", "")
+
+    settings = Settings(_env_file=None, database_url="postgresql:///certame", **DEFAULT_SETTINGS)
+
+    assert settings.enabled_portals == []
+
+
+def test_other_empty_settings_take_their_defaults(run_migrate):
+    assert run_migrate(AI_BASE_URL="", DATABASE_POOL_SIZE="").exit_code == 0
