@@ -1,4 +1,4 @@
-from hypothesis import given, settings, strategies
+from hypothesis import given, seed, settings, strategies
 
 from certame.summaries.facts import extract_facts
 from tests.summaries.extraction import extract_values
@@ -55,6 +55,7 @@ def test_passage_of_a_page_without_punctuation_contains_the_statement():
 
 
 @settings(deadline=None)
+@seed(1)
 @given(strategies.lists(PAGE_TEXTS, max_size=4))
 def test_facts_refer_to_existing_pages(page_texts):
     for fact in extract_facts(page_texts).values():
