@@ -26,6 +26,20 @@ function FactRow({fact, onPress}) {
   );
 }
 
+function CoverageBanner({summary}) {
+  const {t} = useTranslation('summary');
+  const {unreadable_page_count: count, page_count: total} = summary;
+  const warnings = [
+    summary.is_partial && t('partial'),
+    count > 0 && t('unreadablePages', {count, total}),
+  ].filter(Boolean);
+  return (
+    warnings.length > 0 && (
+      <Banner tone="warning" message={warnings.join(' ')} />
+    )
+  );
+}
+
 export default function FactList({noticeId, summary}) {
   const {t} = useTranslation('summary');
   const styles = useStyles();
@@ -52,16 +66,7 @@ export default function FactList({noticeId, summary}) {
 
   return (
     <>
-      {summary.unreadable_page_count > 0 && (
-        <Banner
-          tone="warning"
-          message={t('unreadablePages', {
-            count: summary.unreadable_page_count,
-            total: summary.page_count,
-          })}
-        />
-      )}
-      {summary.is_partial && <Banner tone="warning" message={t('partial')} />}
+      <CoverageBanner summary={summary} />
       <View>{FACT_FIELDS.map(renderField)}</View>
       <AddToChecklistButton
         noticeId={noticeId}

@@ -17,7 +17,10 @@ export function formatFactValue(t, fact) {
     // The context selects the grammatical gender of the field's name.
     return t(fact.value ? 'required' : 'notRequired', {context: fact.field});
   }
-  return t(fact.is_business_days ? 'businessDays' : 'days', {
+  const period = t(fact.is_business_days ? 'businessDays' : 'days', {
     count: fact.value,
   });
+  return fact.field === 'challenge_business_days'
+    ? t('beforeOpening', {period})
+    : period;
 }

@@ -68,6 +68,6 @@ const useStyles = createStyles(({colors, radius, spacing}) => ({
     borderRadius: radius.control,
     backgroundColor: colors.headerControl,
   },
-  compactTile: {paddingTop: 0, paddingBottom: spacing.xs},
+  compactTile: {paddingTop: 2, paddingBottom: spacing.xs},
   selectedTile: {backgroundColor: colors.onHeader},
 }));
