@@ -37,13 +37,17 @@ def load_settings() -> Settings:
         raise typer.Exit(2) from error
 
 
+def configure_garbage_collector() -> None:
+    # By default the collector scans every loaded module many times during a large batch.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 @cli.callback()
 def initialize_process() -> None:
     """The Certame server."""
     configure_logging()
-    # By default the collector scans every loaded module many times during a large batch.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    configure_garbage_collector()
 
 
 @cli.command("migrate")

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import lru_cache
 
 from certame.classification.rule_sectors import has_agreeing_keyword, infer_rule_sectors
 from certame.matching.models import MonitoringRule
@@ -21,7 +22,7 @@ class Candidate:
 
 
 def find_candidates(
-    rule: MonitoringRule, index: NoticeIndex, min_score: int
+    rule: MonitoringRule, index: NoticeIndex, min_score: int, *, is_premium: bool
 ) -> Iterator[Candidate]:
     """Yield the candidates that could reach `min_score`, scored by the rule terms alone."""
     codes, keyword_count = rule.cnae_codes, len(rule.keywords)
@@ -40,7 +41,9 @@ def find_candidates(
     if not notice_ids:
         return
     needs_sectors = not notice_ids.isdisjoint(secondary_codes)
-    rule_sectors = infer_rule_sectors(codes, rule.keywords) if needs_sectors else frozenset()
+    rule_sectors = (
+        _get_rule_sectors(tuple(codes), tuple(rule.keywords)) if needs_sectors else frozenset()
+    )
 
     for notice in _filter_notices(rule, index, notice_ids):
         found_keywords = keywords_by_id[notice.id]
@@ -56,8 +59,11 @@ def find_candidates(
         cnae_code = primary_codes.get(notice.id) or secondary_codes.get(notice.id)
         share = compute_keyword_share(len(found_keywords), keyword_count)
         has_region_hit = not regions or notice.id in region_ids
-        # A catalog can add its own term and confirm a secondary code.
-        if compute_score(has_cnae_hit or bool(cnae_code), share, has_region_hit, 1) < min_score:
+        score = max_score = compute_score(has_cnae_hit, share, has_region_hit, None)
+        if is_premium:
+            # A catalog can add its own term and confirm a secondary code.
+            max_score = compute_score(has_cnae_hit or bool(cnae_code), share, has_region_hit, 1)
+        if max_score < min_score:
             continue
         evidence = Evidence(
             has_cnae_hit=has_cnae_hit,
@@ -67,8 +73,12 @@ def find_candidates(
             has_region=bool(regions),
             has_region_hit=has_region_hit,
         )
-        score = compute_score(has_cnae_hit, share, has_region_hit, None)
         yield Candidate(rule, notice.id, evidence, score)
+
+
+@lru_cache(maxsize=20_000)
+def _get_rule_sectors(codes: tuple[str, ...], keywords: tuple[str, ...]) -> frozenset[str]:
+    return infer_rule_sectors(codes, keywords)
 
 
 def _map_ids_to_codes(codes: list[str], ids_by_code: dict[str, set[str]]) -> dict[str, str]:

@@ -40,7 +40,9 @@ def score_rules(
     premium_rules.sort(key=attrgetter("org_id"))
     for index in indexes:
         candidates = chain(
-            chain.from_iterable(find_candidates(rule, index, min_score) for rule in free_rules),
+            chain.from_iterable(
+                find_candidates(rule, index, min_score, is_premium=False) for rule in free_rules
+            ),
             _score_with_catalogs(CatalogTerm(session, ai), premium_rules, index, min_score),
         )
         yield from (candidate for candidate in candidates if candidate.score >= min_score)
@@ -62,7 +64,7 @@ def _score_with_catalogs(
     for start in range(0, len(rules), RULE_CHUNK_SIZE):
         candidates_by_org_id: dict[UUID, list[Candidate]] = defaultdict(list)
         for rule in rules[start : start + RULE_CHUNK_SIZE]:
-            if candidates := list(find_candidates(rule, index, min_score)):
+            if candidates := list(find_candidates(rule, index, min_score, is_premium=True)):
                 candidates_by_org_id[rule.org_id] += candidates
         if candidates_by_org_id:
             catalog_term.update_scores(candidates_by_org_id)

@@ -155,7 +155,7 @@ def _list_affected_ids(session: Session, rule: MonitoringRule, scope: NoticeScop
     candidate_ids = {
         candidate.notice_id
         for index in load_indexes(session, [rule], scope)
-        for candidate in find_candidates(rule, index, FEED_THRESHOLD)
+        for candidate in find_candidates(rule, index, FEED_THRESHOLD, is_premium=True)
     }
     return list(candidate_ids.union(matched_ids))
 
