@@ -14,7 +14,7 @@ from certame.classification.taxonomy import Sector, compute_data_checksum, get_s
 
 logger = structlog.get_logger()
 
-# Increment when a code change alters the classification, so that stored notices are reclassified.
+# Increment when a code change alters the classification or the product index of stored notices.
 ALGORITHM_VERSION = 2
 
 MAX_OBJECT_LENGTH = 700

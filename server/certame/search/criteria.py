@@ -96,9 +96,10 @@ def _build_facet_conditions(filters: NoticeFilters) -> list[Condition]:
         values_by_facet["small_business"] = [1]
     if filters.is_price_registration is not None:
         values_by_facet["price_registration"] = [int(filters.is_price_registration)]
-    if filters.min_value or filters.max_value:
+    if filters.min_value or filters.max_value is not None:
+        max_value = filters.max_value
         max_digit_count = (
-            count_value_digits(filters.max_value) if filters.max_value else MAX_VALUE_DIGIT_COUNT
+            MAX_VALUE_DIGIT_COUNT if max_value is None else count_value_digits(max_value)
         )
         min_digit_count = count_value_digits(filters.min_value) if filters.min_value else 1
         values_by_facet["value_digits"] = range(min_digit_count, max_digit_count + 1)

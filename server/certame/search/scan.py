@@ -79,7 +79,7 @@ def _iterate_windows(
     session.execute(PLANNER_SETTINGS)
     column = scan.date_column
     bounds = [*scan.date_conditions, *_build_key_conditions(scan, last_key)]
-    if not scan.criteria.index_conditions:
+    if not (scan.criteria.index_conditions or scan.criteria.deadline_conditions):
         # With nothing to look up, the B-tree on the date column returns the rows in order.
         yield _select_candidates(scan, bounds).subquery()
         return
