@@ -83,8 +83,9 @@ test('offline and refused', async ({app, capture, page, server}) => {
   );
   await app.goOffline();
   await dragToChip(page, getCard(page, 'Monitorando'), 'Análise');
-  await getChip(page, 'Análise').click();
   await expect(page.getByText('Aguardando envio')).toBeVisible();
+  await getChip(page, 'Análise').click();
+  await expect(getColumn(page, 'Análise')).toBeInViewport({ratio: 1});
   await capture('offline');
   await getCard(page, 'Análise', 'Papel higiênico').click();
   await page.getByText('Adicionada ao quadro').scrollIntoViewIfNeeded();
