@@ -1,4 +1,7 @@
-"""The operator's commands."""
+"""The operator's commands.
+
+Loading the routes takes a third of the start-up, so only the commands that need them import them.
+"""
 
 import gc
 import json
@@ -13,7 +16,7 @@ from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from certame.app import create_api, create_app
+from certame.classification.lexicon import load_lexicon
 from certame.core.logs import configure_logging
 from certame.core.migrations import migrate_database
 from certame.core.settings import Settings
@@ -59,7 +62,12 @@ def apply_migrations() -> None:
 @cli.command("serve")
 def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Serve the HTTP API."""
+    from certame.app import create_app
+
     app = create_app(create_services(load_settings()))
+    # Otherwise the first rule preview would wait for it.
+    load_lexicon()
+    gc.freeze()
     uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
 
 
@@ -89,6 +97,8 @@ def sync_portal(
 @cli.command()
 def print_openapi() -> None:
     """Print the OpenAPI document."""
+    from certame.app import create_api
+
     typer.echo(json.dumps(create_api().openapi(), indent=2))
 
 
