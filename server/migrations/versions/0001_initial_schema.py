@@ -101,7 +101,16 @@ def upgrade() -> None:
             "search_facets",
             postgresql.ARRAY(sa.Text()),
             sa.Computed(
-                "array_remove(ARRAY['uf:' || uf::text, 'portal:' || portal, 'modality:' || modality_code::text, 'status:' || CASE status WHEN 'open' THEN 'open' WHEN 'suspended' THEN 'suspended' WHEN 'challenged' THEN 'challenged' WHEN 'closed' THEN 'closed' WHEN 'awarded' THEN 'awarded' WHEN 'revoked' THEN 'revoked' END, 'small_business:' || (small_business_benefit IS NOT NULL)::int::text, 'price_registration:' || is_price_registration::int::text, 'value_digits:' || length(trunc(estimated_value)::text)::text, 'published_at:' || ((published_at AT TIME ZONE 'UTC')::date - DATE '1970-01-01')::text, 'proposal_deadline:' || ((proposal_deadline AT TIME ZONE 'UTC')::date - DATE '1970-01-01')::text], NULL)",
+                "array_remove(ARRAY['uf:' || uf::text, 'portal:' || portal, 'modality:' || "
+                "modality_code::text, 'status:' || CASE status WHEN 'open' THEN 'open' WHEN "
+                "'suspended' THEN 'suspended' WHEN 'challenged' THEN 'challenged' WHEN 'closed'"
+                " THEN 'closed' WHEN 'awarded' THEN 'awarded' WHEN 'revoked' THEN 'revoked' "
+                "END, 'small_business:' || (small_business_benefit IS NOT NULL)::int::text, "
+                "'price_registration:' || is_price_registration::int::text, 'value_digits:' || "
+                "length(trunc(estimated_value)::text)::text, 'published_at:' || ((published_at "
+                "AT TIME ZONE 'UTC')::date - DATE '1970-01-01')::text, 'proposal_deadline:' || "
+                "((proposal_deadline AT TIME ZONE 'UTC')::date - DATE '1970-01-01')::text], "
+                "NULL)",
                 persisted=True,
             ),
             nullable=False,
