@@ -1,4 +1,3 @@
-export {Divider} from 'react-native-paper';
 export {default as ActionBar} from './ActionBar';
 export {default as Avatar} from './Avatar';
 export {default as Badge} from './Badge';

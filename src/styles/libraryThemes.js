@@ -1,15 +1,15 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {configureFonts} from 'react-native-paper';
 import {fonts} from './theme';
 
+// Not derived from MD3LightTheme or MD3DarkTheme: importing either one adds all
+// of Paper to the release bundle.
 export function createPaperTheme({colors, isDark}) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: {fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0},
     }),
     colors: {
-      ...baseTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryTint,
@@ -32,6 +32,8 @@ export function createPaperTheme({colors, isDark}) {
       onSurface: colors.text,
       surfaceVariant: colors.border,
       onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.textSecondary,
       outline: colors.borderStrong,
       outlineVariant: colors.divider,
       inverseSurface: colors.toast,

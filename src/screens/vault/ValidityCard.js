@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Card, Divider, Text} from '../../components';
+import {Divider} from 'react-native-paper';
+import {Badge, Card, Text} from '../../components';
 import {spacing} from '../../styles';
 import {formatDate, getDaysUntil} from '../../utils/dates';
 import {getKind} from './documentKinds';
