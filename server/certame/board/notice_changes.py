@@ -2,26 +2,14 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import ColumnElement, Select, exists, select, update
+from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.orm import Session, aliased, contains_eager
 
 from certame.board.models import OPEN_STAGES, Opportunity, Stage, StageLogKind
 from certame.board.stages import change_stage
 from certame.core.clock import get_now
+from certame.notices.groups import GROUP_RECORD, select_group_notice_ids
 from certame.notices.models import Notice, NoticeStatus
-
-# Building an alias costs more than running these statements, so each is built once.
-GIVEN_RECORD = aliased(Notice)
-GROUP_RECORD = aliased(Notice)
-
-
-def select_group_notice_ids(notice_ids: Collection[str]) -> Select[str]:
-    """Select the id of every record in the duplicate groups of `notice_ids`."""
-    return (
-        select(GROUP_RECORD.id)
-        .join(GIVEN_RECORD, GIVEN_RECORD.group_id == GROUP_RECORD.group_id)
-        .where(GIVEN_RECORD.id.in_(notice_ids))
-    )
 
 
 def is_tender_revoked(session: Session, notice_id: str) -> bool:

@@ -12,7 +12,6 @@ from sqlalchemy.orm import Bundle, Session
 
 from certame.accounts.models import User
 from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity, Stage, StageLog
-from certame.board.notice_changes import select_group_notice_ids
 from certame.board.schemas import (
     AssigneeFilter,
     BoardColumn,
@@ -23,6 +22,7 @@ from certame.core.clock import get_today
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.matching.models import Match
+from certame.notices.groups import select_group_notice_ids
 from certame.notices.models import Notice
 from certame.notices.schemas import NoticeSummary
 from certame.vault.queries import load_candidate_documents

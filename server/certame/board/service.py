@@ -13,12 +13,13 @@ from certame.board.models import (
     StageLog,
     StageLogKind,
 )
-from certame.board.notice_changes import is_tender_revoked, select_group_notice_ids
+from certame.board.notice_changes import is_tender_revoked
 from certame.board.schemas import OpportunityUpdate
 from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
 from certame.core.clock import get_now
 from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
 from certame.matching.feed import mark_pursued, unmark_pursued
+from certame.notices.groups import select_group_notice_ids
 from certame.notices.models import Notice
 from certame.notices.service import get_notice
 from certame.organizations.models import Member, MemberStatus

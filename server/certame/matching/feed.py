@@ -3,9 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, delete, func, select, update
+from sqlalchemy import ColumnElement, any_, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, aliased, joinedload, selectinload
+from sqlalchemy.orm import Session, joinedload, selectinload
 
 from certame.accounts.models import Language
 from certame.core.clock import get_now
@@ -15,7 +15,7 @@ from certame.matching.models import Match, MatchState, MonitoringRule
 from certame.matching.reasons import build_reason_line, build_reasons, build_score_parts
 from certame.matching.schemas import FeedFilter, MatchDetail, MatchPage, MatchResponse
 from certame.matching.score import FEED_THRESHOLD
-from certame.notices.models import Notice
+from certame.notices.groups import GROUP_RECORD, select_group_notice_ids
 
 CLOSING_SOON_PERIOD = timedelta(hours=72)
 FEED_SORT_COLUMNS = (Match.score, Match.published_at, Match.id)
@@ -85,7 +85,7 @@ def mark_pursued(session: Session, org_id: UUID, notice_id: str) -> None:
     ).all()
     if updated_ids:
         return
-    listed_id = session.scalar(_select_group_notice_ids(notice_id).where(Notice.is_listed))
+    listed_id = session.scalar(select_group_notice_ids([notice_id]).where(GROUP_RECORD.is_listed))
     session.execute(
         insert(Match)
         .values(org_id=org_id, notice_id=listed_id or notice_id, score=0, state=MatchState.PURSUED)
@@ -117,18 +117,9 @@ def build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnE
     return conditions
 
 
-def _select_group_notice_ids(notice_id: str) -> Select[str]:
-    given_notice = aliased(Notice)
-    return (
-        select(Notice.id)
-        .join(given_notice, given_notice.group_id == Notice.group_id)
-        .where(given_notice.id == notice_id)
-    )
-
-
 def _build_tender_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]:
     # With IN, a write that waited for a match would miss it if it moved to another record.
-    notice_ids = func.array(_select_group_notice_ids(notice_id).scalar_subquery())
+    notice_ids = func.array(select_group_notice_ids([notice_id]).scalar_subquery())
     return (Match.org_id == org_id) & (Match.notice_id == any_(notice_ids))
 
 
