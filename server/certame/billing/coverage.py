@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from certame.billing.models import Entitlement, Subscription, Tier
 from certame.core.clock import get_now
+from certame.core.locks import acquire_advisory_lock
 from certame.core.ports.purchases import Plan, SubscriptionState
 from certame.organizations.models import Member, MemberStatus, Role
 from certame.organizations.service import request_rescore
@@ -31,7 +32,7 @@ class Coverage:
 
 def lock_billing(session: Session) -> None:
     """Serialize writes to subscriptions and entitlements until the transaction ends."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext("billing"))))
+    acquire_advisory_lock(session, "billing")
 
 
 def list_owned_org_ids(session: Session, user_id: UUID) -> Sequence[UUID]:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session, selectinload
 
 from certame.board.models import (
@@ -18,6 +18,7 @@ from certame.board.schemas import OpportunityUpdate
 from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
 from certame.core.clock import get_now
 from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
+from certame.core.locks import acquire_advisory_lock
 from certame.matching.feed import mark_pursued, unmark_pursued
 from certame.notices.groups import select_group_notice_ids
 from certame.notices.models import Notice
@@ -61,8 +62,7 @@ def add_opportunity(
     """Return the tender's card, and whether this call created it."""
     notice = get_notice(session, notice_id)
     # No unique constraint can cover a group, so concurrent additions of one tender take turns.
-    lock_key = func.hashtextextended(f"board/{org_id}/{notice.group_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(session, f"board:{org_id}:{notice.group_id}")
     listed_notice_id = _lock_listed_notice(session, notice.group_id)
     mark_pursued(session, org_id, notice_id)
     existing_opportunity = find_notice_opportunity(session, org_id, notice_id)

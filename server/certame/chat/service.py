@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select
+from sqlalchemy import ColumnElement, and_, delete, select
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import require_premium
@@ -15,6 +15,7 @@ from certame.chat.prompt import MAX_HISTORY_MESSAGE_COUNT, Prompt, build_prompt
 from certame.chat.schemas import ChatExchange, ChatMessageResponse, Citation, QuestionRequest
 from certame.core.clock import get_today
 from certame.core.errors import ConflictError
+from certame.core.locks import acquire_advisory_lock
 from certame.core.pagination import Page, fetch_page
 from certame.core.ports.ai import ChatReply
 from certame.core.rate_limits import RateLimit, count_attempt, refund_attempt
@@ -83,8 +84,7 @@ def store_exchange(
     session: Session, member: Membership, prepared: PreparedQuestion, reply: ChatReply
 ) -> ChatExchange:
     """Store the exchange, or return the one that a resend of the question stored meanwhile."""
-    lock_key = func.hashtextextended(f"chat:{prepared.request.id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(session, f"chat:{prepared.request.id}")
     if exchange := find_exchange(session, member, prepared.request.id):
         return exchange
 

@@ -3,13 +3,14 @@
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, any_, exists, func, inspect, literal, or_, select
+from sqlalchemy import ColumnElement, any_, exists, inspect, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session, undefer
 from sqlalchemy.orm.attributes import flag_modified
 
 from certame.board.notice_changes import follow_listed_notices
 from certame.core.clock import get_now
+from certame.core.locks import acquire_advisory_lock
 from certame.ingestion.bulk_insert import copy_rows
 from certame.ingestion.grouping import assign_groups
 from certame.matching.models import Match
@@ -42,7 +43,7 @@ def build_any_condition(
 
 def lock_notice_writes(session: Session) -> None:
     """Wait for other writers, because two could each insert and list a record of one tender."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext("notice_writes"))))
+    acquire_advisory_lock(session, "notice_writes")
 
 
 class NoticeChangeSet:

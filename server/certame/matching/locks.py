@@ -6,17 +6,17 @@ a new rule and a new notice could miss each other. Rescores of different organiz
 
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-ALL_MATCHES_KEY = func.hashtextextended("matches", 0)
+from certame.core.locks import acquire_advisory_lock
+
+ALL_MATCHES_LOCK_NAME = "matches"
 
 
 def lock_all_matches(session: Session) -> None:
-    session.execute(select(func.pg_advisory_xact_lock(ALL_MATCHES_KEY)))
+    acquire_advisory_lock(session, ALL_MATCHES_LOCK_NAME)
 
 
 def lock_organization_matches(session: Session, org_id: UUID) -> None:
-    organization_key = func.hashtextextended(f"matches:{org_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(organization_key)))
-    session.execute(select(func.pg_advisory_xact_lock_shared(ALL_MATCHES_KEY)))
+    acquire_advisory_lock(session, f"matches:{org_id}")
+    acquire_advisory_lock(session, ALL_MATCHES_LOCK_NAME, is_shared=True)

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from certame.billing.gates import FREE_DOCUMENT_LIMIT, require_premium
 from certame.core.errors import ConflictError, UnavailableError
+from certame.core.locks import acquire_advisory_lock
 from certame.core.settings import Settings
 from certame.vault.encryption import DecryptionError
 from certame.vault.file_types import AcceptedFile
@@ -33,7 +34,7 @@ def create_document(
     """Store a new document, or return the one that `upload_id` already created."""
     file_key = reserve_file_key(session, org_id)
     # Serializes the organization's uploads, so that the limit and `upload_id` hold in parallel.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"vault:{org_id}", 0))))
+    acquire_advisory_lock(session, f"vault:{org_id}")
     if upload_id is not None:
         statement = select(Document).filter_by(org_id=org_id, upload_id=upload_id)
         if existing_document := session.scalar(statement):
