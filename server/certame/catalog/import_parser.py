@@ -1,7 +1,6 @@
 """Turns a supplier's spreadsheet into catalog items and errors by row."""
 
 import re
-import textwrap
 from dataclasses import dataclass
 
 from pydantic import ValidationError
@@ -10,6 +9,7 @@ from certame.catalog.models import MAX_NAME_LENGTH
 from certame.catalog.schemas import CatalogItemRequest, ImportErrorCode, ImportRowError
 from certame.catalog.spreadsheets import Table, read_tables
 from certame.core.errors import InvalidInputError
+from certame.core.formatting import shorten_text
 from certame.core.text import normalize_text
 from certame.reference.cnae import get_cnae_name
 
@@ -126,7 +126,7 @@ def _parse_row(header: Header, row_index: int) -> CatalogItemRequest | ImportRow
 
 
 def _derive_name(description: str) -> dict[str, str]:
-    name = textwrap.shorten(description, MAX_NAME_LENGTH, placeholder="…")
+    name = shorten_text(description, MAX_NAME_LENGTH)
     return {"name": name, "description": "" if name == description else description}
 
 

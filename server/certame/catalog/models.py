@@ -2,7 +2,8 @@ from sqlalchemy import CHAR, Index
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from certame.core.database import Base, OrganizationKey, UuidKey
-from certame.reference.lookup import build_lookup_text, fold_words
+from certame.core.text import fold_words
+from certame.reference.lookup import build_lookup_text
 
 MAX_NAME_LENGTH = 200
 

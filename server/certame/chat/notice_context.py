@@ -11,6 +11,7 @@ from certame.chat import sources
 from certame.chat.ranking import rank_texts
 from certame.chat.sources import Source, SourceKind
 from certame.core.clock import get_today
+from certame.core.formatting import shorten_text
 from certame.notices.models import Notice, NoticeItem
 from certame.summaries.clauses import split_page
 from certame.summaries.models import TenderPage
@@ -32,7 +33,7 @@ def retrieve_notice_sources(
     notice_source = sources.build_notice_source(
         SourceKind.NOTICE,
         notice,
-        object=sources.shorten_text(notice.object, MAX_OBJECT_LENGTH),
+        object=shorten_text(notice.object, MAX_OBJECT_LENGTH),
         modality=notice.modality,
         challenge_deadline=sources.format_instant(notice.challenge_deadline),
         small_business_benefit=notice.small_business_benefit,

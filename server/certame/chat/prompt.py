@@ -8,8 +8,9 @@ from pydantic_core import to_json
 from certame.accounts.models import Language
 from certame.chat.models import ChatMessage, ChatRole
 from certame.chat.schemas import Citation
-from certame.chat.sources import Source, format_instant, shorten_text
+from certame.chat.sources import Source, format_instant
 from certame.core.clock import get_now
+from certame.core.formatting import shorten_text
 from certame.core.ports.ai import PromptMessage
 
 MAX_SOURCES_LENGTH = 8000

@@ -1,6 +1,5 @@
 """What the model learns about each kind of row. A field that is not listed is never sent."""
 
-import textwrap
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
@@ -8,6 +7,7 @@ from enum import StrEnum
 from certame.catalog.models import CatalogItem
 from certame.chat.schemas import Citation
 from certame.core.clock import BRASILIA_TIMEZONE, get_today
+from certame.core.formatting import shorten_text
 from certame.notices.models import Notice, NoticeItem
 from certame.notices.schemas import NoticeSummary
 from certame.summaries.schemas import PageReference, TenderFact
@@ -91,10 +91,6 @@ def build_document_source(document: Document) -> Source:
     }
     citation = Citation(title=document.title, document_id=document.id)
     return Source(SourceKind.VAULT_DOCUMENT, fields, citation)
-
-
-def shorten_text(text: str, max_length: int) -> str:
-    return textwrap.shorten(text, max_length, placeholder="…")
 
 
 def format_instant(instant: datetime | None) -> str | None:

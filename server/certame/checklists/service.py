@@ -1,6 +1,6 @@
 from collections import defaultdict
 from collections.abc import Iterable
-from datetime import date, datetime, time
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.board.service import get_opportunity
 from certame.checklists.schemas import ChecklistLine, ChecklistResponse, ExpiryImpact
-from certame.core.clock import BRASILIA_TIMEZONE, get_today
+from certame.core.clock import get_end_of_day, get_today
 from certame.notices.models import Notice
 from certame.vault.models import DocumentSubtype, DocumentType
 from certame.vault.queries import load_candidate_documents
@@ -73,7 +73,7 @@ def _build_affected_condition(requirements: Iterable[str], expires_at: date) -> 
     is_required: ColumnElement[bool] = Opportunity.required_doc_types.overlap(list(requirements))
     if expires_at < get_today():
         return is_required
-    last_valid_instant = datetime.combine(expires_at, time.max, BRASILIA_TIMEZONE)
+    last_valid_instant = get_end_of_day(expires_at)
     return (Notice.proposal_deadline > last_valid_instant) & is_required
 
 

@@ -50,6 +50,11 @@ def fold_accents(text: str) -> str:
     return COMBINING_MARK_PATTERN.sub("", unicodedata.normalize("NFKD", text).lower())
 
 
+def fold_words(text: str) -> str:
+    """Return the words of `text` in lowercase, without accents or punctuation."""
+    return " ".join(WORD_PATTERN.findall(fold_accents(text)))
+
+
 def normalize_tokens(text: str) -> list[str]:
     """Return the comparison keys of the words of `text`, in order and without stop words."""
     words = WORD_PATTERN.findall(fold_accents(text))

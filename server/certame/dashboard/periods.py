@@ -1,8 +1,8 @@
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 
-from certame.core.clock import BRASILIA_TIMEZONE, get_today
+from certame.core.clock import get_start_of_day, get_today
 
 
 class DashboardPeriod(StrEnum):
@@ -32,5 +32,5 @@ def get_period_bounds(period: DashboardPeriod) -> PeriodBounds:
     today = get_today()
     length = timedelta(days=DAY_COUNTS[period])
     first_day = today - length + timedelta(days=1)
-    starts_at = datetime.combine(first_day, time.min, BRASILIA_TIMEZONE)
+    starts_at = get_start_of_day(first_day)
     return PeriodBounds(first_day, today, starts_at, starts_at - length)

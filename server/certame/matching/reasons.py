@@ -1,10 +1,10 @@
 """Puts the evidence of a match into words, in the reader's language."""
 
-import textwrap
 from collections.abc import Iterable
 
 from certame.accounts.models import Language
 from certame.classification.taxonomy import find_sector_for_code, get_sector_name
+from certame.core.formatting import shorten_text
 from certame.matching.schemas import ScorePart
 from certame.matching.score import Evidence, Points, compute_points
 from certame.reference.cnae import format_cnae_code
@@ -147,8 +147,5 @@ def _describe_catalog(evidence: Evidence, texts: dict[str, str]) -> str:
 
 
 def _quote_keywords(keywords: Iterable[str]) -> str:
-    labels = (
-        textwrap.shorten(keyword.strip('"“”'), MAX_KEYWORD_LENGTH, placeholder="…")
-        for keyword in keywords
-    )
+    labels = (shorten_text(keyword.strip('"“”'), MAX_KEYWORD_LENGTH) for keyword in keywords)
     return ", ".join(f"“{label}”" for label in labels)

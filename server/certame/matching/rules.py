@@ -1,6 +1,5 @@
 """Creates, changes and deletes monitoring rules. Each change updates the Feed before it returns."""
 
-import textwrap
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from certame.billing.gates import FREE_RULE_LIMIT, require_premium
 from certame.core.errors import ConflictError, NotFoundError
+from certame.core.formatting import shorten_text
 from certame.core.ports.ai import AiService
 from certame.matching.keywords import list_alternatives
 from certame.matching.locks import lock_organization_matches
@@ -101,4 +101,4 @@ def _derive_name(request: RuleRequest) -> str:
         ", ".join(request.ufs + [get_municipality(code).name for code in request.municipalities]),
     ]
     name = next(filter(None, labels), "Brasil")
-    return textwrap.shorten(name[0].upper() + name[1:], MAX_DERIVED_NAME_LENGTH, placeholder="…")
+    return shorten_text(name[0].upper() + name[1:], MAX_DERIVED_NAME_LENGTH)

@@ -4,14 +4,14 @@ from typing import Annotated
 
 from fastapi import Query
 
-from certame.core.text import STOP_WORDS, WORD_PATTERN, fold_accents, normalize_text, normalize_word
+from certame.core.text import (
+    STOP_WORDS,
+    fold_words,
+    normalize_text,
+    normalize_word,
+)
 
 LookupQuery = Annotated[str, Query(max_length=100)]
-
-
-def fold_words(text: str) -> str:
-    """Return the words of `text` in lowercase, without accents or punctuation."""
-    return " ".join(WORD_PATTERN.findall(fold_accents(text)))
 
 
 def build_lookup_text(text: str) -> str:

@@ -6,7 +6,7 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 
 from certame.core.schemas import ResponseModel
-from certame.reference.lookup import fold_words
+from certame.core.text import fold_words
 from certame.reference.tables import MAX_RESULT_COUNT, read_table
 
 

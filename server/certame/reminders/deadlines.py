@@ -4,7 +4,7 @@ Nothing is scheduled ahead. Each run selects what is due now, so a reminder is s
 downtime, and one that became moot is not.
 """
 
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from holidays.countries.brazil import Brazil
@@ -15,7 +15,7 @@ from certame.alerts.drafts import AlertDraft
 from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
 from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity
-from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_now
+from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.notices.deadlines import is_business_day
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
@@ -75,7 +75,7 @@ def _get_end_of_next_business_day(now: datetime, uf: str | None) -> datetime:
     day = get_brasilia_date(now) + timedelta(days=1)
     while not is_business_day(day, uf):
         day += timedelta(days=1)
-    return datetime.combine(day, time.max, BRASILIA_TIMEZONE)
+    return get_end_of_day(day)
 
 
 def _create_reminder_alerts(session: Session, reminders: dict[UUID, SentReminder]) -> int:

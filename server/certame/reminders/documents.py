@@ -1,6 +1,6 @@
 """Reminders of the expiry of vault documents."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from certame.alerts.drafts import AlertDraft
 from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
-from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_now
+from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.reminders.claims import claim_reminders
 from certame.reminders.models import ReminderType, SentReminder
 from certame.reminders.schedule import is_before_morning
@@ -59,5 +59,5 @@ def _build_draft(document: Document, reminder: SentReminder) -> AlertDraft:
         target_id=str(document.id),
         deduplication_key=reminder.deduplication_key,
         texts=build_texts(reminder.type, document.title, expiry_date),
-        expires_at=datetime.combine(expiry_date, time.max, BRASILIA_TIMEZONE),
+        expires_at=get_end_of_day(expiry_date),
     )

@@ -2,13 +2,13 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, cast, false, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import aliased
 
-from certame.core.clock import BRASILIA_TIMEZONE
+from certame.core.clock import get_start_of_day
 from certame.core.errors import InvalidInputError
 from certame.notices.models import Notice
 from certame.notices.search_facets import count_value_digits
@@ -64,18 +64,16 @@ def build_facet_condition(name: str, values: Iterable[object]) -> Condition:
 def build_deadline_conditions(filters: NoticeFilters) -> list[Condition]:
     conditions = []
     if filters.deadline_from:
-        conditions.append(Notice.proposal_deadline >= _get_midnight(filters.deadline_from))
+        conditions.append(Notice.proposal_deadline >= get_start_of_day(filters.deadline_from))
     if deadline_end := _get_deadline_end(filters):
         conditions.append(Notice.proposal_deadline < deadline_end)
     return conditions
 
 
 def _get_deadline_end(filters: NoticeFilters) -> datetime | None:
-    return _get_midnight(filters.deadline_to + timedelta(days=1)) if filters.deadline_to else None
-
-
-def _get_midnight(day: date) -> datetime:
-    return datetime.combine(day, time.min, BRASILIA_TIMEZONE)
+    return (
+        get_start_of_day(filters.deadline_to + timedelta(days=1)) if filters.deadline_to else None
+    )
 
 
 def _build_text_conditions(text: str) -> list[Condition]:

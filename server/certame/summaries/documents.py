@@ -8,7 +8,7 @@ from certame.attachments.archives import iterate_pdfs
 from certame.core.errors import DomainError, UnavailableError
 from certame.core.pdf_text import UnreadablePdfError, extract_page_texts
 from certame.core.ports.attachments import AttachmentDownloader
-from certame.core.text import STOP_WORDS, WORD_PATTERN, fold_accents
+from certame.core.text import STOP_WORDS, fold_words
 from certame.notices.schemas import Attachment
 from certame.summaries.models import TenderPage
 
@@ -67,17 +67,13 @@ def _select_tender_documents(attachments: list[Attachment]) -> list[Attachment]:
     for attachment in attachments:
         label = f"{attachment.type or ''} {attachment.title}"
         if not _is_other_document(label):
-            is_main = MAIN_DOCUMENT_PATTERN.search(_split_words(label))
+            is_main = MAIN_DOCUMENT_PATTERN.search(fold_words(label))
             (main_documents if is_main else annexes).append(attachment)
     return (main_documents + annexes)[:MAX_ATTACHMENT_COUNT]
 
 
 def _is_other_document(label: str) -> bool:
-    return OTHER_DOCUMENT_PATTERN.search(_split_words(label)) is not None
-
-
-def _split_words(label: str) -> str:
-    return " ".join(WORD_PATTERN.findall(fold_accents(label)))
+    return OTHER_DOCUMENT_PATTERN.search(fold_words(label)) is not None
 
 
 def _add_pages(
