@@ -9,9 +9,8 @@ import structlog
 from pydantic import BaseModel, ValidationError
 
 from certame.core.ports.push import DevicePlatform, PushMessage, PushOutcome, PushService
-from certame.core.settings import Settings
+from certame.core.settings import APPLICATION_ID, Settings
 
-APPLICATION_ID = "br.com.certame"
 ANDROID_CHANNEL_ID = "alerts"
 MAX_BATCH_SIZE = 100
 TIMEOUT_SECONDS = 10

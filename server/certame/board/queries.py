@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -21,7 +20,7 @@ from certame.board.schemas import (
 from certame.core.clock import get_today
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
-from certame.matching.models import Match
+from certame.matching.models import NO_DEADLINE, Match
 from certame.notices.groups import select_group_notice_ids
 from certame.notices.models import Notice
 from certame.notices.schemas import NoticeSummary
@@ -31,7 +30,7 @@ from certame.vault.requirements import count_pending_requirements, find_best_doc
 MAX_STAGE_LOG_LENGTH = 100
 
 # A notice without a deadline sorts last.
-DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, datetime(9999, 1, 1, tzinfo=UTC))
+DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, NO_DEADLINE)
 NOTICE_SUMMARY: Bundle[Any] = Bundle(
     "notice", *(getattr(Notice, field_name) for field_name in NoticeSummary.model_fields)
 )

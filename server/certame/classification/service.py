@@ -3,11 +3,10 @@ from sqlalchemy.orm import Session
 
 from certame.classification.classifier import classify_notice, get_classification_version
 from certame.classification.stored_products import load_notice_texts, serialize_product_index
-from certame.notices.models import Notice, NoticeStatus
+from certame.notices.models import LIVE_STATUSES, Notice
 from certame.organizations.models import Organization
 
 BATCH_SIZE = 1000
-LIVE_STATUSES = (NoticeStatus.OPEN, NoticeStatus.CHALLENGED, NoticeStatus.SUSPENDED)
 
 
 def classify_pending_notices(session: Session) -> int:

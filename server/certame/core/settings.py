@@ -19,6 +19,8 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
+# The app's bundle id on iOS and package name on Android.
+APPLICATION_ID = "br.com.certame"
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 ENCRYPTION_KEY_BYTE_COUNT = 32
 

@@ -11,7 +11,7 @@ from certame.core.pagination import Page
 from certame.core.schemas import Money, MoneyInput, RequestModel, ResponseModel, ShortText
 from certame.matching.models import MatchState
 from certame.notices.modalities import MODALITY_LABELS
-from certame.notices.schemas import NoticeSummary
+from certame.notices.schemas import ModalityCode, NoticeSummary
 from certame.reference.cnae import Cnae, CnaeCode, get_cnae
 from certame.reference.municipalities import Municipality, MunicipalityCode, Uf, get_municipality
 from certame.search.query import SearchQuery, parse_query
@@ -47,7 +47,6 @@ Keyword = Annotated[str, StringConstraints(max_length=MAX_KEYWORDS_LENGTH, patte
 Keywords = Annotated[
     list[Keyword], Field(max_length=MAX_KEYWORD_COUNT), AfterValidator(clean_keywords)
 ]
-ModalityCode = Annotated[int, Field(ge=1, le=999)]
 
 
 class RuleTermsRequest(RequestModel):

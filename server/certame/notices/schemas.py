@@ -1,7 +1,12 @@
 from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field
 
 from certame.core.schemas import Money, ResponseModel
 from certame.notices.models import NoticeStatus, SmallBusinessBenefit
+
+ModalityCode = Annotated[int, Field(ge=1, le=999)]
 
 
 class Attachment(ResponseModel):

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
@@ -15,11 +15,9 @@ from certame.core.schemas import (
     ShortText,
 )
 from certame.notices.models import NoticeEventType, NoticeStatus, SmallBusinessBenefit
-from certame.notices.schemas import Attachment, NoticeSummary
+from certame.notices.schemas import Attachment, ModalityCode, NoticeSummary
 from certame.reference.municipalities import Uf
 from certame.search.query import MAX_QUERY_LENGTH
-
-ModalityCode = Annotated[int, Field(ge=1, le=999)]
 
 
 class SearchOrder(StrEnum):

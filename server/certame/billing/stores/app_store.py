@@ -11,7 +11,6 @@ from pydantic import AwareDatetime
 
 from certame.billing.stores.app_store_signatures import decode_signed_data
 from certame.billing.stores.common import (
-    APPLICATION_ID,
     BuyerId,
     StoreModel,
     parse_plan,
@@ -25,6 +24,7 @@ from certame.core.ports.purchases import (
     StoreSubscription,
     SubscriptionState,
 )
+from certame.core.settings import APPLICATION_ID
 
 TOKEN_LIFETIME = timedelta(minutes=5)
 # The other statuses are 2 (expired) and 5 (revoked).

@@ -9,7 +9,6 @@ from pydantic.alias_generators import to_camel
 
 from certame.core.ports.purchases import InvalidPurchaseError, Plan, StoreUnavailableError
 
-APPLICATION_ID = "br.com.certame"
 TIMEOUT_SECONDS = 10
 UNKNOWN_PURCHASE_STATUS_CODES = {400, 404, 410}
 

@@ -12,7 +12,6 @@ from google.auth.transport.requests import Request
 from pydantic import AliasChoices, AliasPath, AwareDatetime, Field
 
 from certame.billing.stores.common import (
-    APPLICATION_ID,
     TIMEOUT_SECONDS,
     BuyerId,
     StoreModel,
@@ -29,6 +28,7 @@ from certame.core.ports.purchases import (
     StoreUnavailableError,
     SubscriptionState,
 )
+from certame.core.settings import APPLICATION_ID
 
 PURCHASES_PATH = f"/androidpublisher/v3/applications/{APPLICATION_ID}/purchases"
 NOTIFICATION_ISSUERS = ["https://accounts.google.com", "accounts.google.com"]
