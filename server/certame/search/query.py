@@ -84,11 +84,6 @@ def build_tsquery(query: SearchQuery, *, includes_agency: bool) -> str | None:
     return f"({required}) & !({excluded})"
 
 
-def build_keyword_tsquery(keyword: str) -> str | None:
-    """Return the tsquery of a rule keyword, which covers the object and the items."""
-    return build_tsquery(parse_query(keyword), includes_agency=False)
-
-
 def list_spellings(terms: tuple[Term, ...]) -> list[list[Term]]:
     """Return, for each term, the terms that satisfy it: itself, or it joined to a neighbor."""
     spellings = [[term] for term in terms]

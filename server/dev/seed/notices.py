@@ -8,7 +8,6 @@ from certame.core.clock import get_now
 from certame.core.services import Services
 from dev.fixtures.loader import publish_records
 from dev.fixtures.records import SECTORS, Record, build_deadline, build_file, build_record
-from dev.seed.accounts import SeedAccounts
 
 PUBLISHED_CODE, REVOKED_CODE, ANNULLED_CODE, SUSPENDED_CODE = 1, 2, 3, 4
 LONG_AGENCY_NAME = (
@@ -17,7 +16,7 @@ LONG_AGENCY_NAME = (
 )
 
 
-def seed_notices(services: Services, accounts: SeedAccounts) -> None:
+def seed_notices(services: Services) -> None:
     now = get_now().replace(microsecond=0)
     sequences = count(1)
     open_records = {sector: _build_open_records(sector, sequences, now) for sector in SECTORS}

@@ -19,10 +19,13 @@ def seed_once(services: Services) -> None:
         if session.scalar(select(User.id).limit(1)):
             return
         accounts = seed_accounts(session)
+    seed_billing(services, accounts)
+    seed_catalog(services, accounts)
     # The rules exist before the notices, so that the first matches raise alerts.
-    for seed_feature in (seed_billing, seed_catalog, seed_matching, seed_notices, seed_vault):
-        seed_feature(services, accounts)
+    seed_matching(services, accounts)
+    seed_notices(services)
+    seed_vault(services, accounts)
     run_jobs_once(services)
-    for seed_feature in (seed_board, seed_annotations):
-        seed_feature(services, accounts)
+    seed_board(services, accounts)
+    seed_annotations(services, accounts)
     run_jobs_once(services)

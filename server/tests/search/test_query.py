@@ -3,9 +3,10 @@ from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 from sqlalchemy import text
 
+from certame.matching.keywords import list_alternatives
 from certame.notices.search_vector import build_search_vector
 from certame.search.highlights import find_highlights
-from certame.search.query import SearchQuery, build_keyword_tsquery, build_tsquery, parse_query
+from certame.search.query import SearchQuery, build_tsquery, parse_query
 
 WORDS = ["papel", "toalha", "pneu", "álcool", "gel", "a4", "de"]
 SYNTAX_FRAGMENTS = [*WORDS, *"\"'-“”()&|!:*\\<>@_\x00 \n", " ou ", "<->", "😀", "ﬃ", "x" * 90]
@@ -56,7 +57,7 @@ def test_syntax(query_text, alternatives, exclusions):
 
 @pytest.mark.parametrize("keyword", ["", "de para", '""', "-", "ou", "!&|", "😀"])
 def test_keyword_without_searchable_word_has_no_tsquery(keyword):
-    assert build_keyword_tsquery(keyword) is None
+    assert list_alternatives(keyword) == ()
 
 
 def test_terms_after_the_thirtieth_are_ignored():

@@ -2,8 +2,8 @@ import pytest
 from sqlalchemy import cast, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
+from certame.matching.keywords import list_alternatives
 from certame.notices.models import Notice, NoticeStatus
-from certame.search.query import build_keyword_tsquery
 from tests.notice_factories import create_notice
 
 CONTROL_NUMBER = "46634101000115-1-000116/2027"
@@ -80,7 +80,8 @@ def test_city_government_is_found_by_either_name(session, search_ids, query_text
 def test_rule_keyword_does_not_cover_the_agency(session):
     create_notice(session, id="agency", object="Pneus", agency="Fundo de Saúde")
     create_notice(session, ["Cartão de saúde"], id="item", object="Impressos")
-    tsquery = cast(build_keyword_tsquery("saúde"), TSQUERY)
+    [alternative] = list_alternatives("saúde")
+    tsquery = cast(alternative.tsquery, TSQUERY)
 
     notice_ids = session.scalars(select(Notice.id).where(Notice.search_vector.op("@@")(tsquery)))
 
