@@ -18,19 +18,19 @@ NO_SIMILARITY = Similarity(0.0)
 
 def compute_similarity(catalog_items: tuple[CatalogEntry, ...], notice: NoticeText) -> Similarity:
     catalog = index_catalog(catalog_items)
-    demand = load_product_index(notice)
-    sectors = [sector for sector in demand.subjects.sectors if sector in catalog.name_by_sector]
-    object_keys = [key for key in demand.object_keys if key in catalog.name_by_key]
-    item_keys = demand.item_numbers_by_key.keys() & catalog.name_by_key.keys()
+    products = load_product_index(notice)
+    sectors = [sector for sector in products.subjects.sectors if sector in catalog.name_by_sector]
+    object_keys = [key for key in products.object_keys if key in catalog.name_by_key]
+    item_keys = products.item_numbers_by_key.keys() & catalog.name_by_key.keys()
     if not (sectors or object_keys or item_keys):
         return NO_SIMILARITY
 
-    item_numbers = {number for key in item_keys for number in demand.item_numbers_by_key[key]}
-    has_certain_sector = bool(sectors) and demand.subjects.confidence is Confidence.PHRASE
-    has_many_items = len(item_numbers) >= max(CLEAR_ITEM_SHARE * demand.item_count, 1)
+    item_numbers = {number for key in item_keys for number in products.item_numbers_by_key[key]}
+    has_certain_sector = bool(sectors) and products.subjects.confidence is Confidence.PHRASE
+    has_many_items = len(item_numbers) >= max(CLEAR_ITEM_SHARE * products.item_count, 1)
     if has_certain_sector and (object_keys or item_keys):
         value = SAME_PRODUCT
-    elif has_certain_sector and _covers_trade(sectors, demand.subjects):
+    elif has_certain_sector and _covers_trade(sectors, products.subjects):
         value = SAME_TRADE
     elif has_certain_sector or has_many_items or object_keys:
         value = CLEAR_MATCH

@@ -61,7 +61,7 @@ def add_opportunity(
 ) -> tuple[Opportunity, bool]:
     """Return the tender's card, and whether this call created it."""
     notice = get_notice(session, notice_id)
-    # No unique constraint can cover a group, so concurrent additions of one tender take turns.
+    # No unique constraint can cover a group, so concurrent additions of one tender are serialized.
     acquire_advisory_lock(session, f"board:{org_id}:{notice.group_id}")
     listed_notice_id = _lock_listed_notice(session, notice.group_id)
     mark_pursued(session, org_id, notice_id)

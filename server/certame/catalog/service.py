@@ -44,7 +44,7 @@ def list_items(
 
 
 def create_item(session: Session, org_id: UUID, request: CatalogItemRequest) -> CatalogItem:
-    # This also locks the organization's row, so concurrent requests check the limit in turn.
+    # This also locks the organization's row, which serializes concurrent checks of the limit.
     request_rescore(session, org_id)
     _check_item_count(_count_items(session, org_id) + 1)
     item = CatalogItem(org_id=org_id, **request.model_dump())

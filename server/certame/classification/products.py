@@ -36,7 +36,7 @@ class CatalogIndex:
 
 
 @dataclass(frozen=True, slots=True)
-class NoticeIndex:
+class ProductIndex:
     subjects: Subjects
     object_keys: frozenset[ProductKey]
     item_numbers_by_key: dict[ProductKey, list[int]]
@@ -60,7 +60,7 @@ def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
     return _index_catalog_reference(CatalogReference(catalog_items))
 
 
-def index_notice(notice: NoticeText) -> NoticeIndex:
+def index_notice(notice: NoticeText) -> ProductIndex:
     subjects = infer_sectors(notice.object, [description for _, description in notice.items])
     object_keys: set[ProductKey] = set(subjects.mentions)
     if not object_keys or subjects.confidence is not Confidence.PHRASE:
@@ -70,7 +70,7 @@ def index_notice(notice: NoticeText) -> NoticeIndex:
     for number, description in notice.items:
         for key in _build_product_keys(description[:MAX_ITEM_LENGTH]):
             item_numbers_by_key[key].append(number)
-    return NoticeIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(notice.items))
+    return ProductIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(notice.items))
 
 
 @lru_cache(maxsize=16)

@@ -14,7 +14,7 @@ from sqlalchemy import any_, case, literal, select
 from sqlalchemy.orm import Session
 
 from certame.classification.classifier import get_classification_version
-from certame.classification.products import NoticeIndex, index_notice
+from certame.classification.products import ProductIndex, index_notice
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import load_sectors
 from certame.core.ports.ai import NoticeText
@@ -66,16 +66,16 @@ def serialize_product_index(notice: NoticeText) -> str | None:
 
 
 @lru_cache(maxsize=4096)
-def load_product_index(notice: NoticeText) -> NoticeIndex:
+def load_product_index(notice: NoticeText) -> ProductIndex:
     return _parse_index(notice.product_index) if notice.product_index else index_notice(notice)
 
 
-def _parse_index(content: str) -> NoticeIndex:
+def _parse_index(content: str) -> ProductIndex:
     subject_values, object_keys, item_entries, item_count = json.loads(content)
     sector_ids, confidence, is_typical = subject_values
     sectors_by_id = load_sectors()
     sectors = tuple(sectors_by_id[sector_id] for sector_id in sector_ids)
-    return NoticeIndex(
+    return ProductIndex(
         Subjects(sectors, Confidence(confidence), is_typical=is_typical),
         frozenset((sectors_by_id.get(sector_id), text) for sector_id, text in object_keys),
         {

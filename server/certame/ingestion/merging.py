@@ -46,7 +46,7 @@ def build_notice(record: NoticeRecord) -> Notice:
 
 
 def find_changes(notice: Notice, record: NoticeRecord) -> dict[str, object]:
-    """Return the column values that `record` changes. An older or poorer record changes none."""
+    """Return the column values that `record` changes. A superseded record changes none."""
     if _is_superseded(record, notice):
         return {}
     values = _get_stated_values(record)

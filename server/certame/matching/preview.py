@@ -1,4 +1,4 @@
-"""Help in writing a rule: what it would have matched last week, and terms to add."""
+"""Previews a rule against last week's notices, and suggests terms for it."""
 
 from datetime import timedelta
 from heapq import nlargest

@@ -36,7 +36,7 @@ def get_day_number(instant: datetime) -> int:
 
 
 def build_day_start(day_number: int) -> ColumnElement[datetime]:
-    # In SQL because portals send deadlines up to the year 9999, where Python's dates end.
+    # In SQL, because a scan's window can end after the year 9999, where Python's dates end.
     return func.to_timestamp(timedelta(days=day_number).total_seconds())
 
 

@@ -61,7 +61,7 @@ def build_results(
     builders = [ResultBuilder(notice, query) for notice in notices]
     for builder in builders:
         builder.add_passage(builder.notice.object, item_number=None)
-    # One item with every term is the best evidence. Otherwise the terms are in different places.
+    # One item with every term is the best evidence. Otherwise the terms are in different fields.
     _add_item_passages(session, builders, query.alternatives)
     single_terms = tuple((term,) for terms in query.alternatives for term in terms)
     if single_terms != query.alternatives:

@@ -12,7 +12,7 @@ router = APIRouter(tags=["summaries"])
 
 @router.get(f"{NOTICE_PATH}/summary")
 def get_tender_summary(
-    notice_id: NoticeId, member: Reader, session: DatabaseSession
+    notice_id: NoticeId, _member: Reader, session: DatabaseSession
 ) -> TenderSummaryResponse:
     return service.get_summary(session, notice_id)
 

@@ -66,7 +66,7 @@ def _build_award(record: Record) -> Record:
 
 
 def _build_unusual_records(sequences: Iterator[int], now: datetime) -> list[Record]:
-    def build(object_text: str, agency_index: int, **fields: object) -> Record:
+    def build_variant(object_text: str, agency_index: int, **fields: object) -> Record:
         published_at = now - timedelta(days=2, hours=agency_index)
         record = build_record(next(sequences), "cleaning", object_text, agency_index, published_at)
         return record | {"dataEncerramentoProposta": build_deadline(now, 13)} | fields
@@ -83,10 +83,12 @@ def _build_unusual_records(sequences: Iterator[int], now: datetime) -> list[Reco
         }
         for index, (description, unit, unit_price) in enumerate(islice(cycle(products), 1206))
     ]
-    duplicated_record = build("Aquisição de material de limpeza para a Guarda Municipal", 16)
+    duplicated_record = build_variant(
+        "Aquisição de material de limpeza para a Guarda Municipal", 16
+    )
     return [
-        build(long_object, 10),
-        build(
+        build_variant(long_object, 10),
+        build_variant(
             "Compra compartilhada de material de limpeza para 67 polos de entrega",
             5,
             orgaoEntidade={"razaoSocial": LONG_AGENCY_NAME},
@@ -94,19 +96,19 @@ def _build_unusual_records(sequences: Iterator[int], now: datetime) -> list[Reco
             itens=many_items,
             valorTotalEstimado=sum(120 * item["valorUnitarioEstimado"] for item in many_items),
         ),
-        build(
+        build_variant(
             "Aquisição de produtos de limpeza para o aeroporto regional, com orçamento sigiloso",
             6,
             valorTotalEstimado=0,
             itens=[item | {"valorUnitarioEstimado": 0} for item in many_items[:6]],
         ),
-        build(
+        build_variant(
             "Credenciamento de fornecedores de material de limpeza para as caixas escolares",
             9,
             modalidadeId=12,
             dataEncerramentoProposta=None,
         ),
-        build(
+        build_variant(
             "Aquisição de detergente enzimático de fornecedor exclusivo",
             2,
             modalidadeId=9,
@@ -114,36 +116,36 @@ def _build_unusual_records(sequences: Iterator[int], now: datetime) -> list[Reco
             valorTotalHomologado=18_400,
         ),
         duplicated_record,
-        duplicated_record | {"numeroControlePNCP": build("", 16)["numeroControlePNCP"]},
+        duplicated_record | {"numeroControlePNCP": build_variant("", 16)["numeroControlePNCP"]},
     ]
 
 
 def _publish_amendments(
     services: Services, open_records: dict[str, list[Record]], now: datetime
 ) -> None:
-    def amend(record: Record, age_hours: int, **fields: object) -> None:
+    def amend_record(record: Record, age_hours: int, **fields: object) -> None:
         record.update(fields, dataAtualizacaoGlobal=now - timedelta(hours=age_hours))
         publish_records(services, [record])
 
-    def challenge(record: Record, age_hours: int) -> None:
+    def add_challenge(record: Record, age_hours: int) -> None:
         filed_at = now - timedelta(hours=age_hours)
         file = build_file(record, "Impugnação ao edital", "Outros Documentos", filed_at)
-        amend(record, age_hours, arquivos=[*record["arquivos"], file])
+        amend_record(record, age_hours, arquivos=[*record["arquivos"], file])
 
     cleaning = open_records["cleaning"]
-    amend(cleaning[1], 50, dataEncerramentoProposta=build_deadline(now, 16))
-    challenge(cleaning[1], 20)
-    amend(cleaning[6], 120, situacaoCompraId=SUSPENDED_CODE)
-    amend(
+    amend_record(cleaning[1], 50, dataEncerramentoProposta=build_deadline(now, 16))
+    add_challenge(cleaning[1], 20)
+    amend_record(cleaning[6], 120, situacaoCompraId=SUSPENDED_CODE)
+    amend_record(
         cleaning[6],
         30,
         situacaoCompraId=PUBLISHED_CODE,
         dataEncerramentoProposta=build_deadline(now, 11),
     )
-    challenge(cleaning[7], 6)
-    amend(cleaning[15], 26, situacaoCompraId=SUSPENDED_CODE)
-    amend(cleaning[18], 44, situacaoCompraId=REVOKED_CODE)
-    amend(open_records["computers"][3], 28, dataEncerramentoProposta=build_deadline(now, 12))
-    challenge(open_records["construction"][1], 9)
-    amend(open_records["food"][6], 18, situacaoCompraId=SUSPENDED_CODE)
-    amend(open_records["other"][9], 70, situacaoCompraId=ANNULLED_CODE)
+    add_challenge(cleaning[7], 6)
+    amend_record(cleaning[15], 26, situacaoCompraId=SUSPENDED_CODE)
+    amend_record(cleaning[18], 44, situacaoCompraId=REVOKED_CODE)
+    amend_record(open_records["computers"][3], 28, dataEncerramentoProposta=build_deadline(now, 12))
+    add_challenge(open_records["construction"][1], 9)
+    amend_record(open_records["food"][6], 18, situacaoCompraId=SUSPENDED_CODE)
+    amend_record(open_records["other"][9], 70, situacaoCompraId=ANNULLED_CODE)

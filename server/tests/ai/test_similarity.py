@@ -58,13 +58,13 @@ def test_items_that_fit_the_catalog_are_reported():
     )
 
 
-def test_one_stray_item_is_an_uncertain_match():
+def test_one_unrelated_item_is_an_uncertain_match():
     notice = build_notice("Gêneros alimentícios", "Detergente", *["Arroz"] * 9)
 
     assert compute_similarity(CLEANING_CATALOG, notice).value == 0.5
 
 
-def test_one_stray_item_of_a_long_catalog_does_not_match_its_whole_trade():
+def test_one_unrelated_item_of_a_long_catalog_does_not_match_its_whole_trade():
     catalog = (*CLEANING_CATALOG * 25, CatalogEntry("Dipirona"))
 
     assert compute_similarity(catalog, build_notice("Aquisição de medicamentos")).value == 0.0

@@ -137,7 +137,7 @@ def test_loss_is_withdrawn_when_the_next_queued_move_wins(client, owner, analyst
     assert get_winning_stages(client, owner) == ["preparing"]
 
 
-def test_edit_does_not_defeat_an_earlier_queued_move(client, owner, analyst, card):
+def test_edit_does_not_supersede_an_earlier_queued_move(client, owner, analyst, card):
     patch_card(client, owner, card, bid_value="100")
 
     result = post_move(client, analyst, card, "analysis", **build_queued_move(10)).json()

@@ -69,14 +69,14 @@ def test_every_complement_is_a_sector_or_a_domain():
 
 
 def test_every_suggested_keyword_is_classified_into_its_sector():
-    misplaced = [
+    misclassified = [
         (sector.id, keyword)
         for sector in SECTORS
         for keyword in sector.keywords
         if sector.id not in classify_notice(keyword).sectors
     ]
 
-    assert misplaced == []
+    assert misclassified == []
 
 
 def test_alternatives_expand_into_phrases():

@@ -9,7 +9,7 @@ NOW = datetime.fromisoformat("2027-03-10T22:00-03:00")
 
 
 @pytest.fixture(autouse=True)
-def frozen_time(time_machine):
+def freeze_clock(time_machine):
     time_machine.move_to(NOW, tick=False)
 
 

@@ -137,7 +137,7 @@ def test_sync_includes_both_dates_and_no_other(services, session, pncp):
     assert [notice.published_at.day for notice in list_notices(session)] == list(range(2, 11))
 
 
-def test_sync_outlasts_a_run_of_failures(services, pncp, capsys):
+def test_sync_completes_after_consecutive_failures(services, pncp, capsys):
     pncp.notices = [build_pncp_notice(index) for index in range(1, 121)]
     pncp.override_page(2, [Response(500)] * 12)
 

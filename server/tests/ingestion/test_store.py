@@ -30,7 +30,7 @@ def test_new_notice_has_a_published_event_at_its_publication_time(session):
     ("value", "expected"),
     [(0, None), (0.01, Decimal("0.01")), (77_840_000_000, Decimal("77840000000"))],
 )
-def test_zero_estimate_is_stored_as_null(session, value, expected):
+def test_only_a_zero_estimate_is_stored_as_null(session, value, expected):
     store_payloads(session, build_pncp_notice(valorTotalEstimado=value))
 
     assert load_notice(session).estimated_value == expected

@@ -49,7 +49,7 @@ def matches_object(engine):
         ('tv 50" led hd', [[("tv",), ("50",), ("led",), ("hd",)]], []),
     ],
 )
-def test_syntax(query_text, alternatives, exclusions):
+def test_text_is_parsed_into_alternatives_and_exclusions(query_text, alternatives, exclusions):
     expected = SearchQuery(tuple(map(tuple, alternatives)), tuple(exclusions))
 
     assert parse_query(query_text) == expected
