@@ -30,10 +30,6 @@ def post_reopen(client, actor, card):
     return client.post(f"/opportunities/{card['id']}/reopen", headers=actor.headers)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_logged_stages(card):
     return [entry["to_stage"] for entry in card["stage_log"]]
 

@@ -1,10 +1,11 @@
-from sqlalchemy import event, select
+from sqlalchemy import select
 
 from certame.alerts.models import Alert, DisabledAlertKind, PushDelivery
 from certame.alerts.service import create_alerts
 from certame.organizations.models import Member
 from tests.alerts.factories import build_draft, create_device, store_alerts
 from tests.factories import create_actor, create_user, save_row
+from tests.statements import record_statements
 
 
 def test_draft_reaches_each_active_member(session, owner, viewer, other_owner):
@@ -58,10 +59,7 @@ def test_rollback_discards_the_alert_and_its_push(session, owner):
 
 def test_thousands_of_drafts_take_three_statements(session, owner, analyst):
     create_device(session, owner)
-    statements = []
-    event.listen(
-        session.connection(), "before_cursor_execute", lambda *args: statements.append(args)
-    )
 
-    assert store_alerts(session, owner.org_id, range(3000)) == 6000
+    with record_statements(session.connection()) as statements:
+        assert store_alerts(session, owner.org_id, range(3000)) == 6000
     assert len(statements) == 3

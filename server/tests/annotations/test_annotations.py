@@ -6,6 +6,7 @@ from sqlalchemy import delete
 
 from certame.accounts.models import User
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 NOTICE_ID = "46634101000115-1-000116/2027"
 ATTACHMENT = {"id": "1", "title": "Edital", "type": None, "url": None, "published_at": None}
@@ -202,4 +203,4 @@ def test_full_thread_refuses_another_reply(client, owner, monkeypatch):
 
     response = post_annotation(client, owner, parent_id=parent_id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "reply_limit_reached")
+    assert get_error(response) == (409, "reply_limit_reached")

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from tests.api.operations import OPERATIONS, build_request, send_request
+from tests.responses import get_error
 
 PUBLIC_PATHS = (
     "/auth/",
@@ -79,7 +80,7 @@ def test_non_member_is_refused(client, owner, other_owner, operation):
 
     response = send_request(client, operation, build_request(operation, {}), headers)
 
-    assert (response.status_code, response.json()["code"]) == (404, "organization_not_found")
+    assert get_error(response) == (404, "organization_not_found")
 
 
 @pytest.mark.parametrize("operation", EDITOR_OPERATIONS + OWNER_OPERATIONS, ids=str)

@@ -3,6 +3,7 @@ import pytest
 from certame.attachments.errors import AttachmentUnavailableError
 from dev.fakes.attachments import build_zip
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 PDF_CONTENT = b"%PDF-1.7 edital"
 FILE_URL = "https://portal.example/arquivos/1"
@@ -78,7 +79,7 @@ def test_unknown_file_is_not_found(client, viewer, create_attachment, path, code
 
     response = client.get(path, headers=viewer.headers)
 
-    assert (response.status_code, response.json()["code"]) == (404, code)
+    assert get_error(response) == (404, code)
 
 
 @pytest.mark.parametrize("url", [None, "https://portaldecompraspublicas.example/1"])
@@ -97,4 +98,4 @@ def test_portal_outage_is_reported_as_unavailable(client, viewer, create_attachm
 
     response = client.get(PATH, headers=viewer.headers)
 
-    assert (response.status_code, response.json()["code"]) == (503, "attachment_unavailable")
+    assert get_error(response) == (503, "attachment_unavailable")

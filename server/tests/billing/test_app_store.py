@@ -5,6 +5,7 @@ import pytest
 
 from tests.billing.certificates import convert_to_milliseconds, create_chain
 from tests.billing.helpers import get_subscription, get_tier, submit_purchase
+from tests.responses import get_error
 
 
 def test_purchase_grants_premium(client, owner, app_store):
@@ -63,7 +64,7 @@ def test_free_trial_grants_the_trial_tier(client, owner, app_store):
 def test_ineligible_transaction_is_refused(client, owner, app_store, fields):
     response = submit_purchase(client, owner, app_store.set_subscription(owner, **fields))
 
-    assert (response.status_code, response.json()["code"]) == (422, "purchase_invalid")
+    assert get_error(response) == (422, "purchase_invalid")
 
 
 @pytest.mark.parametrize("allow_test_purchases", [True])

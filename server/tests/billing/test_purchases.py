@@ -11,6 +11,7 @@ from certame.core.settings import Settings
 from certame.production import create_services
 from dev.fakes.purchases import create_paid_receipt
 from tests.billing.helpers import get_tier, submit_purchase
+from tests.responses import get_error
 
 
 @pytest.mark.parametrize("store", list(Store))
@@ -19,7 +20,7 @@ def test_production_refuses_the_fake_receipts(client, owner, store):
 
     response = submit_purchase(client, owner, {"store": store, "receipt": receipt})
 
-    assert (response.status_code, response.json()["code"]) == (422, "purchase_invalid")
+    assert get_error(response) == (422, "purchase_invalid")
 
 
 @pytest.mark.parametrize("store", list(Store))
@@ -38,7 +39,7 @@ def test_incomplete_store_settings_name_what_is_missing(settings):
 def test_purchase_made_by_another_user_is_refused(client, owner, other_owner, google_play):
     response = submit_purchase(client, other_owner, google_play.set_subscription(owner))
 
-    assert (response.status_code, response.json()["code"]) == (409, "purchase_of_another_user")
+    assert get_error(response) == (409, "purchase_of_another_user")
 
 
 def test_purchase_without_a_buyer_serves_one_of_two_simultaneous_users(

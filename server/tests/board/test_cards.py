@@ -7,9 +7,10 @@ from certame.matching.models import MatchState
 from certame.notices.models import NoticeStatus
 from certame.organizations.models import Member
 from certame.vault.models import DocumentSubtype
-from tests.board_requests import add_card, get_card, get_error, patch_card, post_card, post_move
+from tests.board_requests import add_card, get_card, patch_card, post_card, post_move
 from tests.factories import create_document, create_match
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 
 def test_new_card_starts_in_monitoring_with_a_log_entry(client, session, analyst):

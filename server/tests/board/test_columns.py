@@ -1,9 +1,8 @@
 from datetime import timedelta
 
-from sqlalchemy import event
-
 from certame.core.clock import get_now
 from tests.board_requests import add_card, get_titles, patch_card, post_move
+from tests.statements import record_statements
 
 
 def get_totals(client, actor, **params):
@@ -78,14 +77,8 @@ def test_closed_column_starts_with_the_latest_change(client, session, owner):
 
 def test_statement_count_does_not_grow_with_the_cards(client, session, engine, owner, card):
     def count_statements():
-        statements = []
-
-        def record_statement(connection, cursor, statement, *arguments):
-            statements.append(statement)
-
-        event.listen(engine, "before_cursor_execute", record_statement)
-        get_column(client, owner, stage="monitoring")
-        event.remove(engine, "before_cursor_execute", record_statement)
+        with record_statements(engine) as statements:
+            get_column(client, owner, stage="monitoring")
         return len(statements)
 
     single_card_count = count_statements()

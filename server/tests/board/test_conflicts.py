@@ -7,11 +7,11 @@ import pytest
 from tests.board_requests import (
     add_card,
     get_card,
-    get_error,
     get_logged_stages,
     patch_card,
     post_move,
 )
+from tests.responses import get_error
 
 NOW = datetime(2027, 3, 10, 15, tzinfo=UTC)
 

@@ -3,12 +3,12 @@ from certame.notices.models import Notice, NoticeStatus
 from tests.board_requests import (
     add_card,
     get_card,
-    get_error,
     get_logged_stages,
     post_move,
     post_reopen,
 )
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 
 def revoke_notice(session, notice_id):

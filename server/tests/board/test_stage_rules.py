@@ -1,6 +1,7 @@
 import pytest
 
-from tests.board_requests import get_card, get_error, patch_card, post_move, post_reopen
+from tests.board_requests import get_card, patch_card, post_move, post_reopen
+from tests.responses import get_error
 
 
 def test_move_is_logged_with_its_author(client, analyst, card):

@@ -1,6 +1,8 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from tests.responses import get_error
+
 
 def list_roles(client, actor):
     items = client.get("/chat/messages", headers=actor.headers).json()["items"]
@@ -10,7 +12,7 @@ def list_roles(client, actor):
 def test_free_tier_is_refused(client, owner):
     response = client.post("/chat/messages", json={"text": "Oi"}, headers=owner.headers)
 
-    assert (response.status_code, response.json()["code"]) == (402, "premium_required")
+    assert get_error(response) == (402, "premium_required")
 
 
 def test_nothing_is_sent_after_consent_is_withdrawn(client, services, owner, ask_question):

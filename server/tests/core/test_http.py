@@ -2,6 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 from structlog.testing import capture_logs
 
+from tests.responses import get_error
+
 
 def test_unknown_route_has_the_error_shape(client):
     assert client.get("/unknown").json() == {"code": "not_found", "detail": "Not Found"}
@@ -10,7 +12,7 @@ def test_unknown_route_has_the_error_shape(client):
 def test_json_body_over_one_megabyte_is_refused(client):
     response = client.post("/auth/refresh", json={"refresh_token": "x" * 1024 * 1024})
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert get_error(response) == (413, "payload_too_large")
 
 
 def test_oversized_body_without_a_declared_length_is_refused(client):

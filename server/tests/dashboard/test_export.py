@@ -4,7 +4,7 @@ import pytest
 from openpyxl import load_workbook
 
 from certame.accounts.models import Language, User
-from tests.board_requests import get_error
+from tests.responses import get_error
 
 
 def export_rows(client, actor):

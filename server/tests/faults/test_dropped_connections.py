@@ -12,7 +12,7 @@ from certame.ingestion.synchronization import synchronize_portal
 from certame.vault import service as vault_service
 from certame.vault.removals import remove_due_files
 from certame.vault.storage import write_file
-from tests.board_requests import add_card, get_card, get_error, get_logged_stages, post_move
+from tests.board_requests import add_card, get_card, get_logged_stages, post_move
 from tests.factories import grant_premium
 from tests.faults.processes import APPLICATION_NAME
 from tests.faults.synchronization import (
@@ -23,6 +23,7 @@ from tests.faults.synchronization import (
     terminate_connections,
     wait_until,
 )
+from tests.responses import get_error
 from tests.vault.uploads import PDF, list_stored_files, upload_document
 
 CLIENT_COUNT = 6

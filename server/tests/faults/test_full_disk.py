@@ -4,8 +4,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.board_requests import get_error
 from tests.faults.synchronization import count_rows
+from tests.responses import get_error
 from tests.vault.uploads import PDF, list_stored_files, upload_document
 
 MAX_FILE_BYTES = 500_000

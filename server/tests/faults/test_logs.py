@@ -11,6 +11,7 @@ from certame.accounts.schemas import SignUpRequest
 from certame.core.jobs import Job
 from certame.core.logs import configure_logging
 from certame.worker import run_job
+from tests.responses import get_error
 
 ADDRESS = "ana@example.com"
 
@@ -57,5 +58,5 @@ def test_failed_request_is_logged_once_as_json_with_its_id(http_client, api_proc
 
     entries = [json.loads(line) for line in api_process.read_log().splitlines()]
     [failure] = [entry for entry in entries if "exception" in entry]
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert get_error(response) == (500, "internal_error")
     assert failure["request_id"] == response.headers["X-Request-Id"]

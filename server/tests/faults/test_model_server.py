@@ -6,9 +6,9 @@ from uuid import uuid4
 import pytest
 
 from certame.chat.consent import set_consent
-from tests.board_requests import get_error
 from tests.factories import grant_premium
 from tests.faults.synchronization import count_rows, wait_until
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 import pytest
-from sqlalchemy import event, select, update
+from sqlalchemy import select, update
 
 from certame.ingestion.store import close_expired_notices
 from certame.notices.models import Notice, NoticeEvent
@@ -16,6 +16,7 @@ from tests.portal_payloads import (
     load_notice,
     store_payloads,
 )
+from tests.statements import record_statements
 
 
 def test_new_notice_has_a_published_event_at_its_publication_time(session):
@@ -202,21 +203,15 @@ def test_concurrent_writers_store_each_notice_once(services, session):
 
 def test_statement_count_does_not_grow_with_the_batch(session, engine):
     def count_statements(sequences):
-        statements = []
-
-        def record_statement(_connection, _cursor, statement, *_arguments):
-            statements.append(statement)
-
-        event.listen(engine, "before_cursor_execute", record_statement)
-        store_payloads(session, *map(build_pncp_notice, sequences))
-        store_payloads(
-            session,
-            *(
-                build_pncp_update(index, situacaoCompraId=4, srp=index % 2 == 0)
-                for index in sequences
-            ),
-        )
-        event.remove(engine, "before_cursor_execute", record_statement)
+        with record_statements(engine) as statements:
+            store_payloads(session, *map(build_pncp_notice, sequences))
+            store_payloads(
+                session,
+                *(
+                    build_pncp_update(index, situacaoCompraId=4, srp=index % 2 == 0)
+                    for index in sequences
+                ),
+            )
         return len(statements)
 
     store_payloads(session, build_pncp_notice(999))

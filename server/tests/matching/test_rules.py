@@ -4,6 +4,7 @@ import pytest
 
 from certame.matching import rules
 from tests.factories import create_rule, grant_premium
+from tests.responses import get_error
 
 
 def test_omitted_fields_have_defaults(post_rule):
@@ -62,7 +63,7 @@ def test_thirty_keywords_are_accepted(post_rule):
 def test_invalid_rule_is_rejected(post_rule, body, code):
     response = post_rule(**body)
 
-    assert (response.status_code, response.json()["code"]) == (422, code)
+    assert get_error(response) == (422, code)
 
 
 def test_query_operators_in_a_keyword_are_plain_text(add_notice, post_rule, fetch_scores):
@@ -78,7 +79,7 @@ def test_second_rule_needs_premium(post_rule):
 
     response = post_rule(ufs=["MG"])
 
-    assert (response.status_code, response.json()["code"]) == (402, "rule_limit_reached")
+    assert get_error(response) == (402, "rule_limit_reached")
 
 
 def test_concurrent_requests_cannot_pass_the_free_limit(concurrent_client, post_rule):

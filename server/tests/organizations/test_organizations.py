@@ -1,5 +1,7 @@
 import pytest
 
+from tests.responses import get_error
+
 
 def create_organization(client, actor, cnpj):
     body = {"legal_name": "Bitávia Ltda", "cnpj": cnpj, "size": "micro"}
@@ -24,7 +26,7 @@ def test_valid_cnpj_is_stored_without_its_mask(client, owner, typed_cnpj, expect
 def test_invalid_cnpj_is_rejected(client, owner, cnpj):
     response = create_organization(client, owner, cnpj)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cnpj")
+    assert get_error(response) == (422, "invalid_cnpj")
 
 
 def test_list_has_the_role_of_the_user_in_each_of_their_organizations(client, viewer, other_owner):

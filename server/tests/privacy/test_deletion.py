@@ -3,8 +3,8 @@ from sqlalchemy import select
 from certame.accounts.models import User
 from certame.core.database import Base
 from certame.organizations.models import Organization
-from dev.pdf import build_pdf
 from tests.factories import PASSWORD, create_actor
+from tests.vault.uploads import upload_document
 
 
 def delete_organization(client, actor, legal_name="Alvorada Higiene Ltda"):
@@ -16,15 +16,6 @@ def delete_account(client, actor, password=PASSWORD):
     return client.post("/me/deletion", json={"password": password}, headers=actor.headers)
 
 
-def upload_document(client, actor):
-    client.post(
-        "/documents",
-        data={"type": "other", "title": "Alvará", "issued_at": "2026-01-05"},
-        files={"file": ("alvara.pdf", build_pdf(["Alvará"]))},
-        headers=actor.headers,
-    ).raise_for_status()
-
-
 def test_organization_deletion_requires_its_name(client, owner):
     assert delete_organization(client, owner, "Alvorada").json()["code"] == "name_mismatch"
 
@@ -34,9 +25,9 @@ def test_typed_name_can_differ_in_case_and_spacing(client, owner):
 
 
 def test_organization_deletion_removes_only_its_own_files(client, settings, owner, other_owner):
-    upload_document(client, other_owner)
+    upload_document(client, other_owner).raise_for_status()
     expected_paths = set(settings.storage_directory.rglob("*"))
-    upload_document(client, owner)
+    upload_document(client, owner).raise_for_status()
 
     delete_organization(client, owner)
 

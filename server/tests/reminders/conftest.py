@@ -1,10 +1,9 @@
-from datetime import datetime
-
 import pytest
 from sqlalchemy import select
 
 from certame.alerts.models import Alert
 from certame.reminders.jobs import create_jobs
+from tests.reminders.times import parse_time
 
 
 @pytest.fixture
@@ -13,7 +12,7 @@ def run_reminders(services, session, time_machine):
     seen_ids = set()
 
     def run_jobs(local_time):
-        time_machine.move_to(datetime.fromisoformat(f"{local_time}-03:00"), tick=False)
+        time_machine.move_to(parse_time(local_time), tick=False)
         session.commit()
         for job in create_jobs(services):
             job.run()

@@ -1,5 +1,3 @@
-from datetime import datetime
-
 import pytest
 from sqlalchemy import select
 
@@ -8,10 +6,7 @@ from certame.reminders.deadlines import send_proposal_reminders
 from certame.reminders.models import SentReminder
 from tests.factories import create_actor, create_match, create_opportunity, create_user
 from tests.notice_factories import create_notice
-
-
-def parse_time(local_time):
-    return datetime.fromisoformat(f"{local_time}-03:00")
+from tests.reminders.times import parse_time
 
 
 @pytest.fixture

@@ -1,5 +1,3 @@
-from datetime import datetime
-
 import pytest
 from sqlalchemy import select
 
@@ -8,12 +6,9 @@ from certame.notices.models import NoticeEvent
 from certame.reminders.events import process_notice_events
 from tests.factories import create_match, create_opportunity, save_row
 from tests.notice_factories import create_notice
+from tests.reminders.times import parse_time
 
 NOW = "2027-01-11T10:00"
-
-
-def parse_time(local_time):
-    return datetime.fromisoformat(f"{local_time}-03:00")
 
 
 @pytest.fixture

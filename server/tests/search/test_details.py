@@ -7,6 +7,7 @@ import pytest
 from certame.notices.models import NoticeEvent, NoticeEventType, NoticeItem, SmallBusinessBenefit
 from tests.factories import save_row
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 NOTICE_ID = "46634101000115-1-000116/2027"
 
@@ -52,7 +53,7 @@ def test_detail_names_the_other_records_of_the_tender(session, client, viewer):
 def test_unknown_notice_is_not_found(client, viewer, suffix):
     response = client.get(f"/notices/{NOTICE_ID}{suffix}", headers=viewer.headers)
 
-    assert (response.status_code, response.json()["code"]) == (404, "notice_not_found")
+    assert get_error(response) == (404, "notice_not_found")
 
 
 def test_items_are_paged_in_number_order(session, client, viewer):

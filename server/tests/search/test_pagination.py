@@ -5,6 +5,7 @@ import pytest
 from certame.core.clock import get_now
 from certame.core.pagination import encode_cursor
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 # These fall on and around the edges of the scan's windows, and beyond the last one.
 DAY_OFFSETS = [0.1, 0.6, 1, 1.5, 2, 3, 17, 17.5, 18, 19, 50, 81, 82, 83, 84, 200, 900]
@@ -98,4 +99,4 @@ def test_deadline_that_passes_between_pages_is_not_repeated(session, list_all_id
 def test_malformed_cursor_is_refused(client, viewer, cursor):
     response = client.get("/notices", params={"cursor": cursor}, headers=viewer.headers)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+    assert get_error(response) == (422, "invalid_cursor")

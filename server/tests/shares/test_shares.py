@@ -7,6 +7,7 @@ from certame.accounts.models import User
 from certame.alerts.models import Alert
 from tests.factories import create_actor
 from tests.notice_factories import create_notice
+from tests.responses import get_error
 
 NOTICE_ID = "46634101000115-1-000116/2027"
 
@@ -65,7 +66,7 @@ def test_recipient_outside_the_organization_fails_the_whole_share(
 ):
     response = post_share(client, owner, [viewer, other_owner])
 
-    assert (response.status_code, response.json()["code"]) == (404, "member_not_found")
+    assert get_error(response) == (404, "member_not_found")
     assert list_shares(client, viewer) == []
 
 

@@ -1,12 +1,11 @@
 from datetime import timedelta
-from io import BytesIO
-from zipfile import ZipFile
 
 import pytest
 
 from certame.core.errors import UnavailableError
 from certame.summaries import documents
 from certame.summaries.jobs import create_jobs
+from dev.fakes.attachments import build_zip
 from dev.pdf import build_pdf
 from dev.tender_document import build_tender_pdf
 from tests.factories import create_opportunity
@@ -106,11 +105,9 @@ def test_demanded_documents_become_checklist_requirements(summarize_files, get_s
 
 
 def test_page_of_a_zipped_pdf_names_its_entry(summarize_files, get_summary):
-    buffer = BytesIO()
-    with ZipFile(buffer, "w") as archive:
-        archive.writestr("anexos/termo.pdf", build_pdf([DELIVERY_CLAUSE]))
+    content = build_zip({"anexos/termo.pdf": build_pdf([DELIVERY_CLAUSE])})
 
-    [fact] = get_summary(summarize_files(Edital=buffer.getvalue()))["facts"]
+    [fact] = get_summary(summarize_files(Edital=content))["facts"]
 
     assert fact["pages"][0]["entry_name"] == "anexos/termo.pdf"
 

@@ -13,6 +13,7 @@ from certame.vault.models import Document
 from certame.vault.removals import commit_and_remove_organization_files
 from certame.vault.schemas import DocumentRequest
 from certame.vault.service import create_document
+from tests.responses import get_error
 from tests.vault.uploads import FIELDS, PDF, list_stored_files, upload_document
 
 DISK_FULL = OSError(errno.ENOSPC, "No space left on device")
@@ -43,14 +44,14 @@ def test_damaged_stored_file_gets_503(client, settings, owner):
 
     response = client.get(f"/documents/{document_id}/file", headers=owner.headers)
 
-    assert (response.status_code, response.json()["code"]) == (503, "file_unreadable")
+    assert get_error(response) == (503, "file_unreadable")
 
 
 def test_failed_write_leaves_no_row_and_no_file(client, session, settings, owner):
     with patch("os.fsync", side_effect=DISK_FULL):
         response = upload_document(client, owner)
 
-    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+    assert get_error(response) == (503, "storage_unavailable")
     assert session.scalars(select(Document)).all() == []
     assert list_stored_files(settings) == []
 

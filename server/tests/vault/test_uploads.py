@@ -6,6 +6,7 @@ import httpx
 import pytest
 
 from tests.factories import create_document, grant_premium
+from tests.responses import get_error
 from tests.vault.uploads import PDF, list_stored_files, upload_document
 
 MEGABYTE = 1024 * 1024
@@ -30,7 +31,7 @@ def test_type_is_judged_by_content(client, owner, content, expected_mime):
 def test_other_content_declared_as_pdf_gets_415(client, settings, owner, content):
     response = upload_document(client, owner, content)
 
-    assert (response.status_code, response.json()["code"]) == (415, "unsupported_file_type")
+    assert get_error(response) == (415, "unsupported_file_type")
     assert list_stored_files(settings) == []
 
 
@@ -157,5 +158,5 @@ def test_renewal_with_an_older_issue_date_keeps_the_stored_file(client, owner):
 
     response = upload_document(client, owner, b"%PDF-older", path, issued_at="2027-01-03")
 
-    assert (response.status_code, response.json()["code"]) == (409, "renewal_outdated")
+    assert get_error(response) == (409, "renewal_outdated")
     assert client.get(path, headers=owner.headers).content == PDF
