@@ -31,10 +31,8 @@ def send_pushes(services):
     return services.push.sent_messages
 
 
-def test_push_carries_the_text_and_the_target_once(services, session, owner):
+def test_push_carries_the_text_and_the_target(services, session, owner):
     store_alerts(session, owner.org_id)
-
-    send_pushes(services)
 
     assert send_pushes(services) == [
         PushMessage(
@@ -50,6 +48,13 @@ def test_push_carries_the_text_and_the_target_once(services, session, owner):
             },
         )
     ]
+
+
+def test_accepted_push_is_not_sent_again(services, session, owner):
+    store_alerts(session, owner.org_id)
+    send_pushes(services)
+
+    assert len(send_pushes(services)) == 1
     assert session.scalars(select(PushDelivery)).all() == []
 
 

@@ -30,6 +30,11 @@ def test_reasons_name_the_evidence(notice, fetch_feed):
         "Do seu catálogo: Papel toalha",
         "Fora da sua região",
     ]
+
+
+def test_reason_line_summarizes_the_evidence(notice, fetch_feed):
+    [match] = fetch_feed()
+
     assert match["reason_line"] == (
         "Seu CNAE · fora da sua região · “material de limpeza” · 1 item do catálogo"
     )

@@ -77,12 +77,19 @@ def test_delete_removes_the_row_and_the_file(client, settings, owner):
     assert list_stored_files(settings) == []
 
 
-def test_viewer_downloads_a_file_whose_title_is_escaped_in_the_header(client, owner, viewer):
-    document_id = upload_document(client, owner, title='Certidão "1/2"').json()["id"]
+def test_viewer_downloads_the_file(client, owner, viewer):
+    document_id = upload_document(client, owner).json()["id"]
 
     response = client.get(f"/documents/{document_id}/file", headers=viewer.headers)
 
     assert response.content == PDF
+
+
+def test_title_is_escaped_in_the_download_header(client, owner, viewer):
+    document_id = upload_document(client, owner, title='Certidão "1/2"').json()["id"]
+
+    response = client.get(f"/documents/{document_id}/file", headers=viewer.headers)
+
     assert response.headers["Content-Disposition"] == (
         "attachment; filename*=UTF-8''Certid%C3%A3o%20%221%2F2%22.pdf"
     )
