@@ -1,11 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
 import {expect, test} from './support';
-import {
-  createCard,
-  createDocument,
-  formatDateInDays,
-} from './support/documents';
+import {createCardWithDeadline} from './support/boardDriver';
+import {createDocument, formatDateInDays} from './support/documents';
 import {getButton} from './support/locators';
 
 /** Opens the app with push allowed, and returns a function that lists its pushes. */
@@ -25,7 +22,7 @@ test('a deadline reminder reaches the inbox and opens its card', async ({
   server,
 }) => {
   const owner = await server.createAccount();
-  await createCard(server, owner, {hours: 20});
+  await createCardWithDeadline(owner, {hours: 20});
   await server.runJobs();
   await app.open(owner);
 
@@ -50,7 +47,7 @@ test('a push tapped on a cold start switches organization and opens the card', a
   const client = await server.addOrganization(owner, {legalName: 'Zeta Ltda'});
   const listPushes = await openWithPush({app, page, server}, owner);
   await createDocument(client, {expires_at: formatDateInDays(5)});
-  await createCard(server, client, {hours: 20});
+  await createCardWithDeadline(client, {hours: 20});
   await server.runJobs();
   const push = (await listPushes()).find(({data}) => data.kind === 'deadline');
   expect(push.title).toBe('Prazo em até 24 h · Zeta Ltda');
@@ -75,7 +72,7 @@ test('a device gets nothing after sign-out, and the inbox still fills', async ({
   const listPushes = await openWithPush({app, page, server}, analyst);
   await analyst.api.post('/auth/sign-out', analyst.tokens);
 
-  await createCard(server, analyst.owner, {hours: 20});
+  await createCardWithDeadline(analyst.owner, {hours: 20});
   await server.runJobs();
 
   expect(await listPushes()).toEqual([]);
@@ -99,7 +96,7 @@ test('a kind turned off in Settings raises no alert', async ({
     page.waitForResponse('**/alert-preferences/deadline'),
     page.getByRole('switch', {name: 'Prazos'}).click(),
   ]);
-  await createCard(server, owner, {hours: 20});
+  await createCardWithDeadline(owner, {hours: 20});
   await server.runJobs();
 
   expect((await owner.api.get('/alerts')).data.items).toEqual([]);

@@ -1,15 +1,6 @@
 import {buildPncpRecord, expect, formatPncpTime, test} from './support';
 import {getButton, getField} from './support/locators';
-
-async function openSearch(app, account) {
-  await app.open(account);
-  await app.navigate('Home', {screen: 'Search'});
-}
-
-async function submitSearch(page, text) {
-  await page.getByRole('searchbox').fill(text);
-  await page.getByRole('searchbox').press('Enter');
-}
+import {openSearch, submitSearch} from './support/search';
 
 test('acceptance 4: a search filtered by SP is saved as a rule with that state', async ({
   app,

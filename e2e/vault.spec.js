@@ -1,7 +1,7 @@
 import {expect, test} from './support';
+import {createCardWithDeadline} from './support/boardDriver';
 import {
   buildPdfFile,
-  createCard,
   createDocument,
   fetchSeedCertificate,
   fillDocumentFields,
@@ -29,7 +29,7 @@ test('acceptance 7: a document expiring in 10 days is marked in the vault and in
     title: 'CND da Receita',
     expires_at: formatDateInDays(10),
   });
-  const {card} = await createCard(server, owner, {days: 7});
+  const card = await createCardWithDeadline(owner, {days: 7});
 
   await openVault(app, owner);
   await expect(getButton(page, /CND da Receita/)).toContainText(
@@ -161,23 +161,23 @@ test('a retry after a lost response makes no duplicate', async ({
   await getButton(page, 'Adicionar documento').click();
   await app.pickFile(getButton(page, 'Escolher arquivo'), buildPdfFile());
   await fillDocumentFields({app, page});
-  const protocol = await page.context().newCDPSession(page);
-  protocol.on('Fetch.requestPaused', ({requestId, request}) =>
+  const cdpSession = await page.context().newCDPSession(page);
+  cdpSession.on('Fetch.requestPaused', ({requestId, request}) =>
     request.method === 'POST'
-      ? protocol.send('Fetch.failRequest', {
+      ? cdpSession.send('Fetch.failRequest', {
           requestId,
           errorReason: 'ConnectionReset',
         })
-      : protocol.send('Fetch.continueRequest', {requestId}),
+      : cdpSession.send('Fetch.continueRequest', {requestId}),
   );
-  await protocol.send('Fetch.enable', {
+  await cdpSession.send('Fetch.enable', {
     patterns: [{urlPattern: '*/documents', requestStage: 'Response'}],
   });
   await getButton(page, 'Salvar no cofre').click();
   await expect(page.getByText(/O envio falhou/)).toBeVisible();
   expect(await fetchDocuments(owner)).toHaveLength(1);
 
-  await protocol.detach();
+  await cdpSession.detach();
   await getButton(page, 'Reenviar').click();
 
   await expect(
@@ -192,7 +192,7 @@ test('a card that was never opened has its checklist offline', async ({
   server,
 }) => {
   const owner = await server.createAccount();
-  const {card} = await createCard(server, owner, {days: 7});
+  const card = await createCardWithDeadline(owner, {days: 7});
   const prefetch = page.waitForEvent('requestfinished', {
     predicate: request => request.url().endsWith('/checklist'),
     timeout: 60_000,

@@ -9,6 +9,7 @@ import {
   getRequestBodies,
   renderScreen,
 } from '../support';
+import {pressButton} from '../support/pressControl';
 
 const ITEM = {
   id: 'item-1',
@@ -33,10 +34,6 @@ function stubCatalog(items) {
       total_count: items.length,
     },
   ]);
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 async function pickSpreadsheet({

@@ -1,6 +1,7 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import FeedScreen from '../../src/screens/feed/FeedScreen';
 import {apiMock, buildPage, getRequestBodies, renderScreen} from '../support';
+import {pressButton} from '../support/pressControl';
 
 const TITLE = 'Materiais de limpeza';
 const NOTICE = {
@@ -44,10 +45,6 @@ function stubFeed(initialState = 'new') {
     state = 'new';
     return [204];
   });
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 async function chooseAction(name) {

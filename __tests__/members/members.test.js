@@ -8,6 +8,7 @@ import {
   renderScreen,
   USER,
 } from '../support';
+import {pressControl} from '../support/pressControl';
 
 const OWNER = {
   id: 'owner',
@@ -39,15 +40,11 @@ function renderMembers(members) {
   return renderScreen(MembersScreen);
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, {name}));
-}
-
 async function inviteViewer(email) {
-  await pressControl('button', 'Convidar');
+  await pressControl('Convidar');
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  await pressControl('radio', 'Leitor');
-  await pressControl('button', 'Enviar convite');
+  await pressControl('Leitor', 'radio');
+  await pressControl('Enviar convite');
 }
 
 test('an invitation whose e-mail failed is reported as saved but unsent', async () => {
@@ -86,7 +83,7 @@ test('an undelivered invitation can be resent', async () => {
   await renderMembers([UNDELIVERED_INVITATION]);
 
   fireEvent.press(await screen.findByText('O e-mail não foi enviado'));
-  await pressControl('button', 'Reenviar convite');
+  await pressControl('Reenviar convite');
 
   expect(
     await screen.findByText('Convite enviado para bia@example.com'),
@@ -110,7 +107,7 @@ test('choosing a role saves it', async () => {
   await renderMembers([ANALYST]);
 
   fireEvent.press(await screen.findByText('André Nogueira'));
-  await pressControl('radio', 'Leitor');
+  await pressControl('Leitor', 'radio');
 
   expect(
     await screen.findByText('Papel alterado para Leitor.'),
@@ -125,8 +122,8 @@ test('the last owner is told why they cannot step down', async () => {
   await renderMembers([ANALYST]);
 
   fireEvent.press(await screen.findByText('Marina Duarte (você)'));
-  await pressControl('radio', 'Analista');
-  await pressControl('button', 'Confirmar');
+  await pressControl('Analista', 'radio');
+  await pressControl('Confirmar');
 
   expect(
     await screen.findByText(/A empresa precisa de um proprietário/),
@@ -138,11 +135,11 @@ test('a member is removed only after confirmation', async () => {
   await renderMembers([ANALYST]);
 
   fireEvent.press(await screen.findByText('André Nogueira'));
-  await pressControl('button', 'Remover da equipe');
+  await pressControl('Remover da equipe');
   await screen.findByText('Remover da equipe?');
   expect(apiMock.history.delete).toHaveLength(0);
 
-  await pressControl('button', 'Remover');
+  await pressControl('Remover');
   await waitFor(() => expect(apiMock.history.delete).toHaveLength(1));
 });
 

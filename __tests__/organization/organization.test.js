@@ -1,11 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {apiMock, getRequestBodies, ORGANIZATION} from '../support';
+import {pressControl} from '../support/pressControl';
 import {renderApp} from '../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function submitSetup(cnpj) {
   await renderApp({organizations: []});
@@ -14,11 +11,11 @@ async function submitSetup(cnpj) {
     ' Boa Vista Ltda ',
   );
   fireEvent.changeText(screen.getByLabelText('CNPJ'), cnpj);
-  await pressButton('Porte');
+  await pressControl('Porte');
   fireEvent.press(
     await screen.findByRole('radio', {name: 'Pequeno porte (EPP)'}),
   );
-  await pressButton('Continuar');
+  await pressControl('Continuar');
 }
 
 test.each([
@@ -56,12 +53,12 @@ test('saving an edit returns to the updated details without a question', async (
     .reply(200, {...ORGANIZATION, legal_name: 'Alvorada S.A.'});
   await renderApp({route: 'Organization'});
 
-  await pressButton('Editar dados');
+  await pressControl('Editar dados');
   fireEvent.changeText(
     await screen.findByLabelText('Razão social'),
     'Alvorada S.A.',
   );
-  await pressButton('Salvar');
+  await pressControl('Salvar');
 
   expect(await screen.findByText('Alvorada S.A.')).toBeOnTheScreen();
   expect(screen.queryByText('Descartar alterações?')).toBeNull();
@@ -74,14 +71,14 @@ test('leaving an edited form asks first', async () => {
     await screen.findByLabelText('Razão social'),
     'Alvorada S.A.',
   );
-  await pressButton('Voltar');
+  await pressControl('Voltar');
 
   expect(await screen.findByText('Descartar alterações?')).toBeOnTheScreen();
 });
 
 test('deletion is disabled until the legal name is typed', async () => {
   await renderApp({route: 'Organization'});
-  await pressButton('Excluir empresa');
+  await pressControl('Excluir empresa');
   const nameInput = await screen.findByLabelText(
     'Digite a razão social para confirmar',
   );

@@ -1,6 +1,7 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import RuleFormScreen from '../../src/screens/rules/RuleFormScreen';
 import {apiMock, buildPage, getRequestBodies, renderScreen} from '../support';
+import {pressButton} from '../support/pressControl';
 
 const SAVED_SEARCH = {
   id: 'rule-1',
@@ -31,10 +32,6 @@ async function renderForm({rules = [], preview, suggestions, ...options} = {}) {
     .onPost('/rules/suggestions')
     .reply(200, {cnaes: [], keywords: [], ...suggestions});
   return renderScreen(RuleFormScreen, options);
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 async function typeKeywords(text) {

@@ -4,19 +4,16 @@ import i18n from '../../src/locales';
 import {getDatabase} from '../../src/offline/database';
 import {addUpload} from '../../src/offline/uploadList';
 import {apiMock, buildLocalFile, getRequestBodies, USER} from '../support';
+import {pressControl} from '../support/pressControl';
 import {renderApp} from '../support/renderApp';
 
 beforeEach(() => i18n.changeLanguage('pt-BR'));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function signOutWithUnsentUpload() {
   await renderApp({route: 'Settings'});
   await screen.findByText('Idioma');
   await act(() => addUpload({file: buildLocalFile(), fields: {title: 'CNDT'}}));
-  await pressButton('Sair da conta');
+  await pressControl('Sair da conta');
 }
 
 function readPendingUploads() {
@@ -27,7 +24,7 @@ test('choosing English saves it and translates the screen', async () => {
   apiMock.onPatch('/me').reply(200, {...USER, language: 'en'});
   await renderApp({route: 'Settings'});
 
-  await pressButton(/Idioma/);
+  await pressControl(/Idioma/);
   fireEvent.press(await screen.findByRole('radio', {name: 'English'}));
 
   expect(
@@ -42,7 +39,7 @@ test('sign-out with unsent work asks first, and declining keeps the work', async
   expect(
     await screen.findByText(/^1 alteração feita neste celular/),
   ).toBeOnTheScreen();
-  await pressButton('Continuar na conta');
+  await pressControl('Continuar na conta');
 
   expect(await readPendingUploads()).toHaveLength(1);
   expect(getRequestBodies('post', '/auth/sign-out')).toEqual([]);
@@ -51,7 +48,7 @@ test('sign-out with unsent work asks first, and declining keeps the work', async
 test('a confirmed sign-out discards the unsent work', async () => {
   await signOutWithUnsentUpload();
 
-  await pressButton('Sair e descartar');
+  await pressControl('Sair e descartar');
 
   expect(await screen.findByRole('button', {name: 'Entrar'})).toBeOnTheScreen();
   expect(await readPendingUploads()).toEqual([]);
@@ -61,9 +58,9 @@ test('a changed name is shown at once', async () => {
   apiMock.onPatch('/me').reply(200, {...USER, name: 'Marina Prado'});
   await renderApp({route: 'Account'});
 
-  await pressButton('Alterar nome');
+  await pressControl('Alterar nome');
   fireEvent.changeText(await screen.findByLabelText('Nome'), 'Marina Prado');
-  await pressButton('Salvar');
+  await pressControl('Salvar');
 
   expect(await screen.findByText('Marina Prado')).toBeOnTheScreen();
 });
@@ -77,12 +74,12 @@ test.each([
     apiMock.onPost('/me/deletion').reply(status, {code});
     await renderApp({route: 'Account'});
 
-    await pressButton('Excluir minha conta');
+    await pressControl('Excluir minha conta');
     fireEvent.changeText(
       await screen.findByLabelText('Digite sua senha para confirmar'),
       'senha',
     );
-    await pressButton('Excluir definitivamente');
+    await pressControl('Excluir definitivamente');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   },

@@ -1,7 +1,8 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import Checklist from '../../src/screens/vault/Checklist';
 import {apiMock, getRequestBodies, renderScreen} from '../support';
-import {buildDocument, pressButton} from './fixtures';
+import {pressButton} from '../support/pressControl';
+import {buildDocument} from './fixtures';
 
 const PATH = '/opportunities/card-1/checklist';
 const CHECKLIST = {

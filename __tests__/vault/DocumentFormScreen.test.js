@@ -5,7 +5,8 @@ import {
 } from '../../src/offline/uploadList';
 import DocumentFormScreen from '../../src/screens/vault/DocumentFormScreen';
 import {buildLocalFile, renderScreen} from '../support';
-import {buildDocument, pressButton, stubVault} from './fixtures';
+import {pressButton} from '../support/pressControl';
+import {buildDocument, stubVault} from './fixtures';
 
 const CNDT_READING = {
   type: 'labor_certificate',

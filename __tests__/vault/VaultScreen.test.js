@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import VaultScreen from '../../src/screens/vault/VaultScreen';
 import {renderScreen} from '../support';
-import {buildDocument, pressButton, stubVault} from './fixtures';
+import {pressButton} from '../support/pressControl';
+import {buildDocument, stubVault} from './fixtures';
 
 const DOCUMENTS = [
   buildDocument({

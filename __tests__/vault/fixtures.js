@@ -1,4 +1,3 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
 import {apiMock, buildPage} from '../support';
 
 export function buildDocument(overrides) {
@@ -40,8 +39,4 @@ export function stubVault(
   apiMock
     .onGet('/checklists/expiry-impact')
     .reply(200, {opportunity_counts: affectedCounts});
-}
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }

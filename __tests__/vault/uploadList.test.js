@@ -10,7 +10,8 @@ import {
   renderScreen,
   USER,
 } from '../support';
-import {pressButton, stubVault} from './fixtures';
+import {pressButton} from '../support/pressControl';
+import {stubVault} from './fixtures';
 
 function VaultWithRunner(props) {
   return (

@@ -1,5 +1,5 @@
 import {expect, formatPncpTime, revisePncpRecord, test} from '../support';
-import {createCard} from '../support/documents';
+import {createCardWithDeadline} from '../support/boardDriver';
 import {getButton} from '../support/locators';
 
 test('inbox', async ({app, capture, page, server}) => {
@@ -20,7 +20,7 @@ test('read state', async ({app, capture, page, server}) => {
     {dataEncerramentoProposta: formatPncpTime({hours: 50})},
   ];
   for (const revision of revisions) {
-    const {record} = await createCard(server, owner, {hours: 20});
+    const {record} = await createCardWithDeadline(owner, {hours: 20});
     await server.publishNotices([revisePncpRecord(record, revision)]);
     await server.runJobs();
   }

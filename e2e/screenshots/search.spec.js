@@ -1,14 +1,9 @@
 import {expect, test} from '../support';
 import {getButton, getField} from '../support/locators';
+import {openSearch, submitSearch} from '../support/search';
 
-async function openSearch(app, account) {
-  await app.open(account);
-  await app.navigate('Home', {screen: 'Search'});
-}
-
-async function submitSearch(page, text, expectedText) {
-  await page.getByRole('searchbox').fill(text);
-  await page.getByRole('searchbox').press('Enter');
+async function searchUntilText(page, text, expectedText) {
+  await submitSearch(page, text);
   await expect(page.getByText(expectedText).last()).toBeVisible();
 }
 
@@ -16,16 +11,16 @@ test('results', async ({app, page, server, capture}) => {
   await openSearch(app, await server.createAccount());
   await expect(page.getByText(/^\d+ licitações/)).toBeVisible();
   await capture('start');
-  await submitSearch(page, 'papel toalha', /^Item \d+:/);
+  await searchUntilText(page, 'papel toalha', /^Item \d+:/);
   await capture('results');
-  await submitSearch(page, 'xilofone', 'Nada encontrado');
+  await searchUntilText(page, 'xilofone', 'Nada encontrado');
   await capture('empty-filtered');
   await getButton(page, 'Buscar sem filtros').click();
   await expect(page.getByText('busca a expressão exata')).toBeVisible();
   await capture('empty');
-  await submitSearch(page, 'papel '.repeat(40), 'Busca longa demais');
+  await searchUntilText(page, 'papel '.repeat(40), 'Busca longa demais');
   await capture('too-long');
-  await submitSearch(page, '', 'Buscas recentes');
+  await searchUntilText(page, '', 'Buscas recentes');
   await capture('recent');
 });
 
@@ -59,7 +54,7 @@ test('sheets', async ({app, page, server, capture}) => {
 test('saving', async ({app, page, server, capture}) => {
   await openSearch(app, await server.signIn('free@example.com'));
   await getButton(page, 'Registro de preços').click();
-  await submitSearch(page, 'papel toalha', /^Item \d+:/);
+  await searchUntilText(page, 'papel toalha', /^Item \d+:/);
   await getButton(page, 'Monitorar esta busca').click();
   await capture('save');
   await getButton(page, 'Criar regra').click();
@@ -73,9 +68,9 @@ test('failures', async ({app, page, server, capture}) => {
   await expect(page.getByText('Mais recentes')).toBeVisible();
   await capture('loading');
   await app.failRequests('/notices');
-  await submitSearch(page, 'pneu', 'Não foi possível carregar');
+  await searchUntilText(page, 'pneu', 'Não foi possível carregar');
   await capture('error');
   await app.goOffline();
-  await submitSearch(page, 'luva', 'Tentar novamente');
+  await searchUntilText(page, 'luva', 'Tentar novamente');
   await capture('offline');
 });

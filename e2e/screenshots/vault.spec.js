@@ -1,7 +1,7 @@
 import {expect, test} from '../support';
+import {createCardWithDeadline} from '../support/boardDriver';
 import {
   buildPdfFile,
-  createCard,
   createDocument,
   fetchSeedCertificate,
   fillDocumentFields,
@@ -128,7 +128,7 @@ test('checklist and free limit', async ({app, capture, page, server}) => {
     {type: 'other', subtype: 'bankruptcy', title: 'Certidão de falência'},
   ];
   await Promise.all(documents.map(fields => createDocument(owner, fields)));
-  const {card} = await createCard(server, owner, {days: 10});
+  const card = await createCardWithDeadline(owner, {days: 10});
   await app.open(owner);
   await app.navigate('Home', VAULT_TAB);
   await expect(page.getByText(/5 de 5/)).toBeVisible();

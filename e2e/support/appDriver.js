@@ -68,12 +68,6 @@ export function createAppDriver(page) {
 
     restoreRequests: () => page.unrouteAll({behavior: 'ignoreErrors'}),
 
-    emitPush: message =>
-      page.evaluate(
-        value => window.preview.services.push.emitMessage(value),
-        message,
-      ),
-
     approvePendingPurchase: () =>
       page.evaluate(() =>
         window.preview.services.billing.approvePendingPurchase(),

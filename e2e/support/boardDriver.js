@@ -1,20 +1,31 @@
 import {expect} from '@playwright/test';
 
-import {buildPncpRecord} from './factories';
+import {buildPncpRecord, formatPncpTime} from './factories';
 import {publishNotices} from './serverDriver';
 
-/** Publishes a notice, adds it to the board and applies `move` to its card. */
-export async function createCard(account, title, move) {
-  const record = buildPncpRecord({objetoCompra: title});
+async function publishAndAddCard(account, recordFields) {
+  const record = buildPncpRecord(recordFields);
   await publishNotices([record]);
   const {data} = await account.api.post('/opportunities', {
     notice_id: record.numeroControlePNCP,
   });
-  const path = `/opportunities/${data.id}`;
+  return {...data, record, path: `/opportunities/${data.id}`};
+}
+
+/** Publishes a notice, adds it to the board and applies `move` to its card. */
+export async function createCard(account, title, move) {
+  const card = await publishAndAddCard(account, {objetoCompra: title});
   if (move) {
-    await account.api.post(`${path}/moves`, move);
+    await account.api.post(`${card.path}/moves`, move);
   }
-  return {...data, record, path};
+  return card;
+}
+
+/** `deadlineOffset` is the time from now, such as `{hours: 20}`. */
+export function createCardWithDeadline(account, deadlineOffset) {
+  return publishAndAddCard(account, {
+    dataEncerramentoProposta: formatPncpTime(deadlineOffset),
+  });
 }
 
 export async function openBoard(app, account, stage) {

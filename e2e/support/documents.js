@@ -1,4 +1,4 @@
-import {buildPncpRecord, formatPncpTime} from './factories';
+import {formatPncpTime} from './factories';
 import {getButton} from './locators';
 
 const MEGABYTE = 1024 * 1024;
@@ -39,17 +39,6 @@ export async function createDocument(account, fields) {
   Object.entries(parts).forEach(([name, value]) => form.append(name, value));
   const {data} = await account.api.post('/documents', form);
   return data;
-}
-
-export async function createCard(server, account, deadlineOffset) {
-  const record = buildPncpRecord({
-    dataEncerramentoProposta: formatPncpTime(deadlineOffset),
-  });
-  await server.publishNotices([record]);
-  const {data} = await account.api.post('/opportunities', {
-    notice_id: record.numeroControlePNCP,
-  });
-  return {card: data, record};
 }
 
 /** Fills the open document form as a CNDT issued yesterday, without a file. */

@@ -105,7 +105,7 @@ export async function getPushes() {
   return data;
 }
 
-export function getEmails(address) {
+function getEmails(address) {
   const lines = fs
     .readFileSync(process.env.E2E_MAILBOX_PATH, 'utf8')
     .split('\n');

@@ -1,4 +1,4 @@
-import {buildPncpRecord} from './index';
+import {buildPncpRecord} from './factories';
 
 /** Publishes a notice that has a tender document, and returns its id. */
 export async function publishTender(server) {
