@@ -2,8 +2,10 @@ import {expect, test} from './support';
 import {createCardWithDeadline} from './support/boardDriver';
 import {
   buildPdfFile,
+  countDaysUntil,
   createDocument,
   fetchSeedCertificate,
+  fetchSeedDocument,
   fillDocumentFields,
   formatDateInDays,
 } from './support/documents';
@@ -82,11 +84,12 @@ test('a certificate fills in the form and warns of another CNPJ', async ({
   await getButton(page, 'Salvar no cofre').click();
 
   await expect(getButton(page, /FGTS \(CRF\)/)).toContainText('Vence em breve');
+  const seedDocument = await fetchSeedDocument(server, 'fgts');
   expect(await fetchDocuments(owner)).toMatchObject([
     {
       subtype: 'fgts',
-      issued_at: formatDateInDays(-19),
-      expires_at: formatDateInDays(10),
+      issued_at: seedDocument.issued_at,
+      expires_at: seedDocument.expires_at,
     },
   ]);
 });
@@ -108,7 +111,9 @@ test('an expired document is renewed, viewed, edited and deleted', async ({
   );
   await expect(page.getByText(/outra empresa/)).toBeVisible();
   await getButton(page, 'Salvar no cofre').click();
-  await expect(page.getByText('Faltam 51 dias')).toBeVisible();
+  const seedDocument = await fetchSeedDocument(server, 'federal');
+  const dayCount = countDaysUntil(seedDocument.expires_at);
+  await expect(page.getByText(`Faltam ${dayCount} dias`)).toBeVisible();
 
   await getButton(page, 'Ver arquivo').click();
   await expect(page.getByText('Página 1 de 1')).toBeVisible();

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import {formatPncpTime} from './factories';
 import {getButton} from './locators';
 
@@ -8,6 +9,10 @@ export function formatDateInDays(dayCount) {
   return formatPncpTime({days: dayCount}).slice(0, 10);
 }
 
+export function countDaysUntil(day) {
+  return moment.utc(day).diff(moment.utc(formatDateInDays(0)), 'days');
+}
+
 /** A file that the server accepts as a PDF, and that has no page or text. */
 export function buildPdfFile({name = 'certidao.pdf', megabytes = 0.1} = {}) {
   const buffer = Buffer.alloc(Math.round(megabytes * MEGABYTE), ' ');
@@ -15,11 +20,17 @@ export function buildPdfFile({name = 'certidao.pdf', megabytes = 0.1} = {}) {
   return {name, mimeType: 'application/pdf', buffer};
 }
 
-/** Downloads a readable certificate of the seed's main company. */
-export async function fetchSeedCertificate(server, subtype) {
+/** A document of the seed's main company, dated by the day that the run started. */
+export async function fetchSeedDocument(server, subtype) {
   const {api} = await server.signIn('owner@example.com');
   const {data: page} = await api.get('/documents');
-  const {id} = page.items.find(document => document.subtype === subtype);
+  return page.items.find(document => document.subtype === subtype);
+}
+
+/** Downloads the readable certificate of that document. */
+export async function fetchSeedCertificate(server, subtype) {
+  const {id} = await fetchSeedDocument(server, subtype);
+  const {api} = await server.signIn('owner@example.com');
   const {data: buffer} = await api.get(`/documents/${id}/file`, {
     responseType: 'arraybuffer',
   });
