@@ -138,6 +138,14 @@ def upgrade() -> None:
         ],
     )
     op.create_index(
+        "ix_notices_board_open",
+        "notices",
+        ["id"],
+        unique=False,
+        postgresql_include=["status", "is_listed", "proposal_deadline", "challenge_deadline"],
+        postgresql_where=sa.text("status IN ('open', 'challenged')"),
+    )
+    op.create_index(
         "ix_notices_challenge_deadline", "notices", ["challenge_deadline"], unique=False
     )
     op.create_index(
@@ -957,6 +965,7 @@ def upgrade() -> None:
         "opportunities",
         ["org_id", "stage", "stage_changed_at", "id"],
         unique=False,
+        postgresql_include=["notice_id", "awarded_value"],
     )
     op.create_index(
         op.f("ix_opportunities_notice_id"), "opportunities", ["notice_id"], unique=False
