@@ -24,9 +24,9 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from certame.agenda.schemas import AgendaEntry, AgendaKind
-from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity
+from certame.board.models import HAS_OPEN_STATUS, STAGES_BEFORE_SUBMISSION, Opportunity
 from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_today
-from certame.core.database import NOW
+from certame.core.database import NOW, build_row_filter
 from certame.core.pagination import Page, decode_cursor, encode_cursor
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
@@ -117,7 +117,8 @@ def _select_deadlines() -> Select[*tuple[Any, ...]]:
         .where(
             Opportunity.org_id.in_(bindparam("org_ids")),
             Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
-            build_open_condition(),
+            HAS_OPEN_STATUS,
+            build_row_filter(build_open_condition()),
         )
     )
 

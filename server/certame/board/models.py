@@ -11,6 +11,7 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
+    literal_column,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -27,7 +28,7 @@ from certame.core.database import (
     UuidKey,
 )
 from certame.matching.models import Match
-from certame.notices.models import Notice
+from certame.notices.models import OPEN_STATUSES, Notice
 
 
 class Stage(StrEnum):
@@ -67,7 +68,14 @@ class Opportunity(Base):
             name="fk_opportunities_member",
             ondelete="SET NULL (assignee_id)",
         ),
-        Index("ix_opportunities_column", "org_id", "stage", "stage_changed_at", "id"),
+        Index(
+            "ix_opportunities_column",
+            "org_id",
+            "stage",
+            "stage_changed_at",
+            "id",
+            postgresql_include=["notice_id", "awarded_value"],
+        ),
     )
 
     id: Mapped[UuidKey]
@@ -142,6 +150,14 @@ Index(
         "estimated_value",
         "is_price_registration",
     ],
+)
+# A prepared statement uses a partial index only if its condition has literals.
+HAS_OPEN_STATUS = Notice.status.in_([literal_column(f"'{status}'") for status in OPEN_STATUSES])
+Index(
+    "ix_notices_board_open",
+    Notice.id,
+    postgresql_include=["status", "is_listed", "proposal_deadline", "challenge_deadline"],
+    postgresql_where=HAS_OPEN_STATUS,
 )
 Index(
     "ix_matches_pursued",

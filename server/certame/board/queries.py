@@ -18,6 +18,7 @@ from certame.board.schemas import (
     OpportunityResponse,
 )
 from certame.core.clock import get_today
+from certame.core.database import build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.matching.models import NO_DEADLINE, Match
@@ -63,7 +64,10 @@ CARD_STATEMENT = (
     .select_from(Opportunity)
     .join(Opportunity.notice)
     .outerjoin(Opportunity.assignee)
-    .where(Opportunity.org_id == bindparam("org_id"), Opportunity.id == ANY_OPPORTUNITY_ID)
+    .where(
+        build_row_filter(Opportunity.org_id == bindparam("org_id")),
+        Opportunity.id == ANY_OPPORTUNITY_ID,
+    )
 )
 STAGE_LOG_STATEMENT = (
     select(*StageLog.__table__.columns, User.name.label("by_user_name"))

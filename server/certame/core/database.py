@@ -7,6 +7,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    ColumnElement,
     DateTime,
     Engine,
     Enum,
@@ -65,6 +66,15 @@ NoticeKey = Annotated[
 OptionalUserKey = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
 ]
+
+
+def build_row_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Return `condition` in a form that PostgreSQL tests on each row and never looks up.
+
+    The planner expects the few rows of a typical organization, and for a large one can choose an
+    index that returns thousands. In this form, `IN (subquery)` becomes a hash table.
+    """
+    return condition.is_(True)
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:

@@ -3,23 +3,23 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, literal, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, and_, literal, select
 
 from certame.board.models import (
     FINAL_STAGES,
+    HAS_OPEN_STATUS,
     OPEN_STAGES,
     STAGES_BEFORE_SUBMISSION,
     Opportunity,
     Stage,
 )
-from certame.core.database import NOW
+from certame.core.database import NOW, build_row_filter
 from certame.dashboard.schemas import DashboardFigure
 from certame.matching.models import Match, MatchState
-from certame.notices.models import OPEN_STATUSES, Notice
+from certame.notices.models import Notice
 
 # The notices whose proposal deadline is ahead and not suspended.
-HAS_COUNTDOWN = Notice.status.in_(OPEN_STATUSES) & (Notice.proposal_deadline > NOW)
+HAS_COUNTDOWN = HAS_OPEN_STATUS & build_row_filter(Notice.proposal_deadline > NOW)
 # The matches of the cards, except those of the notices that no rule matched.
 IS_SCORED_MATCH = and_(
     # A prepared statement uses the partial index only if the state is a literal.
@@ -33,16 +33,6 @@ def build_period_condition(starts_at: datetime | ColumnElement[datetime]) -> Col
     return Opportunity.stage.in_(OPEN_STAGES) | (Opportunity.stage_changed_at >= starts_at)
 
 
-def build_hashed_condition(
-    column: InstrumentedAttribute[str], values: Select[str]
-) -> ColumnElement[bool]:
-    """Return `column IN values` in the form that PostgreSQL tests against a hash table.
-
-    It expects the few cards of a typical board, and would otherwise look each one up in an index.
-    """
-    return column.in_(values).is_(True)
-
-
 def build_figure_condition(org_id: UUID, figure: DashboardFigure | Stage) -> ColumnElement[bool]:
     match figure:
         case DashboardFigure.WIN_RATE:
@@ -52,7 +42,7 @@ def build_figure_condition(org_id: UUID, figure: DashboardFigure | Stage) -> Col
             return (Opportunity.stage == Stage.AWARDED) & is_price_registration
         case DashboardFigure.AVERAGE_SCORE:
             scored_ids = select(Match.notice_id).where(Match.org_id == org_id, IS_SCORED_MATCH)
-            return build_hashed_condition(Opportunity.notice_id, scored_ids)
+            return build_row_filter(Opportunity.notice_id.in_(scored_ids))
         case DashboardFigure.DEADLINES:
             # The statement joins the notices, because it sorts by their deadline.
             return Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION) & HAS_COUNTDOWN

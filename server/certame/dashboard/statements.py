@@ -4,11 +4,10 @@ from sqlalchemy import Date, DateTime, and_, bindparam, case, cast, func, select
 
 from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity, Stage
 from certame.core.clock import BRASILIA_TIMEZONE
-from certame.core.database import NOW
+from certame.core.database import NOW, build_row_filter
 from certame.dashboard.conditions import (
     HAS_COUNTDOWN,
     IS_SCORED_MATCH,
-    build_hashed_condition,
     build_period_condition,
 )
 from certame.matching.models import Match
@@ -40,8 +39,8 @@ STAGE_STATEMENT = (
 AVERAGE_SCORE_STATEMENT = select(func.avg(Match.score)).where(
     Match.org_id == bindparam("org_id"),
     IS_SCORED_MATCH,
-    build_hashed_condition(
-        Match.notice_id, select(Opportunity.notice_id).where(IS_OWN_CARD, IS_IN_PERIOD)
+    build_row_filter(
+        Match.notice_id.in_(select(Opportunity.notice_id).where(IS_OWN_CARD, IS_IN_PERIOD))
     ),
 )
 DAILY_VALUE_STATEMENT = (

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, joinedload, selectinload
 
 from certame.accounts.models import Language
 from certame.core.clock import get_now
+from certame.core.database import build_row_filter
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.pagination import DEFAULT_PAGE_SIZE, fetch_page
 from certame.matching.models import Match, MatchState, MonitoringRule
@@ -120,7 +121,7 @@ def build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnE
 def _build_tender_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]:
     # With IN, a write that waited for a match would miss it if it moved to another record.
     notice_ids = func.array(select_group_notice_ids([notice_id]).scalar_subquery())
-    return (Match.org_id == org_id) & (Match.notice_id == any_(notice_ids))
+    return build_row_filter(Match.org_id == org_id) & (Match.notice_id == any_(notice_ids))
 
 
 def _build_response(match: Match, language: Language) -> MatchResponse:
