@@ -11,12 +11,14 @@ from sqlalchemy.orm import aliased
 from certame.core.clock import get_start_of_day
 from certame.core.errors import InvalidInputError
 from certame.notices.models import Notice
-from certame.notices.search_facets import count_value_digits
+from certame.notices.search_facets import count_value_digits, get_day_number
 from certame.search.control_numbers import find_control_number
 from certame.search.query import MAX_QUERY_LENGTH, build_tsquery, parse_query
 from certame.search.schemas import NoticeFilters
 
 MAX_VALUE_DIGIT_COUNT = 20
+# GIN checks every day of the range for each candidate, so a longer range uses the B-tree.
+MAX_DEADLINE_FACET_COUNT = 45
 
 Condition = ColumnElement[bool]
 
@@ -30,6 +32,12 @@ class SearchCriteria:
     # The row conditions on the deadline, and the instant that every match's deadline precedes.
     deadline_conditions: tuple[Condition, ...] = ()
     deadline_end: datetime | None = None
+    # Conditions that an index answers with a superset of the deadline range.
+    deadline_index_conditions: tuple[Condition, ...] = ()
+
+    @property
+    def has_lookup(self) -> bool:
+        return bool(self.index_conditions or self.deadline_index_conditions)
 
 
 def build_criteria(filters: NoticeFilters) -> SearchCriteria:
@@ -54,6 +62,9 @@ def build_criteria(filters: NoticeFilters) -> SearchCriteria:
         row_conditions=(Notice.is_listed.expression, *value_conditions, *deadline_conditions),
         deadline_conditions=tuple(deadline_conditions),
         deadline_end=_get_deadline_end(filters),
+        deadline_index_conditions=tuple(
+            _build_deadline_facet_conditions(filters) or deadline_conditions
+        ),
     )
 
 
@@ -74,6 +85,17 @@ def _get_deadline_end(filters: NoticeFilters) -> datetime | None:
     return (
         get_start_of_day(filters.deadline_to + timedelta(days=1)) if filters.deadline_to else None
     )
+
+
+def _build_deadline_facet_conditions(filters: NoticeFilters) -> list[Condition]:
+    deadline_end = _get_deadline_end(filters)
+    if not (filters.deadline_from and deadline_end):
+        return []
+    first_day = get_day_number(get_start_of_day(filters.deadline_from))
+    days = range(first_day, get_day_number(deadline_end) + 1)
+    if not 0 < len(days) <= MAX_DEADLINE_FACET_COUNT:
+        return []
+    return [build_facet_condition("proposal_deadline", days)]
 
 
 def _build_text_conditions(text: str) -> list[Condition]:

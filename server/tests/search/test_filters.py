@@ -69,6 +69,26 @@ def test_deadline_range_covers_whole_brasilia_days(session, search_ids):
     assert sorted(notice_ids) == ["03-10T00:00", "03-11T23:59"]
 
 
+@pytest.mark.parametrize("last_day", ["2027-03-11", "2027-09-30"])
+def test_deadline_range_covers_notices_published_long_before_it(session, search_ids, last_day):
+    for year, local_time in [
+        (2026, "2027-03-10T09:00"),
+        (2025, f"{last_day}T23:59"),
+        (2024, "2027-03-10T00:00"),
+        (2023, "2027-03-09T23:59"),
+    ]:
+        create_notice(
+            session,
+            id=str(year),
+            published_at=datetime.fromisoformat(f"{year}-06-01T09:00-03:00"),
+            proposal_deadline=datetime.fromisoformat(f"{local_time}-03:00"),
+        )
+
+    notice_ids = search_ids(deadline_from="2027-03-10", deadline_to=last_day)
+
+    assert notice_ids == ["2026", "2025", "2024"]
+
+
 def test_deadline_range_lists_and_counts_a_notice_published_after_it(
     client, session, viewer, search
 ):
