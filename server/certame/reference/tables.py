@@ -1,4 +1,4 @@
-"""IBGE's tables, written to data/ by dev/scripts/generateReferenceTables.js."""
+"""Reads the tables in data/. docs/matching.md names their sources."""
 
 import csv
 from pathlib import Path

@@ -32,6 +32,29 @@ def test_exact_municipality_comes_first(client, query):
     }
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_label"),
+    [
+        ("sao jose", "São José dos Campos/SP"),
+        ("porto", "Porto Alegre/RS"),
+        ("belem", "Belém/PA"),
+        ("itu", "Itu/SP"),
+        ("sao jose pinhais", "São José dos Pinhais/PR"),
+        ("cascavel ce", "Cascavel/CE"),
+    ],
+)
+def test_likeliest_municipality_comes_first(client, query, expected_label):
+    municipality = fetch_items(client, "municipalities", query)[0]
+
+    assert f"{municipality['name']}/{municipality['uf']}" == expected_label
+
+
+def test_small_town_is_listed_when_its_whole_name_is_typed(client):
+    municipalities = fetch_items(client, "municipalities", "porto")
+
+    assert {"code": "2208502", "name": "Porto", "uf": "PI"} in municipalities
+
+
 @pytest.mark.parametrize("table", ["cnaes", "municipalities"])
 def test_query_without_words_finds_nothing(client, table):
     assert fetch_items(client, table, " %\x00") == []
