@@ -78,9 +78,15 @@ def run_worker() -> None:
 
 
 @cli.command()
-def import_notices(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
+def import_notices(
+    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+    items: Annotated[
+        Path | None,
+        typer.Option(exists=True, dir_okay=False, help="PNCP items, each with numeroControlePNCP."),
+    ] = None,
+) -> None:
     """Store and match the PNCP records of a .jsonl or .jsonl.gz file."""
-    ingestion_commands.import_notices(create_services(load_settings()), file)
+    ingestion_commands.import_notices(create_services(load_settings()), file, items)
 
 
 @cli.command()

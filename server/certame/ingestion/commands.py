@@ -1,8 +1,6 @@
 """The import-notices and sync-portal commands."""
 
-import time
 from collections.abc import Iterator
-from dataclasses import dataclass, field
 from datetime import date, timedelta
 from functools import partial
 from pathlib import Path
@@ -18,21 +16,23 @@ from certame.ingestion.connectors.factory import CONNECTOR_FACTORIES
 from certame.ingestion.connectors.interface import Connector, ListQuery
 from certame.ingestion.errors import (
     IncompleteListError,
+    InvalidRecordError,
     PortalError,
     PortalUnavailableError,
     RecordFileError,
 )
 from certame.ingestion.import_batches import iterate_batches
+from certame.ingestion.item_import import iterate_item_batches, merge_items
 from certame.ingestion.list_reader import build_window, iterate_pages
 from certame.ingestion.models import ListKind
-from certame.ingestion.records import NoticeRecord
+from certame.ingestion.progress import Progress
+from certame.ingestion.record_file import iterate_lines, parse_item_line
+from certame.ingestion.records import ItemRecord, NoticeRecord
 from certame.ingestion.service import lock_portal_state
 from certame.ingestion.store import store_records
 from certame.matching.service import match_pending_notices
 
 MIN_ANALYZED_CHANGE_COUNT = 1000
-MAX_REPORTED_LINE_COUNT = 20
-PROGRESS_INTERVAL_SECONDS = 2
 SYNC_WINDOW_DAY_COUNT = 7
 # A mistyped year would otherwise send requests for days. PNCP opened in 2021.
 EARLIEST_SYNC_DATE = date(2021, 1, 1)
@@ -41,45 +41,62 @@ MAX_SYNC_LOOKAHEAD = timedelta(days=730)
 MAX_PAGE_ROUND_COUNT = 4
 
 
-@dataclass
-class Progress:
-    read_count: int = 0
-    changed_count: int = 0
-    skipped_count: int = 0
-    reported_at: float = field(default_factory=time.monotonic)
-
-    def add_counts(self, read_count: int, changed_count: int) -> None:
-        self.read_count += read_count
-        self.changed_count += changed_count
-        if time.monotonic() - self.reported_at >= PROGRESS_INTERVAL_SECONDS:
-            self.report_counts()
-
-    def report_counts(self) -> None:
-        self.reported_at = time.monotonic()
-        typer.echo(
-            f"{self.read_count} records read, {self.changed_count} new or changed, "
-            f"{self.skipped_count} skipped"
-        )
-
-
-def import_notices(services: Services, path: Path) -> None:
+def import_notices(services: Services, path: Path, items_path: Path | None = None) -> None:
     progress = Progress()
-    errors = []
+    errors = _import_records(services, path, progress)
+    progress.report_counts()
+    if items_path:
+        errors += _import_items(services, items_path)
+    _finish_command(services, progress.changed_count, errors)
+
+
+def _import_records(services: Services, path: Path, progress: Progress) -> list[str]:
+    """Store the notices of `path`, and return the errors that make the import fail."""
     try:
         for batch in iterate_batches(path):
             for message in batch.line_errors:
-                progress.skipped_count += 1
-                if progress.skipped_count <= MAX_REPORTED_LINE_COUNT:
-                    typer.echo(message, err=True)
+                progress.report_skip(message)
             notices = batch.notices_by_record
             with services.session_factory.begin() as session:
                 changed_count = store_records(session, notices, notices.__getitem__)
             progress.add_counts(batch.record_count, changed_count)
     except RecordFileError as error:
-        errors.append(str(error))
+        return [str(error)]
+    if not progress.read_count:
+        return [f"{path} has no valid record; expected one PNCP record a line, as JSON."]
+    return []
+
+
+def _import_items(services: Services, path: Path) -> list[str]:
+    """Store the items of `path`, and return the errors that make the import fail."""
+    progress = Progress("items")
+    errors = []
+
+    def iterate_items() -> Iterator[tuple[str, ItemRecord]]:
+        try:
+            for line_number, line in iterate_lines(path):
+                try:
+                    yield parse_item_line(line)
+                except InvalidRecordError as error:
+                    progress.report_skip(f"Line {line_number} of {path} skipped: {error}")
+        except RecordFileError as error:
+            errors.append(str(error))
+
+    for batch in iterate_item_batches(iterate_items()):
+        with services.session_factory.begin() as session:
+            changed_counts = merge_items(session, batch)
+        for notice_id, items in batch.items():
+            if notice_id in changed_counts:
+                progress.add_counts(len(items), changed_counts[notice_id])
+            else:
+                progress.report_skip(f"Items of {notice_id} skipped: no such notice", len(items))
+    progress.report_counts()
     if not progress.read_count and not errors:
-        errors.append(f"{path} has no valid record; expected one PNCP record a line, as JSON.")
-    _finish_command(services, progress, errors)
+        errors.append(
+            f"{path} has no valid item of a stored notice; expected one PNCP item a line, as JSON, "
+            "with its numeroControlePNCP."
+        )
+    return errors
 
 
 def sync_portal(services: Services, portal: str, start_date: date, end_date: date) -> None:
@@ -110,7 +127,8 @@ def sync_portal(services: Services, portal: str, start_date: date, end_date: dat
     if not errors and start_date <= get_today() <= end_date:
         with services.session_factory.begin() as session:
             lock_portal_state(session, connector.name).last_read_at = get_now()
-    _finish_command(services, progress, errors)
+    progress.report_counts()
+    _finish_command(services, progress.changed_count, errors)
 
 
 def _iterate_queries(connector: Connector, start_date: date, end_date: date) -> Iterator[ListQuery]:
@@ -144,13 +162,12 @@ def _store_list(
     progress.skipped_count += len(window.seen_ids) - len({record.id for record in stored_records})
 
 
-def _finish_command(services: Services, progress: Progress, errors: list[str]) -> None:
+def _finish_command(services: Services, changed_count: int, errors: list[str]) -> None:
     """Match what was stored, then exit with status 1 if there are `errors`."""
-    progress.report_counts()
-    if progress.changed_count >= MIN_ANALYZED_CHANGE_COUNT:
+    if changed_count >= MIN_ANALYZED_CHANGE_COUNT:
         # Until autovacuum ran, queries would be planned for the table as it was before the load.
         with services.session_factory.begin() as session:
-            session.execute(text("ANALYZE notices"))
+            session.execute(text("ANALYZE notices, notice_items"))
     process_batches(services.session_factory, classify_pending_notices)
     match_batch = partial(match_pending_notices, ai=services.ai)
     notice_count = process_batches(services.session_factory, match_batch)

@@ -8,9 +8,10 @@ from collections.abc import Iterator
 from decimal import Decimal
 from pathlib import Path
 
-from certame.ingestion.connectors.pncp_records import parse_notice
+from certame.ingestion.connectors.fields import FieldReader
+from certame.ingestion.connectors.pncp_records import parse_control_number, parse_item, parse_notice
 from certame.ingestion.errors import InvalidRecordError, RecordFileError
-from certame.ingestion.records import NoticeRecord
+from certame.ingestion.records import ItemRecord, NoticeRecord
 
 GZIP_SIGNATURE = b"\x1f\x8b"
 MAX_LINE_BYTES = 1024 * 1024
@@ -38,8 +39,18 @@ def iterate_lines(path: Path) -> Iterator[tuple[int, bytes]]:
 
 
 def parse_line(line: bytes) -> NoticeRecord:
+    return parse_notice(_decode_line(line))
+
+
+def parse_item_line(line: bytes) -> tuple[str, ItemRecord]:
+    """Return the notice's id and the item. The file adds the id, which PNCP's items lack."""
+    payload = _decode_line(line)
+    return parse_control_number(FieldReader(payload)), parse_item(payload)
+
+
+def _decode_line(line: bytes) -> object:
     try:
-        payload = json.loads(line.decode("utf-8-sig"), parse_float=Decimal, strict=False)
+        return json.loads(line.decode("utf-8-sig"), parse_float=Decimal, strict=False)
     except UnicodeDecodeError:
         raise InvalidRecordError("the text is not UTF-8; save the file as UTF-8") from None
     except json.JSONDecodeError as error:
@@ -47,4 +58,3 @@ def parse_line(line: bytes) -> NoticeRecord:
         raise InvalidRecordError(f"expected one JSON object a line ({reason})") from None
     except (ValueError, ArithmeticError, RecursionError):
         raise InvalidRecordError("a number is too large, or the nesting is too deep") from None
-    return parse_notice(payload)

@@ -49,9 +49,15 @@ def split_control_number(control_number: str) -> tuple[str, int, int]:
     return match[1], int(match[3]), int(match[2])
 
 
+def parse_control_number(fields: FieldReader) -> str:
+    control_number = (fields.read_text("numeroControlePNCP") or "").upper()
+    split_control_number(control_number)
+    return control_number
+
+
 def parse_notice(payload: object) -> NoticeRecord:
     fields = FieldReader(payload)
-    control_number = (fields.read_text("numeroControlePNCP") or "").upper()
+    control_number = parse_control_number(fields)
     cnpj, year, sequence = split_control_number(control_number)
     published_at = fields.require_instant("dataPublicacaoPncp")
     object_text = fields.read_text("objetoCompra", MAX_TEXT_LENGTH) or ""
