@@ -20,10 +20,10 @@ function MunicipalityLookup(lookupProps) {
   );
 }
 
-export default function MunicipalitySheet({onSelect, onClose}) {
+export default function MunicipalitySheet({title, onSelect, onClose}) {
   const {t} = useTranslation('rules');
   return (
-    <Sheet isOpen title={t('region.lookup.title')} onClose={onClose}>
+    <Sheet isOpen title={title ?? t('region.lookup.title')} onClose={onClose}>
       <MunicipalityLookup onSelect={onSelect} onClose={onClose} />
     </Sheet>
   );
