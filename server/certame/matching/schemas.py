@@ -156,6 +156,8 @@ class MatchResponse(ResponseModel):
     reasons: list[str]
     # The reasons, shortened to fit a card.
     reason_line: str
+    item_count: int = Field(default=0, description="How many of the notice's items match.")
+    item_value: Money | None = Field(default=None, description="Their total, if it is known.")
     notice: NoticeSummary
 
 
@@ -174,7 +176,7 @@ class ScorePart(ResponseModel):
 class MatchDetail(MatchResponse):
     rule_name: str | None
     parts: list[ScorePart]
-    # The notice's items that fit the catalog.
+    # The notice's items that match.
     notice_item_numbers: list[int]
 
 

@@ -1,6 +1,7 @@
 """The match score: 40 for the CNAE, 30 for the keywords, 10 for the region, 20 for the catalog."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from functools import lru_cache
 from math import floor
 from typing import NamedTuple
@@ -61,7 +62,9 @@ class Evidence:
     catalog_item_count: int = 0
     # The names of the first few of those items.
     catalog_item_names: tuple[str, ...] = ()
+    # The notice's items that the rule matches, and their total if each has a value.
     notice_item_numbers: tuple[int, ...] = ()
+    item_value: Decimal | None = None
 
     @property
     def rule_terms(self) -> tuple[bool, float, bool]:
