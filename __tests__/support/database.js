@@ -29,6 +29,16 @@ export async function createTestDatabase() {
         'SELECT changes() AS changes, last_insert_rowid() AS lastInsertRowId',
       )[0];
     },
+    async withTransactionAsync(task) {
+      database.exec('BEGIN');
+      try {
+        await task();
+        database.exec('COMMIT');
+      } catch (error) {
+        database.exec('ROLLBACK');
+        throw error;
+      }
+    },
     getAllAsync: async (...args) => selectRows(...args),
     getFirstAsync: async (...args) => selectRows(...args)[0] ?? null,
   };

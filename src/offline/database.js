@@ -1,4 +1,4 @@
-import {SCHEMA} from './schema';
+import {migrateDatabase} from './migrations';
 
 let database = null;
 
@@ -24,7 +24,8 @@ function serializeStatements(connection) {
 
 export async function initializeDatabase(openDatabase) {
   const connection = await openDatabase();
-  await connection.execAsync(SCHEMA);
+  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await migrateDatabase(connection);
   database = serializeStatements(connection);
 }
 

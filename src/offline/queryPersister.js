@@ -2,7 +2,7 @@ import {isActiveScope} from '../stores/sessionStore';
 import {getDatabase, logStorageError} from './database';
 
 // Increment when a release changes the shape of a persisted response.
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MAX_QUERY_COUNT = 500;
 const MAX_PAGE_COUNT = 10;
 const IN_SCOPE = 'user_id = ? AND organization_id = ?';

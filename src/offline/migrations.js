@@ -1,6 +1,5 @@
-export const SCHEMA = `
-  PRAGMA journal_mode = WAL;
-
+// Version 1.0 created these tables without setting user_version, hence IF NOT EXISTS.
+const CREATE_TABLES = `
   CREATE TABLE IF NOT EXISTS preferences (
     key TEXT PRIMARY KEY,
     value TEXT NOT NULL
@@ -34,3 +33,22 @@ export const SCHEMA = `
     error TEXT
   );
 `;
+
+/**
+ * SQL scripts, oldest first. Append one to change a table or a stored payload,
+ * and never edit one that was released.
+ */
+const MIGRATIONS = [CREATE_TABLES];
+
+/** Runs the migrations after the database's user_version, each in one transaction. */
+export async function migrateDatabase(connection, migrations = MIGRATIONS) {
+  const {user_version: storedVersion} = await connection.getFirstAsync(
+    'PRAGMA user_version',
+  );
+  for (let index = storedVersion; index < migrations.length; index += 1) {
+    await connection.withTransactionAsync(async () => {
+      await connection.execAsync(migrations[index]);
+      await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}
