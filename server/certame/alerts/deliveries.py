@@ -107,7 +107,7 @@ def _claim_deliveries(
         .join(User, User.id == Alert.user_id)
         .join(Organization, Organization.id == Alert.org_id)
         .where(_build_relevance_condition(now))
-        .order_by(Alert.created_at)
+        .order_by(Alert.created_at, Alert.id)
     )
     alerts_by_device_id = defaultdict(list)
     for device, alert, language, legal_name in rows:

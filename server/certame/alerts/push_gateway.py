@@ -1,7 +1,7 @@
 """PushService over the HTTP API of a Gorush gateway."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from typing import Any
 
 import httpx
@@ -13,15 +13,9 @@ from certame.core.settings import APPLICATION_ID, Settings
 
 ANDROID_CHANNEL_ID = "alerts"
 MAX_BATCH_SIZE = 100
-TIMEOUT_SECONDS = 10
-PLATFORM_FIELDS: dict[DevicePlatform, dict[str, Any]] = {
-    DevicePlatform.IOS: {"platform": 1, "topic": APPLICATION_ID, "sound": "default"},
-    # On Android, `topic` would broadcast the message.
-    DevicePlatform.ANDROID: {
-        "platform": 2,
-        "android": {"notification": {"channel_id": ANDROID_CHANNEL_ID}},
-    },
-}
+# The gateway replies once the platform has answered every notification, and goes on sending after
+# a timeout. The read timeout ends before the first retry of a delivery is due.
+TIMEOUT = httpx.Timeout(10, read=55)
 # The reasons of APNs, and the code and the messages with which FCM reports a dead token.
 INVALID_TOKEN_PATTERN = re.compile(
     r"Unregistered|ExpiredToken|BadDeviceToken|Not.?Registered"
@@ -40,31 +34,45 @@ class GatewayLogEntry(BaseModel):
 
 class GatewayResponse(BaseModel):
     success: str
+    # How many notifications the gateway took.
+    counts: int | None = None
     logs: list[GatewayLogEntry] | None = None
 
 
 class GatewayPushService:
-    def __init__(self, base_url: str, bearer_token: str | None = None) -> None:
+    def __init__(
+        self, base_url: str, bearer_token: str | None = None, *, is_apns_sandbox: bool = False
+    ) -> None:
         headers = {"Authorization": f"Bearer {bearer_token}"} if bearer_token else {}
-        self._client = httpx.Client(base_url=base_url, headers=headers, timeout=TIMEOUT_SECONDS)
+        self._client = httpx.Client(base_url=base_url, headers=headers, timeout=TIMEOUT)
+        self._apns_environment = "development" if is_apns_sandbox else "production"
 
     def send(self, messages: Sequence[PushMessage]) -> list[PushOutcome]:
-        outcomes: list[PushOutcome] = []
+        outcomes = [PushOutcome.FAILED] * len(messages)
         try:
-            for start in range(0, len(messages), MAX_BATCH_SIZE):
-                outcomes += self._send_batch(messages[start : start + MAX_BATCH_SIZE])
+            for indexes in _split_into_batches(messages):
+                batch_outcomes = self._send_batch([messages[index] for index in indexes])
+                for index, outcome in zip(indexes, batch_outcomes, strict=True):
+                    outcomes[index] = outcome
         except httpx.HTTPStatusError as error:
             logger.warning("push_gateway_refused", status_code=error.response.status_code)
         except (httpx.HTTPError, ValidationError) as error:
             logger.warning("push_gateway_failed", error_type=type(error).__name__)
-        return outcomes + [PushOutcome.FAILED] * (len(messages) - len(outcomes))
+        return outcomes
 
     def _send_batch(self, messages: Sequence[PushMessage]) -> list[PushOutcome]:
         # The gateway masks tokens in its reply, so a failure is identified by `notif_id`.
-        notifications = [_build_notification(str(i), message) for i, message in enumerate(messages)]
+        notifications = [
+            {"notif_id": str(index), **self._build_notification(message)}
+            for index, message in enumerate(messages)
+        ]
         response = self._client.post("/api/push", json={"notifications": notifications})
         response.raise_for_status()
-        entries = GatewayResponse.model_validate_json(response.content).logs or []
+        reply = GatewayResponse.model_validate_json(response.content)
+        if reply.counts is not None and reply.counts < len(messages):
+            logger.error("pushes_dropped", platform=messages[0].platform, count=len(messages))
+            return [PushOutcome.FAILED] * len(messages)
+        entries = reply.logs or []
         errors = {entry.notif_id: entry.error for entry in entries if entry.type == "failed-push"}
         if errors:
             # A network error quotes the APNs URL, which ends in the device token.
@@ -75,6 +83,27 @@ class GatewayPushService:
             }
             logger.warning("pushes_failed", count=len(errors), errors=sorted(redacted_errors))
         return [_get_outcome(errors.get(str(index))) for index in range(len(messages))]
+
+    def _build_notification(self, message: PushMessage) -> dict[str, Any]:
+        fields = {
+            "tokens": [message.token],
+            "title": message.title,
+            "message": message.body,
+            "data": dict(message.data),
+            "priority": "high",
+        }
+        if message.platform == DevicePlatform.IOS:
+            return fields | {
+                "platform": 1,
+                "topic": APPLICATION_ID,
+                "sound": "default",
+                "collapse_id": message.collapse_id,
+                self._apns_environment: True,
+            }
+        # For FCM, `topic` would broadcast the message, and only `android.priority` is forwarded.
+        notification = {"channel_id": ANDROID_CHANNEL_ID, "tag": message.collapse_id}
+        android = {"priority": "high", "notification": notification}
+        return fields | {"platform": 2, "android": android}
 
 
 class NullPushService:
@@ -89,20 +118,22 @@ def create_push_service(settings: Settings) -> PushService:
         return NullPushService()
     token = settings.push_gateway_token
     return GatewayPushService(
-        settings.push_gateway_url, token.get_secret_value() if token else None
+        settings.push_gateway_url,
+        token.get_secret_value() if token else None,
+        is_apns_sandbox=settings.push_apns_sandbox,
     )
 
 
-def _build_notification(notification_id: str, message: PushMessage) -> dict[str, Any]:
-    return {
-        "notif_id": notification_id,
-        "tokens": [message.token],
-        "title": message.title,
-        "message": message.body,
-        "data": dict(message.data),
-        "priority": "high",
-        **PLATFORM_FIELDS[message.platform],
-    }
+def _split_into_batches(messages: Sequence[PushMessage]) -> Iterator[list[int]]:
+    """Yield the indexes in `messages` of each request.
+
+    A request has one platform: the gateway drops those of a disabled platform with no log entry,
+    and `counts`, which can include an iOS notification twice, does not say which.
+    """
+    for platform in DevicePlatform:
+        indexes = [index for index, message in enumerate(messages) if message.platform == platform]
+        for start in range(0, len(indexes), MAX_BATCH_SIZE):
+            yield indexes[start : start + MAX_BATCH_SIZE]
 
 
 def _get_outcome(error: str | None) -> PushOutcome:

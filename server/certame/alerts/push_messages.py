@@ -43,7 +43,7 @@ def build_push_message(group: Sequence[DueAlert]) -> PushMessage:
         "opportunity_id": alert.opportunity_id,
     }
     data = {name: str(value) for name, value in values.items() if value is not None}
-    return PushMessage(device.token, device.platform, alert.title, alert.body, data)
+    return PushMessage(device.token, device.platform, alert.title, alert.body, data, str(alert.id))
 
 
 def _build_summary_message(group: Sequence[DueAlert]) -> PushMessage:
@@ -58,4 +58,5 @@ def _build_summary_message(group: Sequence[DueAlert]) -> PushMessage:
         title=SUMMARY_TITLES[first.language].format(count=len(group)),
         body=truncate_text(", ".join(sorted(names_by_org_id.values()))),
         data=data,
+        collapse_id=str(first.alert.id),
     )

@@ -84,6 +84,7 @@ class Settings(BaseSettings):
 
     push_gateway_url: BaseUrl | None = None
     push_gateway_token: SecretStr | None = None
+    push_apns_sandbox: bool = False
 
     ai_base_url: BaseUrl | None = None
     ai_api_key: SecretStr | None = None

@@ -33,6 +33,7 @@ def send_pushes(services):
 
 def test_push_carries_the_text_and_the_target(services, session, owner):
     store_alerts(session, owner.org_id)
+    alert_id = str(session.scalar(select(Alert.id)))
 
     assert send_pushes(services) == [
         PushMessage(
@@ -41,11 +42,12 @@ def test_push_carries_the_text_and_the_target(services, session, owner):
             title="Nova licitação: 85 pontos · Alvorada Higiene Ltda",
             body="Materiais de limpeza\nMunicípio de Botucatu",
             data={
-                "alert_id": str(session.scalar(select(Alert.id))),
+                "alert_id": alert_id,
                 "org_id": str(owner.org_id),
                 "kind": "new_match",
                 "target_id": "notice-1",
             },
+            collapse_id=alert_id,
         )
     ]
 
@@ -78,6 +80,15 @@ def test_four_new_matches_share_one_push(services, session, owner):
     assert [(message.title, message.body) for message in send_pushes(services)] == [
         ("4 novas licitações para você", "Alvorada Higiene Ltda")
     ]
+
+
+def test_shared_push_collapses_on_its_oldest_alert(services, session, owner, time_machine):
+    store_alerts(session, owner.org_id)
+    oldest_id = session.scalar(select(Alert.id))
+    time_machine.shift(1)
+    store_alerts(session, owner.org_id, range(10, 20))
+
+    assert [message.collapse_id for message in send_pushes(services)] == [str(oldest_id)]
 
 
 def test_other_kinds_never_share_a_push(services, session, owner):

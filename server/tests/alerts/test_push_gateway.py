@@ -7,7 +7,8 @@ from threading import Thread
 import httpx
 import pytest
 
-from certame.alerts.push_gateway import GatewayPushService
+from certame.alerts.deliveries import RETRY_DELAYS
+from certame.alerts.push_gateway import GatewayPushService, create_push_service
 from certame.core.ports.push import DevicePlatform, PushMessage
 
 
@@ -22,10 +23,13 @@ class GatewayHandler(BaseHTTPRequestHandler):
             for notification in notifications
             if (error := gateway.errors_by_token.get(notification["tokens"][0]))
         ]
-        default_reply = (
-            200,
-            json.dumps({"success": "ok", "counts": len(notifications), "logs": logs}),
+        # Gorush counts each token and each `topic` of the platforms that it has enabled.
+        count = sum(
+            len(notification["tokens"]) + ("topic" in notification)
+            for notification in notifications
+            if notification["platform"] in gateway.enabled_platforms
         )
+        default_reply = (200, json.dumps({"success": "ok", "counts": count, "logs": logs}))
         status_code, text = gateway.replies.pop(0) if gateway.replies else default_reply
         if status_code is not None:
             self.send_response_only(status_code)
@@ -37,6 +41,7 @@ class GatewayHandler(BaseHTTPRequestHandler):
 def gateway():
     with HTTPServer(("127.0.0.1", 0), GatewayHandler) as server:
         server.requests, server.replies, server.errors_by_token = [], [], {}
+        server.enabled_platforms = {1, 2}
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
         server.shutdown()
@@ -48,14 +53,33 @@ def push(gateway):
 
 
 def build_message(token="token", platform=DevicePlatform.ANDROID):
-    return PushMessage(token, platform, "Prazo em 24 h", "Papel toalha", {"kind": "deadline"})
+    data = {"kind": "deadline"}
+    return PushMessage(token, platform, "Prazo em 24 h", "Papel toalha", data, "alert-1")
 
 
 @pytest.mark.parametrize(
     ("platform", "expected_fields"),
     [
-        ("ios", {"platform": 1, "topic": "br.com.certame", "sound": "default"}),
-        ("android", {"platform": 2, "android": {"notification": {"channel_id": "alerts"}}}),
+        (
+            "ios",
+            {
+                "platform": 1,
+                "topic": "br.com.certame",
+                "sound": "default",
+                "collapse_id": "alert-1",
+                "production": True,
+            },
+        ),
+        (
+            "android",
+            {
+                "platform": 2,
+                "android": {
+                    "priority": "high",
+                    "notification": {"channel_id": "alerts", "tag": "alert-1"},
+                },
+            },
+        ),
     ],
 )
 def test_request_follows_the_gateway_protocol(gateway, push, platform, expected_fields):
@@ -117,3 +141,39 @@ def test_failure_of_a_later_batch_keeps_the_outcomes_of_earlier_ones(gateway, pu
     outcomes = push.send([build_message()] * 250)
 
     assert outcomes == ["accepted"] * 100 + ["failed"] * 150
+
+
+def test_sandbox_setting_selects_the_development_environment(gateway, settings):
+    settings.push_gateway_url = f"http://127.0.0.1:{gateway.server_port}"
+    settings.push_apns_sandbox = True
+
+    create_push_service(settings).send([build_message(platform=DevicePlatform.IOS)])
+
+    [(_, _, [notification])] = gateway.requests
+    assert notification["development"] is True
+    assert "production" not in notification
+
+
+@pytest.mark.parametrize(
+    ("enabled_platform", "expected_outcomes"),
+    [(1, ["failed", "accepted", "accepted"]), (2, ["accepted", "failed", "failed"])],
+    ids=["android_disabled", "ios_disabled"],
+)
+def test_only_the_pushes_of_a_disabled_platform_fail(
+    gateway, push, enabled_platform, expected_outcomes
+):
+    gateway.enabled_platforms = {enabled_platform}
+    platforms = [DevicePlatform.ANDROID, DevicePlatform.IOS, DevicePlatform.IOS]
+
+    outcomes = push.send([build_message(platform=platform) for platform in platforms])
+
+    assert outcomes == expected_outcomes
+
+
+def test_slow_batch_is_awaited_until_just_before_its_first_retry(push, respx_mock):
+    route = respx_mock.post().respond(json={"success": "ok", "counts": 1})
+
+    push.send([build_message()])
+
+    read_timeout = route.calls.last.request.extensions["timeout"]["read"]
+    assert 45 < read_timeout < RETRY_DELAYS[0].total_seconds()

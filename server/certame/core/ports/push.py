@@ -24,6 +24,8 @@ class PushMessage:
     title: str
     body: str
     data: Mapping[str, str]
+    # The phone replaces a notification that has the same id, so a repeated push shows once.
+    collapse_id: str
 
 
 class PushService(Protocol):
