@@ -14,6 +14,7 @@ jest.mock('react-native-permissions', () =>
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async key => mockStoredValues.get(key) ?? null,
   setItemAsync: async (key, value) => mockStoredValues.set(key, value),
+  deleteItemAsync: async key => mockStoredValues.delete(key),
 }));
 
 beforeEach(() => mockStoredValues.clear());
@@ -30,21 +31,45 @@ test.each([
   expect(await permissions.getCameraState()).toBe(expected);
 });
 
-describe('on Android, where the status is always "denied"', () => {
+describe('on Android, where a check never reports "blocked"', () => {
+  async function answerPrompt(status) {
+    request.mockResolvedValue(status);
+    await permissions.requestCamera();
+  }
+
   beforeEach(() => {
     Platform.OS = 'android';
     check.mockResolvedValue('denied');
-    request.mockResolvedValue('denied');
   });
 
   test('the state is undetermined before a request', async () => {
     expect(await permissions.getCameraState()).toBe('undetermined');
   });
 
-  test('the state is denied after a refusal', async () => {
-    await permissions.requestCamera();
+  test.each([
+    ['an "only this time" grant that has ended', 'granted', 'undetermined'],
+    ['a denial that allows another prompt', 'denied', 'undetermined'],
+    ['a final denial', 'blocked', 'denied'],
+  ])('after %s (%s), the state is %s', async (_, status, expected) => {
+    await answerPrompt(status);
 
-    expect(await permissions.getCameraState()).toBe('denied');
+    expect(await permissions.getCameraState()).toBe(expected);
+  });
+
+  test('a refusal is cleared by opening the settings', async () => {
+    await answerPrompt('blocked');
+
+    await permissions.openSettings();
+
+    expect(await permissions.getCameraState()).toBe('undetermined');
+  });
+
+  test('a refusal is cleared by a later grant', async () => {
+    await answerPrompt('blocked');
+    check.mockResolvedValueOnce('granted');
+
+    expect(await permissions.getCameraState()).toBe('granted');
+    expect(await permissions.getCameraState()).toBe('undetermined');
   });
 });
 

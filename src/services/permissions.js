@@ -11,30 +11,37 @@ import {
 
 import {secureStorage} from './secureStorage';
 
+const STATES_BY_STATUS = {
+  [RESULTS.GRANTED]: 'granted',
+  [RESULTS.LIMITED]: 'granted',
+  // The system can still prompt, as after an "only this time" grant has ended.
+  [RESULTS.DENIED]: 'undetermined',
+  [RESULTS.BLOCKED]: 'denied',
+  [RESULTS.UNAVAILABLE]: 'denied',
+};
+
 /**
- * Android reports DENIED both before the first request and after a refusal, so
- * the request is recorded under `storageKey`. iOS reports a refusal as BLOCKED.
+ * On Android only a request reports BLOCKED, and a later check reports DENIED,
+ * so the refusal is recorded under `storageKey`.
  */
 function createPermission({storageKey, checkStatus, requestStatus}) {
-  async function convertStatus(status) {
-    if (status === RESULTS.GRANTED || status === RESULTS.LIMITED) {
-      return 'granted';
-    }
-    const wasRequested =
-      Platform.OS === 'android' && (await secureStorage.getItem(storageKey));
-    return status === RESULTS.DENIED && !wasRequested
-      ? 'undetermined'
-      : 'denied';
-  }
+  const clearRefusal = () => secureStorage.removeItem(storageKey);
 
   return {
+    clearRefusal,
     async getState() {
-      return convertStatus(await checkStatus());
+      const state = STATES_BY_STATUS[await checkStatus()];
+      if (state === 'granted') {
+        await clearRefusal();
+      }
+      return (await secureStorage.getItem(storageKey)) ? 'denied' : state;
     },
     async request() {
       const status = await requestStatus();
-      await secureStorage.setItem(storageKey, 'true');
-      return convertStatus(status);
+      if (Platform.OS === 'android' && status === RESULTS.BLOCKED) {
+        await secureStorage.setItem(storageKey, 'true');
+      }
+      return STATES_BY_STATUS[status];
     },
   };
 }
@@ -46,13 +53,13 @@ function getCameraPermissionName() {
 }
 
 const cameraPermission = createPermission({
-  storageKey: 'certame.requested.camera',
+  storageKey: 'certame.blocked.camera',
   checkStatus: () => check(getCameraPermissionName()),
   requestStatus: () => request(getCameraPermissionName()),
 });
 
 export const notificationPermission = createPermission({
-  storageKey: 'certame.requested.notifications',
+  storageKey: 'certame.blocked.notifications',
   checkStatus: async () => (await checkNotifications()).status,
   requestStatus: async () =>
     (await requestNotifications(['alert', 'badge', 'sound'])).status,
@@ -62,5 +69,9 @@ export const notificationPermission = createPermission({
 export const permissions = {
   getCameraState: cameraPermission.getState,
   requestCamera: cameraPermission.request,
-  openSettings: () => openSettings('application'),
+  async openSettings() {
+    // The camera can be set to "ask every time" there, which no check reveals.
+    await cameraPermission.clearRefusal();
+    await openSettings('application');
+  },
 };
