@@ -1,6 +1,7 @@
 """Downloads attachments from the configured portal hosts, and from no other host."""
 
 import time
+from contextlib import closing
 from functools import lru_cache
 from threading import BoundedSemaphore
 
@@ -8,7 +9,9 @@ import httpx
 
 from certame.attachments.errors import AttachmentNotDownloadableError, AttachmentUnavailableError
 from certame.core.errors import NotFoundError, TooLargeError
+from certame.core.portal_origin import PortalOrigin
 from certame.core.settings import Settings
+from certame.notices.portals import PNCP_DOMAIN
 
 # PNCP accepts files of up to 30 MB.
 MAX_ATTACHMENT_BYTES = 32 * 1024 * 1024
@@ -24,31 +27,21 @@ class PortalAttachmentDownloader:
     def __init__(self, settings: Settings) -> None:
         # Portal de Compras Públicas is absent because its file host forbids automated access.
         self._origins = [
-            httpx.URL(settings.pncp_base_url),
-            httpx.URL(settings.compras_gov_base_url),
+            PortalOrigin(settings.pncp_base_url, PNCP_DOMAIN),
+            PortalOrigin(settings.compras_gov_base_url),
         ]
         self._headers = {"User-Agent": settings.portal_user_agent, "Accept-Encoding": "identity"}
         self._semaphore = BoundedSemaphore(MAX_CONCURRENT_DOWNLOAD_COUNT)
         self._fetch_cached = lru_cache(CACHED_DOWNLOAD_COUNT)(self._fetch_content)
 
     def can_download(self, url: str) -> bool:
-        return self._resolve_url(url) is not None
+        return self._find_origin(url) is not None
 
     def download(self, url: str) -> bytes:
         return self._fetch_cached(url)
 
-    def _resolve_url(self, url: str) -> httpx.URL | None:
-        """Return `url` with its portal's scheme and port, or None if its host is not a portal's."""
-        try:
-            parsed_url = httpx.URL(url)
-            host = parsed_url.host.removeprefix("www.")
-        except (httpx.InvalidURL, ValueError):
-            return None
-        for origin in self._origins:
-            if host == origin.host.removeprefix("www."):
-                # PNCP's links can carry an internal port that is unreachable from outside.
-                return parsed_url.copy_with(scheme=origin.scheme, port=origin.port, userinfo=b"")
-        return None
+    def _find_origin(self, url: str) -> PortalOrigin | None:
+        return next((origin for origin in self._origins if origin.is_portal_url(url)), None)
 
     def _fetch_content(self, url: str) -> bytes:
         deadline = time.monotonic() + TOTAL_TIMEOUT_SECONDS
@@ -64,10 +57,10 @@ class PortalAttachmentDownloader:
     def _follow_redirects(self, client: httpx.Client, url: str, deadline: float) -> bytes:
         for _ in range(MAX_REDIRECT_COUNT + 1):
             _check_deadline(deadline)
-            portal_url = self._resolve_url(url)
-            if portal_url is None:
+            origin = self._find_origin(url)
+            if origin is None:
                 raise AttachmentNotDownloadableError(url)
-            with client.stream("GET", portal_url) as response:
+            with closing(origin.send_request(client, httpx.URL(url), stream=True)) as response:
                 if response.next_request is None:
                     return _read_body(response, deadline)
                 url = str(response.next_request.url)

@@ -72,7 +72,7 @@ class Settings(BaseSettings):
 
     enabled_portals: Annotated[list[PortalName], NoDecode, BeforeValidator(split_names)] = ["pncp"]
     portal_user_agent: str = "Certame/1.0"
-    pncp_base_url: BaseUrl = "https://pncp.gov.br"
+    pncp_base_url: BaseUrl = "https://www.pncp.gov.br"
     pncp_request_interval_seconds: float = Field(default=3, ge=0)
     pncp_retry_delay_seconds: float = Field(default=5, ge=0)
     compras_gov_base_url: BaseUrl = "https://dadosabertos.compras.gov.br"

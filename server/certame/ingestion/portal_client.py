@@ -10,6 +10,7 @@ import httpx
 import structlog
 from tenacity import Retrying, retry_if_exception_type, stop_after_attempt, wait_exponential
 
+from certame.core.portal_origin import PortalOrigin
 from certame.core.services import Services
 from certame.ingestion.errors import PortalRequestError, PortalUnavailableError
 from certame.ingestion.rate_limiter import RateLimiter
@@ -39,7 +40,9 @@ class PortalClient:
         self._retry_delay_seconds = retry_delay_seconds
         self._transient_statuses = {HTTPStatus.REQUEST_TIMEOUT, *transient_statuses}
         headers = {"Accept": "application/json", "User-Agent": services.settings.portal_user_agent}
-        self._client = httpx.Client(base_url=base_url, headers=headers, timeout=TIMEOUT)
+        self._base_url = base_url
+        self._origin = PortalOrigin(base_url)
+        self._client = httpx.Client(headers=headers, timeout=TIMEOUT)
 
     def fetch_json(self, path: str, **parameters: str | int) -> object:
         """Return the decoded body, or None for status 204. Raise PortalError on any failure."""
@@ -53,13 +56,10 @@ class PortalClient:
 
     def _send_request(self, path: str, parameters: dict[str, str | int]) -> httpx.Response:
         self._limiter.acquire_slot()
+        url = httpx.URL(self._base_url + path, params=parameters)
         try:
-            return self._client.get(path, params=parameters)
+            return self._origin.send_request(self._client, url)
         except httpx.RequestError as error:
-            base_url = self._client.base_url
-            # A renewed PNCP certificate has covered only the www host.
-            if "Hostname mismatch" in str(error) and not base_url.host.startswith("www."):
-                self._client.base_url = base_url.copy_with(host=f"www.{base_url.host}")
             raise PortalUnavailableError(f"GET {error.request.url} failed: {error!r}") from error
 
     def _decode_response(self, response: httpx.Response) -> object:

@@ -6,6 +6,7 @@ from functools import lru_cache
 from certame.core.text import fold_accents
 
 PNCP_NAME = "PNCP"
+PNCP_DOMAIN = "pncp.gov.br"
 COMPRAS_GOV_NAME = "Compras.gov.br"
 PCP_NAME = "Portal de Compras Públicas"
 PCP_DOMAIN = "portaldecompraspublicas.com.br"

@@ -4,6 +4,7 @@ from contextlib import contextmanager
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from threading import Thread
 
+import httpx
 import pytest
 
 from certame.attachments import downloader as downloader_module
@@ -141,3 +142,30 @@ def test_download_stops_at_the_total_timeout(downloader, portal, monkeypatch):
     monkeypatch.setattr(downloader_module, "TOTAL_TIMEOUT_SECONDS", -1)
 
     assert get_error_code(downloader, f"{portal.url}/1") == "attachment_unavailable"
+
+
+def test_link_on_the_pncp_domain_goes_to_the_configured_host(settings, respx_mock):
+    respx_mock.get("http://localhost:9/arquivos/1").respond(content=PDF_CONTENT)
+    settings = settings.model_copy(update={"pncp_base_url": "http://localhost:9"})
+
+    content = PortalAttachmentDownloader(settings).download("https://pncp.gov.br:56012/arquivos/1")
+
+    assert content == PDF_CONTENT
+
+
+@pytest.mark.parametrize(
+    ("uncovered_host", "covered_host"),
+    [("localhost", "www.localhost"), ("www.localhost", "localhost")],
+)
+def test_files_come_from_the_host_that_the_certificate_covers(
+    settings, respx_mock, uncovered_host, covered_host
+):
+    mismatch = httpx.ConnectError("certificate verify failed: Hostname mismatch")
+    uncovered_route = respx_mock.get(host=uncovered_host).mock(side_effect=mismatch)
+    respx_mock.get(host=covered_host).respond(content=PDF_CONTENT)
+    settings = settings.model_copy(update={"pncp_base_url": f"https://{uncovered_host}:9"})
+    downloader = PortalAttachmentDownloader(settings)
+
+    contents = [downloader.download(f"https://localhost:9/{number}") for number in (1, 2)]
+
+    assert (contents, uncovered_route.call_count) == ([PDF_CONTENT, PDF_CONTENT], 1)

@@ -44,7 +44,7 @@ def test_code_is_read_from_a_number_or_a_string(code):
 def test_control_number_accepts_an_alphanumeric_cnpj():
     record = parse_fields(numeroControlePNCP="12ABC34501DE35-1-000007/2027")
 
-    assert record.source_url == "https://pncp.gov.br/app/editais/12ABC34501DE35/2027/7"
+    assert record.source_url == "https://www.pncp.gov.br/app/editais/12ABC34501DE35/2027/7"
 
 
 @pytest.mark.parametrize(

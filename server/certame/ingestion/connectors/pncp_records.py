@@ -16,7 +16,7 @@ from certame.notices.agencies import format_agency_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import SmallBusinessBenefit, SourceStatus
-from certame.notices.portals import PCP_DOMAIN, find_portal_name
+from certame.notices.portals import PCP_DOMAIN, PNCP_DOMAIN, find_portal_name
 from certame.notices.schemas import Attachment
 
 CONTROL_NUMBER_PATTERN = re.compile(r"([0-9A-Z]{14})-1-([0-9]{1,9})/([0-9]{4})")
@@ -79,7 +79,8 @@ def parse_notice(payload: object) -> NoticeRecord:
         or fields.read_instant("dataAtualizacao")
         or published_at,
         source_status=STATUSES.get(fields.read_integer("situacaoCompraId") or 0),
-        source_url=f"https://pncp.gov.br/app/editais/{cnpj}/{year}/{sequence}",
+        # PNCP's certificate does not cover its bare host.
+        source_url=f"https://www.{PNCP_DOMAIN}/app/editais/{cnpj}/{year}/{sequence}",
         origin_url=origin_url or None,
         portal=find_portal_name(urlsplit(origin_url).hostname, fields.read_text("usuarioNome")),
         pcp_id=int(pcp_match[1]) if pcp_match else None,
