@@ -1,6 +1,5 @@
 """Infers the sectors and CNAE codes of a notice from its object and items."""
 
-import math
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -8,19 +7,18 @@ from functools import lru_cache
 
 import structlog
 
-from certame.classification.parser import parse_subjects
+from certame.classification.items import ItemClass, classify_items
+from certame.classification.parser import MAX_OBJECT_LENGTH, parse_subjects
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector, compute_data_checksum, get_shared_codes
 
 logger = structlog.get_logger()
 
 # Increment when a code change alters the classification or the product index of stored notices.
-ALGORITHM_VERSION = 2
+ALGORITHM_VERSION = 3
 
-MAX_OBJECT_LENGTH = 700
 # An item's description starts with its name; the rest lists attributes.
 MAX_ITEM_LENGTH = 100
-MAX_SAMPLED_ITEM_COUNT = 40
 MIN_ITEM_SHARE = 0.2
 # A single item that disagrees with the object or with many other items is often misclassified.
 MIN_SECTOR_ITEM_COUNT = 2
@@ -62,13 +60,11 @@ def classify_notice(object_text: str, item_descriptions: Sequence[str] = ()) -> 
 def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Subjects:
     """Return the sectors of the object and of its items, which decide when the object is vague."""
     subjects = parse_subjects(object_text[:MAX_OBJECT_LENGTH])
-    is_certain = subjects.confidence is Confidence.PHRASE
     kind = subjects.sectors[0].kind if subjects.sectors else None
     if not item_descriptions or kind == "works" or (subjects.mentions and kind == "service"):
-        # The items of a service or of a work are its inputs, which the contractor buys.
         return subjects
-    item_counts = _count_main_item_sectors(item_descriptions, subjects.sectors)
-    if is_certain:
+    item_counts = _count_main_item_sectors(classify_items(object_text, item_descriptions))
+    if subjects.confidence is Confidence.PHRASE:
         goods = tuple(
             sector
             for sector, count in item_counts.items()
@@ -88,25 +84,13 @@ def _classify_item_name(name: str) -> Subjects:
     return parse_subjects(name, is_single_subject=True)
 
 
-def _count_main_item_sectors(
-    item_descriptions: Sequence[str], object_sectors: Sequence[Sector]
-) -> dict[Sector, int]:
-    step = max(math.ceil(len(item_descriptions) / MAX_SAMPLED_ITEM_COUNT), 1)
-    items = [classify_item(description) for description in item_descriptions[::step]]
-    recognized = [item for item in items if item.confidence is Confidence.PHRASE]
+def _count_main_item_sectors(items: Sequence[ItemClass]) -> dict[Sector, int]:
+    recognized = [item for item in items if item.sectors]
     if len(recognized) < MIN_ITEM_SHARE * len(items):
         return {}
-    counts = Counter(sector for item in recognized for sector in _refine_item(item, object_sectors))
+    counts = Counter(sector for item in recognized for sector in item.sectors)
     min_count = max(
         MIN_ITEM_SHARE * len(recognized), min(MIN_ITEM_SHARE * len(items), MIN_SECTOR_ITEM_COUNT)
     )
     min_count = min(min_count, max(counts.values(), default=0))
     return {sector: count for sector, count in counts.most_common() if count >= min_count}
-
-
-def _refine_item(item: Subjects, object_sectors: Sequence[Sector]) -> Sequence[Sector]:
-    """Return the sectors of `item` in its notice: a vet's "dipirona" is a veterinary product."""
-    sector = item.sectors[0]
-    if not object_sectors or sector in object_sectors:
-        return item.sectors
-    return sector.follow_complement(object_sectors[0]) or item.sectors

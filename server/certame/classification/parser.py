@@ -10,6 +10,7 @@ from certame.classification.subject_finder import SubjectFinder
 from certame.classification.subjects import Confidence, Mention, Subjects
 from certame.classification.tokenizer import Link, Token, tokenize_text
 
+MAX_OBJECT_LENGTH = 700
 SECOND_PURCHASE_TOKEN = Token("aquisicao", Link.AND)
 
 

@@ -8,11 +8,11 @@ from operator import attrgetter
 
 from certame.classification.classifier import (
     MAX_ITEM_LENGTH,
-    MAX_OBJECT_LENGTH,
     classify_item,
     infer_sectors,
 )
 from certame.classification.lexicon import load_lexicon
+from certame.classification.parser import MAX_OBJECT_LENGTH
 from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text

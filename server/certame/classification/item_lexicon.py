@@ -1,0 +1,96 @@
+"""Indexes the names that an item can start with, from the sectors and from data/items/."""
+
+import tomllib
+from collections import defaultdict
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import cache
+from typing import NamedTuple
+
+from certame.classification.phrase_table import PhraseKey, PhraseTable, build_phrase_key
+from certame.classification.taxonomy import (
+    DATA_DIRECTORY,
+    Sector,
+    expand_phrases,
+    get_sectors,
+    load_grammar,
+    load_sectors,
+)
+
+
+class Meaning(NamedTuple):
+    """The sectors that a name can belong to."""
+
+    # The normalized name.
+    phrase: str = ""
+    # Its sectors when nothing else decides. Empty for a name such as "cabo".
+    sectors: tuple[Sector, ...] = ()
+    # Sectors that it belongs to when a cue or the rest of the list says so.
+    alternatives: tuple[Sector, ...] = ()
+
+    @property
+    def candidates(self) -> tuple[Sector, ...]:
+        return self.sectors + self.alternatives
+
+
+@dataclass(frozen=True)
+class ItemLexicon:
+    names: PhraseTable[Meaning]
+    cues: PhraseTable[list[Sector]]
+    qualifiers: PhraseTable[list[Sector]]
+    wrappers: PhraseTable[bool]
+    absorbed_sectors: dict[Sector, list[Sector]]
+
+
+@cache
+def load_item_fields() -> dict[Sector, dict[str, str]]:
+    sectors = load_sectors()
+    return {
+        sectors[sector_id]: fields
+        for path in sorted((DATA_DIRECTORY / "items").glob("*.toml"))
+        for sector_id, fields in tomllib.loads(path.read_text(encoding="utf-8")).items()
+    }
+
+
+@cache
+def load_item_lexicon() -> ItemLexicon:
+    wrappers = expand_phrases(load_grammar()["item_wrappers"])
+    return ItemLexicon(
+        names=PhraseTable(dict(_iterate_meanings())),
+        cues=PhraseTable(_index_item_field("cues", "qualifiers")),
+        qualifiers=PhraseTable(_index_item_field("qualifiers")),
+        wrappers=PhraseTable(dict.fromkeys(map(build_phrase_key, wrappers), True)),
+        absorbed_sectors={
+            sector: get_sectors(fields.get("absorbs", "").split())
+            for sector, fields in load_item_fields().items()
+        },
+    )
+
+
+def _iterate_meanings() -> Iterator[tuple[PhraseKey, Meaning]]:
+    named, ambiguous = _index_item_field("names"), _index_item_field("ambiguous_names")
+    subjects, hints = defaultdict(list), defaultdict(list)
+    for sector in load_sectors().values():
+        for phrase in sector.keywords + sector.phrases:
+            if phrase not in sector.hints:
+                subjects[build_phrase_key(phrase)].append(sector)
+        for phrase in sector.hints if sector.kind == "goods" else ():
+            hints[build_phrase_key(phrase)].append(sector)
+    for key in {*named, *ambiguous, *subjects, *hints}:
+        # The item files override what a phrase means in an object.
+        listed = ambiguous.get(key, [])
+        sectors = named.get(key) or [sector for sector in subjects[key] if sector not in listed]
+        alternatives = [s for s in listed + subjects[key] + hints[key] if s not in sectors]
+        yield key, Meaning(" ".join(key), _list_distinct(sectors), _list_distinct(alternatives))
+
+
+def _index_item_field(*field_names: str) -> dict[PhraseKey, list[Sector]]:
+    sectors_by_key: dict[PhraseKey, list[Sector]] = {}
+    for sector, fields in load_item_fields().items():
+        for phrase in expand_phrases(",".join(fields.get(name, "") for name in field_names)):
+            sectors_by_key.setdefault(build_phrase_key(phrase), []).append(sector)
+    return sectors_by_key
+
+
+def _list_distinct(sectors: list[Sector]) -> tuple[Sector, ...]:
+    return tuple(dict.fromkeys(sectors))
