@@ -31,6 +31,7 @@ from certame.summaries.router import router as summaries_router
 from certame.vault.router import router as vault_router
 
 MAX_EXTERNAL_CALL_COUNT = 64
+MAX_MAIL_CALL_COUNT = 64
 ROUTERS = (
     health_router,
     reference_router,
@@ -84,3 +85,4 @@ def attach_services(app: FastAPI, services: Services) -> None:
     app.state.services = services
     app.state.database_semaphore = anyio.Semaphore(services.settings.database_pool_size)
     app.state.external_call_limiter = anyio.CapacityLimiter(MAX_EXTERNAL_CALL_COUNT)
+    app.state.mail_limiter = anyio.CapacityLimiter(MAX_MAIL_CALL_COUNT)

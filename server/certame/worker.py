@@ -17,6 +17,7 @@ from certame.core.jobs import Job
 from certame.core.services import Services
 from certame.ingestion import jobs as ingestion_jobs
 from certame.matching import jobs as matching_jobs
+from certame.organizations import jobs as organizations_jobs
 from certame.reminders import jobs as reminders_jobs
 from certame.summaries import jobs as summaries_jobs
 from certame.vault import jobs as vault_jobs
@@ -32,6 +33,7 @@ JOB_FACTORIES = (
     summaries_jobs.create_jobs,
     vault_jobs.create_jobs,
     accounts_jobs.create_jobs,
+    organizations_jobs.create_jobs,
 )
 
 logger = structlog.get_logger()

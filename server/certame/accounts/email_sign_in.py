@@ -1,65 +1,49 @@
-"""Sign-in by a token sent to the user's address: the magic link and the password reset."""
+"""What the links sent to a user's address do: sign in, reset the password, verify the address."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from certame.accounts.auth_sessions import end_user_auth_sessions, issue_tokens, start_auth_session
-from certame.accounts.email_texts import MAGIC_LINK_CONTENTS, PASSWORD_RESET_CONTENTS
-from certame.accounts.links import LinkKind, build_link_email
+from certame.accounts.email_tokens import InvalidLinkError, get_email_token
 from certame.accounts.models import AuthSession, EmailToken, EmailTokenPurpose, User
-from certame.accounts.passwords import hash_password
-from certame.accounts.schemas import EmailLinkRequest, PasswordResetRequest, TokenPair
-from certame.accounts.service import find_user
-from certame.accounts.tokens import generate_token, hash_token
-from certame.core.clock import get_now
+from certame.accounts.schemas import LinkPreview, MagicLinkRequest, PasswordResetRequest, TokenPair
+from certame.accounts.service import confirm_password, find_user, set_password
 from certame.core.errors import InvalidInputError
-from certame.core.ports.mail import Email
-from certame.core.rate_limits import RateLimit, count_attempt
 from certame.core.settings import Settings
 
-EMAIL_TOKEN_LIFETIME = timedelta(minutes=15)
-LINK_EMAIL_LIMIT = RateLimit("link_email", 5, timedelta(minutes=15))
 
-
-class InvalidLinkError(InvalidInputError):
-    def __init__(self) -> None:
-        super().__init__("invalid_link", "token is unknown, expired or already used.")
-
-
-def create_magic_link_email(
-    session: Session, settings: Settings, request: EmailLinkRequest
-) -> Email:
-    token = _create_email_token(session, request, EmailTokenPurpose.MAGIC_LINK)
-    content = MAGIC_LINK_CONTENTS[request.language]
-    return build_link_email(settings, request.email, LinkKind.MAGIC_LINK, token, content)
-
-
-def create_password_reset_email(
-    session: Session, settings: Settings, request: EmailLinkRequest
-) -> Email | None:
-    """Return the e-mail to send, or None when the address has no account."""
-    # Created for an unknown address too, so that both cases take the same time.
-    token = _create_email_token(session, request, EmailTokenPurpose.PASSWORD_RESET)
-    content = PASSWORD_RESET_CONTENTS[request.language]
-    email = build_link_email(settings, request.email, LinkKind.PASSWORD_RESET, token, content)
-    return email if find_user(session, request.email) else None
+def preview_link(session: Session, token: str, auth_session_id: UUID | None) -> LinkPreview:
+    """Describe a link without using it. `auth_session_id` is the device's sign-in, if any."""
+    email_token = get_email_token(session, token)
+    user = find_user(session, email_token.email)
+    removes_password = (
+        email_token.purpose is EmailTokenPurpose.MAGIC_LINK
+        and user is not None
+        and user.has_password
+        and not user.is_email_verified
+        and _find_auth_session(session, user, auth_session_id) is None
+    )
+    return LinkPreview(email=email_token.email, removes_password=removes_password)
 
 
 def consume_magic_link(
-    session: Session, settings: Settings, token: str, auth_session_id: UUID | None
+    session: Session, settings: Settings, request: MagicLinkRequest, auth_session_id: UUID | None
 ) -> TokenPair:
-    """Sign in with a magic link. `auth_session_id` is the device's current sign-in, if any."""
-    email_token = _consume_email_token(session, token, EmailTokenPurpose.MAGIC_LINK)
+    """Sign in with a magic link. `auth_session_id` is the device's sign-in, if any."""
+    email_token = get_email_token(session, request.token, EmailTokenPurpose.MAGIC_LINK)
     user = find_user(session, email_token.email) or _create_user(session, email_token)
+    knows_password = request.password is not None and user.has_password
+    if knows_password:
+        confirm_password(session, user, request.password or "")
+        # Counting the attempt committed, which released the token's lock.
+        email_token = get_email_token(session, request.token)
+    session.delete(email_token)
     was_verified, user.is_email_verified = user.is_email_verified, True
 
-    auth_session = session.get(AuthSession, auth_session_id) if auth_session_id else None
-    if auth_session is not None and auth_session.user_id == user.id:
+    if auth_session := _find_auth_session(session, user, auth_session_id):
         return issue_tokens(session, settings, auth_session)
-    if not was_verified:
+    if not was_verified and not knows_password:
         # Someone else may have signed up with this address, and would know the password.
         user.password_hash = None
         end_user_auth_sessions(session, user)
@@ -69,47 +53,32 @@ def consume_magic_link(
 def reset_password(
     session: Session, settings: Settings, request: PasswordResetRequest
 ) -> TokenPair:
-    email_token = _consume_email_token(session, request.token, EmailTokenPurpose.PASSWORD_RESET)
+    email_token = get_email_token(session, request.token, EmailTokenPurpose.PASSWORD_RESET)
     user = find_user(session, email_token.email)
     if user is None:
         raise InvalidLinkError
-    user.password_hash = hash_password(request.password)
+    set_password(session, user, request.password)
     user.is_email_verified = True
-    session.execute(delete(EmailToken).where(EmailToken.email == user.email))
     end_user_auth_sessions(session, user)
     return start_auth_session(session, settings, user)
 
 
-def _create_email_token(
-    session: Session, request: EmailLinkRequest, purpose: EmailTokenPurpose
-) -> str:
-    count_attempt(session, LINK_EMAIL_LIMIT, request.email)
-    token = generate_token()
-    session.add(
-        EmailToken(
-            token_hash=hash_token(token),
-            email=request.email,
-            language=request.language,
-            purpose=purpose,
-            expires_at=get_now() + EMAIL_TOKEN_LIFETIME,
-        )
-    )
-    return token
+def verify_email(session: Session, user: User, token: str) -> None:
+    """Mark the address of the signed-in `user` as verified.
+
+    The token alone is not enough: the owner of an address would otherwise verify an account that
+    someone else created with it, and whose password that person knows.
+    """
+    if get_email_token(session, token, EmailTokenPurpose.EMAIL_VERIFICATION).email != user.email:
+        raise InvalidInputError("link_of_another_account", "token was sent to another address.")
+    user.is_email_verified = True
 
 
-def _consume_email_token(session: Session, token: str, purpose: EmailTokenPurpose) -> EmailToken:
-    email_token: EmailToken | None = session.scalar(
-        delete(EmailToken)
-        .where(
-            EmailToken.token_hash == hash_token(token),
-            EmailToken.purpose == purpose,
-            EmailToken.expires_at > get_now(),
-        )
-        .returning(EmailToken)
-    )
-    if email_token is None:
-        raise InvalidLinkError
-    return email_token
+def _find_auth_session(
+    session: Session, user: User, auth_session_id: UUID | None
+) -> AuthSession | None:
+    auth_session = session.get(AuthSession, auth_session_id) if auth_session_id else None
+    return auth_session if auth_session and auth_session.user_id == user.id else None
 
 
 def _create_user(session: Session, email_token: EmailToken) -> User:

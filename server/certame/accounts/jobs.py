@@ -1,5 +1,9 @@
+from functools import partial
+
 from sqlalchemy import delete
 
+from certame.accounts.email_queue import send_due_emails
+from certame.accounts.email_tokens import ACCOUNT_EMAIL_HANDLER
 from certame.accounts.models import AuthSession, EmailToken
 from certame.core.clock import get_now
 from certame.core.jobs import Job
@@ -16,4 +20,7 @@ def delete_expired_tokens(services: Services) -> None:
 
 
 def create_jobs(services: Services) -> list[Job]:
-    return [Job("delete_expired_tokens", 3600, lambda: delete_expired_tokens(services))]
+    return [
+        Job("send_account_emails", 2, partial(send_due_emails, services, ACCOUNT_EMAIL_HANDLER)),
+        Job("delete_expired_tokens", 3600, partial(delete_expired_tokens, services)),
+    ]

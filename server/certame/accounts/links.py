@@ -4,24 +4,15 @@ Mail programs do not follow `certame://` links, so an e-mail links to a page of 
 """
 
 from dataclasses import dataclass
-from enum import StrEnum
 from urllib.parse import urlencode
 
-import structlog
 from jinja2 import Environment, PackageLoader
 
-from certame.accounts.models import Language
-from certame.core.ports.mail import Email, MailDeliveryError, Mailer
+from certame.accounts.models import Language, LinkKind
+from certame.core.ports.mail import Email
 from certame.core.settings import Settings
 
-logger = structlog.get_logger()
 templates = Environment(loader=PackageLoader("certame.accounts"), autoescape=True)
-
-
-class LinkKind(StrEnum):
-    MAGIC_LINK = "magic-link"
-    PASSWORD_RESET = "reset-password"
-    INVITATION = "invitation"
 
 
 @dataclass(frozen=True)
@@ -62,16 +53,6 @@ def build_link_email(
         text=f"{content.message}\n\n{content.action_label}: {url}\n\n{content.footnote}\n",
         html=_render_action(content, url),
     )
-
-
-def send_link_email(mailer: Mailer, email: Email) -> bool:
-    """Return whether the mail server accepted `email`."""
-    try:
-        mailer.send(email)
-    except MailDeliveryError as error:
-        logger.error("email_failed", error_type=type(error.__cause__).__name__)
-        return False
-    return True
 
 
 def render_link_page(kind: LinkKind, token: str, language: Language) -> str:

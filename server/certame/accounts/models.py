@@ -1,6 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.database import Base, CreatedAt, UserKey, UuidKey
@@ -14,6 +16,16 @@ class Language(StrEnum):
 class EmailTokenPurpose(StrEnum):
     MAGIC_LINK = "magic_link"
     PASSWORD_RESET = "password_reset"
+    EMAIL_VERIFICATION = "email_verification"
+
+
+class LinkKind(StrEnum):
+    """The path of an e-mailed link."""
+
+    MAGIC_LINK = "magic-link"
+    PASSWORD_RESET = "reset-password"
+    EMAIL_VERIFICATION = "verify-email"
+    INVITATION = "invitation"
 
 
 class User(Base):
@@ -56,3 +68,23 @@ class EmailToken(Base):
     language: Mapped[Language]
     purpose: Mapped[EmailTokenPurpose]
     expires_at: Mapped[datetime]
+
+
+class QueuedEmail(Base):
+    """An e-mail that the mail server has not accepted yet. Each attempt creates its own token."""
+
+    __tablename__ = "queued_emails"
+
+    id: Mapped[UuidKey]
+    kind: Mapped[LinkKind]
+    recipient: Mapped[str] = mapped_column(index=True)
+    language: Mapped[Language]
+    # Set for an invitation only.
+    member_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("members.id", ondelete="CASCADE"), index=True
+    )
+    inviter_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,16 +1,18 @@
-from functools import partial
-
 from fastapi import APIRouter, BackgroundTasks, Request
 from fastapi.responses import HTMLResponse
 
 from certame.accounts import auth_sessions, email_sign_in, service
 from certame.accounts.authentication import AuthSessionId, CurrentUser, OptionalAuthSessionId
 from certame.accounts.client_limit import CLIENT_LIMIT
-from certame.accounts.links import LinkKind, render_link_page, send_link_email
-from certame.accounts.models import Language
+from certame.accounts.email_queue import send_new_email
+from certame.accounts.email_tokens import ACCOUNT_EMAIL_HANDLER, request_link
+from certame.accounts.links import render_link_page
+from certame.accounts.models import Language, LinkKind
 from certame.accounts.schemas import (
     EmailLinkRequest,
     EmailTokenRequest,
+    LinkPreview,
+    MagicLinkRequest,
     PasswordChangeRequest,
     PasswordResetRequest,
     RefreshTokenRequest,
@@ -21,14 +23,22 @@ from certame.accounts.schemas import (
     UserResponse,
     UserUpdateRequest,
 )
-from certame.core.dependencies import AppServices, DatabaseSession, run_external_call
+from certame.core.dependencies import AppServices, DatabaseSession
 
 router = APIRouter(tags=["accounts"])
 
 
 @router.post("/auth/sign-up", status_code=201, dependencies=CLIENT_LIMIT)
-def sign_up(body: SignUpRequest, session: DatabaseSession, services: AppServices) -> TokenPair:
-    return service.sign_up(session, services.settings, body)
+def sign_up(
+    body: SignUpRequest,
+    request: Request,
+    session: DatabaseSession,
+    services: AppServices,
+    tasks: BackgroundTasks,
+) -> TokenPair:
+    tokens, email = service.sign_up(session, services.settings, body)
+    tasks.add_task(send_new_email, request, ACCOUNT_EMAIL_HANDLER, email.id)
+    return tokens
 
 
 @router.post("/auth/sign-in", dependencies=CLIENT_LIMIT)
@@ -50,37 +60,28 @@ def sign_out(body: RefreshTokenRequest, session: DatabaseSession) -> None:
 
 @router.post("/auth/magic-link", status_code=204, dependencies=CLIENT_LIMIT)
 def send_magic_link(
-    body: EmailLinkRequest,
-    request: Request,
-    session: DatabaseSession,
-    services: AppServices,
-    tasks: BackgroundTasks,
+    body: EmailLinkRequest, request: Request, session: DatabaseSession, tasks: BackgroundTasks
 ) -> None:
-    email = email_sign_in.create_magic_link_email(session, services.settings, body)
-    tasks.add_task(run_external_call, request, partial(send_link_email, services.mailer, email))
+    email = request_link(session, LinkKind.MAGIC_LINK, body.email, body.language)
+    tasks.add_task(send_new_email, request, ACCOUNT_EMAIL_HANDLER, email.id)
 
 
 @router.post("/auth/magic-link/consume")
 def consume_magic_link(
-    body: EmailTokenRequest,
+    body: MagicLinkRequest,
     auth_session_id: OptionalAuthSessionId,
     session: DatabaseSession,
     services: AppServices,
 ) -> TokenPair:
-    return email_sign_in.consume_magic_link(session, services.settings, body.token, auth_session_id)
+    return email_sign_in.consume_magic_link(session, services.settings, body, auth_session_id)
 
 
 @router.post("/auth/password-reset", status_code=204, dependencies=CLIENT_LIMIT)
 def send_password_reset_link(
-    body: EmailLinkRequest,
-    request: Request,
-    session: DatabaseSession,
-    services: AppServices,
-    tasks: BackgroundTasks,
+    body: EmailLinkRequest, request: Request, session: DatabaseSession, tasks: BackgroundTasks
 ) -> None:
-    if email := email_sign_in.create_password_reset_email(session, services.settings, body):
-        # Sent after the response, whose timing would otherwise reveal a registered address.
-        tasks.add_task(run_external_call, request, partial(send_link_email, services.mailer, email))
+    email = request_link(session, LinkKind.PASSWORD_RESET, body.email, body.language)
+    tasks.add_task(send_new_email, request, ACCOUNT_EMAIL_HANDLER, email.id)
 
 
 @router.post("/auth/password-reset/consume")
@@ -88,6 +89,13 @@ def reset_password(
     body: PasswordResetRequest, session: DatabaseSession, services: AppServices
 ) -> TokenPair:
     return email_sign_in.reset_password(session, services.settings, body)
+
+
+@router.post("/auth/link-preview")
+def preview_link(
+    body: EmailTokenRequest, auth_session_id: OptionalAuthSessionId, session: DatabaseSession
+) -> LinkPreview:
+    return email_sign_in.preview_link(session, body.token, auth_session_id)
 
 
 @router.get("/links/{kind}", response_class=HTMLResponse)
@@ -116,3 +124,19 @@ def change_password(
     session: DatabaseSession,
 ) -> None:
     service.change_password(session, user, auth_session_id, body)
+
+
+@router.post("/me/email-verification", status_code=204)
+def send_verification_link(
+    user: CurrentUser, request: Request, session: DatabaseSession, tasks: BackgroundTasks
+) -> None:
+    email = request_link(session, LinkKind.EMAIL_VERIFICATION, user.email, user.language)
+    tasks.add_task(send_new_email, request, ACCOUNT_EMAIL_HANDLER, email.id)
+
+
+@router.post("/me/email-verification/consume")
+def verify_email(
+    body: EmailTokenRequest, user: CurrentUser, session: DatabaseSession
+) -> UserResponse:
+    email_sign_in.verify_email(session, user, body.token)
+    return UserResponse.model_validate(user)

@@ -37,6 +37,12 @@ class EmailTokenRequest(RequestModel):
     token: Token
 
 
+class MagicLinkRequest(EmailTokenRequest):
+    password: Password | None = Field(
+        default=None, description="An unverified account keeps its password if it is given."
+    )
+
+
 class PasswordResetRequest(EmailTokenRequest):
     password: NewPassword
 
@@ -55,6 +61,13 @@ class UserUpdateRequest(RequestModel):
 class TokenPair(ResponseModel):
     access_token: str
     refresh_token: str
+
+
+class LinkPreview(ResponseModel):
+    email: str
+    removes_password: bool = Field(
+        description="True for the first magic link of an unverified account."
+    )
 
 
 class UserResponse(ResponseModel):

@@ -7,7 +7,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.accounts.auth_sessions import end_user_auth_sessions, start_auth_session
-from certame.accounts.models import User
+from certame.accounts.email_queue import queue_email
+from certame.accounts.email_tokens import revoke_links
+from certame.accounts.models import LinkKind, QueuedEmail, User
 from certame.accounts.passwords import hash_password, verify_password
 from certame.accounts.schemas import (
     PasswordChangeRequest,
@@ -18,7 +20,7 @@ from certame.accounts.schemas import (
     UserUpdateRequest,
 )
 from certame.core.errors import ConflictError, InvalidInputError, UnauthenticatedError
-from certame.core.rate_limits import RateLimit, count_attempt, refund_attempt
+from certame.core.rate_limits import RateLimit, clear_attempts, count_attempt, refund_attempt
 from certame.core.settings import Settings
 
 WRONG_PASSWORD_LIMIT = RateLimit("wrong_password", 10, timedelta(minutes=15))
@@ -28,7 +30,10 @@ def find_user(session: Session, email: str) -> User | None:
     return session.scalar(select(User).where(User.email == email))
 
 
-def sign_up(session: Session, settings: Settings, request: SignUpRequest) -> TokenPair:
+def sign_up(
+    session: Session, settings: Settings, request: SignUpRequest
+) -> tuple[TokenPair, QueuedEmail]:
+    """Return the new account's tokens, and the e-mail that verifies its address."""
     if find_user(session, request.email):
         raise ConflictError("email_taken", f"An account with email {request.email} exists.")
     user = User(
@@ -39,7 +44,10 @@ def sign_up(session: Session, settings: Settings, request: SignUpRequest) -> Tok
     )
     session.add(user)
     session.flush()
-    return start_auth_session(session, settings, user)
+    email = QueuedEmail(
+        kind=LinkKind.EMAIL_VERIFICATION, recipient=user.email, language=user.language
+    )
+    return start_auth_session(session, settings, user), queue_email(session, email)
 
 
 def sign_in(session: Session, settings: Settings, request: SignInRequest) -> TokenPair:
@@ -59,8 +67,15 @@ def change_password(
     session: Session, user: User, auth_session_id: UUID, request: PasswordChangeRequest
 ) -> None:
     confirm_password(session, user, request.current_password)
-    user.password_hash = hash_password(request.new_password)
+    set_password(session, user, request.new_password)
     end_user_auth_sessions(session, user, kept_id=auth_session_id)
+
+
+def set_password(session: Session, user: User, password: str) -> None:
+    """Store `password`, lift the lockout of the old one, and revoke the links that sign in."""
+    user.password_hash = hash_password(password)
+    clear_attempts(session, WRONG_PASSWORD_LIMIT, user.email)
+    revoke_links(session, user.email, [LinkKind.MAGIC_LINK, LinkKind.PASSWORD_RESET])
 
 
 def confirm_password(session: Session, user: User, password: str) -> None:

@@ -1,6 +1,7 @@
 """FastAPI dependencies for the services and for the request's database transaction."""
 
 from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import asynccontextmanager
 from typing import Annotated, TypeVar
 
 import anyio
@@ -42,10 +43,17 @@ def open_session(
 DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
 
 
-async def run_external_call(request: Request, operation: Callable[[], ResultT]) -> ResultT:
-    """Run the blocking `operation` outside the thread pool of the routes."""
-    limiter = request.app.state.external_call_limiter
-    return await anyio.to_thread.run_sync(operation, limiter=limiter)
+@asynccontextmanager
+async def release_connection(request: Request, session: Session) -> AsyncIterator[None]:
+    """Commit `session`, and let other requests have its connection until the block ends."""
+    semaphore = request.app.state.database_semaphore
+    await run_in_threadpool(session.commit)
+    semaphore.release()
+    try:
+        yield
+    finally:
+        with anyio.CancelScope(shield=True):
+            await semaphore.acquire()
 
 
 async def run_without_connection(
@@ -56,11 +64,6 @@ async def run_without_connection(
     An async route calls another server through this, so that a slow server takes neither the
     connections nor the threads of other requests. `operation` must not use `session`.
     """
-    state = request.app.state
-    await run_in_threadpool(session.commit)
-    state.database_semaphore.release()
-    try:
-        return await run_external_call(request, operation)
-    finally:
-        with anyio.CancelScope(shield=True):
-            await state.database_semaphore.acquire()
+    async with release_connection(request, session):
+        limiter = request.app.state.external_call_limiter
+        return await anyio.to_thread.run_sync(operation, limiter=limiter)

@@ -4,7 +4,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, update
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
@@ -67,6 +67,10 @@ def refund_attempt(session: Session, limit: RateLimit, subject: object) -> None:
         .where(RateLimitCounter.key == _build_key(limit, subject))
         .values(attempt_count=RateLimitCounter.attempt_count - 1)
     )
+
+
+def clear_attempts(session: Session, limit: RateLimit, subject: object) -> None:
+    session.execute(delete(RateLimitCounter).filter_by(key=_build_key(limit, subject)))
 
 
 def _build_key(limit: RateLimit, subject: object) -> str:

@@ -1,26 +1,19 @@
 """Invitations. Only the e-mailed token admits a user; an equal address does not."""
 
-from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
-from certame.accounts.links import LinkKind, build_link_email
-from certame.accounts.models import User
-from certame.accounts.tokens import generate_token, hash_token
+from certame.accounts.models import QueuedEmail, User
+from certame.accounts.tokens import hash_token
 from certame.core.clock import get_now
-from certame.core.errors import ConflictError, InvalidInputError
-from certame.core.ports.mail import Email
+from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
 from certame.core.rate_limits import RateLimit, count_attempt
-from certame.core.settings import Settings
 from certame.organizations import members
 from certame.organizations.access import Membership
-from certame.organizations.invitation_email import (
-    INVITATION_LIFETIME_DAYS,
-    build_invitation_content,
-)
+from certame.organizations.invitation_email import queue_invitation_email
 from certame.organizations.models import Member, MemberStatus, Organization
 from certame.organizations.schemas import (
     InvitationPreview,
@@ -39,18 +32,9 @@ SENDER_LIMIT = RateLimit("invitation_sender", 100, timedelta(days=1))
 RECIPIENT_LIMIT = RateLimit("invitation_recipient", 25, timedelta(hours=1))
 
 
-@dataclass(frozen=True)
-class PendingInvitation:
-    """A stored invitation whose e-mail is still to be sent."""
-
-    org_id: UUID
-    member_id: UUID
-    email: Email
-
-
 def create_invitation(
-    session: Session, settings: Settings, inviter: Membership, request: InvitationRequest
-) -> PendingInvitation:
+    session: Session, inviter: Membership, request: InvitationRequest
+) -> QueuedEmail:
     _count_invitation_email(session, inviter, request.email)
     lock_organization(session, inviter.org_id)
     current_members = members.list_members(session, inviter.org_id, list(MemberStatus)).items
@@ -69,24 +53,24 @@ def create_invitation(
     )
     session.add(member)
     session.flush()
-    return _issue_invitation(session, settings, inviter, member, request.email)
+    return queue_invitation_email(session, session.get_one(User, inviter.user_id), member)
 
 
-def renew_invitation(
-    session: Session, settings: Settings, inviter: Membership, member_id: UUID
-) -> PendingInvitation:
+def renew_invitation(session: Session, inviter: Membership, member_id: UUID) -> QueuedEmail:
     member = members.get_member(session, inviter.org_id, member_id)
     if member.invited_email is None:
         raise ConflictError("already_member", f"Member {member_id} has accepted the invitation.")
     _count_invitation_email(session, inviter, member.invited_email)
-    return _issue_invitation(session, settings, inviter, member, member.invited_email)
+    return queue_invitation_email(session, session.get_one(User, inviter.user_id), member)
 
 
-def record_delivery(
-    session: Session, invitation: PendingInvitation, is_sent: bool
-) -> MemberResponse:
-    member = members.get_member(session, invitation.org_id, invitation.member_id)
-    member.invitation_sent_at = get_now() if is_sent else None
+def get_invitation(session: Session, email: QueuedEmail) -> MemberResponse:
+    """Return the invitation of `email` as its delivery, in other transactions, has left it."""
+    member = session.get(
+        Member, email.member_id, options=[joinedload(Member.user)], populate_existing=True
+    )
+    if member is None:
+        raise NotFoundError("member", email.member_id)
     return members.build_member_response(member)
 
 
@@ -116,21 +100,6 @@ def accept_invitation(session: Session, user: User, token: str) -> OrganizationR
 def _count_invitation_email(session: Session, inviter: Membership, recipient: str) -> None:
     count_attempt(session, SENDER_LIMIT, inviter.user_id)
     count_attempt(session, RECIPIENT_LIMIT, recipient)
-
-
-def _issue_invitation(
-    session: Session, settings: Settings, inviter: Membership, member: Member, recipient: str
-) -> PendingInvitation:
-    token = generate_token()
-    member.invitation_token_hash = hash_token(token)
-    member.invitation_expires_at = get_now() + timedelta(days=INVITATION_LIFETIME_DAYS)
-    member.invitation_sent_at = None
-    content = build_invitation_content(
-        session.get_one(User, inviter.user_id),
-        session.get_one(Organization, member.org_id).legal_name,
-    )
-    email = build_link_email(settings, recipient, LinkKind.INVITATION, token, content)
-    return PendingInvitation(member.org_id, member.id, email)
 
 
 def _get_invited_member(session: Session, token: str) -> Member:

@@ -5,13 +5,14 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 
 from certame.accounts.authentication import CurrentUser
-from certame.accounts.links import send_link_email
+from certame.accounts.email_queue import send_new_email
+from certame.accounts.models import QueuedEmail
 from certame.accounts.schemas import EmailTokenRequest
-from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
+from certame.core.dependencies import DatabaseSession, release_connection
 from certame.core.pagination import Page
-from certame.core.ports.mail import Mailer
 from certame.organizations import invitations, members, service
 from certame.organizations.access import Owner, Reader
+from certame.organizations.invitation_email import INVITATION_EMAIL_HANDLER
 from certame.organizations.models import MemberStatus
 from certame.organizations.schemas import (
     InvitationPreview,
@@ -73,30 +74,18 @@ def remove_member(member_id: UUID, member: Owner, session: DatabaseSession) -> N
 
 @router.post("/members", status_code=201)
 async def invite_member(
-    body: InvitationRequest,
-    member: Owner,
-    request: Request,
-    session: DatabaseSession,
-    services: AppServices,
+    body: InvitationRequest, member: Owner, request: Request, session: DatabaseSession
 ) -> MemberResponse:
-    invitation = await run_in_threadpool(
-        invitations.create_invitation, session, services.settings, member, body
-    )
-    return await _deliver_invitation(request, session, services.mailer, invitation)
+    email = await run_in_threadpool(invitations.create_invitation, session, member, body)
+    return await _deliver_invitation(request, session, email)
 
 
 @router.post("/members/{member_id}/invitation")
 async def resend_invitation(
-    member_id: UUID,
-    member: Owner,
-    request: Request,
-    session: DatabaseSession,
-    services: AppServices,
+    member_id: UUID, member: Owner, request: Request, session: DatabaseSession
 ) -> MemberResponse:
-    invitation = await run_in_threadpool(
-        invitations.renew_invitation, session, services.settings, member, member_id
-    )
-    return await _deliver_invitation(request, session, services.mailer, invitation)
+    email = await run_in_threadpool(invitations.renew_invitation, session, member, member_id)
+    return await _deliver_invitation(request, session, email)
 
 
 @router.post("/invitations/preview")
@@ -112,9 +101,9 @@ def accept_invitation(
 
 
 async def _deliver_invitation(
-    request: Request, session: Session, mailer: Mailer, invitation: invitations.PendingInvitation
+    request: Request, session: Session, email: QueuedEmail
 ) -> MemberResponse:
-    is_sent = await run_without_connection(
-        request, session, lambda: send_link_email(mailer, invitation.email)
-    )
-    return await run_in_threadpool(invitations.record_delivery, session, invitation, is_sent)
+    """Await the first attempt, so that the response tells the Owner whether the e-mail was sent."""
+    async with release_connection(request, session):
+        await send_new_email(request, INVITATION_EMAIL_HANDLER, email.id)
+    return await run_in_threadpool(invitations.get_invitation, session, email)

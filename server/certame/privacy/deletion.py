@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.accounts.models import EmailToken, User
+from certame.accounts.email_tokens import PURPOSES_BY_KIND, revoke_links
+from certame.accounts.models import User
 from certame.accounts.service import confirm_password
 from certame.core.errors import InvalidInputError
 from certame.core.settings import Settings
@@ -50,6 +51,6 @@ def delete_account(session: Session, settings: Settings, user: User, password: s
             deleted_org_ids.append(org_id)
         else:
             leave_organization(session, org_id, user.id)
-    session.execute(delete(EmailToken).where(EmailToken.email == user.email))
+    revoke_links(session, user.email, PURPOSES_BY_KIND.keys())
     session.delete(user)
     commit_and_remove_organization_files(session, settings, deleted_org_ids)

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.accounts.requests import EMAIL, build_headers, get_account, sign_in, sign_up
+from tests.factories import PASSWORD
 from tests.mail_links import get_last_link, get_last_token
 
 
@@ -15,8 +16,12 @@ def request_token(client, services):
     return request_token
 
 
-def consume_magic_link(client, token, headers=None):
-    return client.post("/auth/magic-link/consume", json={"token": token}, headers=headers)
+def consume_magic_link(client, token, headers=None, **values):
+    return client.post("/auth/magic-link/consume", json={"token": token, **values}, headers=headers)
+
+
+def preview_link(client, token, headers=None):
+    return client.post("/auth/link-preview", json={"token": token}, headers=headers)
 
 
 def reset_password(client, token):
@@ -96,6 +101,75 @@ def test_magic_link_keeps_other_sign_ins_of_a_verified_account(client, owner, re
     consume_magic_link(client, request_token("magic-link", owner.email))
 
     assert client.get("/me", headers=owner.headers).status_code == 200
+
+
+def test_preview_warns_that_a_first_magic_link_removes_the_password(client, request_token):
+    sign_up(client)
+
+    preview = preview_link(client, request_token("magic-link")).json()
+
+    assert preview == {"email": "ana@example.com", "removes_password": True}
+    assert sign_in(client).status_code == 200
+
+
+def test_preview_does_not_warn_a_user_who_is_signed_in_to_the_account(client, request_token):
+    headers = build_headers(sign_up(client).json())
+
+    preview = preview_link(client, request_token("magic-link"), headers).json()
+
+    assert preview["removes_password"] is False
+
+
+def test_first_magic_link_with_the_password_keeps_it_and_the_other_sign_ins(client, request_token):
+    earlier_tokens = sign_up(client).json()
+
+    consume_magic_link(client, request_token("magic-link"), password=PASSWORD)
+
+    assert get_account(client, earlier_tokens).json()["is_email_verified"] is True
+    assert sign_in(client).status_code == 200
+
+
+def test_wrong_password_does_not_use_up_the_magic_link(client, request_token):
+    sign_up(client)
+    token = request_token("magic-link")
+
+    response = consume_magic_link(client, token, password="wrong")
+
+    assert response.json()["code"] == "wrong_password"
+    assert consume_magic_link(client, token).status_code == 200
+
+
+def test_preview_names_the_account_of_a_reset_link_without_using_it(client, owner, request_token):
+    token = request_token("password-reset", owner.email)
+
+    assert preview_link(client, token).json()["email"] == owner.email
+    assert reset_password(client, token).status_code == 200
+
+
+def test_preview_refuses_a_used_reset_link(client, owner, request_token):
+    token = request_token("password-reset", owner.email)
+    reset_password(client, token)
+
+    assert preview_link(client, token).json()["code"] == "invalid_link"
+
+
+def test_password_reset_lifts_the_lockout(client, request_token):
+    sign_up(client)
+    assert [sign_in(client, password="wrong").status_code for _ in range(11)][-1] == 429
+
+    reset_password(client, request_token("password-reset"))
+
+    assert sign_in(client, password="another-password").status_code == 200
+
+
+@pytest.mark.parametrize("kind", ["password-reset", "magic-link"])
+def test_password_change_revokes_earlier_links(client, owner, request_token, kind):
+    token = request_token(kind, owner.email)
+    body = {"current_password": PASSWORD, "new_password": "another-password"}
+
+    client.put("/me/password", json=body, headers=owner.headers)
+
+    assert preview_link(client, token).json()["code"] == "invalid_link"
 
 
 def test_password_reset_sets_the_new_password(client, request_token):
