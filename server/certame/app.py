@@ -20,6 +20,7 @@ from certame.core.schemas import ErrorResponse
 from certame.core.services import Services
 from certame.dashboard.router import router as dashboard_router
 from certame.health.router import router as health_router
+from certame.idempotency.routing import add_idempotency_keys
 from certame.ingestion.router import router as ingestion_router
 from certame.matching.router import router as matching_router
 from certame.organizations.router import router as organizations_router
@@ -71,7 +72,7 @@ def create_api() -> FastAPI:
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router)
+        app.include_router(add_idempotency_keys(router))
     return app
 
 

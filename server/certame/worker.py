@@ -15,6 +15,7 @@ from certame.classification import jobs as classification_jobs
 from certame.core.clock import get_now
 from certame.core.jobs import Job
 from certame.core.services import Services
+from certame.idempotency import jobs as idempotency_jobs
 from certame.ingestion import jobs as ingestion_jobs
 from certame.matching import jobs as matching_jobs
 from certame.organizations import jobs as organizations_jobs
@@ -34,6 +35,7 @@ JOB_FACTORIES = (
     vault_jobs.create_jobs,
     accounts_jobs.create_jobs,
     organizations_jobs.create_jobs,
+    idempotency_jobs.create_jobs,
 )
 
 logger = structlog.get_logger()

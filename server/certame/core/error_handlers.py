@@ -4,9 +4,11 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import to_jsonable_python
 from sqlalchemy.exc import DataError, IntegrityError, OperationalError
 from starlette.exceptions import HTTPException
 
+from certame.core.constraints import convert_violation
 from certame.core.errors import DomainError
 
 HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
@@ -15,14 +17,19 @@ MAX_REPORTED_ERROR_COUNT = 10
 logger = structlog.get_logger()
 
 
-def create_error_response(status_code: int, code: str, detail: str) -> JSONResponse:
-    return JSONResponse({"code": code, "detail": detail}, status_code)
+def create_error_response(
+    status_code: int, code: str, detail: str, **extra_fields: object
+) -> JSONResponse:
+    content = {"code": code, "detail": detail, **to_jsonable_python(extra_fields)}
+    return JSONResponse(content, status_code)
 
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(DomainError)
     async def handle_domain_error(request: Request, error: DomainError) -> JSONResponse:
-        return create_error_response(error.status_code, error.code, error.detail)
+        return create_error_response(
+            error.status_code, error.code, error.detail, **error.extra_fields
+        )
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
@@ -51,8 +58,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(IntegrityError)
     async def handle_integrity_error(request: Request, error: IntegrityError) -> JSONResponse:
-        logger.warning("constraint_violated", statement=error.statement)
-        return create_error_response(409, "conflict", "A concurrent request changed the same row.")
+        domain_error = convert_violation(error)
+        if domain_error is None:
+            raise error
+        return await handle_domain_error(request, domain_error)
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(request: Request, error: OperationalError) -> JSONResponse:

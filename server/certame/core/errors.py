@@ -4,10 +4,11 @@
 class DomainError(Exception):
     status_code = 400
 
-    def __init__(self, code: str, detail: str) -> None:
+    def __init__(self, code: str, detail: str, **extra_fields: object) -> None:
         super().__init__(detail)
         self.code = code
         self.detail = detail
+        self.extra_fields = extra_fields
 
 
 class UnauthenticatedError(DomainError):

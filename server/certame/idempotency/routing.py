@@ -1,0 +1,106 @@
+"""Gives POST routes the optional Idempotency-Key header."""
+
+import inspect
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Depends, Header, Request, Response
+from fastapi.concurrency import run_in_threadpool
+from fastapi.routing import APIRoute
+from fastapi.security.utils import get_authorization_scheme_param
+from sqlalchemy.exc import IntegrityError
+
+from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.errors import DomainError
+from certame.idempotency import service
+from certame.idempotency.fingerprints import read_fingerprint
+
+# A record belongs to a user. These routes have none, or delete it.
+EXCLUDED_PATH_PREFIXES = (
+    "/auth/",
+    "/billing/notifications/",
+    "/invitations/preview",
+    "/me/deletion",
+)
+# These work only once, and return the tokens that identify the user.
+SIGN_IN_PATHS = {"/auth/sign-up", "/auth/magic-link/consume", "/auth/password-reset/consume"}
+
+IdempotencyKey = Annotated[
+    str | None,
+    Header(
+        alias="Idempotency-Key",
+        min_length=1,
+        max_length=255,
+        description="A random value. For 14 days after a success, the same request returns the "
+        "same response and changes nothing. Another body gives 422 `idempotency_key_reused`, with "
+        "the first response in `original_response`.",
+    ),
+]
+
+
+class RepeatedRequestError(Exception):
+    """Skips the route of a request that already has a response."""
+
+    def __init__(self, response: Response) -> None:
+        self.response = response
+
+
+async def check_idempotency_key(
+    request: Request, session: DatabaseSession, services: AppServices, key: IdempotencyKey = None
+) -> None:
+    if key is None:
+        return
+    _, access_token = get_authorization_scheme_param(request.headers.get("Authorization"))
+    fingerprint = await read_fingerprint(request)
+    attempt = await run_in_threadpool(
+        service.start_attempt, session, services.settings, access_token, key, fingerprint
+    )
+    if replay := await run_in_threadpool(service.find_replay, attempt):
+        raise RepeatedRequestError(replay)
+    request.state.attempt = attempt
+
+
+class IdempotentRoute(APIRoute):
+    """Sees the response while the request's transaction is still open."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_once(request: Request) -> Response:
+            request.state.attempt = None
+            try:
+                response = await handle_request(request)
+                if attempt := request.state.attempt:
+                    return await run_in_threadpool(service.finish_attempt, attempt, response)
+                return response
+            except RepeatedRequestError as error:
+                return error.response
+            except (DomainError, IntegrityError):
+                # The write of a simultaneous repeat can be the cause, as in a reached limit.
+                attempt = request.state.attempt
+                if attempt and (replay := await run_in_threadpool(service.abort_attempt, attempt)):
+                    return replay
+                raise
+
+        return handle_once
+
+
+def add_idempotency_keys(router: APIRouter) -> APIRouter:
+    """Return a copy of `router` whose POST routes honor the header."""
+    copy = APIRouter()
+    copy.routes.extend(
+        _convert_route(route) if isinstance(route, APIRoute) and _takes_key(route) else route
+        for route in router.routes
+    )
+    return copy
+
+
+def _takes_key(route: APIRoute) -> bool:
+    is_excluded = route.path.startswith(EXCLUDED_PATH_PREFIXES) and route.path not in SIGN_IN_PATHS
+    return route.methods == {"POST"} and not is_excluded
+
+
+def _convert_route(route: APIRoute) -> IdempotentRoute:
+    options = {name: getattr(route, name) for name in inspect.signature(APIRoute).parameters}
+    options["dependencies"] = [*route.dependencies, Depends(check_idempotency_key)]
+    return IdempotentRoute(**options)
