@@ -17,3 +17,13 @@ export function getRequestBodies(method, path) {
     .filter(({url}) => url === path)
     .map(({data}) => JSON.parse(data ?? 'null'));
 }
+
+/** Stubs a GET that is answered only when the returned function is called. */
+export function deferResponse(path) {
+  let sendResponse;
+  const response = new Promise(resolve => {
+    sendResponse = body => resolve([200, body]);
+  });
+  apiMock.onGet(path).reply(() => response);
+  return sendResponse;
+}

@@ -16,6 +16,7 @@ export {default as FloatingButton} from './FloatingButton';
 export {default as GroupedRow, groupRows} from './GroupedRow';
 export {default as Header} from './Header';
 export {default as HeaderBackground} from './HeaderBackground';
+export {default as HeaderChoices} from './HeaderChoices';
 export {default as HeaderDeleteButton} from './HeaderDeleteButton';
 export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';

@@ -1,12 +1,11 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Chip,
-  ChipRow,
   EmptyState,
   GroupedRow,
   groupRows,
   Header,
+  HeaderChoices,
   IconButton,
   ListSkeleton,
   OfflineBanner,
@@ -80,17 +79,12 @@ export default function AlertsScreen({navigation}) {
   return (
     <Screen>
       <Header title={t('title')} hasBack actions={<MarkAllReadButton />}>
-        <ChipRow>
-          {['all', 'unread'].map(name => (
-            <Chip
-              key={name}
-              isOnHeader
-              label={t(`filters.${name}`)}
-              isSelected={filter === name}
-              onPress={() => setFilter(name)}
-            />
-          ))}
-        </ChipRow>
+        <HeaderChoices
+          values={['all', 'unread']}
+          value={filter}
+          getLabel={name => t(`filters.${name}`)}
+          onChange={setFilter}
+        />
       </Header>
       <OfflineBanner query={query} />
       <PagedList

@@ -58,7 +58,7 @@ export default function BoardScreen({navigation, route: {params}}) {
   const [assignee, setAssignee] = useState(null);
   const [visibleStage, setVisibleStage] = useState(STAGES[0]);
   const totals = useBoardTotals(assignee);
-  const assigneeOptions = useAssigneeOptions();
+  const assignees = useAssigneeOptions();
   const filterSheet = useDisclosure();
   const openCard = useOpenCard();
   const move = useCardMove();
@@ -68,7 +68,7 @@ export default function BoardScreen({navigation, route: {params}}) {
   const openValueText =
     openValue > 0 && t('inProgress', {value: formatCompactMoney(openValue)});
   const isEmpty = !assignee && totals.columns?.every(({count}) => count === 0);
-  const assigneeName = assigneeOptions.find(
+  const assigneeName = assignees.options.find(
     ({value}) => value === assignee,
   )?.label;
 
@@ -150,7 +150,8 @@ export default function BoardScreen({navigation, route: {params}}) {
       <OptionSheet
         isOpen={filterSheet.isOpen}
         title={t('filter.title')}
-        options={[{value: null, label: t('filter.all')}, ...assigneeOptions]}
+        options={[{value: null, label: t('filter.all')}, ...assignees.options]}
+        query={assignees.query}
         value={assignee}
         onSelect={setAssignee}
         onClose={filterSheet.close}

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Chip,
-  ChipRow,
   EmptyState,
   Header,
+  HeaderChoices,
   IconButton,
   OfflineBanner,
   QueryView,
@@ -58,18 +57,14 @@ export default function DashboardScreen({navigation}) {
             onPress={exportSpreadsheet}
           />
         }>
-        <ChipRow role="tablist">
-          {PERIODS.map(value => (
-            <Chip
-              key={value}
-              isOnHeader
-              role="tab"
-              label={t(`periods.${value}`)}
-              isSelected={value === period}
-              onPress={() => setPeriod(value)}
-            />
-          ))}
-        </ChipRow>
+        <HeaderChoices
+          role="tablist"
+          chipRole="tab"
+          values={PERIODS}
+          value={period}
+          getLabel={value => t(`periods.${value}`)}
+          onChange={setPeriod}
+        />
       </Header>
       <OfflineBanner query={query} />
       <ScreenScroll onRefresh={query.refetch}>

@@ -1,9 +1,8 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Chip,
-  ChipRow,
   Header,
+  HeaderChoices,
   OfflineBanner,
   OrganizationSwitcher,
   PagedList,
@@ -60,17 +59,12 @@ export default function FeedScreen() {
         title={title}
         eyebrow={<OrganizationSwitcher />}
         actions={<AlertBell />}>
-        <ChipRow>
-          {FILTERS.map(name => (
-            <Chip
-              key={name}
-              isOnHeader
-              label={t(`filters.${name}`)}
-              isSelected={name === filter}
-              onPress={() => setFilter(name)}
-            />
-          ))}
-        </ChipRow>
+        <HeaderChoices
+          values={FILTERS}
+          value={filter}
+          getLabel={name => t(`filters.${name}`)}
+          onChange={setFilter}
+        />
       </Header>
       <OfflineBanner query={query} />
       <PagedList

@@ -19,7 +19,8 @@ function normalizeName(name) {
 export default function DeleteOrganizationSheet({onClose}) {
   const {t} = useTranslation('organization');
   const name = useOrganization().legal_name;
-  const {isPremium} = useEntitlement();
+  const {entitlement, isPremium, isLoading} = useEntitlement();
+  const mayBeSubscribed = isPremium || (!entitlement && !isLoading);
   const {control} = useForm({defaultValues: {typedName: ''}});
   const typedName = useWatch({control, name: 'typedName'});
   const deletion = useDeleteOrganization({
@@ -32,11 +33,11 @@ export default function DeleteOrganizationSheet({onClose}) {
       title={t('delete.action')}
       submitLabel={t('delete.confirm')}
       mutation={deletion}
-      canSubmit={normalizeName(typedName) === normalizeName(name)}
+      canSubmit={!isLoading && normalizeName(typedName) === normalizeName(name)}
       onSubmit={() => deletion.mutate(typedName)}
       onClose={onClose}>
       <Text>{t('delete.warning')}</Text>
-      {isPremium && (
+      {mayBeSubscribed && (
         <Banner tone="warning" message={t('delete.billingWarning')} />
       )}
       <TextField

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
   Header,
+  ListSkeleton,
   PremiumGate,
   QueryView,
   Screen,
@@ -26,7 +27,7 @@ function LoadedScreen({
   params: {ruleId, initialValues, isFirstRun} = {},
 }) {
   const {t} = useTranslation('rules');
-  const {entitlement, isPremium} = useEntitlement();
+  const {entitlement, isPremium, isLoading} = useEntitlement();
   // Saving or deleting changes the list while the form is still closing.
   const [initialRules] = useState(rules);
   const rule = initialRules.find(({id}) => id === ruleId);
@@ -38,7 +39,16 @@ function LoadedScreen({
       </BlockedScreen>
     );
   }
-  if (!rule && initialRules.length > 0 && entitlement && !isPremium) {
+  const needsPremium = !rule && initialRules.length > 0;
+  // The gate must not replace a form in which the user has started to type.
+  if (needsPremium && isLoading) {
+    return (
+      <BlockedScreen>
+        <ListSkeleton />
+      </BlockedScreen>
+    );
+  }
+  if (needsPremium && entitlement && !isPremium) {
     return (
       <BlockedScreen>
         <PremiumGate feature="rules" />

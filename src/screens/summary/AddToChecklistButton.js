@@ -12,7 +12,7 @@ import {showErrorToast, showToast} from '../../stores/toastStore';
 export default function AddToChecklistButton({noticeId, requirements}) {
   const {t} = useTranslation('summary');
   const {canEdit} = useRole();
-  const opportunity = useNoticeOpportunity(noticeId).data;
+  const {data: opportunity, isLoading} = useNoticeOpportunity(noticeId);
   const createOpportunity = useCreateOpportunity();
   const addRequirements = useAddRequirements();
 
@@ -44,6 +44,7 @@ export default function AddToChecklistButton({noticeId, requirements}) {
       variant="secondary"
       icon="checkbox-outline"
       label={t('addToChecklist')}
+      disabled={isLoading}
       isBusy={createOpportunity.isPending || addRequirements.isPending}
       onPress={addToChecklist}
     />

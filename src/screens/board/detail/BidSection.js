@@ -56,7 +56,7 @@ export default function BidSection({card}) {
   const {t} = useTranslation('board');
   const {canEdit} = useRole();
   const update = useUpdateOpportunity(card.id);
-  const assigneeOptions = useAssigneeOptions();
+  const assignees = useAssigneeOptions();
   const assigneeSheet = useDisclosure();
   const [editedField, setEditedField] = useState(null);
 
@@ -95,7 +95,8 @@ export default function BidSection({card}) {
       <OptionSheet
         isOpen={assigneeSheet.isOpen}
         title={t('assignee.label')}
-        options={assigneeOptions}
+        options={assignees.options}
+        query={assignees.query}
         value={card.assignee_id ?? NO_ASSIGNEE}
         onSelect={assignCard}
         onClose={assigneeSheet.close}
