@@ -55,8 +55,10 @@ def find_exchange(session: Session, key: RecordKey) -> Exchange | None:
     return Exchange.model_validate_json(key.cipher.decrypt(ciphertext)) if ciphertext else None
 
 
-def store_exchange(session: Session, key: RecordKey, user_id: UUID, exchange: Exchange) -> bool:
-    """Return False if `key` has an exchange. Waits for a transaction that is storing one."""
+def store_exchange(
+    session: Session, key: RecordKey, user_id: UUID, exchange: Exchange, *, replaces: bool
+) -> bool:
+    """Return False if `key` has an exchange to keep. Waits for a transaction that stores one."""
     now = get_now()
     values = {
         "user_id": user_id,
@@ -69,7 +71,7 @@ def store_exchange(session: Session, key: RecordKey, user_id: UUID, exchange: Ex
         .on_conflict_do_update(
             index_elements=[IdempotencyRecord.key_hash],
             set_=values,
-            where=IdempotencyRecord.expires_at <= now,
+            where=None if replaces else IdempotencyRecord.expires_at <= now,
         )
         .returning(IdempotencyRecord.key_hash)
     )

@@ -8,6 +8,7 @@ from fastapi import APIRouter, Depends, Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 from fastapi.security.utils import get_authorization_scheme_param
+from pydantic import BaseModel
 from sqlalchemy.exc import IntegrityError
 
 from certame.core.dependencies import AppServices, DatabaseSession
@@ -58,6 +59,15 @@ async def check_idempotency_key(
     if replay := await run_in_threadpool(service.find_replay, attempt):
         raise RepeatedRequestError(replay)
     request.state.attempt = attempt
+
+
+def store_early_response(request: Request, status_code: int, content: BaseModel) -> None:
+    """Call this before committing a write early. Repeats get `content` until the route returns."""
+    if attempt := request.state.attempt:
+        response = Response(content.model_dump_json(), status_code)
+        stored_response = service.finish_attempt(attempt, response)
+        if stored_response is not response:
+            raise RepeatedRequestError(stored_response)
 
 
 class IdempotentRoute(APIRoute):

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import select
+from sqlalchemy import column, select, table
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import AuthSession
@@ -25,10 +25,12 @@ from certame.idempotency.records import (
     find_exchange,
     store_exchange,
 )
-from certame.organizations.members import find_member
+
+# Not the model, because the organizations feature imports this one.
+MEMBERS = table("members", column("org_id"), column("user_id"))
 
 
-@dataclass(frozen=True)
+@dataclass
 class Attempt:
     session: Session
     settings: Settings
@@ -36,6 +38,7 @@ class Attempt:
     fingerprint: Fingerprint
     # None for an anonymous request.
     user_id: UUID | None
+    is_stored: bool = False
 
 
 def start_attempt(
@@ -87,7 +90,8 @@ def finish_attempt(attempt: Attempt, response: Response) -> Response:
     exchange = Exchange(
         fingerprint=attempt.fingerprint, status_code=response.status_code, body=body
     )
-    if store_exchange(attempt.session, attempt.key, user_id, exchange):
+    if store_exchange(attempt.session, attempt.key, user_id, exchange, replaces=attempt.is_stored):
+        attempt.is_stored = True
         return response
     replay = abort_attempt(attempt)
     assert replay is not None
@@ -108,5 +112,6 @@ def _find_user_id(session: Session, settings: Settings, access_token: str) -> UU
 def _check_membership(attempt: Attempt) -> None:
     """A stored response holds the organization's data, which a former member must not read."""
     user_id, org_id = attempt.user_id, attempt.fingerprint.org_id
-    if user_id and org_id and not find_member(attempt.session, org_id, user_id):
+    statement = select(MEMBERS).filter_by(org_id=org_id, user_id=user_id)
+    if user_id and org_id and not attempt.session.scalar(statement):
         raise NotFoundError("organization", org_id)

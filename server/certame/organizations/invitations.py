@@ -83,7 +83,14 @@ def preview_invitation(session: Session, token: str) -> InvitationPreview:
 
 
 def accept_invitation(session: Session, user: User, token: str) -> OrganizationResponse:
-    member = _get_invited_member(session, token)
+    """Admit `user`. A repeat by the same user succeeds, since its response can be lost."""
+    member = _get_invited_member(session, token, accepted_by=user.id)
+    if member.user_id is None:
+        _admit_user(session, user, member)
+    return build_organization_response(session.get_one(Organization, member.org_id), member.role)
+
+
+def _admit_user(session: Session, user: User, member: Member) -> None:
     if members.find_member(session, member.org_id, user.id):
         raise ConflictError("already_member", f"User {user.id} is a member of {member.org_id}.")
     check_organization_limit(session, user.id)
@@ -92,9 +99,7 @@ def accept_invitation(session: Session, user: User, token: str) -> OrganizationR
     member.user_id = user.id
     member.status = MemberStatus.ACTIVE
     member.invited_email = None
-    member.invitation_token_hash = None
     member.invitation_expires_at = None
-    return build_organization_response(session.get_one(Organization, member.org_id), member.role)
 
 
 def _count_invitation_email(session: Session, inviter: Membership, recipient: str) -> None:
@@ -102,13 +107,15 @@ def _count_invitation_email(session: Session, inviter: Membership, recipient: st
     count_attempt(session, RECIPIENT_LIMIT, recipient)
 
 
-def _get_invited_member(session: Session, token: str) -> Member:
+def _get_invited_member(session: Session, token: str, accepted_by: UUID | None = None) -> Member:
+    is_pending = (Member.status == MemberStatus.INVITED) & (
+        Member.invitation_expires_at > get_now()
+    )
     member = session.scalar(
         select(Member)
         .where(
             Member.invitation_token_hash == hash_token(token),
-            Member.status == MemberStatus.INVITED,
-            Member.invitation_expires_at > get_now(),
+            is_pending | (Member.user_id == accepted_by) if accepted_by else is_pending,
         )
         .with_for_update()
     )

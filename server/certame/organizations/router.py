@@ -10,6 +10,7 @@ from certame.accounts.models import QueuedEmail
 from certame.accounts.schemas import EmailTokenRequest
 from certame.core.dependencies import DatabaseSession, release_connection
 from certame.core.pagination import Page
+from certame.idempotency.routing import store_early_response
 from certame.organizations import invitations, members, service
 from certame.organizations.access import Owner, Reader
 from certame.organizations.invitation_email import INVITATION_EMAIL_HANDLER
@@ -77,7 +78,7 @@ async def invite_member(
     body: InvitationRequest, member: Owner, request: Request, session: DatabaseSession
 ) -> MemberResponse:
     email = await run_in_threadpool(invitations.create_invitation, session, member, body)
-    return await _deliver_invitation(request, session, email)
+    return await _deliver_invitation(request, session, email, 201)
 
 
 @router.post("/members/{member_id}/invitation")
@@ -85,7 +86,7 @@ async def resend_invitation(
     member_id: UUID, member: Owner, request: Request, session: DatabaseSession
 ) -> MemberResponse:
     email = await run_in_threadpool(invitations.renew_invitation, session, member, member_id)
-    return await _deliver_invitation(request, session, email)
+    return await _deliver_invitation(request, session, email, 200)
 
 
 @router.post("/invitations/preview")
@@ -101,9 +102,11 @@ def accept_invitation(
 
 
 async def _deliver_invitation(
-    request: Request, session: Session, email: QueuedEmail
+    request: Request, session: Session, email: QueuedEmail, status_code: int
 ) -> MemberResponse:
     """Await the first attempt, so that the response tells the Owner whether the e-mail was sent."""
+    unsent_invitation = await run_in_threadpool(invitations.get_invitation, session, email)
+    await run_in_threadpool(store_early_response, request, status_code, unsent_invitation)
     async with release_connection(request, session):
         await send_new_email(request, INVITATION_EMAIL_HANDLER, email.id)
     return await run_in_threadpool(invitations.get_invitation, session, email)

@@ -84,7 +84,7 @@ def test_key_of_a_refused_request_can_be_used_again(client, owner):
 
 
 def test_write_is_undone_when_its_record_is_not_stored(client, session, owner, monkeypatch):
-    def fail_to_store(*_arguments):
+    def fail_to_store(*_arguments, **_options):
         raise ConnectionError
 
     monkeypatch.setattr(service, "store_exchange", fail_to_store)
@@ -104,6 +104,16 @@ def test_upload_repeated_while_the_first_is_running_is_stored_once(
 
     assert [upload.result().status_code for upload in uploads] == [201, 201]
     assert count_rows(session, Document) == 1
+
+
+def test_repeated_invitation_sends_one_email_and_reports_its_delivery(client, services, owner):
+    body = {"email": "bia@example.com", "role": "viewer"}
+    client.post("/members", json=body, headers=owner.headers | KEY_HEADER)
+
+    response = client.post("/members", json=body, headers=owner.headers | KEY_HEADER)
+
+    assert response.json()["invitation_sent_at"] is not None
+    assert len(services.mailer.sent_emails) == 1
 
 
 def test_removed_member_gets_no_stored_response(client, owner, analyst):

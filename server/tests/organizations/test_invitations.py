@@ -56,6 +56,16 @@ def test_token_works_once(client, session, services, owner, other_owner):
     assert response.json()["code"] == "invalid_invitation"
 
 
+def test_repeated_acceptance_returns_the_organization_again(client, services, owner, other_owner):
+    invite_member(client, owner)
+    token = get_last_token(services)
+    accept_invitation(client, other_owner, token)
+
+    response = accept_invitation(client, other_owner, token)
+
+    assert (response.status_code, response.json()["id"]) == (200, str(owner.org_id))
+
+
 def test_token_expires_after_seven_days(client, services, owner, other_owner, running_clock):
     invite_member(client, owner)
 
