@@ -17,8 +17,8 @@ async function requestLink(page, buttonName, email) {
 }
 
 /** Follows the e-mailed link to the server's page, and returns its app link. */
-async function readAppLink({request, server}, email) {
-  const {links} = await server.waitForEmail(email);
+async function readAppLink({request, server}, email, pattern = /invitation/) {
+  const {links} = await server.waitForEmail(email, pattern);
   const response = await request.get(links[0]);
   return (await response.text()).match(/certame:\/\/[^"]+/)[0];
 }
@@ -70,15 +70,15 @@ test('a magic link signs in once, and asks an unverified account for a new passw
   const {email} = await server.createAccount();
   await app.open();
   await requestLink(page, 'Receber link por e-mail', email);
-  const link = await readAppLink({request, server}, email);
+  const link = await readAppLink({request, server}, email, /magic-link/);
 
   await app.restart({link});
+  await getButton(page, 'Entrar e criar outra senha').click();
   await getField(page, 'Nova senha').fill('uma senha nova');
   await getButton(page, 'Salvar senha').click();
   await expect(getFeedTab(page)).toBeVisible();
 
   await app.restart({link});
-  await getButton(page, 'Continuar com o link').click();
   await expect(page.getByText('Este link não vale mais')).toBeVisible();
 });
 
@@ -92,7 +92,10 @@ test('a reset link sets a new password and signs in', async ({
   await app.open();
   await requestLink(page, 'Esqueci a senha', email);
 
-  await app.restart({link: await readAppLink({request, server}, email)});
+  await app.restart({
+    link: await readAppLink({request, server}, email, /reset-password/),
+  });
+  await expect(page.getByText(email)).toBeVisible();
   await getField(page, 'Nova senha').fill('uma senha nova');
   await getButton(page, 'Salvar senha').click();
 
@@ -102,6 +105,25 @@ test('a reset link sets a new password and signs in', async ({
     password: 'uma senha nova',
   });
   expect(response.status).toBe(200);
+});
+
+test('the link sent at sign-up confirms the address', async ({
+  app,
+  page,
+  request,
+  server,
+}) => {
+  const owner = await server.createAccount();
+  const link = await readAppLink(
+    {request, server},
+    owner.email,
+    /verify-email/,
+  );
+
+  await app.open(owner, {link});
+
+  await expect(page.getByText('E-mail confirmado')).toBeVisible();
+  expect((await owner.api.get('/me')).data.is_email_verified).toBe(true);
 });
 
 test('an invited newcomer signs up and lands in the organization', async ({

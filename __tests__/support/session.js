@@ -1,3 +1,5 @@
+import {initializeDatabase} from '../../src/offline/database';
+import {recordInstallation} from '../../src/offline/sessionPersistence';
 import {apiMock, buildPage} from './api';
 
 const TOKEN_LIFETIME_SECONDS = 100 * 365 * 24 * 3600;
@@ -60,6 +62,8 @@ export async function prepareSession(
   if (isSignedIn) {
     const tokens = JSON.stringify(buildTokens({userId: user.id}));
     await services.secureStorage.setItem('certame.tokens', tokens);
+    await initializeDatabase(services.openDatabase);
+    await recordInstallation();
   }
   return {user, organizations};
 }

@@ -1,5 +1,7 @@
 import App from '../../App';
 import {openRoute} from '../../src/navigation/openRoute';
+import {initializeDatabase} from '../../src/offline/database';
+import {recordInstallation} from '../../src/offline/sessionPersistence';
 import {openDatabase} from '../../src/services/database';
 import {loadFonts} from '../../src/services/fonts';
 import {DEV_API_URL} from '../apiUrl';
@@ -12,6 +14,7 @@ import {PdfView} from './PdfView';
 
 const DEVICE_STATE_KEY = 'preview.device';
 const API_URL_KEY = 'preview.apiUrl';
+const HAS_LAUNCHED_KEY = 'preview.hasLaunched';
 
 // A reload stands for a restart of the app, which the device's state outlives.
 const device = createDeviceStore(
@@ -21,6 +24,17 @@ device.subscribe(state => {
   localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
 });
 
+/** Tokens that a test stores before the first launch are not a reinstall's leftovers. */
+async function openPreviewDatabase() {
+  const database = await openDatabase();
+  if (!localStorage.getItem(HAS_LAUNCHED_KEY)) {
+    await initializeDatabase(() => database);
+    await recordInstallation();
+    localStorage.setItem(HAS_LAUNCHED_KEY, 'true');
+  }
+  return database;
+}
+
 const services = {
   ...createFakeServices(device),
   apiUrl: localStorage.getItem(API_URL_KEY) ?? DEV_API_URL,
@@ -29,7 +43,7 @@ const services = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async key => localStorage.removeItem(key),
   },
-  openDatabase,
+  openDatabase: openPreviewDatabase,
   loadFonts,
   hideSplash: async () => {},
   files: createBrowserFiles(device),

@@ -33,13 +33,47 @@ test('magic link', async ({app, page, server, capture}) => {
   await expect(page.getByText('Este link não vale mais')).toBeVisible();
   await capture('link-invalid');
 
-  await app.navigate('ResetPassword', {token: 'unused'});
-  await capture('reset-password');
-
   const {token} = await server.waitForEmail(email);
   await app.navigate('MagicLink', {token});
   await expect(page.getByText('Complete sua conta')).toBeVisible();
   await capture('set-password');
+});
+
+test('links of an unverified account', async ({app, page, server, capture}) => {
+  const {email, api} = await server.signUp();
+  await api.post('/auth/magic-link', {email});
+  await api.post('/auth/password-reset', {email});
+  await app.open();
+
+  async function openLink(route, pattern) {
+    const {token} = await server.waitForEmail(email, pattern);
+    await app.navigate(route, {token});
+  }
+
+  await openLink('ResetPassword', /reset-password/);
+  await expect(getField(page, 'Nova senha')).toBeVisible();
+  await capture('reset-password');
+
+  await openLink('VerifyEmail', /verify-email/);
+  await expect(getButton(page, 'Entrar na conta')).toBeVisible();
+  await capture('verification-signed-out');
+
+  await openLink('MagicLink', /magic-link/);
+  await expect(getField(page, 'Senha atual')).toBeVisible();
+  await capture('keep-password');
+});
+
+test('verification', async ({app, page, server, capture}) => {
+  const owner = await server.createAccount();
+  await app.open(owner);
+  await page.getByRole('tab', {name: 'Mais'}).click();
+  await expect(page.getByText('Confirme seu e-mail')).toBeVisible();
+  await capture('verification-reminder');
+
+  const {token} = await server.waitForEmail(owner.email, /verify-email/);
+  await app.navigate('VerifyEmail', {token});
+  await expect(page.getByText('E-mail confirmado')).toBeVisible();
+  await capture('verification-done');
 });
 
 test('invitation', async ({app, page, server, capture}) => {

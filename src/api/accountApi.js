@@ -19,6 +19,20 @@ export async function changePassword(passwords) {
   await apiClient.put('/me/password', passwords, NO_ORGANIZATION);
 }
 
+export async function requestVerificationLink() {
+  await apiClient.post('/me/email-verification', undefined, NO_ORGANIZATION);
+}
+
+/** @returns {Promise<User>} */
+export async function verifyEmail(token) {
+  const {data} = await apiClient.post(
+    '/me/email-verification/consume',
+    {token},
+    NO_ORGANIZATION,
+  );
+  return data;
+}
+
 export async function deleteAccount({password}) {
   await apiClient.post('/me/deletion', {password}, NO_ORGANIZATION);
 }

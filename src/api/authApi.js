@@ -26,17 +26,27 @@ export async function requestMagicLink({email, language}) {
   await apiClient.post('/auth/magic-link', {email, language}, ANONYMOUS);
 }
 
-/**
- * A signed-in user sends credentials, so that the server keeps the password.
- *
- * @returns {Promise<TokenPair>}
- */
-export async function consumeMagicLink({token, isSignedIn}) {
-  const config = isSignedIn ? NO_ORGANIZATION : ANONYMOUS;
+/** A signed-in user sends credentials, so that the server keeps the password. */
+function getLinkConfig(isSignedIn) {
+  return isSignedIn ? NO_ORGANIZATION : ANONYMOUS;
+}
+
+/** @returns {Promise<import('./schema').LinkPreview>} */
+export async function fetchLinkPreview({token, isSignedIn}, signal) {
+  const {data} = await apiClient.post(
+    '/auth/link-preview',
+    {token},
+    {...getLinkConfig(isSignedIn), signal},
+  );
+  return data;
+}
+
+/** @returns {Promise<TokenPair>} */
+export async function consumeMagicLink({token, password, isSignedIn}) {
   const {data} = await apiClient.post(
     '/auth/magic-link/consume',
-    {token},
-    config,
+    {token, password},
+    getLinkConfig(isSignedIn),
   );
   return data;
 }

@@ -4,7 +4,9 @@ import {
   deleteAccount,
   downloadPersonalData,
   fetchUser,
+  requestVerificationLink,
   updateUser,
+  verifyEmail,
 } from '../api/accountApi';
 import {fetchOrganizations} from '../api/organizationsApi';
 import i18n from '../locales';
@@ -66,12 +68,24 @@ export function useAccountUpdate() {
   };
 }
 
-export function useUpdateUser() {
+function useUserMutation(mutationFn) {
   const updateAccount = useAccountUpdate();
   return useMutation({
-    mutationFn: updateUser,
+    mutationFn,
     onSuccess: user => updateAccount(() => ({user})),
   });
+}
+
+export function useUpdateUser() {
+  return useUserMutation(updateUser);
+}
+
+export function useVerifyEmail() {
+  return useUserMutation(verifyEmail);
+}
+
+export function useRequestVerificationLink() {
+  return useMutation({mutationFn: requestVerificationLink});
 }
 
 export function useChangePassword() {

@@ -1,6 +1,7 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   consumeMagicLink,
+  fetchLinkPreview,
   requestMagicLink,
   requestPasswordReset,
   resetPassword,
@@ -14,6 +15,8 @@ import {queueSignOut, sendPendingSignOuts} from '../offline/pendingSignOuts';
 import {discardUnsentWork} from '../offline/unsentWork';
 import {useServices} from '../services/ServicesContext';
 import {clearSession, setTokens, useSessionStore} from '../stores/sessionStore';
+import {ACCOUNT_KEY} from './useAccount';
+import {useCurrentUser} from './useSession';
 
 const EMAIL_LINK_REQUESTS = {
   magicLink: requestMagicLink,
@@ -30,6 +33,7 @@ async function revokeSession(secureStorage, {tokens}) {
  * or, with `isEmailLink`, the route that was saved when the link was requested.
  */
 function useSessionStart(mutationFn, {nextRoute, isEmailLink}) {
+  const queryClient = useQueryClient();
   const {secureStorage} = useServices();
   return useMutation({
     mutationFn,
@@ -43,7 +47,10 @@ function useSessionStart(mutationFn, {nextRoute, isEmailLink}) {
         openRoute(route);
       }
       const {userId} = useSessionStore.getState();
-      if (previousSession.userId && previousSession.userId !== userId) {
+      if (previousSession.userId === userId) {
+        // The link has verified the address.
+        queryClient.invalidateQueries({queryKey: ACCOUNT_KEY});
+      } else if (previousSession.userId) {
         await revokeSession(secureStorage, previousSession);
       }
     },
@@ -56,6 +63,17 @@ export function useSignIn(nextRoute) {
 
 export function useSignUp(nextRoute) {
   return useSessionStart(signUp, {nextRoute});
+}
+
+/** Checks an e-mailed link and names its account, without using it up. */
+export function useLinkPreview(token) {
+  const isSignedIn = Boolean(useCurrentUser());
+  return useQuery({
+    queryKey: ['linkPreview', token],
+    queryFn: ({signal}) => fetchLinkPreview({token, isSignedIn}, signal),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 }
 
 export function useConsumeMagicLink() {

@@ -7,6 +7,7 @@ const LINK_CONFIG = {
   screens: {
     MagicLink: 'magic-link',
     ResetPassword: 'reset-password',
+    VerifyEmail: 'verify-email',
     Invitation: 'invitation',
     NoticeDetail: 'notices/:noticeId',
   },

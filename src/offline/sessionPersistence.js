@@ -5,24 +5,50 @@ import {
   useSessionStore,
 } from '../stores/sessionStore';
 import {logStorageError} from './database';
+import {queueSignOut, sendPendingSignOuts} from './pendingSignOuts';
 import {deletePreference, readPreference, writePreference} from './preferences';
 import {retainCachedQueries} from './queryPersister';
 
 const TOKENS_KEY = 'certame.tokens';
 const ACCOUNT_KEY = 'account';
+const INSTALLATION_KEY = 'isInstalled';
+
+/** Records that the secure storage holds nothing of an earlier installation. */
+export function recordInstallation() {
+  return writePreference(INSTALLATION_KEY, true);
+}
+
+/** The iOS Keychain outlives an uninstall, while the database does not. */
+async function isNewInstallation() {
+  // Version 1.0 stored an account, but no record of its installation.
+  return (
+    !(await readPreference(INSTALLATION_KEY)) &&
+    !(await readPreference(ACCOUNT_KEY))
+  );
+}
+
+async function endEarlierSession(secureStorage, {refresh_token}) {
+  await queueSignOut(secureStorage, refresh_token);
+  await secureStorage.removeItem(TOKENS_KEY);
+  sendPendingSignOuts(secureStorage);
+}
 
 /** Loads the stored session without contacting the server. */
 export async function restoreSession(secureStorage) {
   clearSession();
+  const isNew = await isNewInstallation();
   try {
-    const storedTokens = await secureStorage.getItem(TOKENS_KEY);
-    if (storedTokens) {
-      restoreTokens(JSON.parse(storedTokens));
+    const tokens = JSON.parse(await secureStorage.getItem(TOKENS_KEY));
+    if (tokens && isNew) {
+      await endEarlierSession(secureStorage, tokens);
+    } else if (tokens) {
+      restoreTokens(tokens);
     }
   } catch {
     // A restored backup can hold tokens that this device cannot decrypt.
     clearSession({isExpired: true});
   }
+  await recordInstallation().catch(logStorageError);
   const account = await readPreference(ACCOUNT_KEY);
   if (account?.user.id === useSessionStore.getState().userId) {
     setAccount(account);

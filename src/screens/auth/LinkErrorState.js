@@ -5,16 +5,18 @@ import {useCurrentUser} from '../../hooks/useSession';
 import {getErrorCode} from '../../utils/errors';
 
 const INVALID_LINK_CODES = ['invalid_link', 'invalid_invitation'];
+const REQUESTABLE_PURPOSES = ['magicLink', 'passwordReset'];
 
 export function isInvalidLinkError(error) {
   return INVALID_LINK_CODES.includes(getErrorCode(error));
 }
 
-/** @param {{purpose: 'magicLink' | 'passwordReset' | 'invitation'}} props */
+/** @param {{purpose: 'magicLink' | 'passwordReset' | 'verification' | 'invitation'}} props */
 export default function LinkErrorState({purpose, error, onRetry}) {
   const {t} = useTranslation('auth');
   const navigation = useNavigation();
-  const canRequestLink = !useCurrentUser() && purpose !== 'invitation';
+  const canRequestLink =
+    !useCurrentUser() && REQUESTABLE_PURPOSES.includes(purpose);
 
   if (!isInvalidLinkError(error)) {
     return <ErrorState error={error} onRetry={onRetry} />;

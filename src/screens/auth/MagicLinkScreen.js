@@ -1,28 +1,36 @@
-import {useEffect} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Header, Screen, ScreenScroll} from '../../components';
+import {EmptyState, FormScreen, Header} from '../../components';
 import {useConsumeMagicLink} from '../../hooks/useAuth';
 import {useCurrentUser} from '../../hooks/useSession';
-import LinkErrorState from './LinkErrorState';
+import KeepPasswordForm from './KeepPasswordForm';
+import LinkErrorState, {isInvalidLinkError} from './LinkErrorState';
+import LinkLoader from './LinkLoader';
 import ProgressState from './ProgressState';
 
-export default function MagicLinkScreen({navigation, route}) {
-  const {token} = route.params;
+function MagicLink({header, token, preview}) {
   const {t} = useTranslation('auth');
-  const user = useCurrentUser();
-  const isSignedIn = Boolean(user);
-  const {mutate: consume, error, isIdle} = useConsumeMagicLink();
+  const navigation = useNavigation();
+  const currentEmail = useCurrentUser()?.email;
+  const isSignedIn = Boolean(currentEmail);
+  const isOtherAccount = isSignedIn && currentEmail !== preview.email;
+  const needsConfirmation = isOtherAccount || preview.removes_password;
+  const {mutate, error, isIdle, isPending} = useConsumeMagicLink();
+  const consumeLink = useCallback(
+    password =>
+      mutate(
+        {token, password, isSignedIn},
+        {onSuccess: () => isSignedIn && navigation.goBack()},
+      ),
+    [isSignedIn, mutate, navigation, token],
+  );
 
-  // A signed-in user confirms first, because the link may be another account's.
   useEffect(() => {
-    if (!isSignedIn) {
-      consume({token, isSignedIn});
+    if (!needsConfirmation) {
+      consumeLink();
     }
-  }, [isSignedIn, consume, token]);
-
-  function consumeLink() {
-    consume({token, isSignedIn}, {onSuccess: () => navigation.goBack()});
-  }
+  }, [consumeLink, needsConfirmation]);
 
   function renderState() {
     if (error) {
@@ -30,16 +38,19 @@ export default function MagicLinkScreen({navigation, route}) {
         <LinkErrorState
           purpose="magicLink"
           error={error}
-          onRetry={consumeLink}
+          onRetry={() => consumeLink()}
         />
       );
     }
-    if (isSignedIn && isIdle) {
+    if (isOtherAccount && isIdle) {
       return (
         <EmptyState
           illustration="mail"
           title={t('magicLink.confirmTitle')}
-          message={t('magicLink.confirmMessage', {email: user.email})}
+          message={t('magicLink.confirmMessage', {
+            currentEmail,
+            email: preview.email,
+          })}
           actionLabel={t('magicLink.confirm')}
           onAction={consumeLink}
         />
@@ -48,10 +59,27 @@ export default function MagicLinkScreen({navigation, route}) {
     return <ProgressState title={t('magicLink.progress')} />;
   }
 
+  if (preview.removes_password && !isInvalidLinkError(error)) {
+    return (
+      <KeepPasswordForm
+        header={header}
+        email={preview.email}
+        isBusy={isPending}
+        error={error}
+        onSubmit={consumeLink}
+      />
+    );
+  }
+  return <FormScreen header={header}>{renderState()}</FormScreen>;
+}
+
+export default function MagicLinkScreen({route}) {
+  const {token} = route.params;
+  const {t} = useTranslation('auth');
+  const header = <Header hasBack title={t('magicLink.title')} />;
   return (
-    <Screen>
-      <Header hasBack title={t('magicLink.title')} />
-      <ScreenScroll>{renderState()}</ScreenScroll>
-    </Screen>
+    <LinkLoader token={token} purpose="magicLink" header={header}>
+      {preview => <MagicLink header={header} token={token} preview={preview} />}
+    </LinkLoader>
   );
 }

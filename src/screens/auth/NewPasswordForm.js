@@ -7,11 +7,13 @@ import {
   PasswordField,
   Text,
 } from '../../components';
+import LinkAccountCard from './LinkAccountCard';
 import NameField from './NameField';
 
 /** With `initialName`, the form also asks for the user's name. */
 export default function NewPasswordForm({
   header,
+  email,
   introduction,
   initialName,
   isBusy,
@@ -34,6 +36,7 @@ export default function NewPasswordForm({
           onPress={submitForm}
         />
       }>
+      {Boolean(email) && <LinkAccountCard email={email} />}
       <Text color="textSecondary">{introduction}</Text>
       {initialName !== undefined && <NameField control={control} name="name" />}
       <PasswordField

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {FormScreen, Header} from '../../components';
 import {useResetPassword} from '../../hooks/useAuth';
 import LinkErrorState, {isInvalidLinkError} from './LinkErrorState';
+import LinkLoader from './LinkLoader';
 import NewPasswordForm from './NewPasswordForm';
 
 export default function ResetPasswordScreen({navigation, route}) {
@@ -18,14 +19,22 @@ export default function ResetPasswordScreen({navigation, route}) {
     );
   }
   return (
-    <NewPasswordForm
-      header={header}
-      introduction={t('newPassword.afterReset')}
-      isBusy={reset.isPending}
-      error={reset.error}
-      onSubmit={({password}) =>
-        reset.mutate({token, password}, {onSuccess: () => navigation.goBack()})
-      }
-    />
+    <LinkLoader token={token} purpose="passwordReset" header={header}>
+      {({email}) => (
+        <NewPasswordForm
+          header={header}
+          email={email}
+          introduction={t('newPassword.afterReset')}
+          isBusy={reset.isPending}
+          error={reset.error}
+          onSubmit={({password}) =>
+            reset.mutate(
+              {token, password},
+              {onSuccess: () => navigation.goBack()},
+            )
+          }
+        />
+      )}
+    </LinkLoader>
   );
 }

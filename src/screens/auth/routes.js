@@ -4,6 +4,7 @@ import MagicLinkScreen from './MagicLinkScreen';
 import ResetPasswordScreen from './ResetPasswordScreen';
 import SignInScreen from './SignInScreen';
 import SignUpScreen from './SignUpScreen';
+import VerifyEmailScreen from './VerifyEmailScreen';
 
 export const signedOutRoutes = [
   {name: 'SignIn', component: SignInScreen},
@@ -15,5 +16,6 @@ export const signedOutRoutes = [
 export const linkRoutes = [
   {name: 'MagicLink', component: MagicLinkScreen},
   {name: 'ResetPassword', component: ResetPasswordScreen},
+  {name: 'VerifyEmail', component: VerifyEmailScreen},
   {name: 'Invitation', component: InvitationScreen},
 ];

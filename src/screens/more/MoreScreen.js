@@ -18,6 +18,7 @@ import {useEntitlement} from '../../hooks/useEntitlement';
 import {useCurrentUser, useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
 import {formatCount} from '../../utils/numbers';
+import VerificationBanner from '../settings/VerificationBanner';
 
 const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
 const MENU_SECTIONS = {
@@ -85,6 +86,7 @@ export default function MoreScreen({navigation}) {
             onPress={() => navigation.navigate('Account')}
           />
         </ListCard>
+        <VerificationBanner />
         {Object.entries(MENU_SECTIONS).map(([section, entries]) => (
           <Fragment key={section}>
             <SectionTitle

@@ -22,6 +22,7 @@ import {
   DeleteAccountSheet,
 } from './accountSheets';
 import SignOutButton from './SignOutButton';
+import VerificationBanner from './VerificationBanner';
 
 export default function AccountScreen() {
   const {t} = useTranslation('settings');
@@ -42,6 +43,7 @@ export default function AccountScreen() {
       <Header hasBack title={t('account.title')} />
       <OfflineBanner />
       <ScreenScroll>
+        <VerificationBanner />
         <ListCard>
           <ListRow
             leading={<Avatar name={user.name} size={40} />}
