@@ -69,7 +69,11 @@ test('an upload and a renewal queued by version 1.0 are sent', async () => {
       {
         url: 'http://127.0.0.1:9/documents/00000000-0000-4000-8000-0000000000d1/file',
         file: {uri: 'file:///uploads/crf.pdf'},
-        fields: {title: 'CRF do FGTS', expires_at: '2027-02-02'},
+        fields: {
+          title: 'CRF do FGTS',
+          expires_at: '2027-02-02',
+          acted_at: expect.stringMatching(/^[\d-]{10}T[\d:.]{12}Z$/),
+        },
       },
     ]),
   );

@@ -77,3 +77,13 @@ test('a Viewer cannot add a document', async () => {
 
   expect(screen.queryByRole('button', {name: /Adicionar/})).toBeNull();
 });
+
+test('a superseded certificate is neither shown nor counted as expired', async () => {
+  stubVault([buildDocument({status: 'expired', is_superseded: true})]);
+  await renderScreen(VaultScreen);
+
+  expect(
+    await screen.findByRole('button', {name: /federal/}),
+  ).toHaveTextContent(/Substituída/);
+  expect(screen.getByRole('button', {name: '0 vencidos'})).toBeOnTheScreen();
+});

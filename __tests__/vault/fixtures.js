@@ -11,7 +11,9 @@ export function buildDocument(overrides) {
     size_bytes: 2048,
     issued_at: '2020-09-02',
     expires_at: '2029-03-01',
+    version_id: 'version-1',
     status: 'valid',
+    is_superseded: false,
     ...overrides,
   };
 }
@@ -21,7 +23,9 @@ export function stubVault(
   {freeLimit = null, affectedCounts = {}} = {},
 ) {
   const counts = {valid: 0, expiring_soon: 0, expired: 0};
+  const supersededCounts = {...counts};
   documents.forEach(document => {
+    supersededCounts[document.status] += Number(document.is_superseded);
     counts[document.status] += 1;
     apiMock.onGet(`/documents/${document.id}`).reply(200, document);
   });
@@ -33,9 +37,11 @@ export function stubVault(
         documents.filter(document => !status || document.status === status),
       ),
     ]);
-  apiMock
-    .onGet('/documents/summary')
-    .reply(200, {counts, free_document_limit: freeLimit});
+  apiMock.onGet('/documents/summary').reply(200, {
+    counts,
+    superseded_counts: supersededCounts,
+    free_document_limit: freeLimit,
+  });
   apiMock
     .onGet('/checklists/expiry-impact')
     .reply(200, {opportunity_counts: affectedCounts});

@@ -6,6 +6,7 @@ import {
   fetchSeedCertificate,
   fillDocumentFields,
   formatDateInDays,
+  renewDocument,
 } from '../support/documents';
 import {getButton} from '../support/locators';
 
@@ -173,4 +174,52 @@ test('loading and error', async ({app, capture, page, server}) => {
   await app.navigate('Home', VAULT_TAB);
   await expect(getButton(page, /Tentar/)).toBeVisible();
   await capture('list-error');
+});
+
+test('versions', async ({app, capture, page, server}) => {
+  const owner = await server.createAccount();
+  await createDocument(owner, {expires_at: formatDateInDays(-5)});
+  const {id} = await createDocument(owner, {expires_at: formatDateInDays(10)});
+  const {buffer} = await fetchSeedCertificate(server, 'federal');
+  for (const dayCount of [-120, -90, -60, -30]) {
+    await renewDocument(owner, id, {
+      file: new Blob([buffer]),
+      issued_at: formatDateInDays(dayCount),
+      expires_at: formatDateInDays(dayCount + 180),
+    });
+  }
+  await app.open(owner);
+  await app.navigate('Home', VAULT_TAB);
+  await expect(page.getByText('Substituída')).toBeVisible();
+  await capture('list-superseded');
+  await getButton(page, /Substituída/).click();
+  await capture('detail-superseded');
+
+  await app.navigate('DocumentDetail', {documentId: id});
+  await getButton(page, /Ver todas/).scrollIntoViewIfNeeded();
+  await capture('detail-versions');
+  await getButton(page, /Emissão em/)
+    .first()
+    .click();
+  await expect(page.getByText('Página 1 de 1')).toBeVisible();
+  await capture('version');
+  await getButton(page, 'Excluir versão').click();
+  await capture('version-delete');
+  await getButton(page, 'Cancelar').click();
+  await getButton(page, 'Restaurar esta versão').click();
+  await expect(page.getByText(/Versão restaurada/)).toBeVisible();
+  await capture('version-restored');
+
+  await getButton(page, 'Renovar').click();
+  await app.pickFile(
+    getButton(page, 'Escolher arquivo'),
+    await fetchSeedCertificate(server, 'federal'),
+  );
+  await expect(page.getByText(/outra empresa/)).toBeVisible();
+  await owner.api.delete(`/documents/${id}`);
+  await getButton(page, 'Salvar no cofre').click();
+  await expect(page.getByText(/ficou nos envios pendentes/)).toBeVisible();
+  await app.navigate('Home', VAULT_TAB);
+  await expect(getButton(page, 'Salvar como novo')).toBeVisible();
+  await capture('list-renewal-of-deleted');
 });

@@ -37,7 +37,7 @@ export async function fetchSeedCertificate(server, subtype) {
   return {name: `certidao-${subtype}.pdf`, mimeType: 'application/pdf', buffer};
 }
 
-export async function createDocument(account, fields) {
+async function postDocument(account, path, fields) {
   const parts = {
     file: new Blob([buildPdfFile().buffer]),
     type: 'tax_certificate',
@@ -48,8 +48,16 @@ export async function createDocument(account, fields) {
   };
   const form = new FormData();
   Object.entries(parts).forEach(([name, value]) => form.append(name, value));
-  const {data} = await account.api.post('/documents', form);
+  const {data} = await account.api.post(path, form);
   return data;
+}
+
+export function createDocument(account, fields) {
+  return postDocument(account, '/documents', fields);
+}
+
+export function renewDocument(account, documentId, fields) {
+  return postDocument(account, `/documents/${documentId}/file`, fields);
 }
 
 /** Fills the open document form as a CNDT issued yesterday, without a file. */

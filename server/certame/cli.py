@@ -6,6 +6,7 @@ Loading the routes takes a third of the start-up, so only the commands that need
 import gc
 import json
 import sys
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import Annotated
@@ -19,9 +20,11 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from certame.classification.lexicon import load_lexicon
 from certame.core.logs import configure_logging
 from certame.core.migrations import migrate_database
+from certame.core.services import Services
 from certame.core.settings import Settings
 from certame.ingestion import commands as ingestion_commands
 from certame.production import create_services
+from certame.vault.key_check import WrongKeyError, verify_vault_key
 from certame.worker import create_all_jobs, run_scheduler
 
 DATE_FORMATS = ["%Y-%m-%d"]
@@ -37,6 +40,22 @@ def load_settings() -> Settings:
     except ValidationError as error:
         for entry in error.errors():
             typer.echo(f"Setting {str(entry['loc'][0]).upper()}: {entry['msg']}", err=True)
+        raise typer.Exit(2) from error
+
+
+def require_vault_key(services: Services) -> None:
+    """Exit if VAULT_ENCRYPTION_KEY is not the vault's key.
+
+    While the database is down or not migrated, the process starts and each upload verifies the key.
+    """
+    try:
+        with (
+            suppress(OperationalError, ProgrammingError),
+            services.session_factory.begin() as session,
+        ):
+            verify_vault_key(session, services.settings)
+    except WrongKeyError as error:
+        typer.echo(error.detail, err=True)
         raise typer.Exit(2) from error
 
 
@@ -64,7 +83,9 @@ def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Serve the HTTP API."""
     from certame.app import create_app
 
-    app = create_app(create_services(load_settings()))
+    services = create_services(load_settings())
+    require_vault_key(services)
+    app = create_app(services)
     # Otherwise the first rule preview would wait for it.
     load_lexicon()
     gc.freeze()
@@ -74,7 +95,9 @@ def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
 @cli.command()
 def run_worker() -> None:
     """Poll the portals, match notices and send alerts."""
-    run_scheduler(create_all_jobs(create_services(load_settings())))
+    services = create_services(load_settings())
+    require_vault_key(services)
+    run_scheduler(create_all_jobs(services))
 
 
 @cli.command()

@@ -1,13 +1,20 @@
 import {apiClient} from './client';
 import {downloadFile, uploadFile} from './fileTransfer';
+import {getQueueTimes} from './queueTimes';
 
 /** @typedef {import('./schema').DocumentResponse} Document */
+/** @typedef {import('./schema').VersionResponse} Version */
 
 const PAGE_SIZE = 50;
 
 /** @returns {Promise<{items: Document[], next_cursor: string | null}>} */
 export async function fetchDocuments({status, cursor}, signal) {
-  const params = {status, cursor, limit: PAGE_SIZE};
+  const params = {
+    status,
+    include_superseded: !status,
+    cursor,
+    limit: PAGE_SIZE,
+  };
   const {data} = await apiClient.get('/documents', {params, signal});
   return data;
 }
@@ -31,10 +38,14 @@ export async function fetchDocument(documentId, signal) {
  * @returns {Promise<Document>}
  */
 export function uploadDocument(files, upload, onProgress) {
-  const {id, organizationId, documentId, file, fields} = upload;
+  const {id, organizationId, documentId, createdAt, file, fields} = upload;
   return uploadFile(files, {
     path: documentId ? `/documents/${documentId}/file` : '/documents',
-    fields: documentId ? fields : {...fields, upload_id: id},
+    fields: {
+      ...fields,
+      upload_id: id,
+      ...(documentId && getQueueTimes(createdAt)),
+    },
     organizationId,
     file,
     onProgress,
@@ -54,10 +65,38 @@ export async function deleteDocument(documentId) {
   await apiClient.delete(`/documents/${documentId}`);
 }
 
-/** @param {Document} document */
-export function downloadDocument(files, {id, file_key, mime}, onProgress) {
+function getVersionPath(documentId, versionId) {
+  return `/documents/${documentId}/versions/${versionId}`;
+}
+
+/** @returns {Promise<Version[]>} */
+export async function fetchVersions(documentId, signal) {
+  const {data} = await apiClient.get(`/documents/${documentId}/versions`, {
+    signal,
+  });
+  return data.items;
+}
+
+/** @param {Version} version */
+export async function restoreVersion({document_id, id}) {
+  await apiClient.post(`${getVersionPath(document_id, id)}/restore`);
+}
+
+/** @param {Version} version */
+export async function deleteVersion({document_id, id}) {
+  await apiClient.delete(getVersionPath(document_id, id));
+}
+
+/**
+ * Downloads by version, so that a teammate's renewal cannot put another file
+ * under this `file_key`.
+ *
+ * @param {Document | Version} storedFile
+ */
+export function downloadDocument(files, storedFile, onProgress) {
+  const {id, document_id = id, version_id = id, file_key, mime} = storedFile;
   return downloadFile(files, {
-    path: `/documents/${id}/file`,
+    path: `${getVersionPath(document_id, version_id)}/file`,
     fileName: `${file_key.split('/').pop()}.${mime.split('/').pop()}`,
     onProgress,
   });

@@ -2,11 +2,14 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {
   deleteDocument,
+  deleteVersion,
   downloadDocument,
   fetchDocument,
   fetchDocuments,
   fetchVaultSummary,
+  fetchVersions,
   readCertificate,
+  restoreVersion,
   updateDocument,
 } from '../api/documentsApi';
 import {BOARD_KEY} from '../offline/boardCache';
@@ -65,13 +68,21 @@ export function useDocument(documentId) {
   });
 }
 
-/** Downloads the document's file. `progress` goes from 0 to 1. */
-export function useDocumentFile(document) {
+export function useDocumentVersions(documentId) {
+  return useQuery({
+    queryKey: [...DOCUMENTS_KEY, 'versions', documentId],
+    queryFn: ({signal}) => fetchVersions(documentId, signal),
+    refetchOnMount: 'always',
+  });
+}
+
+/** Downloads the file of a document or of a version. `progress` goes from 0 to 1. */
+export function useDocumentFile(storedFile) {
   const {files} = useServices();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
-    queryKey: ['documentFile', document.file_key],
-    queryFn: () => downloadDocument(files, document, setProgress),
+    queryKey: ['documentFile', storedFile.file_key],
+    queryFn: () => downloadDocument(files, storedFile, setProgress),
     // The content under a file key never changes.
     staleTime: Infinity,
   });
@@ -88,6 +99,20 @@ export function useUpdateDocument(documentId) {
 export function useDeleteDocument(documentId) {
   return useMutation({
     mutationFn: () => deleteDocument(documentId),
+    onSuccess: useInvalidateVault(),
+  });
+}
+
+export function useRestoreVersion(version) {
+  return useMutation({
+    mutationFn: () => restoreVersion(version),
+    onSuccess: useInvalidateVault(),
+  });
+}
+
+export function useDeleteVersion(version) {
+  return useMutation({
+    mutationFn: () => deleteVersion(version),
     onSuccess: useInvalidateVault(),
   });
 }

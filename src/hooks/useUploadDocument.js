@@ -9,7 +9,13 @@ import {
   useUploadStore,
 } from '../offline/uploadList';
 import {useServices} from '../services/ServicesContext';
+import {getErrorCode} from '../utils/errors';
 import {isRefusal} from '../utils/refusals';
+
+// The retry list offers to save the renewal of a deleted document as a new one.
+function isShownInForm(error) {
+  return isRefusal(error) && getErrorCode(error) !== 'document_not_found';
+}
 
 /** @returns {Promise<{isSent: boolean}>} Rejects only if the server refuses. */
 async function sendOrDeferUpload(files, upload) {
@@ -20,7 +26,7 @@ async function sendOrDeferUpload(files, upload) {
     await sendUpload(files, upload);
     return {isSent: true};
   } catch (error) {
-    if (isRefusal(error)) {
+    if (isShownInForm(error)) {
       throw error;
     }
     return {isSent: false};
@@ -44,7 +50,9 @@ export function useUploadDocument() {
 
   // A form that is still open shows the refusal and keeps the file to correct it.
   const refusedUpload = useUploadStore(({uploads}) =>
-    uploads.find(({id, error}) => error && id === upload?.id),
+    uploads.find(
+      ({id, error}) => error && isShownInForm(error) && id === upload?.id,
+    ),
   );
   useEffect(() => {
     if (refusedUpload) {

@@ -1,7 +1,10 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useInvalidateVault} from '../hooks/useDocuments';
+import i18n from '../locales';
+import {openRoute} from '../navigation/openRoute';
 import {useServices} from '../services/ServicesContext';
+import {showToast} from '../stores/toastStore';
 import {logStorageError} from './database';
 import {loadRetryableUploads, retryUpload, useUploadStore} from './uploadList';
 
@@ -14,6 +17,17 @@ async function retryPendingUploads(files) {
       await retryUpload(files, upload);
     }
   }
+}
+
+function showEarlierVersionToast({organizationId, documentId, fields}) {
+  showToast({
+    message: i18n.t('vault:uploads.keptAsEarlierVersion', {
+      title: fields.title,
+    }),
+    actionLabel: i18n.t('vault:uploads.viewVersions'),
+    onAction: () =>
+      openRoute({organizationId, name: 'DocumentDetail', params: {documentId}}),
+  });
 }
 
 /** Retries failed uploads while mounted, and refreshes the vault after each. */
@@ -29,9 +43,12 @@ export default function UploadRunner() {
       () => clearInterval(timer),
       onlineManager.subscribe(retryUploads),
       focusManager.subscribe(isFocused => isFocused && retryUploads()),
-      useUploadStore.subscribe((state, previousState) => {
-        if (state.lastSentUpload !== previousState.lastSentUpload) {
+      useUploadStore.subscribe(({lastSentUpload}, previousState) => {
+        if (lastSentUpload !== previousState.lastSentUpload) {
           invalidateVault();
+          if (lastSentUpload?.isEarlierVersion) {
+            showEarlierVersionToast(lastSentUpload);
+          }
         }
       }),
     ];

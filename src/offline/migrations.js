@@ -34,11 +34,17 @@ const CREATE_TABLES = `
   );
 `;
 
+// The real time is unknown. This one keeps these renewals before any made after the upgrade.
+const ADD_UPLOAD_TIMES = `
+  UPDATE pending_uploads
+  SET payload = json_set(payload, '$.createdAt', strftime('%Y-%m-%dT%H:%M:%fZ'));
+`;
+
 /**
  * SQL scripts, oldest first. Append one to change a table or a stored payload,
  * and never edit one that was released.
  */
-const MIGRATIONS = [CREATE_TABLES];
+const MIGRATIONS = [CREATE_TABLES, ADD_UPLOAD_TIMES];
 
 /** Runs the migrations after the database's user_version, each in one transaction. */
 export async function migrateDatabase(connection, migrations = MIGRATIONS) {

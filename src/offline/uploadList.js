@@ -12,6 +12,7 @@ import {getDatabase} from './database';
  * @property {string} id Sent to the server, which ignores a repeated id.
  * @property {string} userId
  * @property {string} organizationId
+ * @property {string} createdAt ISO 8601, by the phone's clock.
  * @property {string} [documentId] The document to renew.
  * @property {import('../services/ServicesContext').LocalFile} file
  * @property {import('../api/schema').DocumentRequest} fields
@@ -74,6 +75,7 @@ export async function addUpload({documentId, file, fields}) {
     id: createUuid(),
     userId,
     organizationId,
+    createdAt: new Date().toISOString(),
     documentId,
     file,
     fields,
@@ -109,17 +111,6 @@ export async function releaseFile(files, file) {
   }
 }
 
-/** A retry of an earlier renewal would overwrite the file that was just stored. */
-async function discardEarlierRenewals(files, {id, documentId}) {
-  const renewals = (await loadUploads()).filter(
-    upload => documentId && upload.documentId === documentId,
-  );
-  const index = renewals.findIndex(upload => upload.id === id);
-  for (const renewal of renewals.slice(0, Math.max(index, 0))) {
-    await discardUpload(files, renewal);
-  }
-}
-
 async function recordFailure(files, upload, error) {
   // No screen would list the upload of an organization that the user has left.
   if (getErrorCode(error) === 'organization_not_found') {
@@ -142,13 +133,14 @@ export async function sendUpload(files, upload) {
   setProgress(id, 0);
   try {
     // A progress event can arrive after the transfer has failed.
-    await uploadDocument(
+    const document = await uploadDocument(
       files,
       upload,
       fraction => isSending(id) && setProgress(id, fraction),
     );
-    useUploadStore.setState({lastSentUpload: upload});
-    await discardEarlierRenewals(files, upload);
+    const isEarlierVersion =
+      Boolean(upload.documentId) && document.version_id !== id;
+    useUploadStore.setState({lastSentUpload: {...upload, isEarlierVersion}});
     await discardUpload(files, upload);
   } catch (error) {
     await recordFailure(files, upload, error);
@@ -169,6 +161,20 @@ export async function retryUpload(files, upload) {
   if (isListed && isOwnUpload(upload) && !isSending(upload.id)) {
     await Promise.allSettled([sendUpload(files, upload)]);
   }
+}
+
+/** Turns the renewal of a deleted document into the upload of a new one, and sends it. */
+export async function saveAsNewDocument(files, {id}) {
+  await writeUploads(
+    `UPDATE pending_uploads
+     SET payload = json_remove(payload, '$.documentId'), error = NULL
+     WHERE id = ?`,
+    [id],
+  );
+  const upload = useUploadStore
+    .getState()
+    .uploads.find(entry => entry.id === id);
+  await retryUpload(files, upload);
 }
 
 /** Loads the list, and returns the user's uploads that were not refused. */

@@ -22,6 +22,10 @@ class DecryptionError(Exception):
     """The file is damaged, has another format version, or was written with another key."""
 
 
+class AuthenticationError(DecryptionError):
+    """The file has this format, and a chunk does not match the key."""
+
+
 def encrypt_stream(source: BinaryIO, master_key: bytes, file_key: str) -> Iterator[bytes]:
     salt = os.urandom(SALT_BYTES)
     cipher = _create_cipher(master_key, salt, file_key)
@@ -39,7 +43,7 @@ def decrypt_stream(source: BinaryIO, master_key: bytes, file_key: str) -> Iterat
         try:
             yield cipher.decrypt(nonce, chunk, SIGNATURE)
         except InvalidTag as error:
-            raise DecryptionError(
+            raise AuthenticationError(
                 f"File {file_key} is damaged or was written with another VAULT_ENCRYPTION_KEY."
             ) from error
 

@@ -1,11 +1,12 @@
 from datetime import date, datetime
 from enum import StrEnum
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from certame.core.database import Base, CreatedAt, OrganizationKey, UuidKey
+from certame.core.database import Base, CreatedAt, OptionalUserKey, OrganizationKey, UuidKey
 
 
 class DocumentType(StrEnum):
@@ -30,30 +31,70 @@ class DocumentSubtype(StrEnum):
     ARTICLES_OF_ASSOCIATION = "articles_of_association"
 
 
-class Document(Base):
+class VersionColumns:
+    """One uploaded file, with the fields that describe it."""
+
+    # The client's `upload_id`, for a renewal that has one.
+    version_id: Mapped[UUID] = mapped_column(default=uuid4)
+    type: Mapped[DocumentType]
+    subtype: Mapped[DocumentSubtype | None]
+    title: Mapped[str]
+    issued_at: Mapped[date]
+    expires_at: Mapped[date | None]
+    file_key: Mapped[str]
+    mime: Mapped[str]
+    size_bytes: Mapped[int]
+    uploaded_at: Mapped[CreatedAt]
+    uploaded_by: Mapped[OptionalUserKey]
+
+    def get_version_values(self) -> dict[str, Any]:
+        return {name: getattr(self, name) for name in VersionColumns.__annotations__}
+
+    def set_version_values(self, values: dict[str, Any]) -> None:
+        for name, value in values.items():
+            setattr(self, name, value)
+
+
+class Document(VersionColumns, Base):
+    """A document, with its current version."""
+
     __tablename__ = "documents"
     __table_args__ = (
         UniqueConstraint("org_id", "upload_id"),
         Index("ix_documents_list", "org_id", "type", "sort_date", "id"),
+        Index("ix_documents_expires_at", "expires_at"),
     )
 
     id: Mapped[UuidKey]
     org_id: Mapped[OrganizationKey]
     # The client's idempotency key of the upload that created the document.
     upload_id: Mapped[UUID | None]
-    type: Mapped[DocumentType]
-    subtype: Mapped[DocumentSubtype | None]
-    title: Mapped[str]
-    file_key: Mapped[str]
-    mime: Mapped[str]
-    size_bytes: Mapped[int]
-    issued_at: Mapped[date]
-    expires_at: Mapped[date | None] = mapped_column(index=True)
     # A keyset cursor cannot hold a null.
     sort_date: Mapped[date] = mapped_column(
         Computed("COALESCE(expires_at, '9999-12-31'::date)", persisted=True)
     )
     created_at: Mapped[CreatedAt]
+    # When a user last made another version current.
+    renewed_at: Mapped[datetime | None]
+
+
+class DocumentVersion(VersionColumns, Base):
+    """A version that is not the current one."""
+
+    __tablename__ = "document_versions"
+    __table_args__ = (UniqueConstraint("document_id", "version_id"),)
+
+    # Internal: the API identifies a version by `version_id`, which moves with its file.
+    id: Mapped[UuidKey]
+    document_id: Mapped[UUID] = mapped_column(ForeignKey("documents.id", ondelete="CASCADE"))
+
+
+class VaultKeyFingerprint(Base):
+    """Its one row identifies the VAULT_ENCRYPTION_KEY of the stored files."""
+
+    __tablename__ = "vault_key_fingerprints"
+
+    fingerprint: Mapped[str] = mapped_column(primary_key=True)
 
 
 class FileRemoval(Base):

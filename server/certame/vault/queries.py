@@ -9,11 +9,16 @@ from certame.core.clock import get_today
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.vault.expiry import ExpiryStatus, get_expiry_ranges
-from certame.vault.models import Document, DocumentSubtype
+from certame.vault.models import Document, DocumentSubtype, DocumentType
 from certame.vault.schemas import DocumentResponse, VaultSummary
 
 # A company needs one of each of these. It can need several state or municipal certificates.
 NATIONAL_SUBTYPES = (DocumentSubtype.FEDERAL, DocumentSubtype.FGTS, DocumentSubtype.CNDT)
+CERTIFICATE_TYPES = (
+    DocumentType.TAX_CERTIFICATE,
+    DocumentType.LABOR_CERTIFICATE,
+    DocumentType.FEDERAL_REGISTRY,
+)
 CANDIDATE_GROUP = (Document.type, Document.subtype, Document.expires_at.is_(None))
 CANDIDATE_STATEMENT = (
     select(Document)
@@ -33,27 +38,49 @@ def get_document(
     return document
 
 
+def describe_document(session: Session, document: Document) -> DocumentResponse:
+    response = DocumentResponse.model_validate(document)
+    _mark_superseded(session, [response])
+    return response
+
+
 def list_documents(
-    session: Session, org_id: UUID, status: ExpiryStatus | None, cursor: str | None, limit: int
+    session: Session,
+    org_id: UUID,
+    status: ExpiryStatus | None,
+    cursor: str | None,
+    limit: int,
+    *,
+    include_superseded: bool = True,
 ) -> Page[DocumentResponse]:
     """Return the documents by type, and within a type by earliest expiry."""
     statement = select(Document).where(Document.org_id == org_id)
-    return fetch_page(
+    if status:
+        statement = statement.where(_build_status_condition(status))
+    if not include_superseded:
+        statement = statement.where(~build_superseded_condition())
+    page = fetch_page(
         session,
-        statement.where(_build_status_condition(status)) if status else statement,
+        statement,
         sort_columns=[Document.type, Document.sort_date, Document.id],
         cursor=cursor,
         create_item=DocumentResponse.model_validate,
         is_descending=False,
         limit=limit,
     )
+    _mark_superseded(session, page.items)
+    return page
 
 
 def summarize_vault(session: Session, org_id: UUID) -> VaultSummary:
-    columns = [func.count().filter(_build_status_condition(status)) for status in ExpiryStatus]
-    counts = session.execute(select(*columns).where(Document.org_id == org_id)).one()
+    def count_by_status(*conditions: ColumnElement[bool]) -> dict[ExpiryStatus, int]:
+        columns = [func.count().filter(_build_status_condition(status)) for status in ExpiryStatus]
+        statement = select(*columns).where(Document.org_id == org_id, *conditions)
+        return dict(zip(ExpiryStatus, session.execute(statement).one(), strict=True))
+
     return VaultSummary(
-        counts=dict(zip(ExpiryStatus, counts, strict=True)),
+        counts=count_by_status(),
+        superseded_counts=count_by_status(build_superseded_condition()),
         free_document_limit=None if has_premium(session, org_id) else FREE_DOCUMENT_LIMIT,
     )
 
@@ -64,15 +91,31 @@ def load_candidate_documents(session: Session, org_id: UUID) -> list[Document]:
 
 
 def build_superseded_condition() -> ColumnElement[bool]:
-    """Match a document whose successor was uploaded beside it instead of as a renewal."""
+    """Match a certificate whose successor was uploaded beside it instead of as a renewal."""
     successor = aliased(Document)
+    is_certificate = Document.type.in_(CERTIFICATE_TYPES) | (
+        Document.subtype == DocumentSubtype.BANKRUPTCY
+    )
+    is_reissue = (func.lower(successor.title) == func.lower(Document.title)) & (
+        successor.issued_at > Document.issued_at
+    )
     return exists().where(
+        is_certificate,
         successor.org_id == Document.org_id,
         successor.type == Document.type,
-        successor.subtype == Document.subtype,
-        Document.subtype.in_(NATIONAL_SUBTYPES),
+        successor.subtype.is_not_distinct_from(Document.subtype),
         successor.expires_at > Document.expires_at,
+        Document.subtype.in_(NATIONAL_SUBTYPES) | is_reissue,
     )
+
+
+def _mark_superseded(session: Session, documents: list[DocumentResponse]) -> None:
+    statement = select(Document.id).where(
+        Document.id.in_([document.id for document in documents]), build_superseded_condition()
+    )
+    superseded_ids = set(session.scalars(statement))
+    for document in documents:
+        document.is_superseded = document.id in superseded_ids
 
 
 def _build_status_condition(status: ExpiryStatus) -> ColumnElement[bool]:

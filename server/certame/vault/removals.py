@@ -1,7 +1,7 @@
 """Keeps stored files consistent with the rows, since the file system has no rollback.
 
-Every stored file has either a Document or a FileRemoval at each commit. The worker removes what a
-failed or killed request left behind.
+Every stored file has a Document, a DocumentVersion or a FileRemoval at each commit. The worker
+removes what a failed or killed request left behind.
 """
 
 from collections.abc import Collection, Iterable
@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
 from certame.core.settings import Settings
+from certame.vault.key_check import verify_vault_key
 from certame.vault.models import FileRemoval
 from certame.vault.storage import create_file_key, remove_path
 
@@ -23,11 +24,13 @@ REMOVAL_DELAY = timedelta(minutes=1)
 logger = structlog.get_logger()
 
 
-def reserve_file_key(session: Session, org_id: UUID) -> str:
+def reserve_file_key(session: Session, settings: Settings, org_id: UUID) -> str:
     """Return a key whose file the worker removes unless the next commit of `session` succeeds.
 
     This commits `session`, so call it before any other write.
     """
+    # The server also starts while the database is down, and then has not verified its key.
+    verify_vault_key(session, settings)
     removal = FileRemoval(file_key=create_file_key(org_id), due_at=get_now() + REMOVAL_DELAY)
     session.add(removal)
     session.commit()

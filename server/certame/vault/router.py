@@ -13,19 +13,22 @@ from fastapi.responses import StreamingResponse
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.rate_limits import RateLimit, count_attempt
+from certame.core.settings import Settings
 from certame.organizations.access import Editor, Reader
 from certame.organizations.models import Organization
-from certame.vault import queries, service
+from certame.vault import queries, service, versions
 from certame.vault.certificates import read_certificate
 from certame.vault.expiry import ExpiryStatus
 from certame.vault.file_types import validate_file
+from certame.vault.models import VersionColumns
 from certame.vault.schemas import (
     CertificateReading,
-    DocumentFileForm,
     DocumentRequest,
     DocumentResponse,
     NewDocumentForm,
+    RenewalForm,
     VaultSummary,
+    VersionResponse,
 )
 
 # Each reading starts a process.
@@ -40,10 +43,13 @@ def list_documents(
     member: Reader,
     session: DatabaseSession,
     status: ExpiryStatus | None = None,
+    include_superseded: bool = True,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[DocumentResponse]:
-    return queries.list_documents(session, member.org_id, status, cursor, limit)
+    return queries.list_documents(
+        session, member.org_id, status, cursor, limit, include_superseded=include_superseded
+    )
 
 
 @router.post("", status_code=201)
@@ -55,9 +61,9 @@ def create_document(
 ) -> DocumentResponse:
     file = validate_file(form.file.file)
     document = service.create_document(
-        session, services.settings, member.org_id, form, file, form.upload_id
+        session, services.settings, member.org_id, form, file, form.upload_id, member.user_id
     )
-    return DocumentResponse.model_validate(document)
+    return queries.describe_document(session, document)
 
 
 @router.get("/summary")
@@ -81,7 +87,7 @@ async def create_certificate_reading(
 @router.get("/{document_id}")
 def get_document(document_id: UUID, member: Reader, session: DatabaseSession) -> DocumentResponse:
     document = queries.get_document(session, member.org_id, document_id)
-    return DocumentResponse.model_validate(document)
+    return queries.describe_document(session, document)
 
 
 @router.put("/{document_id}")
@@ -89,7 +95,7 @@ def update_document(
     document_id: UUID, body: DocumentRequest, member: Editor, session: DatabaseSession
 ) -> DocumentResponse:
     document = service.update_document(session, member.org_id, document_id, body)
-    return DocumentResponse.model_validate(document)
+    return queries.describe_document(session, document)
 
 
 @router.delete("/{document_id}", status_code=204)
@@ -104,32 +110,82 @@ def download_document(
     document_id: UUID, member: Reader, session: DatabaseSession, services: AppServices
 ) -> StreamingResponse:
     document = queries.get_document(session, member.org_id, document_id)
-    chunks = service.open_document_file(services.settings, document)
-    # Vault files hold personal data, so each access is logged.
-    logger.info("document_downloaded", document_id=str(document.id), user_id=str(member.user_id))
-    file_name = quote(f"{document.title}{mimetypes.guess_extension(document.mime)}", safe="")
-    return StreamingResponse(
-        chunks,
-        media_type=document.mime,
-        headers={
-            "Content-Length": str(document.size_bytes),
-            "Content-Disposition": f"attachment; filename*=UTF-8''{file_name}",
-            "Cache-Control": "no-store",
-            "X-Content-Type-Options": "nosniff",
-        },
-    )
+    return _stream_file(services.settings, member.user_id, document_id, document)
 
 
 @router.post("/{document_id}/file")
 def renew_document(
     document_id: UUID,
-    form: Annotated[DocumentFileForm, Form(media_type="multipart/form-data")],
+    form: Annotated[RenewalForm, Form(media_type="multipart/form-data")],
     member: Editor,
     session: DatabaseSession,
     services: AppServices,
 ) -> DocumentResponse:
     file = validate_file(form.file.file)
-    document = service.renew_document(
-        session, services.settings, member.org_id, document_id, form, file
+    document = versions.renew_document(
+        session, services.settings, member.org_id, member.user_id, document_id, form, file
     )
-    return DocumentResponse.model_validate(document)
+    return queries.describe_document(session, document)
+
+
+@router.get("/{document_id}/versions")
+def list_versions(
+    document_id: UUID, member: Reader, session: DatabaseSession
+) -> Page[VersionResponse]:
+    return versions.list_versions(session, member.org_id, document_id)
+
+
+@router.get("/{document_id}/versions/{version_id}/file", response_class=StreamingResponse)
+def download_version(
+    document_id: UUID,
+    version_id: UUID,
+    member: Reader,
+    session: DatabaseSession,
+    services: AppServices,
+) -> StreamingResponse:
+    document = queries.get_document(session, member.org_id, document_id)
+    version = versions.get_version(session, document, version_id)
+    return _stream_file(services.settings, member.user_id, document_id, version)
+
+
+@router.post("/{document_id}/versions/{version_id}/restore")
+def restore_version(
+    document_id: UUID, version_id: UUID, member: Editor, session: DatabaseSession
+) -> DocumentResponse:
+    document = versions.restore_version(session, member.org_id, document_id, version_id)
+    return queries.describe_document(session, document)
+
+
+@router.delete("/{document_id}/versions/{version_id}", status_code=204)
+def delete_version(
+    document_id: UUID,
+    version_id: UUID,
+    member: Editor,
+    session: DatabaseSession,
+    services: AppServices,
+) -> None:
+    versions.delete_version(session, services.settings, member.org_id, document_id, version_id)
+
+
+def _stream_file(
+    settings: Settings, user_id: UUID, document_id: UUID, version: VersionColumns
+) -> StreamingResponse:
+    chunks = service.open_file(settings, version)
+    # Vault files hold personal data, so each access is logged.
+    logger.info(
+        "document_downloaded",
+        document_id=str(document_id),
+        version_id=str(version.version_id),
+        user_id=str(user_id),
+    )
+    file_name = quote(f"{version.title}{mimetypes.guess_extension(version.mime)}", safe="")
+    return StreamingResponse(
+        chunks,
+        media_type=version.mime,
+        headers={
+            "Content-Length": str(version.size_bytes),
+            "Content-Disposition": f"attachment; filename*=UTF-8''{file_name}",
+            "Cache-Control": "no-store",
+            "X-Content-Type-Options": "nosniff",
+        },
+    )

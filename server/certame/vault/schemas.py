@@ -3,9 +3,10 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import BeforeValidator, computed_field, model_validator
+from pydantic import BeforeValidator, Field, computed_field, model_validator
 
 from certame.core.clock import get_today
+from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import DateInput, RequestModel, ResponseModel, ShortText
 from certame.vault.expiry import ExpiryStatus, get_expiry_status
 from certame.vault.models import DocumentSubtype, DocumentType
@@ -31,13 +32,21 @@ class DocumentRequest(RequestModel):
         return self
 
 
-class DocumentFileForm(DocumentRequest):
+class UploadRequest(DocumentRequest):
+    # Repeating an upload with the same id stores nothing, and returns the document.
+    upload_id: Annotated[UUID | None, EmptyAsNone] = None
+
+
+class RenewalRequest(UploadRequest, QueuedRequest):
+    pass
+
+
+class NewDocumentForm(UploadRequest):
     file: UploadFile
 
 
-class NewDocumentForm(DocumentFileForm):
-    # Repeating an upload with the same id returns the document that it created.
-    upload_id: Annotated[UUID | None, EmptyAsNone] = None
+class RenewalForm(RenewalRequest):
+    file: UploadFile
 
 
 class DocumentResponse(ResponseModel):
@@ -53,14 +62,36 @@ class DocumentResponse(ResponseModel):
     issued_at: date
     expires_at: date | None
     created_at: datetime
+    version_id: UUID = Field(description="The current version. A renewal's is its `upload_id`.")
+    is_superseded: bool = Field(
+        default=False, description="Another document is a later issue of this certificate."
+    )
 
     @computed_field
     def status(self) -> ExpiryStatus:
         return get_expiry_status(self.expires_at, get_today())
 
 
+class VersionResponse(ResponseModel):
+    id: UUID
+    document_id: UUID
+    is_current: bool
+    type: DocumentType
+    subtype: DocumentSubtype | None
+    title: str
+    file_key: str
+    mime: str
+    size_bytes: int
+    issued_at: date
+    expires_at: date | None
+    uploaded_at: datetime
+    uploaded_by_name: str | None
+
+
 class VaultSummary(ResponseModel):
     counts: dict[ExpiryStatus, int]
+    # The part of `counts` that needs no renewal, because a later issue is in the vault.
+    superseded_counts: dict[ExpiryStatus, int]
     # Null with a trial or a subscription.
     free_document_limit: int | None
 

@@ -12,7 +12,7 @@ from certame.core.locks import acquire_advisory_lock
 from certame.core.settings import Settings
 from certame.vault.encryption import DecryptionError
 from certame.vault.file_types import AcceptedFile
-from certame.vault.models import Document
+from certame.vault.models import Document, DocumentVersion, VersionColumns
 from certame.vault.queries import get_document
 from certame.vault.removals import commit_and_remove_files, reserve_file_key
 from certame.vault.schemas import DocumentRequest
@@ -30,9 +30,10 @@ def create_document(
     fields: DocumentRequest,
     file: AcceptedFile,
     upload_id: UUID | None = None,
+    user_id: UUID | None = None,
 ) -> Document:
     """Store a new document, or return the one that `upload_id` already created."""
-    file_key = reserve_file_key(session, org_id)
+    file_key = reserve_file_key(session, settings, org_id)
     # Serializes the organization's uploads, so that the limit and `upload_id` hold in parallel.
     acquire_advisory_lock(session, f"vault:{org_id}")
     if upload_id is not None:
@@ -40,33 +41,9 @@ def create_document(
         if existing_document := session.scalar(statement):
             return existing_document
     _check_document_limit(session, org_id)
-    document = Document(org_id=org_id, upload_id=upload_id)
+    document = Document(org_id=org_id, upload_id=upload_id, uploaded_by=user_id)
     _set_fields(document, fields)
-    _store_file(session, settings, document, file_key, file)
-    return document
-
-
-def renew_document(
-    session: Session,
-    settings: Settings,
-    org_id: UUID,
-    document_id: UUID,
-    fields: DocumentRequest,
-    file: AcceptedFile,
-) -> Document:
-    """Replace the file and the fields of a document."""
-    file_key = reserve_file_key(session, org_id)
-    document = get_document(session, org_id, document_id, for_update=True)
-    # A renewal that waited on an offline phone must not overwrite a newer one.
-    if fields.issued_at < document.issued_at:
-        raise ConflictError(
-            "renewal_outdated",
-            f"issued_at {fields.issued_at} is before the stored {document.issued_at}.",
-        )
-    previous_file_key = document.file_key
-    _set_fields(document, fields)
-    _store_file(session, settings, document, file_key, file)
-    commit_and_remove_files(session, settings, [previous_file_key])
+    store_file(session, settings, document, file_key, file)
     return document
 
 
@@ -80,20 +57,37 @@ def update_document(
 
 def delete_document(session: Session, settings: Settings, org_id: UUID, document_id: UUID) -> None:
     document = get_document(session, org_id, document_id, for_update=True)
+    statement = select(DocumentVersion.file_key).filter_by(document_id=document.id)
+    file_keys = [document.file_key, *session.scalars(statement)]
     session.delete(document)
-    commit_and_remove_files(session, settings, [document.file_key])
+    commit_and_remove_files(session, settings, file_keys)
 
 
-def open_document_file(settings: Settings, document: Document) -> Iterator[bytes]:
+def open_file(settings: Settings, version: VersionColumns) -> Iterator[bytes]:
     """Return the decrypted chunks. The first is read now, while the status can report a failure."""
-    chunks = read_file(settings, document.file_key)
+    chunks = read_file(settings, version.file_key)
     try:
         return chain([next(chunks)], chunks)
     except (OSError, DecryptionError) as error:
-        logger.error("file_read_failed", document_id=str(document.id), reason=str(error))
+        logger.error("file_read_failed", file_key=version.file_key, reason=str(error))
         raise UnavailableError(
-            "file_unreadable", f"The file of document {document.id} cannot be read."
+            "file_unreadable", f"The file of version {version.version_id} cannot be read."
         ) from error
+
+
+def store_file(
+    session: Session, settings: Settings, version: VersionColumns, file_key: str, file: AcceptedFile
+) -> None:
+    """Insert the row of `version`, and write `file` under a reserved `file_key`."""
+    version.file_key, version.mime, version.size_bytes = file_key, file.mime, file.size_bytes
+    session.add(version)
+    # The row comes first: its locks make a deletion of the organization wait for the file.
+    session.flush()
+    try:
+        write_file(settings, file_key, file.source)
+    except OSError as error:
+        logger.error("file_write_failed", file_key=file_key, reason=error.strerror)
+        raise UnavailableError("storage_unavailable", "The file could not be stored.") from error
 
 
 def _check_document_limit(session: Session, org_id: UUID) -> None:
@@ -108,17 +102,3 @@ def _check_document_limit(session: Session, org_id: UUID) -> None:
 def _set_fields(document: Document, fields: DocumentRequest) -> None:
     for name in DocumentRequest.model_fields:
         setattr(document, name, getattr(fields, name))
-
-
-def _store_file(
-    session: Session, settings: Settings, document: Document, file_key: str, file: AcceptedFile
-) -> None:
-    document.file_key, document.mime, document.size_bytes = file_key, file.mime, file.size_bytes
-    session.add(document)
-    # The row comes first: its locks make a deletion of the organization wait for the file.
-    session.flush()
-    try:
-        write_file(settings, file_key, file.source)
-    except OSError as error:
-        logger.error("file_write_failed", file_key=file_key, reason=error.strerror)
-        raise UnavailableError("storage_unavailable", "The file could not be stored.") from error

@@ -2,7 +2,7 @@
 
 import os
 import shutil
-from collections.abc import Iterator
+from collections.abc import Generator
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
@@ -29,7 +29,7 @@ def write_file(settings: Settings, file_key: str, source: BinaryIO) -> None:
         raise
 
 
-def read_file(settings: Settings, file_key: str) -> Iterator[bytes]:
+def read_file(settings: Settings, file_key: str) -> Generator[bytes, None, None]:
     with _get_path(settings, file_key).open("rb") as source:
         yield from decrypt_stream(source, settings.get_vault_key(), file_key)
 

@@ -35,7 +35,8 @@ def create_rows(client, session, settings):
         teammate_id = str(create_actor(session, settings, org_id=org_id, role=Role.ANALYST).user_id)
         item_id = str(create_catalog_item(session, org_id).id)
         match_id = str(create_match(session, org_id, notice_id).id)
-        document_id = upload_document(client, actor).json()["id"]
+        document = upload_document(client, actor).json()
+        document_id = document["id"]
         annotation_id = post_row(f"/notices/{notice_id}/annotations", body="Nota")
         opportunity_id = post_row("/opportunities", notice_id=notice_id)
         move_id = session.scalar(select(StageLog.id).filter_by(opportunity_id=opportunity_id))
@@ -59,6 +60,7 @@ def create_rows(client, session, settings):
             "parent_id": annotation_id,
             "rule_id": str(create_rule(session, org_id).id),
             "to_users": [teammate_id],
+            "version_id": document["version_id"],
         }
 
     return create_rows

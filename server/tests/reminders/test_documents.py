@@ -63,10 +63,32 @@ def test_fgts_certificate_is_alerted_when_it_can_be_renewed(document, run_remind
 
 
 @pytest.mark.parametrize(("subtype", "expected_count"), [("federal", 0), ("state", 1)])
-def test_only_a_national_certificate_is_superseded_by_a_later_one(
+def test_only_a_national_certificate_is_superseded_by_one_issued_on_the_same_day(
     session, document, run_reminders, subtype, expected_count
 ):
     document.subtype = subtype
     create_document(session, document.org_id, subtype=subtype, expires_at=date(2027, 8, 31))
+
+    assert len(run_reminders("2027-03-01T08:00")) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("kind", "successor_title", "expected_count"),
+    [
+        ({"subtype": "state"}, "certidão de SP", 0),
+        ({"subtype": "municipal"}, "Certidão de SP", 0),
+        ({"subtype": None}, "Certidão de SP", 0),
+        ({"type": "other", "subtype": "bankruptcy"}, "Certidão de SP", 0),
+        ({"subtype": "state"}, "Certidão de MG", 1),
+        ({"type": "other"}, "Certidão de SP", 1),
+    ],
+)
+def test_certificate_is_superseded_by_a_later_issue_with_its_title(
+    session, owner, run_reminders, kind, successor_title, expected_count
+):
+    old_dates = {"issued_at": date(2026, 9, 2), "expires_at": date(2027, 3, 1)}
+    new_dates = {"issued_at": date(2027, 2, 20), "expires_at": date(2027, 8, 19)}
+    create_document(session, owner.org_id, title="Certidão de SP", **kind, **old_dates)
+    create_document(session, owner.org_id, title=successor_title, **kind, **new_dates)
 
     assert len(run_reminders("2027-03-01T08:00")) == expected_count

@@ -54,8 +54,23 @@ def test_summary_counts_only_the_organizations_documents(client, session, owner,
 
     assert client.get("/documents/summary", headers=owner.headers).json() == {
         "counts": {"valid": 1, "expiring_soon": 0, "expired": 1},
+        "superseded_counts": {"valid": 0, "expiring_soon": 0, "expired": 0},
         "free_document_limit": 5,
     }
+
+
+def test_superseded_certificate_is_marked_counted_and_can_be_left_out(client, session, owner):
+    create_document(session, owner.org_id, subtype="federal", expires_at=date(2027, 1, 4))
+    create_document(
+        session, owner.org_id, subtype="federal", title="Nova", expires_at=date(2027, 7, 1)
+    )
+
+    documents = client.get("/documents", headers=owner.headers).json()["items"]
+    summary = client.get("/documents/summary", headers=owner.headers).json()
+
+    assert [document["is_superseded"] for document in documents] == [True, False]
+    assert summary["superseded_counts"] == {"valid": 0, "expiring_soon": 0, "expired": 1}
+    assert list_titles(client, owner, include_superseded=False) == (["Nova"], None)
 
 
 def test_edit_changes_the_fields_and_keeps_the_file(client, owner):

@@ -14,7 +14,7 @@ import {
   ScreenScroll,
 } from '../../components';
 import {useExpiryImpact} from '../../hooks/useChecklist';
-import {useDeleteDocument} from '../../hooks/useDocuments';
+import {useDeleteDocument, useDocumentVersions} from '../../hooks/useDocuments';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useOrganization, useRole} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
@@ -22,6 +22,7 @@ import {openWebPage} from '../../navigation/openWebPage';
 import DocumentFileCard from './DocumentFileCard';
 import {ISSUER_URLS} from './documentKinds';
 import DocumentLoader from './DocumentLoader';
+import EarlierVersions from './EarlierVersions';
 import ValidityCard from './ValidityCard';
 
 function DeleteButton({document}) {
@@ -76,6 +77,7 @@ export default function DocumentDetailScreen({navigation, route}) {
   const {canEdit} = useRole();
   const organization = useOrganization();
   const {documentId} = route.params;
+  const versions = useDocumentVersions(documentId);
   return (
     <DocumentLoader documentId={documentId}>
       {(document, query) => (
@@ -87,11 +89,18 @@ export default function DocumentDetailScreen({navigation, route}) {
             actions={canEdit && <DeleteButton document={document} />}
           />
           <OfflineBanner query={query} />
-          <ScreenScroll onRefresh={query.refetch}>
+          <ScreenScroll
+            onRefresh={() =>
+              Promise.all([query.refetch(), versions.refetch()])
+            }>
             <ValidityCard document={document} />
+            {document.is_superseded && (
+              <Banner message={t('detail.superseded')} />
+            )}
             <ImpactBanner document={document} />
             <DocumentFileCard document={document} />
             {canEdit && <IssuerLink subtype={document.subtype} />}
+            <EarlierVersions document={document} query={versions} />
             <IconText icon="lock-closed-outline">
               {t('detail.privacy')}
             </IconText>

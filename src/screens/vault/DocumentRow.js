@@ -3,14 +3,15 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
 import {getKind, getKindIcon} from './documentKinds';
-import {describeExpiry} from './documentStates';
+import {describeExpiry, getDocumentState} from './documentStates';
 import StateRow from './StateRow';
 
 function DocumentRow({document, affectedCount}) {
   const {t} = useTranslation('vault');
   const navigation = useNavigation();
   const kind = getKind(document);
-  const isBlocking = affectedCount > 0 && document.status === 'expired';
+  const state = getDocumentState(document);
+  const isBlocking = affectedCount > 0 && state === 'expired';
   const rowProps = {
     title: document.title,
     subtitle: isBlocking
@@ -19,13 +20,13 @@ function DocumentRow({document, affectedCount}) {
     onPress: () =>
       navigation.navigate('DocumentDetail', {documentId: document.id}),
     // Only a document that needs attention takes the icon of its status.
-    ...(document.status === 'valid' && {
+    ...(state === 'valid' && {
       icon: getKindIcon(kind),
       tone: 'primary',
     }),
   };
   return document.expires_at ? (
-    <StateRow kind={kind} state={document.status} {...rowProps} />
+    <StateRow kind={kind} state={state} {...rowProps} />
   ) : (
     <ListRow {...rowProps} />
   );

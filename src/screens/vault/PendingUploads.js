@@ -12,12 +12,13 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {
   discardUpload,
   retryUpload,
+  saveAsNewDocument,
   useUploadProgress,
 } from '../../offline/uploadList';
 import {useServices} from '../../services/ServicesContext';
 import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
-import {getErrorMessage} from '../../utils/errors';
+import {getErrorCode, getErrorMessage} from '../../utils/errors';
 import UploadProgressRow from './UploadProgressRow';
 
 function PendingUploadRow({upload, onDiscard}) {
@@ -30,6 +31,7 @@ function PendingUploadRow({upload, onDiscard}) {
     return <UploadProgressRow title={fields.title} progress={progress} />;
   }
   const waitingMessage = t(isOnline ? 'uploads.failed' : 'uploads.offline');
+  const isDocumentDeleted = getErrorCode(error) === 'document_not_found';
   return (
     <ListRow
       icon={error ? 'alert-circle-outline' : 'cloud-offline-outline'}
@@ -38,7 +40,15 @@ function PendingUploadRow({upload, onDiscard}) {
       subtitle={error ? getErrorMessage(error, 'vault') : waitingMessage}
       style={styles.row}>
       <View style={styles.actions}>
-        {isOnline && (
+        {isDocumentDeleted && (
+          <TextLink
+            label={t('uploads.saveAsNew')}
+            onPress={() =>
+              saveAsNewDocument(files, upload).catch(showErrorToast)
+            }
+          />
+        )}
+        {isOnline && !isDocumentDeleted && (
           <TextLink
             label={t('uploads.retry')}
             onPress={() => retryUpload(files, upload)}

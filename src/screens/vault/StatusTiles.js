@@ -41,8 +41,8 @@ function StatusTile({status, count, isSelected, onPress}) {
   );
 }
 
-/** The count of each expiry status. A tile toggles the list's filter. */
-export default function StatusTiles({counts, selectedStatus, onSelect}) {
+/** The count of each expiry status, without superseded certificates. A tile toggles the list's filter. */
+export default function StatusTiles({summary, selectedStatus, onSelect}) {
   const styles = useStyles();
   return (
     <View style={styles.tiles}>
@@ -50,7 +50,10 @@ export default function StatusTiles({counts, selectedStatus, onSelect}) {
         <StatusTile
           key={status}
           status={status}
-          count={counts?.[status]}
+          count={
+            summary &&
+            summary.counts[status] - summary.superseded_counts[status]
+          }
           isSelected={status === selectedStatus}
           onPress={() => onSelect(status === selectedStatus ? null : status)}
         />

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {Badge, Card, Text} from '../../components';
-import {spacing} from '../../styles';
+import {getToneColor, spacing} from '../../styles';
 import {formatDate, getDaysUntil} from '../../utils/dates';
 import {getKind} from './documentKinds';
-import {getStateLabel, STATE_STYLES} from './documentStates';
+import {getDocumentState, getStateLabel, STATE_STYLES} from './documentStates';
 
 function describeRemainingDays(t, expiresAt) {
   const dayCount = getDaysUntil(expiresAt);
@@ -30,16 +30,17 @@ function DateColumn({label, value}) {
 
 export default function ValidityCard({document}) {
   const {t} = useTranslation('vault');
-  const {status, title, issued_at, expires_at} = document;
-  const {tone} = STATE_STYLES[status];
+  const {title, issued_at, expires_at} = document;
+  const state = getDocumentState(document);
+  const {tone} = STATE_STYLES[state];
   const kind = getKind(document);
   const kindName = t(`kinds.${kind}`);
   return (
     <Card style={styles.card}>
       <View style={styles.statusRow}>
-        <Badge tone={tone} label={getStateLabel(t, status, kind)} />
+        <Badge tone={tone} label={getStateLabel(t, state, kind)} />
         {expires_at && (
-          <Text variant="captionStrong" color={tone}>
+          <Text variant="captionStrong" color={getToneColor(tone)}>
             {describeRemainingDays(t, expires_at)}
           </Text>
         )}

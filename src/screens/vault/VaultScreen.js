@@ -92,7 +92,7 @@ export default function VaultScreen({navigation}) {
         title={t('title')}
         eyebrow={hasSeveralOrganizations ? <OrganizationSwitcher /> : usage}>
         <StatusTiles
-          counts={summary.data?.counts}
+          summary={summary.data}
           selectedStatus={status}
           onSelect={setStatus}
         />

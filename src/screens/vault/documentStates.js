@@ -9,7 +9,12 @@ export const STATE_STYLES = {
   expires_before_deadline: {tone: 'warning', icon: 'warning-outline'},
   expired: {tone: 'error', icon: 'alert-circle-outline'},
   missing: {tone: 'error', icon: 'close-circle-outline'},
+  superseded: {tone: 'neutral', icon: 'archive-outline'},
 };
+
+export function getDocumentState({is_superseded, status}) {
+  return is_superseded ? 'superseded' : status;
+}
 
 export function getStateLabel(t, state, kind) {
   // In Portuguese, a certificate is feminine and a document masculine.
