@@ -5,6 +5,8 @@ from datetime import timedelta
 from itertools import count
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
+
 from certame.accounts.models import AuthSession, User
 from certame.accounts.passwords import hash_password
 from certame.accounts.tokens import create_access_token
@@ -14,6 +16,7 @@ from certame.catalog.models import CatalogItem
 from certame.core.clock import get_now, get_today
 from certame.core.settings import Settings
 from certame.matching.models import Match, MonitoringRule
+from certame.notices.models import Notice
 from certame.organizations.models import Member, MemberStatus, Organization, OrganizationSize, Role
 from certame.vault.models import Document, DocumentType
 
@@ -95,13 +98,22 @@ def create_rule(session, org_id, **values):
     return save_row(session, MonitoringRule(**{"org_id": org_id, "name": "Limpeza"} | values))
 
 
+def get_tender_id(session, notice_id):
+    return session.get_one(Notice, notice_id).tender_id
+
+
 def create_match(session, org_id, notice_id, **values):
-    defaults = {"org_id": org_id, "notice_id": notice_id, "score": 80}
+    defaults = {"org_id": org_id, "tender_id": get_tender_id(session, notice_id), "score": 80}
     return save_row(session, Match(**defaults | values))
 
 
+def list_matched_notice_ids(session):
+    return sorted(session.scalars(select(Notice.id).join_from(Match, Match.notice)))
+
+
 def create_opportunity(session, org_id, notice_id, **values):
-    return save_row(session, Opportunity(org_id=org_id, notice_id=notice_id, **values))
+    tender_id = get_tender_id(session, notice_id)
+    return save_row(session, Opportunity(org_id=org_id, tender_id=tender_id, **values))
 
 
 def create_document(session, org_id, **values):

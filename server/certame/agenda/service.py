@@ -109,10 +109,10 @@ def _select_deadlines() -> Select[*tuple[Any, ...]]:
             deadlines.c.due_at,
             Opportunity.id.label("target_id"),
             Opportunity.org_id,
-            Opportunity.notice_id,
+            Notice.id.label("notice_id"),
             cast(null(), Text).label("document_title"),
         )
-        .join_from(Opportunity, Notice)
+        .join_from(Opportunity, Opportunity.notice)
         .join(deadlines, deadlines.c.due_at > NOW)
         .where(
             Opportunity.org_id.in_(bindparam("org_ids")),

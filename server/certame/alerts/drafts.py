@@ -38,14 +38,14 @@ class AlertDraft:
 
 
 def build_new_match_draft(
-    *, org_id: UUID, notice_id: str, group_id: str, notice_title: str, agency: str, score: int
+    *, org_id: UUID, notice_id: str, tender_id: str, notice_title: str, agency: str, score: int
 ) -> AlertDraft:
     body = f"{notice_title}\n{agency}"
     return AlertDraft(
         org_id=org_id,
         kind=AlertKind.NEW_MATCH,
         target_id=notice_id,
-        deduplication_key=f"new_match:{group_id}",
+        deduplication_key=f"new_match:{tender_id}",
         texts={
             Language.PORTUGUESE: AlertText(f"Nova licitação: {score} pontos", body),
             Language.ENGLISH: AlertText(f"New tender: {score} points", body),

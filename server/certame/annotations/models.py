@@ -11,16 +11,19 @@ from certame.core.database import (
     NoticeKey,
     OptionalUserKey,
     OrganizationKey,
+    TenderKey,
     UuidKey,
 )
 
 
 class Annotation(Base):
     __tablename__ = "annotations"
-    __table_args__ = (Index("ix_annotations_notice", "notice_id", "org_id", "created_at"),)
+    __table_args__ = (Index("ix_annotations_tender", "tender_id", "org_id", "created_at"),)
 
     id: Mapped[UuidKey]
-    notice_id: Mapped[NoticeKey]
+    tender_id: Mapped[TenderKey]
+    # The notice on which it was written, whose attachment it can cite.
+    notice_id: Mapped[NoticeKey] = mapped_column(index=True)
     org_id: Mapped[OrganizationKey] = mapped_column(index=True)
     author_id: Mapped[OptionalUserKey]
     # The first annotation of the thread.

@@ -16,8 +16,8 @@ from certame.attachments.service import get_attachment
 from certame.core.clock import get_now
 from certame.core.errors import ConflictError, ForbiddenError, NotFoundError
 from certame.core.pagination import fetch_page
-from certame.notices.models import Notice
 from certame.notices.service import get_notice
+from certame.notices.tenders import lock_tender
 
 MAX_REPLY_COUNT = 100
 REPLY = aliased(Annotation)
@@ -27,8 +27,8 @@ HAS_REPLIES = exists().where(REPLY.parent_id == Annotation.id, ~REPLY.is_deleted
 def list_threads(
     session: Session, org_id: UUID, notice_id: str, cursor: str | None
 ) -> AnnotationThreadPage:
-    """Return the threads of every record of the notice's tender, newest first."""
-    is_visible = _build_visibility_condition(org_id, get_notice(session, notice_id))
+    """Return the threads of the notice's tender, newest first."""
+    is_visible = _build_visibility_condition(org_id, get_notice(session, notice_id).tender_id)
     page = fetch_page(
         session,
         select(Annotation).where(
@@ -50,17 +50,23 @@ def create_annotation(
     session: Session, org_id: UUID, author_id: UUID, notice_id: str, request: AnnotationRequest
 ) -> Annotation:
     """Store the annotation, or return the one that an earlier request with its id stored."""
-    notice = get_notice(session, notice_id)
+    tender_id = lock_tender(session, notice_id)
     if session.get(Annotation, request.id) is None:
         values = request.model_dump()
         if request.parent_id:
-            values["parent_id"] = _get_open_thread_id(session, org_id, notice, request.parent_id)
+            values["parent_id"] = _get_open_thread_id(session, org_id, tender_id, request.parent_id)
         if request.attachment_id:
-            attachment = get_attachment(session, notice.id, request.attachment_id)
+            attachment = get_attachment(session, notice_id, request.attachment_id)
             values["attachment_title"] = attachment.title
         session.execute(
             insert(Annotation)
-            .values(**values, notice_id=notice.id, org_id=org_id, author_id=author_id)
+            .values(
+                **values,
+                tender_id=tender_id,
+                notice_id=notice_id,
+                org_id=org_id,
+                author_id=author_id,
+            )
             .on_conflict_do_nothing()
         )
     return _lock_own_annotation(session, org_id, author_id, request.id)
@@ -86,9 +92,8 @@ def delete_annotation(session: Session, org_id: UUID, author_id: UUID, annotatio
     annotation.page = None
 
 
-def _build_visibility_condition(org_id: UUID, notice: Notice) -> ColumnElement[bool]:
-    group_notice_ids = select(Notice.id).where(Notice.group_id == notice.group_id)
-    return and_(Annotation.org_id == org_id, Annotation.notice_id.in_(group_notice_ids))
+def _build_visibility_condition(org_id: UUID, tender_id: str) -> ColumnElement[bool]:
+    return and_(Annotation.org_id == org_id, Annotation.tender_id == tender_id)
 
 
 def _count_annotations(session: Session, condition: ColumnElement[bool]) -> int:
@@ -108,11 +113,11 @@ def _load_replies(
     return replies_by_thread_id
 
 
-def _get_open_thread_id(session: Session, org_id: UUID, notice: Notice, parent_id: UUID) -> UUID:
+def _get_open_thread_id(session: Session, org_id: UUID, tender_id: str, parent_id: UUID) -> UUID:
     """Return the id of the thread that contains `parent_id`, if it can take another reply."""
     thread_id: UUID | None = session.scalar(
         select(func.coalesce(Annotation.parent_id, Annotation.id)).where(
-            Annotation.id == parent_id, _build_visibility_condition(org_id, notice)
+            Annotation.id == parent_id, _build_visibility_condition(org_id, tender_id)
         )
     )
     if thread_id is None:

@@ -11,6 +11,7 @@ from certame.core.errors import NotFoundError
 from certame.core.ports.attachments import AttachmentDownloader
 from certame.notices.schemas import Attachment
 from certame.notices.service import get_notice
+from certame.notices.tenders import get_listed_notice
 
 MAX_FILE_NAME_LENGTH = 100
 UNSAFE_NAME_PATTERN = re.compile(r"[^\w .,()-]+")
@@ -21,9 +22,11 @@ ZIP_BASED_NAME_PATTERN = re.compile(r"\.(docx|xls[xm]|pptx|od[pst]|kmz)$", re.I)
 
 
 def get_attachment(session: Session, notice_id: str, attachment_id: str) -> Attachment:
-    for values in get_notice(session, notice_id).attachments:
-        if values["id"] == attachment_id:
-            return Attachment.model_validate(values)
+    """Return the file of that notice, which an annotation can cite, or else of the listed one."""
+    for load_notice in (get_notice, get_listed_notice):
+        for values in load_notice(session, notice_id).attachments:
+            if values["id"] == attachment_id:
+                return Attachment.model_validate(values)
     raise NotFoundError("attachment", attachment_id)
 
 

@@ -21,14 +21,13 @@ from certame.core.clock import get_now
 from certame.core.database import (
     Base,
     CreatedAt,
-    NoticeKey,
     OptionalUserKey,
     OrganizationKey,
+    TenderKey,
     UserKey,
     UuidKey,
 )
-from certame.matching.models import Match
-from certame.notices.models import OPEN_STATUSES, Notice
+from certame.notices.models import OPEN_STATUSES, Notice, build_listed_notice_relationship
 
 
 class Stage(StrEnum):
@@ -60,7 +59,7 @@ class StageLogKind(StrEnum):
 class Opportunity(Base):
     __tablename__ = "opportunities"
     __table_args__ = (
-        UniqueConstraint("org_id", "notice_id"),
+        UniqueConstraint("org_id", "tender_id"),
         # Removing a member unassigns that member's cards.
         ForeignKeyConstraint(
             ["assignee_id", "org_id"],
@@ -74,13 +73,13 @@ class Opportunity(Base):
             "stage",
             "stage_changed_at",
             "id",
-            postgresql_include=["notice_id", "awarded_value"],
+            postgresql_include=["tender_id", "awarded_value"],
         ),
     )
 
     id: Mapped[UuidKey]
     org_id: Mapped[OrganizationKey]
-    notice_id: Mapped[NoticeKey] = mapped_column(index=True)
+    tender_id: Mapped[TenderKey] = mapped_column(index=True)
     stage: Mapped[Stage] = mapped_column(default=Stage.MONITORING)
     assignee_id: Mapped[OptionalUserKey]
     bid_value: Mapped[Decimal | None]
@@ -95,8 +94,24 @@ class Opportunity(Base):
     # The time of the latest move, which decides conflicts. Other edits leave it unchanged.
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
 
-    notice: Mapped[Notice] = relationship(lazy="raise")
+    notice: Mapped[Notice] = build_listed_notice_relationship("Opportunity")
     assignee: Mapped[User | None] = relationship(lazy="raise")
+
+
+class MergedOpportunity(Base):
+    """A card as it was when it was merged into another, because their tenders were one."""
+
+    __tablename__ = "merged_opportunities"
+
+    # The id that the card had. Queued moves and open screens can still name it.
+    id: Mapped[UuidKey]
+    opportunity_id: Mapped[OpportunityKey] = mapped_column(index=True)
+    stage: Mapped[Stage]
+    assignee_id: Mapped[OptionalUserKey]
+    bid_value: Mapped[Decimal | None]
+    awarded_value: Mapped[Decimal | None]
+    reason: Mapped[str | None]
+    merged_at: Mapped[CreatedAt]
 
 
 class StageLog(Base):
@@ -141,28 +156,22 @@ class MoveConflict(Base):
 # Totals and figures read these columns for every card of a board, from the index alone.
 Index(
     "ix_notices_board",
-    Notice.id,
+    Notice.tender_id,
     postgresql_include=[
         "status",
-        "is_listed",
+        "id",
         "proposal_deadline",
         "challenge_deadline",
         "estimated_value",
         "is_price_registration",
     ],
+    postgresql_where=text("is_listed"),
 )
 # A prepared statement uses a partial index only if its condition has literals.
 HAS_OPEN_STATUS = Notice.status.in_([literal_column(f"'{status}'") for status in OPEN_STATUSES])
 Index(
     "ix_notices_board_open",
-    Notice.id,
-    postgresql_include=["status", "is_listed", "proposal_deadline", "challenge_deadline"],
-    postgresql_where=HAS_OPEN_STATUS,
-)
-Index(
-    "ix_matches_pursued",
-    Match.org_id,
-    Match.notice_id,
-    postgresql_include=["score"],
-    postgresql_where=text("state = 'pursued'"),
+    Notice.tender_id,
+    postgresql_include=["id", "status", "proposal_deadline", "challenge_deadline"],
+    postgresql_where=Notice.is_listed & HAS_OPEN_STATUS,
 )

@@ -17,7 +17,7 @@ from certame.board.models import (
     StageLog,
     StageLogKind,
 )
-from certame.board.notice_changes import drop_opportunity, is_tender_revoked
+from certame.board.revocations import drop_opportunity, is_tender_revoked
 from certame.board.schemas import MoveCreate, MoveOutcome
 from certame.board.service import get_opportunity
 from certame.board.stages import (
@@ -95,14 +95,14 @@ def apply_reopening(session: Session, org_id: UUID, user_id: UUID, opportunity_i
         at=get_now(),
     )
     # The notice can have been revoked while the card was final.
-    if opportunity.stage != Stage.DROPPED and is_tender_revoked(session, opportunity.notice_id):
+    if opportunity.stage != Stage.DROPPED and is_tender_revoked(session, opportunity.tender_id):
         drop_opportunity(session, opportunity)
 
 
 def _check_move(session: Session, opportunity: Opportunity, move: MoveCreate) -> None:
     check_not_final(opportunity.stage)
-    if opportunity.stage == Stage.DROPPED and is_tender_revoked(session, opportunity.notice_id):
-        raise NoticeRevokedError(opportunity.notice_id)
+    if opportunity.stage == Stage.DROPPED and is_tender_revoked(session, opportunity.tender_id):
+        raise NoticeRevokedError(opportunity.notice.id)
     check_required_values(
         move.to_stage,
         move.bid_value or opportunity.bid_value,

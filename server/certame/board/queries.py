@@ -1,16 +1,23 @@
 """The board's reads. Each runs a fixed number of statements."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, case, func, select, true
+from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, any_, bindparam, case, func, select, true
 from sqlalchemy.orm import Bundle, Session
 
 from certame.accounts.models import User
-from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity, Stage, StageLog
+from certame.board.models import (
+    OPEN_STAGES,
+    STAGES_BEFORE_SUBMISSION,
+    MergedOpportunity,
+    Opportunity,
+    Stage,
+    StageLog,
+)
 from certame.board.schemas import (
     AssigneeFilter,
     BoardColumn,
@@ -22,9 +29,9 @@ from certame.core.database import build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.matching.models import NO_DEADLINE, Match
-from certame.notices.groups import select_group_notice_ids
 from certame.notices.models import Notice
 from certame.notices.schemas import NoticeSummary
+from certame.notices.tenders import select_tender_id
 from certame.vault.queries import load_candidate_documents
 from certame.vault.requirements import count_pending_requirements, find_best_documents
 
@@ -35,14 +42,9 @@ DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, NO_DEADLINE)
 NOTICE_SUMMARY: Bundle[Any] = Bundle(
     "notice", *(getattr(Notice, field_name) for field_name in NoticeSummary.model_fields)
 )
-# A boarded notice that no rule matched has a pursued match with score 0.
 MATCH_SCORE = (
     select(Match.score)
-    .where(
-        Match.org_id == Opportunity.org_id,
-        Match.notice_id == Opportunity.notice_id,
-        Match.score > 0,
-    )
+    .where(Match.org_id == Opportunity.org_id, Match.tender_id == Opportunity.tender_id)
     .scalar_subquery()
 )
 # A reopened card keeps its awarded_value, which then counts for nothing.
@@ -51,7 +53,9 @@ AWARDED_VALUE = case((Opportunity.stage == Stage.AWARDED, Opportunity.awarded_va
 CARD_VALUE = func.coalesce(
     AWARDED_VALUE,
     Opportunity.bid_value,
-    select(Notice.estimated_value).where(Notice.id == Opportunity.notice_id).scalar_subquery(),
+    select(Notice.estimated_value)
+    .where(Notice.tender_id == Opportunity.tender_id, Notice.is_listed)
+    .scalar_subquery(),
 )
 ANY_OPPORTUNITY_ID = any_(bindparam("opportunity_ids", type_=ARRAY(Uuid)))
 CARD_STATEMENT = (
@@ -74,6 +78,12 @@ STAGE_LOG_STATEMENT = (
     .outerjoin(User, User.id == StageLog.by_user)
     .where(StageLog.opportunity_id == ANY_OPPORTUNITY_ID)
     .order_by(StageLog.sequence)
+)
+MERGED_CARD_STATEMENT = (
+    select(*MergedOpportunity.__table__.columns, User.name.label("assignee_name"))
+    .outerjoin(User, User.id == MergedOpportunity.assignee_id)
+    .where(MergedOpportunity.opportunity_id == ANY_OPPORTUNITY_ID)
+    .order_by(MergedOpportunity.merged_at)
 )
 
 
@@ -103,7 +113,7 @@ def fetch_board_cards(
     if stage:
         condition &= Opportunity.stage == stage
     if notice_id:
-        condition &= Opportunity.notice_id.in_(select_group_notice_ids([notice_id]))
+        condition &= Opportunity.tender_id == select_tender_id(notice_id)
     is_by_deadline = stage in STAGES_BEFORE_SUBMISSION
     return fetch_card_page(
         session, org_id, condition, is_by_deadline=is_by_deadline, cursor=cursor, limit=limit
@@ -151,14 +161,15 @@ def _load_cards(
         return []
     parameters = {"org_id": org_id, "opportunity_ids": opportunity_ids}
     rows = session.execute(CARD_STATEMENT, parameters).all()
-    stage_logs = defaultdict(list)
-    for entry in session.execute(STAGE_LOG_STATEMENT, parameters):
-        stage_logs[entry.opportunity_id].append(entry._asdict())
+    stage_logs = _group_by_card(session.execute(STAGE_LOG_STATEMENT, parameters))
+    merged_cards = _group_by_card(session.execute(MERGED_CARD_STATEMENT, parameters))
     best_documents = find_best_documents(load_candidate_documents(session, org_id))
     today = get_today()
     return [
         OpportunityResponse(
             **row._asdict(),
+            notice_id=row.notice.id,
+            merged_cards=merged_cards[row.id],
             stage_log=stage_logs[row.id][-MAX_STAGE_LOG_LENGTH:],
             pending_document_count=count_pending_requirements(
                 row.required_doc_types if row.stage in OPEN_STAGES else (),
@@ -169,6 +180,13 @@ def _load_cards(
         )
         for row in sorted(rows, key=lambda row: opportunity_ids.index(row.id))
     ]
+
+
+def _group_by_card(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, list[dict[str, Any]]]:
+    rows_by_card_id = defaultdict(list)
+    for row in rows:
+        rows_by_card_id[row.opportunity_id].append(row._asdict())
+    return rows_by_card_id
 
 
 def _build_assignee_condition(assignee: AssigneeFilter) -> ColumnElement[bool]:

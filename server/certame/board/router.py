@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response, status
 
 from certame.board import conflicts, moves, queries, service
+from certame.board.dependencies import OpportunityId
 from certame.board.models import Stage
 from certame.board.schemas import (
     AssigneeFilter,
@@ -68,27 +69,29 @@ def create_opportunity(
 
 @router.get("/opportunities/{opportunity_id}")
 def get_opportunity(
-    opportunity_id: UUID, reader: Reader, session: DatabaseSession
+    opportunity_id: OpportunityId, reader: Reader, session: DatabaseSession
 ) -> OpportunityResponse:
     return queries.load_card(session, reader.org_id, opportunity_id)
 
 
 @router.patch("/opportunities/{opportunity_id}")
 def update_opportunity(
-    opportunity_id: UUID, body: OpportunityUpdate, editor: Editor, session: DatabaseSession
+    opportunity_id: OpportunityId, body: OpportunityUpdate, editor: Editor, session: DatabaseSession
 ) -> OpportunityResponse:
     service.edit_opportunity(session, editor.org_id, opportunity_id, body)
     return queries.load_card(session, editor.org_id, opportunity_id)
 
 
 @router.delete("/opportunities/{opportunity_id}", status_code=status.HTTP_204_NO_CONTENT)
-def delete_opportunity(opportunity_id: UUID, editor: Editor, session: DatabaseSession) -> None:
+def delete_opportunity(
+    opportunity_id: OpportunityId, editor: Editor, session: DatabaseSession
+) -> None:
     service.remove_opportunity(session, editor.org_id, opportunity_id)
 
 
 @router.post("/opportunities/{opportunity_id}/moves")
 def move_opportunity(
-    opportunity_id: UUID, body: MoveCreate, editor: Editor, session: DatabaseSession
+    opportunity_id: OpportunityId, body: MoveCreate, editor: Editor, session: DatabaseSession
 ) -> MoveResponse:
     outcome = moves.apply_move(session, editor.org_id, editor.user_id, opportunity_id, body)
     opportunity = queries.load_card(session, editor.org_id, opportunity_id)
@@ -97,7 +100,7 @@ def move_opportunity(
 
 @router.post("/opportunities/{opportunity_id}/reopen")
 def reopen_opportunity(
-    opportunity_id: UUID, owner: Owner, session: DatabaseSession
+    opportunity_id: OpportunityId, owner: Owner, session: DatabaseSession
 ) -> OpportunityResponse:
     moves.apply_reopening(session, owner.org_id, owner.user_id, opportunity_id)
     return queries.load_card(session, owner.org_id, opportunity_id)

@@ -68,6 +68,18 @@ class StageLogResponse(ResponseModel):
     at: datetime
 
 
+class MergedCardResponse(ResponseModel):
+    """The last values of a card that was merged into this one."""
+
+    id: UUID
+    stage: Stage
+    assignee_name: str | None
+    bid_value: Money | None
+    awarded_value: Money | None
+    reason: str | None
+    merged_at: datetime
+
+
 class OpportunityResponse(ResponseModel):
     """A card with all of its detail, so that a cached column can open it offline."""
 
@@ -85,6 +97,7 @@ class OpportunityResponse(ResponseModel):
     required_doc_types: list[str]
     pending_document_count: int
     stage_log: list[StageLogResponse] = Field(description="Oldest entry first.")
+    merged_cards: list[MergedCardResponse]
     stage_changed_at: datetime
     updated_at: datetime
 

@@ -3,26 +3,24 @@
 from uuid import UUID
 
 from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
 from certame.board.models import (
     FINAL_STAGES,
     STAGES_WITH_REASON,
+    MergedOpportunity,
     Opportunity,
     Stage,
     StageLog,
     StageLogKind,
 )
-from certame.board.notice_changes import is_tender_revoked
+from certame.board.revocations import is_tender_revoked
 from certame.board.schemas import OpportunityUpdate
 from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
 from certame.core.clock import get_now
 from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
-from certame.core.locks import acquire_advisory_lock
-from certame.matching.feed import mark_pursued, unmark_pursued
-from certame.notices.groups import select_group_notice_ids
-from certame.notices.models import Notice
-from certame.notices.service import get_notice
+from certame.notices.tenders import lock_tender, select_tender_id
 from certame.organizations.models import Member, MemberStatus
 from certame.vault.requirements import USUAL_REQUIREMENTS
 
@@ -44,15 +42,9 @@ def get_opportunity(
 
 
 def find_notice_opportunity(session: Session, org_id: UUID, notice_id: str) -> Opportunity | None:
-    """Return the organization's card for any record in the duplicate group of `notice_id`."""
+    """Return the organization's card for the tender of `notice_id`."""
     return session.scalar(
-        select(Opportunity)
-        .where(
-            Opportunity.org_id == org_id,
-            Opportunity.notice_id.in_(select_group_notice_ids([notice_id])),
-        )
-        .order_by(Opportunity.updated_at.desc())
-        .limit(1)
+        select(Opportunity).filter_by(org_id=org_id, tender_id=select_tender_id(notice_id))
     )
 
 
@@ -60,24 +52,18 @@ def add_opportunity(
     session: Session, org_id: UUID, user_id: UUID, notice_id: str
 ) -> tuple[Opportunity, bool]:
     """Return the tender's card, and whether this call created it."""
-    notice = get_notice(session, notice_id)
-    # No unique constraint can cover a group, so concurrent additions of one tender are serialized.
-    acquire_advisory_lock(session, f"board:{org_id}:{notice.group_id}")
-    listed_notice_id = _lock_listed_notice(session, notice.group_id)
-    mark_pursued(session, org_id, notice_id)
-    existing_opportunity = find_notice_opportunity(session, org_id, notice_id)
-    if existing_opportunity:
-        return existing_opportunity, False
-    if is_tender_revoked(session, notice_id):
-        raise NoticeRevokedError(notice_id)
-
-    opportunity = Opportunity(
-        org_id=org_id,
-        notice_id=listed_notice_id or notice_id,
-        required_doc_types=list(USUAL_REQUIREMENTS),
+    tender_id = lock_tender(session, notice_id)
+    opportunity = session.scalar(
+        insert(Opportunity)
+        .values(org_id=org_id, tender_id=tender_id, required_doc_types=list(USUAL_REQUIREMENTS))
+        .on_conflict_do_nothing(index_elements=["org_id", "tender_id"])
+        .returning(Opportunity)
     )
-    session.add(opportunity)
-    session.flush()
+    if opportunity is None:
+        statement = select(Opportunity).filter_by(org_id=org_id, tender_id=tender_id)
+        return session.scalars(statement).one(), False
+    if is_tender_revoked(session, tender_id):
+        raise NoticeRevokedError(notice_id)
     change_stage(
         session,
         opportunity,
@@ -95,12 +81,12 @@ def remove_opportunity(session: Session, org_id: UUID, opportunity_id: UUID) -> 
     has_moved = exists().where(
         StageLog.opportunity_id == opportunity_id, StageLog.kind != StageLogKind.CREATED
     )
-    if session.scalar(select(has_moved)):
+    was_merged = exists().where(MergedOpportunity.opportunity_id == opportunity_id)
+    if session.scalar(select(has_moved | was_merged)):
         raise ConflictError(
             "opportunity_has_moves",
             f"Opportunity {opportunity_id} has moved and cannot be deleted.",
         )
-    unmark_pursued(session, org_id, opportunity.notice_id)
     session.delete(opportunity)
 
 
@@ -119,17 +105,6 @@ def edit_opportunity(
     if had_bid_value and opportunity.stage in FINAL_STAGES:
         # Reopening can return the card to Submitted.
         check_required_values(Stage.SUBMITTED, opportunity.bid_value, opportunity.awarded_value)
-
-
-def _lock_listed_notice(session: Session, group_id: str) -> str | None:
-    """Return the listed record's id. It cannot be revoked or unlisted until the commit."""
-    statement = (
-        select(Notice.id)
-        .where(Notice.group_id == group_id, Notice.is_listed)
-        .with_for_update(read=True)
-    )
-    # The statement returns nothing if the record that it waited for was unlisted.
-    return session.scalar(statement) or session.scalar(statement)
 
 
 def _check_active_member(session: Session, org_id: UUID, user_id: UUID) -> None:

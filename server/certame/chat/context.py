@@ -27,7 +27,7 @@ from certame.matching.feed import FEED_SORT_COLUMNS, build_feed_conditions
 from certame.matching.models import Match
 from certame.matching.schemas import FeedFilter
 from certame.notices.models import Notice, NoticeStatus
-from certame.notices.service import get_notice
+from certame.notices.tenders import get_listed_notice
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import NoticeSearchRequest
 from certame.search.service import find_notices
@@ -53,7 +53,7 @@ def retrieve_context(session: Session, org_id: UUID, question: QuestionRequest) 
     sources = [*map(build_catalog_source, catalog_items), *map(build_document_source, documents)]
     references = [source.citation for source in sources if source.citation]
     if question.notice_id:
-        notice = get_notice(session, question.notice_id)
+        notice = get_listed_notice(session, question.notice_id)
         references.insert(0, Citation(title=notice.title, notice_id=notice.id))
         sources += retrieve_notice_sources(session, org_id, notice, question.text)
 

@@ -51,7 +51,9 @@ def retrieve_notice_sources(
 
 def _retrieve_passages(session: Session, notice: Notice, question: str) -> list[Source]:
     pages = session.scalars(
-        select(TenderPage).where(TenderPage.notice_id == notice.id).order_by(TenderPage.index)
+        select(TenderPage)
+        .where(TenderPage.tender_id == notice.tender_id)
+        .order_by(TenderPage.index)
     )
     passages = [(page, text) for page in pages for text in _split_passages(page.text)]
     indexes = rank_texts(question, [text for _, text in passages], PASSAGE_COUNT)

@@ -1,7 +1,6 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
+from certame.board.dependencies import OpportunityId
 from certame.checklists import service
 from certame.checklists.schemas import ChecklistRequest, ChecklistResponse, ExpiryImpact
 from certame.core.dependencies import DatabaseSession
@@ -12,21 +11,21 @@ router = APIRouter(tags=["checklists"])
 
 @router.get("/opportunities/{opportunity_id}/checklist")
 def get_checklist(
-    opportunity_id: UUID, member: Reader, session: DatabaseSession
+    opportunity_id: OpportunityId, member: Reader, session: DatabaseSession
 ) -> ChecklistResponse:
     return service.get_checklist(session, member.org_id, opportunity_id)
 
 
 @router.put("/opportunities/{opportunity_id}/checklist")
 def replace_requirements(
-    opportunity_id: UUID, body: ChecklistRequest, member: Editor, session: DatabaseSession
+    opportunity_id: OpportunityId, body: ChecklistRequest, member: Editor, session: DatabaseSession
 ) -> ChecklistResponse:
     return service.replace_requirements(session, member.org_id, opportunity_id, body.requirements)
 
 
 @router.post("/opportunities/{opportunity_id}/checklist")
 def add_requirements(
-    opportunity_id: UUID, body: ChecklistRequest, member: Editor, session: DatabaseSession
+    opportunity_id: OpportunityId, body: ChecklistRequest, member: Editor, session: DatabaseSession
 ) -> ChecklistResponse:
     return service.add_requirements(session, member.org_id, opportunity_id, body.requirements)
 

@@ -62,6 +62,12 @@ UserKey = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE
 NoticeKey = Annotated[
     str, mapped_column(NOTICE_ID_TYPE, ForeignKey("notices.id", ondelete="CASCADE"))
 ]
+# A tender is deleted only by a merge, which fails unless it has moved these rows.
+TenderKey = Annotated[str, mapped_column(NOTICE_ID_TYPE, ForeignKey("tenders.id"))]
+# For a row that can be computed again, which a merge discards.
+DerivedTenderKey = Annotated[
+    str, mapped_column(NOTICE_ID_TYPE, ForeignKey("tenders.id", ondelete="CASCADE"))
+]
 # The organization keeps the row when the referenced user's account is deleted.
 OptionalUserKey = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)

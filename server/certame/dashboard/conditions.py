@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal, select
+from sqlalchemy import ColumnElement, select
 
 from certame.board.models import (
     FINAL_STAGES,
@@ -15,17 +15,11 @@ from certame.board.models import (
 )
 from certame.core.database import NOW, build_row_filter
 from certame.dashboard.schemas import DashboardFigure
-from certame.matching.models import Match, MatchState
+from certame.matching.models import Match
 from certame.notices.models import Notice
 
 # The notices whose proposal deadline is ahead and not suspended.
 HAS_COUNTDOWN = HAS_OPEN_STATUS & build_row_filter(Notice.proposal_deadline > NOW)
-# The matches of the cards, except those of the notices that no rule matched.
-IS_SCORED_MATCH = and_(
-    # A prepared statement uses the partial index only if the state is a literal.
-    Match.state == literal(MatchState.PURSUED, Match.state.type, literal_execute=True),
-    Match.score > 0,
-)
 
 
 def build_period_condition(starts_at: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
@@ -41,8 +35,8 @@ def build_figure_condition(org_id: UUID, figure: DashboardFigure | Stage) -> Col
             is_price_registration = Opportunity.notice.has(is_price_registration=True)
             return (Opportunity.stage == Stage.AWARDED) & is_price_registration
         case DashboardFigure.AVERAGE_SCORE:
-            scored_ids = select(Match.notice_id).where(Match.org_id == org_id, IS_SCORED_MATCH)
-            return build_row_filter(Opportunity.notice_id.in_(scored_ids))
+            scored_ids = select(Match.tender_id).where(Match.org_id == org_id)
+            return Opportunity.tender_id.in_(scored_ids)
         case DashboardFigure.DEADLINES:
             # The statement joins the notices, because it sorts by their deadline.
             return Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION) & HAS_COUNTDOWN

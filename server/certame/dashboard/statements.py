@@ -3,14 +3,10 @@
 from sqlalchemy import Date, DateTime, and_, bindparam, case, cast, func, select
 
 from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity, Stage
+from certame.board.queries import MATCH_SCORE
 from certame.core.clock import BRASILIA_TIMEZONE
-from certame.core.database import NOW, build_row_filter
-from certame.dashboard.conditions import (
-    HAS_COUNTDOWN,
-    IS_SCORED_MATCH,
-    build_period_condition,
-)
-from certame.matching.models import Match
+from certame.core.database import NOW
+from certame.dashboard.conditions import HAS_COUNTDOWN, build_period_condition
 from certame.notices.models import Notice
 
 UPCOMING_DEADLINE_COUNT = 5
@@ -36,12 +32,8 @@ STAGE_STATEMENT = (
     .where(IS_OWN_CARD)
     .group_by(Opportunity.stage)
 )
-AVERAGE_SCORE_STATEMENT = select(func.avg(Match.score)).where(
-    Match.org_id == bindparam("org_id"),
-    IS_SCORED_MATCH,
-    build_row_filter(
-        Match.notice_id.in_(select(Opportunity.notice_id).where(IS_OWN_CARD, IS_IN_PERIOD))
-    ),
+AVERAGE_SCORE_STATEMENT = (
+    select(func.avg(MATCH_SCORE)).select_from(Opportunity).where(IS_OWN_CARD, IS_IN_PERIOD)
 )
 DAILY_VALUE_STATEMENT = (
     select(

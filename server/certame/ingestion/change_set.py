@@ -1,22 +1,43 @@
-"""The one path by which notices are written, with their events, groups and pipeline flags."""
+"""The one path by which notices are written, with their events, tenders and pipeline flags."""
 
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, any_, exists, inspect, literal, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Numeric,
+    Text,
+    any_,
+    exists,
+    func,
+    inspect,
+    literal,
+    or_,
+    select,
+    tuple_,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session, undefer
 from sqlalchemy.orm.attributes import flag_modified
 
-from certame.board.notice_changes import follow_listed_notices
+from certame.board.models import Opportunity
 from certame.core.clock import get_now
 from certame.core.locks import acquire_advisory_lock
 from certame.ingestion.bulk_insert import copy_rows
-from certame.ingestion.grouping import assign_groups
+from certame.ingestion.grouping import group_by_tender, join_tenders, split_tender
+from certame.ingestion.tender_merging import merge_tenders
 from certame.matching.models import Match
-from certame.notices.duplicates import select_listed_notice
+from certame.notices.duplicates import build_number_key, select_listed_notice
 from certame.notices.events import NoticeState, capture_state, derive_events
-from certame.notices.models import LIVE_STATUSES, Notice, NoticeEvent, NoticeEventType, NoticeStatus
+from certame.notices.models import (
+    LIVE_STATUSES,
+    Notice,
+    NoticeEvent,
+    NoticeEventType,
+    NoticeStatus,
+    Tender,
+)
 
 MATCHED_COLUMNS = (
     "object",
@@ -29,8 +50,19 @@ MATCHED_COLUMNS = (
     "portal",
     "is_price_registration",
     "small_business_benefit",
-    "group_id",
+    "tender_id",
     "is_listed",
+)
+# A change to one of these can join a notice to another tender, or separate it from its own.
+IDENTITY_COLUMNS = (
+    "object",
+    "agency_cnpj",
+    "number",
+    "municipality_code",
+    "estimated_value",
+    "proposal_deadline",
+    "duplicate_key",
+    "pcp_id",
 )
 
 
@@ -75,16 +107,11 @@ class NoticeChangeSet:
             self._previous_states[notice.id] = capture_state(notice)
         return {notice.id: notice for notice in notices}
 
-    def load_groups(self) -> dict[str, list[Notice]]:
-        """Return the whole groups of the notices loaded so far, by group id."""
-        groups: dict[str, list[Notice]] = {
-            notice.group_id: [] for notice in self._stored_notices.values()
-        }
-        if groups:
-            self.load_notices(build_any_condition(Notice.group_id, groups))
-        for notice in self._stored_notices.values():
-            groups[notice.group_id].append(notice)
-        return groups
+    def load_tenders(self) -> dict[str, list[Notice]]:
+        """Return all the notices of the tenders loaded so far, by tender id."""
+        if tender_ids := {notice.tender_id for notice in self._stored_notices.values()}:
+            self.load_notices(build_any_condition(Notice.tender_id, tender_ids))
+        return group_by_tender(self._stored_notices.values())
 
     def add_notice(self, notice: Notice) -> None:
         self._new_notices.append(notice)
@@ -96,10 +123,9 @@ class NoticeChangeSet:
         self._events += derive_events(notice, self._previous_states[notice.id], at)
 
     def save(self) -> None:
-        if self._new_notices or self._events:
-            # A flush would erase the history from which the changed columns are found.
-            with self._session.no_autoflush:
-                self._update_groups()
+        # A flush would erase the history from which the changed columns are found.
+        with self._session.no_autoflush:
+            merged_tender_ids = self._update_tenders()
         changes = {
             notice: column_names
             for notice in self._stored_notices.values()
@@ -111,22 +137,45 @@ class NoticeChangeSet:
             # SQLAlchemy sends rows in one batch only if they update the same columns.
             for name in written_columns - inspect(notice).unloaded:
                 flag_modified(notice, name)
-        regrouped_ids = [notice.id for notice in changes if "is_listed" in changes[notice]]
         self._insert_new_notices()
         self._session.add_all(self._events)
         self._session.flush()
-        if regrouped_ids:
-            follow_listed_notices(self._session, regrouped_ids)
+        for merged_id, kept_id in merged_tender_ids.items():
+            merge_tenders(self._session, merged_id, kept_id)
 
-    def _update_groups(self) -> None:
+    def _update_tenders(self) -> dict[str, str]:
+        """Split, join and relist the tenders. Return the id that replaces each merged one."""
+        changed_notices = self._new_notices + [
+            notice
+            for notice in self._stored_notices.values()
+            if not _find_changed_columns(notice).isdisjoint(IDENTITY_COLUMNS)
+        ]
+        if not changed_notices and not self._events:
+            return {}
+        if changed_notices:
+            self.load_notices(_build_duplicate_condition(changed_notices))
+        stored_tenders = self.load_tenders()
+        previous_listed_ids = {
+            notice.tender_id: notice.id
+            for notice in self._stored_notices.values()
+            if notice.is_listed
+        }
+        for tender_id in {notice.tender_id for notice in changed_notices} & stored_tenders.keys():
+            split_tender(stored_tenders[tender_id])
+        notices = [*self._stored_notices.values(), *self._new_notices]
+        merged_tender_ids = join_tenders(notices, changed_notices, stored_tenders)
+        self._store_tenders(self._relist_notices(notices), previous_listed_ids)
+        return merged_tender_ids
+
+    def _relist_notices(self, notices: list[Notice]) -> list[Notice]:
+        """Return the listed notice of each tender, and leave only its new events to be alerted."""
         updated_ids = {event.notice_id for event in self._events}
-        self._load_duplicate_candidates()
-        self.load_groups()
-        # What users were last shown of each tender, by the id of the record that is now listed.
+        # What users were last shown of each tender, by the id of the notice that is now listed.
         shown_states: dict[str, NoticeState] = {}
-        for group in assign_groups(self._new_notices, self._stored_notices.values()):
+        for group in group_by_tender(notices).values():
             listed_notice = select_listed_notice(group, updated_ids)
-            for notice in group:
+            # A merged tender has two notices that were listed.
+            for notice in sorted(group, key=lambda notice: notice is listed_notice):
                 if notice.is_listed:
                     shown_states[listed_notice.id] = self._previous_states[notice.id]
                 notice.is_listed = notice is listed_notice
@@ -139,31 +188,31 @@ class NoticeChangeSet:
                 event, notice, shown_state
             )
         self._add_republication_events(shown_states)
+        return [notice for notice in notices if notice.is_listed]
 
     def _add_republication_events(self, shown_states: dict[str, NoticeState]) -> None:
-        """Announce a revoked tender that returns as a new record to those who have its match.
+        """Announce a revoked tender that returns as a new record to those who follow it.
 
         They get no new match for it, and a card of theirs was dropped.
         """
         for notice in self._new_notices:
             state = shown_states.get(notice.id)
             if state and state.status is NoticeStatus.REVOKED and notice.status in LIVE_STATUSES:
-                is_matched = exists().where(
-                    Match.notice_id == Notice.id, Notice.group_id == notice.group_id
-                )
-                if self._session.scalar(select(is_matched)):
+                is_matched = exists().where(Match.tender_id == notice.tender_id)
+                is_boarded = exists().where(Opportunity.tender_id == notice.tender_id)
+                if self._session.scalar(select(is_matched | is_boarded)):
                     self._events += derive_events(notice, state, self.now)
 
-    def _load_duplicate_candidates(self) -> None:
-        duplicate_keys = {notice.duplicate_key for notice in self._new_notices} - {None}
-        pcp_ids = {notice.pcp_id for notice in self._new_notices} - {None}
-        if duplicate_keys or pcp_ids:
-            self.load_notices(
-                or_(
-                    build_any_condition(Notice.duplicate_key, duplicate_keys),
-                    build_any_condition(Notice.pcp_id, pcp_ids) & Notice.pcp_id.is_not(None),
-                )
-            )
+    def _store_tenders(self, listed_notices: list[Notice], previous_ids: dict[str, str]) -> None:
+        """Write the tenders. `previous_ids` has the listed notice id of each stored one."""
+        rows = [
+            {"id": notice.tender_id, "notice_id": notice.id}
+            for notice in listed_notices
+            if previous_ids.get(notice.tender_id) != notice.id
+        ]
+        copy_rows(self._session, Tender, [row for row in rows if row["id"] not in previous_ids])
+        if relisted_rows := [row for row in rows if row["id"] in previous_ids]:
+            self._session.execute(update(Tender), relisted_rows)
 
     def _insert_new_notices(self) -> None:
         copy_rows(self._session, Notice, [vars(notice) for notice in self._new_notices])
@@ -178,6 +227,31 @@ class NoticeChangeSet:
             for notice in self._new_notices
         ]
         copy_rows(self._session, NoticeEvent, events)
+
+
+def _build_duplicate_condition(notices: list[Notice]) -> ColumnElement[bool]:
+    """Match the stored notices that share a lookup key with one of `notices`."""
+    number_keys = list(filter(None, map(build_number_key, notices)))
+    key_rows = func.unnest(
+        *(
+            literal([key[index] for key in number_keys], ARRAY(column_type))
+            for index, column_type in enumerate((Text, Text, Numeric))
+        )
+    )
+    stored_key = tuple_(
+        Notice.municipality_code, Notice.number, func.round(Notice.estimated_value, 2)
+    )
+    numbered_ids = select(Notice.id).where(
+        stored_key.in_(select(key_rows.table_valued("code", "number", "value").render_derived()))
+    )
+    duplicate_keys = {notice.duplicate_key for notice in notices} - {None}
+    pcp_ids = {notice.pcp_id for notice in notices} - {None}
+    # With IN instead of an array, PostgreSQL could use no index for the three alternatives.
+    return or_(
+        Notice.id == any_(func.array(numbered_ids.correlate(None).scalar_subquery())),
+        build_any_condition(Notice.duplicate_key, duplicate_keys),
+        build_any_condition(Notice.pcp_id, pcp_ids) & Notice.pcp_id.is_not(None),
+    )
 
 
 def _find_changed_columns(notice: Notice) -> set[str]:

@@ -3,9 +3,9 @@
 from collections.abc import Collection
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Select, delete, exists, literal, select, true, update
+from sqlalchemy import ColumnElement, delete, exists, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
@@ -115,17 +115,10 @@ def _build_current_condition(portal: str, interval: timedelta) -> ColumnElement[
 
 
 def _build_boarded_condition() -> ColumnElement[bool]:
-    return Notice.group_id.in_(_select_boarded_group_ids())
-
-
-def _select_boarded_group_ids() -> Select[str]:
-    boarded_notice = aliased(Notice)
-    return (
-        select(boarded_notice.group_id)
-        .join(Opportunity, Opportunity.notice_id == boarded_notice.id)
-        .where(Opportunity.stage.in_(OPEN_STAGES))
-    )
+    is_open = Opportunity.stage.in_(OPEN_STAGES)
+    return Notice.tender_id.in_(select(Opportunity.tender_id).where(is_open))
 
 
 def _build_matched_condition() -> ColumnElement[bool]:
-    return Notice.status.in_(LIVE_STATUSES) & Notice.id.in_(select(Match.notice_id))
+    is_matched = Notice.tender_id.in_(select(Match.tender_id))
+    return Notice.is_listed & Notice.status.in_(LIVE_STATUSES) & is_matched

@@ -24,7 +24,7 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
 
     change_set = NoticeChangeSet(session)
     notices = change_set.load_notices(build_any_condition(Notice.id, details_by_notice))
-    groups = change_set.load_groups()
+    tenders = change_set.load_tenders()
     stored_items = load_items(session, notices)
     changed_items = {}
     for notice in notices.values():
@@ -40,10 +40,10 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
         if details.is_withdrawn:
             _withdraw_notice(notice, change_set.now)
         # A challenge concerns the tender, whichever of its records reports it.
-        for member in groups[notice.group_id]:
+        for member in tenders[notice.tender_id]:
             _apply_challenges(change_set, member, details)
 
-    for notice in filter(session.is_modified, chain.from_iterable(groups.values())):
+    for notice in filter(session.is_modified, chain.from_iterable(tenders.values())):
         notice.fetched_at = change_set.now
         notice.status = derive_status(notice, change_set.now)
         change_set.add_derived_events(notice, change_set.now)

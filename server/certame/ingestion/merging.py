@@ -6,6 +6,7 @@ from certame.classification.classifier import classify_notice, get_classificatio
 from certame.classification.stored_products import serialize_product_index
 from certame.core.clock import get_now
 from certame.core.ports.ai import NoticeText
+from certame.ingestion.grouping import generate_tender_id
 from certame.ingestion.records import NoticeRecord
 from certame.notices.deadlines import estimate_challenge_deadline
 from certame.notices.duplicates import SOURCE_RANKS, build_duplicate_key
@@ -18,7 +19,7 @@ from certame.notices.titles import derive_title
 
 
 def build_notice(record: NoticeRecord) -> Notice:
-    """Return a new notice, alone in its group and not yet listed."""
+    """Return a new notice, alone in its tender and not yet listed."""
     now = get_now()
     defaults = {
         "portal": PNCP_NAME,
@@ -34,7 +35,7 @@ def build_notice(record: NoticeRecord) -> Notice:
         # Classifying now saves the classification job from rewriting the row and its indexes.
         **vars(classify_notice(record.object or "")),
         classification_version=get_classification_version(),
-        group_id=record.id,
+        tender_id=generate_tender_id(),
         is_listed=False,
         fetched_at=now,
     )

@@ -5,14 +5,14 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import CHAR, ForeignKey, Index, Integer, UniqueConstraint
+from sqlalchemy import CHAR, ForeignKey, Index, Integer, UniqueConstraint, column, exists, table
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.clock import get_now
-from certame.core.database import Base, CreatedAt, NoticeKey, OrganizationKey, UuidKey
+from certame.core.database import Base, CreatedAt, OrganizationKey, TenderKey, UuidKey
 from certame.matching.score import Evidence
-from certame.notices.models import Notice
+from certame.notices.models import Notice, build_listed_notice_relationship
 
 NO_DEADLINE = datetime(9999, 1, 1, tzinfo=UTC)
 EVIDENCE_ADAPTER = TypeAdapter(Evidence)
@@ -20,6 +20,7 @@ EVIDENCE_ADAPTER = TypeAdapter(Evidence)
 
 class MatchState(StrEnum):
     NEW = "new"
+    # Never stored: a match is pursued while its organization has a card. See IS_PURSUED.
     PURSUED = "pursued"
     DISMISSED = "dismissed"
 
@@ -50,8 +51,8 @@ class MonitoringRule(Base):
 class Match(Base):
     __tablename__ = "matches"
     __table_args__ = (
-        UniqueConstraint("notice_id", "org_id"),
-        # The last two columns let the Feed filter and count within the index.
+        UniqueConstraint("tender_id", "org_id"),
+        # The last three columns let the Feed filter and count within the index.
         Index(
             "ix_matches_feed",
             "org_id",
@@ -62,17 +63,16 @@ class Match(Base):
             "id",
             "closes_at",
             "has_small_business_benefit",
+            "tender_id",
         ),
     )
 
     id: Mapped[UuidKey]
     org_id: Mapped[OrganizationKey]
-    # The listed record of the tender's duplicate group.
-    notice_id: Mapped[NoticeKey]
+    tender_id: Mapped[TenderKey]
     rule_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("monitoring_rules.id", ondelete="SET NULL"), index=True
     )
-    # 0 for a notice that went to the Board before any rule matched it.
     score: Mapped[int]
     evidence: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     state: Mapped[MatchState] = mapped_column(default=MatchState.NEW)
@@ -86,7 +86,18 @@ class Match(Base):
     closes_at: Mapped[datetime] = mapped_column(default=NO_DEADLINE)
     has_small_business_benefit: Mapped[bool] = mapped_column(default=False)
 
-    notice: Mapped[Notice] = relationship(lazy="raise")
+    notice: Mapped[Notice] = build_listed_notice_relationship("Match")
 
     def get_evidence(self) -> Evidence:
         return EVIDENCE_ADAPTER.validate_python(self.evidence)
+
+
+# The board imports this package, so its table is named here instead of imported.
+CARDS = table("opportunities", column("org_id"), column("tender_id"))
+IS_PURSUED = (
+    exists()
+    .where(CARDS.c.org_id == Match.org_id, CARDS.c.tender_id == Match.tender_id)
+    .correlate_except(CARDS)
+)
+# Nobody has dismissed or boarded the tender.
+IS_UNTRIAGED = (Match.state == MatchState.NEW) & ~IS_PURSUED

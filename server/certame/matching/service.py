@@ -24,7 +24,6 @@ from certame.billing.gates import has_premium, select_premium_org_ids
 from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate, find_candidates
-from certame.matching.duplicates import move_matches_to_listed_records
 from certame.matching.locks import lock_all_matches, lock_organization_matches
 from certame.matching.models import Match, MonitoringRule
 from certame.matching.notice_index import load_indexes
@@ -47,7 +46,7 @@ def match_pending_notices(session: Session, ai: AiService) -> int:
         return 0
     lock_all_matches(session)
     rows = session.execute(
-        select(Notice.id, Notice.group_id, build_open_condition().label("is_open"))
+        select(Notice.id, Notice.tender_id, build_open_condition().label("is_open"))
         .where(is_pending)
         # A backlog of old notices does not delay today's alerts.
         .order_by(Notice.published_at.desc())
@@ -58,14 +57,11 @@ def match_pending_notices(session: Session, ai: AiService) -> int:
     session.execute(
         update(Notice).where(Notice.id == any_(literal(notice_ids))).values(is_match_pending=False)
     )
-    listed_ids = move_matches_to_listed_records(
-        session, Notice.group_id == any_(literal([row.group_id for row in rows]))
-    )
-    copy_notice_data(session, listed_ids.union(notice_ids))
+    copy_notice_data(session, {row.tender_id for row in rows})
     if open_ids := [row.id for row in rows if row.is_open]:
         scope = create_batch_scope(session, open_ids)
         candidates = find_best_candidates(session, ai, load_running_rules(session), scope)
-        is_scored = Match.notice_id == any_(literal(open_ids))
+        is_scored = Notice.id == any_(literal(open_ids))
         _create_match_alerts(session, replace_matches(session, candidates, is_scored))
     return len(rows)
 
@@ -78,16 +74,15 @@ def rescore_organization(
     With `changed_rule`, the notices that it neither matched nor could match are left as they are.
     """
     lock_organization_matches(session, org_id)
-    move_matches_to_listed_records(session, (Match.org_id == org_id) & Notice.is_match_pending)
     rules = load_running_rules(session, MonitoringRule.org_id == org_id)
     scope = build_open_scope()
-    is_scored = (Match.org_id == org_id) & Match.is_open & Match.notice.has(build_open_condition())
+    is_scored = (Match.org_id == org_id) & Match.is_open & build_open_condition()
     has_other_rules = any(rule is not changed_rule for rule in rules)
     # On the free tier, a change to one rule can make another the only running one.
     if changed_rule and has_other_rules and has_premium(session, org_id):
         any_id = any_(literal(_list_affected_ids(session, changed_rule, scope)))
         scope = replace(scope, condition=(Notice.id == any_id) & build_open_condition())
-        is_scored &= Match.notice_id == any_id
+        is_scored &= Notice.id == any_id
     replace_matches(session, find_best_candidates(session, ai, rules, scope), is_scored)
 
 
@@ -151,7 +146,9 @@ def build_running_condition() -> ColumnElement[bool]:
 
 
 def _list_affected_ids(session: Session, rule: MonitoringRule, scope: NoticeScope) -> list[str]:
-    matched_ids = session.scalars(select(Match.notice_id).where(Match.rule_id == rule.id)).all()
+    matched_ids = session.scalars(
+        select(Notice.id).join_from(Match, Match.notice).where(Match.rule_id == rule.id)
+    ).all()
     candidate_ids = {
         candidate.notice_id
         for index in load_indexes(session, [rule], scope)
@@ -170,7 +167,7 @@ def _create_match_alerts(session: Session, candidates: list[Candidate]) -> None:
         build_new_match_draft(
             org_id=candidate.rule.org_id,
             notice_id=candidate.notice_id,
-            group_id=notices[candidate.notice_id].group_id,
+            tender_id=notices[candidate.notice_id].tender_id,
             notice_title=notices[candidate.notice_id].title,
             agency=notices[candidate.notice_id].agency,
             score=candidate.score,

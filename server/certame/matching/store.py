@@ -28,7 +28,7 @@ from typing_extensions import TypedDict
 
 from certame.core.clock import get_now
 from certame.matching.candidates import Candidate
-from certame.matching.models import NO_DEADLINE, Match, MatchState
+from certame.matching.models import IS_UNTRIAGED, NO_DEADLINE, Match
 from certame.matching.score import ALERT_THRESHOLD, Evidence
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
@@ -56,43 +56,41 @@ def replace_matches(
 ) -> list[Candidate]:
     """Replace the matches that satisfy `scored_condition` with `candidates`.
 
-    A pursued or dismissed match keeps its state and is never deleted. Return the candidates that
-    are at the alert threshold for the first time.
+    The condition can refer to the listed notice. A pursued or dismissed match is never deleted.
+    Return the other candidates that are at the alert threshold for the first time.
     """
-    rows = session.execute(
-        select(
-            Match.id, Match.org_id, Match.notice_id, Match.state, Match.has_reached_alert_threshold
-        ).where(scored_condition)
-    ).all()
+    keys = select(Match.org_id, Notice.id).join(Match.notice).where(scored_condition)
+    rows = session.execute(keys.add_columns(Match.id, Match.has_reached_alert_threshold)).all()
     stale_ids = [
-        row.id
-        for row in rows
-        if row.state == MatchState.NEW and (row.org_id, row.notice_id) not in candidates
+        match_id for org_id, notice_id, match_id, _ in rows if (org_id, notice_id) not in candidates
     ]
     session.execute(
-        delete(Match).where(Match.id == any_(literal(stale_ids)), Match.state == MatchState.NEW)
+        delete(Match).where(Match.id == any_(literal(stale_ids)), IS_UNTRIAGED),
+        execution_options={"synchronize_session": False},
     )
     # Neighboring rows then share pages of the unique index.
     sorted_candidates = sorted(candidates.values(), key=attrgetter("notice_id"))
     for start in range(0, len(sorted_candidates), WRITE_CHUNK_SIZE):
         _upsert_matches(session, sorted_candidates[start : start + WRITE_CHUNK_SIZE])
-    reached_keys = {(row.org_id, row.notice_id) for row in rows if row.has_reached_alert_threshold}
+    silent_keys = {(org_id, notice_id) for org_id, notice_id, _, has_reached in rows if has_reached}
+    silent_keys.update(map(tuple, session.execute(keys.where(~IS_UNTRIAGED))))
     return [
         candidate
         for key, candidate in candidates.items()
-        if candidate.score >= ALERT_THRESHOLD and key not in reached_keys
+        if candidate.score >= ALERT_THRESHOLD and key not in silent_keys
     ]
 
 
-def copy_notice_data(session: Session, notice_ids: Collection[str]) -> None:
-    """Refresh the columns that the matches of the given notices copy from them."""
+def copy_notice_data(session: Session, tender_ids: Collection[str]) -> None:
+    """Refresh the columns that the matches of the given tenders copy from their notices."""
     values = _build_copied_values()
     columns = (getattr(Match, name) for name in values)
     session.execute(
         update(Match)
         .where(
-            Match.notice_id == Notice.id,
-            Match.notice_id == any_(literal(list(notice_ids))),
+            Match.tender_id == any_(literal(list(tender_ids))),
+            Match.tender_id == Notice.tender_id,
+            Notice.is_listed,
             tuple_(*columns) != tuple_(*values.values()),
         )
         .values(values)
@@ -104,7 +102,7 @@ def expire_matches(session: Session) -> None:
     """Move the matches past their deadline out of the Feed's index range, and delete old ones."""
     now = get_now()
     options = {"synchronize_session": False}
-    is_old = (Match.closes_at < now - RETENTION_PERIOD) & (Match.state == MatchState.NEW)
+    is_old = (Match.closes_at < now - RETENTION_PERIOD) & IS_UNTRIAGED
     session.execute(delete(Match).where(is_old), execution_options=options)
     session.execute(
         update(Match).where(Match.is_open, Match.closes_at <= now).values(is_open=False),
@@ -135,7 +133,8 @@ def _upsert_matches(session: Session, candidates: list[Candidate]) -> None:
         .render_derived(with_types=True)
     )
     values = {
-        **dict(records.c.items()),
+        **{name: records.c[name] for name in ("org_id", "rule_id", "score", "evidence")},
+        "tender_id": Notice.tender_id,
         **_build_copied_values(),
         "id": func.gen_random_uuid(),
         # The batch that clears `is_match_pending` raises the alert, even if a rescore came first.
@@ -144,7 +143,10 @@ def _upsert_matches(session: Session, candidates: list[Candidate]) -> None:
     }
     statement = insert(Match).from_select(
         list(values),
-        select(*values.values()).join_from(records, Notice, Notice.id == records.c.notice_id),
+        select(*values.values())
+        .join_from(records, Notice, Notice.id == records.c.notice_id)
+        # A notice can have been replaced by its duplicate since it was scored.
+        .where(Notice.is_listed),
     )
     changes: dict[str, Any] = {
         name: statement.excluded[name]
@@ -156,7 +158,7 @@ def _upsert_matches(session: Session, candidates: list[Candidate]) -> None:
     stored_values = tuple_(*(getattr(Match, name) for name in changes))
     session.execute(
         statement.on_conflict_do_update(
-            index_elements=[Match.notice_id, Match.org_id],
+            index_elements=[Match.tender_id, Match.org_id],
             set_=changes,
             where=stored_values.is_distinct_from(tuple_(*changes.values())),
         )

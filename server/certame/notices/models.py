@@ -3,11 +3,11 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CHAR, BigInteger, Computed, Index, text
+from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
-from certame.core.database import NOTICE_ID_TYPE, Base, NoticeKey, UuidKey
+from certame.core.database import NOTICE_ID_TYPE, Base, NoticeKey, TenderKey, UuidKey
 from certame.notices.search_facets import SEARCH_FACETS_SQL
 
 
@@ -50,7 +50,24 @@ class SmallBusinessBenefit(StrEnum):
     PARTIAL = "partial"
 
 
+class Tender(Base):
+    """One purchase, which one or more notices publish. An organization's data refers to it."""
+
+    __tablename__ = "tenders"
+
+    # Opaque, and unchanged when another notice becomes the listed one.
+    id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True)
+    # The listed notice. It references this row too, so the constraint is checked at the commit.
+    notice_id: Mapped[str] = mapped_column(
+        NOTICE_ID_TYPE,
+        ForeignKey("notices.id", deferrable=True, initially="DEFERRED", use_alter=True),
+        index=True,
+    )
+
+
 class Notice(Base):
+    """One portal's record of a tender."""
+
     __tablename__ = "notices"
     __table_args__ = (
         # The included column lets a search skip the days that its deadline range rules out.
@@ -71,6 +88,7 @@ class Notice(Base):
             postgresql_using="gin",
             postgresql_with={"gin_pending_list_limit": 1024},
         ),
+        Index("ix_notices_municipality_number", "municipality_code", "number"),
         Index("ix_notices_match_pending", "id", postgresql_where=text("is_match_pending")),
         Index("ix_notices_pcp_id", "pcp_id", postgresql_where=text("pcp_id IS NOT NULL")),
         Index(
@@ -125,8 +143,8 @@ class Notice(Base):
     # Records that share one of these two can be the same tender.
     duplicate_key: Mapped[int | None] = mapped_column(BigInteger, index=True)
     pcp_id: Mapped[int | None]
-    # The records of one tender share a group, and exactly one of them is listed.
-    group_id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, index=True)
+    tender_id: Mapped[TenderKey] = mapped_column(index=True)
+    # Whether Tender.notice_id is this notice. The copy saves every list a join.
     is_listed: Mapped[bool] = mapped_column(default=True)
 
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
@@ -142,6 +160,17 @@ class Notice(Base):
     # Null while the notice awaits classification.
     classification_version: Mapped[str | None] = mapped_column(index=True)
     is_match_pending: Mapped[bool] = mapped_column(default=True)
+
+
+def build_listed_notice_relationship(model_name: str) -> Relationship[Notice]:
+    """Return the read-only relationship from the `tender_id` of a model to the listed notice."""
+    return relationship(
+        Notice,
+        primaryjoin=f"and_(foreign({model_name}.tender_id) == Notice.tender_id, Notice.is_listed)",
+        uselist=False,
+        viewonly=True,
+        lazy="raise",
+    )
 
 
 class NoticeItem(Base):

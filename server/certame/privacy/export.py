@@ -13,6 +13,7 @@ from certame.annotations.models import Annotation
 from certame.billing.models import Subscription
 from certame.board.models import Opportunity, StageLog
 from certame.chat.models import ChatMessage
+from certame.notices.models import Notice
 from certame.organizations.models import Member, Organization
 from certame.shares.models import Share
 
@@ -20,6 +21,7 @@ from certame.shares.models import Share
 def export_account(session: Session, user: User) -> bytes:
     """Return a JSON document. Work done in an organization that the user has left is not in it."""
     org_ids = select(Member.org_id).where(Member.user_id == user.id)
+    notice_id = Notice.id.label("notice_id")
     statements: dict[str, Select[*tuple[Any, ...]]] = {
         "organizations": select(Organization.id, Organization.legal_name, Member.role)
         .join(Member)
@@ -29,10 +31,11 @@ def export_account(session: Session, user: User) -> bytes:
         ).where(
             Annotation.author_id == user.id, Annotation.org_id.in_(org_ids), ~Annotation.is_deleted
         ),
-        "shares": select(Share.org_id, Share.notice_id, Share.message, Share.created_at).where(
-            Share.from_user == user.id, Share.org_id.in_(org_ids)
-        ),
-        "moves": select(Opportunity.org_id, Opportunity.notice_id, StageLog.to_stage, StageLog.at)
+        "shares": select(Share.org_id, notice_id, Share.message, Share.created_at)
+        .join(Share.notice)
+        .where(Share.from_user == user.id, Share.org_id.in_(org_ids)),
+        "moves": select(Opportunity.org_id, notice_id, StageLog.to_stage, StageLog.at)
+        .join(Opportunity.notice)
         .join(StageLog, StageLog.opportunity_id == Opportunity.id)
         .where(StageLog.by_user == user.id, Opportunity.org_id.in_(org_ids)),
         "chat_messages": select(

@@ -97,7 +97,7 @@ def _build_draft(opportunity: Opportunity, reminder: SentReminder) -> AlertDraft
     return AlertDraft(
         org_id=opportunity.org_id,
         kind=AlertKind.DEADLINE,
-        target_id=opportunity.notice_id,
+        target_id=opportunity.notice.id,
         opportunity_id=opportunity.id,
         deduplication_key=reminder.deduplication_key,
         texts=texts,

@@ -12,7 +12,7 @@ from certame.alerts.drafts import AlertDraft, AlertTexts
 from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
 from certame.board.models import OPEN_STAGES, Opportunity, Stage
-from certame.board.notice_changes import drop_revoked_opportunities
+from certame.board.revocations import drop_revoked_opportunities
 from certame.core.clock import get_now
 from certame.matching.models import Match, MatchState
 from certame.notices.models import OPEN_STATUSES, Notice, NoticeEvent, NoticeEventType, NoticeStatus
@@ -48,14 +48,18 @@ def process_notice_events(session: Session) -> int:
     if not events:
         return 0
     notices = _load_listed_notices(session, {event.notice_id for event in events})
-    subscribers = _load_subscribers(session, {notice.group_id for notice in notices.values()})
+    subscribers = _load_subscribers(session, {notice.tender_id for notice in notices.values()})
     drafts = []
     for event in _filter_current_events(events, notices):
         notice = notices[event.notice_id]
-        drafts += _build_drafts(event, notice, subscribers[notice.group_id].values())
+        drafts += _build_drafts(event, notice, subscribers[notice.tender_id].values())
     # This locks the members before the cards, in the same order as the removal of a member.
     create_alerts(session, drafts)
-    revoked_ids = {event.notice_id for event in events if event.new_status is NoticeStatus.REVOKED}
+    revoked_ids = {
+        notices[event.notice_id].tender_id
+        for event in events
+        if event.new_status is NoticeStatus.REVOKED
+    }
     if revoked_ids:
         drop_revoked_opportunities(session, revoked_ids)
     for event in events:
@@ -64,37 +68,30 @@ def process_notice_events(session: Session) -> int:
 
 
 def _load_listed_notices(session: Session, notice_ids: Collection[str]) -> dict[str, Notice]:
-    """Map each of `notice_ids` to the listed record of its duplicate group."""
+    """Map each of `notice_ids` to the listed notice of its tender."""
     record = aliased(Notice)
     rows = session.execute(
         select(record.id, Notice)
-        .join(Notice, Notice.group_id == record.group_id)
+        .join(Notice, Notice.tender_id == record.tender_id)
         .where(record.id.in_(notice_ids), Notice.is_listed)
     )
     return dict(rows.all())
 
 
 def _load_subscribers(
-    session: Session, group_ids: Collection[str]
+    session: Session, tender_ids: Collection[str]
 ) -> dict[str, dict[UUID, Subscriber]]:
-    """Return the subscribers by group id, then by organization id."""
+    """Return the subscribers by tender id, then by organization id."""
     subscribers: dict[str, dict[UUID, Subscriber]] = defaultdict(dict)
     matches = session.execute(
-        select(Notice.group_id, Match.org_id)
-        .join(Match, Match.notice_id == Notice.id)
-        .where(Notice.group_id.in_(group_ids), Match.state != MatchState.DISMISSED)
+        select(Match.tender_id, Match.org_id).where(
+            Match.tender_id.in_(tender_ids), Match.state != MatchState.DISMISSED
+        )
     )
-    for group_id, org_id in matches:
-        subscribers[group_id][org_id] = Subscriber(org_id)
-    cards = session.execute(
-        select(Notice.group_id, Opportunity.org_id, Opportunity.id, Opportunity.stage)
-        .join(Opportunity, Opportunity.notice_id == Notice.id)
-        .where(Notice.group_id.in_(group_ids))
-        # Of an organization's two cards in one group, that of the listed record is kept.
-        .order_by(Notice.is_listed)
-    )
-    for group_id, org_id, opportunity_id, stage in cards:
-        subscribers[group_id][org_id] = Subscriber(org_id, opportunity_id, stage)
+    for tender_id, org_id in matches:
+        subscribers[tender_id][org_id] = Subscriber(org_id)
+    for card in session.scalars(select(Opportunity).where(Opportunity.tender_id.in_(tender_ids))):
+        subscribers[card.tender_id][card.org_id] = Subscriber(card.org_id, card.id, card.stage)
     return subscribers
 
 
@@ -104,7 +101,7 @@ def _filter_current_events(
     """Keep every challenge that still matters, and each notice's latest status and deadline."""
     current_events = {}
     for event in events:
-        if event.notice_id in notices and _is_current(event, notices[event.notice_id]):
+        if _is_current(event, notices[event.notice_id]):
             challenge_id = event.id if event.type is NoticeEventType.CHALLENGE else None
             current_events[event.notice_id, event.type, challenge_id] = event
     return current_events.values()

@@ -4,14 +4,14 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, cast, false, select
+from sqlalchemy import ColumnElement, cast, false
 from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlalchemy.orm import aliased
 
 from certame.core.clock import get_start_of_day
 from certame.core.errors import InvalidInputError
 from certame.notices.models import Notice
 from certame.notices.search_facets import count_value_digits, get_day_number
+from certame.notices.tenders import select_tender_id
 from certame.search.control_numbers import find_control_number
 from certame.search.query import MAX_QUERY_LENGTH, build_tsquery, parse_query
 from certame.search.schemas import NoticeFilters
@@ -46,9 +46,8 @@ def build_criteria(filters: NoticeFilters) -> SearchCriteria:
         raise InvalidInputError("query_too_long", detail)
     # A control number names one tender, so filters left from an earlier search must not hide it.
     if control_number := find_control_number(filters.q):
-        record = aliased(Notice)
-        group_id = select(record.group_id).where(record.id == control_number).scalar_subquery()
-        return SearchCriteria((Notice.group_id == group_id,), (Notice.is_listed.expression,))
+        is_tender = Notice.tender_id == select_tender_id(control_number)
+        return SearchCriteria((is_tender,), (Notice.is_listed.expression,))
     deadline_conditions = build_deadline_conditions(filters)
     value_conditions = build_value_conditions(filters)
     # The facet is about as selective as one bound, but two bounds can be far more so.

@@ -8,7 +8,7 @@ from certame.core.pagination import Page, fetch_page
 from certame.core.ports.attachments import AttachmentDownloader
 from certame.notices.models import DetailRequest, Notice, NoticeEvent, NoticeItem
 from certame.notices.schemas import Attachment
-from certame.notices.service import get_notice
+from certame.notices.tenders import get_listed_notice
 from certame.search.schemas import (
     DuplicateNotice,
     NoticeAttachment,
@@ -25,8 +25,8 @@ MAX_DUPLICATE_COUNT = 20
 def load_notice_detail(
     session: Session, downloader: AttachmentDownloader, notice_id: str
 ) -> NoticeDetail:
-    """Return the notice, and ask the worker for its items and files if they were never read."""
-    notice = get_notice(session, notice_id)
+    """Return the tender's listed notice, and request its items and files if it has none."""
+    notice = get_listed_notice(session, notice_id)
     if notice.item_count is None:
         session.execute(insert(DetailRequest).values(notice_id=notice.id).on_conflict_do_nothing())
     latest_events = session.scalars(
@@ -37,8 +37,8 @@ def load_notice_detail(
     ).all()
     duplicates = session.execute(
         select(Notice.id, Notice.portal, Notice.status)
-        .where(Notice.group_id == notice.group_id, Notice.id != notice.id)
-        .order_by(Notice.is_listed.desc(), Notice.id)
+        .where(Notice.tender_id == notice.tender_id, Notice.id != notice.id)
+        .order_by(Notice.id)
         .limit(MAX_DUPLICATE_COUNT)
     )
     return NoticeDetail(
@@ -52,7 +52,7 @@ def load_notice_detail(
 def list_items(
     session: Session, notice_id: str, cursor: str | None, limit: int
 ) -> Page[NoticeItemResponse]:
-    notice = get_notice(session, notice_id)
+    notice = get_listed_notice(session, notice_id)
     return fetch_page(
         session,
         select(NoticeItem).where(NoticeItem.notice_id == notice.id),

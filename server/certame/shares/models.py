@@ -5,13 +5,13 @@ from certame.accounts.models import User
 from certame.core.database import (
     Base,
     CreatedAt,
-    NoticeKey,
     OptionalUserKey,
     OrganizationKey,
+    TenderKey,
     UserKey,
     UuidKey,
 )
-from certame.notices.models import Notice
+from certame.notices.models import Notice, build_listed_notice_relationship
 
 
 class Share(Base):
@@ -19,15 +19,19 @@ class Share(Base):
     __table_args__ = (Index("ix_shares_recipient", "to_user", "org_id", "created_at", "id"),)
 
     id: Mapped[UuidKey]
-    notice_id: Mapped[NoticeKey] = mapped_column(index=True)
+    tender_id: Mapped[TenderKey] = mapped_column(index=True)
     org_id: Mapped[OrganizationKey] = mapped_column(index=True)
     from_user: Mapped[OptionalUserKey]
     to_user: Mapped[UserKey]
     message: Mapped[str]
     created_at: Mapped[CreatedAt]
 
-    notice: Mapped[Notice] = relationship(lazy="raise")
+    notice: Mapped[Notice] = build_listed_notice_relationship("Share")
     sender: Mapped[User | None] = relationship(foreign_keys="Share.from_user", lazy="raise")
+
+    @property
+    def notice_id(self) -> str:
+        return self.notice.id
 
     @property
     def sender_name(self) -> str | None:

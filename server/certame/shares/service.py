@@ -9,7 +9,7 @@ from certame.alerts.drafts import build_share_draft
 from certame.alerts.service import create_alerts
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
-from certame.notices.service import get_notice
+from certame.notices.tenders import get_listed_notice, lock_tender
 from certame.organizations.models import Member, MemberStatus
 from certame.shares.models import Share
 from certame.shares.schemas import ShareRequest, ShareResponse
@@ -19,12 +19,13 @@ def share_notice(
     session: Session, org_id: UUID, sender_id: UUID, notice_id: str, request: ShareRequest
 ) -> None:
     """Give each recipient a share and an alert, once per `request.request_id`."""
-    notice = get_notice(session, notice_id)
+    tender_id = lock_tender(session, notice_id)
+    notice = get_listed_notice(session, notice_id)
     _check_recipients(session, org_id, request.to_users)
     rows = [
         {
-            "id": uuid5(request.request_id, f"{org_id}:{notice.id}:{user_id}"),
-            "notice_id": notice.id,
+            "id": uuid5(request.request_id, f"{org_id}:{notice_id}:{user_id}"),
+            "tender_id": tender_id,
             "org_id": org_id,
             "from_user": sender_id,
             "to_user": user_id,

@@ -29,7 +29,7 @@ MAX_ATTEMPT_COUNT = 3
 
 @dataclass(frozen=True)
 class SummaryClaim:
-    notice_id: str
+    tender_id: str
     attachments: list[Attachment]
     attachments_digest: str
     attempt_count: int
@@ -71,7 +71,7 @@ def summarize_tenders(services: Services) -> None:
 def _claim_summary(session: Session) -> SummaryClaim | None:
     row = session.execute(
         select(TenderSummary, Notice.attachments, ATTACHMENTS_DIGEST)
-        .join(Notice)
+        .join(TenderSummary.notice)
         .where(TenderSummary.run_at <= get_now())
         .order_by(TenderSummary.run_at)
         .limit(1)
@@ -83,7 +83,7 @@ def _claim_summary(session: Session) -> SummaryClaim | None:
     summary.run_at = get_now() + LEASE_DURATION
     summary.attempt_count += 1
     attachments = [Attachment.model_validate(value) for value in attachment_values]
-    return SummaryClaim(summary.notice_id, attachments, digest, summary.attempt_count)
+    return SummaryClaim(summary.tender_id, attachments, digest, summary.attempt_count)
 
 
 def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
@@ -102,15 +102,18 @@ def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
 def _store_summary(
     session: Session, claim: SummaryClaim, tender_text: TenderText, facts: list[TenderFact]
 ) -> None:
-    summary = session.get_one(TenderSummary, claim.notice_id, with_for_update=True)
+    summary = session.get(TenderSummary, claim.tender_id, with_for_update=True)
+    if summary is None:
+        # The tender was merged into another while its files were read.
+        return
     if tender_text.can_retry and claim.attempt_count < MAX_ATTEMPT_COUNT:
         summary.run_at = get_now() + RETRY_DELAY
         return
 
     readable_pages = [page for page in tender_text.pages if is_readable_text(page.text)]
-    session.execute(delete(TenderPage).where(TenderPage.notice_id == claim.notice_id))
+    session.execute(delete(TenderPage).where(TenderPage.tender_id == claim.tender_id))
     for page in readable_pages:
-        page.notice_id = claim.notice_id
+        page.tender_id = claim.tender_id
         session.add(page)
     summary.status = _decide_status(tender_text, has_text=bool(readable_pages or facts))
     summary.facts = [fact.model_dump(mode="json") for fact in facts]

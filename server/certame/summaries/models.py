@@ -5,7 +5,8 @@ from typing import Any
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from certame.core.database import Base, NoticeKey
+from certame.core.database import Base, DerivedTenderKey
+from certame.notices.models import Notice, build_listed_notice_relationship
 
 
 class SummaryStatus(StrEnum):
@@ -20,11 +21,11 @@ class SummaryStatus(StrEnum):
 
 
 class TenderSummary(Base):
-    """The facts of a notice's public documents, shared by all organizations."""
+    """The facts of a tender's public documents, shared by all organizations."""
 
     __tablename__ = "tender_summaries"
 
-    notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
+    tender_id: Mapped[DerivedTenderKey] = mapped_column(primary_key=True)
     status: Mapped[SummaryStatus] = mapped_column(default=SummaryStatus.PENDING)
     # Identifies the attachment list that was read, so that an amended tender is read again.
     attachments_digest: Mapped[str | None]
@@ -37,11 +38,13 @@ class TenderSummary(Base):
     run_at: Mapped[datetime | None] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
 
+    notice: Mapped[Notice] = build_listed_notice_relationship("TenderSummary")
+
 
 class TenderPage(Base):
     __tablename__ = "tender_pages"
 
-    notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
+    tender_id: Mapped[DerivedTenderKey] = mapped_column(primary_key=True)
     index: Mapped[int] = mapped_column(primary_key=True)
     attachment_id: Mapped[str]
     attachment_title: Mapped[str]

@@ -12,6 +12,7 @@ from certame.core.clock import get_now
 from certame.core.rate_limits import RateLimit, count_attempt
 from certame.notices.models import Notice
 from certame.notices.service import get_notice
+from certame.notices.tenders import lock_tender
 from certame.summaries.findings import FactField
 from certame.summaries.models import SummaryStatus, TenderSummary
 from certame.summaries.schemas import TenderSummaryResponse
@@ -20,7 +21,7 @@ from certame.vault.models import DocumentSubtype, DocumentType
 REQUEST_LIMIT = RateLimit("summary_request", 300, timedelta(days=1))
 SCHEDULE_BATCH_SIZE = 500
 ATTACHMENTS_DIGEST = func.md5(cast(Notice.attachments, Text))
-BOARDED_NOTICE_IDS = select(Opportunity.notice_id).where(Opportunity.stage.in_(OPEN_STAGES))
+BOARDED_TENDER_IDS = select(Opportunity.tender_id).where(Opportunity.stage.in_(OPEN_STAGES))
 REQUIREMENTS_BY_FIELD: dict[FactField, str] = {
     FactField.REQUIRES_ATTESTATION: DocumentType.ATTESTATION,
     FactField.REQUIRES_BALANCE_SHEET: DocumentSubtype.BALANCE_SHEET,
@@ -30,9 +31,9 @@ REQUIREMENTS_BY_FIELD: dict[FactField, str] = {
 
 def get_summary(session: Session, notice_id: str) -> TenderSummaryResponse:
     """Return the summary. One whose attachments have changed is scheduled again, not returned."""
-    get_notice(session, notice_id)
-    _schedule_outdated_summaries(session, TenderSummary.notice_id == notice_id)
-    summary = session.get(TenderSummary, notice_id, populate_existing=True)
+    tender_id = get_notice(session, notice_id).tender_id
+    _schedule_outdated_summaries(session, TenderSummary.tender_id == tender_id)
+    summary = session.get(TenderSummary, tender_id, populate_existing=True)
     if summary is None:
         return TenderSummaryResponse(status=SummaryStatus.NOT_REQUESTED)
     response = TenderSummaryResponse.model_validate(summary)
@@ -49,26 +50,26 @@ def request_summary(session: Session, org_id: UUID, notice_id: str) -> TenderSum
     if summary.status not in (SummaryStatus.NOT_REQUESTED, SummaryStatus.FAILED):
         return summary
     count_attempt(session, REQUEST_LIMIT, org_id)
-    _schedule_summaries(session, [notice_id])
+    _schedule_summaries(session, [lock_tender(session, notice_id)])
     return TenderSummaryResponse(status=SummaryStatus.PENDING)
 
 
 def schedule_boarded_summaries(session: Session) -> int:
-    """Schedule one batch of the boarded notices that have no summary, and return its size."""
-    has_summary = exists().where(TenderSummary.notice_id == Opportunity.notice_id)
-    return _schedule_batch(session, BOARDED_NOTICE_IDS.where(~has_summary))
+    """Schedule one batch of the boarded tenders that have no summary, and return its size."""
+    has_summary = exists().where(TenderSummary.tender_id == Opportunity.tender_id)
+    return _schedule_batch(session, BOARDED_TENDER_IDS.where(~has_summary))
 
 
 def schedule_amended_summaries(session: Session) -> int:
-    """Schedule one batch of the boarded notices whose attachments changed, and return its size."""
-    return _schedule_outdated_summaries(session, Notice.id.in_(BOARDED_NOTICE_IDS))
+    """Schedule one batch of the boarded tenders whose attachments changed, and return its size."""
+    return _schedule_outdated_summaries(session, TenderSummary.tender_id.in_(BOARDED_TENDER_IDS))
 
 
 def _schedule_outdated_summaries(session: Session, condition: ColumnElement[bool]) -> int:
     return _schedule_batch(
         session,
-        select(Notice.id)
-        .join(TenderSummary)
+        select(TenderSummary.tender_id)
+        .join(TenderSummary.notice)
         .where(
             condition,
             TenderSummary.run_at.is_(None),
@@ -78,19 +79,19 @@ def _schedule_outdated_summaries(session: Session, condition: ColumnElement[bool
 
 
 def _schedule_batch(session: Session, statement: Select[str]) -> int:
-    notice_ids = set(session.scalars(statement.limit(SCHEDULE_BATCH_SIZE)))
-    if notice_ids:
-        _schedule_summaries(session, sorted(notice_ids))
-    return len(notice_ids)
+    tender_ids = set(session.scalars(statement.limit(SCHEDULE_BATCH_SIZE)))
+    if tender_ids:
+        _schedule_summaries(session, sorted(tender_ids))
+    return len(tender_ids)
 
 
-def _schedule_summaries(session: Session, notice_ids: list[str]) -> None:
+def _schedule_summaries(session: Session, tender_ids: list[str]) -> None:
     values = {"status": SummaryStatus.PENDING, "facts": [], "run_at": get_now(), "attempt_count": 0}
     session.execute(
         insert(TenderSummary).on_conflict_do_update(
-            index_elements=[TenderSummary.notice_id],
+            index_elements=[TenderSummary.tender_id],
             set_=values,
             where=TenderSummary.run_at.is_(None),
         ),
-        [{"notice_id": notice_id, **values} for notice_id in notice_ids],
+        [{"tender_id": tender_id, **values} for tender_id in tender_ids],
     )

@@ -16,11 +16,10 @@ from certame.board.models import (
     Stage,
     StageLogKind,
 )
-from certame.board.notice_changes import drop_revoked_opportunities
+from certame.board.revocations import drop_revoked_opportunities
 from certame.board.stages import change_stage
 from certame.core.clock import BRASILIA_TIMEZONE, get_now
 from certame.core.services import Services
-from certame.matching.feed import mark_pursued
 from certame.notices.models import Notice
 from certame.organizations.models import Organization
 from certame.vault.requirements import USUAL_REQUIREMENTS
@@ -69,7 +68,7 @@ def seed_board(services: Services, accounts: SeedAccounts) -> None:
             for notice, stage in notice_stages:
                 if stage:
                     _add_card(session, organization, notice, Stage(stage), next(assignees))
-            drop_revoked_opportunities(session, [notice.id for notice in open_notices])
+            drop_revoked_opportunities(session, [notice.tender_id for notice in open_notices])
 
 
 def _fetch_notices(session: Session, object_texts: list[str]) -> Sequence[Notice]:
@@ -88,7 +87,7 @@ def _add_card(
     times = _get_stage_times(notice, path)
     opportunity = Opportunity(
         org_id=organization.id,
-        notice_id=notice.id,
+        tender_id=notice.tender_id,
         assignee_id=None if stage == Stage.MONITORING else user.id,
         required_doc_types=list(
             USUAL_REQUIREMENTS if notice.is_price_registration else BASIC_REQUIREMENTS
@@ -105,7 +104,6 @@ def _add_card(
         kind = StageLogKind.CREATED if path_stage == Stage.MONITORING else StageLogKind.MOVED
         change_stage(session, opportunity, path_stage, kind=kind, user_id=user.id, at=at)
     opportunity.reason = random.choice(REASONS.get(stage, [None]))
-    mark_pursued(session, organization.id, notice.id)
 
 
 def _get_stage_times(notice: Notice, path: Sequence[Stage]) -> list[datetime]:

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import delete
 
 from certame.accounts.models import User
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate, create_notice
 from tests.responses import get_error
 
 NOTICE_ID = "46634101000115-1-000116/2027"
@@ -148,7 +148,7 @@ def test_annotation_survives_its_authors_account(session, client, owner, analyst
 
 
 def test_thread_spans_the_records_of_one_tender(session, client, owner):
-    create_notice(session, id="copy", group_id=NOTICE_ID, is_listed=False)
+    create_duplicate(session, NOTICE_ID, id="copy")
     parent_id = create_annotation_id(client, owner, "on the copy", "copy")
     post_annotation(client, owner, "on the listed record", parent_id=parent_id)
 

@@ -1,15 +1,15 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
-from certame.matching.models import MatchState
+from certame.matching.models import Match
 from certame.notices.models import NoticeStatus
 from certame.organizations.models import Member
 from certame.vault.models import DocumentSubtype
 from tests.board_requests import add_card, get_card, patch_card, post_card, post_move
 from tests.factories import create_document, create_match
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate, create_notice
 from tests.responses import get_error
 
 
@@ -34,11 +34,16 @@ def test_new_card_counts_the_usual_documents_that_the_vault_lacks(client, sessio
 
 
 def test_adding_a_card_marks_its_match_pursued(client, session, owner):
-    match = create_match(session, owner.org_id, create_notice(session).id, score=83)
+    create_match(session, owner.org_id, create_notice(session, id="a").id, score=83)
 
-    response = post_card(client, owner, match.notice_id)
+    response = post_card(client, owner, "a")
 
-    assert (match.state, response.json()["score"]) == (MatchState.PURSUED, 83)
+    match = client.get("/notices/a/match", headers=owner.headers).json()
+    assert (match["state"], response.json()["score"]) == ("pursued", 83)
+
+
+def test_adding_an_unmatched_notice_stores_no_match(session, card):
+    assert session.scalars(select(Match)).all() == []
 
 
 def test_card_of_an_unmatched_notice_has_no_score(card):
@@ -53,7 +58,7 @@ def test_adding_a_notice_again_returns_its_card(client, owner, card):
 
 def test_concurrent_additions_of_one_tender_create_one_card(concurrent_client, session, owner):
     listed = create_notice(session)
-    duplicate = create_notice(session, group_id=listed.id, is_listed=False)
+    duplicate = create_duplicate(session, listed.id)
 
     with ThreadPoolExecutor(6) as executor:
         responses = list(
@@ -78,7 +83,7 @@ def test_unknown_notice_cannot_be_added(client, owner):
 
 
 def test_card_is_found_by_any_record_of_its_tender(client, session, owner, card):
-    duplicate = create_notice(session, group_id=card["notice_id"], is_listed=False)
+    duplicate = create_duplicate(session, card["notice_id"])
     add_card(client, session, owner)
 
     response = client.get(
@@ -89,12 +94,12 @@ def test_card_is_found_by_any_record_of_its_tender(client, session, owner, card)
 
 
 def test_deleting_a_new_card_returns_its_match_to_the_feed(client, session, owner):
-    match = create_match(session, owner.org_id, create_notice(session).id)
-    card = post_card(client, owner, match.notice_id).json()
+    create_match(session, owner.org_id, create_notice(session, id="a").id)
+    card = post_card(client, owner, "a").json()
 
     client.delete(f"/opportunities/{card['id']}", headers=owner.headers)
 
-    assert match.state == MatchState.NEW
+    assert client.get("/matches", headers=owner.headers).json()["total_count"] == 1
     assert get_card(client, owner, card)["code"] == "opportunity_not_found"
 
 

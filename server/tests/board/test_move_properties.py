@@ -8,7 +8,7 @@ from hypothesis import HealthCheck, given, seed, settings
 from hypothesis import strategies as st
 
 from certame.board.models import Stage
-from certame.board.notice_changes import drop_revoked_opportunities
+from certame.board.revocations import drop_revoked_opportunities
 from certame.core.clock import get_now
 from certame.notices.models import Notice, NoticeStatus
 from tests.board_requests import add_card, get_card, patch_card, post_move, post_reopen
@@ -78,8 +78,9 @@ def test_no_sequence_breaks_a_stage_rule(client, session, owner, analyst, time_m
             case "reopen":
                 post_reopen(client, actor, card)
             case "revoke":
-                session.get(Notice, card["notice_id"]).status = NoticeStatus.REVOKED
-                drop_revoked_opportunities(session, [card["notice_id"]])
+                notice = session.get(Notice, card["notice_id"])
+                notice.status = NoticeStatus.REVOKED
+                drop_revoked_opportunities(session, [notice.tender_id])
 
         versions.append(get_card(client, owner, card))
         assert_card_is_valid(versions[-1], owner)

@@ -5,6 +5,7 @@ from tests.factories import (
     create_document,
     create_match,
     create_opportunity,
+    get_tender_id,
     save_row,
 )
 from tests.notice_factories import create_notice
@@ -16,7 +17,8 @@ def get_last_prompt(services):
 
 def create_page(session, notice_id, page, text):
     reference = {"attachment_id": "1", "attachment_title": "Edital", "page": page}
-    save_row(session, TenderPage(notice_id=notice_id, index=page, text=text, **reference))
+    tender_id = get_tender_id(session, notice_id)
+    save_row(session, TenderPage(tender_id=tender_id, index=page, text=text, **reference))
 
 
 def test_answer_cites_the_feed(session, owner, ask_question):

@@ -100,12 +100,10 @@ def test_stage_counts_include_old_cards_only_while_open(client, owner, close_car
 
 
 def test_average_score_counts_only_pursued_matches(client, session, owner):
-    matches = [
-        create_match(session, owner.org_id, create_notice(session).id, score=score)
-        for score in (70, 91, 50)
-    ]
-    for match in matches[:2]:
-        post_card(client, owner, match.notice_id)
+    for notice_id, score in {"a": 70, "b": 91, "c": 50}.items():
+        create_match(session, owner.org_id, create_notice(session, id=notice_id).id, score=score)
+    for notice_id in ("a", "b"):
+        post_card(client, owner, notice_id)
     add_card(client, session, owner)
 
     assert get_dashboard(client, owner)["average_score"] == 81
@@ -155,8 +153,8 @@ def test_each_figure_lists_its_cards(client, session, owner, close_card, figure,
     close_card("awarded", "10", title="Won")
     close_card("awarded", "10", title="Registered", is_price_registration=True)
     close_card("lost", title="Lost")
-    match = create_match(session, owner.org_id, create_notice(session, title="Open").id)
-    post_card(client, owner, match.notice_id)
+    create_match(session, owner.org_id, create_notice(session, id="open", title="Open").id)
+    post_card(client, owner, "open")
 
     response = client.get(
         "/dashboard/opportunities",

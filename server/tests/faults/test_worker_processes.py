@@ -9,10 +9,9 @@ from sqlalchemy import select
 
 from certame.alerts.models import Alert
 from certame.board.models import Opportunity, StageLog
-from certame.matching.models import Match
 from certame.notices.models import Notice, NoticeEvent
 from tests.alerts.factories import create_device
-from tests.factories import create_opportunity, create_rule
+from tests.factories import create_opportunity, create_rule, list_matched_notice_ids
 from tests.faults.payloads import build_open_notices, build_revocation
 from tests.faults.processes import APPLICATION_NAME
 from tests.faults.synchronization import (
@@ -57,8 +56,9 @@ def payloads(session, owner):
 def assert_each_notice_processed_once(session, engine, push_gateway):
     def assert_each_notice_processed_once():
         wait_until(lambda: query_scalar(engine, IS_IDLE_SQL))
-        for column in (Notice.id, NoticeEvent.notice_id, Match.notice_id, Alert.target_id):
+        for column in (Notice.id, NoticeEvent.notice_id, Alert.target_id):
             assert sorted(session.scalars(select(column))) == NOTICE_IDS
+        assert list_matched_notice_ids(session) == NOTICE_IDS
         assert count_pushed_alerts(push_gateway) == NOTICE_COUNT
 
     return assert_each_notice_processed_once

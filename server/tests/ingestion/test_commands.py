@@ -6,12 +6,10 @@ from itertools import repeat
 import pytest
 import typer
 from httpx import Response
-from sqlalchemy import select
 
 from certame.ingestion import import_batches
 from certame.ingestion.commands import import_notices, sync_portal
-from certame.matching.models import Match
-from tests.factories import create_rule
+from tests.factories import create_rule, list_matched_notice_ids
 from tests.portal_payloads import (
     build_control_number,
     build_pncp_notice,
@@ -61,7 +59,7 @@ def test_import_returns_with_the_notices_matched(session, owner, import_content)
 
     import_content(encode_lines(build_pncp_notice()))
 
-    assert session.scalars(select(Match.notice_id)).all() == [build_control_number()]
+    assert list_matched_notice_ids(session) == [build_control_number()]
 
 
 def test_second_import_changes_nothing(import_content, capsys):

@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from certame.alerts.models import Alert
 from certame.matching.service import match_pending_notices
+from certame.notices.models import Tender
 from certame.reminders.events import process_notice_events
 from tests.board_requests import post_card
 from tests.factories import create_opportunity, create_rule
@@ -83,13 +84,13 @@ def test_live_record_silently_replaces_a_revoked_one(session, owner, duplicated_
     store_payloads(session, build_pncp_update(1, situacaoCompraId=2))
 
     assert list_visibility(session) == [False, True]
-    assert opportunity.notice_id == build_control_number(2)
+    assert session.get(Tender, opportunity.tender_id).notice_id == build_control_number(2)
     assert [event.is_processed for event in list_change_events(session)] == [True]
 
 
 def test_revocation_of_the_last_live_record_awaits_its_alert(session, duplicated_tender):
     for sequence in (1, 2):
-        store_payloads(session, build_pncp_update(sequence, situacaoCompraId=2))
+        store_payloads(session, build_pncp_update(sequence, numeroCompra="1", situacaoCompraId=2))
 
     assert [event.is_processed for event in list_change_events(session)] == [True, False]
 
@@ -99,7 +100,7 @@ def test_revocation_of_the_last_live_record_awaits_its_alert(session, duplicated
 )
 def test_change_in_both_records_awaits_one_alert(session, duplicated_tender, fields):
     for sequence in (2, 1):
-        store_payloads(session, build_pncp_update(sequence, **fields))
+        store_payloads(session, build_pncp_update(sequence, numeroCompra="1", **fields))
 
     assert [event.is_processed for event in list_change_events(session)] == [True, False]
 
@@ -109,7 +110,7 @@ def test_third_record_joins_two_groups(session):
 
     store_payloads(session, build_pncp_notice(3, numeroCompra="1", valorTotalEstimado=2000))
 
-    assert {notice.group_id for notice in list_notices(session)} == {build_control_number(1)}
+    assert len({notice.tender_id for notice in list_notices(session)}) == 1
     assert sum(list_visibility(session)) == 1
 
 
@@ -136,8 +137,7 @@ def test_card_follows_a_revoked_tender_that_is_published_again(session, owner):
 
     store_payloads(session, build_pncp_notice(2, numeroCompra="1"))
 
-    session.refresh(card)
-    assert card.notice_id == build_control_number(2)
+    assert session.get(Tender, card.tender_id).notice_id == build_control_number(2)
 
 
 def test_unfollowed_tender_that_is_published_again_has_no_change_event(session):

@@ -6,9 +6,8 @@ from sqlalchemy import select
 
 from certame.ingestion import item_import
 from certame.ingestion.commands import import_notices
-from certame.matching.models import Match
 from certame.notices.models import NoticeItem
-from tests.factories import create_rule
+from tests.factories import create_rule, list_matched_notice_ids
 from tests.portal_payloads import (
     build_control_number,
     build_pncp_item,
@@ -47,7 +46,7 @@ def test_import_returns_with_a_notice_matched_through_its_item(session, owner, i
 
     import_items(build_item(1, 1), build_item(2, 1, descricao="Vassoura de piaçava"))
 
-    assert session.scalars(select(Match.notice_id)).all() == [build_control_number(2)]
+    assert list_matched_notice_ids(session) == [build_control_number(2)]
 
 
 def test_lines_can_be_in_any_order(session, import_items, monkeypatch):

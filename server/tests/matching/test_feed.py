@@ -4,10 +4,10 @@ import pytest
 import time_machine
 
 from certame.core.clock import get_now
-from certame.matching.feed import mark_pursued, unmark_pursued
 from certame.matching.models import MatchState
 from certame.notices.models import NoticeStatus, SmallBusinessBenefit
-from tests.factories import create_match
+from tests.board_requests import post_card
+from tests.factories import create_match, create_opportunity
 
 
 @pytest.fixture
@@ -98,7 +98,8 @@ def test_dismissal_can_be_undone(session, owner, add_notice, patch_state, fetch_
 
 
 def test_pursued_match_cannot_be_dismissed(session, owner, add_notice, patch_state):
-    match = create_match(session, owner.org_id, add_notice().id, state=MatchState.PURSUED)
+    match = create_match(session, owner.org_id, add_notice(id="a").id)
+    create_opportunity(session, owner.org_id, "a")
 
     assert patch_state(match.id, "dismissed").json()["code"] == "match_pursued"
 
@@ -112,19 +113,21 @@ def test_match_of_another_organization_is_not_found(session, other_owner, add_no
 def test_notice_pursued_before_it_matched_stays_out_of_the_feed(
     session, owner, add_notice, post_rule, fetch_feed
 ):
-    mark_pursued(session, owner.org_id, add_notice().id)
+    create_opportunity(session, owner.org_id, add_notice().id)
 
     post_rule(keywords=["limpeza"])
 
     assert fetch_feed() == []
 
 
-def test_only_a_matched_notice_returns_from_the_board(session, owner, add_notice, fetch_scores):
+def test_only_a_matched_notice_returns_from_the_board(
+    client, session, owner, add_notice, fetch_scores
+):
     create_match(session, owner.org_id, add_notice(id="matched").id)
     add_notice(id="unmatched")
 
     for notice_id in ("matched", "unmatched"):
-        mark_pursued(session, owner.org_id, notice_id)
-        unmark_pursued(session, owner.org_id, notice_id)
+        card = post_card(client, owner, notice_id).json()
+        client.delete(f"/opportunities/{card['id']}", headers=owner.headers)
 
     assert fetch_scores() == {"matched": 80}

@@ -37,7 +37,7 @@ def test_preview_covers_the_notices_of_seven_days_that_took_proposals(add_notice
     add_notice(id="closed", status=NoticeStatus.CLOSED, proposal_deadline=now - timedelta(hours=1))
     add_notice(id="direct_award", status=NoticeStatus.AWARDED, proposal_deadline=None)
     add_notice(id="old", published_at=now - timedelta(days=7, minutes=1))
-    add_notice(id="duplicate", group_id="closed", is_listed=False)
+    add_notice(id="duplicate", tender_id="tender-of-closed", is_listed=False)
 
     assert list_scores(fetch_preview(keywords=["limpeza"])["examples"]) == [("closed", 100)]
 

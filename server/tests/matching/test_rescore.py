@@ -2,14 +2,19 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import select
 
 from certame.core.clock import get_now
 from certame.core.ports.ai import Similarity
-from certame.matching.models import Match, MatchState
 from certame.organizations.models import Organization
 from certame.organizations.service import request_rescore
-from tests.factories import create_catalog_item, create_match, create_rule, grant_premium
+from tests.factories import (
+    create_catalog_item,
+    create_match,
+    create_opportunity,
+    create_rule,
+    grant_premium,
+    list_matched_notice_ids,
+)
 
 
 @pytest.fixture
@@ -106,11 +111,12 @@ def test_free_tier_runs_the_oldest_active_rule(
 def test_untouched_match_is_deleted_90_days_after_its_deadline(
     session, owner, add_notice, run_matching
 ):
-    for state in (MatchState.NEW, MatchState.PURSUED):
-        notice = add_notice(id=state.value, is_match_pending=False)
-        create_match(session, owner.org_id, notice.id, state=state, closes_at=get_now())
+    for notice_id in ("new", "pursued"):
+        add_notice(id=notice_id, is_match_pending=False)
+        create_match(session, owner.org_id, notice_id, closes_at=get_now())
+    create_opportunity(session, owner.org_id, "pursued")
 
     with time_machine.travel(get_now() + timedelta(days=91)):
         run_matching()
 
-    assert session.scalars(select(Match.notice_id)).all() == ["pursued"]
+    assert list_matched_notice_ids(session) == ["pursued"]

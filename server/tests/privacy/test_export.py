@@ -9,7 +9,13 @@ def annotate_notice(session, actor, body):
     notice = create_notice(session)
     save_row(
         session,
-        Annotation(notice_id=notice.id, org_id=actor.org_id, author_id=actor.user_id, body=body),
+        Annotation(
+            tender_id=notice.tender_id,
+            notice_id=notice.id,
+            org_id=actor.org_id,
+            author_id=actor.user_id,
+            body=body,
+        ),
     )
 
 

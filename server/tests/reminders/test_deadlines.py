@@ -5,7 +5,7 @@ from certame.alerts.models import Alert
 from certame.reminders.deadlines import send_proposal_reminders
 from certame.reminders.models import SentReminder
 from tests.factories import create_actor, create_match, create_opportunity, create_user
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate, create_notice
 from tests.reminders.times import parse_time
 
 
@@ -80,10 +80,7 @@ def test_moved_deadline_reschedules_the_reminders(notice, card, run_reminders):
 
 
 def test_duplicate_records_are_reminded_once(session, notice, card, run_reminders):
-    duplicate = create_notice(
-        session, group_id=notice.id, is_listed=False, proposal_deadline=notice.proposal_deadline
-    )
-    create_opportunity(session, card.org_id, duplicate.id)
+    create_duplicate(session, notice.id, proposal_deadline=notice.proposal_deadline)
 
     assert run_reminders("2027-01-17T09:00") == ["Prazo em até 24 h"]
 

@@ -5,7 +5,7 @@ from certame.alerts.models import Alert
 from certame.notices.models import NoticeEvent
 from certame.reminders.events import process_notice_events
 from tests.factories import create_match, create_opportunity, save_row
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate, create_notice
 from tests.reminders.times import parse_time
 
 NOW = "2027-01-11T10:00"
@@ -100,9 +100,8 @@ def test_revocation_drops_the_card(session, notice, card, run_reminders):
 
 
 def test_revoked_record_with_a_live_duplicate_changes_nothing(session, notice, card, run_reminders):
-    notice.is_listed = False
     change_status(session, notice, "revoked")
-    create_notice(session, group_id=notice.id, proposal_deadline=notice.proposal_deadline)
+    create_duplicate(session, notice.id, is_listed=True, proposal_deadline=notice.proposal_deadline)
 
     assert run_reminders(NOW) == []
     assert card.stage == "monitoring"

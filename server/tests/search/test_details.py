@@ -6,7 +6,7 @@ import pytest
 
 from certame.notices.models import NoticeEvent, NoticeEventType, NoticeItem, SmallBusinessBenefit
 from tests.factories import save_row
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate, create_notice
 from tests.responses import get_error
 
 NOTICE_ID = "46634101000115-1-000116/2027"
@@ -42,7 +42,7 @@ def test_events_are_listed_oldest_first(session, client, viewer):
 
 def test_detail_names_the_other_records_of_the_tender(session, client, viewer):
     create_notice(session, id=NOTICE_ID)
-    create_notice(session, id="copy", group_id=NOTICE_ID, is_listed=False, portal="BNC")
+    create_duplicate(session, NOTICE_ID, id="copy", portal="BNC")
 
     detail = client.get(f"/notices/{NOTICE_ID}", headers=viewer.headers).json()
 

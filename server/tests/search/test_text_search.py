@@ -4,7 +4,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 
 from certame.matching.keywords import list_alternatives
 from certame.notices.models import Notice, NoticeStatus
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate, create_notice
 
 CONTROL_NUMBER = "46634101000115-1-000116/2027"
 
@@ -146,7 +146,7 @@ def test_control_number_ignores_the_filters(session, search_ids):
 @pytest.mark.parametrize("query_text", ["", "limpeza", CONTROL_NUMBER])
 def test_duplicate_group_is_found_as_its_listed_record(session, search_ids, query_text):
     create_notice(session, id="listed")
-    create_notice(session, id=CONTROL_NUMBER, group_id="listed", is_listed=False)
+    create_duplicate(session, "listed", id=CONTROL_NUMBER)
 
     assert search_ids(query_text) == ["listed"]
 

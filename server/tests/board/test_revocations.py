@@ -1,19 +1,19 @@
-from certame.board.notice_changes import drop_revoked_opportunities, follow_listed_notices
+from certame.board.revocations import drop_revoked_opportunities
 from certame.notices.models import Notice, NoticeStatus
 from tests.board_requests import (
-    add_card,
     get_card,
     get_logged_stages,
     post_move,
     post_reopen,
 )
-from tests.notice_factories import create_notice
+from tests.notice_factories import create_duplicate
 from tests.responses import get_error
 
 
 def revoke_notice(session, notice_id):
-    session.get(Notice, notice_id).status = NoticeStatus.REVOKED
-    return drop_revoked_opportunities(session, [notice_id])
+    notice = session.get(Notice, notice_id)
+    notice.status = NoticeStatus.REVOKED
+    return drop_revoked_opportunities(session, [notice.tender_id])
 
 
 def test_revoked_notice_drops_its_card_with_a_system_entry(client, session, owner, card):
@@ -53,8 +53,7 @@ def test_reopened_card_of_a_revoked_notice_is_dropped(client, session, owner, ca
 
 
 def test_card_follows_the_live_record_when_its_own_is_revoked(client, session, owner, card):
-    session.get(Notice, card["notice_id"]).is_listed = False
-    live_record = create_notice(session, group_id=card["notice_id"])
+    live_record = create_duplicate(session, card["notice_id"], is_listed=True)
 
     revoke_notice(session, card["notice_id"])
 
@@ -63,20 +62,9 @@ def test_card_follows_the_live_record_when_its_own_is_revoked(client, session, o
 
 
 def test_card_is_dropped_when_the_last_live_record_is_revoked(client, session, owner, card):
-    session.get(Notice, card["notice_id"]).is_listed = False
-    live_record = create_notice(session, group_id=card["notice_id"])
+    live_record = create_duplicate(session, card["notice_id"], is_listed=True)
     revoke_notice(session, card["notice_id"])
 
     revoke_notice(session, live_record.id)
 
     assert get_card(client, owner, card)["stage"] == "dropped"
-
-
-def test_both_cards_are_kept_when_their_notices_turn_out_to_be_one(client, session, owner, card):
-    other_card = add_card(client, session, owner)
-    duplicate = session.get(Notice, other_card["notice_id"])
-    duplicate.group_id, duplicate.is_listed = card["notice_id"], False
-
-    follow_listed_notices(session, [duplicate.id])
-
-    assert client.get("/opportunities", headers=owner.headers).json()["items"] == [other_card, card]

@@ -1,0 +1,87 @@
+"""Merges an organization's two cards when their tenders turn out to be one."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, literal_column, select, update
+from sqlalchemy.orm import Session
+
+from certame.alerts.models import Alert
+from certame.board.models import MergedOpportunity, MoveConflict, Opportunity, Stage, StageLog
+
+# The card in the later of these stages is kept. In the same stage, the one that moved last is.
+STAGES_BY_PRECEDENCE = (
+    Stage.DROPPED,
+    Stage.MONITORING,
+    Stage.ANALYSIS,
+    Stage.PREPARING,
+    Stage.SUBMITTED,
+    Stage.LOST,
+    Stage.AWARDED,
+)
+MODELS_WITH_OPPORTUNITY_KEY = (StageLog, MoveConflict, MergedOpportunity, Alert)
+
+
+def merge_opportunities(session: Session, merged_tender_id: str, kept_tender_id: str) -> None:
+    """Leave each organization one card of the two tenders."""
+    cards = session.scalars(
+        select(Opportunity)
+        .where(Opportunity.tender_id.in_([merged_tender_id, kept_tender_id]))
+        .order_by(Opportunity.id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    ).all()
+    cards_by_org_id: dict[UUID, Opportunity] = {}
+    for card in sorted(cards, key=_get_precedence, reverse=True):
+        kept_card = cards_by_org_id.setdefault(card.org_id, card)
+        if card is not kept_card:
+            _merge_card(session, card, kept_card)
+    for card in cards_by_org_id.values():
+        card.tender_id = kept_tender_id
+    session.flush()
+
+
+def resolve_opportunity_id(session: Session, opportunity_id: UUID) -> UUID:
+    """Return the id of the card that `opportunity_id` was merged into, or else the id itself."""
+    statement = select(MergedOpportunity.opportunity_id).filter_by(id=opportunity_id)
+    return session.scalar(statement) or opportunity_id
+
+
+def _get_precedence(card: Opportunity) -> tuple[int, datetime]:
+    return STAGES_BY_PRECEDENCE.index(card.stage), card.updated_at
+
+
+def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> None:
+    kept_card.assignee_id = kept_card.assignee_id or card.assignee_id
+    kept_card.bid_value = kept_card.bid_value or card.bid_value
+    kept_card.required_doc_types = list(
+        dict.fromkeys(kept_card.required_doc_types + card.required_doc_types)
+    )
+    kept_card.created_at = min(kept_card.created_at, card.created_at)
+    session.add(
+        MergedOpportunity(
+            id=card.id,
+            opportunity_id=kept_card.id,
+            stage=card.stage,
+            assignee_id=card.assignee_id,
+            bid_value=card.bid_value,
+            awarded_value=card.awarded_value,
+            reason=card.reason,
+        )
+    )
+    _renumber_stage_log(session, kept_card.id)
+    for model in MODELS_WITH_OPPORTUNITY_KEY:
+        session.execute(
+            update(model).filter_by(opportunity_id=card.id).values(opportunity_id=kept_card.id)
+        )
+    session.execute(delete(Opportunity).filter_by(id=card.id))
+
+
+def _renumber_stage_log(session: Session, opportunity_id: UUID) -> None:
+    """Move the card's entries after all others, so that the log still ends in its current stage."""
+    entries = select(StageLog.id).filter_by(opportunity_id=opportunity_id)
+    for entry_id in session.scalars(entries.order_by(StageLog.sequence)).all():
+        session.execute(
+            update(StageLog).filter_by(id=entry_id).values(sequence=literal_column("DEFAULT")),
+            execution_options={"synchronize_session": False},
+        )

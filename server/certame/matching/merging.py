@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.matching.locks import lock_all_matches
+from certame.matching.models import Match, MatchState
+
+
+def merge_matches(session: Session, merged_tender_id: str, kept_tender_id: str) -> None:
+    """Leave each organization one match of the two tenders. A dismissal of either one holds."""
+    # A running rescore could otherwise insert a match of the tender that is about to be deleted.
+    lock_all_matches(session)
+    matches = session.scalars(
+        select(Match)
+        .where(Match.tender_id.in_([merged_tender_id, kept_tender_id]))
+        .order_by(Match.tender_id != kept_tender_id)
+        .with_for_update()
+    ).all()
+    matches_by_org_id: dict[UUID, Match] = {}
+    for match in matches:
+        kept_match = matches_by_org_id.setdefault(match.org_id, match)
+        kept_match.tender_id = kept_tender_id
+        kept_match.has_reached_alert_threshold |= match.has_reached_alert_threshold
+        if match.state is MatchState.DISMISSED:
+            kept_match.state = MatchState.DISMISSED
+        if match is not kept_match:
+            session.delete(match)
+    session.flush()
