@@ -13,6 +13,10 @@ const ALERT = {
   opportunity_id: null,
   title: 'Nova licitação · Alvorada Higiene Ltda',
   body: 'Materiais de limpeza',
+  headline: 'Nova licitação',
+  organization_name: 'Alvorada Higiene Ltda',
+  subject: 'Materiais de limpeza',
+  details: '',
   read: false,
   created_at: '2027-01-08T12:00:00Z',
 };

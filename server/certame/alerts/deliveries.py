@@ -25,13 +25,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session, sessionmaker
 
-from certame.accounts.models import User
 from certame.alerts.models import Alert, AlertKind, Device, PushDelivery
 from certame.alerts.push_messages import DueAlert, build_push_message, group_alerts
 from certame.core.clock import get_now
 from certame.core.ports.push import PushOutcome, PushService
 from certame.notices.models import Notice
-from certame.organizations.models import Organization
 
 DEVICE_BATCH_SIZE = 100
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
@@ -101,18 +99,15 @@ def _claim_deliveries(
         .cte()
     )
     rows = session.execute(
-        select(Device, Alert, User.language, Organization.legal_name)
+        select(Device, Alert)
         .join(claimed, claimed.c.device_id == Device.auth_session_id)
         .join(Alert, Alert.id == claimed.c.alert_id)
-        .join(User, User.id == Alert.user_id)
-        .join(Organization, Organization.id == Alert.org_id)
         .where(_build_relevance_condition(now))
         .order_by(Alert.created_at, Alert.id)
     )
     alerts_by_device_id = defaultdict(list)
-    for device, alert, language, legal_name in rows:
-        due_alert = DueAlert(device, alert, language, legal_name)
-        alerts_by_device_id[device.auth_session_id].append(due_alert)
+    for device, alert in rows:
+        alerts_by_device_id[device.auth_session_id].append(DueAlert(device, alert))
     return alerts_by_device_id
 
 

@@ -1,23 +1,28 @@
 """The input of `create_alerts`, and the drafts of new matches and shares."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
-from typing import NamedTuple
+from datetime import date, datetime
 from uuid import UUID
 
-from certame.accounts.models import Language
+from pydantic import BaseModel
+
 from certame.alerts.models import AlertKind
 
 
-class AlertText(NamedTuple):
-    # The alert's title is the headline followed by the organization's name.
-    headline: str
-    # The first line names the notice or the document, and the others give details.
-    body: str
+class AlertContent(BaseModel, frozen=True):
+    """The facts of an alert, which `texts.format_alert` words on each reading."""
 
-
-AlertTexts = Mapping[Language, AlertText]
+    # A key of `texts.TEMPLATES`. An alert stored by version 1.0 has a `headline` instead.
+    template: str | None = None
+    headline: str = ""
+    # The title of the notice or the document.
+    subject: str
+    # Shown as it is, after the date line.
+    details: str = ""
+    due_at: datetime | None = None
+    due_date: date | None = None
+    score: int | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,7 +32,9 @@ class AlertDraft:
     target_id: str
     # A member gets at most one alert per key.
     deduplication_key: str
-    texts: AlertTexts
+    content: AlertContent
+    # The user whom the headline names.
+    actor_id: UUID | None = None
     opportunity_id: UUID | None = None
     # None addresses every active member.
     user_ids: Collection[UUID] | None = None
@@ -40,16 +47,14 @@ class AlertDraft:
 def build_new_match_draft(
     *, org_id: UUID, notice_id: str, tender_id: str, notice_title: str, agency: str, score: int
 ) -> AlertDraft:
-    body = f"{notice_title}\n{agency}"
     return AlertDraft(
         org_id=org_id,
         kind=AlertKind.NEW_MATCH,
         target_id=notice_id,
         deduplication_key=f"new_match:{tender_id}",
-        texts={
-            Language.PORTUGUESE: AlertText(f"Nova licitação: {score} pontos", body),
-            Language.ENGLISH: AlertText(f"New tender: {score} points", body),
-        },
+        content=AlertContent(
+            template="new_match", subject=notice_title, details=agency, score=score
+        ),
     )
 
 
@@ -58,20 +63,18 @@ def build_share_draft(
     org_id: UUID,
     share_id: UUID,
     to_user_id: UUID,
-    sender_name: str,
+    sender_id: UUID,
     notice_id: str,
     notice_title: str,
     message: str,
 ) -> AlertDraft:
-    body = f"{notice_title}\n“{message}”" if message else notice_title
+    quote = f"“{message}”" if message else ""
     return AlertDraft(
         org_id=org_id,
         kind=AlertKind.SHARE,
         target_id=notice_id,
         deduplication_key=f"share:{share_id}",
-        texts={
-            Language.PORTUGUESE: AlertText(f"{sender_name} compartilhou uma licitação", body),
-            Language.ENGLISH: AlertText(f"{sender_name} shared a tender", body),
-        },
+        content=AlertContent(template="share", subject=notice_title, details=quote),
+        actor_id=sender_id,
         user_ids=[to_user_id],
     )

@@ -1,5 +1,6 @@
 """A user's alerts, from all of their organizations."""
 
+from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from certame.alerts.models import Alert
 from certame.alerts.schemas import AlertResponse
+from certame.alerts.texts import format_alert
 from certame.core.clock import get_now
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
@@ -27,8 +29,25 @@ def list_alerts(
         statement.where(~Alert.read) if is_unread_only else statement,
         sort_columns=[Alert.created_at, Alert.id],
         cursor=cursor,
-        create_item=AlertResponse.model_validate,
+        create_item=describe_alert,
         limit=limit,
+    )
+
+
+def describe_alert(alert: Alert) -> AlertResponse:
+    text = format_alert(alert)
+    return AlertResponse(
+        id=alert.id,
+        user_id=alert.user_id,
+        org_id=alert.org_id,
+        kind=alert.kind,
+        target_id=alert.target_id,
+        opportunity_id=alert.opportunity_id,
+        title=text.title,
+        body=text.body,
+        read=alert.read,
+        created_at=alert.created_at,
+        **asdict(text),
     )
 
 

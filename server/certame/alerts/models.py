@@ -1,12 +1,16 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint, select, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
+from certame.accounts.models import Language, User
 from certame.core.database import Base, CreatedAt, UserKey, UuidKey
 from certame.core.ports.push import DevicePlatform
+from certame.organizations.models import Organization
 
 
 class AlertKind(StrEnum):
@@ -28,11 +32,12 @@ class Alert(Base):
         UniqueConstraint("user_id", "org_id", "deduplication_key"),
         Index("ix_alerts_inbox", "user_id", "created_at", "id"),
         Index("ix_alerts_unread", "user_id", "created_at", "id", postgresql_where=text("NOT read")),
+        Index("ix_alerts_actor_id", "actor_id", postgresql_where=text("actor_id IS NOT NULL")),
     )
 
     id: Mapped[UuidKey]
-    user_id: Mapped[UUID]
-    org_id: Mapped[UUID]
+    user_id: Mapped[UUID] = mapped_column()
+    org_id: Mapped[UUID] = mapped_column()
     kind: Mapped[AlertKind]
     # A document id for DOC_EXPIRY, and a notice id for every other kind.
     target_id: Mapped[str]
@@ -40,13 +45,27 @@ class Alert(Base):
     opportunity_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("opportunities.id", ondelete="SET NULL"), index=True
     )
-    title: Mapped[str]
-    body: Mapped[str] = mapped_column(default="")
+    # A serialized AlertContent.
+    content: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     deduplication_key: Mapped[str]
     read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt] = mapped_column(index=True)
     # A push that is still unsent at this instant is discarded.
     push_expires_at: Mapped[datetime]
+
+    recipient_language: Mapped[Language] = column_property(
+        select(User.language).where(User.id == user_id).correlate_except(User).scalar_subquery()
+    )
+    organization_name: Mapped[str] = column_property(
+        select(Organization.legal_name)
+        .where(Organization.id == org_id)
+        .correlate_except(Organization)
+        .scalar_subquery()
+    )
+    actor_name: Mapped[str | None] = column_property(
+        select(User.name).where(User.id == actor_id).correlate_except(User).scalar_subquery()
+    )
 
 
 class DisabledAlertKind(Base):

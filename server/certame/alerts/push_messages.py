@@ -5,10 +5,12 @@ from dataclasses import dataclass
 
 from certame.accounts.models import Language
 from certame.alerts.models import Alert, AlertKind, Device
-from certame.alerts.service import truncate_text
+from certame.alerts.texts import format_alert
 from certame.core.ports.push import PushMessage
 
 MAX_SEPARATE_MATCH_COUNT = 3
+# At four bytes a character, a title and a body still fit in a push payload of 4,096 bytes.
+MAX_TEXT_LENGTH = 300
 SUMMARY_TITLES = {
     Language.PORTUGUESE: "{count} novas licitações para você",
     Language.ENGLISH: "{count} new tenders for you",
@@ -19,8 +21,6 @@ SUMMARY_TITLES = {
 class DueAlert:
     device: Device
     alert: Alert
-    language: Language
-    organization_name: str
 
 
 def group_alerts(due_alerts: Sequence[DueAlert]) -> list[list[DueAlert]]:
@@ -43,20 +43,26 @@ def build_push_message(group: Sequence[DueAlert]) -> PushMessage:
         "opportunity_id": alert.opportunity_id,
     }
     data = {name: str(value) for name, value in values.items() if value is not None}
-    return PushMessage(device.token, device.platform, alert.title, alert.body, data, str(alert.id))
+    text = format_alert(alert)
+    title, body = _truncate_text(text.title), _truncate_text(text.body)
+    return PushMessage(device.token, device.platform, title, body, data, str(alert.id))
 
 
 def _build_summary_message(group: Sequence[DueAlert]) -> PushMessage:
     first = group[0]
-    names_by_org_id = {due.alert.org_id: due.organization_name for due in group}
+    names_by_org_id = {due.alert.org_id: due.alert.organization_name for due in group}
     data = {"kind": AlertKind.NEW_MATCH.value}
     if len(names_by_org_id) == 1:
         data["org_id"] = str(first.alert.org_id)
     return PushMessage(
         token=first.device.token,
         platform=first.device.platform,
-        title=SUMMARY_TITLES[first.language].format(count=len(group)),
-        body=truncate_text(", ".join(sorted(names_by_org_id.values()))),
+        title=SUMMARY_TITLES[first.alert.recipient_language].format(count=len(group)),
+        body=_truncate_text(", ".join(sorted(names_by_org_id.values()))),
         data=data,
         collapse_id=str(first.alert.id),
     )
+
+
+def _truncate_text(text: str) -> str:
+    return text if len(text) <= MAX_TEXT_LENGTH else f"{text[: MAX_TEXT_LENGTH - 1]}…"

@@ -15,8 +15,12 @@ class AlertResponse(ResponseModel):
     kind: AlertKind
     target_id: str
     opportunity_id: UUID | None
-    title: str
-    body: str
+    title: str = Field(description="`headline` and `organization_name`.")
+    body: str = Field(description="`subject` and `details`.")
+    headline: str
+    organization_name: str
+    subject: str = Field(description="The title of the notice or the document.")
+    details: str
     read: bool
     created_at: datetime
 

@@ -13,22 +13,18 @@ from sqlalchemy import ARRAY, JSON, Text, Uuid, any_, cast, func, literal, liter
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from certame.accounts.models import AuthSession, Language, User
+from certame.accounts.models import AuthSession
 from certame.alerts.drafts import AlertDraft
 from certame.alerts.models import Alert, Device, DisabledAlertKind, PushDelivery
 from certame.core.clock import get_now
-from certame.organizations.models import Member, MemberStatus, Organization
+from certame.organizations.models import Member, MemberStatus
 
 MAX_PUSH_AGE = timedelta(hours=24)
-# At four bytes a character, a title and a body still fit in a push payload of 4,096 bytes.
-MAX_TEXT_LENGTH = 300
 
 
 @dataclass(frozen=True)
 class Recipient:
     user_id: UUID
-    language: Language
-    organization_name: str
     disabled_kinds: Collection[str]
 
     def accepts_draft(self, draft: AlertDraft) -> bool:
@@ -58,24 +54,14 @@ def create_alerts(session: Session, drafts: Sequence[AlertDraft]) -> int:
     return len(alert_ids)
 
 
-def format_title(headline: str, organization_name: str) -> str:
-    return truncate_text(f"{headline} · {organization_name}")
-
-
-def truncate_text(text: str) -> str:
-    return text if len(text) <= MAX_TEXT_LENGTH else f"{text[: MAX_TEXT_LENGTH - 1]}…"
-
-
 def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Recipient]]:
     disabled_kinds = (
         select(func.array_agg(cast(DisabledAlertKind.kind, Text)))
-        .where(DisabledAlertKind.user_id == User.id)
+        .where(DisabledAlertKind.user_id == Member.user_id)
         .scalar_subquery()
     )
     rows = session.execute(
-        select(Member.org_id, User.id, User.language, Organization.legal_name, disabled_kinds)
-        .join(User, User.id == Member.user_id)
-        .join(Organization, Organization.id == Member.org_id)
+        select(Member.org_id, Member.user_id, disabled_kinds)
         .where(
             Member.org_id == any_(literal(list(org_ids), ARRAY(Uuid))),
             Member.status == MemberStatus.ACTIVE,
@@ -84,13 +70,12 @@ def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Re
         .with_for_update(read=True, key_share=True, of=Member)
     )
     recipients_by_org_id = defaultdict(list)
-    for org_id, user_id, language, legal_name, kinds in rows:
-        recipients_by_org_id[org_id].append(Recipient(user_id, language, legal_name, kinds or ()))
+    for org_id, user_id, kinds in rows:
+        recipients_by_org_id[org_id].append(Recipient(user_id, kinds or ()))
     return recipients_by_org_id
 
 
 def _build_row(draft: AlertDraft, recipient: Recipient, now: datetime) -> dict[str, Any]:
-    text = draft.texts[recipient.language]
     max_push_time = now + MAX_PUSH_AGE
     return {
         "id": uuid4(),
@@ -99,8 +84,8 @@ def _build_row(draft: AlertDraft, recipient: Recipient, now: datetime) -> dict[s
         "kind": draft.kind,
         "target_id": draft.target_id,
         "opportunity_id": draft.opportunity_id,
-        "title": format_title(text.headline, recipient.organization_name),
-        "body": truncate_text(text.body),
+        "content": draft.content.model_dump(exclude_defaults=True),
+        "actor_id": draft.actor_id,
         "deduplication_key": draft.deduplication_key,
         "read": draft.is_silent,
         "created_at": now,

@@ -8,7 +8,9 @@ from sqlalchemy.orm import Session
 
 from certame.accounts.models import User
 from certame.accounts.schemas import UserResponse
+from certame.alerts.inbox import describe_alert
 from certame.alerts.models import Alert
+from certame.alerts.preferences import list_disabled_kinds
 from certame.annotations.models import Annotation
 from certame.billing.models import Subscription
 from certame.board.models import Opportunity, StageLog
@@ -19,8 +21,7 @@ from certame.shares.models import Share
 
 
 def export_account(session: Session, user: User) -> bytes:
-    """Return a JSON document. Work done in an organization that the user has left is not in it."""
-    org_ids = select(Member.org_id).where(Member.user_id == user.id)
+    """Return a JSON document. It includes what the user wrote in organizations since left."""
     notice_id = Notice.id.label("notice_id")
     statements: dict[str, Select[*tuple[Any, ...]]] = {
         "organizations": select(Organization.id, Organization.legal_name, Member.role)
@@ -28,24 +29,19 @@ def export_account(session: Session, user: User) -> bytes:
         .where(Member.user_id == user.id),
         "annotations": select(
             Annotation.org_id, Annotation.notice_id, Annotation.body, Annotation.created_at
-        ).where(
-            Annotation.author_id == user.id, Annotation.org_id.in_(org_ids), ~Annotation.is_deleted
-        ),
+        ).where(Annotation.author_id == user.id, ~Annotation.is_deleted),
         "shares": select(Share.org_id, notice_id, Share.message, Share.created_at)
         .join(Share.notice)
-        .where(Share.from_user == user.id, Share.org_id.in_(org_ids)),
+        .where(Share.from_user == user.id),
         "moves": select(Opportunity.org_id, notice_id, StageLog.to_stage, StageLog.at)
         .join(Opportunity.notice)
         .join(StageLog, StageLog.opportunity_id == Opportunity.id)
-        .where(StageLog.by_user == user.id, Opportunity.org_id.in_(org_ids)),
+        .where(StageLog.by_user == user.id),
         "chat_messages": select(
             ChatMessage.org_id, ChatMessage.role, ChatMessage.text, ChatMessage.created_at
         )
-        .where(ChatMessage.user_id == user.id, ChatMessage.org_id.in_(org_ids))
+        .where(ChatMessage.user_id == user.id)
         .order_by(ChatMessage.sequence),
-        "alerts": select(Alert.org_id, Alert.kind, Alert.title, Alert.read, Alert.created_at).where(
-            Alert.user_id == user.id
-        ),
         "subscriptions": select(
             Subscription.store, Subscription.plan, Subscription.state, Subscription.expires_at
         ).where(Subscription.buyer_id == user.id),
@@ -54,4 +50,11 @@ def export_account(session: Session, user: User) -> bytes:
         name: [dict(row) for row in session.execute(statement).mappings()]
         for name, statement in statements.items()
     }
-    return to_json({"account": UserResponse.model_validate(user), **sections}, indent=2)
+    alerts = session.scalars(select(Alert).filter_by(user_id=user.id).order_by(Alert.created_at))
+    document = {
+        "account": UserResponse.model_validate(user),
+        **sections,
+        "alerts": [describe_alert(alert) for alert in alerts],
+        "alert_preferences": {"disabled_kinds": list_disabled_kinds(session, user.id)},
+    }
+    return to_json(document, indent=2)

@@ -20,9 +20,9 @@ from certame.notices.deadlines import is_business_day
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
 from certame.reminders.claims import claim_reminders
+from certame.reminders.contents import build_challenge_deadline_content, build_notice_content
 from certame.reminders.models import ReminderType, SentReminder
 from certame.reminders.schedule import is_before_morning
-from certame.reminders.texts import build_challenge_deadline_texts, build_notice_texts
 
 # A reminder is due while the remaining time is over the first value and at most the second.
 PROPOSAL_WINDOWS = {
@@ -91,15 +91,15 @@ def _create_reminder_alerts(session: Session, reminders: dict[UUID, SentReminder
 
 def _build_draft(opportunity: Opportunity, reminder: SentReminder) -> AlertDraft:
     if reminder.type is ReminderType.CHALLENGE_DEADLINE:
-        texts = build_challenge_deadline_texts(opportunity.notice, reminder.deadline)
+        content = build_challenge_deadline_content(opportunity.notice, reminder.deadline)
     else:
-        texts = build_notice_texts(reminder.type, opportunity.notice, reminder.deadline)
+        content = build_notice_content(reminder.type, opportunity.notice, reminder.deadline)
     return AlertDraft(
         org_id=opportunity.org_id,
         kind=AlertKind.DEADLINE,
         target_id=opportunity.notice.id,
         opportunity_id=opportunity.id,
         deduplication_key=reminder.deduplication_key,
-        texts=texts,
+        content=content,
         expires_at=reminder.deadline,
     )

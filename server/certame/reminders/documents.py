@@ -6,14 +6,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
-from certame.alerts.drafts import AlertDraft
+from certame.alerts.drafts import AlertContent, AlertDraft
 from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
 from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.reminders.claims import claim_reminders
 from certame.reminders.models import ReminderType, SentReminder
 from certame.reminders.schedule import is_before_morning
-from certame.reminders.texts import build_texts
 from certame.vault.expiry import EXPIRY_WARNING_PERIOD
 from certame.vault.models import Document, DocumentSubtype
 from certame.vault.queries import build_superseded_condition
@@ -58,6 +57,6 @@ def _build_draft(document: Document, reminder: SentReminder) -> AlertDraft:
         kind=AlertKind.DOC_EXPIRY,
         target_id=str(document.id),
         deduplication_key=reminder.deduplication_key,
-        texts=build_texts(reminder.type, document.title, expiry_date),
+        content=AlertContent(template=reminder.type, subject=document.title, due_date=expiry_date),
         expires_at=get_end_of_day(expiry_date),
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, aliased
 
-from certame.alerts.drafts import AlertDraft, AlertTexts
+from certame.alerts.drafts import AlertContent, AlertDraft
 from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
 from certame.board.models import OPEN_STAGES, Opportunity, Stage
@@ -16,7 +16,7 @@ from certame.board.revocations import drop_revoked_opportunities
 from certame.core.clock import get_now
 from certame.matching.models import Match, MatchState
 from certame.notices.models import OPEN_STATUSES, Notice, NoticeEvent, NoticeEventType, NoticeStatus
-from certame.reminders.texts import build_moved_deadline_texts, build_status_texts
+from certame.reminders.contents import build_moved_deadline_content, build_status_content
 
 BATCH_SIZE = 100
 KINDS_BY_EVENT_TYPE = {
@@ -131,7 +131,7 @@ def _build_drafts(
     kind = KINDS_BY_EVENT_TYPE[event.type]
     if kind is AlertKind.DEADLINE:
         subscribers = [subscriber for subscriber in subscribers if subscriber.stage in OPEN_STAGES]
-    texts = _build_event_texts(event, notice)
+    content = _build_event_content(event, notice)
     is_routine = kind is AlertKind.STATUS_CHANGE and event.new_status in ROUTINE_STATUSES
     return [
         AlertDraft(
@@ -141,16 +141,16 @@ def _build_drafts(
             # A challenge opens the notice, which lists its file.
             opportunity_id=None if kind is AlertKind.CHALLENGE else subscriber.opportunity_id,
             deduplication_key=f"event:{event.id}",
-            texts=texts,
+            content=content,
             is_silent=is_routine and subscriber.stage in (None, Stage.DROPPED),
         )
         for subscriber in subscribers
     ]
 
 
-def _build_event_texts(event: NoticeEvent, notice: Notice) -> AlertTexts:
+def _build_event_content(event: NoticeEvent, notice: Notice) -> AlertContent:
     if event.type is NoticeEventType.DEADLINE_CHANGED:
-        return build_moved_deadline_texts(notice, event.previous_deadline)
+        return build_moved_deadline_content(notice, event.previous_deadline)
     if event.type is NoticeEventType.CHALLENGE:
-        return build_status_texts(notice, NoticeStatus.CHALLENGED)
-    return build_status_texts(notice, event.new_status or notice.status, event.detail)
+        return build_status_content(notice, NoticeStatus.CHALLENGED)
+    return build_status_content(notice, event.new_status or notice.status, event.detail)

@@ -4,7 +4,6 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
-from certame.accounts.models import User
 from certame.alerts.drafts import build_share_draft
 from certame.alerts.service import create_alerts
 from certame.core.errors import NotFoundError
@@ -34,13 +33,12 @@ def share_notice(
         for user_id in sorted(set(request.to_users))
     ]
     statement = insert(Share).on_conflict_do_nothing().returning(Share.id, Share.to_user)
-    sender_name = session.get_one(User, sender_id).name
     drafts = [
         build_share_draft(
             org_id=org_id,
             share_id=share_id,
             to_user_id=user_id,
-            sender_name=sender_name,
+            sender_id=sender_id,
             notice_id=notice.id,
             notice_title=notice.title,
             message=request.message,

@@ -1,7 +1,10 @@
 from dataclasses import replace
 
+from sqlalchemy import select
+
 from certame.alerts.drafts import build_new_match_draft
-from certame.alerts.models import Device
+from certame.alerts.inbox import describe_alert
+from certame.alerts.models import Alert, Device
 from certame.alerts.service import create_alerts
 from tests.factories import save_row
 
@@ -24,6 +27,13 @@ def store_alerts(session, org_id, numbers=(1,), **values):
     )
     session.commit()
     return alert_count
+
+
+def read_alerts(session):
+    """Return the alerts of every user, as their inboxes show them."""
+    session.flush()
+    statement = select(Alert).execution_options(populate_existing=True)
+    return [describe_alert(alert) for alert in session.scalars(statement)]
 
 
 def create_device(session, actor, token="device-token"):

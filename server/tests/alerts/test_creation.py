@@ -3,7 +3,7 @@ from sqlalchemy import select
 from certame.alerts.models import Alert, DisabledAlertKind, PushDelivery
 from certame.alerts.service import create_alerts
 from certame.organizations.models import Member
-from tests.alerts.factories import build_draft, create_device, store_alerts
+from tests.alerts.factories import build_draft, create_device, read_alerts, store_alerts
 from tests.factories import create_actor, create_user, save_row
 from tests.statements import record_statements
 
@@ -36,7 +36,7 @@ def test_title_is_in_the_recipients_language_and_names_the_organization(session,
 
     store_alerts(session, owner.org_id)
 
-    assert set(session.scalars(select(Alert.title))) == {
+    assert {alert.title for alert in read_alerts(session)} == {
         "Nova licitação: 85 pontos · Alvorada Higiene Ltda",
         "New tender: 85 points · Alvorada Higiene Ltda",
     }

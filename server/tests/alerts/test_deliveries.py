@@ -9,7 +9,7 @@ from sqlalchemy import delete, select, update
 
 from certame.accounts.models import AuthSession
 from certame.alerts.deliveries import send_due_pushes
-from certame.alerts.drafts import AlertText
+from certame.alerts.drafts import AlertContent
 from certame.alerts.jobs import remove_old_rows
 from certame.alerts.models import Alert, AlertKind, Device, PushDelivery
 from certame.alerts.push_gateway import create_push_service
@@ -61,7 +61,9 @@ def test_accepted_push_is_not_sent_again(services, session, owner):
 
 
 def test_longest_text_fits_the_platforms_payload_limit(services, session, owner):
-    store_alerts(session, owner.org_id, texts={"pt-BR": AlertText("📄" * 500, "📄" * 5000)})
+    store_alerts(
+        session, owner.org_id, content=AlertContent(headline="📄" * 500, subject="📄" * 5000)
+    )
 
     [message] = send_pushes(services)
 

@@ -5,6 +5,7 @@ from certame.alerts.models import Alert
 from certame.matching.service import match_pending_notices
 from certame.notices.models import Tender
 from certame.reminders.events import process_notice_events
+from tests.alerts.factories import read_alerts
 from tests.board_requests import post_card
 from tests.factories import create_opportunity, create_rule
 from tests.portal_payloads import (
@@ -125,7 +126,7 @@ def test_followed_tender_that_is_annulled_and_published_again_alerts_its_return(
     store_payloads(session, build_pncp_notice(2, numeroCompra="1"))
     process_notice_events(session)
 
-    assert dict(session.execute(select(Alert.target_id, Alert.title)).all()) == {
+    assert {alert.target_id: alert.title for alert in read_alerts(session)} == {
         build_control_number(1): "Licitação anulada · Alvorada Higiene Ltda",
         build_control_number(2): "Licitação retomada · Alvorada Higiene Ltda",
     }

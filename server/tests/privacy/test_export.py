@@ -1,6 +1,7 @@
 import pytest
 
 from certame.annotations.models import Annotation
+from tests.alerts.factories import store_alerts
 from tests.factories import save_row
 from tests.notice_factories import create_notice
 
@@ -32,11 +33,21 @@ def test_export_has_only_the_annotations_of_the_user(client, session, owner, ana
     assert export_annotations(client, analyst) == ["Do analista"]
 
 
-def test_export_omits_an_organization_that_the_user_left(client, session, analyst):
+def test_export_has_the_annotations_of_an_organization_that_the_user_left(client, session, analyst):
     annotate_notice(session, analyst, "Preço mínimo")
     client.delete("/organization/membership", headers=analyst.headers)
 
-    assert export_annotations(client, analyst) == []
+    assert export_annotations(client, analyst) == ["Preço mínimo"]
+
+
+def test_export_has_the_alerts_and_their_preferences(client, session, owner):
+    store_alerts(session, owner.org_id)
+    client.put("/alert-preferences/share", json={"is_enabled": False}, headers=owner.headers)
+
+    export = client.get("/me/export", headers=owner.headers).json()
+
+    assert export["alerts"][0]["title"] == "Nova licitação: 85 pontos · Alvorada Higiene Ltda"
+    assert export["alert_preferences"] == {"disabled_kinds": ["share"]}
 
 
 def test_export_has_no_password_hash(client, owner):

@@ -1,8 +1,7 @@
 import pytest
-from sqlalchemy import select
 
-from certame.alerts.models import Alert
 from certame.reminders.jobs import create_jobs
+from tests.alerts.factories import read_alerts
 from tests.reminders.times import parse_time
 
 
@@ -17,8 +16,8 @@ def run_reminders(services, session, time_machine):
         for job in create_jobs(services):
             job.run()
         session.expire_all()
-        alerts = session.scalars(select(Alert).where(Alert.id.not_in(seen_ids))).all()
+        alerts = [alert for alert in read_alerts(session) if alert.id not in seen_ids]
         seen_ids.update(alert.id for alert in alerts)
-        return sorted(alert.title.split(" · ")[0] for alert in alerts)
+        return sorted(alert.headline for alert in alerts)
 
     return run_jobs

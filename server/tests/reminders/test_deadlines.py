@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import select
 
-from certame.alerts.models import Alert
 from certame.reminders.deadlines import send_proposal_reminders
 from certame.reminders.models import SentReminder
+from tests.alerts.factories import read_alerts
 from tests.factories import create_actor, create_match, create_opportunity, create_user
 from tests.notice_factories import create_duplicate, create_notice
 from tests.reminders.times import parse_time
@@ -35,7 +35,7 @@ def test_reminder_states_the_deadline_in_each_language_and_opens_the_card(
     run_reminders("2027-01-15T09:00")
 
     title, agency = "Materiais de limpeza", "Município de Botucatu"
-    assert set(session.execute(select(Alert.body, Alert.opportunity_id))) == {
+    assert {(alert.body, alert.opportunity_id) for alert in read_alerts(session)} == {
         (f"{title}\nPropostas até 18 jan, 09:00 (Brasília)\n{agency}", card.id),
         (f"{title}\nProposals until 18 Jan, 09:00 (Brasília)\n{agency}", card.id),
     }
@@ -144,7 +144,7 @@ def test_only_an_estimated_challenge_deadline_is_labelled(
 
     run_reminders("2027-01-12T08:00")
 
-    assert session.scalar(select(Alert.body)).splitlines()[1] == expected_text
+    assert read_alerts(session)[0].body.splitlines()[1] == expected_text
 
 
 def test_records_of_past_deadlines_are_removed(session, card, run_reminders):

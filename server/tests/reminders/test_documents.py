@@ -1,9 +1,8 @@
 from datetime import date
 
 import pytest
-from sqlalchemy import select
 
-from certame.alerts.models import Alert
+from tests.alerts.factories import read_alerts
 from tests.factories import create_document
 
 
@@ -27,7 +26,7 @@ def test_alerts_are_sent_once_in_the_morning_at_30_days_and_on_the_expiry_day(
 def test_alert_names_the_document_and_its_date(session, document, run_reminders):
     run_reminders("2027-01-30T08:00")
 
-    assert session.execute(select(Alert.kind, Alert.target_id, Alert.body)).all() == [
+    assert [(alert.kind, alert.target_id, alert.body) for alert in read_alerts(session)] == [
         ("doc_expiry", str(document.id), "Certidão federal\nVence em 1 mar")
     ]
 

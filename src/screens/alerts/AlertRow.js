@@ -8,15 +8,11 @@ import {formatTime} from '../../utils/dates';
 import {ALERT_KINDS} from './alertKinds';
 import {openAlert} from './openAlert';
 
-// The server joins an alert's headline and its organization's name with this.
-const TITLE_SEPARATOR = ' · ';
-
 function AlertRow({alert}) {
   const {t} = useTranslation('alerts');
   const styles = useStyles();
   const queryClient = useQueryClient();
-  const [headline, ...organizationName] = alert.title.split(TITLE_SEPARATOR);
-  const [subject, ...details] = alert.body.split('\n');
+  const {headline, subject, details} = alert;
   // A newer server can send a kind that this version lacks.
   const kind = ALERT_KINDS[alert.kind] ?? ALERT_KINDS.status_change;
   const tone = alert.read ? 'neutral' : kind.tone;
@@ -45,15 +41,15 @@ function AlertRow({alert}) {
         <Text variant={alert.read ? 'body' : 'bodyStrong'} numberOfLines={2}>
           {subject}
         </Text>
-        {details.length > 0 && (
+        {Boolean(details) && (
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
-            {details.join('\n')}
+            {details}
           </Text>
         )}
         <Badge
           tone="neutral"
           isUppercase={false}
-          label={organizationName.join(TITLE_SEPARATOR)}
+          label={alert.organization_name}
           style={styles.organization}
         />
       </View>

@@ -1,15 +1,19 @@
-"""The wording of the alerts about deadlines, notice events and documents."""
+"""Words a stored alert in the current language of its recipient."""
 
-from datetime import date, datetime
+from dataclasses import dataclass
+from datetime import date
 
 from certame.accounts.models import Language
-from certame.alerts.drafts import AlertText, AlertTexts
-from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date
-from certame.notices.models import Notice, NoticeStatus
+from certame.alerts.drafts import AlertContent
+from certame.alerts.models import Alert
+from certame.core.clock import BRASILIA_TIMEZONE, get_today
 
-# Alerts stay in the inbox, so they state dates and never say "tomorrow".
+# Each template is a headline and a date line. Alerts stay in the inbox, so they state dates and
+# never say "tomorrow". Stored alerts name these keys, so none can be renamed or removed.
 TEMPLATES = {
     Language.PORTUGUESE: {
+        "new_match": ("Nova licitação: {score} pontos", ""),
+        "share": ("{actor} compartilhou uma licitação", ""),
         "proposal_72_hours": ("Prazo em até 72 h", "Propostas até {date}"),
         "proposal_24_hours": ("Prazo em até 24 h", "Propostas até {date}"),
         "challenge_deadline": ("Prazo de impugnação", "Até {date}"),
@@ -32,6 +36,8 @@ TEMPLATES = {
         "expiry_day": ("Último dia de validade", "Vence em {date}. Renove no cofre."),
     },
     Language.ENGLISH: {
+        "new_match": ("New tender: {score} points", ""),
+        "share": ("{actor} shared a tender", ""),
         "proposal_72_hours": ("Deadline within 72 h", "Proposals until {date}"),
         "proposal_24_hours": ("Deadline within 24 h", "Proposals until {date}"),
         "challenge_deadline": ("Challenge deadline", "Until {date}"),
@@ -58,48 +64,54 @@ MONTH_ABBREVIATIONS = {
     Language.PORTUGUESE: "jan fev mar abr mai jun jul ago set out nov dez",
     Language.ENGLISH: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec",
 }
-# The details of a status event that say more than its new status.
-STATUS_REASONS = ("resumed", "annulled", "withdrawn")
+DELETED_ACTOR_NAMES = {Language.PORTUGUESE: "Um ex-membro", Language.ENGLISH: "A former member"}
 
 
-def build_texts(
-    template_name: str, subject: str, due: date | None = None, agency: str = ""
-) -> AlertTexts:
-    texts = {}
-    for language, templates in TEMPLATES.items():
-        headline, date_template = templates[template_name]
-        date_line = date_template.format(date=_format_date(due, language)) if due else ""
-        texts[language] = AlertText(headline, "\n".join(filter(None, [subject, date_line, agency])))
-    return texts
+@dataclass(frozen=True)
+class AlertText:
+    headline: str
+    subject: str
+    details: str
+    organization_name: str
+
+    @property
+    def title(self) -> str:
+        return f"{self.headline} · {self.organization_name}"
+
+    @property
+    def body(self) -> str:
+        return _join_lines(self.subject, self.details)
 
 
-def build_notice_texts(template_name: str, notice: Notice, due: date | None = None) -> AlertTexts:
-    return build_texts(template_name, notice.title, due, notice.agency)
+def format_alert(alert: Alert) -> AlertText:
+    content = AlertContent.model_validate(alert.content)
+    language = alert.recipient_language
+    if content.template is None:
+        return AlertText(
+            content.headline, content.subject, content.details, alert.organization_name
+        )
+    headline, date_line = TEMPLATES[language][content.template]
+    actor_name = alert.actor_name or DELETED_ACTOR_NAMES[language]
+    due_text = _format_due(content, language)
+    return AlertText(
+        headline=headline.format(score=content.score, actor=actor_name),
+        subject=content.subject,
+        details=_join_lines(due_text and date_line.format(date=due_text), content.details),
+        organization_name=alert.organization_name,
+    )
 
 
-def build_challenge_deadline_texts(notice: Notice, deadline: datetime) -> AlertTexts:
-    if notice.is_challenge_deadline_estimated:
-        last_day = get_brasilia_date(deadline)
-        return build_notice_texts("estimated_challenge_deadline", notice, last_day)
-    return build_notice_texts("challenge_deadline", notice, deadline)
+def _join_lines(*lines: str) -> str:
+    return "\n".join(filter(None, lines))
 
 
-def build_moved_deadline_texts(notice: Notice, previous_deadline: datetime | None) -> AlertTexts:
-    deadline = notice.proposal_deadline
-    if previous_deadline is None or deadline is None:
-        return build_notice_texts("deadline_set", notice, deadline)
-    template_name = "deadline_postponed" if deadline > previous_deadline else "deadline_advanced"
-    return build_notice_texts(template_name, notice, deadline)
-
-
-def build_status_texts(notice: Notice, status: NoticeStatus, reason: str = "") -> AlertTexts:
-    if status is NoticeStatus.OPEN:
-        return build_notice_texts("resumed", notice)
-    return build_notice_texts(reason if reason in STATUS_REASONS else status, notice)
-
-
-def _format_date(value: date, language: Language) -> str:
-    if isinstance(value, datetime):
-        local_time = value.astimezone(BRASILIA_TIMEZONE)
+def _format_due(content: AlertContent, language: Language) -> str:
+    if content.due_at:
+        local_time = content.due_at.astimezone(BRASILIA_TIMEZONE)
         return f"{_format_date(local_time.date(), language)}, {local_time:%H:%M} (Brasília)"
-    return f"{value.day} {MONTH_ABBREVIATIONS[language].split()[value.month - 1]}"
+    return _format_date(content.due_date, language) if content.due_date else ""
+
+
+def _format_date(day: date, language: Language) -> str:
+    text = f"{day.day} {MONTH_ABBREVIATIONS[language].split()[day.month - 1]}"
+    return text if day.year == get_today().year else f"{text} {day.year}"
