@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import CatalogImportScreen from '../../src/screens/catalog/CatalogImportScreen';
 import CatalogItemFormScreen from '../../src/screens/catalog/CatalogItemFormScreen';
 import CatalogScreen from '../../src/screens/catalog/CatalogScreen';
@@ -9,7 +9,7 @@ import {
   getRequestBodies,
   renderScreen,
 } from '../support';
-import {pressButton} from '../support/pressControl';
+import {pressButton, pressControl} from '../support/pressControl';
 
 const ITEM = {
   id: 'item-1',
@@ -20,10 +20,22 @@ const ITEM = {
 };
 const REPORT = {
   new_item_count: 1200,
+  updated_item_count: 0,
   duplicate_count: 0,
   error_count: 1,
   first_items: [ITEM],
   first_errors: [{row_number: 7, code: 'invalid_cnae', value: '4649'}],
+  skipped_row_count: 0,
+  first_skipped_rows: [],
+  sheets: [
+    {name: 'Limpeza', item_count: 1200, is_included: true},
+    {name: 'Extras', item_count: 3, is_included: false},
+  ],
+  columns: [
+    {label: 'Material', field: 'name', sample_values: ['Celulose']},
+    {label: 'Descrição', field: null, sample_values: ['Papel toalha']},
+    {label: 'Preço', field: 'cost', sample_values: ['12,50']},
+  ],
 };
 
 function stubCatalog(items) {
@@ -108,7 +120,15 @@ test('an item is saved with a CNAE code found by name', async () => {
 
   await screen.findByText('Item salvo.');
   expect(getRequestBodies('post', '/catalog')).toEqual([
-    {name: 'Caneta', description: '', unit: '', cnae: '4761003'},
+    {
+      name: 'Caneta',
+      description: '',
+      unit: '',
+      cnae: '4761003',
+      cost: null,
+      brand: '',
+      code: '',
+    },
   ]);
 });
 
@@ -130,15 +150,62 @@ test('a file is imported only after its preview', async () => {
   ).toEqual(['true', 'false']);
 });
 
+test.each([
+  ['Coluna dos nomes', 'Descrição', {name_column: 'Descrição'}],
+  ['Coluna do custo', 'Não importar custos', {ignores_costs: 'true'}],
+])(
+  'a change of "%s" is previewed and imported',
+  async (label, option, fields) => {
+    const files = await pickSpreadsheet();
+
+    await pressButton(label);
+    await pressControl(option, 'radio');
+    await waitFor(() =>
+      expect(screen.getByRole('button', {name: label})).toBeEnabled(),
+    );
+    await pressButton('Importar 1.200 itens');
+
+    await screen.findByText('1.200 itens importados.');
+    expect(
+      files.upload.mock.calls.slice(1).map(([call]) => call.fields),
+    ).toEqual([
+      {...fields, is_preview: 'true'},
+      {...fields, is_preview: 'false'},
+    ]);
+  },
+);
+
+test('a sheet that was left out can be included', async () => {
+  const files = await pickSpreadsheet();
+
+  await pressButton('Abas');
+  await pressControl('Extras', 'checkbox');
+  await pressButton('Aplicar');
+
+  await waitFor(() =>
+    expect(files.upload.mock.lastCall[0].fields.sheet_indexes).toBe('0,1'),
+  );
+});
+
+test('a cost keeps its fractions of a cent when the item is edited', async () => {
+  await renderScreen(CatalogItemFormScreen, {
+    params: {item: {...ITEM, cost: '0.0350'}},
+  });
+
+  expect(
+    screen.getByLabelText('Custo por unidade (opcional)'),
+  ).toHaveDisplayValue('0,035');
+});
+
 test('a refused file shows the cause', async () => {
   await pickSpreadsheet({status: 422, body: {code: 'catalog_too_many_rows'}});
 
-  expect(await screen.findByText(/passa de 5.000 linhas/)).toBeOnTheScreen();
+  expect(await screen.findByText(/passa de 10.000 itens/)).toBeOnTheScreen();
 });
 
 test('an oversized file is not uploaded', async () => {
-  const files = await pickSpreadsheet({sizeBytes: 6 * 1024 * 1024});
+  const files = await pickSpreadsheet({sizeBytes: 11 * 1024 * 1024});
 
-  expect(await screen.findByText(/passa de 5 MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/passa de 10 MB/)).toBeOnTheScreen();
   expect(files.upload).not.toHaveBeenCalled();
 });

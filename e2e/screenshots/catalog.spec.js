@@ -3,12 +3,13 @@ import {expect, test} from '../support';
 import {getButton, getField} from '../support/locators';
 
 const ROWS = [
-  'Produto;Descrição;Unidade;CNAE',
-  'Rodo de 40 cm;Borracha dupla, cabo de alumínio;unidade;4789-0/05',
-  'Pano de chão;Algodão alvejado, 45 x 70 cm;unidade;',
-  'Pano de chão;Algodão alvejado, 45 x 70 cm;unidade;',
-  ';Caixa com 12;caixa;',
-  'Cera líquida;Incolor, 5 L;galão;4649',
+  'Código;Produto;Descrição;Marca;Unidade;Custo',
+  'LOTE 1 - LIMPEZA;;;;;',
+  'R-40;Rodo de 40 cm;Borracha dupla, cabo de alumínio;Alvorada;unidade;14,90',
+  'P-70;Pano de chão;Algodão alvejado, 45 x 70 cm;Boreal;unidade;3,25',
+  'P-70;Pano de chão;Algodão alvejado, 45 x 70 cm;Boreal;unidade;3,25',
+  'C-05;Cera líquida;Incolor, 5 L;Boreal;galão;2 por 50',
+  ';Total;;;;21,40',
 ];
 
 function buildCsvFile(rows) {
@@ -48,9 +49,9 @@ test('import', async ({app, capture, page, server}) => {
   await capture('import');
   await app.pickFile(
     getButton(page, 'Escolher arquivo'),
-    buildCsvFile(ROWS.slice(2)),
+    buildCsvFile(['1;14,90', '2;3,25']),
   );
-  await expect(page.getByText(/Não achamos o cabeçalho/)).toBeVisible();
+  await expect(page.getByText(/Não achamos uma coluna/)).toBeVisible();
   await capture('import-refused');
   await app.pickFile(
     getButton(page, 'Escolher outro arquivo'),
@@ -58,6 +59,9 @@ test('import', async ({app, capture, page, server}) => {
   );
   await expect(getButton(page, 'Importar 2 itens')).toBeVisible();
   await capture('import-preview');
+  await getButton(page, 'Coluna dos nomes').click();
+  await expect(page.getByRole('radio', {name: 'Descrição'})).toBeVisible();
+  await capture('import-columns');
 });
 
 for (const login of ['free', 'viewer']) {

@@ -22,7 +22,7 @@ export async function deleteCatalogItem(itemId) {
 }
 
 /** @returns {Promise<import('./schema').CatalogImportResponse>} */
-export function importCatalogFile(files, file, {isPreview}) {
-  const fields = {is_preview: isPreview};
+export function importCatalogFile(files, file, {isPreview, options}) {
+  const fields = {...options, is_preview: isPreview};
   return uploadFile(files, {path: '/catalog/import', file, fields});
 }

@@ -49,19 +49,21 @@ export function useDeleteCatalogItem(itemId) {
   return useCatalogMutation(() => deleteCatalogItem(itemId));
 }
 
-export function useCatalogImportPreview(file) {
+/** `options` has the form fields with which the user corrects the preview. */
+export function useCatalogImportPreview(file, options) {
   const {files} = useServices();
   return useQuery({
-    queryKey: ['catalogImportPreview', file.uri],
-    queryFn: () => importCatalogFile(files, file, {isPreview: true}),
+    queryKey: ['catalogImportPreview', file.uri, options],
+    queryFn: () => importCatalogFile(files, file, {isPreview: true, options}),
+    placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,
   });
 }
 
-export function useImportCatalog(file) {
+export function useImportCatalog(file, options) {
   const {files} = useServices();
   return useCatalogMutation(() =>
-    importCatalogFile(files, file, {isPreview: false}),
+    importCatalogFile(files, file, {isPreview: false, options}),
   );
 }

@@ -2,7 +2,8 @@ import i18n from '../locales';
 import {formatCount, formatDecimal, formatShortDecimal} from './numbers';
 
 const MAX_INTEGER_DIGITS = 12;
-const BRAZILIAN_AMOUNT = /^([1-9]\d{0,2}(?:\.\d{3})+|\d+)(?:,(\d{0,2}))?$/;
+const MAX_UNIT_PRICE_FRACTION_DIGITS = 4;
+const BRAZILIAN_AMOUNT = /^([1-9]\d{0,2}(?:\.\d{3})+|\d+)(?:,(\d*))?$/;
 // Some keypads offer only a point. Before one or two digits it cannot be a
 // thousands separator.
 const POINT_DECIMAL_AMOUNT = /^(\d+)\.(\d{1,2})$/;
@@ -46,20 +47,35 @@ export function formatMoneyInput(amount) {
   return (amount ?? '') === '' ? '' : formatDecimal(amount, 2);
 }
 
+/** A unit price has from two to four fraction digits, as in 0,035. */
+export function formatUnitPriceInput(amount) {
+  return (amount ?? '') === ''
+    ? ''
+    : formatDecimal(amount, MAX_UNIT_PRICE_FRACTION_DIGITS).replace(
+        /0{1,2}$/,
+        '',
+      );
+}
+
+export function formatUnitPrice(amount) {
+  return formatAmount(amount, formatUnitPriceInput);
+}
+
 /**
  * Reads an amount as Brazilians type it.
  *
  * @returns {{value?: string | null, error?: string}} A decimal string (null for
  *   blank text), or a message for the user.
  */
-export function parseMoney(text) {
+export function parseMoney(text, {isUnitPrice} = {}) {
   const amountText = (text ?? '').replace(/^\s*R\$/i, '').trim();
   if (amountText === '') {
     return {value: null};
   }
   const match =
     BRAZILIAN_AMOUNT.exec(amountText) ?? POINT_DECIMAL_AMOUNT.exec(amountText);
-  if (!match) {
+  const maxFractionDigits = isUnitPrice ? MAX_UNIT_PRICE_FRACTION_DIGITS : 2;
+  if (!match || match[2]?.length > maxFractionDigits) {
     const isAmbiguous = /^\d[\d.,]*$/.test(amountText);
     return {error: i18n.t(isAmbiguous ? 'money.ambiguous' : 'money.invalid')};
   }

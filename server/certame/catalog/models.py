@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from sqlalchemy import CHAR, Index
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
@@ -5,7 +7,10 @@ from certame.core.database import Base, OrganizationKey, UuidKey
 from certame.core.text import fold_words
 from certame.reference.lookup import build_lookup_text
 
+MAX_ITEM_COUNT = 10_000
 MAX_NAME_LENGTH = 200
+MAX_DESCRIPTION_LENGTH = 2000
+LOOKUP_FIELDS = ("name", "description", "brand", "code")
 
 
 class CatalogItem(Base):
@@ -18,12 +23,17 @@ class CatalogItem(Base):
     description: Mapped[str] = mapped_column(default="")
     unit: Mapped[str] = mapped_column(default="")
     cnae: Mapped[str | None] = mapped_column(CHAR(7))
+    # What one unit costs the organization, in reais.
+    cost: Mapped[Decimal | None]
+    brand: Mapped[str] = mapped_column(default="", server_default="")
+    # The organization's own code for the item.
+    code: Mapped[str] = mapped_column(default="", server_default="")
     sort_name: Mapped[str]
     lookup_text: Mapped[str] = mapped_column(deferred=True)
 
-    @validates("name", "description")
+    @validates(*LOOKUP_FIELDS)
     def update_derived_columns(self, key: str, value: str) -> str:
-        texts = {"name": self.name or "", "description": self.description or "", key: value}
+        texts = {name: getattr(self, name) or "" for name in LOOKUP_FIELDS} | {key: value}
         self.sort_name = fold_words(texts["name"])[:MAX_NAME_LENGTH]
         self.lookup_text = build_lookup_text(" ".join(texts.values()))
         return value

@@ -3,12 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
 
-from certame.catalog import service
+from certame.catalog import imports, service
 from certame.catalog.schemas import (
     CatalogImportResponse,
     CatalogItemRequest,
     CatalogItemResponse,
     CatalogPage,
+    ImportOptions,
 )
 from certame.catalog.spreadsheets import MAX_FILE_BYTES
 from certame.core.dependencies import DatabaseSession
@@ -17,6 +18,16 @@ from certame.organizations.access import Editor, Reader
 from certame.reference.lookup import LookupQuery
 
 router = APIRouter(prefix="/catalog", tags=["catalog"])
+
+ColumnLabel = Annotated[str | None, Form(max_length=200, description="A label of the preview.")]
+SheetIndexes = Annotated[
+    str,
+    Form(
+        max_length=300,
+        pattern=r"^([0-9]{1,2}(,[0-9]{1,2})*)?$",
+        description="Indexes into the preview's sheets, as in 0,2.",
+    ),
+]
 
 
 @router.get("")
@@ -44,9 +55,19 @@ def import_catalog_items(
     membership: Editor,
     session: DatabaseSession,
     is_preview: Annotated[bool, Form()] = False,
+    name_column: ColumnLabel = None,
+    cost_column: ColumnLabel = None,
+    ignores_costs: Annotated[bool, Form()] = False,
+    sheet_indexes: SheetIndexes = "",
 ) -> CatalogImportResponse:
+    options = ImportOptions(
+        name_column=name_column,
+        cost_column=cost_column,
+        ignores_costs=ignores_costs,
+        sheet_indexes=[int(index) for index in sheet_indexes.split(",") if index],
+    )
     content = file.file.read(MAX_FILE_BYTES + 1)
-    return service.import_items(session, membership.org_id, content, is_preview=is_preview)
+    return imports.import_items(session, membership.org_id, content, options, is_preview=is_preview)
 
 
 @router.put("/{item_id}")

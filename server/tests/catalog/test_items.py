@@ -26,6 +26,9 @@ def test_item_is_created_with_a_masked_cnae(client, owner):
         "unit": "resma",
         "cnae": "4761003",
         "cnae_name": "Comércio varejista de artigos de papelaria",
+        "cost": None,
+        "brand": "",
+        "code": "",
     }
 
 

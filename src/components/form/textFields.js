@@ -1,6 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatMoneyInput, parseMoney} from '../../utils/money';
+import {
+  formatMoneyInput,
+  formatUnitPriceInput,
+  parseMoney,
+} from '../../utils/money';
 import IconButton from '../IconButton';
 import Input from './Input';
 import {useField} from './useField';
@@ -99,21 +103,22 @@ export function PasswordField({isNew, ...fieldProps}) {
   );
 }
 
-function normalizeMoneyText(text) {
-  const {value} = parseMoney(text);
-  return value ? formatMoneyInput(value) : text;
+function normalizeMoneyText(text, isUnitPrice) {
+  const {value} = parseMoney(text, {isUnitPrice});
+  const formatValue = isUnitPrice ? formatUnitPriceInput : formatMoneyInput;
+  return value ? formatValue(value) : text;
 }
 
 /** The form value is the typed text; `parseMoney` converts it for the API. */
-export function MoneyField({rules = {}, ...fieldProps}) {
+export function MoneyField({isUnitPrice, rules = {}, ...fieldProps}) {
   const validate = (text, formValues) =>
-    parseMoney(text).error ?? rules.validate?.(text, formValues);
+    parseMoney(text, {isUnitPrice}).error ?? rules.validate?.(text, formValues);
   return (
     <TextField
       prefix="R$"
       placeholder="0,00"
       inputMode="decimal"
-      normalize={normalizeMoneyText}
+      normalize={text => normalizeMoneyText(text, isUnitPrice)}
       rules={{...rules, validate}}
       {...fieldProps}
     />

@@ -21,9 +21,10 @@ import {showErrorToast, showToast} from '../../stores/toastStore';
 import {formatCount, formatFileSize} from '../../utils/numbers';
 import {isRefusal} from '../../utils/refusals';
 import ImportInstructions from './ImportInstructions';
+import ImportLayout from './ImportLayout';
 import ImportReport from './ImportReport';
 
-const MAX_FILE_BYTES = 5 * 1024 * 1024;
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
 // Android's file providers disagree on the type of a CSV file.
 const MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -35,9 +36,12 @@ const MIME_TYPES = [
 
 function ImportPreview({header, file, onPickFile}) {
   const {t} = useTranslation('catalog');
-  const preview = useCatalogImportPreview(file);
-  const importCatalog = useImportCatalog(file);
-  const count = preview.data?.new_item_count ?? 0;
+  const [options, setOptions] = useState({});
+  const preview = useCatalogImportPreview(file, options);
+  const importCatalog = useImportCatalog(file, options);
+  const report = preview.data;
+  const count = report ? report.new_item_count + report.updated_item_count : 0;
+  const hasOptions = Object.keys(options).length > 0;
   const countValues = {count, total: formatCount(count)};
   useLeaveOnSuccess(importCatalog, t('import.done', countValues));
   const submitForm = () =>
@@ -53,7 +57,7 @@ function ImportPreview({header, file, onPickFile}) {
           <Button
             isExpanded
             label={t('import.submit', countValues)}
-            isBusy={importCatalog.isPending}
+            isBusy={importCatalog.isPending || preview.isPlaceholderData}
             onPress={submitForm}
           />
         ) : (
@@ -79,10 +83,28 @@ function ImportPreview({header, file, onPickFile}) {
         />
       </Card>
       {preview.isError && isRefusal(preview.error) ? (
-        <ErrorBanner error={preview.error} namespace="catalog" />
+        <>
+          <ErrorBanner error={preview.error} namespace="catalog" />
+          {hasOptions && (
+            <Button
+              variant="text"
+              icon="arrow-undo-outline"
+              label={t('import.layout.reset')}
+              onPress={() => setOptions({})}
+            />
+          )}
+        </>
       ) : (
         <QueryView query={preview} skeleton={<CardSkeleton />}>
-          {report => <ImportReport report={report} />}
+          {() => (
+            <ImportReport report={report}>
+              <ImportLayout
+                report={report}
+                disabled={preview.isPlaceholderData || importCatalog.isPending}
+                onChange={changes => setOptions({...options, ...changes})}
+              />
+            </ImportReport>
+          )}
         </QueryView>
       )}
     </FormScreen>

@@ -6,6 +6,7 @@ import {
   FormScreen,
   Header,
   HeaderDeleteButton,
+  MoneyField,
   SelectInput,
   TextField,
 } from '../../components';
@@ -14,9 +15,16 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {showErrorToast} from '../../stores/toastStore';
 import {formatCnae} from '../../utils/cnae';
+import {formatUnitPriceInput, parseMoney} from '../../utils/money';
 import CnaeSheet from '../rules/CnaeSheet';
 
-const MAX_LENGTHS = {name: 200, description: 2000, unit: 50};
+const MAX_LENGTHS = {
+  name: 200,
+  description: 2000,
+  unit: 50,
+  brand: 100,
+  code: 100,
+};
 
 function CnaeSelectField({control}) {
   const {t} = useTranslation('catalog');
@@ -52,12 +60,19 @@ export default function CatalogItemFormScreen({route}) {
       name: item.name ?? '',
       description: item.description ?? '',
       unit: item.unit ?? '',
+      cost: formatUnitPriceInput(item.cost),
+      brand: item.brand ?? '',
+      code: item.code ?? '',
       cnae: item.cnae ? {code: item.cnae, name: item.cnae_name} : null,
     },
   });
   const submitForm = handleSubmit(values =>
     saveItem.mutate(
-      {...values, cnae: values.cnae?.code ?? null},
+      {
+        ...values,
+        cnae: values.cnae?.code ?? null,
+        cost: parseMoney(values.cost, {isUnitPrice: true}).value,
+      },
       {onError: error => showErrorToast(error, 'catalog')},
     ),
   );
@@ -117,6 +132,30 @@ export default function CatalogItemFormScreen({route}) {
         returnKeyType="done"
       />
       <CnaeSelectField control={control} />
+      <MoneyField
+        isUnitPrice
+        control={control}
+        name="cost"
+        label={t('form.cost')}
+        hint={t('form.costHint')}
+      />
+      <TextField
+        control={control}
+        name="brand"
+        label={t('form.brand')}
+        maxLength={MAX_LENGTHS.brand}
+        returnKeyType="done"
+      />
+      <TextField
+        control={control}
+        name="code"
+        label={t('form.code')}
+        placeholder={t('form.codePlaceholder')}
+        maxLength={MAX_LENGTHS.code}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <DiscardGuard
         isEnabled={
           formState.isDirty && !saveItem.isSuccess && !deleteItem.isSuccess

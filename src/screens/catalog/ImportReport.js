@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Banner, ListCard, ListRow, SectionTitle, Text} from '../../components';
 import {spacing} from '../../styles';
 import {formatCount} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
 import CatalogItemCard from './CatalogItemCard';
 
 function ReportSection({title, omittedCount, children}) {
@@ -20,12 +21,38 @@ function ReportSection({title, omittedCount, children}) {
   );
 }
 
-export default function ImportReport({report}) {
+function RowSection({title, rows, rowCount, describeRow, ...rowProps}) {
+  const {t} = useTranslation('catalog');
+  return rowCount > 0 ? (
+    <ReportSection title={title} omittedCount={rowCount - rows.length}>
+      <ListCard>
+        {rows.map((row, index) => (
+          <ListRow
+            key={index}
+            title={joinParts(
+              t('import.row', {number: row.row_number}),
+              row.sheet_name,
+            )}
+            subtitle={describeRow(row)}
+            {...rowProps}
+          />
+        ))}
+      </ListCard>
+    </ReportSection>
+  ) : null;
+}
+
+/** Shows `children` between the summary and the rows. */
+export default function ImportReport({report, children}) {
   const {t} = useTranslation('catalog');
   const describeCount = (key, count) =>
     count > 0 ? t(`import.${key}`, {count, total: formatCount(count)}) : '';
-  const hasNewItems = report.new_item_count > 0;
-  const skippedRows = [
+  const [title, ...updates] = [
+    describeCount('newCount', report.new_item_count),
+    describeCount('updatedCount', report.updated_item_count),
+  ].filter(Boolean);
+  const sentences = [
+    ...updates.map(update => `${update}.`),
     describeCount('duplicateCount', report.duplicate_count),
     describeCount('errorCount', report.error_count),
   ];
@@ -33,31 +60,20 @@ export default function ImportReport({report}) {
   return (
     <>
       <Banner
-        tone={hasNewItems ? 'success' : 'warning'}
-        title={
-          describeCount('newCount', report.new_item_count) ||
-          t('import.nothingNew')
-        }
-        message={skippedRows.join(' ').trim()}
+        tone={title ? 'success' : 'warning'}
+        title={title ?? t('import.nothingNew')}
+        message={sentences.filter(Boolean).join(' ')}
       />
-      {report.error_count > 0 && (
-        <ReportSection
-          title={t('import.errorsTitle')}
-          omittedCount={report.error_count - report.first_errors.length}>
-          <ListCard>
-            {report.first_errors.map(({row_number, code, value}) => (
-              <ListRow
-                key={row_number}
-                icon="alert-circle-outline"
-                tone="error"
-                title={t('import.row', {number: row_number})}
-                subtitle={t(`import.rowErrors.${code}`, {value})}
-              />
-            ))}
-          </ListCard>
-        </ReportSection>
-      )}
-      {hasNewItems && (
+      {children}
+      <RowSection
+        title={t('import.errorsTitle')}
+        rows={report.first_errors}
+        rowCount={report.error_count}
+        icon="alert-circle-outline"
+        tone="error"
+        describeRow={({code, value}) => t(`import.rowErrors.${code}`, {value})}
+      />
+      {report.first_items.length > 0 && (
         <ReportSection
           title={t('import.itemsTitle')}
           omittedCount={report.new_item_count - report.first_items.length}>
@@ -66,6 +82,14 @@ export default function ImportReport({report}) {
           ))}
         </ReportSection>
       )}
+      <RowSection
+        title={t('import.skippedTitle')}
+        rows={report.first_skipped_rows}
+        rowCount={report.skipped_row_count}
+        icon="remove-circle-outline"
+        tone="neutral"
+        describeRow={row => row.value}
+      />
     </>
   );
 }
