@@ -5,32 +5,16 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
-from typing import NamedTuple
 
+from certame.classification.meanings import Meaning
 from certame.classification.phrase_table import PhraseKey, PhraseTable, build_phrase_key
 from certame.classification.taxonomy import (
     DATA_DIRECTORY,
     Sector,
     expand_phrases,
-    get_sectors,
     load_grammar,
     load_sectors,
 )
-
-
-class Meaning(NamedTuple):
-    """The sectors that a name can belong to."""
-
-    # The normalized name.
-    phrase: str = ""
-    # Its sectors when nothing else decides. Empty for a name such as "cabo".
-    sectors: tuple[Sector, ...] = ()
-    # Sectors that it belongs to when a cue or the rest of the list says so.
-    alternatives: tuple[Sector, ...] = ()
-
-    @property
-    def candidates(self) -> tuple[Sector, ...]:
-        return self.sectors + self.alternatives
 
 
 @dataclass(frozen=True)
@@ -39,7 +23,10 @@ class ItemLexicon:
     cues: PhraseTable[list[Sector]]
     qualifiers: PhraseTable[list[Sector]]
     wrappers: PhraseTable[bool]
-    absorbed_sectors: dict[Sector, list[Sector]]
+    # The sectors whose products become the key's after one of its qualifiers.
+    qualified_sectors: dict[Sector, set[Sector]]
+    # The sectors whose one-word names become the key's in a list that it dominates.
+    absorbed_sectors: dict[Sector, set[Sector]]
 
 
 @cache
@@ -60,11 +47,19 @@ def load_item_lexicon() -> ItemLexicon:
         cues=PhraseTable(_index_item_field("cues", "qualifiers")),
         qualifiers=PhraseTable(_index_item_field("qualifiers")),
         wrappers=PhraseTable(dict.fromkeys(map(build_phrase_key, wrappers), True)),
-        absorbed_sectors={
-            sector: get_sectors(fields.get("absorbs", "").split())
-            for sector, fields in load_item_fields().items()
-        },
+        qualified_sectors=_read_sector_field("qualified"),
+        absorbed_sectors=_read_sector_field("absorbs"),
     )
+
+
+def _read_sector_field(field_name: str) -> dict[Sector, set[Sector]]:
+    """Return the goods sectors that each sector lists in `field_name`, by id or by domain."""
+    goods = [sector for sector in load_sectors().values() if sector.kind == "goods"]
+    return {
+        owner: {sector for sector in goods if names & {sector.id, sector.domain}}
+        for owner, fields in load_item_fields().items()
+        if (names := set(fields.get(field_name, "").split()))
+    }
 
 
 def _iterate_meanings() -> Iterator[tuple[PhraseKey, Meaning]]:

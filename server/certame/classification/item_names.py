@@ -17,6 +17,13 @@ PREFIX_PATTERN = re.compile(
     ))*[\W_]*""",
     re.IGNORECASE | re.VERBOSE,
 )
+# Portals join an item's title to its description, which starts with the title again.
+REPEATED_NAME_PATTERN = re.compile(r"^(.{4,60}?)(?!-\w)\W*(?=\1(?![a-zà-ÿ]{3}))", re.IGNORECASE)
+# Where a space was lost: "CADEIRAGiratória", "Dipirona500mg".
+JOINED_WORDS_PATTERN = re.compile(
+    r"(?<=[A-ZÀ-Ý]{3})(?=[A-ZÀ-Ý][a-zà-ÿ]{3})|(?<=[a-zà-ÿ]{3})(?=[A-ZÀ-Ý])"
+    r"|(?<=[^\W\d_]{5})(?=\d)|(?<=\d)(?=(?i:mg|mcg|ui|ah)\b)"
+)
 # The federal catalog capitalizes the name, and follows it with lowercase labels: "Uva tipo: ...".
 CATALOG_NAME_PATTERN = re.compile(r"((?:[A-ZÀ-Ý][\w'-]*[ /]+)+)[a-zà-ÿ][^:,]{0,40}:")
 SPECIFICATION_PATTERN = re.compile(
@@ -32,7 +39,8 @@ SPECIFICATION_PATTERN = re.compile(
 
 def remove_item_prefix(description: str) -> str:
     """Return the start of `description`, from the first word of the item's name."""
-    return PREFIX_PATTERN.sub("", description[:MAX_READ_LENGTH], count=1)
+    text = PREFIX_PATTERN.sub("", description[:MAX_READ_LENGTH], count=1)
+    return JOINED_WORDS_PATTERN.sub(" ", REPEATED_NAME_PATTERN.sub("", text, count=1))
 
 
 def extract_item_name(description: str) -> str:

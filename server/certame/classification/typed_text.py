@@ -9,9 +9,10 @@ from itertools import groupby
 from operator import itemgetter
 from typing import NamedTuple
 
-from certame.classification.item_lexicon import Meaning, load_item_lexicon
-from certame.classification.items import choose_sectors, count_support, read_item
+from certame.classification.item_lexicon import load_item_lexicon
+from certame.classification.item_reader import read_item
 from certame.classification.lexicon import load_lexicon
+from certame.classification.meanings import Meaning, choose_sectors, count_support
 from certame.classification.parser import parse_subjects
 from certame.classification.phrase_table import build_phrase_key
 from certame.classification.subjects import Confidence

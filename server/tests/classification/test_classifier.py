@@ -39,7 +39,7 @@ def test_action_selects_the_supplier(object_text, expected):
         ("Reforma e ampliação da praça central", "public_spaces"),
         ("Recuperação da ponte sobre o rio Pardo", "bridges"),
         ("Construção de depósito de medicamentos", "building_construction"),
-        ("Aquisição de cadeiras para a creche", "furniture"),
+        ("Aquisição de cadeiras para a creche", "office_furniture"),
     ],
 )
 def test_place_is_the_subject_only_of_a_work(object_text, expected):
@@ -144,7 +144,7 @@ def test_enumeration_resumes_after_a_complement():
 
 
 def test_phrase_does_not_match_across_a_comma():
-    assert get_sectors("Aquisição de mesa, som") == ["furniture"]
+    assert get_sectors("Aquisição de mesa, som") == ["office_furniture"]
 
 
 def test_complement_changes_the_supplier():

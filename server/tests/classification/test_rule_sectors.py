@@ -31,7 +31,7 @@ def test_each_alternative_of_a_keyword_names_its_sector():
 
 
 def test_excluded_word_names_no_sector():
-    assert infer_rule_sectors([], ["-pneu notebook"]) == {"computers"}
+    assert infer_rule_sectors([], ["-pneu toner"]) == {"computer_supplies"}
 
 
 def test_found_keyword_of_another_trade_does_not_agree():
