@@ -4,6 +4,8 @@ from alembic import context
 import certame.app
 import certame.worker  # noqa: F401
 from certame.core.database import Base, create_database_engine
+from certame.core.locks import acquire_advisory_lock
+from certame.core.migrations import MIGRATION_LOCK_NAME
 from certame.core.settings import Settings
 
 engine = create_database_engine(
@@ -12,6 +14,8 @@ engine = create_database_engine(
 with engine.connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # A second run waits here, and then finds the schema up to date.
+        acquire_advisory_lock(connection, MIGRATION_LOCK_NAME)
         # A migration that waited for a lock would block every query queued behind it.
         context.execute("SET LOCAL lock_timeout = '5s'")
         context.run_migrations()
