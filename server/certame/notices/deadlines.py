@@ -9,6 +9,7 @@ from holidays.countries.brazil import Brazil
 from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date
 from certame.notices.modalities import DIRECT_PURCHASE_CODES
 from certame.notices.models import Notice
+from certame.reference.municipal_holidays import is_municipal_holiday
 
 # Lei 14.133, art. 164, and Lei 13.303, art. 87.
 CHALLENGE_BUSINESS_DAY_COUNT = 3
@@ -17,16 +18,22 @@ END_OF_DAY = time(23, 59)
 SATURDAY = 5
 
 
-def is_business_day(day: date, uf: str | None = None) -> bool:
-    """Optional closures, such as Carnival, and the holidays of state `uf` count as closed."""
-    return day.weekday() < SATURDAY and day not in _get_closed_days(day.year, uf)
+def is_business_day(day: date, uf: str | None = None, municipality_code: str | None = None) -> bool:
+    """Optional closures, such as Carnival, and state and municipal holidays count as closed."""
+    return (
+        day.weekday() < SATURDAY
+        and day not in _get_closed_days(day.year, uf)
+        and not is_municipal_holiday(day, municipality_code)
+    )
 
 
-def subtract_business_days(day: date, day_count: int, uf: str | None = None) -> date:
-    while day_count > 0:
-        day -= timedelta(days=1)
-        if is_business_day(day, uf):
-            day_count -= 1
+def add_business_days(day: date, day_count: int, notice: Notice) -> date:
+    """Count the days on which the agency of `notice` is open. A negative count goes back."""
+    step = timedelta(days=1 if day_count > 0 else -1)
+    for _ in range(abs(day_count)):
+        day += step
+        while not is_business_day(day, notice.uf, notice.municipality_code):
+            day += step
     return day
 
 
@@ -38,7 +45,7 @@ def estimate_challenge_deadline(notice: Notice) -> datetime | None:
         if notice.is_state_company
         else CHALLENGE_BUSINESS_DAY_COUNT
     )
-    day = subtract_business_days(get_brasilia_date(notice.proposal_deadline), day_count, notice.uf)
+    day = add_business_days(get_brasilia_date(notice.proposal_deadline), -day_count, notice)
     return datetime.combine(day, END_OF_DAY, BRASILIA_TIMEZONE)
 
 

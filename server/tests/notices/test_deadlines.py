@@ -41,3 +41,13 @@ def test_state_company_allows_five_business_days():
 @pytest.mark.parametrize("modality_code", [8, 9])
 def test_direct_purchase_has_no_challenge_deadline(modality_code):
     assert estimate_deadline("2027-01-18T09:00", modality_code=modality_code) is None
+
+
+@pytest.mark.parametrize(
+    ("municipality_code", "expected_day"), [("3550308", "2027-01-21"), ("3507506", "2027-01-22")]
+)
+def test_holiday_counts_only_in_its_municipality(municipality_code, expected_day):
+    # The city of São Paulo closes on 25 January.
+    estimate = estimate_deadline("2027-01-27T09:00", uf="SP", municipality_code=municipality_code)
+
+    assert estimate == f"{expected_day}T23:59:00-03:00"
