@@ -16,12 +16,14 @@ LETTER_FOLDING = {
 }
 # Letters that touch a digit are part of a code or a unit, such as S10 or 500MG.
 WORD_PATTERN = re.compile(r"(?<!\w)[^\W\dºª²³]+(?!\w)")
+ASCII_LOWERCASE_PATTERN = re.compile("[a-z]")
 UPPERCASE_RUN_PATTERN = re.compile(r"\b[A-ZÀ-Þ][^a-zß-ÿ]*[A-ZÀ-Þº]\b")
 # No Portuguese word lacks a vowel, or starts or ends like this.
 UNPRONOUNCEABLE_PATTERN = re.compile(r"^[^aeiouy]+$|^[^aeiouy][^aeiouyhlr]|[bcdfgjpqtv]$")
+UF = "A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO"
 UF_PATTERN = re.compile(
     r"(?:(?<=[/–-])|(?<=[/–-] )|(?<= )(?=..\.?$))"
-    r"(A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)\b(?<![AEI]-SE)(?<!DO-SE)"
+    rf"({UF})\b(?<![AEI]-SE)(?<!DO-SE)"
 )
 ABBREVIATION_PATTERN = re.compile(r"(?<=\d) ?([MK]?G|M?L|[MCK]?M[²³]?)\b|\bN[º°]|'S\b")
 ROMAN_NUMERAL_PATTERN = re.compile(r"X{0,3}(IX|IV|V?I{0,3})")
@@ -56,13 +58,14 @@ def fold_letters(text: str) -> str:
 
 
 def is_common_word(word: str) -> bool:
-    return _load_spellings().get(fold_letters(word), "").islower()
+    return load_spellings().get(fold_letters(word), "").islower()
 
 
 @lru_cache(maxsize=50_000)
 def format_name(name: str, municipality: str | None = None) -> str:
     """Return "Município de São Paulo" for "MUNICIPIO DE SAO PAULO". Mixed case is kept."""
-    if name.isupper() or name.islower():
+    # Systems that convert only ASCII letters write "JUSTIçA".
+    if not ASCII_LOWERCASE_PATTERN.search(name) or name.islower():
         name = _capitalize_words(_lower_words(name.upper()))
         name = capitalize_first(name.replace(" D'", " d'"))
     return _restore_names(name, municipality)
@@ -83,7 +86,7 @@ def capitalize_first(text: str) -> str:
 
 
 def _restore_accents(word: re.Match[str]) -> str:
-    spelling = _load_spellings().get(word[0].lower(), word[0])
+    spelling = load_spellings().get(word[0].lower(), word[0])
     if spelling.isascii() or word[0].isupper():
         return word[0]
     return spelling.lower() if word[0].islower() else spelling.capitalize()
@@ -128,7 +131,7 @@ def _spell_word(word: str, is_set_apart: bool) -> str:
         return word.lower()
     if len(word) == 1 or ROMAN_NUMERAL_PATTERN.fullmatch(word):
         return word
-    if spelling := _load_spellings().get(key):
+    if spelling := load_spellings().get(key):
         # The agency's own accents tell short words apart, such as maca and maçã.
         has_own_accents = not word.isascii() and (spelling.isascii() or len(word) <= 5)
         return word.lower() if has_own_accents and not spelling.istitle() else spelling
@@ -155,7 +158,7 @@ def _restore_names(text: str, municipality: str | None) -> str:
 
 
 @cache
-def _load_spellings() -> dict[str, str]:
+def load_spellings() -> dict[str, str]:
     lines = (SPELLINGS_PATH.read_text("utf-8") + OVERRIDES_PATH.read_text("utf-8")).splitlines()
     words = [word for line in lines if not line.startswith("#") for word in line.split()]
     return {fold_letters(word): word for word in words}
