@@ -10,6 +10,7 @@ from certame.notices.casing import (
     format_sentence,
     is_common_word,
 )
+from certame.notices.subjects import find_subject_start
 
 MAX_TITLE_LENGTH = 100
 MIN_SHORTENED_LENGTH = 30
@@ -38,10 +39,15 @@ SUBJECT_END_PATTERN = re.compile(r" (?:d[ao]s?|n[ao]s?|aos?|às?|para|em|pel[ao]
 def derive_title(object_text: str, municipality: str | None = None) -> str:
     """Return what is bought, in sentence case and in at most MAX_TITLE_LENGTH characters."""
     text = remove_opening(object_text[:MAX_EXAMINED_LENGTH])
-    text = remove_closing(text[: 2 * MAX_TITLE_LENGTH])
-    text = _shorten_text(COMMA_PATTERN.sub(r"\1 ", SPELLED_NUMBER_PATTERN.sub(r"\1", text)))
-    text = _lower_subject(format_sentence(text, municipality))
-    return capitalize_first(_trim_end(text))
+    text = COMMA_PATTERN.sub(r"\1 ", SPELLED_NUMBER_PATTERN.sub(r"\1", text))
+    title = _cut_title(text)
+    if subject_start := find_subject_start(fold_letters(text), len(_trim_end(title))):
+        title = _cut_title(remove_opening(text[subject_start:]))
+    return capitalize_first(_trim_end(_lower_subject(format_sentence(title, municipality))))
+
+
+def _cut_title(text: str) -> str:
+    return _shorten_text(remove_closing(text[: 2 * MAX_TITLE_LENGTH]))
 
 
 def _shorten_text(text: str) -> str:
