@@ -45,10 +45,11 @@ def replace_items(session: Session, items_by_notice: Mapping[str, list[ItemRecor
 
 
 def reindex_notice(notice: Notice, items: list[ItemRecord]) -> None:
-    descriptions = [item.description for item in items]
+    # A cancelled item keeps its index, which is its position in the search vector.
+    descriptions = ["" if item.is_cancelled else item.description for item in items]
     notice.search_vector = build_search_vector(notice.object, notice.agency, descriptions)
 
 
 def summarize_benefit(items: list[ItemRecord]) -> SmallBusinessBenefit | None:
-    benefits = {item.small_business_benefit for item in items}
-    return benefits.pop() if len(benefits) == 1 else SmallBusinessBenefit.PARTIAL
+    benefits = {item.small_business_benefit for item in items if not item.is_cancelled}
+    return SmallBusinessBenefit.PARTIAL if len(benefits) > 1 else next(iter(benefits), None)

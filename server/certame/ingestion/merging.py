@@ -31,7 +31,7 @@ def build_notice(record: NoticeRecord) -> Notice:
         "challenge_count": 0,
     }
     notice = Notice(
-        **defaults | _get_stated_values(record),
+        **defaults | _get_stated_values(record, now),
         # Classifying now saves the classification job from rewriting the row and its indexes.
         **vars(classify_notice(record.object or "")),
         classification_version=get_classification_version(),
@@ -46,20 +46,27 @@ def build_notice(record: NoticeRecord) -> Notice:
     return notice
 
 
-def find_changes(notice: Notice, record: NoticeRecord) -> dict[str, object]:
+def find_changes(notice: Notice, record: NoticeRecord, now: datetime) -> dict[str, object]:
     """Return the column values that `record` changes. A superseded record changes none."""
-    if _is_superseded(record, notice):
+    if _is_superseded(record, notice, now):
         return {}
-    values = _get_stated_values(record)
-    # PNCP's timestamp moves with every change, so a copy of the stored version only fills gaps.
-    if notice.source == "pncp" and record.source_updated_at == notice.source_updated_at:
+    values = _get_stated_values(record, now)
+    is_same_time = (
+        "source_updated_at" in values and record.source_updated_at == notice.source_updated_at
+    )
+    if record.is_versioned and record.source == notice.source and is_same_time:
+        # A copy of the stored version only fills gaps.
         return {
             name: value for name, value in values.items() if value and not getattr(notice, name)
         }
-    # The list of Portal de Compras Públicas truncates the object that its detail has in full.
-    if record.source == "pcp" and notice.object.startswith((record.object or "").rstrip(". ")):
+    if record.is_object_truncated and notice.object.startswith((record.object or "").rstrip(". ")):
         values.pop("object", None)
     return {name: value for name, value in values.items() if value != getattr(notice, name)}
+
+
+def is_older_version(time: datetime | None, other_time: datetime | None, now: datetime) -> bool:
+    """An absent time, or one in the future, says nothing about the order of two versions."""
+    return time is not None and other_time is not None and time < other_time <= now
 
 
 def derive_fields(notice: Notice, now: datetime) -> None:
@@ -73,13 +80,15 @@ def derive_fields(notice: Notice, now: datetime) -> None:
         notice.challenge_deadline = estimate_challenge_deadline(notice)
 
 
-def _get_stated_values(record: NoticeRecord) -> dict[str, object]:
-    return {name: value for name, value in vars(record).items() if value is not None}
+def _get_stated_values(record: NoticeRecord, now: datetime) -> dict[str, object]:
+    values = record.get_stated_values()
+    # Once the clock had passed it, a stored future time would supersede the changes made meanwhile.
+    if record.source_updated_at and record.source_updated_at > now:
+        del values["source_updated_at"]
+    return values
 
 
-def _is_superseded(record: NoticeRecord, notice: Notice) -> bool:
+def _is_superseded(record: NoticeRecord, notice: Notice, now: datetime) -> bool:
     if record.source != notice.source:
         return SOURCE_RANKS[record.source] < SOURCE_RANKS[notice.source]
-    if record.source_updated_at is None or notice.source_updated_at is None:
-        return False
-    return record.source_updated_at < notice.source_updated_at
+    return is_older_version(record.source_updated_at, notice.source_updated_at, now)

@@ -35,6 +35,8 @@ class PollCursor(Base):
     portal: Mapped[str] = mapped_column(primary_key=True)
     modality_code: Mapped[int] = mapped_column(primary_key=True)
     updated_at: Mapped[datetime]
+    # When the first of the consecutive polls that got an incomplete list ran.
+    incomplete_since: Mapped[datetime | None]
 
 
 class SyncWindow(Base):
@@ -49,6 +51,9 @@ class SyncWindow(Base):
     end_date: Mapped[date] = mapped_column(primary_key=True)
     # Null at the start of a pass.
     next_page: Mapped[int | None]
+    pass_started_at: Mapped[datetime]
+    # The total announced when the pass began, plus the notices seen to be published since then.
+    expected_count: Mapped[int | None]
     seen_ids: Mapped[list[str]]
     # How many times the list was read to its end without yielding the announced number of notices.
     incomplete_pass_count: Mapped[int]

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from certame.core.clock import get_brasilia_date, get_now, get_today
 from certame.ingestion.connectors.interface import Connector, ListQuery
 from certame.ingestion.connectors.pages import RecordPage
-from certame.ingestion.errors import PortalError
+from certame.ingestion.errors import IncompleteListError, PortalError
 from certame.ingestion.list_reader import build_window, iterate_pages
 from certame.ingestion.models import ListKind, PollCursor
 from certame.ingestion.service import lock_portal_state
@@ -19,6 +19,10 @@ CURSOR_OVERLAP = timedelta(minutes=10)
 # The update list has run hours behind the clock, so a cursor follows the data. Only that of a
 # modality with no updates follows the clock, at this distance.
 MAX_LIST_DELAY = timedelta(days=2)
+# An empty list that would move a cursor further than this, as after downtime, is requested twice.
+MAX_UNCONFIRMED_CURSOR_STEP = timedelta(minutes=30)
+# A list that is always short of its total would otherwise make each poll longer than the last.
+MAX_CURSOR_HOLD_DURATION = timedelta(hours=6)
 MAX_WINDOW_LENGTH = timedelta(days=364)
 FAILED_POLL_RETRY_INTERVAL = timedelta(seconds=30)
 
@@ -59,37 +63,50 @@ def _poll_modality(
         query = connector.schedule.poll.build_query(modality_code, get_today())
         pages = iterate_pages(connector, build_window(connector.name, query))
         return _store_pages(session_factory, pages)
+    return _poll_from_cursor(session_factory, connector, modality_code)
 
+
+def _poll_from_cursor(
+    session_factory: sessionmaker[Session], connector: Connector, modality_code: int
+) -> datetime | None:
+    """Store the pages from the newest back to the cursor, then move the cursor."""
+    now = get_now()
     with session_factory() as session:
-        cursor = session.get(PollCursor, (connector.name, modality_code))
-    cursor_time = cursor.updated_at if cursor else None
-    pages = _iterate_updated_pages(connector, modality_code, cursor_time)
-    latest_update = _store_pages(session_factory, pages)
-    updated_at = max(filter(None, [cursor_time, latest_update, get_now() - MAX_LIST_DELAY]))
+        stored_cursor = session.get(PollCursor, (connector.name, modality_code))
+    cursor = stored_cursor or PollCursor(
+        portal=connector.name, modality_code=modality_code, updated_at=now - MAX_LIST_DELAY
+    )
+    start = max(cursor.updated_at - CURSOR_OVERLAP, now - MAX_WINDOW_LENGTH)
+    query = ListQuery(ListKind.UPDATED, modality_code, get_brasilia_date(start), get_today())
+    window = build_window(connector.name, query)
+    if start > now - MAX_LIST_DELAY - MAX_UNCONFIRMED_CURSOR_STEP:
+        window.expected_count = 0
+    # The first poll reads only the newest page, and leaves the others to the first load.
+    pages = iterate_pages(connector, window, start if stored_cursor else now)
+    try:
+        latest_update = _store_pages(session_factory, pages)
+    except IncompleteListError:
+        _hold_cursor(session_factory, cursor, query)
+        raise
+    cursor.updated_at = max(filter(None, [cursor.updated_at, latest_update, now - MAX_LIST_DELAY]))
+    cursor.incomplete_since = None
     with session_factory.begin() as session:
-        session.merge(
-            PollCursor(portal=connector.name, modality_code=modality_code, updated_at=updated_at)
-        )
+        session.merge(cursor)
     return latest_update
 
 
-def _iterate_updated_pages(
-    connector: Connector, modality_code: int, cursor_time: datetime | None
-) -> Iterator[RecordPage]:
-    """Yield pages from the newest back to the cursor. With no cursor, the first load reads on."""
+def _hold_cursor(
+    session_factory: sessionmaker[Session], cursor: PollCursor, query: ListQuery
+) -> None:
+    """Keep `cursor` in place. If the list stays incomplete, leave `query` to a background read."""
     now = get_now()
-    start = max((cursor_time or now - MAX_LIST_DELAY) - CURSOR_OVERLAP, now - MAX_WINDOW_LENGTH)
-    query = ListQuery(ListKind.UPDATED, modality_code, get_brasilia_date(start), get_today())
-    first_page = connector.fetch_page(query, 1)
-    if first_page.page_count <= 1:
-        yield first_page
-        return
-    for page_number in range(first_page.page_count, 0, -1):
-        page = connector.fetch_page(query, page_number)
-        yield page
-        # The first record decides, so that one entry out of order does not end the poll early.
-        if cursor_time is None or (page.records and page.records[0].get_version_time() < start):
-            return
+    cursor.incomplete_since = cursor.incomplete_since or now
+    with session_factory.begin() as session:
+        if now - cursor.incomplete_since >= MAX_CURSOR_HOLD_DURATION:
+            session.merge(build_window(cursor.portal, query))
+            cursor.updated_at = max(cursor.updated_at, cursor.incomplete_since)
+            cursor.incomplete_since = None
+        session.merge(cursor)
 
 
 def _store_pages(

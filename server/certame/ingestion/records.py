@@ -3,15 +3,18 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from typing import Any
 
 from certame.core.settings import PortalName
 from certame.notices.models import SmallBusinessBenefit, SourceStatus
 from certame.notices.schemas import Attachment
 
+NON_COLUMN_FIELDS = frozenset({"clearable_columns", "is_versioned", "is_object_truncated"})
+
 
 @dataclass(frozen=True, kw_only=True)
 class NoticeRecord:
-    """Each field has the name of the Notice column that it fills."""
+    """Each field but the last three has the name of the Notice column that it fills."""
 
     id: str
     source: PortalName
@@ -26,21 +29,39 @@ class NoticeRecord:
     object: str | None = None
     agency: str | None = None
     agency_cnpj: str | None = None
+    unit_name: str | None = None
+    unit_code: str | None = None
+    process_number: str | None = None
     uf: str | None = None
     municipality: str | None = None
     municipality_code: str | None = None
     modality: str | None = None
     modality_code: int | None = None
     estimated_value: Decimal | None = None
+    proposal_start: datetime | None = None
     proposal_deadline: datetime | None = None
     small_business_benefit: SmallBusinessBenefit | None = None
     is_price_registration: bool | None = None
     is_direct_award: bool | None = None
     is_state_company: bool | None = None
     has_result: bool | None = None
+    # For these columns, None means that the portal states no value, and clears the stored one.
+    clearable_columns: frozenset[str] = frozenset()
+    # Whether `source_updated_at` moves with every change of the notice.
+    is_versioned: bool = False
+    is_object_truncated: bool = False
 
     def get_version_time(self) -> datetime:
         return self.source_updated_at or self.published_at
+
+    def get_stated_values(self) -> dict[str, Any]:
+        """Return the values by column name, with None for the cleared ones."""
+        return {
+            name: value
+            for name, value in vars(self).items()
+            if name not in NON_COLUMN_FIELDS
+            and (value is not None or name in self.clearable_columns)
+        }
 
 
 @dataclass(frozen=True)
@@ -52,6 +73,7 @@ class ItemRecord:
     unit_value: Decimal | None = None
     total_value: Decimal | None = None
     small_business_benefit: SmallBusinessBenefit | None = None
+    is_cancelled: bool = False
 
 
 @dataclass(frozen=True, kw_only=True)

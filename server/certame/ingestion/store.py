@@ -5,10 +5,11 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
 
+from certame.core.clock import get_now
 from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
 from certame.ingestion.detail_queue import enqueue_fetches, enqueue_rechecks
 from certame.ingestion.items import load_items, reindex_notice
-from certame.ingestion.merging import build_notice, derive_fields, find_changes
+from certame.ingestion.merging import build_notice, derive_fields, find_changes, is_older_version
 from certame.ingestion.records import NoticeRecord
 from certame.notices.models import LIVE_STATUSES, Notice
 from certame.notices.statuses import build_expired_condition, derive_status
@@ -27,9 +28,7 @@ def store_records(
 
     A caller that has built the notices in advance supplies them through `build_new_notice`.
     """
-    records_by_id = {
-        record.id: record for record in sorted(records, key=NoticeRecord.get_version_time)
-    }
+    records_by_id = _select_latest_records(records)
     if not records_by_id:
         return 0
     change_set = NoticeChangeSet(session)
@@ -41,7 +40,7 @@ def store_records(
             notice = build_new_notice(record)
             change_set.add_notice(notice)
             changed_notices.append(notice)
-        elif changes := find_changes(notice, record):
+        elif changes := find_changes(notice, record, change_set.now):
             _update_notice(change_set, notice, changes)
             changed_notices.append(notice)
             if changes.keys() & {"object", "agency"}:
@@ -64,6 +63,17 @@ def close_expired_notices(session: Session) -> int:
         change_set.add_derived_events(notice, change_set.now)
     change_set.save()
     return len(notices)
+
+
+def _select_latest_records(records: Iterable[NoticeRecord]) -> dict[str, NoticeRecord]:
+    """Return the latest version of each notice. Where their times do not tell, the last one."""
+    now = get_now()
+    records_by_id: dict[str, NoticeRecord] = {}
+    for record in records:
+        previous = records_by_id.get(record.id, record)
+        if not is_older_version(record.source_updated_at, previous.source_updated_at, now):
+            records_by_id[record.id] = record
+    return records_by_id
 
 
 def _update_notice(change_set: NoticeChangeSet, notice: Notice, changes: dict[str, object]) -> None:

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Index, text
+from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Index, false, text
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
@@ -106,6 +106,11 @@ class Notice(Base):
     object: Mapped[str]
     agency: Mapped[str]
     agency_cnpj: Mapped[str | None]
+    # The buying unit. Null when its name says no more than the agency's.
+    unit_name: Mapped[str | None]
+    # The unit's code within its agency. For a federal one it is the UASG.
+    unit_code: Mapped[str | None]
+    process_number: Mapped[str | None]
     uf: Mapped[str | None] = mapped_column(CHAR(2))
     municipality: Mapped[str | None]
     # The 7-digit IBGE code.
@@ -118,6 +123,7 @@ class Notice(Base):
     small_business_benefit: Mapped[SmallBusinessBenefit | None]
     status: Mapped[NoticeStatus]
     published_at: Mapped[datetime]
+    proposal_start: Mapped[datetime | None]
     proposal_deadline: Mapped[datetime | None]
     challenge_deadline: Mapped[datetime | None]
     is_challenge_deadline_estimated: Mapped[bool] = mapped_column(default=True)
@@ -184,6 +190,8 @@ class NoticeItem(Base):
     unit_value: Mapped[Decimal | None]
     total_value: Mapped[Decimal | None]
     small_business_benefit: Mapped[SmallBusinessBenefit | None]
+    # A cancelled item is still shown, but counts in no total, search or match.
+    is_cancelled: Mapped[bool] = mapped_column(default=False, server_default=false())
 
 
 class DetailRequest(Base):

@@ -28,6 +28,7 @@ class NoticeSummary(ResponseModel):
     number: str | None
     title: str
     agency: str
+    unit_name: str | None
     uf: str | None
     municipality: str | None
     modality: str
@@ -37,6 +38,7 @@ class NoticeSummary(ResponseModel):
     small_business_benefit: SmallBusinessBenefit | None
     status: NoticeStatus
     published_at: datetime
+    proposal_start: datetime | None
     proposal_deadline: datetime | None
     challenge_deadline: datetime | None
     is_challenge_deadline_estimated: bool

@@ -1,10 +1,11 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from itertools import repeat
 
 import pytest
 from httpx import Response
+from sqlalchemy import select
 
-from certame.ingestion.models import PortalState
+from certame.ingestion.models import PollCursor, PortalState, SyncWindow
 from certame.ingestion.polling import poll_portal
 from tests.portal_payloads import (
     NOW,
@@ -64,7 +65,7 @@ def test_poll_reads_backwards_only_as_far_as_the_cursor(session, pncp, poll_pncp
     poll_pncp()
 
     assert pncp.list_requested_pages() == [1, 4, 3]
-    assert len(list_notices(session)) == 80
+    assert len(list_notices(session)) == 130
 
 
 def test_cursor_uses_latest_record_timestamp(session, pncp, poll_pncp, clock):
@@ -97,7 +98,7 @@ def test_failed_page_is_read_by_the_next_poll(session, pncp, poll_pncp, failure)
     pncp.notices = build_notices(range(1, 121))
     pncp.override_page(2, repeat(failure))
     poll_pncp()
-    assert len(list_notices(session)) == 20
+    assert len(list_notices(session)) == 70
     pncp.override_page(2, [])
 
     poll_pncp()
@@ -155,3 +156,78 @@ def test_portal_that_was_never_read_is_delayed(client, owner):
     status = client.get("/portals/status", headers=owner.headers).json()
 
     assert (status["last_read_at"], status["is_delayed"]) == (None, True)
+
+
+def build_repeated_page(notices, page_number):
+    page = notices[(page_number - 1) * 50 : page_number * 50]
+    return Response(200, json={"data": page, "totalRegistros": 200, "totalPaginas": 4})
+
+
+PAGING_FAULTS = [
+    pytest.param(3, Response(204), id="204-mid-list"),
+    pytest.param(4, Response(204), id="204-on-last-page"),
+    pytest.param(3, build_repeated_page(build_notices(range(1, 201)), 4), id="later-page-repeated"),
+    pytest.param(3, build_repeated_page(build_notices(range(1, 201)), 2), id="next-page-repeated"),
+    pytest.param(3, build_repeated_page([], 3), id="empty-page"),
+]
+
+
+@pytest.mark.parametrize(("page_number", "response"), PAGING_FAULTS)
+def test_poll_reads_again_after_a_paging_fault(session, pncp, poll_pncp, page_number, response):
+    poll_pncp()
+    pncp.notices = build_notices(range(1, 201))
+    pncp.override_page(page_number, [response])
+
+    poll_pncp()
+
+    assert len(list_notices(session)) == 200
+
+
+@pytest.mark.parametrize(("page_number", "response"), PAGING_FAULTS)
+def test_lasting_paging_fault_fails_the_poll_and_holds_the_cursor(
+    session, pncp, poll_pncp, clock, page_number, response
+):
+    poll_pncp()
+    clock.shift(timedelta(minutes=4))
+    pncp.notices = build_notices(range(1, 201))
+    pncp.override_page(page_number, repeat(response))
+
+    poll_pncp()
+
+    assert session.get(PollCursor, ("pncp", 6)).updated_at == NOW - timedelta(days=2)
+    assert session.get(PortalState, "pncp").last_read_at == NOW
+
+
+def test_repeated_first_page_does_not_end_the_poll_early(session, pncp, poll_pncp):
+    pncp.notices = build_notices(range(1, 51))
+    poll_pncp()
+    pncp.notices = build_notices(range(1, 201))
+    pncp.override_page(3, [build_repeated_page(pncp.notices, 1)])
+
+    poll_pncp()
+
+    assert len(list_notices(session)) == 200
+
+
+def test_empty_answer_after_downtime_is_confirmed(session, pncp, poll_pncp, clock):
+    poll_pncp()
+    pncp.notices = [build_pncp_notice()]
+    clock.shift(timedelta(days=5))
+    pncp.override_page(1, [Response(204)])
+
+    poll_pncp()
+
+    assert len(list_notices(session)) == 1
+
+
+def test_list_that_stays_incomplete_is_left_to_a_background_read(session, pncp, poll_pncp, clock):
+    poll_pncp()
+    pncp.notices = build_notices(range(1, 121))
+    pncp.override_page(2, repeat(Response(204)))
+    poll_pncp()
+    clock.shift(timedelta(hours=6))
+
+    poll_pncp()
+
+    assert session.get(PollCursor, ("pncp", 6)).updated_at == NOW
+    assert session.scalars(select(SyncWindow.start_date)).all() == [date(2027, 1, 9)]

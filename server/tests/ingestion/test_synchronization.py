@@ -6,10 +6,16 @@ import pytest
 from httpx import Response
 from sqlalchemy import select
 
+from certame.core.clock import BRASILIA_TIMEZONE, get_now
 from certame.ingestion.jobs import create_jobs
 from certame.ingestion.models import SyncWindow
 from certame.ingestion.synchronization import synchronize_portal
-from tests.portal_payloads import build_pcp_notice, build_pncp_notice, list_notices
+from tests.portal_payloads import (
+    build_control_number,
+    build_pcp_notice,
+    build_pncp_notice,
+    list_notices,
+)
 
 
 def build_old_open_notices(count):
@@ -26,6 +32,56 @@ def test_first_load_stores_the_open_notices(services, session, pncp, pncp_connec
 
     assert len(list_notices(session)) == 120
     assert session.scalars(select(SyncWindow)).all() == []
+
+
+def publish_during_first_load(pncp, clock, **fields):
+    """Publish one auction before each request for the open ones, and return the requested pages."""
+    page_numbers = []
+
+    def respond(request, endpoint):
+        if (endpoint, request.url.params["codigoModalidadeContratacao"]) == ("proposta", "6"):
+            page_numbers.append(int(request.url.params["pagina"]))
+            clock.shift(timedelta(seconds=1))
+            published_at = get_now().astimezone(BRASILIA_TIMEZONE).isoformat()
+            sequence = len(pncp.notices) + 1
+            pncp.notices.append(
+                build_pncp_notice(sequence, dataPublicacaoPncp=published_at, **fields)
+            )
+        return pncp.list_notices(request, endpoint)
+
+    pncp.list_route.side_effect = respond
+    return page_numbers
+
+
+def test_first_load_of_a_growing_list_takes_one_pass(services, pncp, pncp_connector, clock):
+    pncp.notices = build_old_open_notices(199)
+    page_numbers = publish_during_first_load(pncp, clock)
+
+    synchronize_portal(services, pncp_connector)
+
+    assert page_numbers == [1, 4, 3, 2, 1]
+
+
+def test_first_load_keeps_the_notices_that_new_ones_push_to_a_later_page(
+    services, session, pncp, pncp_connector, clock
+):
+    pncp.notices = build_old_open_notices(120)
+    publish_during_first_load(pncp, clock, dataEncerramentoProposta="2027-01-20T09:00:00")
+
+    synchronize_portal(services, pncp_connector)
+
+    stored_ids = {notice.id for notice in list_notices(session)}
+    assert stored_ids >= set(map(build_control_number, range(1, 121)))
+
+
+def test_first_load_confirms_an_empty_list(services, session, pncp, pncp_connector):
+    pncp.notices = build_old_open_notices(3)
+    # The poll sends the first request.
+    pncp.override_page(1, [Response(204)] * 2)
+
+    synchronize_portal(services, pncp_connector)
+
+    assert len(list_notices(session)) == 3
 
 
 def test_poll_interrupts_the_first_load_when_due(services, pncp, pncp_connector, clock):

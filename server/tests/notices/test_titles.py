@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from certame.notices.agencies import format_agency_name
+from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.titles import derive_title
 
 
@@ -37,6 +37,48 @@ def test_boilerplate_is_removed(object_text):
     ],
 )
 def test_informative_opening_is_kept(object_text, expected):
+    assert derive_title(object_text) == expected
+
+
+@pytest.mark.parametrize(
+    ("object_text", "expected"),
+    [
+        (
+            "PEC 15/2027 - REGISTRO DE PREÇOS PARA EVENTUAL PRESTAÇÃO, POR DEMANDA, DE SERVIÇOS "
+            "ESPECIALIZADOS DE CONTROLE DE PRAGAS URBANAS",
+            "Controle de pragas urbanas",
+        ),
+        ("ABC-020116/001947/2027-Registro de preços para aquisição de luvas", "Luvas"),
+        ("Prestação de serviços, sob demanda, de lavagem de veículos", "Lavagem de veículos"),
+        ("Obras e serviços de engenharia visando à reforma da praça", "Reforma da praça"),
+        ("Pregão 70: Contratação de serviços médicos", "Serviços médicos"),
+        ("FMS - Contratação de empresa visando à aquisição de macas", "Macas"),
+        (
+            "Serviços comuns de engenharia, com fornecimento de materiais e mão de obra, "
+            "destinados à manutenção corretiva e à recuperação do telhado do fórum",
+            "Manutenção corretiva e à recuperação do telhado do fórum",
+        ),
+    ],
+)
+def test_subject_is_found_behind_codes_and_remarks(object_text, expected):
+    assert derive_title(object_text) == expected
+
+
+@pytest.mark.parametrize(
+    ("object_text", "expected"),
+    [
+        (
+            "Serviços de engenharia para atender às necessidades do Município",
+            "Serviços de engenharia",
+        ),
+        ("Aquisição e instalação de portas", "Aquisição e instalação de portas"),
+        (
+            "Hospedagem por registro de preços, visando o encontro",
+            "Hospedagem por registro de preços",
+        ),
+    ],
+)
+def test_title_stays_when_no_better_subject_follows(object_text, expected):
     assert derive_title(object_text) == expected
 
 
@@ -89,3 +131,18 @@ def test_title_has_at_most_100_characters(words):
 )
 def test_agency_name_is_in_proper_case(legal_name, expected):
     assert format_agency_name(legal_name, "Jaú") == expected
+
+
+@pytest.mark.parametrize(
+    ("unit_name", "agency", "expected"),
+    [
+        ("MEX-2BATALHAO DE ENGENHARIA/SP", "Comando do Exército", "2 Batalhão de Engenharia"),
+        ("2100 - SECRETARIA DE EDUCAçãO", "Município de Jaú", "Secretaria de Educação"),
+        ("MSP-PREF.MUN.DE JAU - SP", "Município de Jaú", None),
+        ("Unidade Única", "Município de Jaú", None),
+        ("Setor de Compras e Licitações", "Município de Jaú", None),
+        (None, "Município de Jaú", None),
+    ],
+)
+def test_unit_name_is_kept_only_if_it_adds_to_the_agency(unit_name, agency, expected):
+    assert format_unit_name(unit_name, agency, "Jaú") == expected

@@ -20,8 +20,10 @@ from certame.notices.portals import COMPRAS_GOV_NAME
 
 LIST_PATH = "/modulo-contratacoes/1_consultarContratacoes_PNCP_14133"
 ITEMS_PATH = "/modulo-contratacoes/2.1_consultarItensContratacoes_PNCP_14133_Id"
-PAGE_FORMAT = PageFormat("resultado", "numeroControlePNCP", "totalRegistros", "totalPaginas")
 PAGE_SIZE = 500
+PAGE_FORMAT = PageFormat(
+    "resultado", "numeroControlePNCP", "totalRegistros", "totalPaginas", PAGE_SIZE
+)
 # Concorrência, pregão, dispensa and inexigibilidade. These codes are not PNCP's.
 MODALITY_CODES = [3, 5, 6, 7]
 
@@ -30,6 +32,7 @@ NOTICE_FIELD_NAMES = {
     "modalidadeId": "modalidadeIdPncp",
     "situacaoCompraId": "situacaoCompraIdPncp",
     "tipoInstrumentoConvocatorioCodigo": "tipoInstrumentoConvocatorioCodigoPncp",
+    "dataAberturaProposta": "dataAberturaPropostaPncp",
     "dataEncerramentoProposta": "dataEncerramentoPropostaPncp",
     "dataAtualizacao": "dataAtualizacaoPncp",
 }
@@ -37,6 +40,8 @@ NESTED_FIELD_NAMES = {
     "orgaoEntidade": {"razaoSocial": "orgaoEntidadeRazaoSocial"},
     "amparoLegal": {"nome": "amparoLegalNome"},
     "unidadeOrgao": {
+        "nomeUnidade": "unidadeOrgaoNomeUnidade",
+        "codigoUnidade": "unidadeOrgaoCodigoUnidade",
         "ufSigla": "unidadeOrgaoUfSigla",
         "municipioNome": "unidadeOrgaoMunicipioNome",
         "codigoIbge": "unidadeOrgaoCodigoIbge",
@@ -56,6 +61,8 @@ def parse_notice(payload: object) -> NoticeRecord:
         record,
         source="compras_gov",
         portal=COMPRAS_GOV_NAME,
+        # Its timestamp covers only the header of PNCP's record.
+        is_versioned=False,
         source_status=SourceStatus.WITHDRAWN if is_deleted else record.source_status,
     )
 

@@ -10,6 +10,7 @@ from urllib.parse import urlsplit
 
 from certame.core.clock import BRASILIA_TIMEZONE
 from certame.ingestion.errors import InvalidRecordError
+from certame.notices.garbled_text import repair_text
 from certame.reference.municipalities import parse_uf
 
 MAX_TEXT_LENGTH = 10_000
@@ -31,9 +32,10 @@ HOST_PATTERN = re.compile(r"[\w-]+(\.[\w-]+)+")
 
 
 def clean_text(text: str) -> str:
-    """Return `text` on one line, without markup, entities or control characters."""
+    """Return `text` on one line, without markup, entities, mojibake or control characters."""
     if "&" in text:
         text = ENTITY_PATTERN.sub(lambda match: html.unescape(f"&{match[1]};"), text)
+    text = repair_text(text)
     if "<" in text:
         text = TAG_PATTERN.sub(" ", text)
     if not text.isprintable():
@@ -50,8 +52,17 @@ class FieldReader:
 
     def alias_fields(self, names_by_alias: dict[str, str]) -> dict[str, object]:
         """Return the payload, with each named field also under its alias."""
-        aliases = {alias: self._payload.get(name) for alias, name in names_by_alias.items()}
-        return self._payload | aliases
+        return self._payload | {
+            alias: self._payload[name]
+            for alias, name in names_by_alias.items()
+            if name in self._payload
+        }
+
+    def find_present_columns(self, names_by_column: dict[str, str]) -> frozenset[str]:
+        """Return the columns whose field is in the payload, even as null or 0."""
+        return frozenset(
+            column for column, name in names_by_column.items() if name in self._payload
+        )
 
     def read_object(self, name: str) -> "FieldReader":
         value = self._payload.get(name) or {}

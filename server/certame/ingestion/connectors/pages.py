@@ -1,7 +1,7 @@
 """Reads the paged responses of the portals."""
 
 from collections.abc import Callable, Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from certame.ingestion.connectors.fields import FieldReader
 from certame.ingestion.connectors.parsing import parse_valid_records
@@ -13,21 +13,26 @@ MAX_DETAIL_PAGE_COUNT = 500
 
 @dataclass(frozen=True)
 class RecordPage:
-    records: list[NoticeRecord] = field(default_factory=list)
-    # The portal's id of every entry, the invalid ones included.
-    entry_ids: list[str] = field(default_factory=list)
-    total_count: int = 0
-    page_count: int = 0
+    records: list[NoticeRecord]
+    # The portal's ids of the entries that are not valid records.
+    invalid_ids: list[str]
+    total_count: int
+    page_count: int
+    page_size: int
+
+    def list_entry_ids(self) -> list[str]:
+        return [record.id for record in self.records] + self.invalid_ids
 
 
 @dataclass(frozen=True)
 class PageFormat:
-    """The field names of a portal's list response."""
+    """The field names of a portal's list response, and how many entries a full page has."""
 
     entries: str
     entry_id: str
     total_count: str
     page_count: str
+    page_size: int
 
     def read_entries(self, payload: object) -> tuple[list[object], int, int]:
         """Return the entries, the total count and the page count. A None payload is empty."""
@@ -47,12 +52,14 @@ class PageFormat:
         self, payload: object, parse_record: Callable[[object], NoticeRecord]
     ) -> RecordPage:
         entries, total_count, page_count = self.read_entries(payload)
-        entry_ids = [
-            ascii((isinstance(entry, dict) and entry.get(self.entry_id)) or entry)
-            for entry in entries
-        ]
-        records = parse_valid_records(entries, parse_record)
-        return RecordPage(records, entry_ids, total_count, page_count)
+        records, invalid_ids = [], []
+        for entry in entries:
+            if valid_records := parse_valid_records([entry], parse_record):
+                records += valid_records
+            else:
+                entry_id = entry.get(self.entry_id) if isinstance(entry, dict) else None
+                invalid_ids.append(ascii(entry_id or entry))
+        return RecordPage(records, invalid_ids, total_count, page_count, self.page_size)
 
 
 def iterate_entries(fetch_entries: Callable[[int], tuple[list[object], bool]]) -> Iterator[object]:

@@ -21,8 +21,8 @@ from certame.ingestion.portal_client import PortalClient
 from certame.ingestion.records import ItemRecord, NoticeDetails
 from certame.notices.models import Notice
 
-PAGE_FORMAT = PageFormat("result", "codigoLicitacao", "total", "pageCount")
 PAGE_SIZE = 50
+PAGE_FORMAT = PageFormat("result", "codigoLicitacao", "total", "pageCount", PAGE_SIZE)
 # The only known date filter selects by the day of the bidding session.
 SESSION_DATE_FILTER = 1
 # The list has no modality filter.

@@ -12,7 +12,7 @@ from certame.core.text import fold_accents
 from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader, round_amount
 from certame.ingestion.connectors.parsing import calculate_total, format_number, is_challenge_title
 from certame.ingestion.records import ItemRecord, NoticeRecord
-from certame.notices.agencies import format_agency_name
+from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import Notice, SmallBusinessBenefit, SourceStatus
@@ -44,6 +44,10 @@ MODALITY_CODES_BY_PATTERN = {
     "chamada publica": 15,
     "leilao": 1,
 }
+CLEARABLE_FIELDS = {
+    "proposal_start": "dataHoraInicioPropostas",
+    "proposal_deadline": "dataHoraFinalPropostas",
+}
 BENEFITS_BY_PATTERN = {
     "exclusiv": SmallBusinessBenefit.EXCLUSIVE,
     "cota reservada": SmallBusinessBenefit.PARTIAL,
@@ -63,6 +67,7 @@ def parse_notice(payload: object) -> NoticeRecord:
     municipality = _find_municipality(city, uf)
     city = municipality.name if municipality else city and format_name(city)
     agency = fields.read_text("razaoSocial")
+    agency = agency and format_agency_name(agency, city)
     modality_code, modality = _parse_modality(fields.read_object("tipoLicitacao"))
     is_exclusive = fields.read_boolean("isExclusivoME")
     return NoticeRecord(
@@ -75,29 +80,37 @@ def parse_notice(payload: object) -> NoticeRecord:
         portal=PCP_NAME,
         number=format_number(fields.read_text("numero"), published_at.year),
         object=fields.read_text("resumo", MAX_TEXT_LENGTH),
-        agency=agency and format_agency_name(agency, city),
+        agency=agency,
+        unit_name=format_unit_name(unit.read_text("nomeUnidadeCompradora"), agency, city),
         uf=uf,
         municipality=city,
         municipality_code=municipality.code if municipality else None,
         modality=modality,
         modality_code=modality_code,
+        proposal_start=fields.read_deadline("dataHoraInicioPropostas", published_at),
         proposal_deadline=fields.read_deadline("dataHoraFinalPropostas", published_at),
         small_business_benefit=SmallBusinessBenefit.EXCLUSIVE if is_exclusive else None,
+        clearable_columns=fields.find_present_columns(CLEARABLE_FIELDS),
+        is_object_truncated=True,
     )
 
 
 def parse_detail(fields: FieldReader, notice: Notice, items: list[ItemRecord]) -> NoticeRecord:
     """Read what the list lacks. Two sources for the deadline could raise an event at each poll."""
     status = _match_label(fields, "statusProcesso", STATUSES_BY_PATTERN)
-    totals = [item.total_value for item in items if item.total_value]
+    active_items = [item for item in items if not item.is_cancelled]
+    totals = [item.total_value for item in active_items if item.total_value]
+    is_priced = len(totals) == len(active_items)
     return NoticeRecord(
         id=notice.id,
         source="pcp",
         published_at=notice.published_at,
         source_status=status if status in REVOKING_STATUSES else None,
         object=fields.read_text("resumo", MAX_TEXT_LENGTH),
-        estimated_value=round_amount(sum(totals, Decimal())) if len(totals) == len(items) else None,
+        process_number=fields.read_text("numeroProcesso"),
+        estimated_value=round_amount(sum(totals, Decimal())) if is_priced else None,
         is_state_company=fields.read_boolean("leiDasEstatais13303"),
+        clearable_columns=frozenset(["estimated_value"] if items else []),
     )
 
 
@@ -112,6 +125,7 @@ def parse_item(payload: object) -> ItemRecord:
         unit_value=unit_value,
         total_value=calculate_total(quantity, unit_value),
         small_business_benefit=_match_label(fields, "participacao", BENEFITS_BY_PATTERN),
+        is_cancelled=_match_label(fields, "situacao", STATUSES_BY_PATTERN) in REVOKING_STATUSES,
     )
 
 

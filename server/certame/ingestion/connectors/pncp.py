@@ -35,9 +35,9 @@ LIST_PATHS = {
     ListKind.UPDATED: "/contratacoes/atualizacao",
     ListKind.DEADLINE: "/contratacoes/proposta",
 }
-PAGE_FORMAT = PageFormat("data", "numeroControlePNCP", "totalRegistros", "totalPaginas")
 # The manual allows 500 notices a page, but the API refuses more than 50.
 PAGE_SIZE = 50
+PAGE_FORMAT = PageFormat("data", "numeroControlePNCP", "totalRegistros", "totalPaginas", PAGE_SIZE)
 ITEM_PAGE_SIZE = 500
 # The integration API tolerates 1.1 seconds between requests, where the query API needs 3.
 INTEGRATION_INTERVAL_RATIO = 1.1 / 3

@@ -12,7 +12,7 @@ from certame.ingestion.connectors.parsing import (
 )
 from certame.ingestion.errors import InvalidRecordError
 from certame.ingestion.records import ItemRecord, NoticeDetails, NoticeRecord
-from certame.notices.agencies import format_agency_name
+from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import SmallBusinessBenefit, SourceStatus
@@ -35,7 +35,14 @@ BENEFITS = {
     2: SmallBusinessBenefit.PARTIAL,
     3: SmallBusinessBenefit.PARTIAL,
 }
+# An agency withdraws one of these by sending 0, null or a placeholder date.
+CLEARABLE_FIELDS = {
+    "estimated_value": "valorTotalEstimado",
+    "proposal_start": "dataAberturaProposta",
+    "proposal_deadline": "dataEncerramentoProposta",
+}
 DIRECT_AWARD_INSTRUMENT_CODE = 3
+CANCELLED_ITEM_STATUS_CODE = 3
 
 
 def split_control_number(control_number: str) -> tuple[str, int, int]:
@@ -65,6 +72,7 @@ def parse_notice(payload: object) -> NoticeRecord:
     municipality = unit.read_text("municipioNome")
     municipality = municipality and format_name(municipality)
     agency = fields.read_object("orgaoEntidade").read_text("razaoSocial")
+    agency = agency and format_agency_name(agency, municipality)
     modality_code = fields.read_integer("modalidadeId")
     instrument_code = fields.read_integer("tipoInstrumentoConvocatorioCodigo")
     legal_basis = fields.read_object("amparoLegal").read_text("nome")
@@ -86,14 +94,18 @@ def parse_notice(payload: object) -> NoticeRecord:
         pcp_id=int(pcp_match[1]) if pcp_match else None,
         number=format_number(fields.read_text("numeroCompra"), year),
         object=PORTAL_PREFIX_PATTERN.sub("", object_text) or None,
-        agency=agency and format_agency_name(agency, municipality),
+        agency=agency,
         agency_cnpj=cnpj,
+        unit_name=format_unit_name(unit.read_text("nomeUnidade"), agency, municipality),
+        unit_code=unit.read_text("codigoUnidade"),
+        process_number=fields.read_text("processo"),
         uf=unit.read_uf("ufSigla"),
         municipality=municipality,
         municipality_code=unit.read_text("codigoIbge"),
         modality=MODALITY_LABELS.get(modality_code or 0) or fields.read_text("modalidadeNome"),
         modality_code=modality_code,
         estimated_value=fields.read_amount("valorTotalEstimado"),
+        proposal_start=fields.read_deadline("dataAberturaProposta", published_at),
         proposal_deadline=fields.read_deadline("dataEncerramentoProposta", published_at),
         is_price_registration=fields.read_boolean("srp"),
         is_direct_award=instrument_code == DIRECT_AWARD_INSTRUMENT_CODE
@@ -102,6 +114,8 @@ def parse_notice(payload: object) -> NoticeRecord:
         is_state_company="13.303" in legal_basis if legal_basis else None,
         has_result=bool(fields.read_amount("valorTotalHomologado"))
         or fields.read_boolean("existeResultado"),
+        clearable_columns=fields.find_present_columns(CLEARABLE_FIELDS),
+        is_versioned=True,
     )
 
 
@@ -117,6 +131,7 @@ def parse_item(payload: object) -> ItemRecord:
         unit_value=unit_value,
         total_value=fields.read_amount("valorTotal") or calculate_total(quantity, unit_value),
         small_business_benefit=BENEFITS.get(fields.read_integer("tipoBeneficio") or 0),
+        is_cancelled=fields.read_integer("situacaoCompraItem") == CANCELLED_ITEM_STATUS_CODE,
     )
 
 
