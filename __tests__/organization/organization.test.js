@@ -49,7 +49,7 @@ test.each([
 
 test('saving an edit returns to the updated details without a question', async () => {
   apiMock
-    .onPut('/organization')
+    .onPatch('/organization')
     .reply(200, {...ORGANIZATION, legal_name: 'Alvorada S.A.'});
   await renderApp({route: 'Organization'});
 

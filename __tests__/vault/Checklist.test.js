@@ -53,8 +53,8 @@ test('a missing line opens the form for its kind', async () => {
   });
 });
 
-test('editing saves the selected requirements', async () => {
-  apiMock.onPut(PATH).reply(200, {...CHECKLIST, pending_count: 0});
+test('editing sends the selection with the list that it replaces', async () => {
+  apiMock.onPatch(PATH).reply(200, {...CHECKLIST, pending_count: 0});
   await renderChecklist();
 
   await pressButton('Editar documentos exigidos');
@@ -66,8 +66,11 @@ test('editing saves the selected requirements', async () => {
   expect(
     await screen.findByText('Nenhum documento pendente'),
   ).toBeOnTheScreen();
-  expect(getRequestBodies('put', PATH)).toEqual([
-    {requirements: ['federal', 'fgts']},
+  expect(getRequestBodies('patch', PATH)).toEqual([
+    {
+      requirements: ['federal', 'fgts'],
+      previous: {requirements: ['federal', 'cndt', 'fgts']},
+    },
   ]);
 });
 

@@ -3,8 +3,11 @@ import {ANONYMOUS, apiClient, NO_ORGANIZATION} from './client';
 /** @typedef {import('./schema').TokenPair} TokenPair */
 
 /** @returns {Promise<TokenPair>} */
-export async function signUp(account) {
-  const {data} = await apiClient.post('/auth/sign-up', account, ANONYMOUS);
+export async function signUp(account, idempotencyKey) {
+  const {data} = await apiClient.post('/auth/sign-up', account, {
+    ...ANONYMOUS,
+    idempotencyKey,
+  });
   return data;
 }
 
@@ -42,11 +45,14 @@ export async function fetchLinkPreview({token, isSignedIn}, signal) {
 }
 
 /** @returns {Promise<TokenPair>} */
-export async function consumeMagicLink({token, password, isSignedIn}) {
+export async function consumeMagicLink(
+  {token, password, isSignedIn},
+  idempotencyKey,
+) {
   const {data} = await apiClient.post(
     '/auth/magic-link/consume',
     {token, password},
-    getLinkConfig(isSignedIn),
+    {...getLinkConfig(isSignedIn), idempotencyKey},
   );
   return data;
 }
@@ -56,11 +62,11 @@ export async function requestPasswordReset({email, language}) {
 }
 
 /** @returns {Promise<TokenPair>} */
-export async function resetPassword({token, password}) {
+export async function resetPassword({token, password}, idempotencyKey) {
   const {data} = await apiClient.post(
     '/auth/password-reset/consume',
     {token, password},
-    ANONYMOUS,
+    {...ANONYMOUS, idempotencyKey},
   );
   return data;
 }

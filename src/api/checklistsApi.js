@@ -13,10 +13,8 @@ export async function fetchChecklist(opportunityId, signal) {
 }
 
 /** @returns {Promise<Checklist>} */
-export async function replaceRequirements({opportunityId, requirements}) {
-  const {data} = await apiClient.put(getChecklistPath(opportunityId), {
-    requirements,
-  });
+export async function editRequirements({opportunityId, edit}) {
+  const {data} = await apiClient.patch(getChecklistPath(opportunityId), edit);
   return data;
 }
 

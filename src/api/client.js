@@ -17,6 +17,7 @@ const EXPIRY_MARGIN_MS = 30_000;
  * Extra request options:
  * - `organizationId` pins the request to that organization, or to none if null.
  * - `isAnonymous` sends no credentials.
+ * - `idempotencyKey` makes the server answer a repeat with its first response.
  */
 export const apiClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -86,6 +87,9 @@ useSessionStore.subscribe(({userId, organizationId}) => {
 });
 
 apiClient.interceptors.request.use(async config => {
+  if (config.idempotencyKey) {
+    config.headers.set('Idempotency-Key', config.idempotencyKey);
+  }
   if (config.isAnonymous) {
     return config;
   }

@@ -53,11 +53,11 @@ export function uploadDocument(files, upload, onProgress) {
 }
 
 /**
- * @param {import('./schema').DocumentRequest} fields
+ * @param {import('./schema').DocumentEdit} edit
  * @returns {Promise<Document>}
  */
-export async function updateDocument(documentId, fields) {
-  const {data} = await apiClient.put(`/documents/${documentId}`, fields);
+export async function updateDocument(documentId, edit) {
+  const {data} = await apiClient.patch(`/documents/${documentId}`, edit);
   return data;
 }
 

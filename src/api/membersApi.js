@@ -15,19 +15,29 @@ export async function fetchActiveMembers(signal) {
 }
 
 /** @returns {Promise<Member>} */
-export async function inviteMember({email, role}) {
-  const {data} = await apiClient.post('/members', {email, role});
+export async function inviteMember({email, role}, idempotencyKey) {
+  const {data} = await apiClient.post(
+    '/members',
+    {email, role},
+    {idempotencyKey},
+  );
   return data;
 }
 
 /** @returns {Promise<Member>} */
-export async function resendInvitation(memberId) {
-  const {data} = await apiClient.post(`/members/${memberId}/invitation`);
+export async function resendInvitation(memberId, idempotencyKey) {
+  const {data} = await apiClient.post(
+    `/members/${memberId}/invitation`,
+    undefined,
+    {idempotencyKey},
+  );
   return data;
 }
 
+/** @returns {Promise<Member>} */
 export async function changeMemberRole({memberId, role}) {
-  await apiClient.patch(`/members/${memberId}`, {role});
+  const {data} = await apiClient.patch(`/members/${memberId}`, {role});
+  return data;
 }
 
 export async function removeMember(memberId) {
@@ -45,11 +55,11 @@ export async function fetchInvitation(token, signal) {
 }
 
 /** @returns {Promise<import('./schema').OrganizationResponse>} */
-export async function acceptInvitation(token) {
+export async function acceptInvitation(token, idempotencyKey) {
   const {data} = await apiClient.post(
     '/invitations/accept',
     {token},
-    NO_ORGANIZATION,
+    {...NO_ORGANIZATION, idempotencyKey},
   );
   return data;
 }

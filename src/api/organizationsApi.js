@@ -12,18 +12,20 @@ export async function fetchOrganizations(signal) {
 }
 
 /** @returns {Promise<Organization>} */
-export async function createOrganization(fields) {
-  const {data} = await apiClient.post(
-    '/organizations',
-    fields,
-    NO_ORGANIZATION,
-  );
+export async function createOrganization(fields, idempotencyKey) {
+  const {data} = await apiClient.post('/organizations', fields, {
+    ...NO_ORGANIZATION,
+    idempotencyKey,
+  });
   return data;
 }
 
-/** @returns {Promise<Organization>} */
-export async function updateOrganization(fields) {
-  const {data} = await apiClient.put('/organization', fields);
+/**
+ * @param {import('./schema').OrganizationEdit} edit
+ * @returns {Promise<Organization>}
+ */
+export async function updateOrganization(organizationId, edit) {
+  const {data} = await apiClient.patch('/organization', edit, {organizationId});
   return data;
 }
 

@@ -2,8 +2,10 @@ import {apiClient} from './client';
 import {getNoticePath} from './noticesApi';
 
 /** @param {import('./schema').ShareRequest} request */
-export async function shareNotice(noticeId, request) {
-  await apiClient.post(`${getNoticePath(noticeId)}/shares`, request);
+export async function shareNotice(noticeId, request, idempotencyKey) {
+  await apiClient.post(`${getNoticePath(noticeId)}/shares`, request, {
+    idempotencyKey,
+  });
 }
 
 /** @returns {Promise<import('./schema').PageShareResponse>} */

@@ -17,6 +17,7 @@ import {useServices} from '../services/ServicesContext';
 import {clearSession, setTokens, useSessionStore} from '../stores/sessionStore';
 import {ACCOUNT_KEY} from './useAccount';
 import {useCurrentUser} from './useSession';
+import {useSubmit} from './useSubmit';
 
 const EMAIL_LINK_REQUESTS = {
   magicLink: requestMagicLink,
@@ -35,7 +36,7 @@ async function revokeSession(secureStorage, {tokens}) {
 function useSessionStart(mutationFn, {nextRoute, isEmailLink}) {
   const queryClient = useQueryClient();
   const {secureStorage} = useServices();
-  return useMutation({
+  return useSubmit({
     mutationFn,
     onSuccess: async tokens => {
       const savedRoute =
@@ -87,7 +88,7 @@ export function useResetPassword() {
 /** @param {'magicLink' | 'passwordReset'} purpose */
 export function useRequestEmailLink(purpose, nextRoute) {
   const {secureStorage} = useServices();
-  return useMutation({
+  return useSubmit({
     mutationFn: EMAIL_LINK_REQUESTS[purpose],
     onSuccess: () =>
       saveNextRoute(secureStorage, nextRoute).catch(logStorageError),

@@ -2,9 +2,9 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {
   addRequirements,
+  editRequirements,
   fetchChecklist,
   fetchExpiryImpact,
-  replaceRequirements,
 } from '../api/checklistsApi';
 import {BOARD_KEY} from '../offline/boardCache';
 
@@ -66,7 +66,7 @@ export function useAddRequirements() {
   return useChecklistMutation(addRequirements);
 }
 
-/** Takes `{opportunityId, requirements}`. */
-export function useReplaceRequirements() {
-  return useChecklistMutation(replaceRequirements);
+/** Takes `{opportunityId, edit}`. */
+export function useEditRequirements() {
+  return useChecklistMutation(editRequirements);
 }

@@ -16,6 +16,7 @@ import {BOARD_KEY} from '../offline/boardCache';
 import {useServices} from '../services/ServicesContext';
 import {CHECKLISTS_KEY} from './useChecklist';
 import {usePagedQuery} from './usePagedQuery';
+import {useSubmit} from './useSubmit';
 
 const DOCUMENTS_KEY = ['documents'];
 const LIST_KEY = [...DOCUMENTS_KEY, 'list'];
@@ -90,9 +91,9 @@ export function useDocumentFile(storedFile) {
 }
 
 export function useUpdateDocument(documentId) {
-  return useMutation({
-    mutationFn: fields => updateDocument(documentId, fields),
-    onSuccess: useInvalidateVault(),
+  return useSubmit({
+    mutationFn: edit => updateDocument(documentId, edit),
+    onSettled: useInvalidateVault(),
   });
 }
 

@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {
   changeMemberRole,
   fetchActiveMembers,
@@ -10,6 +10,7 @@ import {
 } from '../api/membersApi';
 import {ACCOUNT_KEY} from './useAccount';
 import {usePagedQuery} from './usePagedQuery';
+import {useSubmit} from './useSubmit';
 
 const MEMBERS_KEY = ['members'];
 
@@ -30,10 +31,14 @@ export function useActiveMembers() {
   });
 }
 
-function useMemberMutation(mutationFn, affectedKeys = [MEMBERS_KEY]) {
+function useMemberMutation(
+  mutationFn,
+  {amend, affectedKeys = [MEMBERS_KEY]} = {},
+) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSubmit({
     mutationFn,
+    amend,
     onSettled: () => {
       affectedKeys.forEach(queryKey =>
         queryClient.invalidateQueries({queryKey}),
@@ -43,7 +48,12 @@ function useMemberMutation(mutationFn, affectedKeys = [MEMBERS_KEY]) {
 }
 
 export function useInviteMember() {
-  return useMemberMutation(inviteMember);
+  return useMemberMutation(inviteMember, {
+    amend: (member, {email, role}, sendAsNew) =>
+      member.email === email.toLowerCase()
+        ? changeMemberRole({memberId: member.id, role})
+        : sendAsNew(),
+  });
 }
 
 export function useResendInvitation() {
@@ -52,7 +62,9 @@ export function useResendInvitation() {
 
 /** Also refreshes the account, because owners can change their own role. */
 export function useChangeMemberRole() {
-  return useMemberMutation(changeMemberRole, [MEMBERS_KEY, ACCOUNT_KEY]);
+  return useMemberMutation(changeMemberRole, {
+    affectedKeys: [MEMBERS_KEY, ACCOUNT_KEY],
+  });
 }
 
 export function useRemoveMember() {

@@ -1,4 +1,4 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {acceptInvitation} from '../api/membersApi';
 import {
   createOrganization,
@@ -6,8 +6,9 @@ import {
   leaveOrganization,
   updateOrganization,
 } from '../api/organizationsApi';
-import {useAccountUpdate} from './useAccount';
+import {ACCOUNT_KEY, useAccountUpdate} from './useAccount';
 import {useOrganization} from './useSession';
+import {useSubmit} from './useSubmit';
 
 // These mutations can switch organization, which unmounts the calling screen and
 // drops the callbacks given to `mutate`. Each hook takes `onSuccess` instead.
@@ -16,10 +17,15 @@ function omitOrganization(organizations, organizationId) {
   return organizations.filter(({id}) => id !== organizationId);
 }
 
-function useOrganizationUpsert(mutationFn, {onSuccess} = {}) {
+function useOrganizationUpsert({onSuccess, ...options}) {
+  const queryClient = useQueryClient();
   const updateAccount = useAccountUpdate();
-  return useMutation({
-    mutationFn,
+  return useSubmit({
+    ...options,
+    // A request whose response was lost may still have succeeded.
+    onError() {
+      queryClient.invalidateQueries({queryKey: ACCOUNT_KEY});
+    },
     onSuccess: organization => {
       updateAccount(({organizations}) => ({
         organizations: [
@@ -48,15 +54,22 @@ function useOrganizationRemoval(mutationFn, {onSuccess}) {
 }
 
 export function useCreateOrganization(options) {
-  return useOrganizationUpsert(createOrganization, options);
+  return useOrganizationUpsert({
+    ...options,
+    mutationFn: createOrganization,
+    amend: ({id}, fields) => updateOrganization(id, fields),
+  });
 }
 
 export function useUpdateOrganization() {
-  return useOrganizationUpsert(updateOrganization);
+  const {id} = useOrganization();
+  return useOrganizationUpsert({
+    mutationFn: edit => updateOrganization(id, edit),
+  });
 }
 
 export function useAcceptInvitation(options) {
-  return useOrganizationUpsert(acceptInvitation, options);
+  return useOrganizationUpsert({...options, mutationFn: acceptInvitation});
 }
 
 export function useLeaveOrganization(options) {

@@ -1,6 +1,6 @@
-import {useMutation} from '@tanstack/react-query';
 import {fetchReceivedShares, shareNotice} from '../api/sharesApi';
 import {usePagedQuery} from './usePagedQuery';
+import {useSubmit} from './useSubmit';
 
 export function useReceivedShares() {
   return usePagedQuery({
@@ -12,5 +12,8 @@ export function useReceivedShares() {
 }
 
 export function useShareNotice(noticeId) {
-  return useMutation({mutationFn: request => shareNotice(noticeId, request)});
+  return useSubmit({
+    mutationFn: (request, idempotencyKey) =>
+      shareNotice(noticeId, request, idempotencyKey),
+  });
 }

@@ -1,4 +1,4 @@
-import {onlineManager, useMutation} from '@tanstack/react-query';
+import {onlineManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {logStorageError} from '../offline/database';
 import {
@@ -11,6 +11,7 @@ import {
 import {useServices} from '../services/ServicesContext';
 import {getErrorCode} from '../utils/errors';
 import {isRefusal} from '../utils/refusals';
+import {useSubmit} from './useSubmit';
 
 // The retry list offers to save the renewal of a deleted document as a new one.
 function isShownInForm(error) {
@@ -40,7 +41,7 @@ async function sendOrDeferUpload(files, upload) {
 export function useUploadDocument() {
   const {files} = useServices();
   const [upload, setUpload] = useState(null);
-  const mutation = useMutation({
+  const mutation = useSubmit({
     mutationFn: async values => {
       const newUpload = await addUpload(values);
       setUpload(newUpload);

@@ -2,7 +2,12 @@ from fastapi import APIRouter
 
 from certame.board.dependencies import OpportunityId
 from certame.checklists import service
-from certame.checklists.schemas import ChecklistRequest, ChecklistResponse, ExpiryImpact
+from certame.checklists.schemas import (
+    ChecklistEdit,
+    ChecklistRequest,
+    ChecklistResponse,
+    ExpiryImpact,
+)
 from certame.core.dependencies import DatabaseSession
 from certame.organizations.access import Editor, Reader
 
@@ -21,6 +26,13 @@ def replace_requirements(
     opportunity_id: OpportunityId, body: ChecklistRequest, member: Editor, session: DatabaseSession
 ) -> ChecklistResponse:
     return service.replace_requirements(session, member.org_id, opportunity_id, body.requirements)
+
+
+@router.patch("/opportunities/{opportunity_id}/checklist")
+def edit_requirements(
+    opportunity_id: OpportunityId, body: ChecklistEdit, member: Editor, session: DatabaseSession
+) -> ChecklistResponse:
+    return service.edit_requirements(session, member.org_id, opportunity_id, body)
 
 
 @router.post("/opportunities/{opportunity_id}/checklist")

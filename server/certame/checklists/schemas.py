@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from certame.core.edits import create_edit_model
 from certame.core.schemas import RequestModel, ResponseModel
 from certame.vault.requirements import Requirement, RequirementState
 from certame.vault.schemas import DocumentResponse
@@ -10,6 +11,10 @@ from certame.vault.schemas import DocumentResponse
 
 class ChecklistRequest(RequestModel):
     requirements: list[Requirement] = Field(max_length=50)
+
+
+class ChecklistEdit(create_edit_model(ChecklistRequest)):  # type: ignore[misc]
+    pass
 
 
 class ChecklistLine(ResponseModel):

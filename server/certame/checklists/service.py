@@ -8,8 +8,15 @@ from sqlalchemy.orm import Session
 
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.board.service import get_opportunity
-from certame.checklists.schemas import ChecklistLine, ChecklistResponse, ExpiryImpact
+from certame.checklists.schemas import (
+    ChecklistEdit,
+    ChecklistLine,
+    ChecklistRequest,
+    ChecklistResponse,
+    ExpiryImpact,
+)
 from certame.core.clock import get_end_of_day, get_today
+from certame.core.edits import merge_edit
 from certame.notices.models import Notice
 from certame.vault.models import DocumentSubtype, DocumentType
 from certame.vault.queries import load_candidate_documents
@@ -33,6 +40,15 @@ def replace_requirements(
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
     opportunity.required_doc_types = _remove_duplicates(requirements)
     return _build_checklist(session, opportunity)
+
+
+def edit_requirements(
+    session: Session, org_id: UUID, opportunity_id: UUID, edit: ChecklistEdit
+) -> ChecklistResponse:
+    opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    current = ChecklistRequest(requirements=opportunity.required_doc_types)
+    request = merge_edit(edit, current, ChecklistRequest)
+    return replace_requirements(session, org_id, opportunity_id, request.requirements)
 
 
 def add_requirements(

@@ -9,6 +9,7 @@ from certame.accounts.email_queue import send_new_email
 from certame.accounts.models import QueuedEmail
 from certame.accounts.schemas import EmailTokenRequest
 from certame.core.dependencies import DatabaseSession, release_connection
+from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import Page
 from certame.idempotency.routing import store_early_response
 from certame.organizations import invitations, members, service
@@ -20,6 +21,7 @@ from certame.organizations.schemas import (
     InvitationRequest,
     MemberResponse,
     MemberRoleRequest,
+    OrganizationEdit,
     OrganizationRequest,
     OrganizationResponse,
 )
@@ -44,6 +46,13 @@ def update_organization(
     body: OrganizationRequest, member: Owner, session: DatabaseSession
 ) -> OrganizationResponse:
     return service.update_organization(session, member.org_id, body)
+
+
+@router.patch("/organization", responses=EDIT_RESPONSES)
+def edit_organization(
+    body: OrganizationEdit, member: Owner, session: DatabaseSession
+) -> OrganizationResponse:
+    return service.edit_organization(session, member.org_id, body)
 
 
 @router.delete("/organization/membership", status_code=204)

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, StringConstraints
 
 from certame.accounts.schemas import EmailAddress
 from certame.core.cnpj import is_valid_cnpj, normalize_cnpj
+from certame.core.edits import create_edit_model
 from certame.core.errors import InvalidInputError
 from certame.core.schemas import RequestModel, ResponseModel, ShortText
 from certame.organizations.models import MemberStatus, OrganizationSize, Role
@@ -22,6 +23,10 @@ class OrganizationRequest(RequestModel):
     legal_name: ShortText
     cnpj: Annotated[str, StringConstraints(max_length=30), AfterValidator(parse_cnpj)]
     size: OrganizationSize
+
+
+class OrganizationEdit(create_edit_model(OrganizationRequest)):  # type: ignore[misc]
+    pass
 
 
 class OrganizationResponse(ResponseModel):

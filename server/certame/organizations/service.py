@@ -3,10 +3,15 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
+from certame.core.edits import merge_edit
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.pagination import Page
 from certame.organizations.models import Member, MemberStatus, Organization, Role
-from certame.organizations.schemas import OrganizationRequest, OrganizationResponse
+from certame.organizations.schemas import (
+    OrganizationEdit,
+    OrganizationRequest,
+    OrganizationResponse,
+)
 
 # Bounds the list of a user's organizations, which is returned in one page.
 MAX_ORGANIZATIONS_PER_USER = 200
@@ -44,6 +49,13 @@ def update_organization(
     organization.cnpj = request.cnpj
     organization.size = request.size
     return build_organization_response(organization, Role.OWNER)
+
+
+def edit_organization(
+    session: Session, org_id: UUID, edit: OrganizationEdit
+) -> OrganizationResponse:
+    current = build_organization_response(lock_organization(session, org_id), Role.OWNER)
+    return update_organization(session, org_id, merge_edit(edit, current, OrganizationRequest))
 
 
 def lock_organization(session: Session, org_id: UUID) -> Organization:

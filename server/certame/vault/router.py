@@ -11,6 +11,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
+from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.rate_limits import RateLimit, count_attempt
 from certame.core.settings import Settings
@@ -23,6 +24,7 @@ from certame.vault.file_types import validate_file
 from certame.vault.models import VersionColumns
 from certame.vault.schemas import (
     CertificateReading,
+    DocumentEdit,
     DocumentRequest,
     DocumentResponse,
     NewDocumentForm,
@@ -95,6 +97,14 @@ def update_document(
     document_id: UUID, body: DocumentRequest, member: Editor, session: DatabaseSession
 ) -> DocumentResponse:
     document = service.update_document(session, member.org_id, document_id, body)
+    return queries.describe_document(session, document)
+
+
+@router.patch("/{document_id}", responses=EDIT_RESPONSES)
+def edit_document(
+    document_id: UUID, body: DocumentEdit, member: Editor, session: DatabaseSession
+) -> DocumentResponse:
+    document = service.edit_document(session, member.org_id, document_id, body)
     return queries.describe_document(session, document)
 
 

@@ -6,6 +6,7 @@ from fastapi import UploadFile
 from pydantic import BeforeValidator, Field, computed_field, model_validator
 
 from certame.core.clock import get_today
+from certame.core.edits import create_edit_model
 from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import DateInput, RequestModel, ResponseModel, ShortText
 from certame.vault.expiry import ExpiryStatus, get_expiry_status
@@ -30,6 +31,10 @@ class DocumentRequest(RequestModel):
         if self.subtype and TYPES_BY_SUBTYPE[self.subtype] != self.type:
             raise ValueError(f"subtype {self.subtype} needs type {TYPES_BY_SUBTYPE[self.subtype]}")
         return self
+
+
+class DocumentEdit(create_edit_model(DocumentRequest)):  # type: ignore[misc]
+    pass
 
 
 class UploadRequest(DocumentRequest):

@@ -7,15 +7,16 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import FREE_DOCUMENT_LIMIT, require_premium
+from certame.core.edits import merge_edit
 from certame.core.errors import ConflictError, UnavailableError
 from certame.core.locks import acquire_advisory_lock
 from certame.core.settings import Settings
 from certame.vault.encryption import DecryptionError
 from certame.vault.file_types import AcceptedFile
 from certame.vault.models import Document, DocumentVersion, VersionColumns
-from certame.vault.queries import get_document
+from certame.vault.queries import describe_document, get_document
 from certame.vault.removals import commit_and_remove_files, reserve_file_key
-from certame.vault.schemas import DocumentRequest
+from certame.vault.schemas import DocumentEdit, DocumentRequest
 from certame.vault.storage import read_file, write_file
 
 MAX_DOCUMENT_COUNT = 2000
@@ -52,6 +53,14 @@ def update_document(
 ) -> Document:
     document = get_document(session, org_id, document_id, for_update=True)
     _set_fields(document, fields)
+    return document
+
+
+def edit_document(
+    session: Session, org_id: UUID, document_id: UUID, edit: DocumentEdit
+) -> Document:
+    document = get_document(session, org_id, document_id, for_update=True)
+    _set_fields(document, merge_edit(edit, describe_document(session, document), DocumentRequest))
     return document
 
 

@@ -172,3 +172,13 @@ def test_impact_counts_the_open_cards_that_need_the_document(
     impact = client.get("/checklists/expiry-impact", headers=owner.headers).json()
 
     assert list(impact["opportunity_counts"].values()) == expected_counts
+
+
+def test_edit_keeps_a_line_that_a_teammate_added(client, owner, analyst, create_checklist):
+    path = create_checklist("federal", "fgts")
+    client.post(path, headers=analyst.headers, json={"requirements": ["attestation"]})
+    edit = {"requirements": ["federal", "cndt"], "previous": {"requirements": ["federal", "fgts"]}}
+
+    response = client.patch(path, headers=owner.headers, json=edit)
+
+    assert list_requirements(response) == ["federal", "attestation", "cndt"]

@@ -83,6 +83,26 @@ def test_edit_changes_the_fields_and_keeps_the_file(client, owner):
     assert client.get(f"{path}/file", headers=owner.headers).content == PDF
 
 
+def test_title_edit_keeps_the_dates_of_a_teammates_renewal(client, owner, analyst):
+    path = f"/documents/{upload_document(client, owner, expires_at='2027-01-20').json()['id']}"
+    upload_document(
+        client, analyst, path=f"{path}/file", issued_at="2027-01-10", expires_at="2027-07-09"
+    )
+    edit = {"title": "CND", "previous": {"title": FIELDS["title"]}}
+
+    document = client.patch(path, headers=owner.headers, json=edit).json()
+
+    assert (document["title"], document["expires_at"]) == ("CND", "2027-07-09")
+
+
+def test_edit_is_checked_against_the_stored_fields(client, owner):
+    path = f"/documents/{upload_document(client, owner).json()['id']}"
+
+    response = client.patch(path, headers=owner.headers, json={"expires_at": "2027-01-03"})
+
+    assert response.status_code == 422
+
+
 def test_delete_removes_the_row_and_the_file(client, settings, owner):
     path = f"/documents/{upload_document(client, owner).json()['id']}"
 

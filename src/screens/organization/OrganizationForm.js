@@ -3,12 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   DiscardGuard,
+  EditConflictSheet,
   ErrorBanner,
   FormScreen,
   MaskedField,
   SelectField,
   TextField,
 } from '../../components';
+import {useEditForm} from '../../hooks/useEditForm';
 import {
   CNPJ_LENGTH,
   formatCnpj,
@@ -23,6 +25,18 @@ function isCompleteCnpj(text) {
   return normalizeCnpj(text).length === CNPJ_LENGTH;
 }
 
+function convertToFormValues(organization) {
+  return {
+    legal_name: organization?.legal_name ?? '',
+    cnpj: formatCnpj(organization?.cnpj ?? ''),
+    size: organization?.size ?? null,
+  };
+}
+
+function convertToRequest({legal_name, cnpj, size}) {
+  return {legal_name: legal_name.trim(), cnpj: normalizeCnpj(cnpj), size};
+}
+
 export default function OrganizationForm({
   header,
   organization,
@@ -31,21 +45,22 @@ export default function OrganizationForm({
   children,
 }) {
   const {t} = useTranslation('organization');
-  const {control, formState, handleSubmit, setFocus, trigger} = useForm({
-    defaultValues: {
-      legal_name: organization?.legal_name ?? '',
-      cnpj: formatCnpj(organization?.cnpj ?? ''),
-      size: organization?.size ?? null,
-    },
+  const form = useForm({defaultValues: convertToFormValues(organization)});
+  const {control, setFocus, trigger} = form;
+  const {errors, isDirty} = form.formState;
+  const {submit, conflict} = useEditForm({
+    form,
+    mutation,
+    record: organization,
+    toValues: convertToFormValues,
+    toRequest: convertToRequest,
   });
-  const {errors, isDirty} = formState;
-  const submitForm = handleSubmit(values =>
-    mutation.mutate({
-      legal_name: values.legal_name.trim(),
-      cnpj: normalizeCnpj(values.cnpj),
-      size: values.size,
-    }),
-  );
+  const submitForm = form.handleSubmit(submit);
+  const conflictFields = {
+    legal_name: {label: t('form.legalName')},
+    cnpj: {label: t('form.cnpj')},
+    size: {label: t('form.size'), format: size => t(`sizes.${size}.label`)},
+  };
   const cnpjRules = {
     validate: {
       length: text => isCompleteCnpj(text) || t('form.incompleteCnpj'),
@@ -112,6 +127,7 @@ export default function OrganizationForm({
         options={sizeOptions}
       />
       {children}
+      <EditConflictSheet conflict={conflict} fields={conflictFields} />
       <DiscardGuard
         isEnabled={isDirty && (mutation.isIdle || mutation.isError)}
       />

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -11,8 +12,7 @@ import {
   SectionTitle,
   TextLink,
 } from '../../components';
-import {useChecklist, useReplaceRequirements} from '../../hooks/useChecklist';
-import {useDisclosure} from '../../hooks/useDisclosure';
+import {useChecklist, useEditRequirements} from '../../hooks/useChecklist';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
@@ -103,10 +103,19 @@ export default function Checklist({opportunityId}) {
   const {t} = useTranslation('vault');
   const {canEdit} = useRole();
   const query = useChecklist(opportunityId);
-  const mutation = useReplaceRequirements();
-  const sheet = useDisclosure();
+  const mutation = useEditRequirements();
+  const [openEdit, setOpenEdit] = useState(null);
   useRefetchOnFocus(query);
-  const savedRequirements = query.data?.lines.map(line => line.requirement);
+
+  function openSheet() {
+    const requirements = query.data.lines.map(line => line.requirement);
+    // After a failed save, the sheet reopens with the unsaved choice.
+    setOpenEdit(
+      mutation.isError
+        ? mutation.variables.edit
+        : {requirements, previous: {requirements}},
+    );
+  }
 
   return (
     <View style={styles.section}>
@@ -119,7 +128,7 @@ export default function Checklist({opportunityId}) {
               label={t('common:actions.edit')}
               aria-label={t('checklist.edit')}
               disabled={mutation.isPending}
-              onPress={sheet.open}
+              onPress={openSheet}
               style={styles.editLink}
             />
           )
@@ -128,15 +137,14 @@ export default function Checklist({opportunityId}) {
       <ErrorBanner error={mutation.error} />
       <ChecklistContent query={query} />
       <MultiOptionSheet
-        isOpen={sheet.isOpen}
+        isOpen={openEdit !== null}
         title={t('checklist.sheetTitle')}
         options={buildKindOptions(t)}
-        // After a failed save, the sheet reopens with the unsaved choice.
-        values={
-          mutation.isError ? mutation.variables.requirements : savedRequirements
+        values={openEdit?.requirements}
+        onApply={requirements =>
+          mutation.mutate({opportunityId, edit: {...openEdit, requirements}})
         }
-        onApply={requirements => mutation.mutate({opportunityId, requirements})}
-        onClose={sheet.close}
+        onClose={() => setOpenEdit(null)}
       />
     </View>
   );

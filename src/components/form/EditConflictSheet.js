@@ -1,0 +1,123 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {createStyles} from '../../styles';
+import Button from '../Button';
+import Icon from '../Icon';
+import Sheet from '../Sheet';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import FieldFrame from './FieldFrame';
+
+function ValueOption({source, text, isChecked, onPress}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const value = text || t('editConflict.empty');
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${source}: ${value}`}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.option, isChecked && styles.checkedOption]}>
+      <View style={styles.optionText}>
+        <Text variant="caption" color="textSecondary">
+          {source}
+        </Text>
+        <Text variant="bodyStrong" color={text ? 'text' : 'textSecondary'}>
+          {value}
+        </Text>
+      </View>
+      <Icon
+        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isChecked ? 'primary' : 'textSecondary'}
+      />
+    </Touchable>
+  );
+}
+
+function OpenEditConflictSheet({conflict, fields}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [isAdoptedByName, setIsAdoptedByName] = useState({});
+  const {names, values, savedValues} = conflict;
+
+  function formatValue(name, value) {
+    if (typeof value === 'boolean') {
+      return t(value ? 'editConflict.on' : 'editConflict.off');
+    }
+    const {format = String} = fields[name];
+    return value ? format(value) : '';
+  }
+
+  function renderOption(name, isAdopted) {
+    return (
+      <ValueOption
+        source={t(isAdopted ? 'editConflict.saved' : 'editConflict.yours')}
+        text={formatValue(name, (isAdopted ? savedValues : values)[name])}
+        isChecked={isAdoptedByName[name] === isAdopted}
+        onPress={() =>
+          setIsAdoptedByName(current => ({...current, [name]: isAdopted}))
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={t('editConflict.title')}
+      onClose={conflict.dismiss}
+      footer={
+        <Button
+          isExpanded
+          label={t('editConflict.submit')}
+          disabled={!names.every(name => name in isAdoptedByName)}
+          onPress={() =>
+            conflict.resolve(names.filter(name => isAdoptedByName[name]))
+          }
+        />
+      }>
+      <Text color="textSecondary">
+        {t('editConflict.message', {count: names.length})}
+      </Text>
+      {names.map(name => (
+        <FieldFrame key={name} label={fields[name].label}>
+          <View role="radiogroup" style={styles.options}>
+            {renderOption(name, false)}
+            {renderOption(name, true)}
+          </View>
+        </FieldFrame>
+      ))}
+    </Sheet>
+  );
+}
+
+/**
+ * Lets the user choose between the two values of each field in `conflict`, which
+ * comes from `useEditForm`. `fields` has `{label, format}` for each form field.
+ */
+export default function EditConflictSheet({conflict, fields}) {
+  return conflict ? (
+    <OpenEditConflictSheet conflict={conflict} fields={fields} />
+  ) : null;
+}
+
+const useStyles = createStyles(({colors, radius, spacing}) => ({
+  options: {gap: spacing.sm},
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.control,
+  },
+  checkedOption: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+  optionText: {flex: 1, gap: spacing.xs},
+}));

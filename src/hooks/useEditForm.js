@@ -1,0 +1,106 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {
+  buildEdit,
+  isSameValue,
+  listChangedNames,
+  pickValues,
+} from '../utils/edits';
+import {getErrorCode} from '../utils/errors';
+
+/**
+ * Makes `form`, whose default values are `toValues(record)`, edit `record` safely.
+ * Untouched fields follow `record` as it is refetched. `submit` passes only the
+ * changes to `mutation`, and a conflict is returned for `EditConflictSheet`.
+ * Without `record`, the form creates one, and `submit` passes every field.
+ *
+ * @param {object} options
+ * @param {(record: object) => object} options.toValues
+ * @param {(values: object) => object} options.toRequest Returns every API field.
+ * @param {object} [options.callbacks] Given to `mutation.mutate`.
+ */
+export function useEditForm({
+  form,
+  record,
+  toValues,
+  toRequest,
+  mutation,
+  callbacks,
+}) {
+  const [conflict, setConflict] = useState(null);
+  // The form's default values are those that the user saw before typing.
+  const getSeenValues = () => form.formState.defaultValues;
+
+  function updateForm({seenValues, values = seenValues}) {
+    form.reset(
+      {...getSeenValues(), ...seenValues},
+      {keepValues: true, keepErrors: true, keepIsSubmitted: true},
+    );
+    Object.entries(values).forEach(([name, value]) =>
+      form.setValue(name, value, {shouldDirty: true}),
+    );
+  }
+
+  const followRecord = useEffectEvent(() => {
+    const [seenValues, values] = [getSeenValues(), form.getValues()];
+    const savedValues = toValues(record);
+    const names = listChangedNames(seenValues, savedValues).filter(name =>
+      [seenValues, savedValues].some(other =>
+        isSameValue(values[name], other[name]),
+      ),
+    );
+    if (names.length > 0) {
+      updateForm({seenValues: pickValues(savedValues, names)});
+    }
+  });
+  useEffect(() => {
+    if (record) {
+      followRecord();
+    }
+  }, [record]);
+
+  function showConflict({conflicts, current}) {
+    const values = form.getValues();
+    const savedValues = toValues(current);
+    // A field of the form can stand for several fields of the API.
+    const isInConflict = name =>
+      listChangedNames(
+        toRequest(values),
+        toRequest({...values, [name]: savedValues[name]}),
+      ).some(changedName => conflicts.some(({field}) => field === changedName));
+    const names = Object.keys(savedValues).filter(isInConflict);
+    setConflict({names, values, savedValues});
+  }
+
+  function sendEdit(seenValues, values) {
+    const request = toRequest(values);
+    mutation.mutate(
+      record ? buildEdit(toRequest(seenValues), request) : request,
+      {
+        ...callbacks,
+        onError: error =>
+          getErrorCode(error) === 'edit_conflict'
+            ? showConflict(error.response.data)
+            : callbacks?.onError?.(error),
+      },
+    );
+  }
+
+  /** Saves again, with the other user's value in each of `adoptedNames`. */
+  function resolveConflict(adoptedNames) {
+    const seenValues = pickValues(conflict.savedValues, conflict.names);
+    const values = pickValues(conflict.savedValues, adoptedNames);
+    const nextSeenValues = {...getSeenValues(), ...seenValues};
+    updateForm({seenValues, values});
+    setConflict(null);
+    form.handleSubmit(nextValues => sendEdit(nextSeenValues, nextValues))();
+  }
+
+  return {
+    submit: values => sendEdit(getSeenValues(), values),
+    conflict: conflict && {
+      ...conflict,
+      resolve: resolveConflict,
+      dismiss: () => setConflict(null),
+    },
+  };
+}
