@@ -1,12 +1,11 @@
-"""Reads one notice with its history, and its items."""
+"""Reads one notice with its history."""
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from certame.core.pagination import Page, fetch_page
 from certame.core.ports.attachments import AttachmentDownloader
-from certame.notices.models import DetailRequest, Notice, NoticeEvent, NoticeItem
+from certame.notices.models import DetailRequest, Notice, NoticeEvent
 from certame.notices.schemas import Attachment
 from certame.notices.tenders import get_listed_notice
 from certame.search.schemas import (
@@ -15,7 +14,6 @@ from certame.search.schemas import (
     NoticeDetail,
     NoticeEventResponse,
     NoticeFields,
-    NoticeItemResponse,
 )
 
 MAX_EVENT_COUNT = 200
@@ -46,21 +44,6 @@ def load_notice_detail(
         attachments=[_build_attachment(downloader, values) for values in notice.attachments],
         events=[NoticeEventResponse.model_validate(event) for event in reversed(latest_events)],
         duplicates=[DuplicateNotice.model_validate(row) for row in duplicates],
-    )
-
-
-def list_items(
-    session: Session, notice_id: str, cursor: str | None, limit: int
-) -> Page[NoticeItemResponse]:
-    notice = get_listed_notice(session, notice_id)
-    return fetch_page(
-        session,
-        select(NoticeItem).where(NoticeItem.notice_id == notice.id),
-        sort_columns=[NoticeItem.number],
-        is_descending=False,
-        cursor=cursor,
-        limit=limit,
-        create_item=NoticeItemResponse.model_validate,
     )
 
 

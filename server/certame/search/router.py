@@ -7,7 +7,8 @@ from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Reader
-from certame.search import details, service
+from certame.reference.lookup import LookupQuery
+from certame.search import details, items, service
 from certame.search.schemas import (
     NoticeCount,
     NoticeDetail,
@@ -52,7 +53,8 @@ def list_notice_items(
     notice_id: NoticeId,
     _member: Reader,
     session: DatabaseSession,
+    q: LookupQuery = "",
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[NoticeItemResponse]:
-    return details.list_items(session, notice_id, cursor, limit)
+    return items.list_items(session, notice_id, q, cursor, limit)
