@@ -1,6 +1,9 @@
 const {defineConfig} = require('@playwright/test');
+const os = require('node:os');
 
 const {findChromium} = require('./e2e/support/chromium');
+
+const MAX_WORKER_COUNT = 4;
 
 // Workers inherit this, so that simultaneous runs keep their output apart.
 process.env.E2E_RUN_ID ??= String(process.pid);
@@ -9,8 +12,8 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   forbidOnly: Boolean(process.env.CI),
-  // The tests share one server, whose jobs process every test's rows.
-  workers: 1,
+  // Each worker runs a browser and a server of its own.
+  workers: Math.min(os.availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',

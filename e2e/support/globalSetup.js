@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
@@ -6,14 +5,9 @@ import os from 'node:os';
 import path from 'node:path';
 import serveStatic from 'serve-static';
 
-import {startExpo, startPython} from '../../dev/scripts/commands';
-import {
-  LOOPBACK_HOST,
-  stopProcess,
-  waitForSuccess,
-  waitForUrl,
-} from '../../dev/scripts/processes';
-import {startSmtpSink} from '../../dev/scripts/smtpSink';
+import {startExpo} from '../../dev/scripts/commands';
+import {LOOPBACK_HOST, waitForSuccess} from '../../dev/scripts/processes';
+import {createDevServer} from './devServer';
 
 const cleanupSteps = [];
 
@@ -23,8 +17,11 @@ async function runCleanup() {
   }
 }
 
-async function startPreview(runDirectory) {
-  const outputDirectory = path.join(runDirectory, 'preview');
+async function startPreview() {
+  const outputDirectory = fs.mkdtempSync(
+    path.join(os.tmpdir(), 'certame-preview-'),
+  );
+  cleanupSteps.push(() => fs.promises.rm(outputDirectory, {recursive: true}));
   await waitForSuccess(
     startExpo(['export', '--platform', 'web', '--output-dir', outputDirectory]),
   );
@@ -38,67 +35,24 @@ async function startPreview(runDirectory) {
   return `http://${LOOPBACK_HOST}:${server.address().port}`;
 }
 
-/** A new database name on the server that DATABASE_URL names. */
-function createDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///certame');
-  url.pathname = `/certame_e2e_${randomUUID().slice(0, 8)}`;
-  return url.href;
+async function storeSeed(outputDirectory) {
+  const server = await createDevServer(path.join(outputDirectory, 'seed.log'));
+  cleanupSteps.push(server.removeServer);
+  return server.storeSeed();
 }
 
-async function startApi(runDirectory, logPath) {
-  const mailboxPath = path.join(runDirectory, 'mailbox.jsonl');
-  fs.writeFileSync(mailboxPath, '');
-  const smtpSink = await startSmtpSink(email =>
-    fs.appendFileSync(mailboxPath, `${JSON.stringify(email)}\n`),
-  );
-  cleanupSteps.push(smtpSink.stop);
-
-  const {default: getPort} = await import('get-port');
-  const port = String(await getPort({host: LOOPBACK_HOST}));
-  const apiUrl = `http://${LOOPBACK_HOST}:${port}`;
-  const logDescriptor = fs.openSync(logPath, 'a');
-  const startCommand = (...args) =>
-    startPython(['-m', 'dev', ...args], {
-      stdio: ['ignore', logDescriptor, logDescriptor],
-      env: environment,
-    });
-  const environment = {
-    DATABASE_URL: createDatabaseUrl(),
-    PUBLIC_URL: apiUrl,
-    SMTP_URL: smtpSink.url,
-    STORAGE_DIRECTORY: path.join(runDirectory, 'storage'),
-  };
-
-  cleanupSteps.push(async () => waitForSuccess(startCommand('drop-database')));
-  try {
-    await waitForSuccess(startCommand('prepare'));
-    const api = startCommand('serve', '--port', port);
-    cleanupSteps.push(() => stopProcess(api));
-    await waitForUrl(`${apiUrl}/health`, api);
-  } catch (error) {
-    throw new Error(`${error.message}\n${fs.readFileSync(logPath, 'utf8')}`);
-  }
-  return {apiUrl, mailboxPath};
-}
-
-/** Starts the preview and a server with its own database. Returns the teardown. */
+/** Starts the preview and stores the seed that each worker copies. Returns the teardown. */
 export default async function globalSetup(config) {
-  const runDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'certame-e2e-'));
-  cleanupSteps.push(() => fs.promises.rm(runDirectory, {recursive: true}));
-  const {outputDir} = config.projects[0];
-  fs.mkdirSync(outputDir, {recursive: true});
-
-  try {
-    process.env.E2E_PREVIEW_URL ||= await startPreview(runDirectory);
-    const {apiUrl, mailboxPath} = await startApi(
-      runDirectory,
-      path.join(outputDir, 'server.log'),
-    );
-    process.env.E2E_API_URL = apiUrl;
-    process.env.E2E_MAILBOX_PATH = mailboxPath;
-  } catch (error) {
+  const [preview, seed] = await Promise.allSettled([
+    process.env.E2E_PREVIEW_URL || startPreview(),
+    storeSeed(config.projects[0].outputDir),
+  ]);
+  const error = preview.reason ?? seed.reason;
+  if (error) {
     await runCleanup();
     throw error;
   }
+  process.env.E2E_PREVIEW_URL = preview.value;
+  process.env.E2E_SEED = JSON.stringify(seed.value);
   return runCleanup;
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import {createAppDriver} from './appDriver';
 import {createCapture} from './capture';
+import {createDevServer} from './devServer';
 import * as serverDriver from './serverDriver';
 
 export {expect};
@@ -10,9 +11,25 @@ export * from './factories';
 
 // The browser itself logs every refused or offline request.
 const FAILED_REQUEST_PREFIX = 'Failed to load resource';
+const SERVER_START_TIMEOUT_MS = 120_000;
 
 export const test = baseTest.extend({
-  server: [serverDriver, {scope: 'worker'}],
+  /** One server for each worker, because its jobs process the rows of every test that uses it. */
+  server: [
+    async ({}, use, {project, workerIndex}) => {
+      const logPath = path.join(project.outputDir, `server-${workerIndex}.log`);
+      const server = await createDevServer(logPath);
+      try {
+        await server.serveSeed(JSON.parse(process.env.E2E_SEED));
+        process.env.E2E_API_URL = server.apiUrl;
+        process.env.E2E_MAILBOX_PATH = server.mailboxPath;
+        await use(serverDriver);
+      } finally {
+        await server.removeServer();
+      }
+    },
+    {scope: 'worker', auto: true, timeout: SERVER_START_TIMEOUT_MS},
+  ],
 
   /** Fails the test if the app logs an error or throws. */
   app: async ({page}, use) => {

@@ -41,6 +41,12 @@ def prepare_database(reset: bool = False) -> None:
         typer.echo(f"  {login.email:<26}{login.description}")
 
 
+@cli.command("copy-database")
+def copy_database(source_name: str) -> None:
+    """Create the database as a copy of another one on the same server."""
+    create_database(get_database_url(), source_name)
+
+
 @cli.command("drop-database")
 def delete_database() -> None:
     """Drop the database."""
