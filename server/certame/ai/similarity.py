@@ -39,7 +39,6 @@ def compute_similarity(catalog_items: tuple[CatalogEntry, ...], notice: NoticeTe
 
     names = sorted(catalog.name_by_key[key] for key in object_keys)
     names += sorted(catalog.name_by_key[key] for key in item_keys)
-    names = names or [catalog.name_by_sector[sector] for sector in sectors]
     return Similarity(value, tuple(dict.fromkeys(names)), tuple(sorted(item_numbers)))
 
 

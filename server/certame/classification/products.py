@@ -7,10 +7,11 @@ from itertools import chain, pairwise
 from operator import attrgetter
 
 from certame.classification.classifier import (
-    MAX_ITEM_LENGTH,
     classify_item,
     infer_sectors,
 )
+from certame.classification.item_names import extract_item_name
+from certame.classification.item_reader import read_item
 from certame.classification.lexicon import load_lexicon
 from certame.classification.parser import MAX_OBJECT_LENGTH
 from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
@@ -68,7 +69,7 @@ def index_notice(notice: NoticeText) -> ProductIndex:
         object_keys = {(None, text) for text in (*words, *map(" ".join, pairwise(words)))}
     item_numbers_by_key = defaultdict(list)
     for number, description in notice.items:
-        for key in _build_product_keys(description[:MAX_ITEM_LENGTH]):
+        for key in _build_product_keys(description):
             item_numbers_by_key[key].append(number)
     return ProductIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(notice.items))
 
@@ -82,7 +83,7 @@ def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
     min_count = min(MIN_SECTOR_SHARE * len(entries), SUFFICIENT_SECTOR_ITEM_COUNT)
     index = CatalogIndex({}, {})
     for entry, subjects, sectors in zip(entries, entry_subjects, entry_sectors, strict=True):
-        for key in _build_product_keys(entry.name[:MAX_ITEM_LENGTH]) + subjects.mentions:
+        for key in _build_product_keys(entry.name) + subjects.mentions:
             index.name_by_key.setdefault(key, entry.name)
         for sector in sectors:
             if counts[sector] >= min_count:
@@ -97,17 +98,18 @@ def _classify_entry(entry: CatalogEntry) -> Subjects:
         subjects = max(subjects, classify_item(entry.description), key=attrgetter("confidence"))
     if subjects.confidence is Confidence.PHRASE:
         return subjects
+    if (meaning := read_item(entry.name)).sectors and not meaning.alternatives:
+        return Subjects(meaning.sectors, Confidence.PHRASE)
     if entry.cnae and (sectors := get_own_sectors(entry.cnae)):
         return Subjects(tuple(sectors), Confidence.PHRASE)
     return subjects._replace(mentions=())
 
 
-@lru_cache(maxsize=50_000)
-def _build_product_keys(name: str) -> tuple[ProductKey, ...]:
-    subjects = classify_item(name)
-    if subjects.confidence is Confidence.PHRASE:
-        return subjects.mentions
-    words = _extract_product_words(name)
+def _build_product_keys(description: str) -> tuple[ProductKey, ...]:
+    meaning = read_item(description)
+    if meaning.phrase and meaning.sectors:
+        return tuple((sector, meaning.phrase) for sector in meaning.sectors)
+    words = _extract_product_words(extract_item_name(description))
     return ((None, " ".join(words[:2])),) if words else ()
 
 

@@ -2,7 +2,9 @@ from sqlalchemy import ColumnElement, or_, select, update
 from sqlalchemy.orm import Session
 
 from certame.classification.classifier import classify_notice, get_classification_version
-from certame.classification.stored_products import load_notice_texts, serialize_product_index
+from certame.classification.item_index import ItemText, build_item_columns
+from certame.classification.stored_products import load_item_texts, serialize_product_index
+from certame.core.ports.ai import NoticeText
 from certame.notices.models import LIVE_STATUSES, Notice
 from certame.organizations.models import Organization
 
@@ -41,25 +43,31 @@ def _is_outdated() -> ColumnElement[bool]:
 
 
 def _classify_batch(session: Session, condition: ColumnElement[bool]) -> int:
-    notice_ids = session.scalars(
-        select(Notice.id)
+    rows = session.execute(
+        select(Notice.id, Notice.object)
         .where(condition)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True, key_share=True)
     ).all()
-    if not notice_ids:
+    if not rows:
         return 0
+    items_by_id = load_item_texts(session, [row.id for row in rows])
     version = get_classification_version()
     session.execute(
         update(Notice),
         [
-            {
-                "id": notice_id,
-                "classification_version": version,
-                "product_index": serialize_product_index(notice),
-                **vars(classify_notice(notice.object, [text for _, text in notice.items])),
-            }
-            for notice_id, notice in load_notice_texts(session, notice_ids).items()
+            {"id": notice_id, "classification_version": version}
+            | _build_columns(object_text, items_by_id[notice_id])
+            for notice_id, object_text in rows
         ],
     )
-    return len(notice_ids)
+    return len(rows)
+
+
+def _build_columns(object_text: str, items: list[ItemText]) -> dict[str, object]:
+    notice = NoticeText(object_text, tuple((item.number, item.description) for item in items))
+    return {
+        "product_index": serialize_product_index(notice),
+        **vars(classify_notice(object_text, [item.description for item in items])),
+        **build_item_columns(object_text, items),
+    }

@@ -14,6 +14,7 @@ from sqlalchemy import any_, case, literal, select
 from sqlalchemy.orm import Session
 
 from certame.classification.classifier import get_classification_version
+from certame.classification.item_index import ItemText
 from certame.classification.products import ProductIndex, index_notice
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import load_sectors
@@ -33,18 +34,28 @@ def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str
         )
     ).all()
     unindexed_ids = [row.id for row in rows if row.item_count and row.product_index is None]
-    item_rows = session.execute(
-        select(NoticeItem.notice_id, NoticeItem.number, NoticeItem.description)
-        .where(NoticeItem.notice_id == any_(literal(unindexed_ids)))
-        .order_by(NoticeItem.number)
-    ).all()
-    items_by_id = defaultdict(list)
-    for notice_id, number, description in item_rows:
-        items_by_id[notice_id].append((number, description))
+    items_by_id = load_item_texts(session, unindexed_ids)
     return {
-        row.id: NoticeText(row.object, tuple(items_by_id[row.id]), row.product_index)
+        row.id: NoticeText(
+            row.object,
+            tuple((item.number, item.description) for item in items_by_id.get(row.id, ())),
+            row.product_index,
+        )
         for row in rows
     }
+
+
+def load_item_texts(session: Session, notice_ids: list[str]) -> dict[str, list[ItemText]]:
+    """Return the items of each notice that are not cancelled, by number."""
+    rows = session.execute(
+        select(NoticeItem.notice_id, *(getattr(NoticeItem, name) for name in ItemText._fields))
+        .where(NoticeItem.notice_id == any_(literal(notice_ids)), ~NoticeItem.is_cancelled)
+        .order_by(NoticeItem.number)
+    )
+    items_by_id = defaultdict(list)
+    for notice_id, *values in rows:
+        items_by_id[notice_id].append(ItemText(*values))
+    return items_by_id
 
 
 def serialize_product_index(notice: NoticeText) -> str | None:

@@ -1,13 +1,14 @@
-"""Evaluates the terms and filters of one rule against indexed notices."""
+"""Scores the notices in which a rule has hits, and applies the rule's filters."""
 
-from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
-from functools import lru_cache
+from decimal import Decimal
 
-from certame.classification.rule_sectors import has_agreeing_keyword, infer_rule_sectors
+from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.models import MonitoringRule
-from certame.matching.notice_index import NoticeFacts, NoticeIndex
+from certame.matching.notice_index import NoticeFacts, unite_items
+from certame.matching.rule_hits import NoticeHits, find_rule_hits, has_cnae_hit
+from certame.matching.rule_terms import RuleTerms, get_rule_terms
 from certame.matching.score import Evidence, compute_keyword_share, compute_score
 
 
@@ -19,94 +20,86 @@ class Candidate:
     notice_id: str
     evidence: Evidence
     score: int
+    # Whether the notice has a keyword, even one that does not count.
+    mentions_keyword: bool
 
 
 def find_candidates(
-    rule: MonitoringRule, index: NoticeIndex, min_score: int, *, is_premium: bool
+    rule: MonitoringRule, finder: KeywordFinder, min_score: int, *, is_premium: bool
 ) -> Iterator[Candidate]:
     """Yield the candidates that could reach `min_score`, scored by the rule terms alone."""
-    codes, keyword_count = rule.cnae_codes, len(rule.keywords)
-    primary_codes = _map_ids_to_codes(codes, index.ids_by_code)
-    secondary_codes = _map_ids_to_codes(codes, index.ids_by_secondary_code)
-    keywords_by_id = _map_ids_to_keywords(rule.keywords, index)
+    index, terms = finder.index, get_rule_terms(rule)
     regions = rule.ufs + rule.municipalities
     region_ids = set().union(*(index.ids_by_region[region] for region in regions))
+    notice_ids = region_ids if regions and rule.is_region_required else index.ids
+    hits_by_id = find_rule_hits(terms, finder, notice_ids)
+    _apply_exclusions(terms, finder, hits_by_id)
+    min_value, max_value = rule.min_value, rule.max_value
 
-    matches_everything = not codes and not keyword_count
-    notice_ids = (
-        index.ids if matches_everything else {*primary_codes, *secondary_codes, *keywords_by_id}
-    )
-    if regions and rule.is_region_required:
-        notice_ids = notice_ids & region_ids
-    if not notice_ids:
-        return
-    needs_sectors = not notice_ids.isdisjoint(secondary_codes)
-    rule_sectors = (
-        _get_rule_sectors(tuple(codes), tuple(rule.keywords)) if needs_sectors else frozenset()
-    )
-
-    for notice in _filter_notices(rule, index, notice_ids):
-        found_keywords = keywords_by_id[notice.id]
-        if matches_everything or notice.id in primary_codes:
-            has_cnae_hit = True
-        elif notice.id in secondary_codes:
-            has_cnae_hit = not rule_sectors.isdisjoint(notice.sectors) or has_agreeing_keyword(
-                found_keywords, codes, notice.sectors
-            )
-        else:
-            are_codes_comparable = codes and (notice.cnae_codes or notice.secondary_cnae_codes)
-            has_cnae_hit = bool(found_keywords) and not are_codes_comparable
-        cnae_code = primary_codes.get(notice.id) or secondary_codes.get(notice.id)
-        share = compute_keyword_share(len(found_keywords), keyword_count)
-        has_region_hit = not regions or notice.id in region_ids
-        score = max_score = compute_score(has_cnae_hit, share, has_region_hit, None)
+    for notice in _filter_notices(rule, [index.notices[notice_id] for notice_id in hits_by_id]):
+        hits = hits_by_id[notice.id]
+        evidence = _build_evidence(terms, notice, hits)
+        evidence.has_region = bool(regions)
+        evidence.has_region_hit = not regions or notice.id in region_ids
+        score = max_score = compute_score(*evidence.rule_terms, None)
         if is_premium:
             # A catalog can add its own term and confirm a secondary code.
-            max_score = compute_score(has_cnae_hit or bool(cnae_code), share, has_region_hit, 1)
+            can_hit = evidence.has_cnae_hit or bool(evidence.cnae_code)
+            share = compute_keyword_share(len(evidence.found_keywords), evidence.keyword_count)
+            max_score = max(score, compute_score(can_hit, share, evidence.has_region_hit, 1))
         if max_score < min_score:
             continue
-        evidence = Evidence(
-            has_cnae_hit=has_cnae_hit,
-            cnae_code=cnae_code,
-            found_keywords=found_keywords,
-            keyword_count=keyword_count,
-            has_region=bool(regions),
-            has_region_hit=has_region_hit,
-        )
-        yield Candidate(rule, notice.id, evidence, score)
+        if hits.item_positions:
+            items = index.item_indexes[notice.id]
+            evidence.notice_item_numbers = items.list_numbers(hits.item_positions)
+            evidence.item_value = items.sum_values(hits.item_positions)
+        if _is_in_range(evidence.item_value or notice.estimated_value, min_value, max_value):
+            yield Candidate(rule, notice.id, evidence, score, bool(hits.alternatives))
 
 
-@lru_cache(maxsize=20_000)
-def _get_rule_sectors(codes: tuple[str, ...], keywords: tuple[str, ...]) -> frozenset[str]:
-    return infer_rule_sectors(codes, keywords)
+def _build_evidence(terms: RuleTerms, notice: NoticeFacts, hits: NoticeHits) -> Evidence:
+    is_hit = has_cnae_hit(terms, notice, hits)
+    alternatives = list(hits.alternatives.values())
+    if not is_hit and notice.sectors:
+        # The notice buys something else, as "escavadeira sobre pneus" does.
+        alternatives = [alternative for alternative in alternatives if not alternative.sector_ids]
+    evidence = Evidence(
+        has_cnae_hit=is_hit,
+        cnae_code=hits.primary_code or hits.secondary_code,
+        found_keywords=tuple([alternative.text for alternative in alternatives]),
+        keyword_count=len(terms.keywords),
+    )
+    if hits.item_sector_id and (
+        not evidence.cnae_code or terms.sector_ids.isdisjoint(notice.sectors)
+    ):
+        evidence.cnae_code = terms.code_by_sector_id[hits.item_sector_id]
+        evidence.item_sector_id = hits.item_sector_id
+    return evidence
 
 
-def _map_ids_to_codes(codes: list[str], ids_by_code: dict[str, set[str]]) -> dict[str, str]:
-    return {notice_id: code for code in reversed(codes) for notice_id in ids_by_code[code]}
+def _apply_exclusions(
+    terms: RuleTerms, finder: KeywordFinder, hits_by_id: dict[str, NoticeHits]
+) -> None:
+    """Drop the items that an exclusion names, and the notices that it names or leaves with none."""
+    excluded = [finder.find_hits(exclusion) for exclusion in terms.exclusions]
+    for notice_id in set().union(*(hits.object_ids for hits in excluded)):
+        hits_by_id.pop(notice_id, None)
+    excluded_items = unite_items(hits.named_items for hits in excluded)
+    for notice_id in excluded_items.keys() & hits_by_id.keys():
+        if positions := hits_by_id[notice_id].item_positions:
+            positions -= excluded_items[notice_id]
+            if not positions:
+                del hits_by_id[notice_id]
 
 
-def _map_ids_to_keywords(keywords: list[str], index: NoticeIndex) -> dict[str, tuple[str, ...]]:
-    keywords_by_id: dict[str, tuple[str, ...]] = defaultdict(tuple)
-    for keyword in keywords:
-        for notice_id, alternative_text in index.find_keyword(keyword).items():
-            keywords_by_id[notice_id] += (alternative_text,)
-    return keywords_by_id
+def _is_in_range(
+    value: Decimal | None, min_value: Decimal | None, max_value: Decimal | None
+) -> bool:
+    """An unknown value passes both limits."""
+    return not value or ((min_value or 0) <= value and (max_value is None or value <= max_value))
 
 
-def _filter_notices(
-    rule: MonitoringRule, index: NoticeIndex, notice_ids: set[str]
-) -> list[NoticeFacts]:
-    notice_ids = notice_ids.difference(*map(index.find_keyword, rule.excluded_keywords))
-    notices = [index.notices[notice_id] for notice_id in notice_ids]
-    # An unknown value passes both value filters.
-    if min_value := rule.min_value:
-        notices = [
-            notice for notice in notices if (notice.estimated_value or min_value) >= min_value
-        ]
-    if (max_value := rule.max_value) is not None:
-        notices = [
-            notice for notice in notices if (notice.estimated_value or max_value) <= max_value
-        ]
+def _filter_notices(rule: MonitoringRule, notices: list[NoticeFacts]) -> list[NoticeFacts]:
     if modality_codes := rule.modality_codes:
         notices = [notice for notice in notices if notice.modality_code in modality_codes]
     if portals := rule.portals:

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from certame.ai.similarity import CLEAR_MATCH
 from certame.catalog.models import CatalogItem
+from certame.classification.products import index_catalog
 from certame.classification.stored_products import load_notice_texts
 from certame.core.ports.ai import (
     AiService,
@@ -19,7 +20,9 @@ from certame.core.ports.ai import (
     Similarity,
 )
 from certame.matching.candidates import Candidate
+from certame.matching.rule_terms import RuleTerms, get_rule_terms
 from certame.matching.score import compute_score
+from certame.notices.search_vector import split_tokens
 
 MAX_NAMED_ITEM_COUNT = 3
 
@@ -54,12 +57,36 @@ class CatalogTerm:
     def _compare_catalog(
         self, catalog: tuple[CatalogEntry, ...], candidates: list[Candidate]
     ) -> None:
+        rules = {candidate.rule for candidate in candidates}
+        compared_rules = {rule for rule in rules if _covers_rule(catalog, get_rule_terms(rule))}
+        candidates = [candidate for candidate in candidates if candidate.rule in compared_rules]
         similarities = {
             notice_id: self._ai.similarity(catalog, self._texts[notice_id])
             for notice_id in {candidate.notice_id for candidate in candidates}
         }
         for candidate in candidates:
             _add_similarity(candidate, similarities[candidate.notice_id])
+
+
+def _covers_rule(catalog: tuple[CatalogEntry, ...], terms: RuleTerms) -> bool:
+    """Whether the catalog has something of the rule's trade. If not, it only lowers scores."""
+    if terms.matches_everything or any(entry.cnae in terms.codes for entry in catalog):
+        return True
+    index = index_catalog(catalog)
+    sectors = {*index.name_by_sector, *(sector for sector, _ in index.name_by_key)}
+    if any(sector.id in terms.sector_ids for sector in sectors if sector):
+        return True
+    if not terms.keywords:
+        # Nothing says which of the trades that register a code is meant.
+        return any(set(terms.codes) & set(sector.secondary_codes) for sector in sectors if sector)
+    if terms.sector_ids:
+        return False
+    names = [set(split_tokens(entry.name)) for entry in catalog]
+    return any(
+        name.issuperset(alternative.words)
+        for alternative in terms.iterate_alternatives()
+        for name in names
+    )
 
 
 def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
@@ -70,7 +97,7 @@ def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
     evidence.similarity = round(similarity.value, 3)
     evidence.catalog_item_count = len(similarity.catalog_item_names)
     evidence.catalog_item_names = similarity.catalog_item_names[:MAX_NAMED_ITEM_COUNT]
-    evidence.notice_item_numbers = similarity.notice_item_numbers
+    evidence.notice_item_numbers = evidence.notice_item_numbers or similarity.notice_item_numbers
     candidate.score = compute_score(*evidence.rule_terms, evidence.similarity)
 
 

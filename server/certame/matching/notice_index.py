@@ -1,7 +1,7 @@
-"""Loads the notices that a set of rules could match, indexed by code, keyword and region."""
+"""Loads the notices that a set of rules could match, indexed by code, word, item and region."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from decimal import Decimal
 from typing import NamedTuple
 
@@ -9,20 +9,29 @@ from sqlalchemy import ColumnElement, any_, cast, func, literal, or_, select, te
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
-from certame.matching.keywords import list_alternatives
+from certame.classification.item_index import ItemIndex, parse_item_index
+from certame.matching.lookups import Lookups, collect_lookups
 from certame.matching.models import MonitoringRule
+from certame.matching.rule_terms import get_rule_terms
 from certame.matching.scopes import NoticeScope
 from certame.notices.models import Notice, SmallBusinessBenefit
 
 # Bounds the memory that the notice texts of one index take.
 MAX_INDEX_SIZE = 5000
+# With more rules than this, nearly every notice is a candidate, and selecting them costs more.
+MAX_SELECTIVE_RULE_COUNT = 100
+
+# The positions of some items in the item index of each notice.
+ItemsByNotice = dict[str, set[int]]
 
 
 class NoticeFacts(NamedTuple):
     id: str
+    object: str
     cnae_codes: list[str]
     secondary_cnae_codes: list[str]
     sectors: list[str]
+    item_index: str | None
     uf: str | None
     municipality_code: str | None
     estimated_value: Decimal | None
@@ -33,14 +42,20 @@ class NoticeFacts(NamedTuple):
 
 
 class NoticeIndex:
-    def __init__(self, notices: list[NoticeFacts], ids_by_tsquery: dict[str, set[str]]) -> None:
+    def __init__(
+        self, notices: list[NoticeFacts], ids_by_tsquery: dict[str, set[str]], item_keys: set[str]
+    ) -> None:
         self.notices = {notice.id: notice for notice in notices}
         self.ids = set(self.notices)
-        self.ids_by_tsquery = {tsquery: ids & self.ids for tsquery, ids in ids_by_tsquery.items()}
+        self.ids_by_tsquery = defaultdict(
+            set, {tsquery: ids & self.ids for tsquery, ids in ids_by_tsquery.items()}
+        )
         self.ids_by_code: dict[str, set[str]] = defaultdict(set)
         self.ids_by_secondary_code: dict[str, set[str]] = defaultdict(set)
         # The key is a state or a municipality code.
         self.ids_by_region: dict[str | None, set[str]] = defaultdict(set)
+        self.item_indexes: dict[str, ItemIndex] = {}
+        self.items_by_key: dict[str, ItemsByNotice] = defaultdict(dict)
         for notice in notices:
             for code in notice.cnae_codes:
                 self.ids_by_code[code].add(notice.id)
@@ -48,39 +63,55 @@ class NoticeIndex:
                 self.ids_by_secondary_code[code].add(notice.id)
             self.ids_by_region[notice.uf].add(notice.id)
             self.ids_by_region[notice.municipality_code].add(notice.id)
-        self._hits_by_keyword: dict[str, dict[str, str]] = {}
+            if notice.item_index:
+                self._add_items(notice.id, parse_item_index(notice.item_index), item_keys)
 
-    def find_keyword(self, keyword: str) -> dict[str, str]:
-        """Map the id of each notice that has `keyword` to the first alternative that it has."""
-        if keyword not in self._hits_by_keyword:
-            self._hits_by_keyword[keyword] = {
-                notice_id: alternative.text
-                for alternative in reversed(list_alternatives(keyword))
-                for notice_id in self.ids_by_tsquery.get(alternative.tsquery, ())
-            }
-        return self._hits_by_keyword[keyword]
+    def _add_items(self, notice_id: str, items: ItemIndex, keys: set[str]) -> None:
+        for key in items.positions_by_key.keys() & keys:
+            self.items_by_key[key][notice_id] = set(items.positions_by_key[key])
+        # The other keys are most of the memory, and no rule reads them.
+        self.item_indexes[notice_id] = items._replace(positions_by_key={})
+
+
+def unite_items(item_sets: Iterable[ItemsByNotice]) -> ItemsByNotice:
+    united: ItemsByNotice = {}
+    for items in item_sets:
+        for notice_id, positions in items.items():
+            united[notice_id] = united[notice_id] | positions if notice_id in united else positions
+    return united
+
+
+def intersect_items(first: ItemsByNotice, second: ItemsByNotice) -> ItemsByNotice:
+    return {
+        notice_id: positions
+        for notice_id in first.keys() & second.keys()
+        if (positions := first[notice_id] & second[notice_id])
+    }
 
 
 def load_indexes(
     session: Session, rules: Sequence[MonitoringRule], scope: NoticeScope
 ) -> Iterator[NoticeIndex]:
-    """Yield the notices of `scope` that share a code or a keyword with any of `rules`."""
-    ids_by_tsquery = _find_keyword_hits(session, rules, scope)
+    """Yield the notices of `scope` that share a code, a keyword or a trade with any of `rules`."""
+    lookups = collect_lookups(map(get_rule_terms, rules))
+    ids_by_tsquery = _find_tsquery_hits(session, lookups.tsqueries, scope)
+    is_candidate: ColumnElement[bool] = true()
+    if not lookups.needs_every_notice and len(rules) <= MAX_SELECTIVE_RULE_COUNT:
+        is_candidate = _build_candidate_condition(session, lookups, ids_by_tsquery, scope)
     rows = session.execute(
         select(*(getattr(Notice, name) for name in NoticeFacts._fields)).where(
-            scope.condition, _build_candidate_condition(rules, ids_by_tsquery)
+            scope.condition, is_candidate
         )
     )
     for partition in rows.partitions(MAX_INDEX_SIZE):
-        yield NoticeIndex([NoticeFacts(*row) for row in partition], ids_by_tsquery)
+        notices = [NoticeFacts(*row) for row in partition]
+        yield NoticeIndex(notices, ids_by_tsquery, lookups.item_keys)
 
 
-def _find_keyword_hits(
-    session: Session, rules: Sequence[MonitoringRule], scope: NoticeScope
+def _find_tsquery_hits(
+    session: Session, tsqueries: set[str], scope: NoticeScope
 ) -> dict[str, set[str]]:
-    """Look up each distinct keyword once, all in one statement."""
-    keywords = {keyword for rule in rules for keyword in rule.keywords + rule.excluded_keywords}
-    tsqueries = {tsquery for keyword in keywords for _, tsquery in list_alternatives(keyword)}
+    """Look up each distinct tsquery once, all in one statement."""
     tsquery = func.unnest(literal(list(tsqueries), MonitoringRule.keywords.type)).column_valued()
     documents = scope.documents.c
     notice_ids = (
@@ -97,14 +128,17 @@ def _find_keyword_hits(
 
 
 def _build_candidate_condition(
-    rules: Sequence[MonitoringRule], ids_by_tsquery: dict[str, set[str]]
+    session: Session, lookups: Lookups, ids_by_tsquery: dict[str, set[str]], scope: NoticeScope
 ) -> ColumnElement[bool]:
-    if not all(rule.cnae_codes or rule.keywords for rule in rules):
-        return true()
-    codes = list({code for rule in rules for code in rule.cnae_codes})
-    keyword_hit_ids = list(set().union(*ids_by_tsquery.values()))
+    # A statement of its own uses the index of the keys, which are slow to compare row by row.
+    item_hit_ids = session.scalars(
+        select(Notice.id).where(
+            scope.condition, Notice.item_keys.overlap(list(lookups.candidate_item_keys))
+        )
+    )
+    keyword_hits = (ids_by_tsquery.get(tsquery, ()) for tsquery in lookups.candidate_tsqueries)
     return or_(
-        Notice.id == any_(literal(keyword_hit_ids)),
-        Notice.cnae_codes.overlap(codes),
-        Notice.secondary_cnae_codes.overlap(codes),
+        Notice.id == any_(literal(list(set(item_hit_ids).union(*keyword_hits)))),
+        Notice.cnae_codes.overlap(list(lookups.codes)),
+        Notice.secondary_cnae_codes.overlap(list(lookups.codes)),
     )

@@ -13,7 +13,7 @@ from certame.core.clock import get_now
 from certame.core.ports.ai import AiService
 from certame.core.text import normalize_text
 from certame.matching.candidates import Candidate
-from certame.matching.keywords import join_keywords, list_alternatives
+from certame.matching.keywords import join_keywords, list_alternatives, split_exclusions
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import load_indexes
 from certame.matching.schemas import (
@@ -44,7 +44,13 @@ def preview_rule(
     values = request.model_dump() | {"org_id": org_id}
     rule = MonitoringRule(**values)
     joined_rule = MonitoringRule(**values | {"keywords": join_keywords(rule.keywords)})
-    rules = [rule] if joined_rule.keywords == rule.keywords else [rule, joined_rule]
+    keywords, excluded_keywords = split_exclusions(rule.keywords, rule.excluded_keywords)
+    unfiltered_rule = MonitoringRule(**values | {"keywords": keywords, "excluded_keywords": []})
+    rules = [rule]
+    if joined_rule.keywords != rule.keywords:
+        rules.append(joined_rule)
+    if excluded_keywords:
+        rules.append(unfiltered_rule)
     indexes = load_indexes(session, rules, build_recent_scope(get_now() - PREVIEW_PERIOD))
     all_candidates = list(score_rules(session, ai, rules, indexes, min_score=0))
 
@@ -53,7 +59,15 @@ def preview_rule(
     near_misses = [
         candidate
         for candidate in candidates
-        if candidate.score < FEED_THRESHOLD and candidate.evidence.found_keywords
+        if candidate.score < FEED_THRESHOLD and candidate.mentions_keyword
+    ]
+    matched_ids = {match.notice_id for match in matches}
+    excluded = [
+        candidate
+        for candidate in all_candidates
+        if candidate.rule is unfiltered_rule
+        and candidate.score >= FEED_THRESHOLD
+        and candidate.notice_id not in matched_ids
     ]
     counts = _count_candidates(all_candidates, rule)
     joined_counts = _count_candidates(all_candidates, joined_rule)
@@ -67,6 +81,8 @@ def preview_rule(
         examples=_load_examples(session, matches),
         near_miss_count=len(near_misses),
         near_misses=_load_examples(session, near_misses),
+        excluded_count=len(excluded),
+        excluded_examples=_load_examples(session, excluded),
         keyword_join=keyword_join if is_join_useful else None,
     )
 
@@ -74,9 +90,9 @@ def preview_rule(
 def suggest_terms(request: RuleTermsRequest) -> RuleSuggestions:
     """Suggest codes from the keywords and keywords from the codes, except those in `request`."""
     used_keywords = {
-        normalize_text(text)
+        normalize_text(alternative.text)
         for keyword in request.keywords
-        for text, _ in list_alternatives(keyword)
+        for alternative in list_alternatives(keyword)
     }
     codes = [
         code for code in suggest_cnae_codes(request.keywords) if code not in request.cnae_codes

@@ -13,7 +13,8 @@ MAX_KEYWORD_LENGTH = 40
 TEXTS = {
     Language.PORTUGUESE: {
         "cnae_inferred": "Seu CNAE {code}, inferido do texto",
-        "cnae_from_keyword": "Sem CNAE para comparar: a palavra-chave vale por ele",
+        "cnae_from_items": "Seu CNAE {code}, inferido dos itens",
+        "cnae_from_keyword": "A palavra-chave encontrada vale pelo CNAE",
         "cnae_unrestricted": "Sua regra aceita qualquer atividade",
         "cnae_missing": "A atividade inferida do texto não é a da sua regra",
         "cnae_short": "seu CNAE",
@@ -26,7 +27,7 @@ TEXTS = {
         "region_unset": "Sua regra vale para todo o Brasil",
         "catalog_items": "Do seu catálogo: {names}",
         "catalog_more_items": "Do seu catálogo: {names} e mais {count}",
-        "catalog_related": "Tem alguma relação com o seu catálogo",
+        "catalog_related": "É do ramo do seu catálogo, sem citar um produto dele",
         "catalog_missing": "Nenhum item parecido no seu catálogo",
         "catalog_unused": "Catálogo não comparado: os outros critérios somam 100",
         "catalog_short_one": "1 item do catálogo",
@@ -34,7 +35,8 @@ TEXTS = {
     },
     Language.ENGLISH: {
         "cnae_inferred": "Your CNAE {code}, inferred from the text",
-        "cnae_from_keyword": "No CNAE to compare: the keyword counts for it",
+        "cnae_from_items": "Your CNAE {code}, inferred from the items",
+        "cnae_from_keyword": "The keyword found counts for the CNAE",
         "cnae_unrestricted": "Your rule accepts any activity",
         "cnae_missing": "The activity inferred from the text is not your rule's",
         "cnae_short": "your CNAE",
@@ -47,7 +49,7 @@ TEXTS = {
         "region_unset": "Your rule covers all of Brazil",
         "catalog_items": "From your catalog: {names}",
         "catalog_more_items": "From your catalog: {names} and {count} more",
-        "catalog_related": "Loosely related to your catalog",
+        "catalog_related": "In your catalog's trade, but names none of its products",
         "catalog_missing": "No similar item in your catalog",
         "catalog_unused": "Catalog not compared: the other criteria add up to 100",
         "catalog_short_one": "1 catalog item",
@@ -114,8 +116,9 @@ def _describe_cnae(evidence: Evidence, sectors: list[str], language: Language) -
         return texts["cnae_missing"]
     if not evidence.cnae_code:
         return texts["cnae_from_keyword" if evidence.found_keywords else "cnae_unrestricted"]
-    text = texts["cnae_inferred"].format(code=format_cnae_code(evidence.cnae_code))
-    sector = find_sector_for_code(sectors, evidence.cnae_code)
+    template = texts["cnae_from_items" if evidence.item_sector_id else "cnae_inferred"]
+    text = template.format(code=format_cnae_code(evidence.cnae_code))
+    sector = evidence.item_sector_id or find_sector_for_code(sectors, evidence.cnae_code)
     return f"{text}: {get_sector_name(sector, language.value)}" if sector else text
 
 

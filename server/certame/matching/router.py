@@ -6,17 +6,20 @@ from fastapi import APIRouter, Query
 from certame.core.dependencies import AppServices, DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
-from certame.matching import feed, preview, rules
+from certame.matching import drafts, feed, preview, rules
 from certame.matching.schemas import (
     FeedFilter,
     MatchDetail,
     MatchPage,
     MatchStateRequest,
+    RuleDraft,
+    RuleDraftRequest,
     RulePreview,
     RuleRequest,
     RuleResponse,
     RuleSuggestions,
     RuleTermsRequest,
+    Trade,
 )
 from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Editor, Reader
@@ -34,6 +37,16 @@ def create_rule(
     request: RuleRequest, membership: Editor, session: DatabaseSession, services: AppServices
 ) -> RuleResponse:
     return rules.create_rule(session, services.ai, membership.org_id, request)
+
+
+@router.post("/rules/draft")
+def draft_rule(request: RuleDraftRequest, membership: Editor) -> RuleDraft:
+    return drafts.draft_rule(request, membership.language)
+
+
+@router.get("/trades")
+def list_trades(membership: Reader) -> Page[Trade]:
+    return Page(items=drafts.describe_trades(membership.language), next_cursor=None)
 
 
 @router.post("/rules/preview")

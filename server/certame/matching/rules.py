@@ -1,6 +1,5 @@
 """Creates, changes and deletes monitoring rules. Each change updates the Feed before it returns."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -8,18 +7,16 @@ from sqlalchemy.orm import Session
 
 from certame.billing.gates import FREE_RULE_LIMIT, require_premium
 from certame.core.errors import ConflictError, NotFoundError
-from certame.core.formatting import shorten_text
 from certame.core.ports.ai import AiService
-from certame.matching.keywords import list_alternatives
+from certame.matching.drafts import is_incomplete, list_rule_trades
 from certame.matching.locks import lock_organization_matches
 from certame.matching.models import Match, MatchState, MonitoringRule
+from certame.matching.rule_names import derive_name, has_automatic_name
+from certame.matching.rule_terms import get_rule_terms
 from certame.matching.schemas import RuleRequest, RuleResponse
 from certame.matching.service import build_running_condition, rescore_organization
-from certame.reference.cnae import get_cnae_name
-from certame.reference.municipalities import get_municipality
 
 MAX_RULE_COUNT = 50
-MAX_DERIVED_NAME_LENGTH = 80
 
 
 def list_rules(session: Session, org_id: UUID) -> list[RuleResponse]:
@@ -42,7 +39,8 @@ def create_rule(
         raise ConflictError(
             "too_many_rules", f"An organization has at most {MAX_RULE_COUNT} rules."
         )
-    rule = MonitoringRule(org_id=org_id, **_build_values(request))
+    rule = MonitoringRule(org_id=org_id, **request.model_dump())
+    rule.name = request.name or derive_name(rule)
     session.add(rule)
     return _apply_rule(session, ai, rule)
 
@@ -51,8 +49,11 @@ def update_rule(
     session: Session, ai: AiService, org_id: UUID, rule_id: UUID, request: RuleRequest
 ) -> RuleResponse:
     rule = _lock_rule(session, org_id, rule_id)
-    for field, value in _build_values(request).items():
+    keeps_automatic_name = request.name == rule.name and has_automatic_name(rule)
+    for field, value in request.model_dump().items():
         setattr(rule, field, value)
+    if keeps_automatic_name or not request.name:
+        rule.name = derive_name(rule)
     return _apply_rule(session, ai, rule)
 
 
@@ -87,18 +88,8 @@ def _apply_rule(session: Session, ai: AiService, rule: MonitoringRule) -> RuleRe
 def _build_response(rule: MonitoringRule, is_running: bool) -> RuleResponse:
     response = RuleResponse.model_validate(rule)
     response.is_paused = rule.active and not is_running
+    terms = get_rule_terms(rule)
+    response.trade_ids = [trade.id for trade in list_rule_trades(terms)]
+    response.is_incomplete = is_incomplete(terms)
+    response.has_automatic_name = has_automatic_name(rule)
     return response
-
-
-def _build_values(request: RuleRequest) -> dict[str, Any]:
-    return request.model_dump() | {"name": request.name or _derive_name(request)}
-
-
-def _derive_name(request: RuleRequest) -> str:
-    labels = [
-        *(list_alternatives(keyword)[0].text.strip('"“”') for keyword in request.keywords),
-        *(get_cnae_name(code) for code in request.cnae_codes),
-        ", ".join(request.ufs + [get_municipality(code).name for code in request.municipalities]),
-    ]
-    name = next(filter(None, labels), "Brasil")
-    return shorten_text(name[0].upper() + name[1:], MAX_DERIVED_NAME_LENGTH)

@@ -4,7 +4,14 @@ from enum import StrEnum
 from typing import Annotated, Literal, Self, TypeVar
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints, computed_field, model_validator
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    StringConstraints,
+    computed_field,
+    model_validator,
+)
 
 from certame.core.errors import InvalidInputError
 from certame.core.pagination import Page
@@ -16,6 +23,8 @@ from certame.reference.cnae import Cnae, CnaeCode, get_cnae
 from certame.reference.municipalities import Municipality, MunicipalityCode, Uf, get_municipality
 from certame.search.query import SearchQuery, parse_query
 
+MAX_CODE_COUNT = 100
+MAX_MUNICIPALITY_COUNT = 200
 MAX_KEYWORD_COUNT = 30
 MAX_KEYWORDS_LENGTH = 3000
 
@@ -24,6 +33,17 @@ ValueT = TypeVar("ValueT", bound=Hashable)
 
 def remove_duplicates(values: list[ValueT]) -> list[ValueT]:
     return list(dict.fromkeys(values))
+
+
+def limit_length(max_length: int, error_code: str) -> BeforeValidator:
+    """Return a validator that refuses a longer value with a code that the app can explain."""
+
+    def check_length(value: object) -> object:
+        if isinstance(value, list | str) and len(value) > max_length:
+            raise InvalidInputError(error_code, f"Length {len(value)} exceeds {max_length}.")
+        return value
+
+    return BeforeValidator(check_length)
 
 
 def clean_keywords(keywords: list[str]) -> list[str]:
@@ -43,22 +63,62 @@ def clean_keywords(keywords: list[str]) -> list[str]:
 
 
 Unique = AfterValidator(remove_duplicates)
-Keyword = Annotated[str, StringConstraints(max_length=MAX_KEYWORDS_LENGTH, pattern=r"^[^\x00]*$")]
+Keyword = Annotated[
+    str,
+    StringConstraints(max_length=MAX_KEYWORDS_LENGTH, pattern=r"^[^\x00]*$"),
+    limit_length(MAX_KEYWORDS_LENGTH, "keywords_too_long"),
+]
 Keywords = Annotated[
-    list[Keyword], Field(max_length=MAX_KEYWORD_COUNT), AfterValidator(clean_keywords)
+    list[Keyword],
+    Field(max_length=MAX_KEYWORD_COUNT),
+    limit_length(MAX_KEYWORD_COUNT, "too_many_keywords"),
+    AfterValidator(clean_keywords),
 ]
 
 
 class RuleTermsRequest(RequestModel):
-    cnae_codes: Annotated[list[CnaeCode], Field(max_length=100), Unique] = []
+    cnae_codes: Annotated[
+        list[CnaeCode],
+        Field(max_length=MAX_CODE_COUNT),
+        limit_length(MAX_CODE_COUNT, "too_many_cnae_codes"),
+        Unique,
+    ] = []
     keywords: Keywords = []
+
+
+class RuleDraftRequest(RuleTermsRequest):
+    text: Keyword = Field(default="", description='The answer to "What do you sell?".')
+    trade_ids: Annotated[list[ShortText], Field(max_length=50), Unique] = []
+
+
+class Trade(ResponseModel):
+    id: str
+    name: str
+    examples: list[str]
+
+
+class RuleDraft(ResponseModel):
+    """`cnae_codes`, `keywords` and `excluded_keywords` are ready for `POST /rules`."""
+
+    trades: list[Trade]
+    cnae_codes: list[str]
+    cnae_details: list[Cnae]
+    keywords: list[str]
+    words: list[str] = Field(description="The alternatives of the one keyword.")
+    unknown_words: list[str] = Field(description="What was typed and names no trade.")
+    excluded_keywords: list[str]
 
 
 class RuleRequest(RuleTermsRequest):
     name: ShortText | None = Field(default=None, description="Derived from the terms if omitted.")
     excluded_keywords: Keywords = []
     ufs: Annotated[list[Uf], Field(max_length=27), Unique] = []
-    municipalities: Annotated[list[MunicipalityCode], Field(max_length=200), Unique] = []
+    municipalities: Annotated[
+        list[MunicipalityCode],
+        Field(max_length=MAX_MUNICIPALITY_COUNT),
+        limit_length(MAX_MUNICIPALITY_COUNT, "too_many_municipalities"),
+        Unique,
+    ] = []
     is_region_required: bool = False
     min_value: MoneyInput | None = None
     max_value: MoneyInput | None = None
@@ -96,6 +156,9 @@ class RuleResponse(ResponseModel):
     is_price_registration_only: bool
     active: bool
     is_paused: bool = Field(default=False, description="Active, but beyond the free tier's limit.")
+    trade_ids: list[str] = []
+    is_incomplete: bool = Field(default=False, description="A draft of it would find more.")
+    has_automatic_name: bool = False
     created_at: datetime
 
     @computed_field
@@ -135,6 +198,9 @@ class RulePreview(PreviewCounts):
     # Notices that have a keyword but score under the Feed's threshold.
     near_miss_count: int
     near_misses: list[PreviewExample]
+    # Notices that would have entered the Feed, but for the excluded keywords.
+    excluded_count: int
+    excluded_examples: list[PreviewExample]
     # Present when joining the keywords with `ou` would clearly raise either count.
     keyword_join: KeywordJoin | None
 

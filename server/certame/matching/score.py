@@ -54,6 +54,8 @@ class Evidence:
     has_cnae_hit: bool = False
     # The rule's code that was inferred for the notice. A hit can also come without one.
     cnae_code: str | None = None
+    # The trade of the items that gave the code, when the object did not.
+    item_sector_id: str | None = None
     found_keywords: tuple[str, ...] = ()
     keyword_count: int = 0
     has_region: bool = False

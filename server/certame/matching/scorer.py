@@ -14,6 +14,7 @@ from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate, find_candidates
 from certame.matching.catalog_term import CatalogTerm
+from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import NoticeIndex
 from certame.matching.score import FEED_THRESHOLD
@@ -38,12 +39,12 @@ def score_rules(
     premium_rules = [rule for rule in rules if rule.org_id in premium_org_ids]
     # The rules of one organization then share a chunk, and with it their similarities.
     premium_rules.sort(key=attrgetter("org_id"))
-    for index in indexes:
+    for finder in map(KeywordFinder, indexes):
         candidates = chain(
             chain.from_iterable(
-                find_candidates(rule, index, min_score, is_premium=False) for rule in free_rules
+                find_candidates(rule, finder, min_score, is_premium=False) for rule in free_rules
             ),
-            _score_with_catalogs(CatalogTerm(session, ai), premium_rules, index, min_score),
+            _score_with_catalogs(CatalogTerm(session, ai), premium_rules, finder, min_score),
         )
         yield from (candidate for candidate in candidates if candidate.score >= min_score)
 
@@ -59,12 +60,12 @@ def select_best_candidates(candidates: Iterable[Candidate]) -> dict[tuple[UUID, 
 
 
 def _score_with_catalogs(
-    catalog_term: CatalogTerm, rules: list[MonitoringRule], index: NoticeIndex, min_score: int
+    catalog_term: CatalogTerm, rules: list[MonitoringRule], finder: KeywordFinder, min_score: int
 ) -> Iterator[Candidate]:
     for start in range(0, len(rules), RULE_CHUNK_SIZE):
         candidates_by_org_id: dict[UUID, list[Candidate]] = defaultdict(list)
         for rule in rules[start : start + RULE_CHUNK_SIZE]:
-            if candidates := list(find_candidates(rule, index, min_score, is_premium=True)):
+            if candidates := list(find_candidates(rule, finder, min_score, is_premium=True)):
                 candidates_by_org_id[rule.org_id] += candidates
         if candidates_by_org_id:
             catalog_term.update_scores(candidates_by_org_id)

@@ -24,6 +24,7 @@ from certame.billing.gates import has_premium, select_premium_org_ids
 from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate, find_candidates
+from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.locks import lock_all_matches, lock_organization_matches
 from certame.matching.models import Match, MonitoringRule
 from certame.matching.notice_index import load_indexes
@@ -151,8 +152,8 @@ def _list_affected_ids(session: Session, rule: MonitoringRule, scope: NoticeScop
     ).all()
     candidate_ids = {
         candidate.notice_id
-        for index in load_indexes(session, [rule], scope)
-        for candidate in find_candidates(rule, index, FEED_THRESHOLD, is_premium=True)
+        for finder in map(KeywordFinder, load_indexes(session, [rule], scope))
+        for candidate in find_candidates(rule, finder, FEED_THRESHOLD, is_premium=True)
     }
     return list(candidate_ids.union(matched_ids))
 

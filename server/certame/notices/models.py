@@ -89,6 +89,13 @@ class Notice(Base):
             postgresql_with={"gin_pending_list_limit": 1024},
         ),
         Index("ix_notices_municipality_number", "municipality_code", "number"),
+        Index(
+            "ix_notices_item_keys",
+            "item_keys",
+            postgresql_using="gin",
+            postgresql_with={"gin_pending_list_limit": 1024},
+            postgresql_where=text("item_keys IS NOT NULL"),
+        ),
         Index("ix_notices_match_pending", "id", postgresql_where=text("is_match_pending")),
         Index("ix_notices_pcp_id", "pcp_id", postgresql_where=text("pcp_id IS NOT NULL")),
         Index(
@@ -163,6 +170,9 @@ class Notice(Base):
     secondary_cnae_codes: Mapped[list[str]] = mapped_column(default=list)
     # What a catalog is compared with, as JSON. Null for a notice that arrived already ended.
     product_index: Mapped[str | None] = mapped_column(deferred=True)
+    # What rules look up in the items: see classification/item_index.py. Null with no items.
+    item_index: Mapped[str | None] = mapped_column(deferred=True)
+    item_keys: Mapped[list[str] | None] = mapped_column(deferred=True)
     # Null while the notice awaits classification.
     classification_version: Mapped[str | None] = mapped_column(index=True)
     is_match_pending: Mapped[bool] = mapped_column(default=True)

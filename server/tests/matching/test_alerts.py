@@ -3,18 +3,20 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy import text
 
+from certame.classification.item_index import ItemText, build_item_columns
 from certame.matching import service
 from certame.matching.jobs import match_notices
 from certame.matching.rules import create_rule as save_rule
 from certame.matching.schemas import RuleRequest
-from certame.notices.search_vector import build_search_vector
 from tests.factories import create_rule
 
 CLEANING = ["4649408"]
 
 
 def receive_items(notice, item_descriptions):
-    notice.search_vector = build_search_vector(notice.object, notice.agency, item_descriptions)
+    items = [ItemText(*entry, None) for entry in enumerate(item_descriptions, start=1)]
+    for name, value in build_item_columns(notice.object, items).items():
+        setattr(notice, name, value)
     notice.is_match_pending = True
 
 

@@ -59,6 +59,17 @@ def test_near_miss_has_a_keyword_but_scores_under_50(add_notice, fetch_preview):
     assert list_scores(preview["near_misses"]) == [("service", 31)]
 
 
+def test_preview_lists_what_the_exclusions_remove(add_tender, fetch_preview):
+    add_tender("kept", "Aquisição de pneus")
+    add_tender("removed", "Aquisição de pneus e recapagem")
+    add_tender("other", "Recapagem asfáltica")
+
+    preview = fetch_preview(keywords=["pneu"], excluded_keywords=["recapagem"])
+
+    assert (preview["feed_count"], preview["excluded_count"]) == (1, 1)
+    assert list_scores(preview["excluded_examples"]) == [("removed", 100)]
+
+
 def test_join_is_offered_when_keywords_dilute_the_share(add_notice, fetch_preview):
     add_notice(object="Vassouras")
 

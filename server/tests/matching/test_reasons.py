@@ -77,7 +77,7 @@ def test_parts_are_scaled_on_the_free_tier(client, owner, add_notice, post_rule)
     assert [part["max_points"] for part in match["parts"]] == [50, 37.5, 12.5, 0]
 
 
-def test_notice_match_lists_the_items_that_fit_the_catalog(
+def test_notice_match_lists_the_items_of_the_rules_trade(
     client, services, owner, notice, run_matching
 ):
     services.ai.similarity = compute_similarity
@@ -85,7 +85,7 @@ def test_notice_match_lists_the_items_that_fit_the_catalog(
 
     match = client.get(f"/notices/{notice.id}/match", headers=owner.headers).json()
 
-    assert match["notice_item_numbers"] == [2]
+    assert match["notice_item_numbers"] == [1, 2]
 
 
 def test_notice_match_is_null_for_another_organization(client, other_owner, notice):

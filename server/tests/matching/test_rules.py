@@ -49,10 +49,12 @@ def test_thirty_keywords_are_accepted(post_rule):
 @pytest.mark.parametrize(
     ("body", "code"),
     [
-        ({"keywords": [f"item{number}" for number in range(31)]}, "invalid_request"),
+        ({"keywords": [f"item{number}" for number in range(31)]}, "too_many_keywords"),
         ({"keywords": ["pneu\x00"]}, "invalid_request"),
         ({"keywords": ["de para"]}, "keyword_empty"),
         ({"keywords": ["a" * 2000, "b" * 2000]}, "keywords_too_long"),
+        ({"keywords": ["a" * 3001]}, "keywords_too_long"),
+        ({"cnae_codes": ["4649408"] * 101}, "too_many_cnae_codes"),
         ({"cnae_codes": ["464940"]}, "invalid_request"),
         ({"ufs": ["XX"]}, "invalid_request"),
         ({"municipalities": ["Bom Jesus"]}, "invalid_request"),

@@ -12,21 +12,6 @@ CLEANING = ["4649408"]
 SECONDARY_CLEANING = {"cnae_codes": ["4645101"], "secondary_cnae_codes": CLEANING}
 
 
-@pytest.fixture(params=["new_notices", "saved_rule"])
-def score_rule(request, session, owner, run_matching, post_rule, fetch_scores):
-    """Score the stored notices as the worker does, and again as saving a rule does."""
-
-    def score_rule(**values):
-        if request.param == "new_notices":
-            create_rule(session, owner.org_id, **values)
-            run_matching()
-        else:
-            post_rule(**values).raise_for_status()
-        return fetch_scores()
-
-    return score_rule
-
-
 def test_code_alone_enters_the_feed(add_notice, score_rule):
     add_notice(id="cleaning")
     add_notice(id="food", cnae_codes=["4639701"])

@@ -1,0 +1,60 @@
+"""What a rule's codes and keywords mean, worked out once for all the notices."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+from itertools import chain
+
+from certame.classification.rule_sectors import infer_rule_sectors
+from certame.classification.taxonomy import get_sectors
+from certame.matching.keywords import Alternative, list_alternatives, split_exclusions
+from certame.matching.models import MonitoringRule
+
+
+@dataclass(frozen=True, eq=False, slots=True)
+class RuleTerms:
+    codes: tuple[str, ...]
+    # The alternatives of each keyword.
+    keywords: tuple[tuple[Alternative, ...], ...]
+    exclusions: tuple[Alternative, ...]
+    # The rule's trades, which its codes describe or its keywords name.
+    sector_ids: frozenset[str]
+    # The trades for which the rule has a code, with that code.
+    code_by_sector_id: dict[str, str]
+
+    @property
+    def matches_everything(self) -> bool:
+        return not self.codes and not self.keywords
+
+    def iterate_alternatives(self) -> Iterator[Alternative]:
+        return chain.from_iterable(self.keywords)
+
+
+def get_rule_terms(rule: MonitoringRule) -> RuleTerms:
+    return _build_terms(tuple(rule.cnae_codes), tuple(rule.keywords), tuple(rule.excluded_keywords))
+
+
+@lru_cache(maxsize=20_000)
+def _build_terms(
+    codes: tuple[str, ...], keywords: tuple[str, ...], excluded_keywords: tuple[str, ...]
+) -> RuleTerms:
+    included, excluded = split_exclusions(keywords, excluded_keywords)
+    sector_ids = infer_rule_sectors(codes, included)
+    return RuleTerms(
+        codes=codes,
+        keywords=tuple(map(list_alternatives, included)),
+        exclusions=tuple(chain.from_iterable(map(list_alternatives, excluded))),
+        sector_ids=sector_ids,
+        code_by_sector_id=_map_sectors_to_codes(sector_ids, codes),
+    )
+
+
+def _map_sectors_to_codes(sector_ids: frozenset[str], codes: tuple[str, ...]) -> dict[str, str]:
+    code_by_sector_id: dict[str, str] = {}
+    for sector in get_sectors(sorted(sector_ids)):
+        sector_codes = (code for code in sector.codes + sector.secondary_codes if code in codes)
+        if code := next(sector_codes, None):
+            code_by_sector_id[sector.id] = code
+            for included_id in sector_ids.intersection(sector.includes):
+                code_by_sector_id.setdefault(included_id, code)
+    return code_by_sector_id
