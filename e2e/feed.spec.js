@@ -33,7 +33,7 @@ test('acceptance 1: a new account has an empty Feed with a link to the profile',
   await expect(page.getByText('Nenhuma licitação ainda')).toBeVisible();
   await getButton(page, 'Conferir perfil').click();
 
-  await expect(getField(page, 'Palavras-chave')).toBeVisible();
+  await expect(getField(page, 'O que você vende?')).toBeVisible();
 });
 
 test('acceptance 3: a new notice that matches a rule reaches the Feed, the inbox and a push', async ({
@@ -44,13 +44,7 @@ test('acceptance 3: a new notice that matches a rule reaches the Feed, the inbox
   const owner = await server.createAccount({tier: 'free'});
   await app.open(owner);
   await app.navigate('RuleForm');
-  await getField(page, 'Palavras-chave').fill('limpeza para creche');
-  await getButton(page, 'Buscar CNAE').click();
-  await page.getByRole('searchbox').fill('4649-4/08');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: /produtos de higiene, limpeza/})
-    .click();
+  await getField(page, 'O que você vende?').fill('vendo material de limpeza');
   const deviceRegistration = page.waitForResponse(
     response =>
       response.url().endsWith('/devices/current') &&

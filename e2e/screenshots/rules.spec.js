@@ -11,6 +11,9 @@ test('list and form', async ({app, capture, page, server}) => {
   await card.click();
   await expect(page.getByText('últimos 7 dias')).toBeVisible();
   await capture('edit');
+  await getButton(page, 'Completar a regra').click();
+  await expect(page.getByText(/^Regra completada/)).toBeVisible();
+  await capture('completed');
   await page
     .getByText('Onde você atende')
     .evaluate(element => element.scrollIntoView());
@@ -29,28 +32,40 @@ test('list and form', async ({app, capture, page, server}) => {
 test('first run', async ({app, capture, page, server}) => {
   await app.open(await server.createAccount({tier: 'free'}));
   await app.navigate('RuleForm', {isFirstRun: true});
-  await expect(getField(page, 'Palavras-chave')).toBeVisible();
+  const offerField = getField(page, 'O que você vende?');
+  await expect(offerField).toBeVisible();
   await capture('first-run');
 
-  await getField(page, 'Palavras-chave').fill(
-    'saneantes, higiene, lavanderia, dispenser, piscina, cera',
-  );
-  await page.keyboard.press('Enter');
-  await expect(page.getByText(/Sugeridos/)).toBeVisible();
-  await capture('suggestions');
+  await getButton(page, 'Ver ramos').click();
+  await expect(
+    page.getByRole('dialog').getByRole('button').nth(3),
+  ).toBeVisible();
+  await capture('trades');
+  await getButton(page, 'Fechar').click();
 
-  await getButton(page, 'Buscar CNAE').click();
+  await getButton(page, 'Usar meu CNAE').click();
   await page.getByRole('searchbox').fill('limpeza');
-  const option = page.getByRole('dialog').getByText('4649-4/08');
-  await expect(option).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('4649-4/08')).toBeVisible();
   await capture('cnae-search');
+  await getButton(page, 'Fechar').click();
 
-  await option.click();
-  await page.getByText('Juntar com “ou”').scrollIntoViewIfNeeded();
-  await capture('join');
-  await page.getByText('últimos 7 dias').click();
-  await expect(page.getByText('Exemplos')).toBeInViewport();
+  await offerField.fill('vendo produtos de limpeza, zorbex, exceto piscina');
+  await expect(page.getByText('últimos 7 dias')).toBeVisible();
+  await capture('draft');
+  await page
+    .getByText('O que vamos procurar')
+    .evaluate(element => element.scrollIntoView());
+  await capture('draft-terms');
+
+  await getField(page, 'Palavras a excluir').fill('-higiene');
+  await page.getByText(/^\d+ excluídas?$/).click();
+  await expect(page.getByText(/^Removidas pelas/)).toBeInViewport();
   await capture('preview');
+  await getButton(page, 'Fechar').click();
+
+  await getField(page, 'Palavras a excluir').fill('de');
+  await expect(page.getByText(/só símbolos/)).toBeVisible();
+  await capture('invalid');
 });
 
 test('paused rules', async ({app, capture, page, server}) => {

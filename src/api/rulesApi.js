@@ -42,3 +42,18 @@ export async function fetchRuleSuggestions(terms, signal) {
   const {data} = await apiClient.post('/rules/suggestions', terms, {signal});
   return data;
 }
+
+/**
+ * @param {import('./schema').RuleDraftRequest} offer
+ * @returns {Promise<import('./schema').RuleDraft>}
+ */
+export async function fetchRuleDraft(offer) {
+  const {data} = await apiClient.post('/rules/draft', offer);
+  return data;
+}
+
+/** @returns {Promise<import('./schema').Trade[]>} */
+export async function fetchTrades(signal) {
+  const {data} = await apiClient.get('/trades', {signal});
+  return data.items;
+}

@@ -7,11 +7,13 @@ import {
 import {
   createRule,
   deleteRule,
+  fetchRuleDraft,
   fetchRulePreview,
   fetchRules,
-  fetchRuleSuggestions,
+  fetchTrades,
   updateRule,
 } from '../api/rulesApi';
+import i18n from '../locales';
 import {MATCHES_KEY} from './matchesKey';
 import {usePagedQuery} from './usePagedQuery';
 import {usePushPermission} from './usePushPermission';
@@ -66,12 +68,31 @@ export function useRulePreview(rule, {enabled}) {
   });
 }
 
-export function useRuleSuggestions({cnae_codes, keywords}) {
-  const enabled = cnae_codes.length + keywords.length > 0;
+function buildDraftOptions(offer) {
+  return {
+    queryKey: ['ruleDraft', i18n.language, offer],
+    queryFn: () => fetchRuleDraft(offer),
+    // Offline, a save that waits for a draft fails at once instead of hanging.
+    networkMode: 'always',
+  };
+}
+
+export function useRuleDraft(offer) {
   return useQuery({
-    queryKey: ['ruleSuggestions', cnae_codes, keywords],
-    queryFn: ({signal}) => fetchRuleSuggestions({cnae_codes, keywords}, signal),
-    placeholderData: enabled ? keepPreviousData : undefined,
-    enabled,
+    ...buildDraftOptions(offer),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useFetchRuleDraft() {
+  const queryClient = useQueryClient();
+  return offer => queryClient.fetchQuery(buildDraftOptions(offer));
+}
+
+export function useTrades(select) {
+  return useQuery({
+    queryKey: ['trades', i18n.language],
+    queryFn: ({signal}) => fetchTrades(signal),
+    select,
   });
 }

@@ -5,16 +5,7 @@ import {useEntitlement} from '../../hooks/useEntitlement';
 import {useDeleteOrganization} from '../../hooks/useOrganizationMutations';
 import {useOrganization} from '../../hooks/useSession';
 import {showToast} from '../../stores/toastStore';
-
-/** Like the server, ignores accents, case and repeated spaces. */
-function normalizeName(name) {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .replace(/\s+/g, ' ')
-    .toLowerCase();
-}
+import {foldText} from '../../utils/text';
 
 export default function DeleteOrganizationSheet({onClose}) {
   const {t} = useTranslation('organization');
@@ -33,7 +24,7 @@ export default function DeleteOrganizationSheet({onClose}) {
       title={t('delete.action')}
       submitLabel={t('delete.confirm')}
       mutation={deletion}
-      canSubmit={!isLoading && normalizeName(typedName) === normalizeName(name)}
+      canSubmit={!isLoading && foldText(typedName) === foldText(name)}
       onSubmit={() => deletion.mutate(typedName)}
       onClose={onClose}>
       <Text>{t('delete.warning')}</Text>

@@ -11,8 +11,9 @@ import {parseMoney} from '../../utils/money';
 import KeywordField from './KeywordField';
 import {listSearchFilters} from './ruleFilters';
 
-export default function FilterFields({control, modalityNames, onChangeValue}) {
+export default function FilterFields({form, modalityNames, onChangeValue}) {
   const {t} = useTranslation('rules');
+  const {control} = form;
   const values = useWatch({control});
   const searchFilters = listSearchFilters(
     {...values, modality_names: modalityNames},
@@ -27,7 +28,7 @@ export default function FilterFields({control, modalityNames, onChangeValue}) {
 
   return (
     <>
-      <KeywordField control={control} name="excluded" tone="error" />
+      <KeywordField form={form} name="excluded" tone="error" />
       <MoneyField
         control={control}
         name="min_value"

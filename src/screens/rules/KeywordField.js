@@ -1,51 +1,60 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, ChipRow, IconButton, IconText, Input} from '../../components';
+import {IconButton, Input} from '../../components';
 import {spacing} from '../../styles';
 import KeywordChip from './KeywordChip';
-import {listKeywords, MAX_KEYWORD_COUNT} from './ruleValues';
+import {
+  listExclusions,
+  listKeywords,
+  MAX_KEYWORD_COUNT,
+  removeRepeatedKeywords,
+} from './keywordValues';
+import {useCollapsedList} from './useCollapsedList';
+
+const COLLAPSED_COUNT = 6;
 
 /** The form value is `{keywords, draft}`, so that saving keeps a keyword that was only typed. */
-export default function KeywordField({
-  control,
-  name,
-  tone = 'primary',
-  suggestions = [],
-  validate,
-}) {
+export default function KeywordField({form, name, tone = 'primary'}) {
   const {t} = useTranslation('rules');
-  const validateKeywords = (value, formValues) =>
-    listKeywords(value).length > MAX_KEYWORD_COUNT
-      ? t('keywords.tooMany', {count: MAX_KEYWORD_COUNT})
-      : validate?.(formValues);
+  const validate = value =>
+    value.isJoined ||
+    listKeywords(value).length <= MAX_KEYWORD_COUNT ||
+    t(`keywords.${name}.tooMany`, {count: MAX_KEYWORD_COUNT});
   const {field, fieldState} = useController({
-    control,
+    control: form.control,
     name,
-    rules: {validate: validateKeywords},
+    rules: {validate},
   });
   const {keywords, draft} = field.value;
-  const allKeywords = listKeywords(field.value);
-  const newSuggestions = suggestions.filter(
-    keyword => !keywords.includes(keyword),
+  const {shownEntries, toggle} = useCollapsedList(
+    keywords,
+    COLLAPSED_COUNT,
+    'keywords.showAll',
   );
+  const changeField = changes =>
+    field.onChange({...form.getValues(name), ...changes});
+  const listOthers = keyword =>
+    form.getValues(name).keywords.filter(other => other !== keyword);
 
   function addDraft() {
-    field.onChange({keywords: allKeywords, draft: ''});
+    const exclusions = listExclusions(form.getValues());
+    // A new keyword comes first, where a collapsed list shows it.
+    const typedKeywords = listKeywords({keywords: [], draft});
+    changeField({
+      keywords: removeRepeatedKeywords([...typedKeywords, ...keywords]),
+      draft: '',
+    });
+    form.setValue(
+      'excluded',
+      {keywords: exclusions, draft: ''},
+      {shouldDirty: true},
+    );
   }
 
   function editKeyword(keyword) {
-    field.onChange({
-      keywords: allKeywords.filter(other => other !== keyword),
-      draft: keyword,
-    });
-  }
-
-  function removeKeyword(keyword) {
-    field.onChange({
-      keywords: keywords.filter(other => other !== keyword),
-      draft,
-    });
+    addDraft();
+    changeField({keywords: listOthers(keyword), draft: keyword});
   }
 
   return (
@@ -54,13 +63,13 @@ export default function KeywordField({
         ref={field.ref}
         label={t(`keywords.${name}.label`)}
         placeholder={t(`keywords.${name}.placeholder`)}
-        hint={t(`keywords.${name}.hint`, {count: MAX_KEYWORD_COUNT})}
+        hint={t(`keywords.${name}.hint`)}
         error={fieldState.error?.message}
         value={draft}
         autoCapitalize="none"
         returnKeyType="done"
         submitBehavior={draft ? 'submit' : 'blurAndSubmit'}
-        onChangeText={text => field.onChange({keywords, draft: text})}
+        onChangeText={text => changeField({draft: text})}
         onSubmitEditing={addDraft}
         trailing={
           draft.trim() !== '' && (
@@ -75,37 +84,18 @@ export default function KeywordField({
       />
       {keywords.length > 0 && (
         <View style={styles.chips}>
-          {keywords.map(keyword => (
+          {shownEntries.map(keyword => (
             <KeywordChip
               key={keyword}
               keyword={keyword}
               tone={tone}
               onEdit={() => editKeyword(keyword)}
-              onRemove={() => removeKeyword(keyword)}
+              onRemove={() => changeField({keywords: listOthers(keyword)})}
             />
           ))}
         </View>
       )}
-      {newSuggestions.length > 0 && allKeywords.length < MAX_KEYWORD_COUNT && (
-        <>
-          <IconText icon="sparkles" iconColor="primary">
-            {t('keywords.suggestions')}
-          </IconText>
-          <ChipRow>
-            {newSuggestions.map(keyword => (
-              <Chip
-                key={keyword}
-                aria-label={t('addItem', {label: keyword})}
-                icon="add"
-                label={keyword}
-                onPress={() =>
-                  field.onChange({keywords: [...keywords, keyword], draft})
-                }
-              />
-            ))}
-          </ChipRow>
-        </>
-      )}
+      {toggle}
     </View>
   );
 }

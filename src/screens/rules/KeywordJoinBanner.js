@@ -20,7 +20,7 @@ export default function KeywordJoinBanner({preview, onJoin}) {
         joined: formatCount(join[countName]),
       })}
       actionLabel={t('join.action')}
-      onAction={() => onJoin(join.keywords)}
+      onAction={onJoin}
     />
   );
 }

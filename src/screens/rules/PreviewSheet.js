@@ -72,6 +72,13 @@ export default function PreviewSheet({preview, joinBanner, onClose}) {
       {feedCount === 0 && !joinBanner && (
         <Banner message={t('preview.noMatch')} />
       )}
+      <ExampleList
+        title={t('preview.excluded', {
+          total: formatCount(preview.excluded_count),
+        })}
+        hint={t('preview.excludedHint')}
+        examples={preview.excluded_examples}
+      />
       <ExampleList title={t('preview.examples')} examples={preview.examples} />
       <ExampleList
         title={t('preview.nearMisses', {

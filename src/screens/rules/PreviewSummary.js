@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, IconText, Shimmer, Text, Touchable} from '../../components';
 import {spacing} from '../../styles';
+import {getErrorMessage, getErrorStatus} from '../../utils/errors';
 import {formatCount} from '../../utils/numbers';
+
+const INVALID_INPUT_STATUS = 422;
 
 /** The live count of the rule form, beside its save button. */
 export default function PreviewSummary({query, onOpen}) {
@@ -13,6 +16,15 @@ export default function PreviewSummary({query, onOpen}) {
       <View style={styles.summary}>
         <Text variant="caption" color="textSecondary" style={styles.texts}>
           {t(query.isPaused ? 'preview.offline' : 'preview.idle')}
+        </Text>
+      </View>
+    );
+  }
+  if (getErrorStatus(query.error) === INVALID_INPUT_STATUS) {
+    return (
+      <View style={styles.summary}>
+        <Text role="alert" variant="caption" color="error" style={styles.texts}>
+          {getErrorMessage(query.error, 'rules')}
         </Text>
       </View>
     );
@@ -33,7 +45,7 @@ export default function PreviewSummary({query, onOpen}) {
       </View>
     );
   }
-  const count = query.data.feed_count;
+  const {feed_count: count, excluded_count: excludedCount} = query.data;
   return (
     <Touchable
       aria-live="polite"
@@ -49,6 +61,14 @@ export default function PreviewSummary({query, onOpen}) {
         <Text variant="caption" color="textSecondary">
           {t('preview.period')}
         </Text>
+        {excludedCount > 0 && (
+          <Text variant="caption" color="error">
+            {t('preview.excludedCount', {
+              count: excludedCount,
+              total: formatCount(excludedCount),
+            })}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-up" size={18} color="primary" />
     </Touchable>

@@ -5,6 +5,7 @@ import {spacing} from '../../styles';
 import {formatCnae} from '../../utils/cnae';
 import {formatWholeMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
+import {convertToKeywordField} from './keywordValues';
 import {listSearchFilters} from './ruleFilters';
 import {formatMunicipality} from './ruleValues';
 
@@ -52,7 +53,10 @@ export default function RuleCard({rule, onPress}) {
   const codes = rule.cnae_codes.map(formatCnae).join(', ');
   const exclusions = rule.excluded_keywords.join(', ');
   const lines = [
-    {icon: 'pricetags-outline', text: rule.keywords.join(', ')},
+    {
+      icon: 'pricetags-outline',
+      text: convertToKeywordField(rule.keywords).keywords.join(', '),
+    },
     {icon: 'briefcase-outline', text: codes && t('card.cnaes', {codes})},
     {icon: 'location-outline', text: describeRegion(rule, t)},
     {
@@ -80,6 +84,11 @@ export default function RuleCard({rule, onPress}) {
           {text}
         </IconText>
       ))}
+      {rule.is_incomplete && onPress && (
+        <IconText icon="sparkles" iconColor="warning" style={styles.line}>
+          {t('completion.card')}
+        </IconText>
+      )}
     </Card>
   );
 }

@@ -4,12 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Button,
-  Card,
   DiscardGuard,
   FormScreen,
   Header,
   HeaderDeleteButton,
-  SectionTitle,
   SwitchField,
   Text,
   TextField,
@@ -24,31 +22,20 @@ import {
 } from '../../hooks/useRules';
 import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
-import CnaeField from './CnaeField';
+import CompletionBanner from './CompletionBanner';
 import FilterFields from './FilterFields';
-import KeywordField from './KeywordField';
+import FormSection from './FormSection';
 import KeywordJoinBanner from './KeywordJoinBanner';
+import OfferField from './OfferField';
 import PreviewSheet from './PreviewSheet';
 import PreviewSummary from './PreviewSummary';
 import RegionFields from './RegionFields';
-import {
-  convertToFormValues,
-  convertToRequest,
-  hasCriteria,
-  listKeywords,
-} from './ruleValues';
-import {useRuleHelp} from './useRuleHelp';
+import {convertToFormValues, convertToRequest} from './ruleValues';
+import TermsSection from './TermsSection';
+import {useLivePreview} from './useLivePreview';
+import {useTradeDraft} from './useTradeDraft';
 
 const MAX_NAME_LENGTH = 200;
-
-function Section({title, children}) {
-  return (
-    <Card style={styles.section}>
-      {title && <SectionTitle title={title} />}
-      {children}
-    </Card>
-  );
-}
 
 function FirstRunHeader() {
   const {t} = useTranslation('rules');
@@ -74,7 +61,8 @@ export default function RuleForm({rule = {}, isFirstRun}) {
   const {t} = useTranslation('rules');
   const form = useForm({defaultValues: convertToFormValues(rule)});
   const {control, formState} = form;
-  const {preview, previewedKeywords, suggestions} = useRuleHelp(form);
+  const preview = useLivePreview(form);
+  const tradeDraft = useTradeDraft(form);
   const previewSheet = useDisclosure();
   const createRule = useCreateRule();
   const updateRule = useUpdateRule(rule.id);
@@ -85,20 +73,17 @@ export default function RuleForm({rule = {}, isFirstRun}) {
 
   const changeValue = (name, value) =>
     form.setValue(name, value, {shouldDirty: true});
-  const submitForm = form.handleSubmit(values =>
+  const saveValues = form.handleSubmit(values =>
     saveRule.mutate(convertToRequest(values), {
       onError: error => showErrorToast(error, 'rules'),
     }),
   );
+  // Text typed just before saving becomes part of the rule. A failure shows beside its field.
+  const submitForm = () =>
+    tradeDraft.applyOffer().then(saveValues, () => form.setFocus('offer'));
 
-  function joinKeywords(joinedKeywords) {
-    const newerKeywords = listKeywords(form.getValues('included')).filter(
-      keyword => !previewedKeywords.includes(keyword),
-    );
-    const keywords = [...new Set([...joinedKeywords, ...newerKeywords])];
-    changeValue('included', {keywords, draft: ''});
-  }
-
+  const joinKeywords = () =>
+    changeValue('included', {...form.getValues('included'), isJoined: true});
   const joinBanner = preview.data?.keyword_join &&
     !preview.isPlaceholderData && (
       <KeywordJoinBanner preview={preview.data} onJoin={joinKeywords} />
@@ -136,34 +121,36 @@ export default function RuleForm({rule = {}, isFirstRun}) {
         </>
       }>
       {isFirstRun && <Text color="textSecondary">{t('firstRun.message')}</Text>}
-      <Section title={t('form.activity')}>
-        <KeywordField
-          control={control}
-          name="included"
-          suggestions={suggestions?.keywords}
-          validate={values =>
-            hasCriteria(convertToRequest(values)) || t('form.criteriaRequired')
-          }
-        />
-        <CnaeField control={control} suggestions={suggestions?.cnaes} />
-        {!previewSheet.isOpen && joinBanner}
-      </Section>
-      <Section title={t('region.title')}>
+      {rule.is_incomplete && (
+        <CompletionBanner completion={tradeDraft.completion} />
+      )}
+      <FormSection>
+        <OfferField control={control} tradeDraft={tradeDraft} />
+      </FormSection>
+      <TermsSection
+        form={form}
+        isNewRule={!rule.id}
+        joinBanner={!previewSheet.isOpen && !rule.is_incomplete && joinBanner}
+      />
+      <FormSection title={t('region.title')}>
         <RegionFields control={control} />
-      </Section>
-      <Section title={t('filters.title')}>
+      </FormSection>
+      <FormSection title={t('filters.title')}>
         <FilterFields
-          control={control}
+          form={form}
           modalityNames={rule.modality_names}
           onChangeValue={changeValue}
         />
-      </Section>
-      <Section>
+      </FormSection>
+      <FormSection>
         <TextField
           control={control}
           name="name"
           label={t('form.name')}
-          placeholder={t('form.namePlaceholder')}
+          placeholder={
+            rule.has_automatic_name ? rule.name : t('form.namePlaceholder')
+          }
+          hint={t('form.nameHint')}
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
         />
@@ -175,7 +162,7 @@ export default function RuleForm({rule = {}, isFirstRun}) {
             hint={t('form.activeHint')}
           />
         )}
-      </Section>
+      </FormSection>
       {previewSheet.isOpen && preview.data && (
         <PreviewSheet
           preview={preview.data}
@@ -193,6 +180,5 @@ export default function RuleForm({rule = {}, isFirstRun}) {
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.lg},
   skip: {paddingHorizontal: spacing.md},
 });

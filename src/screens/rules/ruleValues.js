@@ -1,9 +1,12 @@
 import {formatMoneyInput, parseMoney} from '../../utils/money';
+import {
+  convertToKeywordField,
+  convertToKeywords,
+  listExclusions,
+} from './keywordValues';
 
-export const MAX_KEYWORD_COUNT = 30;
+export const EMPTY_OFFER = {text: '', trade_ids: [], cnae_codes: []};
 
-// A comma before a digit is a decimal separator, as in "cabo 2,5 mm".
-const KEYWORD_SEPARATOR_PATTERN = /[;\n]|,(?!\d)/;
 const EMPTY_CRITERIA = {
   cnae_codes: [],
   keywords: [],
@@ -17,24 +20,14 @@ const EMPTY_CRITERIA = {
   is_price_registration_only: false,
 };
 
-/** Returns the keywords of a keyword field, including the text not yet added. */
-export function listKeywords({keywords, draft}) {
-  const typedKeywords = draft
-    .split(KEYWORD_SEPARATOR_PATTERN)
-    .map(text => text.trim());
-  const entries = [...keywords, ...typedKeywords]
-    .filter(Boolean)
-    .map(keyword => [keyword.toLowerCase(), keyword]);
-  return [...new Map(entries).values()];
-}
-
 /** Converts a rule of the API, whole or partial, to the values of the form. */
 export function convertToFormValues(partialRule) {
   const rule = {...EMPTY_CRITERIA, ...partialRule};
   return {
-    name: rule.name ?? '',
+    name: rule.has_automatic_name ? '' : (rule.name ?? ''),
+    offer: {...EMPTY_OFFER, trade_ids: rule.trade_ids ?? []},
     cnaes: rule.cnae_details ?? [],
-    included: {keywords: rule.keywords, draft: ''},
+    included: convertToKeywordField(rule.keywords),
     excluded: {keywords: rule.excluded_keywords ?? [], draft: ''},
     ufs: rule.ufs,
     municipalities: rule.municipality_details ?? [],
@@ -49,13 +42,19 @@ export function convertToFormValues(partialRule) {
   };
 }
 
-export function convertToRequest({cnaes, included, excluded, ...values}) {
+export function convertToRequest({
+  offer,
+  cnaes,
+  included,
+  excluded,
+  ...values
+}) {
   return {
     ...values,
     name: values.name.trim() || null,
     cnae_codes: cnaes.map(cnae => cnae.code),
-    keywords: listKeywords(included),
-    excluded_keywords: listKeywords(excluded),
+    keywords: convertToKeywords(included),
+    excluded_keywords: listExclusions({included, excluded}),
     municipalities: values.municipalities.map(({code}) => code),
     min_value: parseMoney(values.min_value).value ?? null,
     max_value: parseMoney(values.max_value).value ?? null,

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
-import {useRulePreview, useRuleSuggestions} from '../../hooks/useRules';
+import {useRulePreview} from '../../hooks/useRules';
 import {convertToRequest, hasCriteria} from './ruleValues';
 
 const DEBOUNCE_MS = 300;
 
-/** Queries the preview and the suggestions once typing pauses, with no render per keystroke. */
-export function useRuleHelp({getValues, subscribe}) {
+/** Queries the preview once typing pauses, with no render per keystroke. */
+export function useLivePreview({getValues, subscribe}) {
   const [request, setRequest] = useState(() => convertToRequest(getValues()));
 
   useEffect(() => {
@@ -26,13 +26,8 @@ export function useRuleHelp({getValues, subscribe}) {
     };
   }, [subscribe]);
 
-  const preview = useRulePreview(
+  return useRulePreview(
     {...request, name: null, active: true},
     {enabled: hasCriteria(request)},
   );
-  return {
-    preview,
-    previewedKeywords: request.keywords,
-    suggestions: useRuleSuggestions(request).data,
-  };
 }
