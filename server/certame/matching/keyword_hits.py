@@ -90,7 +90,8 @@ class KeywordFinder:
         sectors = get_sectors(notice.sectors)
         if any(not alternative.sector_ids.isdisjoint(sector.includes) for sector in sectors):
             return False
-        if any(sector.kind != "goods" for sector in sectors + get_sectors(alternative.sector_ids)):
+        names_goods = any(sector.kind == "goods" for sector in get_sectors(alternative.sector_ids))
+        if not names_goods or any(sector.kind != "goods" for sector in sectors):
             return False
         tokens = [t for t in tokenize_text(notice.object) if t.key == alternative.words[0]]
         return bool(tokens) and all(token.link not in LIST_LINKS for token in tokens)

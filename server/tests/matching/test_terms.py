@@ -9,6 +9,7 @@ from certame.notices.models import NoticeStatus, SmallBusinessBenefit
 from tests.factories import create_catalog_item, create_rule, grant_premium
 
 CLEANING = ["4649408"]
+MEDICINES = ["4644301"]
 SECONDARY_CLEANING = {"cnae_codes": ["4645101"], "secondary_cnae_codes": CLEANING}
 
 
@@ -55,11 +56,11 @@ def test_secondary_code_counts_when_a_keyword_agrees(add_notice, score_rule):
 
 def test_secondary_code_counts_when_a_catalog_item_agrees(session, owner, add_notice, score_rule):
     grant_premium(session, owner.org_id)
-    create_catalog_item(session, owner.org_id, name="Luva descartável")
-    add_notice(id="agrees", object="Luvas descartáveis", **SECONDARY_CLEANING)
-    add_notice(id="differs", object="Seringas", **SECONDARY_CLEANING)
+    create_catalog_item(session, owner.org_id, name="Luva de procedimento")
+    add_notice(id="agrees", object="Luvas de procedimento", secondary_cnae_codes=MEDICINES)
+    add_notice(id="differs", object="Seringas", secondary_cnae_codes=MEDICINES)
 
-    assert score_rule(cnae_codes=CLEANING) == {"agrees": 70}
+    assert score_rule(cnae_codes=MEDICINES) == {"agrees": 70}
 
 
 def test_shared_code_alone_matches_its_own_trade(add_notice, score_rule):
