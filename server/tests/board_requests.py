@@ -22,6 +22,7 @@ def patch_card(client, actor, card, **changes):
 def post_move(client, actor, card, to_stage, **values):
     """Move the card as a client whose copy of it is `card`."""
     known_move_ids = [entry["id"] for entry in card["stage_log"]]
+    known_move_ids += [change["action_id"] for change in card["field_changes"]]
     body = {"to_stage": to_stage, "known_move_ids": known_move_ids} | values
     return client.post(f"/opportunities/{card['id']}/moves", json=body, headers=actor.headers)
 

@@ -6,12 +6,13 @@ from pydantic import Field, StringConstraints
 
 from certame.attachments.schemas import AttachmentId, EntryName
 from certame.core.pagination import Page
+from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import RequestModel, ResponseModel
 
 AnnotationBody = Annotated[str, StringConstraints(min_length=1, max_length=4000)]
 
 
-class AnnotationRequest(RequestModel):
+class AnnotationRequest(QueuedRequest):
     # Made by the client, so that a resend creates nothing.
     id: UUID = Field(default_factory=uuid4)
     body: AnnotationBody

@@ -52,7 +52,8 @@ def create_annotation(
     """Store the annotation, or return the one that an earlier request with its id stored."""
     tender_id = lock_tender(session, notice_id)
     if session.get(Annotation, request.id) is None:
-        values = request.model_dump()
+        values = request.model_dump(exclude={"acted_at", "sent_at"})
+        values["created_at"] = request.get_action_time()
         if request.parent_id:
             values["parent_id"] = _get_open_thread_id(session, org_id, tender_id, request.parent_id)
         if request.attachment_id:

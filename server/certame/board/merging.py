@@ -7,7 +7,16 @@ from sqlalchemy import delete, literal_column, select, update
 from sqlalchemy.orm import Session
 
 from certame.alerts.models import Alert
-from certame.board.models import MergedOpportunity, MoveConflict, Opportunity, Stage, StageLog
+from certame.board.field_changes import create_action, set_field
+from certame.board.models import (
+    CardField,
+    FieldChange,
+    MergedOpportunity,
+    MoveConflict,
+    Opportunity,
+    Stage,
+    StageLog,
+)
 
 # The card in the later of these stages is kept. In the same stage, the one that moved last is.
 STAGES_BY_PRECEDENCE = (
@@ -19,7 +28,7 @@ STAGES_BY_PRECEDENCE = (
     Stage.LOST,
     Stage.AWARDED,
 )
-MODELS_WITH_OPPORTUNITY_KEY = (StageLog, MoveConflict, MergedOpportunity, Alert)
+MODELS_WITH_OPPORTUNITY_KEY = (StageLog, FieldChange, MoveConflict, MergedOpportunity, Alert)
 
 
 def merge_opportunities(session: Session, merged_tender_id: str, kept_tender_id: str) -> None:
@@ -52,8 +61,6 @@ def _get_precedence(card: Opportunity) -> tuple[int, datetime]:
 
 
 def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> None:
-    kept_card.assignee_id = kept_card.assignee_id or card.assignee_id
-    kept_card.bid_value = kept_card.bid_value or card.bid_value
     kept_card.required_doc_types = list(
         dict.fromkeys(kept_card.required_doc_types + card.required_doc_types)
     )
@@ -69,19 +76,26 @@ def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> 
             reason=card.reason,
         )
     )
-    _renumber_stage_log(session, kept_card.id)
+    for history_model in (StageLog, FieldChange):
+        _renumber_history(session, history_model, kept_card.id)
     for model in MODELS_WITH_OPPORTUNITY_KEY:
         session.execute(
             update(model).filter_by(opportunity_id=card.id).values(opportunity_id=kept_card.id)
         )
+    action = create_action(None)
+    for field in (CardField.ASSIGNEE_ID, CardField.BID_VALUE):
+        value = getattr(kept_card, field) or getattr(card, field)
+        set_field(session, kept_card, field, value, action)
     session.execute(delete(Opportunity).filter_by(id=card.id))
 
 
-def _renumber_stage_log(session: Session, opportunity_id: UUID) -> None:
-    """Move the card's entries after all others, so that the log still ends in its current stage."""
-    entries = select(StageLog.id).filter_by(opportunity_id=opportunity_id)
-    for entry_id in session.scalars(entries.order_by(StageLog.sequence)).all():
+def _renumber_history(
+    session: Session, model: type[StageLog | FieldChange], opportunity_id: UUID
+) -> None:
+    """Move the card's rows after all others, so that its history still ends in its state."""
+    rows = select(model.id).filter_by(opportunity_id=opportunity_id)
+    for row_id in session.scalars(rows.order_by(model.sequence)).all():
         session.execute(
-            update(StageLog).filter_by(id=entry_id).values(sequence=literal_column("DEFAULT")),
+            update(model).filter_by(id=row_id).values(sequence=literal_column("DEFAULT")),
             execution_options={"synchronize_session": False},
         )

@@ -56,6 +56,15 @@ class StageLogKind(StrEnum):
     SYSTEM = "system"
 
 
+class CardField(StrEnum):
+    """The attributes of Opportunity whose changes are recorded."""
+
+    ASSIGNEE_ID = "assignee_id"
+    BID_VALUE = "bid_value"
+    AWARDED_VALUE = "awarded_value"
+    REASON = "reason"
+
+
 class Opportunity(Base):
     __tablename__ = "opportunities"
     __table_args__ = (
@@ -130,8 +139,25 @@ class StageLog(Base):
     at: Mapped[datetime]
 
 
+class FieldChange(Base):
+    __tablename__ = "field_changes"
+    __table_args__ = (Index("ix_field_changes_opportunity", "opportunity_id", "sequence"),)
+
+    id: Mapped[UuidKey]
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    opportunity_id: Mapped[OpportunityKey]
+    # Shared by the changes of one edit or move, and by that move's stage log entry.
+    action_id: Mapped[UUID]
+    field: Mapped[CardField]
+    # An amount, a reason or a user id, as text.
+    old_value: Mapped[str | None]
+    new_value: Mapped[str | None]
+    by_user: Mapped[OptionalUserKey]
+    at: Mapped[datetime]
+
+
 class MoveConflict(Base):
-    """A move that lost to a later one made without knowledge of it."""
+    """What a move or an edit lost to a later one, made without knowledge of it."""
 
     __tablename__ = "move_conflicts"
     __table_args__ = (
@@ -143,14 +169,26 @@ class MoveConflict(Base):
         ),
     )
 
-    # The id of the losing move.
+    # The id of the losing action.
     id: Mapped[UuidKey]
     opportunity_id: Mapped[OpportunityKey] = mapped_column(index=True)
     user_id: Mapped[UserKey]
-    winning_move_id: Mapped[UUID] = mapped_column(
-        ForeignKey("stage_logs.id", ondelete="CASCADE"), index=True
-    )
+    # Null if only values were lost.
+    to_stage: Mapped[Stage | None]
+    bid_value: Mapped[Decimal | None]
+    awarded_value: Mapped[Decimal | None]
+    reason: Mapped[str | None]
+    winning_stage: Mapped[Stage]
+    winning_user_id: Mapped[OptionalUserKey]
+    created_at: Mapped[CreatedAt]
+    # The app has shown its toast.
+    is_read: Mapped[bool] = mapped_column(default=False)
+    # Discarded or applied again. The row stays, so that a resend of the move is recognized.
     is_acknowledged: Mapped[bool] = mapped_column(default=False)
+
+    winning_user: Mapped[User | None] = relationship(
+        foreign_keys="MoveConflict.winning_user_id", lazy="raise"
+    )
 
 
 # Totals and figures read these columns for every card of a board, from the index alone.

@@ -1,20 +1,27 @@
-"""Applies users' moves, which can arrive late, out of order or more than once."""
+"""Applies users' moves, which can arrive late, out of order or more than once.
 
-from collections.abc import Sequence
-from datetime import datetime
+The stage and each value are decided apart: the action that was made last wins, and the loser's
+author gets a conflict.
+"""
+
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.board.conflicts import clear_conflicts, record_conflict
+from certame.board.conflicts import (
+    find_pending_bid_value,
+    record_conflict,
+    withdraw_conflicts,
+)
+from certame.board.field_changes import Action, create_action, set_field
+from certame.board.history import CardValues, History, load_history
 from certame.board.models import (
     FINAL_STAGES,
     STAGES_WITH_REASON,
+    CardField,
     MoveConflict,
     Opportunity,
     Stage,
-    StageLog,
     StageLogKind,
 )
 from certame.board.revocations import drop_opportunity, is_tender_revoked
@@ -26,7 +33,6 @@ from certame.board.stages import (
     check_not_final,
     check_required_values,
 )
-from certame.core.clock import get_now
 from certame.core.errors import ConflictError
 
 
@@ -34,47 +40,36 @@ def apply_move(
     session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID, move: MoveCreate
 ) -> MoveOutcome:
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
-    entries = _fetch_stage_log(session, opportunity_id)
-    if session.get(MoveConflict, move.id):
-        return MoveOutcome.SUPERSEDED
-    if any(entry.id == move.id for entry in entries):
-        return MoveOutcome.APPLIED
-    _check_move(session, opportunity, move)
-
-    known_entries = [entry for entry in entries if entry.id in move.known_move_ids]
+    history = load_history(session, opportunity_id)
+    if outcome := _find_earlier_outcome(session, history, move.id):
+        return outcome
     # A move follows what its author had seen, whatever the clocks and network delays suggest.
-    acted_at = max([correct_action_time(move), *(entry.at for entry in known_entries)])
+    acted_at = max([move.get_action_time(), *history.list_action_times(move.known_move_ids)])
+    action = Action(move.id, user_id, acted_at)
+    values = _collect_values(session, opportunity, history, move, action)
+    _check_move(session, opportunity, move.to_stage, values)
+
+    is_latest = not history.entries or acted_at >= opportunity.updated_at
     is_stage_change = move.to_stage != opportunity.stage
-    if entries and acted_at < opportunity.updated_at:
-        if is_stage_change:
-            record_conflict(session, move.id, user_id, winner=entries[-1])
+    if is_stage_change and not is_latest:
+        winner_id = history.entries[-1].by_user
+        record_conflict(session, opportunity, action, winner_id, values, lost_stage=move.to_stage)
         return MoveOutcome.SUPERSEDED
 
     if is_stage_change:
-        winner = change_stage(
-            session,
-            opportunity,
-            move.to_stage,
-            kind=StageLogKind.MOVED,
-            user_id=user_id,
-            at=acted_at,
-            entry_id=move.id,
-        )
-        clear_conflicts(session, opportunity_id, user_id)
-        if known_entries and entries[-1] not in known_entries and entries[-1].by_user:
-            record_conflict(session, entries[-1].id, entries[-1].by_user, winner=winner)
-    opportunity.updated_at = acted_at
-    _copy_values(move, opportunity)
-    return MoveOutcome.APPLIED
-
-
-def correct_action_time(move: MoveCreate) -> datetime:
-    """Return `acted_at` on the server's clock, and never in the future."""
-    now = get_now()
-    if move.acted_at is None:
-        return now
-    queue_duration = (move.sent_at or now) - move.acted_at
-    return min(now, now - queue_duration)
+        # A reason belongs to its stage, so it does not compete with the previous stage's.
+        reason = values.pop(CardField.REASON, None)
+        change_stage(session, opportunity, move.to_stage, StageLogKind.MOVED, action, reason)
+    if is_latest:
+        opportunity.updated_at = acted_at
+    _apply_values(session, opportunity, history, move, action, values)
+    check_required_values(opportunity.stage, opportunity.bid_value, opportunity.awarded_value)
+    withdraw_conflicts(
+        session, opportunity, action, is_stage_settled=is_latest, undone_id=move.undoes_move_id
+    )
+    if is_stage_change:
+        _report_replaced_move(session, opportunity, history, move, action)
+    return MoveOutcome.APPLIED if is_latest else MoveOutcome.SUPERSEDED
 
 
 def apply_reopening(session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID) -> None:
@@ -84,42 +79,89 @@ def apply_reopening(session: Session, org_id: UUID, user_id: UUID, opportunity_i
         raise ConflictError(
             "opportunity_not_final", f"Stage {opportunity.stage} cannot be reopened."
         )
-    entries = _fetch_stage_log(session, opportunity_id)
-    previous_stage = entries[-1].from_stage if entries else None
+    entries = load_history(session, opportunity_id).entries
+    previous_stage = (entries[-1].from_stage if entries else None) or Stage.MONITORING
     change_stage(
-        session,
-        opportunity,
-        previous_stage or Stage.MONITORING,
-        kind=StageLogKind.REOPENED,
-        user_id=user_id,
-        at=get_now(),
+        session, opportunity, previous_stage, StageLogKind.REOPENED, create_action(user_id)
     )
     # The notice can have been revoked while the card was final.
     if opportunity.stage != Stage.DROPPED and is_tender_revoked(session, opportunity.tender_id):
         drop_opportunity(session, opportunity)
 
 
-def _check_move(session: Session, opportunity: Opportunity, move: MoveCreate) -> None:
+def _find_earlier_outcome(session: Session, history: History, move_id: UUID) -> MoveOutcome | None:
+    if history.list_action_times([move_id]):
+        return MoveOutcome.APPLIED
+    return MoveOutcome.SUPERSEDED if session.get(MoveConflict, move_id) else None
+
+
+def _collect_values(
+    session: Session, opportunity: Opportunity, history: History, move: MoveCreate, action: Action
+) -> CardValues:
+    """Return the values that the author expects on the card after `move`."""
+    values: CardValues = {
+        field: value
+        for field in (CardField.BID_VALUE, CardField.AWARDED_VALUE, CardField.REASON)
+        if (value := getattr(move, field))
+    }
+    if move.undoes_move_id:
+        values |= history.get_undo_values(move.undoes_move_id)
+    elif not (opportunity.bid_value or move.bid_value) and (
+        bid_value := find_pending_bid_value(session, opportunity, action, move.known_move_ids)
+    ):
+        values[CardField.BID_VALUE] = bid_value
+    if move.to_stage not in STAGES_WITH_REASON:
+        values.pop(CardField.REASON, None)
+    return values
+
+
+def _check_move(
+    session: Session, opportunity: Opportunity, to_stage: Stage, values: CardValues
+) -> None:
     check_not_final(opportunity.stage)
     if opportunity.stage == Stage.DROPPED and is_tender_revoked(session, opportunity.tender_id):
         raise NoticeRevokedError(opportunity.notice.id)
     check_required_values(
-        move.to_stage,
-        move.bid_value or opportunity.bid_value,
-        move.awarded_value or opportunity.awarded_value,
+        to_stage,
+        values.get(CardField.BID_VALUE, opportunity.bid_value),
+        values.get(CardField.AWARDED_VALUE, opportunity.awarded_value),
     )
 
 
-def _copy_values(move: MoveCreate, opportunity: Opportunity) -> None:
-    opportunity.bid_value = move.bid_value or opportunity.bid_value
-    opportunity.awarded_value = move.awarded_value or opportunity.awarded_value
-    if move.to_stage in STAGES_WITH_REASON:
-        opportunity.reason = move.reason or opportunity.reason
+def _apply_values(
+    session: Session,
+    opportunity: Opportunity,
+    history: History,
+    move: MoveCreate,
+    action: Action,
+    values: CardValues,
+) -> None:
+    for field, value in values.items():
+        current_value = getattr(opportunity, field)
+        if value == current_value:
+            continue
+        change = history.find_last_change(field)
+        if change and change.at > action.at:
+            record_conflict(session, opportunity, action, change.by_user, {field: value})
+            continue
+        set_field(session, opportunity, field, value, action)
+        if change and current_value is not None and _is_unseen(move, change.action_id):
+            loser = Action(change.action_id, change.by_user, change.at)
+            record_conflict(session, opportunity, loser, action.user_id, {field: current_value})
 
 
-def _fetch_stage_log(session: Session, opportunity_id: UUID) -> Sequence[StageLog]:
-    return session.scalars(
-        select(StageLog)
-        .where(StageLog.opportunity_id == opportunity_id)
-        .order_by(StageLog.sequence)
-    ).all()
+def _report_replaced_move(
+    session: Session, opportunity: Opportunity, history: History, move: MoveCreate, action: Action
+) -> None:
+    if history.entries and _is_unseen(move, history.entries[-1].id):
+        entry = history.entries[-1]
+        loser = Action(entry.id, entry.by_user, entry.at)
+        values = history.get_new_values(entry.id)
+        record_conflict(
+            session, opportunity, loser, action.user_id, values, lost_stage=entry.to_stage
+        )
+
+
+def _is_unseen(move: MoveCreate, action_id: UUID) -> bool:
+    """A client that sends no `known_move_ids` is taken to have seen everything."""
+    return bool(move.known_move_ids) and action_id not in move.known_move_ids

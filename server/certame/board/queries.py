@@ -6,13 +6,27 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, any_, bindparam, case, func, select, true
-from sqlalchemy.orm import Bundle, Session
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+    true,
+)
+from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
 
 from certame.accounts.models import User
 from certame.board.models import (
     OPEN_STAGES,
     STAGES_BEFORE_SUBMISSION,
+    CardField,
+    FieldChange,
     MergedOpportunity,
     Opportunity,
     Stage,
@@ -22,6 +36,7 @@ from certame.board.schemas import (
     AssigneeFilter,
     BoardColumn,
     BoardResponse,
+    CountedCard,
     OpportunityResponse,
 )
 from certame.core.clock import get_today
@@ -35,7 +50,7 @@ from certame.notices.tenders import select_tender_id
 from certame.vault.queries import load_candidate_documents
 from certame.vault.requirements import count_pending_requirements, find_best_documents
 
-MAX_STAGE_LOG_LENGTH = 100
+MAX_HISTORY_LENGTH = 100
 
 # A notice without a deadline sorts last.
 DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, NO_DEADLINE)
@@ -79,6 +94,25 @@ STAGE_LOG_STATEMENT = (
     .where(StageLog.opportunity_id == ANY_OPPORTUNITY_ID)
     .order_by(StageLog.sequence)
 )
+
+
+def _select_assignee_name(value: InstrumentedAttribute[str | None]) -> ColumnElement[str]:
+    assignee = aliased(User)
+    assignee_id = case((FieldChange.field == CardField.ASSIGNEE_ID, cast(value, Uuid)))
+    return select(assignee.name).where(assignee.id == assignee_id).scalar_subquery()
+
+
+FIELD_CHANGE_STATEMENT = (
+    select(
+        *FieldChange.__table__.columns,
+        User.name.label("by_user_name"),
+        _select_assignee_name(FieldChange.old_value).label("old_assignee_name"),
+        _select_assignee_name(FieldChange.new_value).label("new_assignee_name"),
+    )
+    .outerjoin(User, User.id == FieldChange.by_user)
+    .where(FieldChange.opportunity_id == ANY_OPPORTUNITY_ID)
+    .order_by(FieldChange.sequence)
+)
 MERGED_CARD_STATEMENT = (
     select(*MergedOpportunity.__table__.columns, User.name.label("assignee_name"))
     .outerjoin(User, User.id == MergedOpportunity.assignee_id)
@@ -87,16 +121,27 @@ MERGED_CARD_STATEMENT = (
 )
 
 
-def summarize_board(session: Session, org_id: UUID, assignee: AssigneeFilter) -> BoardResponse:
+def summarize_board(
+    session: Session, org_id: UUID, assignee: AssigneeFilter, opportunity_ids: Sequence[UUID]
+) -> BoardResponse:
+    """Return the totals and, from the same snapshot, the part of each of `opportunity_ids`."""
+    requested_id = case((Opportunity.id == ANY_OPPORTUNITY_ID, Opportunity.id)).label("card_id")
     rows = session.execute(
-        select(Opportunity.stage, func.count(), func.coalesce(func.sum(CARD_VALUE), 0))
+        select(
+            Opportunity.stage, requested_id, func.count(), func.coalesce(func.sum(CARD_VALUE), 0)
+        )
         .where(Opportunity.org_id == org_id, _build_assignee_condition(assignee))
-        .group_by(Opportunity.stage)
+        .group_by(Opportunity.stage, requested_id),
+        {"opportunity_ids": opportunity_ids},
     )
     columns = {stage: BoardColumn(stage=stage, count=0, total_value=Decimal(0)) for stage in Stage}
-    for stage, count, total_value in rows:
-        columns[stage] = BoardColumn(stage=stage, count=count, total_value=total_value)
-    return BoardResponse(columns=list(columns.values()))
+    counted_cards = []
+    for stage, card_id, count, total_value in rows:
+        columns[stage].count += count
+        columns[stage].total_value += total_value
+        if card_id:
+            counted_cards.append(CountedCard(id=card_id, stage=stage, value=total_value))
+    return BoardResponse(columns=list(columns.values()), counted_cards=counted_cards)
 
 
 def fetch_board_cards(
@@ -144,17 +189,17 @@ def fetch_card_page(
         is_descending=not is_by_deadline,
         limit=limit,
     )
-    return Page(items=_load_cards(session, org_id, id_page.items), next_cursor=id_page.next_cursor)
+    return Page(items=load_cards(session, org_id, id_page.items), next_cursor=id_page.next_cursor)
 
 
 def load_card(session: Session, org_id: UUID, opportunity_id: UUID) -> OpportunityResponse:
-    cards = _load_cards(session, org_id, [opportunity_id])
+    cards = load_cards(session, org_id, [opportunity_id])
     if not cards:
         raise NotFoundError("opportunity", opportunity_id)
     return cards[0]
 
 
-def _load_cards(
+def load_cards(
     session: Session, org_id: UUID, opportunity_ids: Sequence[UUID]
 ) -> list[OpportunityResponse]:
     if not opportunity_ids:
@@ -162,6 +207,7 @@ def _load_cards(
     parameters = {"org_id": org_id, "opportunity_ids": opportunity_ids}
     rows = session.execute(CARD_STATEMENT, parameters).all()
     stage_logs = _group_by_card(session.execute(STAGE_LOG_STATEMENT, parameters))
+    field_changes = _group_by_card(session.execute(FIELD_CHANGE_STATEMENT, parameters))
     merged_cards = _group_by_card(session.execute(MERGED_CARD_STATEMENT, parameters))
     best_documents = find_best_documents(load_candidate_documents(session, org_id))
     today = get_today()
@@ -170,7 +216,8 @@ def _load_cards(
             **row._asdict(),
             notice_id=row.notice.id,
             merged_cards=merged_cards[row.id],
-            stage_log=stage_logs[row.id][-MAX_STAGE_LOG_LENGTH:],
+            stage_log=stage_logs[row.id][-MAX_HISTORY_LENGTH:],
+            field_changes=field_changes[row.id][-MAX_HISTORY_LENGTH:],
             pending_document_count=count_pending_requirements(
                 row.required_doc_types if row.stage in OPEN_STAGES else (),
                 best_documents,

@@ -5,9 +5,9 @@ from collections.abc import Collection
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from certame.board.field_changes import create_action
 from certame.board.models import OPEN_STAGES, Opportunity, Stage, StageLogKind
 from certame.board.stages import change_stage
-from certame.core.clock import get_now
 from certame.notices.models import Notice, NoticeStatus
 
 # A revoked notice is listed only when its tender has no other.
@@ -37,6 +37,4 @@ def drop_revoked_opportunities(session: Session, tender_ids: Collection[str]) ->
 
 
 def drop_opportunity(session: Session, opportunity: Opportunity) -> None:
-    change_stage(
-        session, opportunity, Stage.DROPPED, kind=StageLogKind.SYSTEM, user_id=None, at=get_now()
-    )
+    change_stage(session, opportunity, Stage.DROPPED, StageLogKind.SYSTEM, create_action(None))

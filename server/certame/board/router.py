@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Query, Response, status
 
 from certame.board import conflicts, moves, queries, service
 from certame.board.dependencies import OpportunityId
@@ -16,7 +17,8 @@ from certame.board.schemas import (
     OpportunityUpdate,
 )
 from certame.core.dependencies import DatabaseSession
-from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from certame.core.edits import EDIT_RESPONSES
+from certame.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.organizations.access import Editor, Owner, Reader
 
@@ -25,9 +27,12 @@ router = APIRouter(tags=["board"])
 
 @router.get("/board")
 def get_board(
-    reader: Reader, session: DatabaseSession, assignee: AssigneeFilter = None
+    reader: Reader,
+    session: DatabaseSession,
+    assignee: AssigneeFilter = None,
+    opportunity_id: Annotated[list[UUID] | None, Query(max_length=MAX_PAGE_SIZE)] = None,
 ) -> BoardResponse:
-    return queries.summarize_board(session, reader.org_id, assignee)
+    return queries.summarize_board(session, reader.org_id, assignee, opportunity_id or [])
 
 
 @router.get("/opportunities")
@@ -74,11 +79,11 @@ def get_opportunity(
     return queries.load_card(session, reader.org_id, opportunity_id)
 
 
-@router.patch("/opportunities/{opportunity_id}")
+@router.patch("/opportunities/{opportunity_id}", responses=EDIT_RESPONSES)
 def update_opportunity(
     opportunity_id: OpportunityId, body: OpportunityUpdate, editor: Editor, session: DatabaseSession
 ) -> OpportunityResponse:
-    service.edit_opportunity(session, editor.org_id, opportunity_id, body)
+    service.edit_opportunity(session, editor.org_id, editor.user_id, opportunity_id, body)
     return queries.load_card(session, editor.org_id, opportunity_id)
 
 
@@ -86,7 +91,7 @@ def update_opportunity(
 def delete_opportunity(
     opportunity_id: OpportunityId, editor: Editor, session: DatabaseSession
 ) -> None:
-    service.remove_opportunity(session, editor.org_id, opportunity_id)
+    service.remove_opportunity(session, editor.org_id, editor.user_id, opportunity_id)
 
 
 @router.post("/opportunities/{opportunity_id}/moves")
@@ -108,9 +113,17 @@ def reopen_opportunity(
 
 @router.get("/move-conflicts")
 def list_move_conflicts(
-    reader: Reader, session: DatabaseSession, cursor: Cursor = None
+    reader: Reader,
+    session: DatabaseSession,
+    cursor: Cursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[MoveConflictResponse]:
-    return conflicts.fetch_conflicts(session, reader.org_id, reader.user_id, cursor)
+    return conflicts.fetch_conflicts(session, reader.org_id, reader.user_id, cursor, limit)
+
+
+@router.post("/move-conflicts/{conflict_id}/read", status_code=status.HTTP_204_NO_CONTENT)
+def mark_move_conflict_read(conflict_id: UUID, editor: Editor, session: DatabaseSession) -> None:
+    conflicts.mark_conflict_read(session, editor.org_id, editor.user_id, conflict_id)
 
 
 @router.delete("/move-conflicts/{conflict_id}", status_code=status.HTTP_204_NO_CONTENT)

@@ -5,9 +5,10 @@ from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
 
-from certame.board.models import Stage, StageLogKind
+from certame.board.models import CardField, Stage, StageLogKind
+from certame.core.edits import create_edit_model
+from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import (
-    InstantInput,
     Money,
     MoneyInput,
     NoticeId,
@@ -29,31 +30,31 @@ class OpportunityCreate(RequestModel):
     notice_id: NoticeId
 
 
-class OpportunityUpdate(RequestModel):
-    """An omitted field keeps its value, and null clears it."""
-
+class OpportunityFields(RequestModel):
     assignee_id: UUID | None = None
     bid_value: PositiveMoneyInput | None = None
     awarded_value: PositiveMoneyInput | None = None
     reason: Reason | None = None
 
 
-class MoveCreate(RequestModel):
+class OpportunityUpdate(create_edit_model(OpportunityFields)):  # type: ignore[misc]
+    """An omitted field keeps its value, and null clears it."""
+
+
+class MoveCreate(QueuedRequest):
     id: UUID = Field(default_factory=uuid4, description="A repeated id changes nothing.")
     to_stage: Stage
     bid_value: PositiveMoneyInput | None = None
     awarded_value: PositiveMoneyInput | None = None
     reason: Reason | None = None
-    acted_at: InstantInput | None = Field(
-        default=None, description="When the user moved the card, by the client's clock."
-    )
-    sent_at: InstantInput | None = Field(
-        default=None, description="When this request was sent, by the client's clock."
-    )
     known_move_ids: list[UUID] = Field(
         default=[],
         max_length=MAX_KNOWN_MOVE_COUNT,
-        description="The latest stage log entries and queued moves that the client had.",
+        description="The ids of the latest stage log entries and queued moves that the client had, "
+        "and the `action_id` of its latest field changes.",
+    )
+    undoes_move_id: UUID | None = Field(
+        default=None, description="Restores the values that this move replaced."
     )
 
 
@@ -63,6 +64,19 @@ class StageLogResponse(ResponseModel):
     kind: StageLogKind
     from_stage: Stage | None
     to_stage: Stage
+    by_user: UUID | None
+    by_user_name: str | None
+    at: datetime
+
+
+class FieldChangeResponse(ResponseModel):
+    id: UUID
+    action_id: UUID = Field(description="For a move, the id of its stage log entry.")
+    field: CardField
+    old_value: str | None
+    new_value: str | None
+    old_assignee_name: str | None
+    new_assignee_name: str | None
     by_user: UUID | None
     by_user_name: str | None
     at: datetime
@@ -97,6 +111,7 @@ class OpportunityResponse(ResponseModel):
     required_doc_types: list[str]
     pending_document_count: int
     stage_log: list[StageLogResponse] = Field(description="Oldest entry first.")
+    field_changes: list[FieldChangeResponse] = Field(description="Oldest change first.")
     merged_cards: list[MergedCardResponse]
     stage_changed_at: datetime
     updated_at: datetime
@@ -112,12 +127,24 @@ class MoveResponse(ResponseModel):
     opportunity: OpportunityResponse
 
 
-class MoveConflictResponse(ResponseModel):
+class ConflictValues(ResponseModel):
     id: UUID
     opportunity_id: UUID
-    notice_title: str
+    to_stage: Stage | None = Field(description="Null if only values were lost.")
+    bid_value: Money | None
+    awarded_value: Money | None
+    reason: str | None
     winning_stage: Stage
+    created_at: datetime
+    is_read: bool
+
+
+class MoveConflictResponse(ConflictValues):
+    """What the user typed and lost, beside the card as it is now."""
+
+    notice_title: str
     winning_user_name: str | None
+    opportunity: OpportunityResponse
 
 
 class BoardColumn(ResponseModel):
@@ -126,5 +153,14 @@ class BoardColumn(ResponseModel):
     total_value: Money
 
 
+class CountedCard(ResponseModel):
+    id: UUID
+    stage: Stage
+    value: Money
+
+
 class BoardResponse(ResponseModel):
     columns: list[BoardColumn]
+    counted_cards: list[CountedCard] = Field(
+        description="How `columns` counts each requested `opportunity_id`."
+    )

@@ -6,19 +6,24 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
+from certame.board.conflicts import withdraw_conflicts
+from certame.board.field_changes import create_action, set_field
 from certame.board.models import (
     FINAL_STAGES,
     STAGES_WITH_REASON,
+    CardField,
+    FieldChange,
     MergedOpportunity,
     Opportunity,
     Stage,
     StageLog,
     StageLogKind,
 )
+from certame.board.queries import load_card
 from certame.board.revocations import is_tender_revoked
 from certame.board.schemas import OpportunityUpdate
 from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
-from certame.core.clock import get_now
+from certame.core.edits import resolve_changes
 from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
 from certame.notices.tenders import lock_tender, select_tender_id
 from certame.organizations.models import Member, MemberStatus
@@ -65,46 +70,47 @@ def add_opportunity(
     if is_tender_revoked(session, tender_id):
         raise NoticeRevokedError(notice_id)
     change_stage(
-        session,
-        opportunity,
-        Stage.MONITORING,
-        kind=StageLogKind.CREATED,
-        user_id=user_id,
-        at=get_now(),
+        session, opportunity, Stage.MONITORING, StageLogKind.CREATED, create_action(user_id)
     )
     return opportunity, True
 
 
-def remove_opportunity(session: Session, org_id: UUID, opportunity_id: UUID) -> None:
-    """Undo `add_opportunity`. A card that has moved keeps its history and can only be dropped."""
+def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID) -> None:
+    """Undo `add_opportunity`. A card with a move or a teammate's edit can only be dropped."""
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
     has_moved = exists().where(
         StageLog.opportunity_id == opportunity_id, StageLog.kind != StageLogKind.CREATED
     )
+    has_teammate_edit = exists().where(
+        FieldChange.opportunity_id == opportunity_id, FieldChange.by_user.is_distinct_from(user_id)
+    )
     was_merged = exists().where(MergedOpportunity.opportunity_id == opportunity_id)
-    if session.scalar(select(has_moved | was_merged)):
+    if session.scalar(select(has_moved | has_teammate_edit | was_merged)):
         raise ConflictError(
             "opportunity_has_moves",
-            f"Opportunity {opportunity_id} has moved and cannot be deleted.",
+            f"Opportunity {opportunity_id} has a history and cannot be deleted.",
         )
     session.delete(opportunity)
 
 
 def edit_opportunity(
-    session: Session, org_id: UUID, opportunity_id: UUID, changes: OpportunityUpdate
+    session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID, edit: OpportunityUpdate
 ) -> None:
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
-    if changes.assignee_id:
-        _check_active_member(session, org_id, changes.assignee_id)
-    if changes.reason and opportunity.stage not in STAGES_WITH_REASON:
+    changes = resolve_changes(edit, load_card(session, org_id, opportunity_id))
+    if changes.get("assignee_id"):
+        _check_active_member(session, org_id, changes["assignee_id"])
+    if changes.get("reason") and opportunity.stage not in STAGES_WITH_REASON:
         raise InvalidInputError("reason_not_allowed", f"Stage {opportunity.stage} takes no reason.")
     had_bid_value = opportunity.bid_value is not None
-    for field_name, value in changes.model_dump(exclude_unset=True).items():
-        setattr(opportunity, field_name, value or None)
+    action = create_action(user_id)
+    for field_name, value in changes.items():
+        set_field(session, opportunity, CardField(field_name), value or None, action)
     check_required_values(opportunity.stage, opportunity.bid_value, opportunity.awarded_value)
     if had_bid_value and opportunity.stage in FINAL_STAGES:
         # Reopening can return the card to Submitted.
         check_required_values(Stage.SUBMITTED, opportunity.bid_value, opportunity.awarded_value)
+    withdraw_conflicts(session, opportunity, action, is_stage_settled=False)
 
 
 def _check_active_member(session: Session, org_id: UUID, user_id: UUID) -> None:

@@ -1,12 +1,9 @@
 """The stage rules, and the only function that changes a card's stage."""
 
-from datetime import datetime
-from decimal import Decimal
-from uuid import UUID, uuid4
-
 from sqlalchemy.orm import Session
 
-from certame.board.models import FINAL_STAGES, Opportunity, Stage, StageLog, StageLogKind
+from certame.board.field_changes import Action, FieldValue, set_field
+from certame.board.models import FINAL_STAGES, CardField, Opportunity, Stage, StageLog, StageLogKind
 from certame.core.errors import ConflictError, InvalidInputError
 
 
@@ -22,9 +19,7 @@ def check_not_final(stage: Stage) -> None:
         )
 
 
-def check_required_values(
-    stage: Stage, bid_value: Decimal | None, awarded_value: Decimal | None
-) -> None:
+def check_required_values(stage: Stage, bid_value: FieldValue, awarded_value: FieldValue) -> None:
     if stage == Stage.SUBMITTED and bid_value is None:
         raise InvalidInputError("bid_value_required", "Stage submitted requires bid_value.")
     if stage == Stage.AWARDED and awarded_value is None:
@@ -35,25 +30,23 @@ def change_stage(
     session: Session,
     opportunity: Opportunity,
     to_stage: Stage,
-    *,
     kind: StageLogKind,
-    user_id: UUID | None,
-    at: datetime,
-    entry_id: UUID | None = None,
-) -> StageLog:
-    """Set the stage and append its log entry. The caller holds the lock on `opportunity`."""
-    entry = StageLog(
-        id=entry_id or uuid4(),
-        opportunity_id=opportunity.id,
-        kind=kind,
-        from_stage=None if kind == StageLogKind.CREATED else opportunity.stage,
-        to_stage=to_stage,
-        by_user=user_id,
-        at=at,
+    action: Action,
+    reason: FieldValue = None,
+) -> None:
+    """Set the stage and its reason, and log both. The caller holds the lock on `opportunity`."""
+    session.add(
+        StageLog(
+            id=action.id,
+            opportunity_id=opportunity.id,
+            kind=kind,
+            from_stage=None if kind == StageLogKind.CREATED else opportunity.stage,
+            to_stage=to_stage,
+            by_user=action.user_id,
+            at=action.at,
+        )
     )
-    session.add(entry)
     opportunity.stage = to_stage
-    opportunity.stage_changed_at = at
-    opportunity.updated_at = at
-    opportunity.reason = None
-    return entry
+    opportunity.stage_changed_at = action.at
+    opportunity.updated_at = action.at
+    set_field(session, opportunity, CardField.REASON, reason, action)

@@ -1,9 +1,10 @@
 """The user's own data, for access and portability under the LGPD."""
 
 from typing import Any
+from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Select, select
+from sqlalchemy import Executable, Select, select
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import User
@@ -13,17 +14,18 @@ from certame.alerts.models import Alert
 from certame.alerts.preferences import list_disabled_kinds
 from certame.annotations.models import Annotation
 from certame.billing.models import Subscription
-from certame.board.models import Opportunity, StageLog
+from certame.board.models import FieldChange, MoveConflict, Opportunity, StageLog
 from certame.chat.models import ChatMessage
 from certame.notices.models import Notice
 from certame.organizations.models import Member, Organization
 from certame.shares.models import Share
+from certame.vault.models import Document, DocumentVersion
 
 
 def export_account(session: Session, user: User) -> bytes:
     """Return a JSON document. It includes what the user wrote in organizations since left."""
     notice_id = Notice.id.label("notice_id")
-    statements: dict[str, Select[*tuple[Any, ...]]] = {
+    statements: dict[str, Executable] = {
         "organizations": select(Organization.id, Organization.legal_name, Member.role)
         .join(Member)
         .where(Member.user_id == user.id),
@@ -37,6 +39,27 @@ def export_account(session: Session, user: User) -> bytes:
         .join(Opportunity.notice)
         .join(StageLog, StageLog.opportunity_id == Opportunity.id)
         .where(StageLog.by_user == user.id),
+        "card_changes": select(
+            Opportunity.org_id, notice_id, FieldChange.field, FieldChange.new_value, FieldChange.at
+        )
+        .join(Opportunity.notice)
+        .join(FieldChange, FieldChange.opportunity_id == Opportunity.id)
+        .where(FieldChange.by_user == user.id),
+        "move_conflicts": select(
+            Opportunity.org_id,
+            notice_id,
+            MoveConflict.to_stage,
+            MoveConflict.bid_value,
+            MoveConflict.awarded_value,
+            MoveConflict.reason,
+            MoveConflict.created_at,
+        )
+        .join(Opportunity.notice)
+        .join(MoveConflict, MoveConflict.opportunity_id == Opportunity.id)
+        .where(MoveConflict.user_id == user.id),
+        "document_uploads": _select_uploads(Document, user.id).union_all(
+            _select_uploads(DocumentVersion, user.id).join_from(DocumentVersion, Document)
+        ),
         "chat_messages": select(
             ChatMessage.org_id, ChatMessage.role, ChatMessage.text, ChatMessage.created_at
         )
@@ -58,3 +81,11 @@ def export_account(session: Session, user: User) -> bytes:
         "alert_preferences": {"disabled_kinds": list_disabled_kinds(session, user.id)},
     }
     return to_json(document, indent=2)
+
+
+def _select_uploads(
+    model: type[Document | DocumentVersion], user_id: UUID
+) -> Select[*tuple[Any, ...]]:
+    return select(Document.org_id, model.title, model.issued_at, model.uploaded_at).where(
+        model.uploaded_by == user_id
+    )

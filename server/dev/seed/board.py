@@ -5,11 +5,13 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from itertools import cycle
 from random import Random
+from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import User
+from certame.board.field_changes import Action
 from certame.board.models import (
     OPEN_STAGES,
     Opportunity,
@@ -102,7 +104,7 @@ def _add_card(
     session.flush()
     for path_stage, at in zip(path, times, strict=True):
         kind = StageLogKind.CREATED if path_stage == Stage.MONITORING else StageLogKind.MOVED
-        change_stage(session, opportunity, path_stage, kind=kind, user_id=user.id, at=at)
+        change_stage(session, opportunity, path_stage, kind, Action(uuid4(), user.id, at))
     opportunity.reason = random.choice(REASONS.get(stage, [None]))
 
 

@@ -38,6 +38,16 @@ def list_thread_bodies(client, actor):
     ]
 
 
+def test_queued_annotation_keeps_its_time_of_writing(client, owner, time_machine):
+    time_machine.move_to("2027-03-10T15:00:00Z", tick=False)
+    # The phone's clock is a day ahead.
+    times = {"acted_at": "2027-03-11T12:00:00Z", "sent_at": "2027-03-11T15:00:00Z"}
+
+    annotation = post_annotation(client, owner, **times).json()
+
+    assert annotation["created_at"] == "2027-03-10T12:00:00Z"
+
+
 def test_annotation_keeps_its_author_and_page_reference(session, client, analyst, viewer):
     session.get(User, analyst.user_id).name = "André"
     post_annotation(client, analyst, attachment_id="1", entry_name="Termo.pdf", page=12)

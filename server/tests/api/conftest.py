@@ -1,7 +1,6 @@
 import pytest
-from sqlalchemy import select
 
-from certame.board.models import MoveConflict, StageLog
+from certame.board.models import MoveConflict, Stage
 from certame.chat.consent import set_consent
 from certame.organizations.models import Role
 from tests.alerts.factories import store_alerts
@@ -39,9 +38,8 @@ def create_rows(client, session, settings):
         document_id = document["id"]
         annotation_id = post_row(f"/notices/{notice_id}/annotations", body="Nota")
         opportunity_id = post_row("/opportunities", notice_id=notice_id)
-        move_id = session.scalar(select(StageLog.id).filter_by(opportunity_id=opportunity_id))
         conflict = MoveConflict(
-            opportunity_id=opportunity_id, user_id=actor.user_id, winning_move_id=move_id
+            opportunity_id=opportunity_id, user_id=actor.user_id, winning_stage=Stage.MONITORING
         )
         return {
             "notice_id": notice_id,

@@ -33,6 +33,7 @@ UNSCOPED_FIELDS = {
     "upload_id",
     "request_id",
     "known_move_ids",
+    "undoes_move_id",
 }
 
 PRIVATE_OPERATIONS = [entry for entry in OPERATIONS if not entry.path.startswith(PUBLIC_PATHS)]

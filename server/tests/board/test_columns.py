@@ -53,6 +53,20 @@ def test_assignee_filter_applies_to_cards_and_totals(client, session, owner):
     assert get_totals(client, owner, assignee="none")["monitoring"] == (1, "100000.00")
 
 
+def test_totals_say_how_they_count_a_requested_card(client, session, owner, other_owner):
+    cards = [add_card(client, session, actor) for actor in (owner, owner, other_owner)]
+    for card in cards[:2]:
+        post_move(client, owner, card, "submitted", bid_value="80.50")
+    params = {"opportunity_id": [cards[0]["id"], cards[2]["id"]]}
+
+    board = client.get("/board", params=params, headers=owner.headers).json()
+
+    assert board["counted_cards"] == [
+        {"id": cards[0]["id"], "stage": "submitted", "value": "80.50"}
+    ]
+    assert board["columns"][3] == {"stage": "submitted", "count": 2, "total_value": "161.00"}
+
+
 def test_column_before_submission_is_paged_by_nearest_deadline(client, session, owner):
     add_card(client, session, owner, title="None", proposal_deadline=None)
     add_card(client, session, owner, title="None", proposal_deadline=None)

@@ -1,11 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
-from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from datetime import timedelta
 
 import pytest
 
+from tests.board.queued_moves import build_queued_move, get_conflicts
 from tests.board_requests import (
-    add_card,
     get_card,
     get_logged_stages,
     patch_card,
@@ -13,26 +12,10 @@ from tests.board_requests import (
 )
 from tests.responses import get_error
 
-NOW = datetime(2027, 3, 10, 15, tzinfo=UTC)
-
 
 @pytest.fixture
-def card(client, session, owner, time_machine):
-    """A card that was added two days before NOW."""
-    time_machine.move_to(NOW - timedelta(days=2), tick=False)
-    card = add_card(client, session, owner)
-    time_machine.move_to(NOW, tick=False)
-    return card
-
-
-def build_queued_move(minutes_ago, clock_offset=timedelta(0)):
-    sent_at = NOW + clock_offset
-    acted_at = sent_at - timedelta(minutes=minutes_ago)
-    return {"id": str(uuid4()), "acted_at": acted_at.isoformat(), "sent_at": sent_at.isoformat()}
-
-
-def get_conflicts(client, actor):
-    return client.get("/move-conflicts", headers=actor.headers).json()["items"]
+def card(old_card):
+    return old_card
 
 
 def get_winning_stages(client, actor):

@@ -122,6 +122,16 @@ def test_both_bids_stay_readable(client, owner, cards, merge_tenders):
     assert (card["bid_value"], card["merged_cards"][0]["bid_value"]) == ("910.00", "975.00")
 
 
+def test_field_changes_of_both_cards_end_in_the_kept_value(client, owner, cards, merge_tenders):
+    post_move(client, owner, cards[0], "submitted", bid_value="910.00")
+    patch_card(client, owner, cards[1], bid_value="975.00")
+
+    merge_tenders()
+
+    changes = get_card(client, owner, cards[0])["field_changes"]
+    assert [change["new_value"] for change in changes] == ["975.00", "910.00"]
+
+
 def test_history_has_both_cards_and_ends_in_the_kept_stage(client, owner, cards, merge_tenders):
     post_move(client, owner, cards[0], "preparing")
     post_move(client, owner, cards[1], "analysis")

@@ -2,8 +2,10 @@ import pytest
 
 from certame.annotations.models import Annotation
 from tests.alerts.factories import store_alerts
+from tests.board_requests import add_card, patch_card, post_move
 from tests.factories import save_row
 from tests.notice_factories import create_notice
+from tests.vault.uploads import upload_document
 
 
 def annotate_notice(session, actor, body):
@@ -48,6 +50,27 @@ def test_export_has_the_alerts_and_their_preferences(client, session, owner):
 
     assert export["alerts"][0]["title"] == "Nova licitação: 85 pontos · Alvorada Higiene Ltda"
     assert export["alert_preferences"] == {"disabled_kinds": ["share"]}
+
+
+def test_export_has_each_version_that_the_user_uploaded(client, owner, analyst):
+    path = f"/documents/{upload_document(client, analyst, title='Primeira').json()['id']}/file"
+    upload_document(client, owner, path=path, title="Do dono")
+    upload_document(client, analyst, path=path, title="Atual")
+
+    export = client.get("/me/export", headers=analyst.headers).json()
+
+    assert sorted(row["title"] for row in export["document_uploads"]) == ["Atual", "Primeira"]
+
+
+def test_export_has_the_values_that_the_user_typed_on_a_card(client, session, owner, analyst):
+    card = add_card(client, session, owner)
+    patch_card(client, analyst, card, bid_value="91000")
+    post_move(client, owner, card, "submitted", bid_value="97500")
+
+    export = client.get("/me/export", headers=analyst.headers).json()
+
+    assert [row["new_value"] for row in export["card_changes"]] == ["91000"]
+    assert [row["bid_value"] for row in export["move_conflicts"]] == ["91000"]
 
 
 def test_export_has_no_password_hash(client, owner):

@@ -1,9 +1,7 @@
-import base64
 from io import BytesIO
 from unittest.mock import patch
 
 import pytest
-from pydantic import SecretStr
 from typer.testing import CliRunner
 
 from certame.cli import cli
@@ -11,9 +9,7 @@ from certame.vault.key_check import WrongKeyError, verify_vault_key
 from certame.vault.storage import create_file_key, write_file
 from tests.factories import create_document
 from tests.responses import get_error
-from tests.vault.uploads import PDF, list_stored_files, upload_document
-
-OTHER_KEY = SecretStr(base64.urlsafe_b64encode(b"x" * 32).decode())
+from tests.vault.uploads import OTHER_KEY, PDF, list_stored_files, upload_document
 
 
 @pytest.fixture

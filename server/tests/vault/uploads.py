@@ -1,3 +1,8 @@
+import base64
+
+from pydantic import SecretStr
+
+OTHER_KEY = SecretStr(base64.urlsafe_b64encode(b"x" * 32).decode())
 PDF = b"%PDF-1.7\nconfidential certificate"
 FIELDS = {"type": "tax_certificate", "title": "Certidão federal", "issued_at": "2027-01-04"}
 
