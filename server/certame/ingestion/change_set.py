@@ -5,16 +5,11 @@ from datetime import datetime
 
 from sqlalchemy import (
     ColumnElement,
-    Numeric,
-    Text,
     any_,
     exists,
-    func,
     inspect,
     literal,
-    or_,
     select,
-    tuple_,
     update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -25,10 +20,11 @@ from certame.board.models import Opportunity
 from certame.core.clock import get_now
 from certame.core.locks import acquire_advisory_lock
 from certame.ingestion.bulk_insert import copy_rows
+from certame.ingestion.duplicate_lookup import build_duplicate_condition
 from certame.ingestion.grouping import group_by_tender, join_tenders, split_tender
 from certame.ingestion.tender_merging import merge_tenders
 from certame.matching.models import Match
-from certame.notices.duplicates import build_number_key, select_listed_notice
+from certame.notices.duplicates import select_listed_notice
 from certame.notices.events import NoticeState, capture_state, derive_events
 from certame.notices.models import (
     LIVE_STATUSES,
@@ -122,10 +118,11 @@ class NoticeChangeSet:
     def add_derived_events(self, notice: Notice, at: datetime) -> None:
         self._events += derive_events(notice, self._previous_states[notice.id], at)
 
-    def save(self) -> None:
+    def save(self, compared_notices: Collection[Notice] = ()) -> None:
+        """Write the changes. `compared_notices` are regrouped even if they did not change."""
         # A flush would erase the history from which the changed columns are found.
         with self._session.no_autoflush:
-            merged_tender_ids = self._update_tenders()
+            merged_tender_ids = self._update_tenders(compared_notices)
         changes = {
             notice: column_names
             for notice in self._stored_notices.values()
@@ -143,17 +140,18 @@ class NoticeChangeSet:
         for merged_id, kept_id in merged_tender_ids.items():
             merge_tenders(self._session, merged_id, kept_id)
 
-    def _update_tenders(self) -> dict[str, str]:
+    def _update_tenders(self, compared_notices: Collection[Notice]) -> dict[str, str]:
         """Split, join and relist the tenders. Return the id that replaces each merged one."""
         changed_notices = self._new_notices + [
             notice
             for notice in self._stored_notices.values()
-            if not _find_changed_columns(notice).isdisjoint(IDENTITY_COLUMNS)
+            if notice in compared_notices
+            or not _find_changed_columns(notice).isdisjoint(IDENTITY_COLUMNS)
         ]
         if not changed_notices and not self._events:
             return {}
         if changed_notices:
-            self.load_notices(_build_duplicate_condition(changed_notices))
+            self.load_notices(build_duplicate_condition(changed_notices))
         stored_tenders = self.load_tenders()
         previous_listed_ids = {
             notice.tender_id: notice.id
@@ -227,31 +225,6 @@ class NoticeChangeSet:
             for notice in self._new_notices
         ]
         copy_rows(self._session, NoticeEvent, events)
-
-
-def _build_duplicate_condition(notices: list[Notice]) -> ColumnElement[bool]:
-    """Match the stored notices that share a lookup key with one of `notices`."""
-    number_keys = list(filter(None, map(build_number_key, notices)))
-    key_rows = func.unnest(
-        *(
-            literal([key[index] for key in number_keys], ARRAY(column_type))
-            for index, column_type in enumerate((Text, Text, Numeric))
-        )
-    )
-    stored_key = tuple_(
-        Notice.municipality_code, Notice.number, func.round(Notice.estimated_value, 2)
-    )
-    numbered_ids = select(Notice.id).where(
-        stored_key.in_(select(key_rows.table_valued("code", "number", "value").render_derived()))
-    )
-    duplicate_keys = {notice.duplicate_key for notice in notices} - {None}
-    pcp_ids = {notice.pcp_id for notice in notices} - {None}
-    # With IN instead of an array, PostgreSQL could use no index for the three alternatives.
-    return or_(
-        Notice.id == any_(func.array(numbered_ids.correlate(None).scalar_subquery())),
-        build_any_condition(Notice.duplicate_key, duplicate_keys),
-        build_any_condition(Notice.pcp_id, pcp_ids) & Notice.pcp_id.is_not(None),
-    )
 
 
 def _find_changed_columns(notice: Notice) -> set[str]:

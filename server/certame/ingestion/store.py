@@ -6,8 +6,10 @@ from datetime import datetime, timedelta
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
+from certame.core.services import Services
 from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
 from certame.ingestion.detail_queue import enqueue_fetches, enqueue_rechecks
+from certame.ingestion.duplicate_lookup import build_unjoined_condition
 from certame.ingestion.items import load_items, reindex_notice
 from certame.ingestion.merging import build_notice, derive_fields, find_changes, is_older_version
 from certame.ingestion.records import NoticeRecord
@@ -74,6 +76,13 @@ def _select_latest_records(records: Iterable[NoticeRecord]) -> dict[str, NoticeR
         if not is_older_version(record.source_updated_at, previous.source_updated_at, now):
             records_by_id[record.id] = record
     return records_by_id
+
+
+def join_stored_duplicates(services: Services) -> None:
+    """Join the live duplicates that were stored under a stricter rule and have not changed."""
+    with services.session_factory.begin() as session:
+        change_set = NoticeChangeSet(session)
+        change_set.save(set(change_set.load_notices(build_unjoined_condition()).values()))
 
 
 def _update_notice(change_set: NoticeChangeSet, notice: Notice, changes: dict[str, object]) -> None:

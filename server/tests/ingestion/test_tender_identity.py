@@ -2,6 +2,8 @@
 
 import pytest
 
+from certame.ingestion.store import join_stored_duplicates
+from certame.notices.models import Notice
 from tests.board_requests import get_card, post_card
 from tests.portal_payloads import (
     LATER_UPDATE_TIME,
@@ -75,6 +77,16 @@ def test_round_value_does_not_join_unrelated_objects(session):
     )
 
     assert list_listed_ids(session) == [FIRST_ID, SECOND_ID]
+
+
+def test_worker_joins_the_duplicates_that_are_stored_apart(services, session):
+    store_second_record(session, numeroControlePNCP=FUND_NOTICE_ID, numeroCompra="46")
+    session.get(Notice, FUND_NOTICE_ID).number = "45/2027"
+    session.commit()
+
+    join_stored_duplicates(services)
+
+    assert len(list_listed_ids(session)) == 1
 
 
 def test_record_that_names_the_subject_is_listed_instead_of_a_vague_one(session):

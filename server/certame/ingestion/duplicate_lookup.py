@@ -1,0 +1,58 @@
+"""SQL conditions for the stored notices that can be duplicates. `is_same_tender` decides."""
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Integer,
+    Numeric,
+    Text,
+    any_,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import aliased
+
+from certame.notices.duplicates import build_number_key
+from certame.notices.models import LIVE_STATUSES, Notice
+
+
+def build_duplicate_condition(notices: list[Notice]) -> ColumnElement[bool]:
+    """Match the stored notices that share a lookup key with one of `notices`."""
+    number_keys = list(filter(None, map(build_number_key, notices)))
+    key_rows = func.unnest(
+        *(
+            literal([key[index] for key in number_keys], ARRAY(column_type))
+            for index, column_type in enumerate((Text, Text, Numeric))
+        )
+    )
+    stored_key = tuple_(
+        Notice.municipality_code, Notice.number, func.round(Notice.estimated_value, 2)
+    )
+    numbered_ids = select(Notice.id).where(
+        stored_key.in_(select(key_rows.table_valued("code", "number", "value").render_derived()))
+    )
+    duplicate_keys = {notice.duplicate_key for notice in notices} - {None}
+    pcp_ids = {notice.pcp_id for notice in notices} - {None}
+    # With IN instead of an array, PostgreSQL could use no index for the three alternatives.
+    return or_(
+        Notice.id == any_(func.array(numbered_ids.correlate(None).scalar_subquery())),
+        Notice.duplicate_key == any_(literal(list(duplicate_keys), ARRAY(BigInteger))),
+        (Notice.pcp_id == any_(literal(list(pcp_ids), ARRAY(Integer))))
+        & Notice.pcp_id.is_not(None),
+    )
+
+
+def build_unjoined_condition() -> ColumnElement[bool]:
+    """Match the live notices that have the municipality, number and value of another tender."""
+    other = aliased(Notice)
+    return Notice.status.in_(LIVE_STATUSES) & exists().where(
+        other.municipality_code == Notice.municipality_code,
+        other.number == Notice.number,
+        func.round(other.estimated_value, 2) == func.round(Notice.estimated_value, 2),
+        other.tender_id != Notice.tender_id,
+    )
