@@ -75,3 +75,16 @@ test('a viewer has no control that edits the card', async () => {
     screen.queryByRole('button', {name: /Mover|Remover|Responsável|Valor/}),
   ).toBeNull();
 });
+
+test('a merged card shows the bid of the other card', async () => {
+  const otherCard = {
+    id: 'card-2',
+    stage: 'analysis',
+    bid_value: '975.00',
+    merged_at: '2027-01-11T15:00:00Z',
+  };
+
+  await renderDetail(buildCard({merged_cards: [otherCard]}));
+
+  expect(screen.getByText('Valor da proposta: R$ 975,00')).toBeOnTheScreen();
+});

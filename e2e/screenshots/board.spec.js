@@ -61,6 +61,30 @@ test('detail', async ({app, capture, page, server}) => {
   await capture('reopen');
 });
 
+test('merged cards', async ({app, capture, page, server}) => {
+  const owner = await server.createAccount();
+  const title = 'Persianas horizontais para a câmara municipal';
+  const card = await createCard(owner, title, {
+    to_stage: 'submitted',
+    bid_value: '91000.00',
+  });
+  const otherCard = await createCard(owner, title, {
+    to_stage: 'dropped',
+    bid_value: '97500.00',
+    reason: 'Sem estoque para o prazo de entrega',
+  });
+  await server.publishNotices(
+    [card, otherCard].map(({record}) => ({...record, numeroCompra: '45'})),
+  );
+  await app.open(owner);
+  await app.navigate('OpportunityDetail', {opportunityId: otherCard.id});
+  await page
+    .getByText(/^Motivo: Sem estoque/)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture('detail-merged');
+});
+
 test('viewer', async ({app, capture, page, server}) => {
   await openBoard(app, await server.signIn('viewer@example.com'));
   await expect(getCard(page, 'Monitorando')).toBeVisible();

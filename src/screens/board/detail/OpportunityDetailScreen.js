@@ -27,6 +27,7 @@ import SyncBanners from '../SyncBanners';
 import {useCardMove} from '../useCardMove';
 import BidSection from './BidSection';
 import DeadlineSection from './DeadlineSection';
+import MergedCardsSection from './MergedCardsSection';
 import NoticeSection from './NoticeSection';
 import RemoveCardButton from './RemoveCardButton';
 import StageLogSection from './StageLogSection';
@@ -54,6 +55,7 @@ function OpportunityDetail({card, navigation}) {
         {!STAGES_WITH_REASON.includes(card.stage) && (
           <Checklist opportunityId={card.id} />
         )}
+        <MergedCardsSection mergedCards={card.merged_cards} />
         <StageLogSection stageLog={card.stage_log} />
         {canEdit && card.stage_log.length === 1 && (
           <RemoveCardButton card={card} />
