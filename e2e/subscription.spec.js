@@ -53,6 +53,35 @@ test('changing to Consultoria covers a second organization', async ({
   expect(await getTier(client)).toBe('premium');
 });
 
+test('a pending purchase survives a restart and covers its own organization', async ({
+  app,
+  page,
+  server,
+}) => {
+  const first = await server.createAccount({tier: 'free'});
+  const second = await server.addOrganization(first, {
+    legalName: 'Boa Vista Ltda',
+    tier: 'free',
+  });
+  await app.open(first, {device: {purchaseOutcome: 'pending'}});
+  await app.navigate('Subscription');
+  await page.getByRole('button', {name: 'Começar teste grátis'}).click();
+  await expect(page.getByText(/será liberado para Aurora/)).toBeVisible();
+
+  await app.restart();
+  await page.getByRole('button', {name: /trocar de empresa/}).click();
+  await page.getByRole('radio', {name: 'Boa Vista Ltda'}).click();
+  await app.navigate('Subscription');
+  await expect(page.getByText(/será liberado para Aurora/)).toBeVisible();
+  await app.approvePendingPurchase();
+
+  await expect(page.getByText(/vale para outra empresa/)).toBeVisible();
+  expect([await getTier(first), await getTier(second)]).toEqual([
+    'trial',
+    'free',
+  ]);
+});
+
 test("restoring another user's purchase is refused", async ({
   app,
   page,

@@ -123,7 +123,9 @@ test('the last owner is told why they cannot step down', async () => {
 
   fireEvent.press(await screen.findByText('Marina Duarte (você)'));
   await pressControl('Analista', 'radio');
-  await pressControl('Confirmar');
+  fireEvent.press(
+    await screen.findByRole('button', {name: 'Confirmar', busy: false}),
+  );
 
   expect(
     await screen.findByText(/A empresa precisa de um proprietário/),

@@ -7,20 +7,28 @@ import {
   apiMock,
   createTestServices,
   getRequestBodies,
+  ORGANIZATION,
   renderScreen,
   USER,
 } from '../support';
 
 const FREE_BILLING = {
-  entitlement: {tier: 'free', expires_at: null, is_premium: false},
+  entitlement: {org_id: ORGANIZATION.id, tier: 'free', is_premium: false},
   subscription: null,
+  pending_purchase: null,
+  payers: [],
 };
+const CLIENT = {...ORGANIZATION, id: 'client', legal_name: 'Boa Vista Ltda'};
+const CO_OWNER = {user_id: 'co-owner', name: 'Bruno Lima'};
+const INTENT_PATH = '/billing/purchase-intent';
 const START_TRIAL = {name: 'Começar teste grátis'};
 const RESTORE = {name: 'Restaurar compras'};
 
 function buildBilling(overrides) {
   return {
-    entitlement: {tier: 'premium', expires_at: null, is_premium: true},
+    ...FREE_BILLING,
+    entitlement: {org_id: ORGANIZATION.id, tier: 'premium', is_premium: true},
+    payers: [{user_id: USER.id, name: USER.name}],
     subscription: {
       store: 'google_play',
       plan: 'professional',
@@ -28,11 +36,19 @@ function buildBilling(overrides) {
       expires_at: '2027-02-18T15:00:00Z',
       will_renew: true,
       covers_organization: true,
-      covered_organization_count: 1,
+      covered_organizations: [ORGANIZATION],
       organization_limit: 1,
       ...overrides,
     },
   };
+}
+
+function buildUncoveredBilling(payers = []) {
+  const overrides = {
+    covers_organization: false,
+    covered_organizations: [CLIENT],
+  };
+  return {...buildBilling(overrides), payers};
 }
 
 function ScreenWithListener(props) {
@@ -46,9 +62,20 @@ function ScreenWithListener(props) {
 
 function renderSubscription({billing = FREE_BILLING, ...options} = {}) {
   let currentBilling = billing;
+  let purchasedPlan = 'professional';
   apiMock.onGet('/billing').reply(() => [200, currentBilling]);
+  apiMock.onPut(INTENT_PATH).reply(({data}) => {
+    const intent = JSON.parse(data);
+    const pendingPurchase = {plan: intent.plan, organization: ORGANIZATION};
+    purchasedPlan = intent.plan;
+    currentBilling = {
+      ...currentBilling,
+      pending_purchase: intent.is_pending ? pendingPurchase : null,
+    };
+    return [200, currentBilling];
+  });
   apiMock.onPost('/billing/purchases').reply(() => {
-    currentBilling = buildBilling({state: 'trial'});
+    currentBilling = buildBilling({state: 'trial', plan: purchasedPlan});
     return [200, currentBilling];
   });
   return renderScreen(ScreenWithListener, options);
@@ -103,7 +130,7 @@ describe('plans', () => {
 
   test('an organization outside the plan is offered Consultoria', async () => {
     await renderSubscription({
-      billing: buildBilling({covers_organization: false}),
+      billing: buildUncoveredBilling(),
     });
 
     expect(
@@ -247,5 +274,128 @@ describe('restore', () => {
     await pressButton(RESTORE);
 
     expect(await screen.findByText(/pertence a outra conta/)).toBeOnTheScreen();
+  });
+});
+
+describe('coverage', () => {
+  const organizations = [ORGANIZATION, CLIENT];
+  const CONSULTANCY_BILLING = buildBilling({
+    plan: 'consultancy',
+    covered_organizations: organizations,
+    organization_limit: 20,
+  });
+  const PENDING_BILLING = {
+    ...FREE_BILLING,
+    pending_purchase: {plan: 'professional', organization: CLIENT},
+  };
+
+  async function chooseDowngrade() {
+    fireEvent.press(await screen.findByRole('radio', {name: /Profissional/}));
+    await pressButton({name: 'Mudar para o Profissional'});
+    await pressButton({name: 'Boa Vista Ltda'});
+  }
+
+  test('a purchase does not start unless its organization was saved', async () => {
+    const {services} = await renderSubscription();
+    apiMock.onPut(INTENT_PATH).reply(409, {code: 'already_covered'});
+
+    await pressButton(START_TRIAL);
+
+    expect(
+      await screen.findByText(/Outro proprietário já assina/),
+    ).toBeOnTheScreen();
+    expect(services.device.getState().receipt).toBeNull();
+  });
+
+  test('a purchase left pending names its organization and blocks another', async () => {
+    await renderSubscription({billing: PENDING_BILLING});
+
+    expect(
+      await screen.findByText(/será liberado para Boa Vista Ltda/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Escolha seu plano')).toBeNull();
+  });
+
+  test('a dismissed pending purchase brings the plans back', async () => {
+    await renderSubscription({billing: PENDING_BILLING});
+    apiMock.onDelete('/billing/pending-purchase').reply(200, FREE_BILLING);
+
+    fireEvent.press(await screen.findByText('Não vou concluir este pagamento'));
+
+    expect(await screen.findByText('Escolha seu plano')).toBeOnTheScreen();
+  });
+
+  test('an approval is verified while the buyer is an Analyst of the open organization', async () => {
+    const {services} = await renderSubscription({
+      organizations: [{...ORGANIZATION, role: 'analyst'}, CLIENT],
+      device: {pendingReceipt: 'approved'},
+    });
+
+    await act(async () => services.billing.approvePendingPurchase());
+
+    await waitFor(() =>
+      expect(apiMock.history.post[0].headers['X-Organization-Id']).toBe(
+        'client',
+      ),
+    );
+  });
+
+  test('a downgrade asks which organization stays', async () => {
+    await renderSubscription({billing: CONSULTANCY_BILLING, organizations});
+
+    await chooseDowngrade();
+
+    await screen.findByText('Assinatura confirmada.');
+    expect(getRequestBodies('put', INTENT_PATH)).toEqual([
+      {plan: 'professional', org_id: 'client'},
+    ]);
+  });
+
+  test('a downgrade that waits for the renewal says so', async () => {
+    await renderSubscription({billing: CONSULTANCY_BILLING, organizations});
+    apiMock.onPost('/billing/purchases').reply(200, CONSULTANCY_BILLING);
+
+    await chooseDowngrade();
+
+    expect(
+      await screen.findByText(/próxima renovação.*só para Boa Vista Ltda/),
+    ).toBeOnTheScreen();
+  });
+
+  test('the buyer moves the plan to the open organization', async () => {
+    await renderSubscription({billing: buildUncoveredBilling(), organizations});
+    apiMock.onPut('/billing/coverage').reply(200, buildBilling());
+
+    await pressButton({name: 'Mover para esta empresa'});
+    await pressButton({name: 'Mover plano'});
+
+    await screen.findByText('Seu plano agora cobre Alvorada Higiene Ltda.');
+    expect(getRequestBodies('put', '/billing/coverage')).toEqual([
+      {org_ids: [ORGANIZATION.id]},
+    ]);
+  });
+
+  test("a co-owner is offered no plan during another Owner's trial", async () => {
+    const entitlement = {tier: 'trial', is_premium: true};
+    await renderSubscription({
+      billing: {...FREE_BILLING, entitlement, payers: [CO_OWNER]},
+    });
+
+    expect(
+      await screen.findByText(/A assinatura de Bruno Lima cobre/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Escolha seu plano')).toBeNull();
+  });
+
+  test('a co-owner with a plan elsewhere is not urged to extend it', async () => {
+    await renderSubscription({
+      billing: buildUncoveredBilling([CO_OWNER]),
+      organizations,
+    });
+
+    await screen.findByRole('radio', {name: /Consultoria/});
+
+    expect(screen.queryByText('Mudar para o Consultoria')).toBeNull();
+    expect(screen.queryByText(/vale para outra empresa/)).toBeNull();
   });
 });

@@ -18,3 +18,26 @@ export async function submitPurchase({store, receipt}, organizationId) {
   );
   return data;
 }
+
+/**
+ * @param {import('./schema').PurchaseIntentRequest} intent
+ * @returns {Promise<import('./schema').BillingResponse>}
+ */
+export async function savePurchaseIntent(intent) {
+  const {data} = await apiClient.put('/billing/purchase-intent', intent);
+  return data;
+}
+
+/** @returns {Promise<import('./schema').BillingResponse>} */
+export async function chooseCoveredOrganizations(organizationIds) {
+  const {data} = await apiClient.put('/billing/coverage', {
+    org_ids: organizationIds,
+  });
+  return data;
+}
+
+/** @returns {Promise<import('./schema').BillingResponse>} */
+export async function dismissPendingPurchase() {
+  const {data} = await apiClient.delete('/billing/pending-purchase');
+  return data;
+}

@@ -9,6 +9,7 @@ import Text from './Text';
 
 const MAX_WIDTH = 400;
 
+/** `isLoading` holds only the confirmation, while `isBusy` also prevents leaving. */
 export default function ConfirmDialog({
   isOpen,
   title,
@@ -17,6 +18,7 @@ export default function ConfirmDialog({
   cancelLabel,
   isDestructive,
   isBusy,
+  isLoading,
   error,
   onConfirm,
   onCancel,
@@ -57,7 +59,7 @@ export default function ConfirmDialog({
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel ?? t('actions.confirm')}
-              isBusy={isBusy}
+              isBusy={isBusy || isLoading}
               onPress={() => onConfirm()}
             />
             <Button

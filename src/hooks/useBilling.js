@@ -1,15 +1,22 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
-import {fetchBilling, submitPurchase} from '../api/billingApi';
+import {
+  chooseCoveredOrganizations,
+  dismissPendingPurchase,
+  fetchBilling,
+  savePurchaseIntent,
+  submitPurchase,
+} from '../api/billingApi';
 import {useServices} from '../services/ServicesContext';
 import {ENTITLEMENT_KEY} from './useEntitlement';
-import {useCurrentUser, useOrganization} from './useSession';
+import {useCurrentUser, useOrganization, useOrganizations} from './useSession';
 
 const BILLING_KEY = ['billing'];
 const PLANS_KEY = ['plans'];
 
-export function useBilling() {
+export function useBilling({isEnabled = true} = {}) {
   return useQuery({
+    enabled: isEnabled,
     queryKey: BILLING_KEY,
     queryFn: ({signal}) => fetchBilling(signal),
     staleTime: 0,
@@ -33,37 +40,84 @@ export function usePlans({isPlanChange}) {
   });
 }
 
-/** Has the server verify a store purchase. Until then it stays unfinished. */
-export function useVerifyPurchase() {
+/** The organizations that the user's plan can cover. */
+export function useOwnedOrganizations() {
+  return useOrganizations().filter(({role}) => role === 'owner');
+}
+
+/** A mutation that resolves to the billing state of an organization. */
+function useBillingMutation(mutationFn) {
   const queryClient = useQueryClient();
-  const organization = useOrganization();
+  const organizationId = useOrganization().id;
   return useMutation({
-    async mutationFn(purchase) {
-      const result = await submitPurchase(purchase, organization.id);
-      await purchase.finish();
-      return result;
-    },
-    onSuccess(result) {
-      queryClient.setQueryData(BILLING_KEY, result);
-      queryClient.setQueryData(ENTITLEMENT_KEY, result.entitlement);
+    mutationFn,
+    onSuccess(billing) {
+      if (billing.entitlement.org_id === organizationId) {
+        queryClient.setQueryData(BILLING_KEY, billing);
+        queryClient.setQueryData(ENTITLEMENT_KEY, billing.entitlement);
+      }
       // The tier also decides limits, paused rules and scores.
       queryClient.invalidateQueries();
     },
   });
 }
 
-/** The mutation takes a plan id and resolves to the purchase's status. */
+/** Has the server verify a store purchase. Until then it stays unfinished. */
+export function useVerifyPurchase() {
+  const organization = useOrganization();
+  const [firstOwned] = useOwnedOrganizations();
+  return useBillingMutation(async purchase => {
+    // The route is for Owners. The saved intent decides what the plan covers.
+    const {id} = organization.role === 'owner' ? organization : firstOwned;
+    const billing = await submitPurchase(purchase, id);
+    await purchase.finish();
+    return billing;
+  });
+}
+
+export function useChooseCoveredOrganizations() {
+  return useBillingMutation(chooseCoveredOrganizations);
+}
+
+function useIntentMutation(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: billing => queryClient.setQueryData(BILLING_KEY, billing),
+    // A refusal means that the plan has changed since the screen loaded.
+    onError: () => queryClient.invalidateQueries({queryKey: BILLING_KEY}),
+  });
+}
+
+export function useSavePurchaseIntent() {
+  return useIntentMutation(savePurchaseIntent);
+}
+
+export function useDismissPendingPurchase() {
+  return useIntentMutation(dismissPendingPurchase);
+}
+
+/**
+ * The mutation takes a saved intent, and resolves to the store's status, or to
+ * 'scheduled' for a change of plan that waits for the renewal.
+ */
 export function usePurchasePlan() {
   const {billing} = useServices();
   const user = useCurrentUser();
+  const {mutateAsync: saveIntent} = useSavePurchaseIntent();
   const {mutateAsync: verifyPurchase} = useVerifyPurchase();
   return useMutation({
-    async mutationFn(planId) {
-      const {status, purchase} = await billing.purchase(planId, user.id);
-      if (purchase) {
-        await verifyPurchase(purchase);
+    async mutationFn(intent) {
+      const {status, purchase} = await billing.purchase(intent.plan, user.id);
+      if (status === 'pending') {
+        // A failure loses only the banner: the organization is already saved.
+        await saveIntent({...intent, is_pending: true}).catch(() => null);
       }
-      return status;
+      if (!purchase) {
+        return status;
+      }
+      const {subscription} = await verifyPurchase(purchase);
+      return subscription.plan === intent.plan ? status : 'scheduled';
     },
   });
 }

@@ -26,6 +26,7 @@ IS_OWNER = and_(Member.role == Role.OWNER, Member.status == MemberStatus.ACTIVE)
 class Coverage:
     org_id: UUID
     subscription_id: UUID
+    buyer_id: UUID
     tier: Tier
     expires_at: datetime
 
@@ -42,13 +43,13 @@ def list_owned_org_ids(session: Session, user_id: UUID) -> Sequence[UUID]:
 def list_coverage(session: Session, org_ids: Sequence[UUID] | None = None) -> list[Coverage]:
     """List the current subscriptions that cover `org_ids`, or any organization if it is None.
 
-    A subscription covers the organization in which it was bought, then its buyer's other
-    organizations from the oldest membership on, up to the plan's limit.
+    A subscription covers the organizations that its buyer chose, then the buyer's others from the
+    oldest membership on, up to the plan's limit.
     """
     rank = func.row_number().over(
         partition_by=Subscription.id,
         order_by=(
-            Member.org_id.is_distinct_from(Subscription.org_id),
+            func.array_position(Subscription.org_ids, Member.org_id).nulls_last(),
             Member.created_at,
             Member.id,
         ),
@@ -89,7 +90,7 @@ def sync_entitlements(session: Session, org_ids: Sequence[UUID] | None = None) -
     for org_id in sorted(entitlements.keys() | longest_coverage.keys()):
         entitlement = entitlements.get(org_id)
         coverage = longest_coverage.get(org_id)
-        if entitlement and _is_current_grant(entitlement):
+        if entitlement and is_current_grant(entitlement):
             continue
         if entitlement is None or coverage is None:
             request_rescore(session, org_id)
@@ -105,11 +106,12 @@ def _build_coverage(subscription: Subscription, org_id: UUID) -> Coverage:
     return Coverage(
         org_id=org_id,
         subscription_id=subscription.id,
+        buyer_id=subscription.buyer_id,
         tier=Tier.TRIAL if subscription.state == SubscriptionState.TRIAL else Tier.PREMIUM,
         expires_at=subscription.expires_at + margin,
     )
 
 
-def _is_current_grant(entitlement: Entitlement) -> bool:
+def is_current_grant(entitlement: Entitlement) -> bool:
     has_expired = entitlement.expires_at is not None and entitlement.expires_at <= get_now()
     return not entitlement.is_purchased and not has_expired

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import UniqueConstraint, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.database import Base, OrganizationKey, UserKey, UuidKey
@@ -37,13 +38,23 @@ class Subscription(Base):
     store: Mapped[Store]
     store_id: Mapped[str]
     buyer_id: Mapped[UserKey] = mapped_column(index=True)
-    # The organization in which it was bought, which it covers first.
-    org_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("organizations.id", ondelete="SET NULL"), index=True
-    )
+    # The organizations that the buyer chose, which it covers first. An id can outlive its row.
+    org_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     plan: Mapped[Plan]
     state: Mapped[SubscriptionState]
     expires_at: Mapped[datetime]
     will_renew: Mapped[bool]
     fetched_at: Mapped[datetime]
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class PurchaseIntent(Base):
+    """The organization for which a user last started a purchase. The stores do not carry it."""
+
+    __tablename__ = "purchase_intents"
+
+    buyer_id: Mapped[UserKey] = mapped_column(primary_key=True)
+    org_id: Mapped[OrganizationKey] = mapped_column(index=True)
+    plan: Mapped[Plan]
+    # Set once the store has answered that the payment awaits approval.
+    pending_since: Mapped[datetime | None]

@@ -13,7 +13,7 @@ from certame.billing.coverage import (
     lock_billing,
     sync_entitlements,
 )
-from certame.billing.models import Subscription
+from certame.billing.models import PurchaseIntent, Subscription
 from certame.core.clock import get_now
 from certame.core.errors import ConflictError
 from certame.core.ports.purchases import Store, StoreSubscription, SubscriptionState
@@ -33,8 +33,8 @@ def claim_purchase(
     affected_org_ids = _list_affected_org_ids(session, report, user_id)
     subscription = _save_report(session, report, user_id)
     # Restoring in a second organization must not move the plan there.
-    if subscription.org_id not in list_owned_org_ids(session, user_id):
-        subscription.org_id = org_id
+    if set(subscription.org_ids).isdisjoint(list_owned_org_ids(session, user_id)):
+        subscription.org_ids = [org_id]
     sync_entitlements(session, affected_org_ids)
 
 
@@ -83,8 +83,8 @@ def _save_report(session: Session, report: StoreSubscription, buyer_id: UUID) ->
         replaced.next_check_at = None
 
     if subscription is None:
-        org_id = replaced.org_id if replaced else None
-        subscription = Subscription(store=report.store, store_id=report.store_id, org_id=org_id)
+        org_ids = replaced.org_ids if replaced else []
+        subscription = Subscription(store=report.store, store_id=report.store_id, org_ids=org_ids)
         session.add(subscription)
     subscription.buyer_id = buyer_id
     subscription.plan = report.plan
@@ -93,7 +93,17 @@ def _save_report(session: Session, report: StoreSubscription, buyer_id: UUID) ->
     subscription.will_renew = report.will_renew
     subscription.fetched_at = report.fetched_at
     subscription.next_check_at = _get_next_check_time(report)
+    if report.state in ACCESS_STATES:
+        _apply_intent(session, subscription)
     return subscription
+
+
+def _apply_intent(session: Session, subscription: Subscription) -> None:
+    """Put first the organization for which the plan was bought, however its approval arrives."""
+    intent = session.get(PurchaseIntent, subscription.buyer_id)
+    if intent is not None and intent.plan == subscription.plan:
+        subscription.org_ids = list(dict.fromkeys([intent.org_id, *subscription.org_ids]))
+        session.delete(intent)
 
 
 def _get_next_check_time(report: StoreSubscription) -> datetime | None:

@@ -4,13 +4,15 @@ from fastapi import APIRouter, Request
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 
-from certame.billing import service
+from certame.billing import choices, service
 from certame.billing.purchases import claim_purchase, update_subscription
 from certame.billing.schemas import (
     AppStoreNotificationRequest,
     BillingResponse,
+    CoverageRequest,
     EntitlementResponse,
     GooglePlayNotificationRequest,
+    PurchaseIntentRequest,
     PurchaseRequest,
 )
 from certame.billing.verifier import verify_notification, verify_receipt
@@ -32,6 +34,30 @@ def get_entitlement(member: Reader, session: DatabaseSession) -> EntitlementResp
 @router.get("/billing")
 def get_billing(member: Owner, session: DatabaseSession) -> BillingResponse:
     return service.get_billing(session, org_id=member.org_id, user_id=member.user_id)
+
+
+@router.put("/billing/coverage")
+def choose_covered_organizations(
+    body: CoverageRequest, member: Owner, session: DatabaseSession
+) -> BillingResponse:
+    """Move the caller's plan. Below its limit, it also covers their oldest other organizations."""
+    choices.choose_covered_organizations(session, member.user_id, body.org_ids)
+    return get_billing(member, session)
+
+
+@router.put("/billing/purchase-intent")
+def save_purchase_intent(
+    body: PurchaseIntentRequest, member: Owner, session: DatabaseSession
+) -> BillingResponse:
+    """Name the organization of a purchase, before the store's purchase flow starts."""
+    choices.save_purchase_intent(session, member.user_id, body)
+    return get_billing(member, session)
+
+
+@router.delete("/billing/pending-purchase")
+def dismiss_pending_purchase(member: Owner, session: DatabaseSession) -> BillingResponse:
+    choices.dismiss_pending_purchase(session, member.user_id)
+    return get_billing(member, session)
 
 
 @router.post("/billing/purchases")

@@ -13,7 +13,7 @@ from certame.alerts.inbox import describe_alert
 from certame.alerts.models import Alert
 from certame.alerts.preferences import list_disabled_kinds
 from certame.annotations.models import Annotation
-from certame.billing.models import Subscription
+from certame.billing.models import PurchaseIntent, Subscription
 from certame.board.models import FieldChange, MoveConflict, Opportunity, StageLog
 from certame.chat.models import ChatMessage
 from certame.notices.models import Notice
@@ -66,8 +66,15 @@ def export_account(session: Session, user: User) -> bytes:
         .where(ChatMessage.user_id == user.id)
         .order_by(ChatMessage.sequence),
         "subscriptions": select(
-            Subscription.store, Subscription.plan, Subscription.state, Subscription.expires_at
+            Subscription.store,
+            Subscription.plan,
+            Subscription.state,
+            Subscription.expires_at,
+            Subscription.org_ids,
         ).where(Subscription.buyer_id == user.id),
+        "purchase_intents": select(
+            PurchaseIntent.org_id, PurchaseIntent.plan, PurchaseIntent.pending_since
+        ).where(PurchaseIntent.buyer_id == user.id),
     }
     sections = {
         name: [dict(row) for row in session.execute(statement).mappings()]

@@ -55,6 +55,8 @@ def create_rows(client, session, settings):
             "match_id": match_id,
             "member_id": post_row("/members", email="convite@example.com", role="viewer"),
             "opportunity_id": opportunity_id,
+            "org_id": str(org_id),
+            "org_ids": [str(org_id)],
             "parent_id": annotation_id,
             "rule_id": str(create_rule(session, org_id).id),
             "to_users": [teammate_id],

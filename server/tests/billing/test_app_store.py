@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from unittest.mock import ANY
 
 import jwt
 import pytest
@@ -26,8 +27,14 @@ def test_purchase_grants_premium(client, owner, app_store):
             "will_renew": True,
             "covers_organization": True,
             "covered_organization_count": 1,
+            "covered_organizations": [
+                {"id": str(owner.org_id), "legal_name": "Alvorada Higiene Ltda"}
+            ],
             "organization_limit": 1,
         },
+        "pending_purchase": None,
+        "payers": [{"user_id": str(owner.user_id), "name": ANY}],
+        "sole_payer_id": str(owner.user_id),
     }
 
 

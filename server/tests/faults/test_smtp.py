@@ -7,6 +7,8 @@ import pytest
 from pydantic import AnyUrl
 from structlog.testing import capture_logs
 
+from certame.accounts.email_queue import RETRY_DELAYS, send_due_emails
+from certame.accounts.email_tokens import ACCOUNT_EMAIL_HANDLER
 from certame.core import smtp
 from certame.core.ports.mail import Email, MailDeliveryError
 from tests.faults.synchronization import wait_until
@@ -79,6 +81,20 @@ def test_invitation_made_during_an_outage_is_delivered_once_when_resent(
     body = {"token": re.search(r"token=(\S+)", get_text(message))[1]}
     response = client.post("/invitations/accept", json=body, headers=other_owner.headers)
     assert response.json()["role"] == "analyst"
+
+
+def test_link_that_the_server_refused_is_retried(client, services, smtp_server, running_clock):
+    smtp_server.start()
+    smtp_server.replies["RCPT"] = "451 Try again later"
+    client.post("/auth/magic-link", json={"email": "ana@example.com"})
+    del smtp_server.replies["RCPT"]
+    running_clock.shift(RETRY_DELAYS[0])
+
+    send_due_emails(services, ACCOUNT_EMAIL_HANDLER)
+
+    [message] = smtp_server.messages
+    body = {"token": re.search(r"token=(\S+)", get_text(message))[1]}
+    assert client.post("/auth/magic-link/consume", json=body).status_code == 200
 
 
 def test_stalled_server_delays_no_other_request(concurrent_client, smtp_server, monkeypatch):

@@ -1,13 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Button,
-  ConfirmDialog,
-  ErrorBanner,
-  OptionRow,
-  Sheet,
-} from '../../components';
+import {Button, ErrorBanner, OptionRow, Sheet} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {
   useChangeMemberRole,
@@ -15,6 +9,7 @@ import {
   useResendInvitation,
 } from '../../hooks/useMembers';
 import {showToast} from '../../stores/toastStore';
+import OwnerExitDialog from '../subscription/OwnerExitDialog';
 import {showDeliveryToast} from './invitationState';
 import {useRoleOptions} from './useRoleOptions';
 
@@ -23,8 +18,8 @@ function RemovalDialog({member, onClose}) {
   const removal = useRemoveMember();
   const keyPrefix = `removal.${member.status}`;
   return (
-    <ConfirmDialog
-      isOpen
+    <OwnerExitDialog
+      member={member}
       isDestructive
       title={t(`${keyPrefix}.title`)}
       message={t(`${keyPrefix}.message`, {name: member.name ?? member.email})}
@@ -63,7 +58,7 @@ export default function MemberActions({member, isCurrentUser, onClose}) {
   function selectRole(role) {
     if (role === member.role) {
       onClose();
-    } else if (isCurrentUser) {
+    } else if (member.role === 'owner' && member.status === 'active') {
       setUnconfirmedRole(role);
     } else {
       changeRole(role);
@@ -83,11 +78,12 @@ export default function MemberActions({member, isCurrentUser, onClose}) {
     return <RemovalDialog member={member} onClose={onClose} />;
   }
   if (unconfirmedRole) {
+    const keyPrefix = isCurrentUser ? 'stepDown' : 'demotion';
     return (
-      <ConfirmDialog
-        isOpen
-        title={t('stepDown.title')}
-        message={t('stepDown.message')}
+      <OwnerExitDialog
+        member={member}
+        title={t(`${keyPrefix}.title`)}
+        message={t(`${keyPrefix}.message`, {name: member.name})}
         isBusy={roleChange.isPending}
         error={roleChange.error}
         onConfirm={() => changeRole(unconfirmedRole)}

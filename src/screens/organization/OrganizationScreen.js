@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {
-  ConfirmDialog,
   Header,
   ListCard,
   ListRow,
@@ -10,19 +9,21 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLeaveOrganization} from '../../hooks/useOrganizationMutations';
-import {useOrganization, useRole} from '../../hooks/useSession';
+import {useCurrentUser, useOrganization, useRole} from '../../hooks/useSession';
 import {showToast} from '../../stores/toastStore';
 import {formatCnpj} from '../../utils/cnpj';
+import OwnerExitDialog from '../subscription/OwnerExitDialog';
 import DeleteOrganizationSheet from './DeleteOrganizationSheet';
 
 function LeaveDialog({name, onClose}) {
   const {t} = useTranslation('organization');
+  const member = {user_id: useCurrentUser().id, role: useRole().role};
   const leave = useLeaveOrganization({
     onSuccess: () => showToast({message: t('leave.done')}),
   });
   return (
-    <ConfirmDialog
-      isOpen
+    <OwnerExitDialog
+      member={member}
       isDestructive
       title={t('leave.title')}
       message={t('leave.message', {name})}

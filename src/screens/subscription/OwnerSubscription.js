@@ -3,14 +3,20 @@ import {useTranslation} from 'react-i18next';
 
 import {Button, ScreenScroll} from '../../components';
 import {
+  useOwnedOrganizations,
   usePlans,
   usePurchasePlan,
   useRestorePurchases,
+  useSavePurchaseIntent,
 } from '../../hooks/useBilling';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useOrganization} from '../../hooks/useSession';
 import {useServices} from '../../services/ServicesContext';
 import {showErrorToast, showToast} from '../../stores/toastStore';
 import BenefitList from './BenefitList';
+import OrganizationChoiceSheet from './OrganizationChoiceSheet';
+import PendingPurchaseBanner from './PendingPurchaseBanner';
 import PlanList from './PlanList';
 import PurchaseBar from './PurchaseBar';
 import PurchaseOutcome from './PurchaseOutcome';
@@ -18,10 +24,17 @@ import RenewalTerms from './RenewalTerms';
 import StatusCard from './StatusCard';
 import {STORES} from './stores';
 
-/** False wherever a purchase would charge the user a second time. */
-function canPurchase(entitlement, subscription, deviceStore) {
+/** False wherever a purchase would be a second charge for the same access. */
+function canPurchase(
+  {entitlement, payers, pending_purchase},
+  subscription,
+  deviceStore,
+) {
+  if (pending_purchase) {
+    return false;
+  }
   if (!subscription) {
-    return entitlement.tier !== 'premium';
+    return entitlement.tier !== 'premium' && payers.length === 0;
   }
   return (
     subscription.store === deviceStore &&
@@ -29,44 +42,61 @@ function canPurchase(entitlement, subscription, deviceStore) {
   );
 }
 
-function getDefaultPlanId(subscription) {
+function getDefaultPlanId(subscription, payers) {
   if (!subscription) {
     return 'professional';
   }
-  return subscription.covers_organization ? subscription.plan : 'consultancy';
+  return payers.length > 0 ? subscription.plan : 'consultancy';
 }
 
 export default function OwnerSubscription({
-  entitlement,
-  subscription,
+  billing,
   requestedFeature,
   onRefresh,
 }) {
   const {t} = useTranslation('subscription');
   const {store} = useServices().billing;
+  const organization = useOrganization();
+  const ownedOrganizations = useOwnedOrganizations();
   const isOnline = useIsOnline();
+  const {entitlement, payers} = billing;
+  const subscription =
+    billing.subscription?.state === 'ended' ? null : billing.subscription;
   const isPlanChange = Boolean(subscription);
   const plansQuery = usePlans({isPlanChange});
+  const intentSave = useSavePurchaseIntent();
   const purchase = usePurchasePlan();
   const restore = useRestorePurchases();
+  const downgradeSheet = useDisclosure();
   const [chosenPlanId, setChosenPlanId] = useState(null);
 
-  const hasPlanList = canPurchase(entitlement, subscription, store);
+  const hasPlanList = canPurchase(billing, subscription, store);
   const currentPlanId = subscription?.plan;
-  const selectedPlanId = chosenPlanId ?? getDefaultPlanId(subscription);
+  const selectedPlanId = chosenPlanId ?? getDefaultPlanId(subscription, payers);
   const selectedPlan = plansQuery.data?.find(({id}) => id === selectedPlanId);
-  const isBusy = purchase.isPending || restore.isPending;
+  const needsChoice =
+    currentPlanId === 'consultancy' && ownedOrganizations.length > 1;
+  const isPurchasing = intentSave.isPending || purchase.isPending;
+  const isBusy = isPurchasing || restore.isPending;
 
-  // A pending or unverified purchase that completes later leaves no message.
+  // An unverified purchase that completes later leaves no message.
   const {reset: resetPurchase} = purchase;
   useEffect(() => resetPurchase(), [currentPlanId, resetPurchase]);
 
-  async function purchaseSelectedPlan() {
+  async function startPurchase(intent, name) {
     // PurchaseOutcome shows the error.
-    const status = await purchase.mutateAsync(selectedPlanId).catch(() => null);
-    if (status === 'purchased') {
-      showToast({message: t('outcome.purchased')});
+    const status = await purchase.mutateAsync(intent).catch(() => null);
+    if (status && status !== 'cancelled') {
+      showToast({message: t(`outcome.${status}`, {name})});
     }
+  }
+
+  function purchasePlanFor({id, legal_name: name}) {
+    const intent = {plan: selectedPlanId, org_id: id};
+    intentSave.mutate(intent, {
+      onSuccess: () => startPurchase(intent, name),
+      onError: error => showErrorToast(error, 'subscription'),
+    });
   }
 
   function restorePurchases() {
@@ -87,7 +117,14 @@ export default function OwnerSubscription({
   return (
     <>
       <ScreenScroll onRefresh={onRefresh}>
-        <StatusCard entitlement={entitlement} subscription={subscription} />
+        {billing.pending_purchase && (
+          <PendingPurchaseBanner purchase={billing.pending_purchase} />
+        )}
+        <StatusCard
+          entitlement={entitlement}
+          subscription={subscription}
+          payer={subscription?.covers_organization ? null : payers[0]}
+        />
         {hasPlanList && (
           <PlanList
             query={plansQuery}
@@ -113,9 +150,22 @@ export default function OwnerSubscription({
         <PurchaseBar
           plan={selectedPlan}
           isPlanChange={isPlanChange}
-          isBusy={purchase.isPending || plansQuery.isFetching}
+          isBusy={isPurchasing || plansQuery.isFetching}
           disabled={isBusy || !isOnline || plansQuery.isError}
-          onPress={purchaseSelectedPlan}
+          onPress={
+            needsChoice
+              ? downgradeSheet.open
+              : () => purchasePlanFor(organization)
+          }
+        />
+      )}
+      {downgradeSheet.isOpen && (
+        <OrganizationChoiceSheet
+          title={t('downgrade.title')}
+          message={t('downgrade.message')}
+          organizations={ownedOrganizations}
+          onSelect={purchasePlanFor}
+          onClose={downgradeSheet.close}
         />
       )}
     </>

@@ -1,8 +1,7 @@
 import {useEffect} from 'react';
 
-import {useVerifyPurchase} from '../../hooks/useBilling';
+import {useOwnedOrganizations, useVerifyPurchase} from '../../hooks/useBilling';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useRole} from '../../hooks/useSession';
 import {useServices} from '../../services/ServicesContext';
 
 /**
@@ -11,7 +10,7 @@ import {useServices} from '../../services/ServicesContext';
  */
 export default function PurchaseListener() {
   const {billing} = useServices();
-  const {isOwner} = useRole();
+  const isOwner = useOwnedOrganizations().length > 0;
   const isOnline = useIsOnline();
   const {mutate: verifyPurchase} = useVerifyPurchase();
 

@@ -20,16 +20,6 @@ export default function PurchaseOutcome({mutation: {data: status, error}}) {
   if (error) {
     return <Banner isStrip tone="error" message={describeError(t, error)} />;
   }
-  if (status === 'pending') {
-    return (
-      <Banner
-        isStrip
-        tone="warning"
-        icon="time-outline"
-        message={t('outcome.pending')}
-      />
-    );
-  }
   return (
     status === 'cancelled' && (
       <Banner isStrip message={t('outcome.cancelled')} />

@@ -5,6 +5,7 @@ import {Badge, Button, Card, IconText, IconTile, Text} from '../../components';
 import {openWebPage} from '../../navigation/openWebPage';
 import {createStyles} from '../../styles';
 import {formatDate} from '../../utils/dates';
+import Coverage from './Coverage';
 import {STORES} from './stores';
 
 const STATUS_TONES = {
@@ -32,31 +33,11 @@ function getStatus(entitlement, subscription) {
     : subscription.state;
 }
 
-function CoverageLine({subscription}) {
-  const {t} = useTranslation('subscription');
-  const {covered_organization_count: coveredCount, organization_limit: limit} =
-    subscription;
-  if (coveredCount === 0) {
-    return null;
-  }
-  if (!subscription.covers_organization) {
-    return (
-      <IconText icon="warning-outline" color="warning">
-        {t('coverage.excluded', {count: limit})}
-      </IconText>
-    );
-  }
-  return (
-    limit > 1 && (
-      <IconText icon="business-outline">
-        {t('coverage.usage', {coveredCount, limit})}
-      </IconText>
-    )
-  );
-}
-
-/** `subscription` is the user's own, or null if there is none or it has ended. */
-export default function StatusCard({entitlement, subscription}) {
+/**
+ * `subscription` is the user's own, or null if there is none or it has ended.
+ * `payer` is another Owner, whose plan covers the organization instead.
+ */
+export default function StatusCard({entitlement, subscription, payer}) {
   const {t} = useTranslation('subscription');
   const styles = useStyles();
   const status = getStatus(entitlement, subscription);
@@ -94,9 +75,17 @@ export default function StatusCard({entitlement, subscription}) {
       <Text color="textSecondary">
         {t(`status.${status}.message`, {date, store: store?.name})}
       </Text>
+      {payer && (
+        <IconText icon="card-outline">
+          {t('coverage.payer', {name: payer.name})}
+        </IconText>
+      )}
       {subscription && (
         <>
-          <CoverageLine subscription={subscription} />
+          <Coverage
+            subscription={subscription}
+            isPaidByOther={Boolean(payer)}
+          />
           <Button
             isCompact
             variant="secondary"

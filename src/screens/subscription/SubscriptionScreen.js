@@ -21,10 +21,9 @@ function OwnerContent({requestedFeature}) {
     <>
       <OfflineBanner query={query} />
       <QueryView query={query}>
-        {({entitlement, subscription}) => (
+        {billing => (
           <OwnerSubscription
-            entitlement={entitlement}
-            subscription={subscription?.state === 'ended' ? null : subscription}
+            billing={billing}
             requestedFeature={requestedFeature}
             onRefresh={query.refetch}
           />
