@@ -27,12 +27,14 @@ def is_business_day(day: date, uf: str | None = None, municipality_code: str | N
     )
 
 
-def add_business_days(day: date, day_count: int, notice: Notice) -> date:
-    """Count the days on which the agency of `notice` is open. A negative count goes back."""
+def add_business_days(
+    day: date, day_count: int, uf: str | None, municipality_code: str | None
+) -> date:
+    """A negative `day_count` goes back."""
     step = timedelta(days=1 if day_count > 0 else -1)
     for _ in range(abs(day_count)):
         day += step
-        while not is_business_day(day, notice.uf, notice.municipality_code):
+        while not is_business_day(day, uf, municipality_code):
             day += step
     return day
 
@@ -45,7 +47,8 @@ def estimate_challenge_deadline(notice: Notice) -> datetime | None:
         if notice.is_state_company
         else CHALLENGE_BUSINESS_DAY_COUNT
     )
-    day = add_business_days(get_brasilia_date(notice.proposal_deadline), -day_count, notice)
+    proposal_day = get_brasilia_date(notice.proposal_deadline)
+    day = add_business_days(proposal_day, -day_count, notice.uf, notice.municipality_code)
     return datetime.combine(day, END_OF_DAY, BRASILIA_TIMEZONE)
 
 

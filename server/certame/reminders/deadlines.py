@@ -4,11 +4,10 @@ Nothing is scheduled ahead. Each run selects what is due now, so a reminder is s
 downtime, and one that became moot is not.
 """
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
-from holidays.countries.brazil import Brazil
-from sqlalchemy import case, select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.orm import Session, joinedload
 
 from certame.alerts.drafts import AlertDraft
@@ -16,7 +15,7 @@ from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
 from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity
 from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
-from certame.notices.deadlines import is_business_day
+from certame.notices.deadlines import add_business_days
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
 from certame.reminders.claims import claim_reminders
@@ -29,6 +28,8 @@ PROPOSAL_WINDOWS = {
     ReminderType.PROPOSAL_72_HOURS: (timedelta(hours=24), timedelta(hours=72)),
     ReminderType.PROPOSAL_24_HOURS: (timedelta(0), timedelta(hours=24)),
 }
+# No run of weekends and holidays is longer.
+MAX_CLOSURE_DURATION = timedelta(days=10)
 
 
 def send_proposal_reminders(session: Session) -> int:
@@ -54,28 +55,26 @@ def send_challenge_reminders(session: Session) -> int:
     now = get_now()
     if is_before_morning(now):
         return 0
-    national_limit = _get_end_of_next_business_day(now, None)
-    limits_by_uf = {uf: _get_end_of_next_business_day(now, uf) for uf in Brazil.subdivisions}
-    due_subjects = (
+    upcoming_subjects = (
         select(Opportunity.id, Notice.challenge_deadline)
         .join(Opportunity.notice)
         .where(
             Opportunity.stage.in_(OPEN_STAGES),
             build_open_condition(),
             Notice.challenge_deadline > now,
-            Notice.challenge_deadline <= max(limits_by_uf.values()),
-            Notice.challenge_deadline <= case(limits_by_uf, value=Notice.uf, else_=national_limit),
+            Notice.challenge_deadline <= now + MAX_CLOSURE_DURATION,
         )
     )
+    rows = session.execute(upcoming_subjects.add_columns(Notice.uf, Notice.municipality_code))
+    today = get_brasilia_date(now)
+    due_ids = [
+        opportunity_id
+        for opportunity_id, deadline, uf, municipality_code in rows
+        if deadline <= get_end_of_day(add_business_days(today, 1, uf, municipality_code))
+    ]
+    due_subjects = upcoming_subjects.where(Opportunity.id == any_(literal(due_ids, ARRAY(Uuid))))
     reminders = claim_reminders(session, ReminderType.CHALLENGE_DEADLINE, due_subjects)
     return _create_reminder_alerts(session, reminders)
-
-
-def _get_end_of_next_business_day(now: datetime, uf: str | None) -> datetime:
-    day = get_brasilia_date(now) + timedelta(days=1)
-    while not is_business_day(day, uf):
-        day += timedelta(days=1)
-    return get_end_of_day(day)
 
 
 def _create_reminder_alerts(session: Session, reminders: dict[UUID, SentReminder]) -> int:

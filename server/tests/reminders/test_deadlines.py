@@ -103,8 +103,15 @@ def test_second_worker_skips_a_claimed_reminder_and_takes_over_after_a_kill(
         ("2027-01-11", "2027-01-08"),
         ("2027-04-22", "2027-04-20"),
         ("2027-07-12", "2027-07-08"),
+        ("2027-04-15", "2027-04-13"),
     ],
-    ids=["midweek", "after_weekend", "after_national_holiday", "after_state_holiday"],
+    ids=[
+        "midweek",
+        "after_weekend",
+        "after_national_holiday",
+        "after_state_holiday",
+        "after_municipal_holiday",
+    ],
 )
 def test_challenge_reminder_is_sent_on_the_morning_of_the_previous_business_day(
     notice, card, run_reminders, challenge_date, reminder_date
