@@ -1,14 +1,19 @@
-"""Reads the items, files and challenges of the queued notices."""
+"""Runs the queued fetches of one portal."""
 
 import structlog
 from sqlalchemy.orm import Session, sessionmaker
 
 from certame.ingestion.connectors.interface import Connector
-from certame.ingestion.detail_queue import claim_fetches, complete_fetch, schedule_rechecks
+from certame.ingestion.detail_queue import (
+    claim_fetches,
+    complete_fetch,
+    enqueue_fetches,
+    schedule_rechecks,
+)
 from certame.ingestion.detail_store import store_details
 from certame.ingestion.errors import InvalidRecordError, PortalError, PortalUnavailableError
-from certame.ingestion.models import DetailFetch
-from certame.notices.models import Notice
+from certame.ingestion.models import DetailFetch, FetchKind
+from certame.notices.models import Notice, SourceStatus
 
 # A fetch that the portal refuses this many times waits for the notice's next update or recheck.
 MAX_REFUSED_ATTEMPT_COUNT = 5
@@ -16,15 +21,19 @@ MAX_REFUSED_ATTEMPT_COUNT = 5
 logger = structlog.get_logger()
 
 
-def fetch_queued_details(session_factory: sessionmaker[Session], connector: Connector) -> None:
+def fetch_queued_details(
+    session_factory: sessionmaker[Session],
+    connector: Connector,
+    kind: FetchKind = FetchKind.DETAILS,
+) -> None:
     while True:
         with session_factory.begin() as session:
-            claims = claim_fetches(session, connector.name)
+            claims = claim_fetches(session, connector.name, kind)
         if not claims:
             return
         for fetch, notice in claims:
             try:
-                _fetch_notice_details(session_factory, connector, fetch, notice)
+                _run_fetch(session_factory, connector, fetch, notice)
             # The rest of the batch would otherwise be retried behind this notice every time.
             except Exception:
                 logger.exception("detail_fetch_failed", notice_id=notice.id)
@@ -32,15 +41,16 @@ def fetch_queued_details(session_factory: sessionmaker[Session], connector: Conn
 
 def queue_due_rechecks(session_factory: sessionmaker[Session], connector: Connector) -> None:
     with session_factory.begin() as session:
-        schedule_rechecks(session, connector.name, connector.build_notice_condition())
+        for kind in connector.get_fetchers():
+            schedule_rechecks(session, connector.name, kind, connector.build_notice_condition())
 
 
-def _fetch_notice_details(
+def _run_fetch(
     session_factory: sessionmaker[Session], connector: Connector, fetch: DetailFetch, notice: Notice
 ) -> None:
     details = None
     try:
-        details = connector.fetch_details(notice, is_recheck=fetch.is_recheck)
+        details = connector.get_fetchers()[fetch.kind](notice)
     except (PortalError, InvalidRecordError) as error:
         logger.warning("detail_fetch_failed", notice_id=notice.id, reason=str(error))
         if isinstance(error, PortalUnavailableError):
@@ -48,6 +58,11 @@ def _fetch_notice_details(
     with session_factory.begin() as session:
         if details:
             store_details(session, {notice.id: details})
-        is_complete = details is not None and not details.is_partial
-        if is_complete or fetch.attempt_count >= MAX_REFUSED_ATTEMPT_COUNT:
+        if details is None or details.is_not_found:
+            is_withdrawn = notice.source_status is SourceStatus.WITHDRAWN
+            if is_withdrawn or fetch.attempt_count >= MAX_REFUSED_ATTEMPT_COUNT:
+                complete_fetch(session, fetch)
+            elif details:
+                enqueue_fetches(session, connector.name, FetchKind.RECORD, [notice.id])
+        elif not details.is_partial:
             complete_fetch(session, fetch)

@@ -1,16 +1,16 @@
-"""The queue of notices whose items and files are to be read."""
+"""The queue of notices whose items, files or record are to be read."""
 
 from collections.abc import Collection
 from datetime import timedelta
 
 from sqlalchemy import ColumnElement, delete, exists, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
 from certame.ingestion.change_set import build_any_condition, lock_notice_writes
-from certame.ingestion.models import DetailFetch
+from certame.ingestion.models import DetailFetch, FetchKind
 from certame.matching.models import Match
 from certame.notices.models import LIVE_STATUSES, DetailRequest, Notice, NoticeStatus
 
@@ -24,15 +24,15 @@ MATCHED_RECHECK_INTERVAL = timedelta(days=1)
 MIN_REQUESTED_FETCH_INTERVAL = timedelta(hours=1)
 
 
-def enqueue_fetches(session: Session, portal: str, notice_ids: Collection[str]) -> None:
-    _enqueue_notices(session, portal, build_any_condition(Notice.id, notice_ids), is_recheck=False)
+def enqueue_fetches(
+    session: Session, portal: str, kind: FetchKind, notice_ids: Collection[str]
+) -> None:
+    _enqueue_notices(session, portal, kind, build_any_condition(Notice.id, notice_ids))
 
 
-def enqueue_rechecks(session: Session, portal: str, condition: ColumnElement[bool]) -> None:
-    _enqueue_notices(session, portal, condition, is_recheck=True)
-
-
-def schedule_rechecks(session: Session, portal: str, is_on_portal: ColumnElement[bool]) -> None:
+def schedule_rechecks(
+    session: Session, portal: str, kind: FetchKind, is_on_portal: ColumnElement[bool]
+) -> None:
     """Queue the boarded and the matched notices again, because no list reports a deleted one."""
     lock_notice_writes(session)
     for condition, interval in (
@@ -42,36 +42,42 @@ def schedule_rechecks(session: Session, portal: str, is_on_portal: ColumnElement
         ),
         (_build_matched_condition(), MATCHED_RECHECK_INTERVAL),
     ):
-        is_current = _build_current_condition(portal, interval)
-        enqueue_rechecks(session, portal, is_on_portal & condition & ~is_current)
+        is_due = is_on_portal & condition & ~_build_current_condition(portal, kind, interval)
+        _enqueue_notices(session, portal, kind, is_due, is_recheck=True)
 
 
-def claim_fetches(session: Session, portal: str) -> list[tuple[DetailFetch, Notice]]:
+def claim_fetches(
+    session: Session, portal: str, kind: FetchKind = FetchKind.DETAILS
+) -> list[tuple[DetailFetch, Notice]]:
     """Lease a batch: opened notices first, then boarded, matched, other live ones and the rest."""
     requested_ids = session.scalars(select(DetailRequest.notice_id)).all()
     is_requested = build_any_condition(Notice.id, requested_ids)
-    is_current = _build_current_condition(portal, MIN_REQUESTED_FETCH_INTERVAL)
-    needs_queueing = is_requested & (Notice.source == portal) & ~is_current
-    _enqueue_notices(session, portal, needs_queueing, is_recheck=False)
+    if kind is FetchKind.DETAILS:
+        is_current = _build_current_condition(portal, kind, MIN_REQUESTED_FETCH_INTERVAL)
+        needs_queueing = is_requested & (Notice.source == portal) & ~is_current
+        _enqueue_notices(session, portal, kind, needs_queueing)
 
     now = get_now()
-    # Opened and boarded notices take half of a batch at most, so they cannot starve new notices.
+    longest_due, newest = DetailFetch.due_at.asc(), Notice.published_at.desc()
+    # The first three take half of a batch at most, so they cannot starve the newest notices.
     priorities = (
-        (is_requested, CLAIM_BATCH_SIZE // 2),
-        (_build_boarded_condition(), CLAIM_BATCH_SIZE // 2),
-        (_build_matched_condition() & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),
-        (Notice.status.in_(LIVE_STATUSES) & ~DetailFetch.is_recheck, CLAIM_BATCH_SIZE),
-        (true(), CLAIM_BATCH_SIZE),
+        (is_requested, longest_due, CLAIM_BATCH_SIZE // 2),
+        (_build_boarded_condition(), longest_due, CLAIM_BATCH_SIZE // 2),
+        (_build_matched_condition() & ~DetailFetch.is_recheck, newest, CLAIM_BATCH_SIZE // 2),
+        (Notice.status.in_(LIVE_STATUSES) & ~DetailFetch.is_recheck, newest, CLAIM_BATCH_SIZE),
+        (true(), longest_due, CLAIM_BATCH_SIZE),
     )
     claims: list[tuple[DetailFetch, Notice]] = []
-    for condition, max_claim_count in priorities:
+    for condition, order, max_claim_count in priorities:
         if len(claims) == CLAIM_BATCH_SIZE:
             break
         rows = session.execute(
             select(DetailFetch, Notice)
             .join(Notice)
-            .where(DetailFetch.portal == portal, DetailFetch.due_at <= now, condition)
-            .order_by(DetailFetch.due_at)
+            .options(undefer(Notice.attachments))
+            .where(DetailFetch.portal == portal, DetailFetch.kind == kind)
+            .where(DetailFetch.due_at <= now, condition)
+            .order_by(order)
             .limit(max_claim_count - len(claims))
             .with_for_update(of=DetailFetch, skip_locked=True)
         )
@@ -87,29 +93,40 @@ def complete_fetch(session: Session, fetch: DetailFetch) -> None:
     """End the lease of `fetch`, unless the notice changed and was queued again meanwhile."""
     session.execute(
         update(DetailFetch)
-        .filter_by(notice_id=fetch.notice_id, portal=fetch.portal, due_at=fetch.due_at)
+        .filter_by(notice_id=fetch.notice_id, portal=fetch.portal, kind=fetch.kind)
+        .filter_by(due_at=fetch.due_at)
         .values(due_at=None, is_recheck=False, attempt_count=0, completed_at=get_now())
     )
-    session.execute(delete(DetailRequest).filter_by(notice_id=fetch.notice_id))
+    if fetch.kind is FetchKind.DETAILS:
+        session.execute(delete(DetailRequest).filter_by(notice_id=fetch.notice_id))
 
 
 def _enqueue_notices(
-    session: Session, portal: str, condition: ColumnElement[bool], *, is_recheck: bool
+    session: Session,
+    portal: str,
+    kind: FetchKind,
+    condition: ColumnElement[bool],
+    *,
+    is_recheck: bool = False,
 ) -> None:
     values = {"due_at": get_now(), "is_recheck": is_recheck, "attempt_count": 0}
-    rows = select(Notice.id, literal(portal), *map(literal, values.values())).where(condition)
+    key_columns = (Notice.id, literal(portal), literal(kind, DetailFetch.kind.type))
+    rows = select(*key_columns, *map(literal, values.values())).where(condition)
     session.execute(
         insert(DetailFetch)
-        .from_select(["notice_id", "portal", *values], rows)
-        .on_conflict_do_update(index_elements=["notice_id", "portal"], set_=values)
+        .from_select(["notice_id", "portal", "kind", *values], rows)
+        .on_conflict_do_update(index_elements=["notice_id", "portal", "kind"], set_=values)
     )
 
 
-def _build_current_condition(portal: str, interval: timedelta) -> ColumnElement[bool]:
+def _build_current_condition(
+    portal: str, kind: FetchKind, interval: timedelta
+) -> ColumnElement[bool]:
     """Match the notices whose fetch is pending, or was completed within `interval`."""
     return exists().where(
         DetailFetch.notice_id == Notice.id,
         DetailFetch.portal == portal,
+        DetailFetch.kind == kind,
         DetailFetch.due_at.is_not(None) | (DetailFetch.completed_at > get_now() - interval),
     )
 

@@ -20,6 +20,8 @@ def create_jobs(services: Services) -> list[Job]:
         jobs += [
             Job(f"synchronize_{portal}", 10, partial(synchronize_portal, services, connector)),
             Job(f"queue_{portal}_rechecks", 600, partial(queue_due_rechecks, sessions, connector)),
-            Job(f"fetch_{portal}_details", 5, partial(fetch_queued_details, sessions, connector)),
         ]
+        for kind in connector.get_fetchers():
+            fetch_queued = partial(fetch_queued_details, sessions, connector, kind)
+            jobs.append(Job(f"fetch_{portal}_{kind}", 5, fetch_queued))
     return jobs

@@ -51,10 +51,7 @@ def find_changes(notice: Notice, record: NoticeRecord, now: datetime) -> dict[st
     if _is_superseded(record, notice, now):
         return {}
     values = _get_stated_values(record, now)
-    is_same_time = (
-        "source_updated_at" in values and record.source_updated_at == notice.source_updated_at
-    )
-    if record.is_versioned and record.source == notice.source and is_same_time:
+    if is_stored_version(notice, record, now):
         # A copy of the stored version only fills gaps.
         return {
             name: value for name, value in values.items() if value and not getattr(notice, name)
@@ -62,6 +59,12 @@ def find_changes(notice: Notice, record: NoticeRecord, now: datetime) -> dict[st
     if record.is_object_truncated and notice.object.startswith((record.object or "").rstrip(". ")):
         values.pop("object", None)
     return {name: value for name, value in values.items() if value != getattr(notice, name)}
+
+
+def is_stored_version(notice: Notice, record: NoticeRecord, now: datetime) -> bool:
+    version = (record.source, record.source_updated_at)
+    is_trusted = record.is_versioned and record.get_version_time() <= now
+    return is_trusted and version == (notice.source, notice.source_updated_at)
 
 
 def is_older_version(time: datetime | None, other_time: datetime | None, now: datetime) -> bool:

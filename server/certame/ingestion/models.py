@@ -15,6 +15,15 @@ class ListKind(StrEnum):
     DEADLINE = "deadline"
 
 
+class FetchKind(StrEnum):
+    """What is read of one notice. Each kind has its own job, since their APIs fail separately."""
+
+    # Items, files and challenges.
+    DETAILS = "details"
+    # The notice itself, which tells whether it was deleted.
+    RECORD = "record"
+
+
 class PortalState(Base):
     __tablename__ = "portal_states"
 
@@ -61,7 +70,7 @@ class SyncWindow(Base):
 
 
 class DetailFetch(Base):
-    """The state of reading the items and files of one notice from one portal."""
+    """The state of reading one kind of data about one notice from one portal."""
 
     __tablename__ = "detail_fetches"
     __table_args__ = (
@@ -72,9 +81,10 @@ class DetailFetch(Base):
 
     notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
     portal: Mapped[str] = mapped_column(primary_key=True)
+    kind: Mapped[FetchKind] = mapped_column(primary_key=True)
     # Null when no fetch is pending. A worker leases the row by moving this into the future.
     due_at: Mapped[datetime | None]
-    # Whether the notice itself is read again too.
+    # No change of the notice is known, so the fetch waits behind the others.
     is_recheck: Mapped[bool] = mapped_column(default=False)
     attempt_count: Mapped[int] = mapped_column(default=0)
     completed_at: Mapped[datetime | None]

@@ -9,12 +9,14 @@ from certame.core.settings import PortalName
 from certame.notices.models import SmallBusinessBenefit, SourceStatus
 from certame.notices.schemas import Attachment
 
-NON_COLUMN_FIELDS = frozenset({"clearable_columns", "is_versioned", "is_object_truncated"})
+NON_COLUMN_FIELDS = frozenset(
+    {"clearable_columns", "is_versioned", "is_object_truncated", "original_source"}
+)
 
 
 @dataclass(frozen=True, kw_only=True)
 class NoticeRecord:
-    """Each field but the last three has the name of the Notice column that it fills."""
+    """Each field outside NON_COLUMN_FIELDS has the name of the Notice column that it fills."""
 
     id: str
     source: PortalName
@@ -50,6 +52,8 @@ class NoticeRecord:
     # Whether `source_updated_at` moves with every change of the notice.
     is_versioned: bool = False
     is_object_truncated: bool = False
+    # The portal whose fuller record this one copies, under the same id.
+    original_source: PortalName | None = None
 
     def get_version_time(self) -> datetime:
         return self.source_updated_at or self.published_at
@@ -82,7 +86,9 @@ class NoticeDetails:
 
     record: NoticeRecord | None = None
     is_withdrawn: bool = False
-    # Part of the details could not be read, so the fetch is to be repeated.
+    # The portal has no items or files for the notice, which may have been deleted.
+    is_not_found: bool = False
+    # The portal failed after the first part, so the fetch is to be repeated.
     is_partial: bool = False
     items: list[ItemRecord] | None = None
     attachments: list[Attachment] | None = None

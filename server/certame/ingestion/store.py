@@ -1,5 +1,6 @@
 """Stores batches of records. Storing a record again, or an older version, changes nothing."""
 
+from collections import defaultdict
 from collections.abc import Callable, Iterable
 from datetime import datetime, timedelta
 
@@ -8,10 +9,17 @@ from sqlalchemy.orm import Session
 from certame.core.clock import get_now
 from certame.core.services import Services
 from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
-from certame.ingestion.detail_queue import enqueue_fetches, enqueue_rechecks
+from certame.ingestion.detail_queue import enqueue_fetches
 from certame.ingestion.duplicate_lookup import build_unjoined_condition
 from certame.ingestion.items import load_items, reindex_notice
-from certame.ingestion.merging import build_notice, derive_fields, find_changes, is_older_version
+from certame.ingestion.merging import (
+    build_notice,
+    derive_fields,
+    find_changes,
+    is_older_version,
+    is_stored_version,
+)
+from certame.ingestion.models import FetchKind
 from certame.ingestion.records import NoticeRecord
 from certame.notices.models import LIVE_STATUSES, Notice
 from certame.notices.statuses import build_expired_condition, derive_status
@@ -35,14 +43,17 @@ def store_records(
         return 0
     change_set = NoticeChangeSet(session)
     stored_notices = change_set.load_notices(build_any_condition(Notice.id, records_by_id))
-    changed_notices, rewritten_notices = [], []
+    changed_notices, rewritten_notices, new_versions = [], [], []
     for record in records_by_id.values():
         notice = stored_notices.get(record.id)
         if notice is None:
             notice = build_new_notice(record)
             change_set.add_notice(notice)
+            new_versions.append((record, notice))
             changed_notices.append(notice)
         elif changes := find_changes(notice, record, change_set.now):
+            if not is_stored_version(notice, record, change_set.now):
+                new_versions.append((record, notice))
             _update_notice(change_set, notice, changes)
             changed_notices.append(notice)
             if changes.keys() & {"object", "agency"}:
@@ -52,7 +63,7 @@ def store_records(
     for notice in rewritten_notices:
         reindex_notice(notice, items_by_notice[notice.id])
     change_set.save()
-    _enqueue_details(session, changed_notices, change_set.now)
+    _enqueue_details(session, new_versions, change_set.now)
     return len(changed_notices)
 
 
@@ -99,17 +110,16 @@ def _update_notice(change_set: NoticeChangeSet, notice: Notice, changes: dict[st
     change_set.add_derived_events(notice, min(notice.source_updated_at or now, now))
 
 
-def _enqueue_details(session: Session, notices: list[Notice], now: datetime) -> None:
-    recent_notices = [
-        notice
-        for notice in notices
-        if notice.status in LIVE_STATUSES
-        or notice.item_count is not None
-        or now - notice.published_at < MAX_DETAIL_FETCH_AGE
-    ]
-    for source in {notice.source for notice in recent_notices}:
-        notice_ids = [notice.id for notice in recent_notices if notice.source == source]
-        enqueue_fetches(session, source, notice_ids)
-        if source == "compras_gov":
-            # These records are partial copies of PNCP's, with no files.
-            enqueue_rechecks(session, "pncp", build_any_condition(Notice.id, notice_ids))
+def _enqueue_details(
+    session: Session, versions: list[tuple[NoticeRecord, Notice]], now: datetime
+) -> None:
+    ids_by_queue = defaultdict(list)
+    for record, notice in versions:
+        is_recent = now - notice.published_at < MAX_DETAIL_FETCH_AGE
+        if notice.status in LIVE_STATUSES or notice.item_count is not None or is_recent:
+            ids_by_queue[record.source, FetchKind.DETAILS].append(notice.id)
+            if record.original_source:
+                for kind in FetchKind:
+                    ids_by_queue[record.original_source, kind].append(notice.id)
+    for (portal, kind), notice_ids in ids_by_queue.items():
+        enqueue_fetches(session, portal, kind, notice_ids)

@@ -29,10 +29,10 @@ class FailingAiService(FakeAiService):
 
 
 class FailingConnector(PncpConnector):
-    def fetch_details(self, notice, *, is_recheck):
+    def fetch_details(self, notice):
         if notice.id == build_control_number(1):
             raise IndexError
-        return super().fetch_details(notice, is_recheck=is_recheck)
+        return super().fetch_details(notice)
 
     def fetch_page(self, query, page_number):
         if query.modality_code == 1:

@@ -4,6 +4,8 @@ from urllib.parse import urlsplit
 import pytest
 
 from certame.ingestion.connectors.pncp import PncpConnector
+from certame.ingestion.detail_fetcher import fetch_queued_details, queue_due_rechecks
+from certame.ingestion.models import FetchKind
 from tests.fake_pncp import FakePncp
 from tests.portal_payloads import NOW
 
@@ -27,3 +29,14 @@ def pncp(respx_mock, settings):
 @pytest.fixture
 def pncp_connector(services, pncp):
     return PncpConnector(services)
+
+
+@pytest.fixture
+def fetch_details(services, session, pncp_connector):
+    def run_jobs():
+        session.commit()
+        queue_due_rechecks(services.session_factory, pncp_connector)
+        for kind in FetchKind:
+            fetch_queued_details(services.session_factory, pncp_connector, kind)
+
+    return run_jobs

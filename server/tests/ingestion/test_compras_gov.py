@@ -6,7 +6,7 @@ from certame.ingestion.connectors.compras_gov import ComprasGovConnector, parse_
 from certame.ingestion.connectors.interface import ListQuery
 from certame.ingestion.detail_fetcher import fetch_queued_details
 from certame.ingestion.errors import PortalRequestError, PortalUnavailableError
-from certame.ingestion.models import ListKind
+from certame.ingestion.models import FetchKind, ListKind
 from tests.portal_payloads import (
     build_compras_gov_notice,
     build_control_number,
@@ -90,7 +90,7 @@ def test_record_is_completed_from_pncp(services, session, pncp, pncp_connector):
     pncp.notices = [build_pncp_notice()]
     store_payloads(session, build_compras_gov_notice(), parse_record=parse_notice)
 
-    fetch_queued_details(services.session_factory, pncp_connector)
+    fetch_queued_details(services.session_factory, pncp_connector, FetchKind.RECORD)
 
     notice = load_notice(session)
     assert (notice.source, notice.estimated_value) == ("pncp", 1000)
@@ -106,6 +106,6 @@ def test_latest_item_version_is_selected(session, connector, respx_mock, days):
     parameters = {"tipo": "numeroControlePNCPCompra", "codigo": build_control_number()}
     respx_mock.get(params__eq=parameters).respond(json=build_page(*versions))
 
-    details = connector.fetch_details(load_notice(session), is_recheck=False)
+    details = connector.fetch_details(load_notice(session))
 
     assert [item.quantity for item in details.items] == [11]

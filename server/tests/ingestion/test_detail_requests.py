@@ -4,6 +4,7 @@ import pytest
 
 from certame.ingestion.detail_fetcher import fetch_queued_details
 from certame.ingestion.detail_queue import claim_fetches
+from certame.ingestion.models import FetchKind
 from tests.factories import create_opportunity
 from tests.portal_payloads import (
     build_control_number,
@@ -69,6 +70,7 @@ def test_deleted_notice_is_not_fetched_at_every_opening(
 
     for _ in range(2):
         open_notice()
-        fetch_queued_details(services.session_factory, pncp_connector)
+        for kind in FetchKind:
+            fetch_queued_details(services.session_factory, pncp_connector, kind)
 
     assert pncp.detail_route.call_count == 1

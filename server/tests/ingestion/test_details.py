@@ -1,11 +1,12 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 from httpx import Response
 from sqlalchemy import func, select, update
 
-from certame.ingestion.detail_fetcher import fetch_queued_details, queue_due_rechecks
 from certame.ingestion.detail_queue import claim_fetches, complete_fetch
+from certame.ingestion.jobs import create_jobs
 from certame.notices.models import Notice, NoticeItem
 from tests.factories import create_match, create_opportunity
 from tests.portal_payloads import (
@@ -24,16 +25,6 @@ from tests.portal_payloads import (
 def stored_notice(session, pncp):
     pncp.notices = [build_pncp_notice()]
     store_payloads(session, *pncp.notices)
-
-
-@pytest.fixture
-def fetch_details(services, session, pncp_connector):
-    def run_jobs():
-        session.commit()
-        queue_due_rechecks(services.session_factory, pncp_connector)
-        fetch_queued_details(services.session_factory, pncp_connector)
-
-    return run_jobs
 
 
 @pytest.mark.parametrize("item_count", [0, 153, 500, 1001])
@@ -184,3 +175,63 @@ def test_boarded_notices_are_rechecked_more_often_than_matched_ones(
     fetch_details()
 
     assert load_notice(session).status == expected_status
+
+
+def test_items_are_read_without_the_query_api(services, settings, session, owner, pncp, clock):
+    settings = settings.model_copy(update={"enabled_portals": ["pncp"]})
+    jobs = {job.name: job for job in create_jobs(replace(services, settings=settings))}
+    create_opportunity(session, owner.org_id, build_control_number())
+    session.commit()
+    jobs["fetch_pncp_details"].run()
+    clock.shift(timedelta(hours=1))
+    jobs["queue_pncp_rechecks"].run()
+    pncp.subresources["itens"] = [build_pncp_item()]
+
+    jobs["fetch_pncp_details"].run()
+
+    assert (load_notice(session).item_count, pncp.detail_route.call_count) == (1, 0)
+
+
+def test_items_are_kept_when_the_files_fail(session, pncp, fetch_details, clock):
+    responses = {"itens": Response(200, json=[build_pncp_item()]), "arquivos": Response(503)}
+    pncp.subresource_route.side_effect = lambda request, sequence, name: responses[name]
+
+    fetch_details()
+
+    assert load_notice(session).item_count == 1
+    clock.shift(timedelta(minutes=5))
+    assert len(claim_fetches(session, "pncp")) == 1
+
+
+def test_newest_notice_does_not_wait_behind_the_first_load(session, owner, clock):
+    for sequence in range(2, 31):
+        store_payloads(session, build_pncp_notice(sequence, dataPublicacaoPncp="2026-12-20T08:00"))
+        create_match(session, owner.org_id, build_control_number(sequence))
+    clock.shift(timedelta(minutes=1))
+    store_payloads(session, build_pncp_notice(31, dataPublicacaoPncp="2027-01-11T11:00"))
+
+    claims = claim_fetches(session, "pncp")
+
+    assert claims[5][1].number == "31/2027"
+
+
+def test_copy_that_fills_a_gap_queues_no_fetch(session, fetch_details):
+    fetch_details()
+
+    store_payloads(session, build_pncp_notice(processo="12/2027"))
+
+    assert (load_notice(session).process_number, claim_fetches(session, "pncp")) == ("12/2027", [])
+
+
+def test_notice_of_another_portal_is_not_rechecked_at_pncp(
+    session, owner, pncp, fetch_details, clock
+):
+    fetch_details()
+    load_notice(session).source = "bll"
+    create_opportunity(session, owner.org_id, build_control_number())
+    pncp.subresource_route.reset()
+    clock.shift(timedelta(hours=1))
+
+    fetch_details()
+
+    assert (pncp.subresource_route.call_count, pncp.detail_route.call_count) == (0, 0)

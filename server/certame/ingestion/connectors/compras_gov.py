@@ -9,10 +9,10 @@ from sqlalchemy import ColumnElement
 from certame.core.services import Services
 from certame.ingestion.connectors import pncp_records
 from certame.ingestion.connectors.fields import FieldReader
-from certame.ingestion.connectors.interface import ListQuery, RelativeWindow, SyncSchedule
+from certame.ingestion.connectors.interface import Fetcher, ListQuery, RelativeWindow, SyncSchedule
 from certame.ingestion.connectors.pages import PageFormat, RecordPage
 from certame.ingestion.connectors.parsing import parse_valid_records
-from certame.ingestion.models import ListKind
+from certame.ingestion.models import FetchKind, ListKind
 from certame.ingestion.portal_client import PortalClient
 from certame.ingestion.records import ItemRecord, NoticeDetails, NoticeRecord
 from certame.notices.models import Notice, SourceStatus
@@ -63,6 +63,7 @@ def parse_notice(payload: object) -> NoticeRecord:
         portal=COMPRAS_GOV_NAME,
         # Its timestamp covers only the header of PNCP's record.
         is_versioned=False,
+        original_source="pncp",
         source_status=SourceStatus.WITHDRAWN if is_deleted else record.source_status,
     )
 
@@ -113,7 +114,10 @@ class ComprasGovConnector:
     def build_notice_condition(self) -> ColumnElement[bool]:
         return Notice.source == self.name
 
-    def fetch_details(self, notice: Notice, *, is_recheck: bool) -> NoticeDetails:
+    def get_fetchers(self) -> dict[FetchKind, Fetcher]:
+        return {FetchKind.DETAILS: self.fetch_details}
+
+    def fetch_details(self, notice: Notice) -> NoticeDetails:
         if notice.source != self.name:
             # PNCP has supplied the notice since it was queued, and its items are more current.
             return NoticeDetails()

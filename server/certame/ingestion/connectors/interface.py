@@ -1,5 +1,6 @@
 """What the synchronization needs from a portal."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Protocol
@@ -7,9 +8,11 @@ from typing import Protocol
 from sqlalchemy import ColumnElement
 
 from certame.ingestion.connectors.pages import RecordPage
-from certame.ingestion.models import ListKind
+from certame.ingestion.models import FetchKind, ListKind
 from certame.ingestion.records import NoticeDetails
 from certame.notices.models import Notice
+
+Fetcher = Callable[[Notice], NoticeDetails]
 
 
 @dataclass(frozen=True)
@@ -54,6 +57,7 @@ class Connector(Protocol):
     def fetch_page(self, query: ListQuery, page_number: int) -> RecordPage: ...
 
     def build_notice_condition(self) -> ColumnElement[bool]:
-        """Return the SQL condition for the notices that `fetch_details` can read."""
+        """Return the SQL condition for the notices that the fetchers can read."""
 
-    def fetch_details(self, notice: Notice, *, is_recheck: bool) -> NoticeDetails: ...
+    def get_fetchers(self) -> dict[FetchKind, Fetcher]:
+        """Return the function for DETAILS and, if the portal has a separate API for it, RECORD."""

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement
 from certame.core.services import Services
 from certame.ingestion.connectors import pcp_records
 from certame.ingestion.connectors.fields import FieldReader
-from certame.ingestion.connectors.interface import ListQuery, RelativeWindow, SyncSchedule
+from certame.ingestion.connectors.interface import Fetcher, ListQuery, RelativeWindow, SyncSchedule
 from certame.ingestion.connectors.pages import (
     PageFormat,
     RecordPage,
@@ -16,7 +16,7 @@ from certame.ingestion.connectors.pages import (
     require_array,
 )
 from certame.ingestion.connectors.parsing import parse_valid_records
-from certame.ingestion.models import ListKind
+from certame.ingestion.models import FetchKind, ListKind
 from certame.ingestion.portal_client import PortalClient
 from certame.ingestion.records import ItemRecord, NoticeDetails
 from certame.notices.models import Notice
@@ -64,7 +64,10 @@ class PcpConnector:
     def build_notice_condition(self) -> ColumnElement[bool]:
         return Notice.pcp_id.is_not(None)
 
-    def fetch_details(self, notice: Notice, *, is_recheck: bool) -> NoticeDetails:
+    def get_fetchers(self) -> dict[FetchKind, Fetcher]:
+        return {FetchKind.DETAILS: self.fetch_details}
+
+    def fetch_details(self, notice: Notice) -> NoticeDetails:
         payload = self._client.fetch_json(f"/{notice.pcp_id}/documentos/processo")
         documents = parse_valid_records(require_array(payload), pcp_records.parse_document)
         challenge_titles = [file.title for file, is_challenge in documents if is_challenge]

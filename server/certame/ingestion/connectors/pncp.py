@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement
 from certame.core.clock import get_today
 from certame.core.services import Services
 from certame.ingestion.connectors.fields import FieldReader
-from certame.ingestion.connectors.interface import ListQuery, RelativeWindow, SyncSchedule
+from certame.ingestion.connectors.interface import Fetcher, ListQuery, RelativeWindow, SyncSchedule
 from certame.ingestion.connectors.pages import (
     PageFormat,
     RecordPage,
@@ -23,8 +23,8 @@ from certame.ingestion.connectors.pncp_records import (
     parse_notice,
     split_control_number,
 )
-from certame.ingestion.errors import PortalError, PortalRequestError
-from certame.ingestion.models import ListKind
+from certame.ingestion.errors import PortalError, PortalRequestError, PortalUnavailableError
+from certame.ingestion.models import FetchKind, ListKind
 from certame.ingestion.portal_client import PortalClient
 from certame.ingestion.records import NoticeDetails
 from certame.notices.modalities import MODALITY_LABELS
@@ -41,6 +41,8 @@ PAGE_FORMAT = PageFormat("data", "numeroControlePNCP", "totalRegistros", "totalP
 ITEM_PAGE_SIZE = 500
 # The integration API tolerates 1.1 seconds between requests, where the query API needs 3.
 INTEGRATION_INTERVAL_RATIO = 1.1 / 3
+# The portals whose notices have the ids of PNCP.
+CONTROL_NUMBER_SOURCES = ("pncp", "compras_gov")
 
 logger = structlog.get_logger()
 
@@ -107,20 +109,29 @@ class PncpConnector:
         return PAGE_FORMAT.parse_page(payload, parse_notice)
 
     def build_notice_condition(self) -> ColumnElement[bool]:
-        return Notice.source != "pcp"
+        return Notice.source.in_(CONTROL_NUMBER_SOURCES)
 
-    def fetch_details(self, notice: Notice, *, is_recheck: bool) -> NoticeDetails:
-        cnpj, year, sequence = split_control_number(notice.id)
-        path = f"/orgaos/{cnpj}/compras/{year}/{sequence}"
+    def get_fetchers(self) -> dict[FetchKind, Fetcher]:
+        return {FetchKind.DETAILS: self.fetch_details, FetchKind.RECORD: self.fetch_record}
+
+    def fetch_details(self, notice: Notice) -> NoticeDetails:
+        path = _build_notice_path(notice)
         items = self._fetch_array(f"{path}/itens", ITEM_PAGE_SIZE)
-        files = self._fetch_array(f"{path}/arquivos", PAGE_SIZE)
-        # A 404 comes for a deleted notice and, at times, for an existing one.
-        is_partial = items is None or files is None
-        details = replace(parse_details(items, files), is_partial=is_partial)
-        if not is_recheck and not is_partial:
-            return details
         try:
-            return replace(details, record=parse_notice(self._query_client.fetch_json(path)))
+            files = self._fetch_array(f"{path}/arquivos", PAGE_SIZE)
+            if files == [] and notice.attachments:
+                # An empty answer sent by mistake would make every file seem new at the next fetch.
+                files = self._fetch_array(f"{path}/arquivos", PAGE_SIZE)
+        except PortalUnavailableError as error:
+            logger.warning("files_not_read", notice_id=notice.id, reason=str(error))
+            return replace(parse_details(items, None), is_partial=True)
+        # A 404 comes for a deleted notice and, at times, for an existing one.
+        return replace(parse_details(items, files), is_not_found=items is None or files is None)
+
+    def fetch_record(self, notice: Notice) -> NoticeDetails:
+        try:
+            payload = self._query_client.fetch_json(_build_notice_path(notice))
+            return NoticeDetails(record=parse_notice(payload))
         except PortalRequestError as error:
             if error.status_code == HTTPStatus.GONE:
                 return NoticeDetails(is_withdrawn=True)
@@ -141,3 +152,8 @@ class PncpConnector:
             if error.status_code == HTTPStatus.NOT_FOUND:
                 return None
             raise
+
+
+def _build_notice_path(notice: Notice) -> str:
+    cnpj, year, sequence = split_control_number(notice.id)
+    return f"/orgaos/{cnpj}/compras/{year}/{sequence}"

@@ -159,6 +159,6 @@ def parse_details(
     attachments = [file for file in parse_valid_records(file_payloads or [], parse_file) if file]
     return NoticeDetails(
         items=None if item_payloads is None else parse_valid_records(item_payloads, parse_item),
-        attachments=attachments,
+        attachments=None if file_payloads is None else attachments,
         challenge_titles=[file.title for file in attachments if is_challenge_title(file.title)],
     )
