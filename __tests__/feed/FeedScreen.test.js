@@ -57,7 +57,7 @@ test('a card shows the score, the notice and the reason line', async () => {
 
   await renderScreen(FeedScreen);
 
-  expect(await screen.findByText('1 nova para você')).toBeOnTheScreen();
+  expect(await screen.findByText('1 para você')).toBeOnTheScreen();
   for (const text of [
     '92',
     TITLE,

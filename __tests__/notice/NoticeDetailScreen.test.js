@@ -59,12 +59,14 @@ test('an item shows its amounts, its ME/EPP benefit and its catalog fit', async 
     small_business_benefit: 'exclusive',
   };
   apiMock.onGet(`${NOTICE_PATH}/items`).reply(200, buildPage([item]));
-  apiMock.onGet(`${NOTICE_PATH}/match`).reply(200, {notice_item_numbers: [7]});
+  apiMock
+    .onGet(`${NOTICE_PATH}/match`)
+    .reply(200, {notice_item_numbers: [7], item_count: 1});
   await renderDetail('items');
 
   expect(await screen.findByText('10.000 UN × R$ 0,035')).toBeOnTheScreen();
   expect(screen.getByText('Só ME/EPP')).toBeOnTheScreen();
-  expect(await screen.findByText('Seu catálogo')).toBeOnTheScreen();
+  expect(await screen.findByText('Para você')).toBeOnTheScreen();
 });
 
 test.each([

@@ -22,6 +22,7 @@ from certame.dashboard.router import router as dashboard_router
 from certame.health.router import router as health_router
 from certame.idempotency.routing import add_idempotency_keys
 from certame.ingestion.router import router as ingestion_router
+from certame.matching.feed_router import router as feed_router
 from certame.matching.router import router as matching_router
 from certame.organizations.router import router as organizations_router
 from certame.privacy.router import router as privacy_router
@@ -44,6 +45,7 @@ ROUTERS = (
     attachments_router,
     catalog_router,
     matching_router,
+    feed_router,
     vault_router,
     board_router,
     checklists_router,

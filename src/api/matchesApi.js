@@ -18,3 +18,23 @@ export async function fetchNoticeMatch(noticeId, signal) {
 export async function setMatchState(matchId, state) {
   await apiClient.patch(`/matches/${matchId}`, {state});
 }
+
+/** @param {import('./schema').MatchViewsRequest} request */
+export async function markMatchesSeen(request) {
+  await apiClient.post('/matches/views', request);
+}
+
+export async function markAllMatchesSeen(listedAt) {
+  await apiClient.post('/matches/views/all', {listed_at: listedAt});
+}
+
+/** @returns {Promise<import('./schema').PageNoticeItemResponse>} */
+export async function searchNoticeItems(
+  noticeId,
+  {isMatchedOnly, ...params},
+  signal,
+) {
+  const path = `${getNoticePath(noticeId)}/${isMatchedOnly ? 'matched-items' : 'items'}`;
+  const {data} = await apiClient.get(path, {params, signal});
+  return data;
+}

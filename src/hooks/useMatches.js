@@ -4,20 +4,37 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useMemo} from 'react';
-import {fetchMatches, fetchNoticeMatch, setMatchState} from '../api/matchesApi';
+import {useEffect, useMemo} from 'react';
+import {
+  fetchMatches,
+  fetchNoticeMatch,
+  markAllMatchesSeen,
+  markMatchesSeen,
+  searchNoticeItems,
+  setMatchState,
+} from '../api/matchesApi';
 import {MATCHES_KEY} from './matchesKey';
+import {useIsOnline} from './useIsOnline';
 import {useCreateOpportunity} from './useOpportunities';
 import {usePagedQuery} from './usePagedQuery';
 
 const FEED_KEY = [...MATCHES_KEY, 'feed'];
 const STATE_CHANGE_KEY = ['setMatchState'];
+// Each pause in typing makes a query, so unused ones leave the cache soon.
+const ITEM_SEARCH_GC_TIME_MS = 60_000;
+
+function countUnseen(matches) {
+  return matches.filter(match => match.is_unseen).length;
+}
 
 /** Queries the Feed, without the matches whose change of state is being sent. */
-export function useMatches(filter) {
+export function useMatches({filter, order, visit}) {
   const query = usePagedQuery({
-    queryKey: [...FEED_KEY, filter],
-    fetchPage: ({cursor, signal}) => fetchMatches({filter, cursor}, signal),
+    queryKey: [...FEED_KEY, filter, order],
+    fetchPage: ({cursor, signal}) =>
+      fetchMatches({filter, order, cursor, visit_id: visit.getId()}, signal),
+    // Another filter or order of the same visit may have changed the marks.
+    staleTime: 0,
     meta: {persist: true},
   });
   const pendingIds = useMutationState({
@@ -28,9 +45,16 @@ export function useMatches(filter) {
     () => query.items.filter(match => !pendingIds.includes(match.id)),
     [query.items, pendingIds],
   );
-  const hiddenCount = query.items.length - items.length;
-  const totalCount = (query.data?.pages[0].total_count ?? 0) - hiddenCount;
-  return {...query, items, totalCount};
+  const firstPage = query.data?.pages[0];
+  const hiddenItems = query.items.filter(match =>
+    pendingIds.includes(match.id),
+  );
+  return {
+    ...query,
+    items,
+    totalCount: (firstPage?.total_count ?? 0) - hiddenItems.length,
+    unseenCount: (firstPage?.unseen_count ?? 0) - countUnseen(hiddenItems),
+  };
 }
 
 /** `data` is the notice's match with its score parts, or null. */
@@ -42,15 +66,53 @@ export function useNoticeMatch(noticeId) {
   });
 }
 
+/** Enabled only when `q` or `isMatchedOnly` filters the notice's items. */
+export function useFilteredNoticeItems(noticeId, {q, isMatchedOnly}) {
+  return usePagedQuery({
+    queryKey: [...MATCHES_KEY, 'items', noticeId, q, isMatchedOnly],
+    fetchPage: ({cursor, signal}) =>
+      searchNoticeItems(noticeId, {q, isMatchedOnly, cursor}, signal),
+    enabled: q !== '' || isMatchedOnly,
+    gcTime: ITEM_SEARCH_GC_TIME_MS,
+  });
+}
+
+export function useMarkMatchesSeen() {
+  return useMutation({mutationFn: markMatchesSeen});
+}
+
+/** Reports an opened notice as seen, wherever it was opened from. */
+export function useMarkNoticeSeen(noticeId) {
+  const isOnline = useIsOnline();
+  const matchId = useNoticeMatch(noticeId).data?.id;
+  const {mutate: markSeen} = useMarkMatchesSeen();
+  useEffect(() => {
+    if (matchId && isOnline) {
+      markSeen({match_ids: [matchId]});
+    }
+  }, [isOnline, markSeen, matchId]);
+}
+
+export function useMarkAllMatchesSeen() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markAllMatchesSeen,
+    onSuccess: () => queryClient.invalidateQueries({queryKey: FEED_KEY}),
+  });
+}
+
 function removeMatch(feed, matchId) {
-  const hasMatch = page => page.items.some(match => match.id === matchId);
-  if (!feed?.pages.some(hasMatch)) {
+  const removedItems = feed?.pages
+    .flatMap(page => page.items)
+    .filter(match => match.id === matchId);
+  if (!removedItems?.length) {
     return undefined;
   }
   const pages = feed.pages.map(page => ({
     ...page,
     items: page.items.filter(match => match.id !== matchId),
     total_count: page.total_count - 1,
+    unseen_count: page.unseen_count - countUnseen(removedItems),
   }));
   return {...feed, pages};
 }

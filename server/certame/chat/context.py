@@ -23,9 +23,10 @@ from certame.chat.sources import (
 )
 from certame.core.clock import get_now, get_today
 from certame.core.errors import NotFoundError
-from certame.matching.feed import FEED_SORT_COLUMNS, build_feed_conditions
+from certame.matching.feed import build_feed_conditions
+from certame.matching.feed_orders import SCORE_SORT_COLUMNS
+from certame.matching.feed_schemas import FeedFilter
 from certame.matching.models import Match
-from certame.matching.schemas import FeedFilter
 from certame.notices.models import Notice, NoticeStatus
 from certame.notices.tenders import get_listed_notice
 from certame.search.query import MAX_QUERY_LENGTH
@@ -106,7 +107,7 @@ def _retrieve_feed_matches(session: Session, org_id: UUID) -> list[Source]:
         select(Match)
         .where(*build_feed_conditions(org_id, FeedFilter.ALL))
         .options(selectinload(Match.notice))
-        .order_by(*(column.desc() for column in FEED_SORT_COLUMNS))
+        .order_by(*(column.desc() for column in SCORE_SORT_COLUMNS))
         .limit(NOTICE_COUNT)
     )
     return [

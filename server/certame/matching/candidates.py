@@ -29,7 +29,7 @@ def find_candidates(
 ) -> Iterator[Candidate]:
     """Yield the candidates that could reach `min_score`, scored by the rule terms alone."""
     index, terms = finder.index, get_rule_terms(rule)
-    regions = rule.ufs + rule.municipalities
+    regions = rule.list_regions()
     region_ids = set().union(*(index.ids_by_region[region] for region in regions))
     notice_ids = region_ids if regions and rule.is_region_required else index.ids
     hits_by_id = find_rule_hits(terms, finder, notice_ids)

@@ -10,61 +10,102 @@ from certame.accounts.models import Language
 from certame.core.clock import get_now
 from certame.core.database import build_row_filter
 from certame.core.errors import ConflictError, NotFoundError
-from certame.core.pagination import DEFAULT_PAGE_SIZE, fetch_page
+from certame.core.pagination import Page, fetch_page
+from certame.matching.feed_orders import Origins, build_sort_key, load_origins
+from certame.matching.feed_schemas import (
+    FeedFilter,
+    FeedOrder,
+    MatchDetail,
+    MatchFields,
+    MatchPage,
+    MatchResponse,
+)
 from certame.matching.models import IS_PURSUED, Match, MatchState, MonitoringRule
 from certame.matching.reasons import build_reason_line, build_reasons, build_score_parts
-from certame.matching.schemas import FeedFilter, MatchDetail, MatchPage, MatchResponse
+from certame.matching.views import build_unseen_condition
 from certame.notices.tenders import select_tender_id
+from certame.organizations.access import Membership
+from certame.reference.distances import get_distance_km
+from certame.reference.municipalities import get_municipality
+from certame.search.items import list_items
+from certame.search.schemas import NoticeItemResponse
 
 CLOSING_SOON_PERIOD = timedelta(hours=72)
-FEED_SORT_COLUMNS = (Match.score, Match.published_at, Match.id)
 
 
 def list_matches(
     session: Session,
-    org_id: UUID,
-    language: Language,
-    feed_filter: FeedFilter = FeedFilter.ALL,
-    cursor: str | None = None,
-    limit: int = DEFAULT_PAGE_SIZE,
+    membership: Membership,
+    feed_filter: FeedFilter,
+    order: FeedOrder,
+    visit_id: UUID | None,
+    cursor: str | None,
+    limit: int,
 ) -> MatchPage:
-    conditions = build_feed_conditions(org_id, feed_filter)
+    listed_at = get_now()
+    is_unseen = build_unseen_condition(membership.user_id, visit_id)
+    conditions = build_feed_conditions(membership.org_id, feed_filter)
+    if feed_filter == FeedFilter.UNSEEN:
+        conditions.append(is_unseen)
+    origins = load_origins(session, membership.org_id)
+    sort_columns, is_descending = build_sort_key(order, origins)
+    statement = select(Match).where(*conditions).options(selectinload(Match.notice))
     page = fetch_page(
         session,
-        select(Match).where(*conditions).options(selectinload(Match.notice)),
-        sort_columns=FEED_SORT_COLUMNS,
+        statement.join(Match.notice) if order == FeedOrder.DISTANCE else statement,
+        sort_columns=sort_columns,
+        is_descending=is_descending,
         cursor=cursor,
-        create_item=lambda match: _build_response(match, language),
+        create_item=lambda match: _build_response(match, membership.language, origins),
         limit=limit,
     )
-    total_count = session.scalars(select(func.count()).select_from(Match).where(*conditions)).one()
-    return MatchPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
+    is_on_page = Match.id.in_([match.id for match in page.items])
+    unseen_ids = set(session.scalars(select(Match.id).where(is_on_page, is_unseen)))
+    count = select(func.count()).select_from(Match).where(*conditions)
+    return MatchPage(
+        items=[
+            MatchResponse(**dict(match), is_unseen=match.id in unseen_ids) for match in page.items
+        ],
+        next_cursor=page.next_cursor,
+        total_count=session.scalars(count).one(),
+        unseen_count=session.scalars(count.where(is_unseen)).one(),
+        origins=[
+            get_municipality(code) for code in dict.fromkeys(origins.codes_by_rule_id.values())
+        ],
+        listed_at=listed_at,
+    )
 
 
 def find_notice_match(
-    session: Session, org_id: UUID, language: Language, notice_id: str
+    session: Session, membership: Membership, notice_id: str
 ) -> MatchDetail | None:
     row = session.execute(
         select(Match, MonitoringRule.name, IS_PURSUED)
         .outerjoin(MonitoringRule, MonitoringRule.id == Match.rule_id)
-        .where(
-            build_row_filter(Match.org_id == org_id), Match.tender_id == select_tender_id(notice_id)
-        )
+        .where(_build_notice_condition(membership.org_id, notice_id))
         .options(joinedload(Match.notice))
     ).first()
     if row is None:
         return None
     match, rule_name, is_pursued = row
     evidence = match.get_evidence()
-    response = _build_response(match, language)
+    response = _build_response(match, membership.language, load_origins(session, membership.org_id))
     if is_pursued:
         response.state = MatchState.PURSUED
     return MatchDetail(
         **dict(response),
         rule_name=rule_name,
-        parts=build_score_parts(evidence, match.notice.sectors, language),
+        parts=build_score_parts(evidence, match.notice.sectors, membership.language),
         notice_item_numbers=list(evidence.notice_item_numbers),
     )
+
+
+def list_matched_items(
+    session: Session, org_id: UUID, notice_id: str, query: str, cursor: str | None, limit: int
+) -> Page[NoticeItemResponse]:
+    match = session.scalar(select(Match).where(_build_notice_condition(org_id, notice_id)))
+    numbers = match.get_evidence().notice_item_numbers if match else ()
+    return list_items(session, notice_id, query, cursor, limit, numbers)
 
 
 def set_match_state(session: Session, org_id: UUID, match_id: UUID, state: MatchState) -> None:
@@ -94,9 +135,15 @@ def build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnE
     return conditions
 
 
-def _build_response(match: Match, language: Language) -> MatchResponse:
+def _build_notice_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]:
+    return build_row_filter(Match.org_id == org_id) & (
+        Match.tender_id == select_tender_id(notice_id)
+    )
+
+
+def _build_response(match: Match, language: Language, origins: Origins) -> MatchFields:
     evidence = match.get_evidence()
-    return MatchResponse(
+    return MatchFields(
         id=match.id,
         org_id=match.org_id,
         notice_id=match.notice.id,
@@ -107,5 +154,8 @@ def _build_response(match: Match, language: Language) -> MatchResponse:
         reason_line=build_reason_line(evidence, language),
         item_count=len(evidence.notice_item_numbers),
         item_value=evidence.item_value,
+        distance_km=get_distance_km(
+            origins.get_code(match.rule_id), match.notice.municipality_code
+        ),
         notice=match.notice,
     )

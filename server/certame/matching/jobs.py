@@ -7,6 +7,7 @@ from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
 from certame.matching.service import match_pending_notices, run_requested_rescore
 from certame.matching.store import expire_matches
+from certame.matching.views import expire_views
 from certame.organizations.models import Organization
 
 logger = structlog.get_logger()
@@ -41,3 +42,4 @@ def rescore_organizations(services: Services) -> None:
 def expire_all_matches(services: Services) -> None:
     with services.session_factory.begin() as session:
         expire_matches(session)
+        expire_views(session)

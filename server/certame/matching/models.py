@@ -10,9 +10,18 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.clock import get_now
-from certame.core.database import Base, CreatedAt, OrganizationKey, TenderKey, UuidKey
+from certame.core.database import (
+    Base,
+    CreatedAt,
+    DerivedTenderKey,
+    OrganizationKey,
+    TenderKey,
+    UserKey,
+    UuidKey,
+)
 from certame.matching.score import Evidence
 from certame.notices.models import Notice, build_listed_notice_relationship
+from certame.reference.distances import find_codes_within
 
 NO_DEADLINE = datetime(9999, 1, 1, tzinfo=UTC)
 EVIDENCE_ADAPTER = TypeAdapter(Evidence)
@@ -35,8 +44,10 @@ class MonitoringRule(Base):
     keywords: Mapped[list[str]] = mapped_column(default=list)
     excluded_keywords: Mapped[list[str]] = mapped_column(default=list)
     ufs: Mapped[list[str]] = mapped_column(ARRAY(CHAR(2)), default=list)
-    # IBGE codes. The region is the union of these and the states.
+    # IBGE codes.
     municipalities: Mapped[list[str]] = mapped_column(default=list)
+    origin_municipality: Mapped[str | None]
+    radius_km: Mapped[int | None]
     is_region_required: Mapped[bool] = mapped_column(default=False)
     min_value: Mapped[Decimal | None]
     max_value: Mapped[Decimal | None]
@@ -46,6 +57,13 @@ class MonitoringRule(Base):
     is_price_registration_only: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreatedAt]
+
+    def list_regions(self) -> list[str]:
+        """Return the states and the municipality codes whose union is the rule's region."""
+        regions = self.ufs + self.municipalities
+        if self.origin_municipality and self.radius_km:
+            regions += find_codes_within(self.origin_municipality, self.radius_km)
+        return regions
 
 
 class Match(Base):
@@ -90,6 +108,19 @@ class Match(Base):
 
     def get_evidence(self) -> Evidence:
         return EVIDENCE_ADAPTER.validate_python(self.evidence)
+
+
+class MatchView(Base):
+    """A user has seen the tender. It outlives the match, which a change of rule can recreate."""
+
+    __tablename__ = "match_views"
+
+    org_id: Mapped[OrganizationKey] = mapped_column(primary_key=True)
+    user_id: Mapped[UserKey] = mapped_column(primary_key=True, index=True)
+    tender_id: Mapped[DerivedTenderKey] = mapped_column(primary_key=True, index=True)
+    # The app's id for the visit to the Feed that showed the tender. Null once it was opened.
+    visit_id: Mapped[UUID | None]
+    seen_at: Mapped[CreatedAt]
 
 
 # The board imports this package, so its table is named here instead of imported.

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from certame.accounts.models import Language
 from certame.classification.taxonomy import find_sector_for_code, get_sector_name
 from certame.core.formatting import shorten_text
-from certame.matching.schemas import ScorePart
+from certame.matching.feed_schemas import ScorePart
 from certame.matching.score import Evidence, Points, compute_points
 from certame.reference.cnae import format_cnae_code
 

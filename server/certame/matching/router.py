@@ -1,17 +1,11 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from certame.core.dependencies import AppServices, DatabaseSession
-from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from certame.core.schemas import NoticeId
-from certame.matching import drafts, feed, preview, rules
+from certame.core.pagination import Page
+from certame.matching import drafts, preview, rules
 from certame.matching.schemas import (
-    FeedFilter,
-    MatchDetail,
-    MatchPage,
-    MatchStateRequest,
     RuleDraft,
     RuleDraftRequest,
     RulePreview,
@@ -21,7 +15,6 @@ from certame.matching.schemas import (
     RuleTermsRequest,
     Trade,
 )
-from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Editor, Reader
 
 router = APIRouter(tags=["matching"])
@@ -77,30 +70,3 @@ def delete_rule(
     rule_id: UUID, membership: Editor, session: DatabaseSession, services: AppServices
 ) -> None:
     rules.delete_rule(session, services.ai, membership.org_id, rule_id)
-
-
-@router.get("/matches")
-def list_matches(
-    membership: Reader,
-    session: DatabaseSession,
-    feed_filter: Annotated[FeedFilter, Query(alias="filter")] = FeedFilter.ALL,
-    cursor: Cursor = None,
-    limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> MatchPage:
-    return feed.list_matches(
-        session, membership.org_id, membership.language, feed_filter, cursor, limit
-    )
-
-
-@router.patch("/matches/{match_id}", status_code=204)
-def set_match_state(
-    match_id: UUID, request: MatchStateRequest, membership: Editor, session: DatabaseSession
-) -> None:
-    feed.set_match_state(session, membership.org_id, match_id, request.state)
-
-
-@router.get(f"{NOTICE_PATH}/match")
-def get_notice_match(
-    notice_id: NoticeId, membership: Reader, session: DatabaseSession
-) -> MatchDetail | None:
-    return feed.find_notice_match(session, membership.org_id, membership.language, notice_id)

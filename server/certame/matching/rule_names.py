@@ -26,6 +26,7 @@ def _get_label(rule: MonitoringRule) -> str:
         *(alternatives[0].text.strip('"“”') for alternatives in get_rule_terms(rule).keywords),
         *(get_cnae_name(code) for code in rule.cnae_codes),
         ", ".join(rule.ufs + [get_municipality(code).name for code in rule.municipalities]),
+        rule.origin_municipality and get_municipality(rule.origin_municipality).name,
     ]
     return next(filter(None, labels), "Brasil")
 

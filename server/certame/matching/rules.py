@@ -17,6 +17,8 @@ from certame.matching.schemas import RuleRequest, RuleResponse
 from certame.matching.service import build_running_condition, rescore_organization
 
 MAX_RULE_COUNT = 50
+# A replacement that omits both of these keeps their values.
+DISTANCE_FIELDS = {"origin_municipality", "radius_km"}
 
 
 def list_rules(session: Session, org_id: UUID) -> list[RuleResponse]:
@@ -50,7 +52,10 @@ def update_rule(
 ) -> RuleResponse:
     rule = _lock_rule(session, org_id, rule_id)
     keeps_automatic_name = request.name == rule.name and has_automatic_name(rule)
-    for field, value in request.model_dump().items():
+    omitted_fields = (
+        DISTANCE_FIELDS if DISTANCE_FIELDS.isdisjoint(request.model_fields_set) else None
+    )
+    for field, value in request.model_dump(exclude=omitted_fields).items():
         setattr(rule, field, value)
     if keeps_automatic_name or not request.name:
         rule.name = derive_name(rule)

@@ -1,7 +1,6 @@
 from collections.abc import Hashable
 from datetime import datetime
-from enum import StrEnum
-from typing import Annotated, Literal, Self, TypeVar
+from typing import Annotated, Self, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -14,12 +13,11 @@ from pydantic import (
 )
 
 from certame.core.errors import InvalidInputError
-from certame.core.pagination import Page
 from certame.core.schemas import Money, MoneyInput, RequestModel, ResponseModel, ShortText
-from certame.matching.models import MatchState
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.schemas import ModalityCode, NoticeSummary
 from certame.reference.cnae import Cnae, CnaeCode, get_cnae
+from certame.reference.distances import RadiusKm
 from certame.reference.municipalities import Municipality, MunicipalityCode, Uf, get_municipality
 from certame.search.query import SearchQuery, parse_query
 
@@ -119,6 +117,8 @@ class RuleRequest(RuleTermsRequest):
         limit_length(MAX_MUNICIPALITY_COUNT, "too_many_municipalities"),
         Unique,
     ] = []
+    origin_municipality: MunicipalityCode | None = None
+    radius_km: RadiusKm | None = None
     is_region_required: bool = False
     min_value: MoneyInput | None = None
     max_value: MoneyInput | None = None
@@ -137,6 +137,14 @@ class RuleRequest(RuleTermsRequest):
             )
         return self
 
+    @model_validator(mode="after")
+    def check_distance(self) -> Self:
+        if (self.origin_municipality is None) != (self.radius_km is None):
+            raise InvalidInputError(
+                "rule_distance_incomplete", "origin_municipality and radius_km need each other."
+            )
+        return self
+
 
 class RuleResponse(ResponseModel):
     id: UUID
@@ -147,6 +155,8 @@ class RuleResponse(ResponseModel):
     excluded_keywords: list[str]
     ufs: list[str]
     municipalities: list[str]
+    origin_municipality: str | None
+    radius_km: int | None
     is_region_required: bool
     min_value: Money | None
     max_value: Money | None
@@ -168,6 +178,10 @@ class RuleResponse(ResponseModel):
     @computed_field
     def municipality_details(self) -> list[Municipality]:
         return [get_municipality(code) for code in self.municipalities]
+
+    @computed_field
+    def origin_details(self) -> Municipality | None:
+        return get_municipality(self.origin_municipality) if self.origin_municipality else None
 
     @computed_field
     def modality_names(self) -> list[str]:
@@ -203,48 +217,3 @@ class RulePreview(PreviewCounts):
     excluded_examples: list[PreviewExample]
     # Present when joining the keywords with `ou` would clearly raise either count.
     keyword_join: KeywordJoin | None
-
-
-class FeedFilter(StrEnum):
-    ALL = "all"
-    CLOSING_SOON = "closing_soon"
-    SMALL_BUSINESS = "small_business"
-    DISMISSED = "dismissed"
-
-
-class MatchResponse(ResponseModel):
-    id: UUID
-    org_id: UUID
-    notice_id: str
-    rule_id: UUID | None
-    score: int
-    state: MatchState
-    reasons: list[str]
-    # The reasons, shortened to fit a card.
-    reason_line: str
-    item_count: int = Field(default=0, description="How many of the notice's items match.")
-    item_value: Money | None = Field(default=None, description="Their total, if it is known.")
-    notice: NoticeSummary
-
-
-class MatchPage(Page[MatchResponse]):
-    total_count: int
-
-
-class ScorePart(ResponseModel):
-    term: Literal["cnae", "keywords", "region", "catalog"]
-    points: float
-    # 0 for the catalog when it was not compared.
-    max_points: float
-    reason: str
-
-
-class MatchDetail(MatchResponse):
-    rule_name: str | None
-    parts: list[ScorePart]
-    # The notice's items that match.
-    notice_item_numbers: list[int]
-
-
-class MatchStateRequest(RequestModel):
-    state: Literal[MatchState.NEW, MatchState.DISMISSED]

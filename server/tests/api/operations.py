@@ -15,6 +15,7 @@ EXAMPLE_VALUES = {
     "email": "bia@example.com",
     "issued_at": "2026-01-05",
     "keywords": ["limpeza"],
+    "match_ids": [],
     "to_stage": "analysis",
 }
 

@@ -23,7 +23,7 @@ ACCOUNT_PATH_PATTERN = re.compile(
     r"/(agenda|alerts|alert-preferences|chat/consent|devices|invitations|me|organizations|portals)\b"
 )
 OWNER_PATH_PATTERN = re.compile(r"/(billing|members(?!/active)|organization\b|.*/reopen)")
-VIEWER_WRITE_PATH = "/organization/membership"
+VIEWER_WRITE_PATHS = ("/organization/membership", "/matches/views", "/matches/views/all")
 # Fields that do not name a row of an organization: public rows, and ids that the client generates.
 UNSCOPED_FIELDS = {
     "notice_id",
@@ -33,6 +33,9 @@ UNSCOPED_FIELDS = {
     "upload_id",
     "request_id",
     "known_move_ids",
+    "visit_id",
+    # An unknown id is ignored, which tests/matching/test_views.py checks.
+    "match_ids",
     "undoes_move_id",
 }
 
@@ -40,7 +43,9 @@ PRIVATE_OPERATIONS = [entry for entry in OPERATIONS if not entry.path.startswith
 MEMBER_OPERATIONS = [
     entry for entry in PRIVATE_OPERATIONS if not ACCOUNT_PATH_PATTERN.match(entry.path)
 ]
-RESTRICTED_OPERATIONS = [entry for entry in MEMBER_OPERATIONS if entry.path != VIEWER_WRITE_PATH]
+RESTRICTED_OPERATIONS = [
+    entry for entry in MEMBER_OPERATIONS if entry.path not in VIEWER_WRITE_PATHS
+]
 OWNER_OPERATIONS = [
     entry for entry in RESTRICTED_OPERATIONS if OWNER_PATH_PATTERN.match(entry.path)
 ]

@@ -8,7 +8,7 @@ from certame.matching import service
 from certame.matching.jobs import match_notices
 from certame.matching.rules import create_rule as save_rule
 from certame.matching.schemas import RuleRequest
-from tests.factories import create_rule
+from tests.factories import create_opportunity, create_rule
 
 CLEANING = ["4649408"]
 
@@ -46,6 +46,36 @@ def test_items_alert_once_when_they_raise_the_score(
     run_matching()
 
     assert list_alerted_ids() == ["a"]
+
+
+def test_dismissed_tender_does_not_alert_when_its_items_arrive(
+    client, owner, rule, add_notice, run_matching, fetch_feed, list_alerted_ids
+):
+    notice = add_notice()
+    run_matching()
+    path = f"/matches/{fetch_feed()[0]['id']}"
+    client.patch(path, json={"state": "dismissed"}, headers=owner.headers)
+
+    receive_items(notice, ["Vassoura", "Rodo"])
+    run_matching()
+
+    assert [match["score"] for match in fetch_feed(filter="dismissed")] == [100]
+    assert list_alerted_ids() == []
+
+
+@pytest.mark.parametrize("cnae_codes", [CLEANING, []], ids=["matched", "unmatched"])
+def test_boarded_tender_does_not_alert_when_its_items_arrive(
+    client, session, owner, rule, add_notice, run_matching, list_alerted_ids, cnae_codes
+):
+    notice = add_notice(id="a", cnae_codes=cnae_codes)
+    run_matching()
+    create_opportunity(session, owner.org_id, notice.id)
+
+    receive_items(notice, ["Vassoura", "Rodo"])
+    run_matching()
+
+    assert client.get("/notices/a/match", headers=owner.headers).json()["score"] == 100
+    assert list_alerted_ids() == []
 
 
 def test_unclassified_notice_waits(rule, add_notice, run_matching, list_alerted_ids):

@@ -1,62 +1,56 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Header,
   HeaderChoices,
   OfflineBanner,
   OrganizationSwitcher,
-  PagedList,
   Screen,
 } from '../../components';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useMatches} from '../../hooks/useMatches';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
-import {useRole} from '../../hooks/useSession';
 import {formatCount} from '../../utils/numbers';
 import AlertBell from '../alerts/AlertBell';
 import FeedEmptyState from './FeedEmptyState';
-import FeedSkeleton from './FeedSkeleton';
-import MatchCard from './MatchCard';
-import MatchMenu from './MatchMenu';
-import PortalStatus from './PortalStatus';
-import SwipeableMatchCard from './SwipeableMatchCard';
-import {useApplyMatchAction} from './useApplyMatchAction';
+import FeedToolbar from './FeedToolbar';
+import MatchList from './MatchList';
+import {useFeedVisit} from './useFeedVisit';
 
-const FILTERS = ['all', 'closing_soon', 'small_business', 'dismissed'];
+const FILTERS = [
+  'all',
+  'unseen',
+  'closing_soon',
+  'small_business',
+  'dismissed',
+];
+
+function formatTitle(filter, {totalCount, unseenCount}, t) {
+  const total = formatCount(totalCount);
+  if (totalCount === 0) {
+    return t('common:tabs.Feed');
+  }
+  if (filter !== 'all' || unseenCount === 0) {
+    return t(`titles.${filter}`, {count: totalCount, total});
+  }
+  return t(unseenCount === totalCount ? 'titles.unseen' : 'titles.someUnseen', {
+    count: unseenCount,
+    unseen: formatCount(unseenCount),
+    total,
+  });
+}
 
 export default function FeedScreen() {
   const {t} = useTranslation('feed');
-  const {canEdit} = useRole();
-  const isOnline = useIsOnline();
   const [filter, setFilter] = useState('all');
-  const [menuMatch, setMenuMatch] = useState(null);
-  const query = useMatches(filter);
-  const applyAction = useApplyMatchAction();
+  const [order, setOrder] = useState('score');
+  const visit = useFeedVisit();
+  const query = useMatches({filter, order, visit});
   useRefetchOnFocus(query);
-
-  const renderMatch = useCallback(
-    ({item}) =>
-      canEdit ? (
-        <SwipeableMatchCard
-          match={item}
-          onAction={applyAction}
-          onOpenMenu={setMenuMatch}
-        />
-      ) : (
-        <MatchCard match={item} />
-      ),
-    [applyAction, canEdit],
-  );
-  const count = query.totalCount;
-  const title =
-    count > 0
-      ? t(`titles.${filter}`, {count, total: formatCount(count)})
-      : t('common:tabs.Feed');
 
   return (
     <Screen>
       <Header
-        title={title}
+        title={formatTitle(filter, query, t)}
         eyebrow={<OrganizationSwitcher />}
         actions={<AlertBell />}>
         <HeaderChoices
@@ -67,12 +61,18 @@ export default function FeedScreen() {
         />
       </Header>
       <OfflineBanner query={query} />
-      <PagedList
-        key={filter}
+      <MatchList
+        key={`${filter}/${order}`}
         query={query}
-        renderItem={renderMatch}
-        header={isOnline && <PortalStatus />}
-        skeleton={<FeedSkeleton />}
+        visit={visit}
+        header={
+          <FeedToolbar
+            query={query}
+            filter={filter}
+            order={order}
+            onOrderChange={setOrder}
+          />
+        }
         empty={
           <FeedEmptyState
             filter={filter}
@@ -80,13 +80,6 @@ export default function FeedScreen() {
           />
         }
       />
-      {menuMatch && (
-        <MatchMenu
-          match={menuMatch}
-          onAction={applyAction}
-          onClose={() => setMenuMatch(null)}
-        />
-      )}
     </Screen>
   );
 }

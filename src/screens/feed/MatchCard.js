@@ -1,9 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, DeadlineBadge, IconText, Text, Touchable} from '../../components';
+import {
+  Badge,
+  Card,
+  DeadlineBadge,
+  IconText,
+  Text,
+  Touchable,
+} from '../../components';
 import {createStyles} from '../../styles';
 import {formatCompactMoney, formatWholeMoney} from '../../utils/money';
+import {formatCount} from '../../utils/numbers';
+import {joinParts} from '../../utils/text';
+import {describeMatchedItems} from './matchedItems';
 import ScoreColumn from './ScoreColumn';
 
 const MIN_COMPACT_VALUE = 1_000_000;
@@ -17,12 +27,19 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
     Number(notice.estimated_value) >= MIN_COMPACT_VALUE
       ? formatCompactMoney
       : formatWholeMoney;
+  const distanceKm = match.distance_km ?? null;
+  const location = joinParts(
+    notice.uf,
+    distanceKm !== null &&
+      t('distance', {count: distanceKm, distance: formatCount(distanceKm)}),
+  );
   const benefit = notice.small_business_benefit;
 
   return (
     <Card isPadded={false} style={styles.row}>
       <ScoreColumn
         score={match.score}
+        isUnseen={match.is_unseen}
         menuLabel={t('actions.menu', {title: notice.title})}
         onOpenMenu={onOpenMenu && (() => onOpenMenu(match))}
       />
@@ -43,9 +60,12 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
             style={styles.agency}>
             {notice.agency}
           </Text>
-          {Boolean(notice.uf) && (
-            <Text variant="caption" color="textSecondary" style={styles.uf}>
-              · {notice.uf}
+          {Boolean(location) && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={styles.location}>
+              · {location}
             </Text>
           )}
         </View>
@@ -58,6 +78,14 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
             status={notice.status}
           />
         </View>
+        {match.item_count > 0 && (
+          <Badge
+            tone="success"
+            icon="cube-outline"
+            isUppercase={false}
+            label={describeMatchedItems(match, t)}
+          />
+        )}
         <IconText
           icon="sparkles"
           iconColor="primary"
@@ -82,7 +110,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
   },
   agencyRow: {flexDirection: 'row', gap: spacing.xs},
   agency: {flexShrink: 1},
-  uf: {flexShrink: 0},
+  location: {flexShrink: 0},
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

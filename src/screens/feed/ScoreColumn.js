@@ -5,7 +5,7 @@ import {createStyles} from '../../styles';
 
 const ALERT_THRESHOLD = 70;
 
-export default function ScoreColumn({score, menuLabel, onOpenMenu}) {
+export default function ScoreColumn({score, isUnseen, menuLabel, onOpenMenu}) {
   const {t} = useTranslation('feed');
   const styles = useStyles();
   const isStrong = score >= ALERT_THRESHOLD;
@@ -19,6 +19,13 @@ export default function ScoreColumn({score, menuLabel, onOpenMenu}) {
         <Text variant="caption" color={color} maxFontSizeMultiplier={1.2}>
           {t('points')}
         </Text>
+        {isUnseen && (
+          <View style={styles.unseen}>
+            <Text variant="badge" color="headerEnd" maxFontSizeMultiplier={1}>
+              {t('unseen')}
+            </Text>
+          </View>
+        )}
       </View>
       {onOpenMenu && (
         <IconButton
@@ -32,7 +39,7 @@ export default function ScoreColumn({score, menuLabel, onOpenMenu}) {
   );
 }
 
-const useStyles = createStyles(({colors, spacing}) => ({
+const useStyles = createStyles(({colors, radius, spacing}) => ({
   column: {
     width: 54,
     alignItems: 'center',
@@ -40,5 +47,12 @@ const useStyles = createStyles(({colors, spacing}) => ({
     backgroundColor: colors.primaryTint,
   },
   strong: {backgroundColor: colors.primaryFill},
+  unseen: {
+    marginTop: spacing.sm,
+    paddingVertical: 2,
+    paddingHorizontal: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
   score: {alignItems: 'center', paddingVertical: spacing.md},
 }));

@@ -22,7 +22,7 @@ function formatAmounts({quantity, unit, unit_value: unitValue}) {
 }
 
 /** @param {{item: import('../../api/schema').NoticeItemResponse}} props */
-export default function ItemCard({item, fitsCatalog}) {
+export default function ItemCard({item, isMatched}) {
   const {t} = useTranslation('notice');
   const styles = useStyles();
   const benefit = item.small_business_benefit;
@@ -32,12 +32,8 @@ export default function ItemCard({item, fitsCatalog}) {
         <Text variant="label" color="primary" style={styles.expanded}>
           {t('items.number', {number: item.number})}
         </Text>
-        {fitsCatalog && (
-          <Badge
-            tone="success"
-            icon="sparkles"
-            label={t('items.fitsCatalog')}
-          />
+        {isMatched && (
+          <Badge tone="success" icon="sparkles" label={t('items.matched')} />
         )}
         {benefit && <Badge label={t(`items.benefits.${benefit}`)} />}
       </View>

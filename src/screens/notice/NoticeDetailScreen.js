@@ -7,6 +7,7 @@ import {
   TabStrip,
 } from '../../components';
 import {useAnnotationThreads} from '../../hooks/useAnnotations';
+import {useMarkNoticeSeen} from '../../hooks/useMatches';
 import {useNotice, useNoticeItems} from '../../hooks/useNotices';
 import {formatCount} from '../../utils/numbers';
 import FilesTab from './FilesTab';
@@ -22,6 +23,7 @@ function NoticeDetail({query, tab, onSelectTab}) {
   // Loaded with the notice, so that its offline copy has every tab.
   const itemsQuery = useNoticeItems(notice);
   const threadsQuery = useAnnotationThreads(notice.id);
+  useMarkNoticeSeen(notice.id);
   const countsByTab = {
     overview: 0,
     items: notice.item_count,

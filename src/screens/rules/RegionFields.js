@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {STATE_OPTIONS} from '../../utils/states';
+import DistanceInput from './DistanceInput';
 import MunicipalitySheet from './MunicipalitySheet';
 import {formatMunicipality} from './ruleValues';
 
@@ -22,23 +23,30 @@ export default function RegionFields({control}) {
     control,
     name: 'municipalities',
   });
+  const {field: distance} = useController({control, name: 'distance'});
   const {field: isRequired} = useController({
     control,
     name: 'is_region_required',
   });
-  const hasRegion = ufs.value.length + municipalities.value.length > 0;
+  const hasRegion =
+    ufs.value.length + municipalities.value.length > 0 ||
+    Boolean(distance.value);
   const listOtherMunicipalities = ({code}) =>
     municipalities.value.filter(other => other.code !== code);
 
   function changeRegion(field, value) {
     field.onChange(value);
-    if (!hasRegion && value.length > 0) {
+    if (!hasRegion && (Array.isArray(value) ? value.length > 0 : value)) {
       isRequired.onChange(true);
     }
   }
 
   return (
     <>
+      <DistanceInput
+        value={distance.value}
+        onChange={value => changeRegion(distance, value)}
+      />
       <SelectInput
         icon="map-outline"
         label={t('region.states')}

@@ -7,7 +7,7 @@ import {formatWholeMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import {convertToKeywordField} from './keywordValues';
 import {listSearchFilters} from './ruleFilters';
-import {formatMunicipality} from './ruleValues';
+import {formatMunicipality, getRuleDistance} from './ruleValues';
 
 const STATUS_TONES = {
   active: 'success',
@@ -23,10 +23,18 @@ function getStatus(rule) {
 }
 
 function describeRegion(rule, t) {
+  const distance = getRuleDistance(rule);
   const region = [
     ...rule.ufs,
     ...rule.municipality_details.map(formatMunicipality),
-  ].join(', ');
+    distance &&
+      t('card.radius', {
+        radiusKm: distance.radiusKm,
+        origin: formatMunicipality(distance.origin),
+      }),
+  ]
+    .filter(Boolean)
+    .join(', ');
   if (!region) {
     return t('region.country');
   }

@@ -12,6 +12,7 @@ const EMPTY_CRITERIA = {
   keywords: [],
   ufs: [],
   municipalities: [],
+  radius_km: null,
   min_value: null,
   max_value: null,
   modality_codes: [],
@@ -19,6 +20,11 @@ const EMPTY_CRITERIA = {
   is_small_business_only: false,
   is_price_registration_only: false,
 };
+
+/** Returns the value of a DistanceInput. */
+export function getRuleDistance({origin_details: origin, radius_km: radiusKm}) {
+  return origin ? {origin, radiusKm} : null;
+}
 
 /** Converts a rule of the API, whole or partial, to the values of the form. */
 export function convertToFormValues(partialRule) {
@@ -31,6 +37,7 @@ export function convertToFormValues(partialRule) {
     excluded: {keywords: rule.excluded_keywords ?? [], draft: ''},
     ufs: rule.ufs,
     municipalities: rule.municipality_details ?? [],
+    distance: getRuleDistance(rule),
     is_region_required: rule.is_region_required ?? false,
     min_value: rule.min_value ? formatMoneyInput(rule.min_value) : '',
     max_value: rule.max_value ? formatMoneyInput(rule.max_value) : '',
@@ -47,6 +54,7 @@ export function convertToRequest({
   cnaes,
   included,
   excluded,
+  distance,
   ...values
 }) {
   return {
@@ -56,6 +64,8 @@ export function convertToRequest({
     keywords: convertToKeywords(included),
     excluded_keywords: listExclusions({included, excluded}),
     municipalities: values.municipalities.map(({code}) => code),
+    origin_municipality: distance?.origin.code ?? null,
+    radius_km: distance?.radiusKm ?? null,
     min_value: parseMoney(values.min_value).value ?? null,
     max_value: parseMoney(values.max_value).value ?? null,
   };

@@ -1,0 +1,75 @@
+"""Records which tenders of the Feed each user has seen."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Uuid, delete, exists, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from certame.core.clock import get_now
+from certame.matching.models import Match, MatchView
+from certame.matching.store import RETENTION_PERIOD
+from certame.notices.models import Tender
+from certame.organizations.access import Membership
+
+IS_VIEW_OF_MATCH = (MatchView.org_id == Match.org_id) & (MatchView.tender_id == Match.tender_id)
+
+
+def build_unseen_condition(user_id: UUID, visit_id: UUID | None) -> ColumnElement[bool]:
+    """A match stays unseen during the visit that showed it, so that the list does not shift."""
+    views = exists().where(IS_VIEW_OF_MATCH, MatchView.user_id == user_id)
+    if visit_id:
+        views = views.where(MatchView.visit_id.is_distinct_from(visit_id))
+    return ~views
+
+
+def mark_seen(
+    session: Session, membership: Membership, match_ids: list[UUID], visit_id: UUID | None
+) -> None:
+    """Ignore an id that the organization does not have, since a rescore can have deleted it."""
+    _insert_views(session, membership, Match.id.in_(match_ids), visit_id)
+
+
+def mark_all_seen(session: Session, membership: Membership, listed_at: datetime) -> None:
+    """Leave unseen the matches that arrived after the user's list was read."""
+    _insert_views(session, membership, Match.is_open & (Match.created_at <= listed_at), None)
+
+
+def expire_views(session: Session) -> None:
+    """Delete the views of past matches. The delay lets a rule be turned off and on again."""
+    is_old = MatchView.seen_at < get_now() - RETENTION_PERIOD
+    session.execute(
+        delete(MatchView).where(is_old, ~exists().where(IS_VIEW_OF_MATCH)),
+        execution_options={"synchronize_session": False},
+    )
+
+
+def _insert_views(
+    session: Session, membership: Membership, condition: ColumnElement[bool], visit_id: UUID | None
+) -> None:
+    values = {
+        "org_id": Match.org_id,
+        "user_id": literal(membership.user_id, Uuid),
+        "tender_id": Match.tender_id,
+        "visit_id": literal(visit_id, Uuid),
+    }
+    rows = (
+        select(*values.values())
+        .join_from(Match, Tender)
+        .where(Match.org_id == membership.org_id, condition)
+        # The order keeps two requests of one user from deadlocking.
+        .order_by(Match.tender_id)
+        # A tender that is being merged into another is left unseen.
+        .with_for_update(of=Tender, read=True, key_share=True, skip_locked=True)
+    )
+    session.execute(
+        insert(MatchView)
+        .from_select(list(values), rows)
+        .on_conflict_do_update(
+            index_elements=MatchView.__table__.primary_key,
+            set_={"visit_id": None},
+            # A second view, outside the visit of the first, ends the mark at once.
+            where=MatchView.visit_id.is_not(None) & MatchView.visit_id.is_distinct_from(visit_id),
+        )
+    )

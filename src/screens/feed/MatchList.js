@@ -1,0 +1,56 @@
+import {useCallback, useState} from 'react';
+import {PagedList} from '../../components';
+import {useRole} from '../../hooks/useSession';
+import FeedSkeleton from './FeedSkeleton';
+import MatchCard from './MatchCard';
+import MatchMenu from './MatchMenu';
+import SwipeableMatchCard from './SwipeableMatchCard';
+import {useApplyMatchAction} from './useApplyMatchAction';
+import {useViewTracking} from './useViewTracking';
+
+export default function MatchList({query, visit, header, empty}) {
+  const {canEdit} = useRole();
+  const [menuMatch, setMenuMatch] = useState(null);
+  const applyAction = useApplyMatchAction();
+  const viewTrackingProps = useViewTracking(query.items, visit);
+
+  const renderMatch = useCallback(
+    ({item}) =>
+      canEdit ? (
+        <SwipeableMatchCard
+          match={item}
+          onAction={applyAction}
+          onOpenMenu={setMenuMatch}
+        />
+      ) : (
+        <MatchCard match={item} />
+      ),
+    [applyAction, canEdit],
+  );
+
+  function refresh() {
+    visit.restart();
+    return query.refetch();
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        renderItem={renderMatch}
+        header={header}
+        skeleton={<FeedSkeleton />}
+        empty={empty}
+        onRefresh={refresh}
+        {...viewTrackingProps}
+      />
+      {menuMatch && (
+        <MatchMenu
+          match={menuMatch}
+          onAction={applyAction}
+          onClose={() => setMenuMatch(null)}
+        />
+      )}
+    </>
+  );
+}

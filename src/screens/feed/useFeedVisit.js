@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import {focusManager} from '@tanstack/react-query';
+import {useEffect, useMemo} from 'react';
+import {createUuid} from '../../utils/ids';
+
+/**
+ * A match that the user sees keeps its mark until the visit ends: on leaving the
+ * tab or the app, or with `restart`. Opening a notice does not end the visit.
+ */
+export function useFeedVisit() {
+  const navigation = useNavigation();
+  const visit = useMemo(() => {
+    let id = createUuid();
+    return {
+      getId: () => id,
+      restart() {
+        id = createUuid();
+      },
+    };
+  }, []);
+
+  useEffect(
+    () => focusManager.subscribe(isFocused => isFocused || visit.restart()),
+    [visit],
+  );
+  useEffect(
+    () =>
+      navigation.addListener('blur', ({target}) => {
+        const {routes, index} = navigation.getState();
+        if (routes[index].key !== target) {
+          visit.restart();
+        }
+      }),
+    [navigation, visit],
+  );
+  return visit;
+}

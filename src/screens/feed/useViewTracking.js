@@ -1,0 +1,48 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useMarkMatchesSeen} from '../../hooks/useMatches';
+
+// A card that only flies past during a scroll has not been seen.
+const VIEWABILITY_CONFIG = {
+  itemVisiblePercentThreshold: 60,
+  minimumViewTime: 500,
+};
+
+/** Returns the props with which a list reports the unseen matches that it shows. */
+export function useViewTracking(matches, visit) {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const {mutateAsync: markSeen} = useMarkMatchesSeen();
+  // Indexes, because the list reports no change when other matches take the same rows.
+  const [visibleIndexes, setVisibleIndexes] = useState([]);
+  const reportedIds = useRef(new Set()).current;
+
+  useEffect(() => {
+    const matchIds = visibleIndexes
+      .map(index => matches[index])
+      .filter(match => match?.is_unseen && !reportedIds.has(match.id))
+      .map(match => match.id);
+    if (isFocused && isOnline && matchIds.length > 0) {
+      matchIds.forEach(id => reportedIds.add(id));
+      markSeen({match_ids: matchIds, visit_id: visit.getId()}).catch(() =>
+        matchIds.forEach(id => reportedIds.delete(id)),
+      );
+    }
+  }, [
+    isFocused,
+    isOnline,
+    markSeen,
+    matches,
+    reportedIds,
+    visibleIndexes,
+    visit,
+  ]);
+
+  const onViewableItemsChanged = useCallback(
+    ({viewableItems}) =>
+      setVisibleIndexes(viewableItems.map(({index}) => index)),
+    [],
+  );
+  return {viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged};
+}
