@@ -2,7 +2,6 @@ import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {usePendingRouteStore} from '../../src/navigation/openRoute';
 import AlertBell from '../../src/screens/alerts/AlertBell';
 import AlertsScreen from '../../src/screens/alerts/AlertsScreen';
-import {useOpenedAlertsStore} from '../../src/stores/openedAlertsStore';
 import {apiMock, buildPage, ORGANIZATION, renderScreen} from '../support';
 
 const ALERT = {
@@ -27,8 +26,6 @@ function stubAlerts(alerts) {
     .onGet('/alerts/unread-count')
     .reply(200, {count: alerts.filter(alert => !alert.read).length});
 }
-
-beforeEach(() => useOpenedAlertsStore.setState({alertIds: []}));
 
 test.each([
   [{}, 'NoticeDetail', {noticeId: 'target-1'}],

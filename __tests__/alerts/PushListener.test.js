@@ -8,6 +8,7 @@ import PushListener from '../../src/screens/alerts/PushListener';
 import {useSessionStore} from '../../src/stores/sessionStore';
 import {
   apiMock,
+  buildPage,
   getRequestBodies,
   ORGANIZATION,
   renderScreen,
@@ -90,6 +91,20 @@ test('a push of an organization that the user has left opens nothing', async () 
 
   expect(await screen.findByText(/não faz mais parte/)).toBeOnTheScreen();
   expect(getPendingRoute()).toBeNull();
+});
+
+test('a push of an organization that the user joined on another device opens it', async () => {
+  const {services} = await renderScreen(PushListener);
+  apiMock
+    .onGet('/organizations')
+    .reply(200, buildPage([ORGANIZATION, {...ORGANIZATION, id: 'zeta'}]));
+
+  act(() => services.push.emitMessage(MESSAGE));
+
+  await waitFor(() =>
+    expect(useSessionStore.getState().organizationId).toBe('zeta'),
+  );
+  expect(getPendingRoute()).toMatchObject({name: 'NoticeDetail'});
 });
 
 test('a foreground push shows a toast and does not navigate', async () => {

@@ -52,6 +52,48 @@ test('retries a question with the same id', async () => {
   expect(second).toEqual(first);
 });
 
+async function restartAfterFailedQuestion(options) {
+  apiMock.onPost('/chat/messages').reply(503, {code: 'ai_unavailable'});
+  const {services} = await renderChat({params: {noticeId: NOTICE_ID}});
+  await sendQuestion('Exige visita?');
+  await screen.findByText(/O assistente está indisponível/);
+  await screen.unmountAsync();
+  const [question] = getRequestBodies('post', '/chat/messages');
+  await renderChat({services, ...options?.(question)});
+  return question;
+}
+
+test('a failed question survives a restart, and is retried about its notice', async () => {
+  const question = await restartAfterFailedQuestion();
+
+  fireEvent.press(await screen.findByText(/^Tentar/));
+
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/chat/messages')).toEqual([
+      question,
+      question,
+    ]),
+  );
+});
+
+test("another notice's chat points to a failed question without offering its retry", async () => {
+  await restartAfterFailedQuestion(() => ({params: {noticeId: 'other'}}));
+
+  await screen.findByText(/sobre outro assunto/);
+
+  expect(screen.queryByText(/^Tentar|Exige visita/)).toBeNull();
+});
+
+test('a question whose answer was stored is no longer offered for retry', async () => {
+  await restartAfterFailedQuestion(question => ({
+    messages: [{...question, role: 'user', citations: []}],
+  }));
+
+  await screen.findByText('Exige visita?');
+
+  await waitFor(() => expect(screen.queryByText(/^Tentar/)).toBeNull());
+});
+
 test('keeps a question over the length limit in the field, unsent', async () => {
   await renderChat();
 

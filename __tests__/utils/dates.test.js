@@ -1,6 +1,7 @@
 import {
   formatDate,
   formatDateTime,
+  formatDay,
   formatRelativeTime,
   getDaysUntil,
   getToday,
@@ -21,6 +22,17 @@ test('an instant is shown in Brasília time', () => {
 test('a distant instant includes its year', () => {
   expect(formatDateTime('2028-01-18T12:00:00Z')).toBe('18 jan 2028, 09:00');
 });
+
+test.each([
+  ['2026-12-30', '30 dez 2026'],
+  ['2027-01-01T01:00:00Z', '31 dez 2026'],
+  ['2027-12-31', '31 dez'],
+])(
+  'formatDay(%j) is %j, with the year only outside the current one',
+  (value, expected) => {
+    expect(formatDay(value)).toBe(expected);
+  },
+);
 
 test('a date without a time keeps its day', () => {
   expect(formatDate('2027-03-01')).toBe('1 mar 2027');

@@ -37,6 +37,17 @@ function applyAccount(account) {
   }
 }
 
+export async function syncAccount(signal) {
+  const [user, organizations] = await Promise.all([
+    fetchUser(signal),
+    fetchOrganizations(signal),
+  ]);
+  if (!signal?.aborted) {
+    applyAccount({user, organizations});
+  }
+  return {user, organizations};
+}
+
 /**
  * Keeps the user and the organizations current. They are held in the session
  * store, because they outlive the query cache of any one organization.
@@ -44,16 +55,7 @@ function applyAccount(account) {
 export function useAccountSync() {
   return useQuery({
     queryKey: ACCOUNT_KEY,
-    queryFn: async ({signal}) => {
-      const [user, organizations] = await Promise.all([
-        fetchUser(signal),
-        fetchOrganizations(signal),
-      ]);
-      if (!signal.aborted) {
-        applyAccount({user, organizations});
-      }
-      return {user, organizations};
-    },
+    queryFn: ({signal}) => syncAccount(signal),
   });
 }
 

@@ -1,18 +1,14 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useEffect, useMemo} from 'react';
 import {
   fetchAlerts,
   fetchUnreadCount,
-  markAlertRead,
   markAllAlertsRead,
 } from '../api/alertsApi';
-import {
-  removeOpenedAlert,
-  useOpenedAlertsStore,
-} from '../stores/openedAlertsStore';
+import {startReadSender, useReadAlertsStore} from '../offline/readAlerts';
 import {findOrganization} from '../stores/sessionStore';
-import {useIsOnline} from './useIsOnline';
 import {usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
 import {useOrganizations} from './useSession';
 
 const ALERTS_KEY = ['alerts'];
@@ -30,7 +26,7 @@ export function useInvalidateAlerts() {
 /** Lists the user's alerts from all of their organizations, newest first. */
 export function useAlerts({isUnreadOnly}) {
   const organizations = useOrganizations();
-  const openedIds = useOpenedAlertsStore(state => state.alertIds);
+  const {unsentIds, sentIds} = useReadAlertsStore();
   const query = usePagedQuery({
     queryKey: [...ALERTS_KEY, 'list', isUnreadOnly],
     fetchPage: ({cursor, signal}) =>
@@ -44,22 +40,25 @@ export function useAlerts({isUnreadOnly}) {
         // A cached page can predate the user's removal from an organization.
         .filter(alert => findOrganization(organizations, alert.org_id))
         .map(alert =>
-          openedIds.includes(alert.id) ? {...alert, read: true} : alert,
+          [...unsentIds, ...sentIds].includes(alert.id)
+            ? {...alert, read: true}
+            : alert,
         ),
-    [openedIds, organizations, query.items],
+    [organizations, query.items, sentIds, unsentIds],
   );
   return {...query, items};
 }
 
 export function useUnreadAlertCount() {
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: [...ALERTS_KEY, 'unreadCount'],
     queryFn: fetchUnreadCount,
     staleTime: 0,
     refetchInterval: UNREAD_POLL_INTERVAL_MS,
     meta: {persist: true},
   });
-  return query.data?.count ?? 0;
+  const unsentCount = useReadAlertsStore(state => state.unsentIds.length);
+  return Math.max((query.data?.count ?? 0) - unsentCount, 0);
 }
 
 export function useMarkAllAlertsRead() {
@@ -69,19 +68,7 @@ export function useMarkAllAlertsRead() {
   });
 }
 
-/** Marks the opened alerts as read on the server, one at a time, while online. */
-export function useOpenedAlertSync() {
-  const isOnline = useIsOnline();
+export function useReadAlertSync() {
   const invalidateAlerts = useInvalidateAlerts();
-  const nextId = useOpenedAlertsStore(state => state.alertIds[0]);
-  const {mutate} = useMutation({
-    mutationFn: markAlertRead,
-    onSuccess: invalidateAlerts,
-  });
-
-  useEffect(() => {
-    if (nextId && isOnline) {
-      mutate(nextId, {onSettled: () => removeOpenedAlert(nextId)});
-    }
-  }, [isOnline, mutate, nextId]);
+  useEffect(() => startReadSender(invalidateAlerts), [invalidateAlerts]);
 }

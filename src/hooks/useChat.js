@@ -1,9 +1,11 @@
 import {
+  skipToken,
   useMutation,
   useMutationState,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {
   askQuestion,
   clearConversation,
@@ -12,10 +14,12 @@ import {
   saveChatConsent,
 } from '../api/chatApi';
 import {usePagedQuery} from './usePagedQuery';
+import {useSubmit} from './useSubmit';
 
 const MESSAGES_KEY = ['chat', 'messages'];
 const CONSENT_KEY = ['chat', 'consent'];
 const QUESTION_KEY = ['chat', 'question'];
+const UNANSWERED_KEY = ['chat', 'unanswered'];
 
 /** The conversation, newest message first. */
 export function useChatMessages() {
@@ -25,14 +29,51 @@ export function useChatMessages() {
   });
 }
 
+/**
+ * @typedef {object} QuestionEntry
+ * @property {import('../api/schema').QuestionRequest} question
+ * @property {{kind: string, id: string, title?: string} | null} reference
+ */
+
+/** Returns a function that forgets the unanswered questions with `questionIds`. */
+export function useDiscardQuestions() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    questionIds =>
+      queryClient.setQueryData(UNANSWERED_KEY, (entries = []) =>
+        entries.filter(({question}) => !questionIds.includes(question.id)),
+      ),
+    [queryClient],
+  );
+}
+
+function isSameQuestion(first, second) {
+  return (
+    first.question.text === second.question.text &&
+    first.reference?.id === second.reference?.id
+  );
+}
+
+/** Takes a `QuestionEntry`, which is kept on the phone until it has an answer. */
 export function useAskQuestion() {
   const queryClient = useQueryClient();
-  return useMutation({
+  const discardQuestions = useDiscardQuestions();
+  return useSubmit({
     mutationKey: QUESTION_KEY,
-    mutationFn: askQuestion,
-    // An unanswered question stays available after the user leaves the screen.
+    mutationFn: ({question}) => askQuestion(question),
+    // The failure stays available after the user leaves the screen.
     gcTime: Infinity,
-    onSuccess: () => queryClient.invalidateQueries({queryKey: MESSAGES_KEY}),
+    onMutate({question, reference}) {
+      const entry = {question, reference};
+      queryClient.setQueryData(UNANSWERED_KEY, (entries = []) => [
+        entry,
+        ...entries.filter(other => !isSameQuestion(entry, other)),
+      ]);
+    },
+    async onSuccess(_exchange, {question}) {
+      await queryClient.invalidateQueries({queryKey: MESSAGES_KEY});
+      discardQuestions([question.id]);
+    },
     // Consent may have been withdrawn on another device.
     onError: () => {
       queryClient.invalidateQueries({queryKey: CONSENT_KEY});
@@ -40,12 +81,21 @@ export function useAskQuestion() {
   });
 }
 
-/** The last question while it has no answer: `{question, error}`, or null. */
-export function useUnansweredQuestion() {
-  const state = useMutationState({filters: {mutationKey: QUESTION_KEY}}).at(-1);
-  return state && state.status !== 'success'
-    ? {question: state.variables, error: state.error}
-    : null;
+/** The unanswered entries, newest first, with `isWaiting` and the last `error`. */
+export function useUnansweredQuestions() {
+  const {data: entries = []} = useQuery({
+    queryKey: UNANSWERED_KEY,
+    queryFn: skipToken,
+    meta: {persist: true},
+  });
+  const attempts = useMutationState({filters: {mutationKey: QUESTION_KEY}});
+  return entries.map(entry => {
+    const attempt = attempts.findLast(
+      ({variables}) => variables?.question.id === entry.question.id,
+    );
+    const isWaiting = attempt?.status === 'pending';
+    return {...entry, isWaiting, error: attempt?.error};
+  });
 }
 
 export function useClearConversation() {
@@ -53,10 +103,7 @@ export function useClearConversation() {
   return useMutation({
     mutationFn: clearConversation,
     onSuccess: () => {
-      const mutationCache = queryClient.getMutationCache();
-      mutationCache
-        .findAll({mutationKey: QUESTION_KEY})
-        .forEach(mutation => mutationCache.remove(mutation));
+      queryClient.setQueryData(UNANSWERED_KEY, []);
       return queryClient.resetQueries({queryKey: MESSAGES_KEY});
     },
   });

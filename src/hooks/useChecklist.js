@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {
   addRequirements,
@@ -7,6 +7,7 @@ import {
   fetchExpiryImpact,
 } from '../api/checklistsApi';
 import {BOARD_KEY} from '../offline/boardCache';
+import {useScreenQuery} from './useScreenQuery';
 
 export const CHECKLISTS_KEY = ['checklists'];
 
@@ -20,7 +21,7 @@ function buildChecklistQuery(opportunityId) {
 }
 
 export function useChecklist(opportunityId) {
-  return useQuery({
+  return useScreenQuery({
     ...buildChecklistQuery(opportunityId),
     enabled: Boolean(opportunityId),
   });
@@ -42,7 +43,7 @@ export function useChecklistPrefetch(card) {
 
 /** `data` maps a document id to the number of open cards that its expiry affects. */
 export function useExpiryImpact() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...CHECKLISTS_KEY, 'expiryImpact'],
     queryFn: fetchExpiryImpact,
     select: impact => impact.opportunity_counts,

@@ -1,4 +1,4 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {
   downloadDashboardExport,
   fetchDashboard,
@@ -7,12 +7,13 @@ import {
 import {BOARD_KEY} from '../offline/boardCache';
 import {useServices} from '../services/ServicesContext';
 import {usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
 
 // Under the board's key, so that every change to a card refreshes the figures.
 const DASHBOARD_KEY = [...BOARD_KEY, 'dashboard'];
 
 export function useDashboard(period) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...DASHBOARD_KEY, period],
     queryFn: ({signal}) => fetchDashboard(period, signal),
     staleTime: 0,

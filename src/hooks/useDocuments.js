@@ -16,6 +16,7 @@ import {BOARD_KEY} from '../offline/boardCache';
 import {useServices} from '../services/ServicesContext';
 import {CHECKLISTS_KEY} from './useChecklist';
 import {usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
 const DOCUMENTS_KEY = ['documents'];
@@ -41,7 +42,7 @@ export function useDocuments(status) {
 }
 
 export function useVaultSummary() {
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: [...DOCUMENTS_KEY, 'summary'],
     queryFn: fetchVaultSummary,
     meta: {persist: true},
@@ -57,7 +58,7 @@ export function useVaultSummary() {
 
 export function useDocument(documentId) {
   const listState = useQueryClient().getQueryState([...LIST_KEY, null]);
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...DOCUMENTS_KEY, 'detail', documentId],
     queryFn: ({signal}) => fetchDocument(documentId, signal),
     initialData: () =>
@@ -70,7 +71,7 @@ export function useDocument(documentId) {
 }
 
 export function useDocumentVersions(documentId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...DOCUMENTS_KEY, 'versions', documentId],
     queryFn: ({signal}) => fetchVersions(documentId, signal),
     refetchOnMount: 'always',

@@ -7,6 +7,7 @@ import {
   searchNotices,
 } from '../api/noticesApi';
 import {usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
 
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const SEARCH_GC_TIME_MS = 60_000;
@@ -40,7 +41,7 @@ export function useSearchFilterOptions() {
 }
 
 export function useNotice(noticeId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['notices', noticeId],
     queryFn: ({signal}) => fetchNotice(noticeId, signal),
     enabled: Boolean(noticeId),

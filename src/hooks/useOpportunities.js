@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {
   createOpportunity,
@@ -18,12 +18,13 @@ import {
 import {indexMovedCards} from '../offline/boardProjection';
 import {MATCHES_KEY} from './matchesKey';
 import {usePendingMoves} from './useBoard';
+import {useScreenQuery} from './useScreenQuery';
 
 /** Queries one card, starting from its copy in a cached list, with its pending moves applied. */
 function useCardQuery(isRequestedCard, queryOptions) {
   const queryClient = useQueryClient();
   const moves = usePendingMoves();
-  const query = useQuery({
+  const query = useScreenQuery({
     ...queryOptions,
     initialData: () => findCachedCard(queryClient, isRequestedCard)?.card,
     initialDataUpdatedAt: () =>

@@ -1,5 +1,6 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {useRefetchOnFocus} from './useRefetchOnFocus';
 
 /** Queries a list of `{items, next_cursor}` pages and adds the joined `items`. */
 export function usePagedQuery({fetchPage, ...queryOptions}) {
@@ -9,6 +10,7 @@ export function usePagedQuery({fetchPage, ...queryOptions}) {
     getNextPageParam: page => page.next_cursor,
     ...queryOptions,
   });
+  useRefetchOnFocus(query);
   const pages = query.data?.pages;
   const items = useMemo(
     () => pages?.flatMap(page => page.items) ?? [],

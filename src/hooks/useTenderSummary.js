@@ -1,5 +1,6 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {fetchTenderSummary, requestTenderSummary} from '../api/summaryApi';
+import {useScreenQuery} from './useScreenQuery';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -8,7 +9,7 @@ function buildSummaryKey(noticeId) {
 }
 
 export function useTenderSummary(noticeId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: buildSummaryKey(noticeId),
     queryFn: ({signal}) => fetchTenderSummary(noticeId, signal),
     refetchInterval: query =>

@@ -14,6 +14,7 @@ import {AccountTasks, OrganizationTasks} from './backgroundTasks';
 import {clearPendingRoute, usePendingRouteStore} from './openRoute';
 import ScreenLayer from './ScreenLayer';
 import {getSessionStage, ROUTES_BY_STAGE} from './stages';
+import SwitchGuard from './SwitchGuard';
 
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
@@ -79,6 +80,7 @@ export default function RootNavigator() {
     <StageNavigator key={stage} routes={ROUTES_BY_STAGE[stage]}>
       {stage !== 'signedOut' && <AccountTasks />}
       {stage === 'ready' && <OrganizationTasks />}
+      <SwitchGuard />
       <ToastHost />
     </StageNavigator>
   );

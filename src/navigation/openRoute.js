@@ -1,11 +1,30 @@
 import {create} from 'zustand';
+import {syncAccount} from '../hooks/useAccount';
+import i18n from '../locales';
 import {
   findOrganization,
   selectOrganization,
   useSessionStore,
 } from '../stores/sessionStore';
+import {showErrorToast, showToast} from '../stores/toastStore';
+import {confirmSwitch} from '../stores/unsavedInputStore';
 
 export const usePendingRouteStore = create(() => ({pendingRoute: null}));
+
+function isMemberOf(organizationId) {
+  const {organizations} = useSessionStore.getState();
+  return Boolean(findOrganization(organizations, organizationId));
+}
+
+/** The user may have joined the organization on another device. */
+async function openAfterAccountSync(route, onOpen) {
+  await syncAccount();
+  if (isMemberOf(route.organizationId)) {
+    openRoute(route, onOpen);
+  } else {
+    showToast({message: i18n.t('errors.organization_not_found')});
+  }
+}
 
 /**
  * Opens a route as soon as a navigator that has it is mounted, after switching
@@ -13,18 +32,27 @@ export const usePendingRouteStore = create(() => ({pendingRoute: null}));
  * the route named `originName`.
  *
  * @param {{organizationId?: string, name: string, params?: object, originName?: string}} route
- * @returns {boolean} False if the user is not a member of the organization.
+ * @param {() => void} [onOpen] Not called if the switch is impossible or declined.
  */
-export function openRoute(route) {
-  if (route.organizationId) {
-    const {organizations} = useSessionStore.getState();
-    if (!findOrganization(organizations, route.organizationId)) {
-      return false;
-    }
-    selectOrganization(route.organizationId);
+export function openRoute(route, onOpen) {
+  const {organizationId} = route;
+  const setPendingRoute = () => {
+    usePendingRouteStore.setState({pendingRoute: route});
+    onOpen?.();
+  };
+  if (
+    !organizationId ||
+    organizationId === useSessionStore.getState().organizationId
+  ) {
+    setPendingRoute();
+  } else if (isMemberOf(organizationId)) {
+    confirmSwitch(() => {
+      selectOrganization(organizationId);
+      setPendingRoute();
+    });
+  } else {
+    openAfterAccountSync(route, onOpen).catch(showErrorToast);
   }
-  usePendingRouteStore.setState({pendingRoute: route});
-  return true;
 }
 
 export function clearPendingRoute() {

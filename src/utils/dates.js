@@ -25,23 +25,27 @@ export function formatMonth(value) {
   return i18n.t(`dates.months.${toBrasiliaTime(value).month()}`);
 }
 
-export function formatDay(value) {
+function formatDayAndMonth(value) {
   return `${toBrasiliaTime(value).date()} ${formatMonth(value)}`;
 }
 
 export function formatDate(value) {
-  return `${formatDay(value)} ${toBrasiliaTime(value).year()}`;
+  return `${formatDayAndMonth(value)} ${toBrasiliaTime(value).year()}`;
+}
+
+/** Omits the year when it is the current one. */
+export function formatDay(value) {
+  return toBrasiliaTime(value).year() === toBrasiliaTime().year()
+    ? formatDayAndMonth(value)
+    : formatDate(value);
 }
 
 export function formatTime(value) {
   return toBrasiliaTime(value).format('HH:mm');
 }
 
-/** Includes the year when `value` is six months or more from now. */
 export function formatDateTime(value) {
-  const monthCount = toBrasiliaTime(value).diff(toBrasiliaTime(), 'months');
-  const day = Math.abs(monthCount) < 6 ? formatDay(value) : formatDate(value);
-  return `${day}, ${formatTime(value)}`;
+  return `${formatDay(value)}, ${formatTime(value)}`;
 }
 
 export function formatRelativeTime(value) {

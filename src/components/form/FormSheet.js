@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useUnsavedInput} from '../../stores/unsavedInputStore';
 import Button from '../Button';
 import ErrorBanner from '../ErrorBanner';
 import Sheet from '../Sheet';
@@ -15,6 +16,7 @@ export default function FormSheet({
   ...sheetProps
 }) {
   const {t} = useTranslation();
+  useUnsavedInput(true);
   return (
     <Sheet
       isOpen

@@ -10,7 +10,6 @@ import {
   SectionTitle,
 } from '../../components';
 import {useAgenda} from '../../hooks/useAgenda';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useOrganizations} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
 import {formatDay, getDaysUntil, toBrasiliaTime} from '../../utils/dates';
@@ -47,7 +46,6 @@ export default function AgendaScreen({navigation}) {
   const isConsultancy = organizations.length > 1;
   const query = useAgenda();
   const rows = useMemo(() => insertHeadings(query.items, t), [query.items, t]);
-  useRefetchOnFocus(query);
 
   return (
     <Screen>

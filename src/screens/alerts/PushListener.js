@@ -1,9 +1,9 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {MATCHES_KEY} from '../../hooks/matchesKey';
-import {useInvalidateAlerts, useOpenedAlertSync} from '../../hooks/useAlerts';
+import {useReadAlertSync} from '../../hooks/useAlerts';
 import {useDeviceRegistration} from '../../hooks/useDeviceRegistration';
 import i18n from '../../locales';
+import {invalidateChangingQueries} from '../../offline/invalidation';
 import {useServices} from '../../services/ServicesContext';
 import {showToast} from '../../stores/toastStore';
 import {openAlert} from './openAlert';
@@ -12,19 +12,16 @@ import {openAlert} from './openAlert';
 export default function PushListener() {
   const {push} = useServices();
   const queryClient = useQueryClient();
-  const invalidateAlerts = useInvalidateAlerts();
   useDeviceRegistration();
-  useOpenedAlertSync();
+  useReadAlertSync();
 
   useEffect(
     () =>
       push.onMessage(({title, data, isOpened}) => {
         const openTarget = () =>
           openAlert(queryClient, {...data, id: data.alert_id});
-        invalidateAlerts();
-        if (data.kind === 'new_match') {
-          queryClient.invalidateQueries({queryKey: MATCHES_KEY});
-        }
+        // The change that a push reports can be on any open screen or list.
+        invalidateChangingQueries(queryClient);
         if (isOpened) {
           openTarget();
         } else {
@@ -35,7 +32,7 @@ export default function PushListener() {
           });
         }
       }),
-    [invalidateAlerts, push, queryClient],
+    [push, queryClient],
   );
 
   return null;

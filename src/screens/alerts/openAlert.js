@@ -1,7 +1,6 @@
-import i18n from '../../locales';
 import {openRoute} from '../../navigation/openRoute';
-import {addOpenedAlert} from '../../stores/openedAlertsStore';
-import {showToast} from '../../stores/toastStore';
+import {invalidateChangingQueries} from '../../offline/invalidation';
+import {addReadAlert} from '../../offline/readAlerts';
 
 function getTargetRoute({kind, target_id, opportunity_id}) {
   if (opportunity_id) {
@@ -19,15 +18,15 @@ function getTargetRoute({kind, target_id, opportunity_id}) {
 /** Marks `alert` as read and opens its target, in the alert's organization. */
 export function openAlert(queryClient, alert, originName) {
   // The alert reports a change that a cached copy of its target may lack.
-  queryClient.invalidateQueries({refetchType: 'none'});
+  invalidateChangingQueries(queryClient, {refetchType: 'none'});
   const route = {
     ...getTargetRoute(alert),
     organizationId: alert.org_id,
     originName,
   };
-  if (!openRoute(route)) {
-    showToast({message: i18n.t('errors.organization_not_found')});
-  } else if (alert.id && !alert.read) {
-    addOpenedAlert(alert.id);
-  }
+  openRoute(route, () => {
+    if (alert.id && !alert.read) {
+      addReadAlert(alert.id);
+    }
+  });
 }

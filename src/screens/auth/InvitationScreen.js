@@ -16,6 +16,7 @@ import {useAcceptInvitation} from '../../hooks/useOrganizationMutations';
 import {useCurrentUser} from '../../hooks/useSession';
 import {openRoute} from '../../navigation/openRoute';
 import {showToast} from '../../stores/toastStore';
+import {confirmSwitch} from '../../stores/unsavedInputStore';
 import LinkErrorState from './LinkErrorState';
 import ProgressState from './ProgressState';
 
@@ -79,7 +80,7 @@ export default function InvitationScreen({navigation, route}) {
       isExpanded
       label={t('invitation.accept')}
       isBusy={isPending}
-      onPress={() => accept(token)}
+      onPress={() => confirmSwitch(() => accept(token))}
     />
   ) : (
     <>

@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, FormScreen, Header} from '../../components';
 import {useConsumeMagicLink} from '../../hooks/useAuth';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useCurrentUser} from '../../hooks/useSession';
 import KeepPasswordForm from './KeepPasswordForm';
 import LinkErrorState, {isInvalidLinkError} from './LinkErrorState';
@@ -11,7 +11,7 @@ import ProgressState from './ProgressState';
 
 function MagicLink({header, token, preview}) {
   const {t} = useTranslation('auth');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const currentEmail = useCurrentUser()?.email;
   const isSignedIn = Boolean(currentEmail);
   const isOtherAccount = isSignedIn && currentEmail !== preview.email;
@@ -21,9 +21,9 @@ function MagicLink({header, token, preview}) {
     password =>
       mutate(
         {token, password, isSignedIn},
-        {onSuccess: () => isSignedIn && navigation.goBack()},
+        {onSuccess: () => isSignedIn && closeScreen()},
       ),
-    [isSignedIn, mutate, navigation, token],
+    [closeScreen, isSignedIn, mutate, token],
   );
 
   useEffect(() => {

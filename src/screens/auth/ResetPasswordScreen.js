@@ -1,13 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {FormScreen, Header} from '../../components';
 import {useResetPassword} from '../../hooks/useAuth';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import LinkErrorState, {isInvalidLinkError} from './LinkErrorState';
 import LinkLoader from './LinkLoader';
 import NewPasswordForm from './NewPasswordForm';
 
-export default function ResetPasswordScreen({navigation, route}) {
+export default function ResetPasswordScreen({route}) {
   const {token} = route.params;
   const {t} = useTranslation('auth');
+  const closeScreen = useCloseScreen();
   const reset = useResetPassword();
   const header = <Header hasBack title={t('newPassword.title')} />;
 
@@ -28,10 +30,7 @@ export default function ResetPasswordScreen({navigation, route}) {
           isBusy={reset.isPending}
           error={reset.error}
           onSubmit={({password}) =>
-            reset.mutate(
-              {token, password},
-              {onSuccess: () => navigation.goBack()},
-            )
+            reset.mutate({token, password}, {onSuccess: closeScreen})
           }
         />
       )}

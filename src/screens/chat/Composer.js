@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActionBar, IconButton, Input} from '../../components';
+import {useUnsavedInput} from '../../stores/unsavedInputStore';
 
 const MAX_QUESTION_LENGTH = 1000;
 
@@ -11,6 +12,7 @@ export default function Composer({isWaiting, onSend, onAttach}) {
   const question = text.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
   const canSend = question.length > 0 && !isTooLong && !isWaiting;
+  useUnsavedInput(question.length > 0);
 
   function sendQuestion() {
     if (canSend) {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -11,16 +11,17 @@ import {
 import {
   useAskQuestion,
   useChatMessages,
-  useUnansweredQuestion,
+  useDiscardQuestions,
+  useUnansweredQuestions,
 } from '../../hooks/useChat';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {createStyles} from '../../styles';
-import {getErrorMessage} from '../../utils/errors';
 import {createUuid} from '../../utils/ids';
 import Composer from './Composer';
 import MessageList from './MessageList';
 import ReferenceCard from './ReferenceCard';
 import ReferenceSheet from './ReferenceSheet';
+import UnansweredBanner from './UnansweredBanner';
 
 /** @returns {import('../../api/schema').QuestionRequest} */
 function buildQuestion(text, reference) {
@@ -38,16 +39,27 @@ export default function Conversation({initialNoticeId}) {
   const styles = useStyles();
   const query = useChatMessages();
   const askQuestion = useAskQuestion();
-  const unanswered = useUnansweredQuestion();
+  const discardQuestions = useDiscardQuestions();
+  const allUnanswered = useUnansweredQuestions();
   const picker = useDisclosure();
   const [reference, setReference] = useState(
-    initialNoticeId ? {kind: 'notice', id: initialNoticeId} : null,
+    initialNoticeId
+      ? {kind: 'notice', id: initialNoticeId}
+      : (allUnanswered[0]?.reference ?? null),
   );
   const [askedTexts, setAskedTexts] = useState([]);
-  const isWaiting = Boolean(unanswered) && !unanswered.error;
+  const isAboutReference = entry => entry.reference?.id === reference?.id;
+  const unanswered = allUnanswered.filter(isAboutReference);
+  const otherUnanswered = allUnanswered.find(entry => !isAboutReference(entry));
+  const isWaiting = unanswered.some(entry => entry.isWaiting);
   const suggestions = t(`suggestions.${reference?.kind ?? 'general'}`, {
     returnObjects: true,
   }).filter(text => !askedTexts.includes(text));
+
+  // The server answered these, but its response was lost.
+  useEffect(() => {
+    discardQuestions(query.items.map(({id}) => id));
+  }, [discardQuestions, query.items]);
 
   function changeReference(nextReference) {
     setReference(nextReference);
@@ -56,7 +68,7 @@ export default function Conversation({initialNoticeId}) {
 
   function sendQuestion(text) {
     setAskedTexts([...askedTexts, text]);
-    askQuestion.mutate(buildQuestion(text, reference));
+    askQuestion.mutate({question: buildQuestion(text, reference), reference});
   }
 
   return (
@@ -74,7 +86,7 @@ export default function Conversation({initialNoticeId}) {
           {() => (
             <MessageList
               query={query}
-              unansweredQuestion={unanswered?.question}
+              unansweredQuestions={unanswered.map(({question}) => question)}
               isWaiting={isWaiting}
               hasReference={Boolean(reference)}
             />
@@ -82,15 +94,26 @@ export default function Conversation({initialNoticeId}) {
         </QueryView>
       </View>
       <View style={styles.footer}>
-        {unanswered?.error && (
-          <Banner
-            tone="warning"
-            message={getErrorMessage(unanswered.error, 'chat')}
-            actionLabel={t('common:actions.retry')}
-            onAction={() => askQuestion.mutate(unanswered.question)}
+        {unanswered.length === 0 &&
+          otherUnanswered &&
+          !otherUnanswered.isWaiting && (
+            <Banner
+              tone="neutral"
+              message={t('unanswered.otherSubject')}
+              actionLabel={t('unanswered.view')}
+              onAction={() => changeReference(otherUnanswered.reference)}
+            />
+          )}
+        {unanswered.length > 0 && !isWaiting && (
+          <UnansweredBanner
+            entry={unanswered[0]}
+            onRetry={() =>
+              askQuestion.mutate({question: unanswered[0].question, reference})
+            }
+            onDiscard={() => discardQuestions([unanswered[0].question.id])}
           />
         )}
-        {!unanswered && (
+        {unanswered.length === 0 && (
           <ChipRow>
             {suggestions.map(text => (
               <Chip
@@ -116,5 +139,9 @@ export default function Conversation({initialNoticeId}) {
 
 const useStyles = createStyles(({spacing}) => ({
   messages: {flex: 1, overflow: 'hidden'},
-  footer: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
 }));

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {EmptyState, ScreenScroll} from '../../components';
@@ -11,28 +11,21 @@ function renderMessage({item}) {
 
 export default function MessageList({
   query,
-  unansweredQuestion,
+  unansweredQuestions,
   isWaiting,
   hasReference,
 }) {
   const {t} = useTranslation('chat');
   const listRef = useRef(null);
-  const storedMessages = query.items;
-  const messages = useMemo(() => {
-    const isStored = storedMessages.some(
-      ({id}) => id === unansweredQuestion?.id,
-    );
-    return unansweredQuestion && !isStored
-      ? [
-          {...unansweredQuestion, role: 'user', citations: []},
-          ...storedMessages,
-        ]
-      : storedMessages;
-  }, [storedMessages, unansweredQuestion]);
+  const unstoredMessages = unansweredQuestions
+    .filter(question => !query.items.some(({id}) => id === question.id))
+    .map(question => ({...question, role: 'user', citations: []}));
+  const messages = [...unstoredMessages, ...query.items];
+  const lastQuestionId = unansweredQuestions[0]?.id;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0});
-  }, [unansweredQuestion]);
+  }, [lastQuestionId]);
 
   if (messages.length === 0) {
     return (

@@ -17,6 +17,7 @@ import {useActiveMembers} from '../../hooks/useMembers';
 import {useCurrentUser, useRole} from '../../hooks/useSession';
 import {useShareNotice} from '../../hooks/useShares';
 import {showToast} from '../../stores/toastStore';
+import {useUnsavedInput} from '../../stores/unsavedInputStore';
 import {createUuid} from '../../utils/ids';
 
 const MAX_MESSAGE_LENGTH = 500;
@@ -27,7 +28,9 @@ function createEmptyRequest() {
 }
 
 export function useShareForm() {
-  return useForm({defaultValues: createEmptyRequest()});
+  const form = useForm({defaultValues: createEmptyRequest()});
+  useUnsavedInput(form.formState.isDirty);
+  return form;
 }
 
 export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {

@@ -1,19 +1,7 @@
-import {
-  formatDate,
-  formatDay,
-  formatTime,
-  getDaysUntil,
-} from '../../utils/dates';
+import {formatDate, formatDay, formatTime} from '../../utils/dates';
 
 const RUNNING_STATUSES = ['open', 'challenged'];
 const ADVERSE_STATUSES = ['suspended', 'revoked'];
-const MAX_DAYS_WITHOUT_YEAR = 180;
-
-function formatEntryDate(instant) {
-  return Math.abs(getDaysUntil(instant)) > MAX_DAYS_WITHOUT_YEAR
-    ? formatDate(instant)
-    : formatDay(instant);
-}
 
 function describeDeadlineChange(
   {previous_deadline: previous, new_deadline: next},
@@ -23,10 +11,10 @@ function describeDeadlineChange(
     return t('timeline.deadlineRemoved');
   }
   if (!previous) {
-    return t('timeline.deadlineSet', {next: formatEntryDate(next)});
+    return t('timeline.deadlineSet', {next: formatDay(next)});
   }
   const format =
-    formatDate(previous) === formatDate(next) ? formatTime : formatEntryDate;
+    formatDate(previous) === formatDate(next) ? formatTime : formatDay;
   const isPostponed = Date.parse(next) > Date.parse(previous);
   return t(
     isPostponed ? 'timeline.deadlinePostponed' : 'timeline.deadlineAdvanced',
@@ -110,6 +98,6 @@ export function buildTimelineEntries(notice, t) {
 
   return [...pastEntries, ...upcomingEntries].map(({at, ...entry}) => ({
     ...entry,
-    date: formatEntryDate(at),
+    date: formatDay(at),
   }));
 }

@@ -13,7 +13,6 @@ import {
   TextLink,
 } from '../../components';
 import {useChecklist, useEditRequirements} from '../../hooks/useChecklist';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
 import ChecklistLine from './ChecklistLine';
@@ -105,7 +104,6 @@ export default function Checklist({opportunityId}) {
   const query = useChecklist(opportunityId);
   const mutation = useEditRequirements();
   const [openEdit, setOpenEdit] = useState(null);
-  useRefetchOnFocus(query);
 
   function openSheet() {
     const requirements = query.data.lines.map(line => line.requirement);

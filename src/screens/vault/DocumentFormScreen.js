@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header, ListSkeleton, PremiumGate, Screen} from '../../components';
 import {useVaultSummary} from '../../hooks/useDocuments';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {getKind} from './documentKinds';
 import DocumentLoader from './DocumentLoader';
 import UploadForm from './UploadForm';
@@ -10,7 +9,6 @@ import UploadForm from './UploadForm';
 function NewDocumentForm({kind}) {
   const {t} = useTranslation('vault');
   const summary = useVaultSummary();
-  useRefetchOnFocus(summary);
   // Once shown, the form stays: the gate must not replace what the user entered.
   const [isAllowed, setIsAllowed] = useState(false);
   const isLoading = summary.isPending && !summary.isPaused;

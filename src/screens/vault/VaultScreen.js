@@ -15,7 +15,6 @@ import {
 } from '../../components';
 import {useExpiryImpact} from '../../hooks/useChecklist';
 import {useDocuments, useVaultSummary} from '../../hooks/useDocuments';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useOrganizations, useRole} from '../../hooks/useSession';
 import {usePendingUploads} from '../../offline/uploadList';
 import DocumentRow from './DocumentRow';
@@ -56,9 +55,6 @@ export default function VaultScreen({navigation}) {
   const summary = useVaultSummary();
   const impact = useExpiryImpact();
   const uploads = usePendingUploads();
-  useRefetchOnFocus(documents);
-  useRefetchOnFocus(summary);
-  useRefetchOnFocus(impact);
 
   const rows = useMemo(
     () => groupRows(documents.items, document => document.type),

@@ -1,12 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, ConfirmDialog} from '../../../components';
+import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useDeleteOpportunity} from '../../../hooks/useOpportunities';
 
 export default function RemoveCardButton({card}) {
   const {t} = useTranslation('board');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const dialog = useDisclosure();
   const deletion = useDeleteOpportunity();
   return (
@@ -25,9 +25,7 @@ export default function RemoveCardButton({card}) {
         confirmLabel={t('common:actions.remove')}
         isBusy={deletion.isPending}
         error={deletion.error}
-        onConfirm={() =>
-          deletion.mutate(card, {onSuccess: () => navigation.goBack()})
-        }
+        onConfirm={() => deletion.mutate(card, {onSuccess: closeScreen})}
         onCancel={dialog.close}
       />
     </>
