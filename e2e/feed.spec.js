@@ -73,6 +73,23 @@ test('acceptance 3: a new notice that matches a rule reaches the Feed, the inbox
   await expect(page.getByText(TITLE, {exact: true})).toBeVisible();
 });
 
+test('a match that was on screen is no longer new after a visit to another tab', async ({
+  app,
+  page,
+  server,
+}) => {
+  const viewReport = page.waitForResponse('**/matches/views');
+  await openFeedWithMatch({app, page, server});
+  await viewReport;
+  await expect(page.getByText('1 nova para você')).toBeVisible();
+
+  await app.navigate('Home', {screen: 'More'});
+  await app.navigate('Home', {screen: 'Feed'});
+
+  await expect(page.getByText('1 para você', {exact: true})).toBeVisible();
+  await expect(page.getByText('NOVA', {exact: true})).toBeHidden();
+});
+
 test('a swipe to the right puts the match on the board', async ({
   app,
   page,

@@ -16,6 +16,7 @@ from certame.annotations.models import Annotation
 from certame.billing.models import PurchaseIntent, Subscription
 from certame.board.models import FieldChange, MoveConflict, Opportunity, StageLog
 from certame.chat.models import ChatMessage
+from certame.matching.models import MatchView
 from certame.notices.models import Notice
 from certame.organizations.models import Member, Organization
 from certame.shares.models import Share
@@ -39,6 +40,9 @@ def export_account(session: Session, user: User) -> bytes:
         .join(Opportunity.notice)
         .join(StageLog, StageLog.opportunity_id == Opportunity.id)
         .where(StageLog.by_user == user.id),
+        "match_views": select(MatchView.org_id, notice_id, MatchView.seen_at)
+        .join(Notice, (Notice.tender_id == MatchView.tender_id) & Notice.is_listed)
+        .where(MatchView.user_id == user.id),
         "card_changes": select(
             Opportunity.org_id, notice_id, FieldChange.field, FieldChange.new_value, FieldChange.at
         )

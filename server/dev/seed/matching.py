@@ -20,6 +20,8 @@ def seed_matching(services: Services, accounts: SeedAccounts) -> None:
             ],
             excluded_keywords=["mão de obra"],
             ufs=["SP", "MG", "PR"],
+            origin_municipality="3507506",
+            radius_km=100,
             min_value=Decimal("5000.00"),
         ),
         MonitoringRule(

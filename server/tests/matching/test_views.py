@@ -116,3 +116,11 @@ def test_old_view_expires_only_without_its_match(session, owner, add_notice, add
         expire_views(session)
 
     assert session.scalars(select(MatchView.tender_id)).all() == ["tender-of-matched"]
+
+
+def test_export_has_the_views(client, owner, add_match, post_views):
+    post_views(add_match("a"))
+
+    views = client.get("/me/export", headers=owner.headers).json()["match_views"]
+
+    assert [view["notice_id"] for view in views] == ["a"]
