@@ -4,10 +4,6 @@ from certame.accounts.models import Language
 from certame.board.models import Stage
 
 SHEET_NAMES = {Language.PORTUGUESE: "Oportunidades", Language.ENGLISH: "Opportunities"}
-BOOLEAN_LABELS = {
-    Language.PORTUGUESE: {True: "Sim", False: "Não"},
-    Language.ENGLISH: {True: "Yes", False: "No"},
-}
 STAGE_LABELS = {
     Language.PORTUGUESE: {
         Stage.MONITORING: "Monitorando",

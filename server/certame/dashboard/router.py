@@ -5,10 +5,11 @@ from certame.board.schemas import OpportunityResponse
 from certame.core.dependencies import DatabaseSession
 from certame.core.pagination import Cursor, Page
 from certame.dashboard import service
-from certame.dashboard.export import XLSX_MEDIA_TYPE, export_opportunities
+from certame.dashboard.export import export_opportunities
 from certame.dashboard.periods import DashboardPeriod
 from certame.dashboard.schemas import DashboardFigure, DashboardResponse
 from certame.organizations.access import Reader
+from certame.spreadsheets.workbook import XLSX_MEDIA_TYPE
 
 DEFAULT_PERIOD = DashboardPeriod.DAYS_90
 
