@@ -6,7 +6,8 @@ from sqlalchemy import update
 
 from certame.core.clock import get_now
 from certame.notices.models import Notice, NoticeItem, NoticeStatus, Tender
-from certame.notices.search_vector import build_search_vector
+from certame.notices.search_vector import index_notice
+from certame.search.vocabulary import record_words
 from tests.factories import get_tender_id, save_row
 
 notice_numbers = count(1)
@@ -36,7 +37,8 @@ def create_notice(session, item_descriptions=(), **values):
         "fetched_at": get_now(),
     }
     notice = Notice(**defaults | values)
-    notice.search_vector = build_search_vector(notice.object, notice.agency, item_descriptions)
+    index_notice(notice, item_descriptions)
+    record_words(session, {notice: item_descriptions})
     if notice.is_listed is not False:
         _list_notice(session, notice)
     save_row(session, notice)

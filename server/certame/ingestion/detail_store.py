@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 
 from certame.core.text import fold_accents
 from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
-from certame.ingestion.items import load_items, reindex_notice, replace_items, summarize_benefit
+from certame.ingestion.indexing import reindex_notices
+from certame.ingestion.items import load_items, replace_items, summarize_benefit
 from certame.ingestion.records import ItemRecord, NoticeDetails
 from certame.ingestion.store import store_records
 from certame.notices.models import Notice, NoticeEvent, NoticeEventType, SourceStatus
@@ -42,6 +43,7 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
         # A challenge concerns the tender, whichever of its records reports it.
         for member in tenders[notice.tender_id]:
             _apply_challenges(change_set, member, details)
+    reindex_notices(session, {notices[key]: items for key, items in changed_items.items()})
 
     for notice in filter(session.is_modified, chain.from_iterable(tenders.values())):
         notice.fetched_at = change_set.now
@@ -61,7 +63,6 @@ def _apply_items(notice: Notice, items: list[ItemRecord]) -> None:
     notice.small_business_benefit = summarize_benefit(items)
     notice.classification_version = None
     notice.is_match_pending = True
-    reindex_notice(notice, items)
 
 
 def _apply_challenges(change_set: NoticeChangeSet, notice: Notice, details: NoticeDetails) -> None:

@@ -10,8 +10,7 @@ from sqlalchemy.orm import Session
 from certame.ingestion.bulk_insert import copy_rows
 from certame.ingestion.change_set import build_any_condition
 from certame.ingestion.records import ItemRecord
-from certame.notices.models import Notice, NoticeItem, SmallBusinessBenefit
-from certame.notices.search_vector import build_search_vector
+from certame.notices.models import NoticeItem, SmallBusinessBenefit
 
 
 def load_items(session: Session, notice_ids: Collection[str]) -> dict[str, list[ItemRecord]]:
@@ -42,12 +41,6 @@ def replace_items(session: Session, items_by_notice: Mapping[str, list[ItemRecor
         for item in items
     ]
     copy_rows(session, NoticeItem, rows)
-
-
-def reindex_notice(notice: Notice, items: list[ItemRecord]) -> None:
-    # A cancelled item keeps its index, which is its position in the search vector.
-    descriptions = ["" if item.is_cancelled else item.description for item in items]
-    notice.search_vector = build_search_vector(notice.object, notice.agency, descriptions)
 
 
 def summarize_benefit(items: list[ItemRecord]) -> SmallBusinessBenefit | None:

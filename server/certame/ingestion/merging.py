@@ -13,7 +13,7 @@ from certame.notices.duplicates import SOURCE_RANKS, build_duplicate_key
 from certame.notices.modalities import UNKNOWN_MODALITY_LABEL
 from certame.notices.models import LIVE_STATUSES, Notice, SourceStatus
 from certame.notices.portals import PNCP_NAME
-from certame.notices.search_vector import build_search_vector
+from certame.notices.search_vector import index_notice
 from certame.notices.statuses import derive_status
 from certame.notices.titles import derive_title
 
@@ -40,7 +40,7 @@ def build_notice(record: NoticeRecord) -> Notice:
         fetched_at=now,
     )
     derive_fields(notice, now)
-    notice.search_vector = build_search_vector(notice.object, notice.agency, ())
+    index_notice(notice, ())
     if notice.status in LIVE_STATUSES:
         notice.product_index = serialize_product_index(NoticeText(notice.object))
     return notice

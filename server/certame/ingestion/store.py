@@ -11,7 +11,7 @@ from certame.core.services import Services
 from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
 from certame.ingestion.detail_queue import enqueue_fetches
 from certame.ingestion.duplicate_lookup import build_unjoined_condition
-from certame.ingestion.items import load_items, reindex_notice
+from certame.ingestion.indexing import reindex_stored_notices
 from certame.ingestion.merging import (
     build_notice,
     derive_fields,
@@ -22,7 +22,9 @@ from certame.ingestion.merging import (
 from certame.ingestion.models import FetchKind
 from certame.ingestion.records import NoticeRecord
 from certame.notices.models import LIVE_STATUSES, Notice
+from certame.notices.search_vector import INDEXED_COLUMNS
 from certame.notices.statuses import build_expired_condition, derive_status
+from certame.search.vocabulary import record_words
 
 CLOSE_BATCH_SIZE = 500
 # The portals' rate limits do not allow reading the items of every notice of the past.
@@ -56,12 +58,13 @@ def store_records(
                 new_versions.append((record, notice))
             _update_notice(change_set, notice, changes)
             changed_notices.append(notice)
-            if changes.keys() & {"object", "agency"}:
+            if changes.keys() & INDEXED_COLUMNS:
                 rewritten_notices.append(notice)
 
-    items_by_notice = load_items(session, [notice.id for notice in rewritten_notices])
-    for notice in rewritten_notices:
-        reindex_notice(notice, items_by_notice[notice.id])
+    reindex_stored_notices(session, rewritten_notices)
+    record_words(
+        session, {notice: () for notice in changed_notices if notice.id not in stored_notices}
+    )
     change_set.save()
     _enqueue_details(session, new_versions, change_set.now)
     return len(changed_notices)

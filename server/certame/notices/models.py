@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 
 from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Index, false, text
-from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
 from certame.core.database import NOTICE_ID_TYPE, Base, NoticeKey, TenderKey, UuidKey
@@ -96,6 +96,12 @@ class Notice(Base):
             postgresql_with={"gin_pending_list_limit": 1024},
             postgresql_where=text("item_keys IS NOT NULL"),
         ),
+        Index("ix_notices_agency_cnpj", "agency_cnpj"),
+        Index(
+            "ix_notices_reindex_pending",
+            "published_at",
+            postgresql_where=text("is_reindex_pending"),
+        ),
         Index("ix_notices_match_pending", "id", postgresql_where=text("is_match_pending")),
         Index("ix_notices_pcp_id", "pcp_id", postgresql_where=text("pcp_id IS NOT NULL")),
         Index(
@@ -161,6 +167,10 @@ class Notice(Base):
     is_listed: Mapped[bool] = mapped_column(default=True)
 
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    # Null unless the items overflow search_vector. Then each item is in one of these documents.
+    search_parts: Mapped[list[str] | None] = mapped_column(ARRAY(TSVECTOR), deferred=True)
+    # Set by a migration that follows a change to the lexemes.
+    is_reindex_pending: Mapped[bool] = mapped_column(default=False)
     search_facets: Mapped[list[str]] = mapped_column(
         Computed(SEARCH_FACETS_SQL, persisted=True), deferred=True
     )

@@ -4,17 +4,15 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, cast, false
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal
 
 from certame.core.clock import get_start_of_day
-from certame.core.errors import InvalidInputError
 from certame.notices.models import Notice
 from certame.notices.search_facets import count_value_digits, get_day_number
-from certame.notices.tenders import select_tender_id
-from certame.search.control_numbers import find_control_number
-from certame.search.query import MAX_QUERY_LENGTH, build_tsquery, parse_query
+from certame.reference.distances import find_codes_within
+from certame.search.references import build_reference_condition
 from certame.search.schemas import NoticeFilters
+from certame.search.text_condition import TextCondition
 
 MAX_VALUE_DIGIT_COUNT = 20
 # GIN checks every day of the range for each candidate, so a longer range uses the B-tree.
@@ -29,6 +27,11 @@ class SearchCriteria:
     index_conditions: tuple[Condition, ...]
     # Conditions that are checked on each row that the indexes return.
     row_conditions: tuple[Condition, ...]
+    # The part of the text that the index answers, and what each document must then satisfy.
+    tsquery: str | None = None
+    checked_text: TextCondition | None = None
+    # Whether so few notices can match that one lookup reads them all.
+    is_selective: bool = False
     # The row conditions on the deadline, and the instant that every match's deadline precedes.
     deadline_conditions: tuple[Condition, ...] = ()
     deadline_end: datetime | None = None
@@ -37,34 +40,48 @@ class SearchCriteria:
 
     @property
     def has_lookup(self) -> bool:
-        return bool(self.index_conditions or self.deadline_index_conditions)
+        return bool(self.tsquery or self.index_conditions or self.deadline_index_conditions)
 
 
-def build_criteria(filters: NoticeFilters) -> SearchCriteria:
-    if len(filters.q) > MAX_QUERY_LENGTH:
-        detail = f"q has {len(filters.q)} characters; the limit is {MAX_QUERY_LENGTH}."
-        raise InvalidInputError("query_too_long", detail)
-    # A control number names one tender, so filters left from an earlier search must not hide it.
-    if control_number := find_control_number(filters.q):
-        is_tender = Notice.tender_id == select_tender_id(control_number)
-        return SearchCriteria((is_tender,), (Notice.is_listed.expression,))
+def build_criteria(filters: NoticeFilters, text: TextCondition | None) -> SearchCriteria:
+    # A reference names one tender, so filters left from an earlier search must not hide it.
+    if (is_tender := build_reference_condition(filters.q)) is not None:
+        return SearchCriteria((is_tender,), (Notice.is_listed.expression,), is_selective=True)
     deadline_conditions = build_deadline_conditions(filters)
     value_conditions = build_value_conditions(filters)
     # The facet is about as selective as one bound, but two bounds can be far more so.
     has_value_range = filters.min_value and filters.max_value
     return SearchCriteria(
         index_conditions=(
-            *_build_text_conditions(filters.q),
             *_build_facet_conditions(filters),
+            *build_buyer_conditions(filters),
             *(value_conditions if has_value_range else ()),
         ),
         row_conditions=(Notice.is_listed.expression, *value_conditions, *deadline_conditions),
+        tsquery=text.superset if text else None,
+        checked_text=text,
         deadline_conditions=tuple(deadline_conditions),
         deadline_end=_get_deadline_end(filters),
         deadline_index_conditions=tuple(
             _build_deadline_facet_conditions(filters) or deadline_conditions
         ),
     )
+
+
+def build_buyer_conditions(filters: NoticeFilters) -> list[Condition]:
+    values_by_column = [
+        (Notice.municipality_code, filters.municipality),
+        (Notice.agency_cnpj, filters.agency_cnpj),
+        (Notice.unit_name, filters.unit_name),
+    ]
+    if filters.origin_municipality and filters.radius_km:
+        nearby_codes = find_codes_within(filters.origin_municipality, filters.radius_km)
+        values_by_column.append((Notice.municipality_code, nearby_codes))
+    return [
+        column == any_(literal(values, ARRAY(Text)))
+        for column, values in values_by_column
+        if values
+    ]
 
 
 def build_facet_condition(name: str, values: Iterable[object]) -> Condition:
@@ -95,13 +112,6 @@ def _build_deadline_facet_conditions(filters: NoticeFilters) -> list[Condition]:
     if not 0 < len(days) <= MAX_DEADLINE_FACET_COUNT:
         return []
     return [build_facet_condition("proposal_deadline", days)]
-
-
-def _build_text_conditions(text: str) -> list[Condition]:
-    if not text:
-        return []
-    tsquery = build_tsquery(parse_query(text), includes_agency=True)
-    return [Notice.search_vector.bool_op("@@")(cast(tsquery, TSQUERY)) if tsquery else false()]
 
 
 def _build_facet_conditions(filters: NoticeFilters) -> list[Condition]:

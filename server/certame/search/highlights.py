@@ -1,75 +1,67 @@
 """Locates the terms of a query in display text."""
 
 import re
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
-from typing import NamedTuple
 
 from certame.notices.search_vector import COMPOUND_PREFIX_PATTERN, build_pair_lexeme, split_tokens
-from certame.search.query import SearchQuery, Term, list_lexemes, list_spellings
+from certame.search.query import list_lexemes
 from certame.search.schemas import TextRange
+from certame.search.tsqueries import Operand
 
 WORD_PATTERN = re.compile(
     rf"(?:{COMPOUND_PREFIX_PATTERN.pattern})?(?:[^\W_]|[\u0300-\u036f])+", re.IGNORECASE
 )
 
-
-class Token(NamedTuple):
-    key: str
-    start: int
-    end: int
+_normalize_word = lru_cache(maxsize=50_000)(split_tokens)
 
 
 @dataclass(frozen=True)
 class Highlights:
     ranges: list[TextRange]
-    # Where each term that the text has first occurs.
-    offsets_by_term: dict[Term, int]
+    # Where each operand that the text has first occurs.
+    offsets_by_operand: dict[Operand, int]
 
     @property
-    def found_terms(self) -> set[Term]:
-        return set(self.offsets_by_term)
+    def found_operands(self) -> set[Operand]:
+        return set(self.offsets_by_operand)
 
 
-def find_highlights(text: str, query: SearchQuery) -> Highlights:
-    tokens = _locate_tokens(text) if query.alternatives else []
-    keys = [token.key for token in tokens]
-    pair_lexemes = list(map(build_pair_lexeme, keys, keys[1:]))
-    token_indexes: set[int] = set()
-    offsets_by_term: dict[Term, int] = {}
-    for terms in query.alternatives:
-        for term, spellings in zip(terms, list_spellings(terms), strict=True):
-            for spelling in spellings:
-                if indexes := _find_token_indexes(keys, pair_lexemes, list_lexemes(spelling)):
-                    token_indexes |= indexes
-                    offsets_by_term.setdefault(term, tokens[min(indexes)].start)
-    return Highlights(_merge_ranges(tokens, token_indexes), offsets_by_term)
+class Highlighter:
+    def __init__(self, operands: Sequence[Operand]) -> None:
+        # A match starts at a token that is its first lexeme, or the first half of that lexeme.
+        self._spellings_by_start: dict[str, list[tuple[Operand, list[str]]]] = defaultdict(list)
+        for operand in operands:
+            for lexemes in map(list_lexemes, operand.terms):
+                for length in range(1, len(lexemes[0]) + 1):
+                    self._spellings_by_start[lexemes[0][:length]].append((operand, lexemes))
 
+    def find_highlights(self, text: str) -> Highlights:
+        words = WORD_PATTERN.finditer(text) if self._spellings_by_start else ()
+        tokens = [(key, word) for word in words for key in _normalize_word(word[0])]
+        token_indexes: set[int] = set()
+        offsets_by_operand: dict[Operand, int] = {}
+        for operand, indexes in self._iterate_matches([key for key, _ in tokens]):
+            token_indexes.update(indexes)
+            offsets_by_operand.setdefault(operand, tokens[indexes.start][1].start())
+        ranges: list[TextRange] = []
+        for index in sorted(token_indexes):
+            start, end = tokens[index][1].span()
+            if index - 1 in token_indexes or (ranges and ranges[-1].end > start):
+                ranges[-1].end = end
+            else:
+                ranges.append(TextRange(start=start, end=end))
+        return Highlights(ranges, offsets_by_operand)
 
-def _locate_tokens(text: str) -> list[Token]:
-    return [
-        Token(key, *match.span())
-        for match in WORD_PATTERN.finditer(text)
-        for key in _normalize_word(match[0])
-    ]
-
-
-_normalize_word = lru_cache(maxsize=50_000)(split_tokens)
-
-
-def _find_token_indexes(keys: list[str], pair_lexemes: list[str], lexemes: list[str]) -> set[int]:
-    indexes = {index for index, key in enumerate(keys) if [key] == lexemes}
-    for index in range(len(pair_lexemes)):
-        if pair_lexemes[index : index + len(lexemes)] == lexemes:
-            indexes.update(range(index, index + len(lexemes) + 1))
-    return indexes
-
-
-def _merge_ranges(tokens: list[Token], token_indexes: set[int]) -> list[TextRange]:
-    ranges: list[TextRange] = []
-    for index in sorted(token_indexes):
-        if index - 1 in token_indexes:
-            ranges[-1].end = tokens[index].end
-        else:
-            ranges.append(TextRange(start=tokens[index].start, end=tokens[index].end))
-    return ranges
+    def _iterate_matches(self, keys: list[str]) -> Iterator[tuple[Operand, range]]:
+        for index, key in enumerate(keys):
+            for operand, lexemes in self._spellings_by_start.get(key, ()):
+                end = index + len(lexemes) + 1
+                if lexemes == [key]:
+                    yield operand, range(index, index + 1)
+                elif lexemes == list(
+                    map(build_pair_lexeme, keys[index:end], keys[index + 1 : end])
+                ):
+                    yield operand, range(index, end)

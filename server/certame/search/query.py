@@ -8,27 +8,37 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
+from typing import NamedTuple
 
-from certame.notices.search_vector import (
-    AGENCY_PREFIX,
-    ITEM_PREFIX,
-    OBJECT_PREFIX,
-    UNIVERSAL_LEXEME,
-    build_pair_lexeme,
-    split_tokens,
-)
+from certame.core.text import normalize_word
+from certame.notices.search_vector import build_pair_lexeme, split_words
 
 MAX_QUERY_LENGTH = 200
-# Later terms of an alternative are ignored. GIN's setup time grows with the square of the count.
-MAX_TERM_COUNT = 30
 OR_OPERATORS = frozenset({"ou", "or"})
 # Phone keyboards replace quotes and hyphens with typographic ones.
 PUNCTUATION_TABLE = str.maketrans("“”„«»‐‑–—−", '"""""-----')
-TERM_PATTERN = re.compile(r'(?P<minus>(?<!\S)-)?(?:"(?P<quoted>[^"]*)"?|(?P<bare>[^\s"]+))')
+CHUNK_PATTERN = re.compile(r'(?P<minus>(?<!\S)-)?(?:"(?P<quoted>[^"]*)"?|(?P<bare>[^\s"]+))')
 INCH_MARK_PATTERN = re.compile(r'(?<=\d)"')
 
 # The normalized tokens of a word, or of a phrase.
 Term = tuple[str, ...]
+
+
+class Chunk(NamedTuple):
+    """A quoted phrase, or the text between two spaces."""
+
+    text: str
+    is_quoted: bool
+    # The offset of `text` in the query.
+    start: int
+
+    def list_word_groups(self) -> list[tuple[str, ...]]:
+        """Return the words of each term, as `split_words` writes them."""
+        words = tuple(split_words(self.text))
+        # The parts of a number such as 10/2027 mean nothing apart.
+        if words and (self.is_quoted or all(word.isdigit() for word in words)):
+            return [words]
+        return [(word,) for word in words]
 
 
 @dataclass(frozen=True)
@@ -42,49 +52,43 @@ class SearchQuery:
         return not self.alternatives and not self.exclusions
 
 
-def parse_query(text: str) -> SearchQuery:
+def split_query(text: str) -> tuple[list[list[Chunk]], list[Chunk]]:
+    """Return the chunks of each alternative, and the excluded chunks."""
     text = text.translate(PUNCTUATION_TABLE)
     if text.count('"') % 2:
         text = INCH_MARK_PATTERN.sub(" ", text, count=1)
-    alternatives: list[list[Term]] = [[]]
-    exclusions: list[Term] = []
-    for match in TERM_PATTERN.finditer(text):
-        tokens = tuple(split_tokens(match["bare"] or match["quoted"]))
+    alternatives: list[list[Chunk]] = [[]]
+    exclusions: list[Chunk] = []
+    for match in CHUNK_PATTERN.finditer(text):
+        group = "bare" if match["bare"] else "quoted"
+        chunk = Chunk(match[group], group == "quoted", match.start(group))
         if match[0].lower() in OR_OPERATORS:
             alternatives.append([])
-        elif not tokens:
-            continue
-        elif match["minus"]:
-            exclusions.append(tokens)
-        # The parts of a number such as 10/2027 mean nothing apart.
-        elif match["quoted"] or all(token.isdigit() for token in tokens):
-            alternatives[-1].append(tokens)
         else:
-            alternatives[-1].extend((token,) for token in tokens)
-    return SearchQuery(
-        tuple(tuple(terms[:MAX_TERM_COUNT]) for terms in alternatives if terms), tuple(exclusions)
+            (exclusions if match["minus"] else alternatives[-1]).append(chunk)
+    return alternatives, exclusions
+
+
+def parse_query(text: str) -> SearchQuery:
+    chunk_lists, excluded_chunks = split_query(text)
+    alternatives = (
+        tuple(build_term(words) for chunk in chunks for words in chunk.list_word_groups())
+        for chunks in chunk_lists
     )
+    exclusions = (build_term(split_words(chunk.text)) for chunk in excluded_chunks)
+    return SearchQuery(tuple(filter(None, alternatives)), tuple(filter(None, exclusions)))
 
 
-def build_tsquery(query: SearchQuery, *, includes_agency: bool) -> str | None:
-    """Return `query` in tsquery input syntax, or None if it is empty.
-
-    Cast the result to tsquery. `to_tsquery` would split its lexemes again.
-    """
-    if query.is_empty:
-        return None
-    prefixes = (OBJECT_PREFIX, AGENCY_PREFIX) if includes_agency else (OBJECT_PREFIX,)
-    alternatives = [_format_alternative(terms, prefixes) for terms in query.alternatives]
-    required = " | ".join(alternatives) or UNIVERSAL_LEXEME
-    if not query.exclusions:
-        return required
-    excluded = (
-        f"{_format_in_fields(query.exclusions, prefixes)} | {_format_in_items(query.exclusions)}"
-    )
-    return f"({required}) & !({excluded})"
+def build_term(words: Sequence[str]) -> Term:
+    return tuple(map(normalize_word, words))
 
 
-def list_spellings(terms: tuple[Term, ...]) -> list[list[Term]]:
+def list_lexemes(term: Term) -> list[str]:
+    """Return the lexeme of a word, or the consecutive pair lexemes of a phrase."""
+    return [build_pair_lexeme(*pair) for pair in pairwise(term)] or [term[0]]
+
+
+def list_spellings(terms: Sequence[Term]) -> list[list[Term]]:
     """Return, for each term, the terms that satisfy it: itself, or it joined to a neighbor."""
     spellings = [[term] for term in terms]
     for index, (first, second) in enumerate(pairwise(terms)):
@@ -93,39 +97,3 @@ def list_spellings(terms: tuple[Term, ...]) -> list[list[Term]]:
             spellings[index].append(joined)
             spellings[index + 1].append(joined)
     return spellings
-
-
-def list_lexemes(term: Term) -> list[str]:
-    """Return the lexeme of a word, or the consecutive pair lexemes of a phrase."""
-    return [build_pair_lexeme(*pair) for pair in pairwise(term)] or [term[0]]
-
-
-def _format_alternative(terms: tuple[Term, ...], prefixes: tuple[str, ...]) -> str:
-    operands = [
-        (_format_in_fields(spellings, prefixes), _format_in_items(spellings))
-        for spellings in list_spellings(terms)
-    ]
-    conditions = [f"({in_fields} | {in_items})" for in_fields, in_items in operands]
-    # A long list of items has almost any two words somewhere, so consecutive terms that only the
-    # items have must be in the same item.
-    conditions += [
-        f"({in_fields} | {next_in_fields} | ({in_items}) <0> ({next_in_items}))"
-        for (in_fields, in_items), (next_in_fields, next_in_items) in pairwise(operands)
-    ]
-    return " & ".join(conditions)
-
-
-def _format_in_fields(terms: Sequence[Term], prefixes: tuple[str, ...]) -> str:
-    """Return the tsquery for any of `terms` in any of the fields with those prefixes."""
-    return " | ".join(
-        " <-> ".join(prefix + lexeme for lexeme in list_lexemes(term))
-        for term in terms
-        for prefix in prefixes
-    )
-
-
-def _format_in_items(terms: Sequence[Term]) -> str:
-    """Return the tsquery for any of `terms` in an item."""
-    return " | ".join(
-        " <0> ".join(ITEM_PREFIX + lexeme for lexeme in list_lexemes(term)) for term in terms
-    )

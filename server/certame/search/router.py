@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from certame.core.dependencies import AppServices, DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
@@ -8,24 +8,31 @@ from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Reader
 from certame.reference.lookup import LookupQuery
-from certame.search import details, items, service
+from certame.search import buyers, details, export, items, service
+from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import (
+    Buyer,
     NoticeCount,
     NoticeDetail,
     NoticeFilters,
     NoticeItemResponse,
     NoticeSearchRequest,
+    OrderedSearchRequest,
     SearchFilterOptions,
-    SearchResult,
+    SearchPage,
 )
+from certame.search.spelling import complete_text
+from certame.spreadsheets.workbook import XLSX_MEDIA_TYPE
 
 router = APIRouter(tags=["notices"])
+
+TypedText = Annotated[str, Query(max_length=MAX_QUERY_LENGTH)]
 
 
 @router.get("/notices")
 def search_notices(
     request: Annotated[NoticeSearchRequest, Query()], _member: Reader, session: DatabaseSession
-) -> Page[SearchResult]:
+) -> SearchPage:
     return service.search_notices(session, request)
 
 
@@ -34,6 +41,31 @@ def count_notices(
     filters: Annotated[NoticeFilters, Query()], _member: Reader, session: DatabaseSession
 ) -> NoticeCount:
     return service.count_notices(session, filters)
+
+
+@router.get("/notices/completions")
+def list_completions(_member: Reader, session: DatabaseSession, q: TypedText = "") -> Page[str]:
+    """The text with its last word completed in each usual way."""
+    return Page(items=complete_text(session.connection(), q), next_cursor=None)
+
+
+@router.get("/notices/buyers")
+def list_buyers(_member: Reader, session: DatabaseSession, q: TypedText = "") -> Page[Buyer]:
+    """The agencies and buying units with that name, acronym, city, CNPJ or code."""
+    return Page(items=buyers.find_buyers(session, q), next_cursor=None)
+
+
+@router.get(
+    "/notices/export", response_class=Response, responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}}
+)
+def export_notices(
+    request: Annotated[OrderedSearchRequest, Query()], reader: Reader, session: DatabaseSession
+) -> Response:
+    return Response(
+        export.export_notices(session, request, reader.language),
+        media_type=XLSX_MEDIA_TYPE,
+        headers={"Content-Disposition": 'attachment; filename="certame-search.xlsx"'},
+    )
 
 
 @router.get("/notices/filter-options")

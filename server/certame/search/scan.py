@@ -5,18 +5,31 @@ therefore carries its dates as facets in that index, and the scan asks for conse
 windows of days until the page is full.
 """
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any, NamedTuple
 
-from sqlalchemy import Connection, Select, and_, asc, desc, func, literal, select, text, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    Select,
+    and_,
+    asc,
+    desc,
+    func,
+    literal,
+    select,
+    text,
+    tuple_,
+)
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from certame.core.database import build_row_filter
 from certame.notices.models import Notice
 from certame.notices.search_facets import build_day_start, get_day_number
 from certame.search.criteria import Condition, SearchCriteria, build_facet_condition
+from certame.search.text_condition import build_tsquery_condition
 
 # psycopg prepares repeated statements, and a generic plan ignores how selective the values are.
 # A bitmap that exceeds work_mem turns lossy, and PostgreSQL then reads every candidate's document.
@@ -61,10 +74,9 @@ def fetch_sort_keys(
     connection: Connection, scan: NoticeScan, last_key: SortKey | None, limit: int
 ) -> list[SortKey]:
     """Return the keys of the first `limit` matches after `last_key`."""
-    statement = _select_ordered_keys(scan)
     keys: list[SortKey] = []
     for conditions in _iterate_windows(connection, scan, last_key):
-        rows = connection.execute(statement.where(*conditions).limit(limit - len(keys)))
+        rows = connection.execute(_select_ordered_keys(scan, conditions).limit(limit - len(keys)))
         keys += [SortKey(*row) for row in rows.all()]
         if len(keys) == limit:
             break
@@ -75,11 +87,32 @@ def count_matches(connection: Connection, scan: NoticeScan, limit: int) -> int:
     """Return the number of matches, counting no further than `limit`."""
     match_count = 0
     for conditions in _iterate_windows(connection, scan, last_key=None):
-        matches = select(Notice.id).where(*conditions).limit(limit - match_count).subquery()
-        match_count += connection.scalars(select(func.count()).select_from(matches)).one()
+        matches = select_matching_ids(scan.criteria, conditions)
+        matches = matches.limit(limit - match_count)
+        match_count += connection.scalars(
+            select(func.count()).select_from(matches.subquery())
+        ).one()
         if match_count == limit:
             break
     return match_count
+
+
+def select_matching_ids(criteria: SearchCriteria, conditions: list[Condition]) -> Select[str]:
+    """Return the ids that satisfy `conditions`, which come from `build_conditions`."""
+    statement = select(Notice.id).where(*conditions)
+    if criteria.checked_text is None:
+        return statement
+    candidates = statement.offset(0).subquery()
+    return select(candidates.c.id).where(criteria.checked_text.build_check(candidates.c.id))
+
+
+def build_conditions(
+    criteria: SearchCriteria, bounds: Sequence[Condition], *window_conditions: Condition
+) -> list[Condition]:
+    row_filter = build_row_filter(and_(*criteria.row_conditions, *bounds))
+    text_conditions = [build_tsquery_condition(criteria.tsquery)] if criteria.tsquery else []
+    # GIN tests the conditions in order, and the window excludes most rows.
+    return [*window_conditions, *text_conditions, *criteria.index_conditions, row_filter]
 
 
 def _iterate_windows(
@@ -92,7 +125,7 @@ def _iterate_windows(
         # With nothing to look up, the B-tree on the date column returns the rows in order.
         yield [*criteria.row_conditions, *bounds]
         return
-    if scan.window_day_counts:
+    if scan.window_day_counts and not criteria.is_selective:
         first_instant = func.max(column) if scan.is_descending else func.min(column)
         # Starting at the next stored row skips the days that have no notices.
         start = connection.scalar(
@@ -104,31 +137,39 @@ def _iterate_windows(
         step = -1 if scan.is_descending else 1
         for day_count in scan.window_day_counts:
             days = range(first_day, first_day + step * day_count, step)
-            yield _build_conditions(criteria, bounds, build_facet_condition(column.key, days))
+            yield build_conditions(criteria, bounds, build_facet_condition(column.key, days))
             if scan.is_descending:
                 bounds = [*scan.date_conditions, column < build_day_start(days[-1])]
             else:
                 bounds = [*scan.date_conditions, column >= build_day_start(days.stop)]
             first_day = days.stop
-    yield _build_conditions(criteria, bounds, *criteria.deadline_index_conditions)
+    yield build_conditions(criteria, bounds, *criteria.deadline_index_conditions)
 
 
-def _build_conditions(
-    criteria: SearchCriteria, bounds: list[Condition], *window_conditions: Condition
-) -> list[Condition]:
-    row_filter = build_row_filter(and_(*criteria.row_conditions, *bounds))
-    # GIN tests the conditions in order, and the window excludes most rows.
-    return [*window_conditions, *criteria.index_conditions, row_filter]
+def _select_ordered_keys(scan: NoticeScan, conditions: list[Condition]) -> Select[Any, str]:
+    statement = select(scan.date_column, Notice.id).where(*conditions)
+    statement = statement.order_by(*_build_order(scan, *statement.selected_columns))
+    if scan.criteria.checked_text is None:
+        return statement
+    # OFFSET keeps the check above the sort, so that it reads documents only until the page is full.
+    candidates = statement.offset(0).subquery()
+    return (
+        select(*candidates.c)
+        .where(scan.criteria.checked_text.build_check(candidates.c.id))
+        .order_by(*_build_order(scan, *candidates.c))
+    )
 
 
-def _select_ordered_keys(scan: NoticeScan) -> Select[Any, str]:
+def _build_order(
+    scan: NoticeScan, date_column: ColumnElement[Any], id_column: ColumnElement[str]
+) -> list[ColumnElement[Any]]:
     direction = desc if scan.is_descending else asc
-    date_order = direction(scan.date_column)
+    date_order = direction(date_column)
     if scan.criteria.has_lookup:
         # No match has a null date. A null order that the B-tree lacks keeps the planner from
         # walking it and testing each document.
         date_order = date_order.nulls_last() if scan.is_descending else date_order.nulls_first()
-    return select(scan.date_column, Notice.id).order_by(date_order, direction(Notice.id))
+    return [date_order, direction(id_column)]
 
 
 def _build_key_conditions(scan: NoticeScan, last_key: SortKey | None) -> list[Condition]:

@@ -1,38 +1,42 @@
 """Finds and cuts the passage that explains why a notice is among the results."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
 
-from sqlalchemy import ARRAY, ColumnElement, Text, and_, func, literal, or_, select, true
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, text
 
-from certame.notices.models import NoticeItem
-from certame.search.query import Term, list_spellings
+from certame.notices.search_vector import ITEM_POSITION_COUNT, ITEM_PREFIX
+from certame.search.query import list_lexemes
 from certame.search.schemas import SearchSnippet, TextRange
+from certame.search.tsqueries import Operand
 
 LEADING_CONTEXT_LENGTH = 16
 MAX_SNIPPET_LENGTH = 120
-MAX_CANDIDATE_ITEM_COUNT = 3
 
-# The written endings that the normalizer reduces to each ending of a token: papel, papéis.
-WRITTEN_ENDINGS = {
-    "ao": "aos?|aes|oes",
-    "l": "l|is",
-    "m": "m|ns?",
-    "o": "os?|as?",
-    "i": "is?|il|eis",
-    "": "e?s?",
-}
-# A database with the C locale folds the case of ASCII letters only.
-ACCENT_CLASSES = str.maketrans(
-    {
-        "a": "[aáàâãÁÀÂÃ]",
-        "c": "[cçÇ]",
-        "e": "[eéêÉÊ]",
-        "i": "[iíÍ]",
-        "o": "[oóôõÓÔÕ]",
-        "u": "[uúüÚÜ]",
-    }
-)
+# A document can have 50,000 lexemes. Marking the wanted ones with a weight and keeping that weight
+# is the only way to read their positions without unnesting them all.
+SELECT_POSITIONS = text("""
+    SELECT notices.id, parts.number, entries.lexeme, entries.positions
+    FROM notices,
+        unnest(coalesce(search_parts, ARRAY[search_vector]))
+            WITH ORDINALITY parts(document, number),
+        unnest(ts_filter(setweight(parts.document, 'A', CAST(:lexemes AS text[])), '{a}')) entries
+    WHERE notices.id = ANY(:notice_ids)
+""")
+SELECT_ITEMS = text(f"""
+    SELECT targets.notice_id, items.number, items.description
+    FROM unnest(CAST(:notice_ids AS text[]), CAST(:positions AS int[]))
+            targets(notice_id, position),
+        LATERAL (
+            SELECT number, description, is_cancelled, row_number() OVER (ORDER BY number) AS rank
+            FROM notice_items WHERE notice_id = targets.notice_id
+        ) items
+    WHERE (items.rank - 1) % {ITEM_POSITION_COUNT} + 1 = targets.position AND NOT items.is_cancelled
+    ORDER BY items.number
+""")
+
+# The part of a document, and the position of an item in it.
+ItemSlot = tuple[int, int]
 
 
 def build_snippet(
@@ -59,40 +63,52 @@ def build_snippet(
 
 
 def fetch_candidate_items(
-    session: Session, notice_ids_by_terms: dict[tuple[Term, ...], list[str]]
+    connection: Connection,
+    operands: Sequence[Operand],
+    shown_operands_by_id: Mapping[str, set[Operand]],
 ) -> Sequence[tuple[str, int, str]]:
-    """Return `(notice_id, number, description)` of each notice's first items with the terms.
+    """Return `(notice_id, number, description)` of the item that adds most to what each one shows.
 
-    A notice can have thousands of items, so the database selects the candidates with patterns that
-    accept more than the normalizer does. The caller verifies them.
+    Items far apart share a position, so a notice can have several candidates.
     """
-    conditions = [
-        and_(
-            NoticeItem.notice_id.in_(notice_ids), *map(_build_term_condition, list_spellings(terms))
-        )
-        for terms, notice_ids in notice_ids_by_terms.items()
+    spellings = [
+        (operand, [ITEM_PREFIX + lexeme for lexeme in list_lexemes(term)])
+        for operand in operands
+        for term in operand.terms
     ]
-    notice_ids = sorted(set().union(*notice_ids_by_terms.values()))
-    notices = func.unnest(literal(notice_ids, ARRAY(Text))).table_valued("id").render_derived()
-    items = (
-        select(NoticeItem.notice_id, NoticeItem.number, NoticeItem.description)
-        .where(NoticeItem.notice_id == notices.c.id, or_(*conditions))
-        .order_by(NoticeItem.number)
-        .limit(MAX_CANDIDATE_ITEM_COUNT)
-        .lateral()
-    )
-    statement = select(items.c.notice_id, items.c.number, items.c.description)
-    return session.execute(statement.select_from(notices).join(items, true())).all()
+    parameters = {
+        "notice_ids": list(shown_operands_by_id),
+        "lexemes": list({lexeme for _, lexemes in spellings for lexeme in lexemes}),
+    }
+    slots_by_id: dict[str, dict[str, set[ItemSlot]]] = defaultdict(lambda: defaultdict(set))
+    for notice_id, part, lexeme, positions in connection.execute(
+        SELECT_POSITIONS, parameters
+    ).all():
+        slots_by_id[notice_id][lexeme].update((part, position) for position in positions)
+    positions_by_id = {
+        notice_id: slot[1]
+        for notice_id, slots in slots_by_id.items()
+        if (slot := _choose_slot(spellings, slots, shown_operands_by_id[notice_id]))
+    }
+    if not positions_by_id:
+        return []
+    targets = {"notice_ids": list(positions_by_id), "positions": list(positions_by_id.values())}
+    return connection.execute(SELECT_ITEMS, targets).all()
 
 
-def _build_term_condition(spellings: list[Term]) -> ColumnElement[bool]:
-    # Up to 8 characters cover the punctuation and stop words between two words of a phrase.
-    pattern = "|".join(".{0,8}".join(map(_build_word_pattern, term)) for term in spellings)
-    return NoticeItem.description.regexp_match(f"(^|[^a-z])({pattern})([^a-z]|$)", "i")
-
-
-def _build_word_pattern(token: str) -> str:
-    ending = next(ending for ending in WRITTEN_ENDINGS if token.endswith(ending))
-    # The word may be written in two parts: micro-ondas.
-    stem_pattern = "[- ]?".join(token.removesuffix(ending))
-    return f"{stem_pattern}({WRITTEN_ENDINGS[ending]})".translate(ACCENT_CLASSES)
+def _choose_slot(
+    spellings: list[tuple[Operand, list[str]]],
+    slots_by_lexeme: dict[str, set[ItemSlot]],
+    shown_operands: set[Operand],
+) -> ItemSlot | None:
+    """Return the first slot with the most new operands, and then with the most spellings."""
+    operands_by_slot: dict[ItemSlot, list[Operand]] = defaultdict(list)
+    for operand, lexemes in spellings:
+        for slot in set.intersection(*(slots_by_lexeme[lexeme] for lexeme in lexemes)):
+            operands_by_slot[slot].append(operand)
+    scores = {
+        slot: (len(set(operands) - shown_operands), len(operands))
+        for slot, operands in sorted(operands_by_slot.items(), key=lambda entry: entry[0])
+        if not shown_operands.issuperset(operands)
+    }
+    return max(scores, key=scores.__getitem__, default=None)

@@ -11,6 +11,11 @@ from tests.responses import get_error
 DAY_OFFSETS = [0.1, 0.6, 1, 1.5, 2, 3, 17, 17.5, 18, 19, 50, 81, 82, 83, 84, 200, 900]
 
 
+@pytest.fixture(autouse=True, params=[0, 1000], ids=["common", "rare"])
+def max_selective_notice_count(request, monkeypatch):
+    monkeypatch.setattr("certame.search.planning.MAX_SELECTIVE_NOTICE_COUNT", request.param)
+
+
 @pytest.fixture
 def list_all_ids(search):
     def read_pages(q, after_page=lambda: None, **params):

@@ -97,6 +97,41 @@ def test_oversized_document_keeps_the_words_of_its_last_item(session, search_ids
     assert search_ids("estetoscópio") == ["large"]
 
 
+@pytest.mark.parametrize("distinct_word_count", [3, 12])
+def test_phrase_is_found_in_the_last_of_10000_items(
+    session, client, viewer, search, search_ids, distinct_word_count
+):
+    descriptions = [
+        " aço ".join(["Luva", *(f"r{item}x{n}" for n in range(distinct_word_count)), "cirúrgica"])
+        for item in range(9999)
+    ]
+    create_notice(session, [*descriptions, "Luva cirúrgica estéril"])
+
+    [result] = search('"luva cirúrgica estéril"')["items"]
+    count = client.get('/notices/count?q="luva cirúrgica"', headers=viewer.headers).json()["count"]
+
+    assert (result["snippet"]["item_number"], count) == (10_000, 1)
+    assert search_ids('"cirúrgica luva"') == search_ids('luva -"luva cirúrgica"') == []
+
+
+def test_last_of_many_terms_counts(session, search_ids):
+    words = [f"w{number}" for number in range(45)]
+    create_notice(session, id="expected", object=" ".join(words))
+    create_notice(session, object=" ".join(words[:-1]))
+
+    assert search_ids(" ".join(words)) == ["expected"]
+
+
+def test_count_equals_the_results_when_documents_decide(session, client, viewer):
+    create_notice(session, ["Papel toalha"])
+    create_notice(session, ["Toalha de papel"])
+    create_notice(session, ["Toalha de mesa", "Papel sulfite"])
+
+    response = client.get("/notices/count?q=papel toalha", headers=viewer.headers)
+
+    assert response.json()["count"] == 2
+
+
 def test_exclusion_alone_lists_the_other_notices(session, search_ids):
     create_notice(session, object="Pneus")
     create_notice(session, id="other", object="Papel")

@@ -1,0 +1,73 @@
+"""The condition of a search's text, split into what the index answers and what needs a document.
+
+A notice's items make its document large, and reading documents is what makes a search slow. GIN
+would read one for every candidate of a phrase, or of two words that only the items have.
+"""
+
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement, any_, cast, func, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from certame.notices.models import Notice
+from certame.notices.search_vector import (
+    MISSING_PAIRS_LEXEME,
+    MISSING_WORDS_LEXEME,
+    NAME_PREFIX,
+    OBJECT_PREFIX,
+)
+from certame.search.interpretation import Interpretation
+from certame.search.tsqueries import ABSENT_LEXEME, Precision, TsqueryFormatter, join_all
+
+EXACT, SUPERSET, SUBSET = (
+    TsqueryFormatter((OBJECT_PREFIX, NAME_PREFIX), precision)
+    for precision in (Precision.EXACT, Precision.SUPERSET, Precision.SUBSET)
+)
+CHECKED_NOTICES = Notice.__table__.alias("checked_notices")
+# The parts are null unless the document was too large.
+CHECKED_DOCUMENTS = func.array_append(
+    CHECKED_NOTICES.c.search_parts, CHECKED_NOTICES.c.search_vector
+)
+
+
+@dataclass(frozen=True)
+class TextCondition:
+    """Each field is a tsquery."""
+
+    required: str
+    excluded: str | None
+    # Every match satisfies the first, and only matches satisfy the second.
+    superset: str
+    subset: str
+
+    def build_check(self, notice_id: ColumnElement[str]) -> ColumnElement[bool]:
+        """Return the exact condition, which reads the document of `notice_id`."""
+        is_match = _match_any_document(self.required)
+        if self.excluded:
+            is_match &= ~_match_any_document(self.excluded)
+        return select(is_match).where(CHECKED_NOTICES.c.id == notice_id).scalar_subquery()
+
+
+def build_text_condition(interpretation: Interpretation) -> TextCondition:
+    if interpretation.is_empty:
+        return TextCondition(ABSENT_LEXEME, None, ABSENT_LEXEME, ABSENT_LEXEME)
+    alternatives, exclusions = interpretation.alternatives, interpretation.exclusions
+    superset = f"{SUPERSET.format_required(alternatives)} | {MISSING_WORDS_LEXEME}"
+    subset = SUBSET.format_required(alternatives)
+    if not exclusions:
+        return TextCondition(EXACT.format_required(alternatives), None, superset, subset)
+    is_oversized = f"{MISSING_PAIRS_LEXEME} | {MISSING_WORDS_LEXEME}"
+    return TextCondition(
+        required=EXACT.format_required(alternatives),
+        excluded=EXACT.format_any(exclusions),
+        superset=join_all([superset, f"!({SUBSET.format_any(exclusions)})"]),
+        subset=join_all([subset, f"!({SUPERSET.format_any(exclusions)} | {is_oversized})"]),
+    )
+
+
+def build_tsquery_condition(tsquery: str) -> ColumnElement[bool]:
+    return Notice.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
+
+
+def _match_any_document(tsquery: str) -> ColumnElement[bool]:
+    return cast(tsquery, TSQUERY).bool_op("@@")(any_(CHECKED_DOCUMENTS))
