@@ -1,4 +1,4 @@
-import {expect, test} from '../support';
+import {buildPncpRecord, expect, test} from '../support';
 import {getButton} from '../support/locators';
 import {swipeElement} from '../support/swipe';
 
