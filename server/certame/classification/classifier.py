@@ -22,6 +22,10 @@ MAX_ITEM_LENGTH = 100
 MIN_ITEM_SHARE = 0.2
 # A single item that disagrees with the object or with many other items is often misclassified.
 MIN_SECTOR_ITEM_COUNT = 2
+# Items overrule a subject of the object when this share has a sector, and all subjects when this
+# many have.
+MIN_UNDERSTOOD_SHARE = 0.6
+MIN_OVERRULING_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -63,15 +67,31 @@ def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Su
     kind = subjects.sectors[0].kind if subjects.sectors else None
     if not item_descriptions or kind == "works" or (subjects.mentions and kind == "service"):
         return subjects
-    item_counts = _count_main_item_sectors(classify_items(object_text, item_descriptions))
-    if subjects.confidence is Confidence.PHRASE:
-        goods = tuple(
-            sector
-            for sector, count in item_counts.items()
-            if sector.kind == "goods" and count >= MIN_SECTOR_ITEM_COUNT
-        )
-        return subjects._replace(sectors=tuple(dict.fromkeys(subjects.sectors + goods)))
-    return Subjects(tuple(item_counts), Confidence.PHRASE) if item_counts else subjects
+    items = classify_items(object_text, item_descriptions)
+    item_counts = _count_main_item_sectors(items)
+    if subjects.confidence is not Confidence.PHRASE:
+        return Subjects(tuple(item_counts), Confidence.PHRASE) if item_counts else subjects
+    goods = [
+        sector
+        for sector, count in item_counts.items()
+        if sector.kind == "goods" and count >= MIN_SECTOR_ITEM_COUNT
+    ]
+    sectors = _remove_absent_goods(subjects.sectors, items) + goods
+    return subjects._replace(sectors=tuple(dict.fromkeys(sectors or subjects.sectors)))
+
+
+def _remove_absent_goods(sectors: Sequence[Sector], items: Sequence[ItemClass]) -> list[Sector]:
+    """Drop the goods that an object names although its well-understood items have none."""
+    recognized_count = sum(bool(item.sectors) for item in items)
+    item_ids = {sector.id for item in items for sector in item.sectors}
+    present = [
+        sector
+        for sector in sectors
+        if sector.kind != "goods" or not item_ids.isdisjoint((sector.id, *sector.includes))
+    ]
+    is_understood = recognized_count >= MIN_UNDERSTOOD_SHARE * len(items)
+    is_conclusive = recognized_count >= (MIN_SECTOR_ITEM_COUNT if present else MIN_OVERRULING_COUNT)
+    return present if is_understood and is_conclusive else list(sectors)
 
 
 def classify_item(description: str) -> Subjects:

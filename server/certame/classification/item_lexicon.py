@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
+from itertools import chain
 
 from certame.classification.meanings import Meaning
 from certame.classification.phrase_table import PhraseKey, PhraseTable, build_phrase_key
@@ -27,6 +28,8 @@ class ItemLexicon:
     qualified_sectors: dict[Sector, set[Sector]]
     # The sectors whose one-word names become the key's in a list that it dominates.
     absorbed_sectors: dict[Sector, set[Sector]]
+    # The sectors that have each word in any of their names and cues.
+    sectors_by_word: dict[str, set[Sector]]
 
 
 @cache
@@ -42,9 +45,15 @@ def load_item_fields() -> dict[Sector, dict[str, str]]:
 @cache
 def load_item_lexicon() -> ItemLexicon:
     wrappers = expand_phrases(load_grammar()["item_wrappers"])
+    meanings, cues = dict(_iterate_meanings()), _index_item_field("cues", "qualifiers")
+    sectors_by_word: dict[str, set[Sector]] = defaultdict(set)
+    for key, sectors in chain(cues.items(), ((k, m.candidates) for k, m in meanings.items())):
+        for word in key:
+            sectors_by_word[word].update(sectors)
     return ItemLexicon(
-        names=PhraseTable(dict(_iterate_meanings())),
-        cues=PhraseTable(_index_item_field("cues", "qualifiers")),
+        names=PhraseTable(meanings),
+        cues=PhraseTable(cues),
+        sectors_by_word=dict(sectors_by_word),
         qualifiers=PhraseTable(_index_item_field("qualifiers")),
         wrappers=PhraseTable(dict.fromkeys(map(build_phrase_key, wrappers), True)),
         qualified_sectors=_read_sector_field("qualified"),

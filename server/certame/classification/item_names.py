@@ -1,6 +1,7 @@
 """Separates an item's name from the codes before it and the specification after it."""
 
 import re
+from functools import lru_cache
 
 MAX_NAME_WORD_COUNT = 8
 MAX_NAME_LENGTH = 80
@@ -37,15 +38,17 @@ SPECIFICATION_PATTERN = re.compile(
 )
 
 
+@lru_cache(maxsize=20_000)
 def remove_item_prefix(description: str) -> str:
     """Return the start of `description`, from the first word of the item's name."""
     text = PREFIX_PATTERN.sub("", description[:MAX_READ_LENGTH], count=1)
-    return JOINED_WORDS_PATTERN.sub(" ", REPEATED_NAME_PATTERN.sub("", text, count=1))
+    text = REPEATED_NAME_PATTERN.sub("", text, count=1)
+    return JOINED_WORDS_PATTERN.sub(" ", text[:MAX_NAME_LENGTH]) + text[MAX_NAME_LENGTH:]
 
 
 def extract_item_name(description: str) -> str:
     """Return what the item is, as written: "Pneu" for "12 - Pneu 175/70, construção radial"."""
-    text = remove_item_prefix(description)
+    text = remove_item_prefix(description)[: 2 * MAX_NAME_LENGTH]
     if catalog_name := CATALOG_NAME_PATTERN.match(text):
         text = catalog_name[1]
     name = SPECIFICATION_PATTERN.split(text, maxsplit=1)[0]

@@ -3,10 +3,11 @@
 The specification that follows only chooses among the meanings of that name.
 """
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from functools import lru_cache
-from itertools import chain
+from itertools import chain, islice, takewhile
 
 from certame.classification.item_lexicon import load_item_lexicon
 from certame.classification.item_names import remove_item_prefix
@@ -16,13 +17,19 @@ from certame.classification.parser import parse_subjects
 from certame.classification.spelling import correct_tokens
 from certame.classification.subjects import Confidence
 from certame.classification.taxonomy import Sector
-from certame.classification.tokenizer import Token, tokenize_text
+from certame.classification.tokenizer import Link, Token, tokenize_text
 
 MAX_TEXT_LENGTH = 200
 # How many words after the name can hold a qualifier such as "odontológico".
 MAX_QUALIFIER_DISTANCE = 2
+MAX_MODIFIER_COUNT = 3
+# The weight of cues that overrides the usual sector of a name.
+MIN_CUE_WEIGHT = 2
 # How many words can precede the action of a description that is worded as an object.
 MAX_ACTION_INDEX = 3
+MACHINE_KEYS = ("aparelho", "maquina")
+# A title or a fragment, such as "Os três patinhos", does not start with a product.
+SENTENCE_PATTERN = re.compile(r"(?:[oa]s?|uma?|d[eoa])\s", re.IGNORECASE)
 
 
 def read_item(description: str) -> Meaning:
@@ -34,6 +41,8 @@ def read_item(description: str) -> Meaning:
 def _read_text(text: str) -> Meaning:
     lexicon = load_item_lexicon()
     tokens = tokenize_text(text)
+    if SENTENCE_PATTERN.match(text) and not _is_worded_as_object(tokens):
+        return Meaning()
     while tokens:
         meaning, end = lexicon.names.match_phrase(tokens, 0)
         is_wrapper, wrapper_end = lexicon.wrappers.match_phrase(tokens, 0)
@@ -41,6 +50,8 @@ def _read_text(text: str) -> Meaning:
             tokens = tokens[wrapper_end:]
         elif meaning:
             return _apply_cues(meaning, tokens[end:])
+        elif tokens[0].key in MACHINE_KEYS:
+            return _read_machine_name(tokens[1:])
         elif _is_worded_as_object(tokens):
             return _parse_description(text)
         else:
@@ -49,17 +60,27 @@ def _read_text(text: str) -> Meaning:
 
 
 def _apply_cues(meaning: Meaning, following_tokens: Sequence[Token]) -> Meaning:
-    qualified_sectors = load_item_lexicon().qualified_sectors
-    for sector in _find_qualifiers(following_tokens):
-        if meaning.sectors and meaning.sectors[0] in qualified_sectors[sector]:
+    qualifiers = _find_qualifiers(following_tokens)
+    for sector in qualifiers:
+        if meaning.sectors and meaning.sectors[0] in load_item_lexicon().qualified_sectors[sector]:
             return Meaning(meaning.phrase, (sector,))
-    if meaning.alternatives:
-        for sector in _rank_cued_sectors(following_tokens):
-            if sector in meaning.candidates:
-                return Meaning(meaning.phrase, (sector,))
-    if not meaning.sectors and (qualifiers := _find_qualifiers(following_tokens)):
-        return Meaning(meaning.phrase, (qualifiers[0],))
-    return meaning
+    meaning = meaning._replace(modifiers=_list_modifiers(following_tokens))
+    weights = _weigh_cues(following_tokens) if meaning.alternatives else Counter()
+    best = max(meaning.candidates, key=weights.__getitem__)
+    if weights[best] >= MIN_CUE_WEIGHT or (weights[best] and not meaning.sectors):
+        is_weak = weights[best] < MIN_CUE_WEIGHT
+        return meaning._replace(sectors=(best,), alternatives=(), is_weak=is_weak)
+    return (
+        Meaning(meaning.phrase, (qualifiers[0],)) if qualifiers and not meaning.sectors else meaning
+    )
+
+
+def _read_machine_name(tokens: Sequence[Token]) -> Meaning:
+    """Read what follows "máquina" or "aparelho": a durable product, or else what it works on."""
+    meaning, _ = load_item_lexicon().names.match_phrase(tokens, 0)
+    if meaning and meaning.sectors and "maintain" in meaning.sectors[0].redirects:
+        return meaning
+    return Meaning(alternatives=tuple(_weigh_cues(tokens)))
 
 
 def _read_unknown_name(tokens: Sequence[Token]) -> Meaning:
@@ -71,7 +92,7 @@ def _read_unknown_name(tokens: Sequence[Token]) -> Meaning:
         return Meaning(sectors=(qualifiers[0],))
     # A correction can turn one valid word into another, so the rest of the list must confirm it.
     corrected, _ = load_item_lexicon().names.match_phrase(correct_tokens(tokens), 0)
-    cued_sectors = tuple(_rank_cued_sectors(tokens))
+    cued_sectors = tuple(_weigh_cues(tokens))
     return Meaning(alternatives=corrected.candidates if corrected else cued_sectors)
 
 
@@ -80,17 +101,25 @@ def _find_qualifiers(following_tokens: Sequence[Token]) -> list[Sector]:
     return list(chain(*qualifiers.find_values(following_tokens[:MAX_QUALIFIER_DISTANCE])))
 
 
-def _rank_cued_sectors(tokens: Sequence[Token]) -> list[Sector]:
-    counts = Counter(chain(*load_item_lexicon().cues.find_values(tokens)))
-    return [sector for sector, _ in counts.most_common()]
+def _list_modifiers(following_tokens: Sequence[Token]) -> tuple[str, ...]:
+    tokens = takewhile(lambda token: token.link is not Link.WITH, following_tokens)
+    return tuple(token.key for token in islice(tokens, MAX_MODIFIER_COUNT))
+
+
+def _weigh_cues(following_tokens: Sequence[Token]) -> Counter[Sector]:
+    """Return how many cues each sector has. One that is next to the name counts twice."""
+    cues = load_item_lexicon().cues
+    near_cues = cues.find_values(following_tokens[:MAX_MODIFIER_COUNT])
+    return Counter(chain(*cues.find_values(following_tokens), *near_cues))
 
 
 def _is_worded_as_object(tokens: Sequence[Token]) -> bool:
     """Whether `tokens` start as "locação de gerador" or "material para pintura" do."""
     lexicon = load_lexicon()
-    first, *others = (lexicon.get_word_term(token.key) for token in tokens[: MAX_ACTION_INDEX + 1])
+    terms = [lexicon.get_word_term(token.key) for token in tokens[: MAX_ACTION_INDEX + 1]]
+    first = terms[0] if terms else None
     if first and first.marker:
-        return any(term and term.action for term in others)
+        return any(term and term.action for term in terms)
     return bool(first and (first.action or first.head or first.is_step))
 
 

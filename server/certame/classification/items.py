@@ -1,7 +1,9 @@
 """Classifies the items of a notice. Its object and its other items decide an ambiguous name."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Sequence
+from functools import lru_cache
+from operator import attrgetter
 from typing import NamedTuple
 
 from certame.classification.item_lexicon import load_item_lexicon
@@ -11,6 +13,7 @@ from certame.classification.meanings import Meaning, choose_sectors, count_suppo
 from certame.classification.parser import MAX_OBJECT_LENGTH, parse_subjects
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import Sector
+from certame.classification.trade_lexicon import is_typical_product
 
 # The object counts as this many items of each of its sectors.
 OBJECT_WEIGHT = 3
@@ -20,6 +23,11 @@ MIN_SUPPORT_SHARE = 0.15
 # The share of the list that lets a sector absorb one-word names, and then unknown names too.
 MIN_DOMINANT_SHARE = 0.5
 MIN_UNIFORM_SHARE = 0.85
+# With fewer distinct names and a smaller share of the list, a sector's items are isolated.
+MIN_ESTABLISHED_NAME_COUNT = 3
+MIN_ESTABLISHED_SHARE = 0.25
+# A word that more sectors use, such as "plástico", says nothing about an item.
+MAX_MODIFIER_SECTOR_COUNT = 4
 
 
 class ItemClass(NamedTuple):
@@ -32,16 +40,60 @@ class ItemClass(NamedTuple):
 
 def classify_items(object_text: str, descriptions: Sequence[str]) -> list[ItemClass]:
     """Return the class of each item of one notice, in the order of `descriptions`."""
+    return list(_classify_items(object_text, tuple(descriptions)))
+
+
+# A notice's items are classified for its codes and, right after, for its indexes.
+@lru_cache(maxsize=2)
+def _classify_items(object_text: str, descriptions: tuple[str, ...]) -> list[ItemClass]:
     meanings = [read_item(description) for description in descriptions]
     context = ItemContext(parse_subjects(object_text[:MAX_OBJECT_LENGTH]), meanings)
+    sector_lists = [context.resolve_meaning(meaning) for meaning in meanings]
+    established = _find_established_sectors(meanings, sector_lists).union(context.subjects.sectors)
     items = []
-    for description, meaning in zip(descriptions, meanings, strict=True):
-        sectors = context.resolve_meaning(meaning)
-        is_input = context.is_input(sectors)
-        items.append(
-            ItemClass(extract_item_name(description), () if is_input else sectors, is_input)
-        )
+    for description, meaning, sectors in zip(descriptions, meanings, sector_lists, strict=True):
+        if is_input := context.is_input(sectors):
+            sectors = ()
+        elif not established.issuperset(sectors):
+            sectors = _confirm_isolated_item(meaning, sectors, established)
+        items.append(ItemClass(extract_item_name(description), sectors, is_input))
     return items
+
+
+def _find_established_sectors(
+    meanings: Sequence[Meaning], sector_lists: Sequence[tuple[Sector, ...]]
+) -> set[Sector]:
+    """Return the sectors that have several products in the list, or a large part of it."""
+    phrases_by_sector = defaultdict(list)
+    for meaning, sectors in zip(meanings, sector_lists, strict=True):
+        for sector in sectors:
+            phrases_by_sector[sector].append("" if meaning.is_weak else meaning.phrase)
+    return {
+        sector
+        for sector, phrases in phrases_by_sector.items()
+        if len(set(phrases) - {""}) >= MIN_ESTABLISHED_NAME_COUNT
+        or len(phrases) >= MIN_ESTABLISHED_SHARE * len(meanings)
+    }
+
+
+def _confirm_isolated_item(
+    meaning: Meaning, sectors: tuple[Sector, ...], established: set[Sector]
+) -> tuple[Sector, ...]:
+    """Return the sectors of an item that is nearly alone in them, and so often misread.
+
+    It keeps a sector only as a typical product, with no modifier of the list's own trades.
+    """
+    for word in meaning.modifiers:
+        word_sectors = load_item_lexicon().sectors_by_word.get(word, set())
+        is_specific = len(word_sectors) <= MAX_MODIFIER_SECTOR_COUNT
+        if is_specific and word_sectors.isdisjoint(sectors) and word_sectors & established:
+            return (min(word_sectors & established, key=attrgetter("id")),)
+    return tuple(
+        sector
+        for sector in sectors
+        if sector in established
+        or (not meaning.is_weak and is_typical_product(meaning.phrase, sector))
+    )
 
 
 class ItemContext:

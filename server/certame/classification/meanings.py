@@ -14,6 +14,10 @@ class Meaning(NamedTuple):
     sectors: tuple[Sector, ...] = ()
     # Sectors that it belongs to when a cue or the rest of the list says so.
     alternatives: tuple[Sector, ...] = ()
+    # The next few words, which can turn it into something else: "mesa antropométrica".
+    modifiers: tuple[str, ...] = ()
+    # One distant cue chose its sector.
+    is_weak: bool = False
 
     @property
     def candidates(self) -> tuple[Sector, ...]:

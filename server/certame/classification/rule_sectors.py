@@ -17,7 +17,7 @@ from certame.classification.trade_lexicon import (
     list_trade_codes,
     list_trade_words,
 )
-from certame.classification.typed_text import read_typed_phrase
+from certame.classification.typed_phrases import read_typed_phrase
 
 ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\s+(?:ou|or)\s+", re.IGNORECASE)
 EXCLUDED_TERM_PATTERN = re.compile(r'(?:^|\s)-(?:"[^"]*"|\S+)')

@@ -81,8 +81,10 @@ def compute_data_checksum() -> int:
 
 @cache
 def get_shared_codes() -> frozenset[str]:
-    """Return the codes that some sector's suppliers register without it being their own trade."""
-    return frozenset(code for sector in load_sectors().values() for code in sector.secondary_codes)
+    """Return the codes that do not single out one sector's suppliers."""
+    secondary = (code for sector in load_sectors().values() for code in sector.secondary_codes)
+    multiple = (code for code, sectors in _index_sectors_by_code().items() if len(sectors) > 1)
+    return frozenset((*secondary, *multiple))
 
 
 @cache

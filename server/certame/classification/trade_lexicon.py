@@ -1,6 +1,7 @@
 """How owners name each trade, and the words and codes that a rule for it gets."""
 
 import tomllib
+from collections.abc import Callable, Iterable
 from functools import cache
 from typing import Any
 
@@ -22,19 +23,16 @@ def load_trade_fields() -> dict[str, Any]:
 
 @cache
 def load_trade_names() -> PhraseTable[tuple[Sector, ...]]:
-    sectors_by_key: dict[PhraseKey, tuple[Sector, ...]] = {}
-    for sector in load_sectors().values():
-        names = expand_phrases(load_trade_fields().get(sector.id, {}).get("names", ""))
-        for key in {build_phrase_key(name) for name in (sector.names["pt-BR"], *names)}:
-            sectors_by_key[key] = (*sectors_by_key.get(key, ()), sector)
-    return PhraseTable(sectors_by_key)
+    """Return the trades of each name. A listed name overrides another sector's keyword."""
+    keywords = _index_phrases(lambda sector: sector.keywords)
+    names = _index_phrases(lambda sector: (sector.names["pt-BR"], *_read_field(sector, "names")))
+    return PhraseTable(keywords | names)
 
 
 @cache
 def list_trade_words(sector: Sector) -> tuple[str, ...]:
     """Return the words that notices use for `sector`, spelled for display."""
-    words = expand_phrases(load_trade_fields().get(sector.id, {}).get("words", ""))
-    return tuple(dict.fromkeys(sector.keywords + words))
+    return tuple(dict.fromkeys(sector.keywords + _read_field(sector, "words")))
 
 
 def list_trade_codes(sector: Sector) -> tuple[str, ...]:
@@ -44,9 +42,26 @@ def list_trade_codes(sector: Sector) -> tuple[str, ...]:
 
 
 @cache
-def index_trade_words() -> dict[PhraseKey, list[Sector]]:
-    sectors_by_key: dict[PhraseKey, list[Sector]] = {}
+def index_trade_words() -> dict[PhraseKey, tuple[Sector, ...]]:
+    return _index_phrases(list_trade_words)
+
+
+def is_typical_product(phrase: str, sector: Sector) -> bool:
+    """Whether the normalized `phrase` starts with one of the words of `sector`."""
+    key = tuple(phrase.split())
+    prefixes = (key[:length] for length in range(1, len(key) + 1))
+    return any(sector in index_trade_words().get(prefix, ()) for prefix in prefixes)
+
+
+def _read_field(sector: Sector, field_name: str) -> tuple[str, ...]:
+    return expand_phrases(load_trade_fields()[sector.id].get(field_name, ""))
+
+
+def _index_phrases(
+    list_phrases: Callable[[Sector], Iterable[str]],
+) -> dict[PhraseKey, tuple[Sector, ...]]:
+    sectors_by_key: dict[PhraseKey, tuple[Sector, ...]] = {}
     for sector in load_sectors().values():
-        for key in set(map(build_phrase_key, list_trade_words(sector))):
-            sectors_by_key.setdefault(key, []).append(sector)
+        for key in set(map(build_phrase_key, list_phrases(sector))):
+            sectors_by_key[key] = (*sectors_by_key.get(key, ()), sector)
     return sectors_by_key
