@@ -39,9 +39,11 @@ def read_typed_phrase(phrase: str) -> Meaning:
         return meaning
     if named or (is_certain and not meaning.phrase):
         return Meaning(phrase, named or subjects.sectors)
-    # Of the many meanings of "cabo" or "luva", an owner has in mind a trade's typical product.
-    typical = tuple(index_trade_words().get(build_phrase_key(meaning.phrase or phrase), ()))
-    return meaning._replace(alternatives=typical or meaning.alternatives)
+    # Of the many meanings of "cabo", an owner has in mind the one that is a typical product.
+    typical = index_trade_words().get(build_phrase_key(meaning.phrase or phrase), ())
+    default = typical if len(typical) == 1 else ()
+    others = dict.fromkeys(s for s in typical + meaning.alternatives if s not in default)
+    return Meaning(meaning.phrase, default, tuple(others))
 
 
 def is_known_phrase(phrase: str) -> bool:
@@ -63,8 +65,8 @@ def _correct_word(word: str) -> str:
     for vocabulary in (trade_words, all_words):
         # The first letter is rarely the mistyped one, but a silent h is often left out.
         candidates = [known for known in vocabulary if known.startswith((key[0], f"h{key[0]}"))]
-        if matches := get_close_matches(key, candidates, 1, MIN_SPELLING_SIMILARITY):
-            return matches[0]
+        if matches := get_close_matches(key, candidates, cutoff=MIN_SPELLING_SIMILARITY):
+            return max(matches, key=is_known_phrase)
     return word
 
 

@@ -1,4 +1,6 @@
 from certame.classification.classifier import classify_notice
+from certame.classification.item_lexicon import load_item_fields
+from certame.classification.phrase_table import build_phrase_key
 from certame.classification.taxonomy import (
     expand_phrases,
     find_sector_for_code,
@@ -6,6 +8,8 @@ from certame.classification.taxonomy import (
     load_grammar,
     load_sectors,
 )
+from certame.classification.trade_lexicon import load_trade_fields
+from certame.core.text import normalize_tokens
 from certame.reference.cnae import get_cnae_name
 
 SECTORS = load_sectors().values()
@@ -103,3 +107,26 @@ def test_code_is_explained_by_the_sector_whose_own_trade_it_is():
     sector_ids = ["removed_sector", "medical_supplies", "medicines"]
 
     assert find_sector_for_code(sector_ids, "4644301") == "medicines"
+
+
+def test_every_sector_has_trade_names():
+    assert load_trade_fields().keys() == load_sectors().keys()
+
+
+def test_every_qualified_or_absorbed_name_is_a_sector_or_a_domain():
+    fields = load_item_fields().values()
+    names = " ".join(entry.get(key, "") for entry in fields for key in ("qualified", "absorbs"))
+
+    assert set(names.split()) - load_sectors().keys() - {s.domain for s in SECTORS} == set()
+
+
+def test_no_item_name_shrinks_to_a_vaguer_one():
+    # The tokenizer drops filler words, so "peça original" would classify every "peça".
+    shrunk_names = [
+        name
+        for fields in load_item_fields().values()
+        for name in expand_phrases(fields.get("names", ""))
+        if len(build_phrase_key(name)) < min(len(normalize_tokens(name)), 2)
+    ]
+
+    assert shrunk_names == []
