@@ -11,7 +11,8 @@ MAX_READ_LENGTH = 400
 PREFIX_PATTERN = re.compile(
     r"""(?:[\W_]*?(?:
         <[^>]{1,80}> | \[[^\]]{0,80}\] | \([^)]{0,40}\)
-        | (?:sub)?(?:lote|item|grupo|c[oó]d(?:igo)?|catmat|id)\W{0,3}(?:n\W{0,2})?(?:\d+|[uú]nico)\b
+        | (?:sub)?(?:lote|item|grupo|c[oó]d(?:igo)?|catmat|id)
+          \W{0,3}(?:n[º°o]?\W{0,2})?(?:\d+|[uú]nico)\b
         | (?:cota\ (?:principal|reservada|exclusiva)|ampla\ (?:concorr[eê]ncia|participa[cç][aã]o))
         | (?:descri[cç][aã]o|especifica[cç][aã]o|objeto|produto|item|nome)\s*:
         | (?:br)?\d+(?![a-z]\b)

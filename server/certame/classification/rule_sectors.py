@@ -8,21 +8,19 @@ from itertools import chain
 
 from certame.classification.lexicon import load_lexicon
 from certame.classification.parser import parse_subjects
-from certame.classification.phrase_table import build_phrase_key
 from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
 from certame.classification.trade_lexicon import (
-    index_trade_words,
+    find_drafted_sectors,
+    is_trade_word,
     list_trade_codes,
-    list_trade_words,
 )
 from certame.classification.typed_phrases import read_typed_phrase
 
 ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\s+(?:ou|or)\s+", re.IGNORECASE)
 EXCLUDED_TERM_PATTERN = re.compile(r'(?:^|\s)-(?:"[^"]*"|\S+)')
 SERVICE_REDIRECTS = ("maintain", "rent", "install", "service")
-MIN_DRAFTED_WORD_SHARE = 0.75
 
 
 def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> frozenset[str]:
@@ -32,35 +30,16 @@ def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> fr
     """
     codes = set(cnae_codes)
     alternatives = [text for keyword in keywords for text in _split_alternatives(keyword)]
-    drafted = _find_drafted_sectors(codes, alternatives)
+    drafted = set(find_drafted_sectors(codes, alternatives))
     other_codes = codes.difference(*map(list_trade_codes, drafted))
     other_words = [text for text in alternatives if not _is_drafted_word(text, drafted)]
     sectors = drafted | _infer_sectors(other_codes, other_words)
     return frozenset(sector_id for sector in sectors for sector_id in (sector.id, *sector.includes))
 
 
-def names_trade(alternative: str) -> bool:
-    """Whether the taxonomy knows what `alternative` is. A brand or a rare product is unknown."""
-    is_trade_word = build_phrase_key(alternative) in index_trade_words()
-    return is_trade_word or bool(read_typed_phrase(alternative).candidates)
-
-
-def _find_drafted_sectors(cnae_codes: set[str], alternatives: Iterable[str]) -> set[Sector]:
-    """Return the sectors of which the rule has a code and most of the words."""
-    keys = set(map(build_phrase_key, alternatives))
-    counts = Counter(sector for key in keys for sector in index_trade_words().get(key, ()))
-    return {
-        sector
-        for sector, count in counts.items()
-        if count >= MIN_DRAFTED_WORD_SHARE * len(list_trade_words(sector))
-        and not cnae_codes.isdisjoint(list_trade_codes(sector))
-    }
-
-
 def _is_drafted_word(alternative: str, drafted: set[Sector]) -> bool:
-    if not drafted.isdisjoint(index_trade_words().get(build_phrase_key(alternative), ())):
-        return True
-    return bool(drafted) and not drafted.isdisjoint(read_typed_phrase(alternative).candidates)
+    candidates = read_typed_phrase(alternative).candidates
+    return is_trade_word(alternative, drafted) or not drafted.isdisjoint(candidates)
 
 
 def _infer_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> set[Sector]:

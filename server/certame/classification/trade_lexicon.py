@@ -1,7 +1,8 @@
 """How owners name each trade, and the words and codes that a rule for it gets."""
 
 import tomllib
-from collections.abc import Callable, Iterable
+from collections import Counter
+from collections.abc import Callable, Collection, Iterable
 from functools import cache
 from typing import Any
 
@@ -14,6 +15,7 @@ from certame.classification.taxonomy import (
 )
 
 MAX_DEFAULT_CODE_COUNT = 4
+MIN_DRAFTED_WORD_SHARE = 0.75
 
 
 @cache
@@ -44,6 +46,22 @@ def list_trade_codes(sector: Sector) -> tuple[str, ...]:
 @cache
 def index_trade_words() -> dict[PhraseKey, tuple[Sector, ...]]:
     return _index_phrases(list_trade_words)
+
+
+def find_drafted_sectors(cnae_codes: Collection[str], words: Iterable[str]) -> list[Sector]:
+    """Return the sectors of whose draft a rule has a code and most of the words."""
+    keys = dict.fromkeys(map(build_phrase_key, words))
+    counts = Counter(sector for key in keys for sector in index_trade_words().get(key, ()))
+    return [
+        sector
+        for sector, count in counts.items()
+        if count >= MIN_DRAFTED_WORD_SHARE * len(list_trade_words(sector))
+        and any(code in cnae_codes for code in list_trade_codes(sector))
+    ]
+
+
+def is_trade_word(word: str, sectors: Collection[Sector]) -> bool:
+    return any(sector in sectors for sector in index_trade_words().get(build_phrase_key(word), ()))
 
 
 def is_typical_product(phrase: str, sector: Sector) -> bool:

@@ -6,8 +6,13 @@ from itertools import zip_longest
 
 from certame.classification.phrase_table import build_phrase_key
 from certame.classification.taxonomy import Sector, get_own_sectors, get_sectors, load_sectors
-from certame.classification.trade_lexicon import list_trade_codes, list_trade_words
-from certame.classification.typed_text import read_typed_text
+from certame.classification.trade_lexicon import (
+    find_drafted_sectors,
+    is_trade_word,
+    list_trade_codes,
+    list_trade_words,
+)
+from certame.classification.typed_text import read_typed_parts, split_typed_text
 from certame.core.text import fold_accents
 
 # The limits of a rule, less some room for the user's own additions.
@@ -22,8 +27,10 @@ class TradeDraft:
     cnae_codes: tuple[str, ...]
     # The alternatives of the rule's keyword: the user's own words, and then those of the trades.
     words: tuple[str, ...]
-    # What was typed and names no trade. It is among `words` too, unless it is a negation.
+    # What was typed and names no trade, or several.
     unknown_words: tuple[str, ...]
+    # What was typed after "exceto" or a minus sign.
+    excluded_words: tuple[str, ...]
 
     @property
     def keyword(self) -> str:
@@ -35,8 +42,11 @@ def build_trade_draft(
 ) -> TradeDraft:
     """Return the rule for typed `text`, for a company's `cnae_codes` and for picked trades."""
     codes = list(cnae_codes)
-    typed = read_typed_text(text)
-    named = [*get_sectors(sector_ids), *typed.sectors]
+    parts = split_typed_text(text)
+    # In a workshop's earlier draft, "veículo" does not name the car dealers.
+    drafted = find_drafted_sectors(codes, parts)
+    typed = read_typed_parts([part for part in parts if not is_trade_word(part, drafted)])
+    named = [*get_sectors(sector_ids), *drafted, *typed.sectors]
     sectors = list(dict.fromkeys(named + _find_code_sectors(codes, named)))
     all_codes = dict.fromkeys(codes + _interleave_lists(map(list_trade_codes, sectors)))
     trade_words = _interleave_lists(map(list_trade_words, sectors))
@@ -45,6 +55,7 @@ def build_trade_draft(
         cnae_codes=tuple(all_codes)[: max(MAX_CODE_COUNT, len(codes))],
         words=_select_words(typed.words, trade_words),
         unknown_words=typed.unknown_words,
+        excluded_words=typed.excluded_words,
     )
 
 

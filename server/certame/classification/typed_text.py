@@ -28,10 +28,12 @@ MIN_UNSEPARATED_COUNT = 3
 
 # The period of an abbreviation and the slash of "p/" separate nothing.
 PART_SEPARATOR_PATTERN = re.compile(
-    r"[,;\n+|()]|(?<=\w{6})\.\s|(?<!\b[cp])/|\s-\s|\sou\s|\s(?=-\w|exceto\s|menos\s)", re.IGNORECASE
+    r"[,;\n+|()]|(?<=\w{6})\.\s|(?<!\b[cp])/|\s-\s|\sou\s"
+    r"|\s(?=-\w|(?:exceto|menos|n[aã]o fa[cç]o|n[aã]o vendo)\s)",
+    re.IGNORECASE,
 )
 CONJUNCTION_PATTERN = re.compile(r"\s+(?:e|&)\s+", re.IGNORECASE)
-NEGATION_PATTERN = re.compile(r"-|(?:exceto|menos|mas|n[aã]o|sem)\s", re.IGNORECASE)
+NEGATION_PATTERN = re.compile(r"^(?:-|(?:mas )?(?:exceto|menos|n[aã]o|sem)\s)", re.IGNORECASE)
 SALE_PATTERN = re.compile(r"\b(?:vendas?|vendo|vendemos|com[eé]rcio) e\s", re.IGNORECASE)
 
 
@@ -40,6 +42,7 @@ class TypedText(NamedTuple):
     # The typed phrases that are worth searching for as they are.
     words: tuple[str, ...]
     unknown_words: tuple[str, ...]
+    excluded_words: tuple[str, ...]
 
 
 class Reading(NamedTuple):
@@ -50,9 +53,14 @@ class Reading(NamedTuple):
     action: str | None = None
 
 
-def read_typed_text(text: str) -> TypedText:
+def split_typed_text(text: str) -> list[str]:
     parts = PART_SEPARATOR_PATTERN.split(text.replace('"', " "))
-    parts = [" ".join(part.strip(" .!?").split()) for part in parts if fold_words(part)]
+    return [" ".join(part.strip(" .!?").split()) for part in parts if fold_words(part)]
+
+
+def read_typed_parts(all_parts: Sequence[str]) -> TypedText:
+    negations = [part for part in all_parts if NEGATION_PATTERN.match(part)]
+    parts = [part for part in all_parts if part not in negations]
     readings = list(chain.from_iterable(map(_read_part, parts[:MAX_CORRECTED_PART_COUNT])))
     readings += (
         Reading(part, read_typed_phrase(part)) for part in parts[MAX_CORRECTED_PART_COUNT:]
@@ -70,6 +78,9 @@ def read_typed_text(text: str) -> TypedText:
             reading.text
             for reading, sectors in zip(readings, sector_lists, strict=True)
             if not sectors
+        ),
+        excluded_words=tuple(
+            _remove_introduction(NEGATION_PATTERN.sub("", part)) for part in negations
         ),
     )
 
@@ -95,9 +106,6 @@ def _apply_action(action: str, sectors: Sequence[Sector]) -> tuple[Sector, ...]:
 
 
 def _read_part(part: str) -> Iterator[Reading]:
-    if NEGATION_PATTERN.match(part):
-        yield Reading(part, Meaning(), is_searchable=False)
-        return
     phrase = _remove_introduction(part)
     if SALE_PATTERN.search(part):
         # "Venda e manutenção de computadores" names the goods as well as the service.

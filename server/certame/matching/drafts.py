@@ -1,7 +1,5 @@
 """Turns what a supplier says that it sells into a complete rule."""
 
-import re
-
 from certame.accounts.models import Language
 from certame.classification.taxonomy import Sector, get_sectors
 from certame.classification.trade_lexicon import list_trade_words
@@ -11,9 +9,6 @@ from certame.matching.rule_terms import RuleTerms
 from certame.matching.schemas import RuleDraft, RuleDraftRequest, Trade
 from certame.reference.cnae import get_cnae
 
-NEGATION_PATTERN = re.compile(
-    r"^(?:-|(?:exceto|menos|mas|n[aã]o|sem|vendo|faço|faco|quero|trabalho com)\s+)+", re.IGNORECASE
-)
 EXAMPLE_WORD_COUNT = 4
 # A rule with a smaller share of its trades' words misses many of their items.
 MIN_COMPLETE_WORD_SHARE = 0.5
@@ -28,9 +23,7 @@ def draft_rule(request: RuleDraftRequest, language: Language = Language.PORTUGUE
         request.cnae_codes,
         request.trade_ids,
     )
-    # "Exceto recapagem" is neither searched for nor a word of a trade.
-    negations = [word for word in draft.unknown_words if word not in draft.words]
-    excluded_keywords += (NEGATION_PATTERN.sub("", word).strip() for word in negations)
+    excluded_keywords += draft.excluded_words
     excluded_keywords += (
         exclusion.text for alternative in alternatives for exclusion in alternative.exclusions
     )
@@ -40,7 +33,7 @@ def draft_rule(request: RuleDraftRequest, language: Language = Language.PORTUGUE
         cnae_details=[get_cnae(code) for code in draft.cnae_codes],
         keywords=[draft.keyword] if draft.words else [],
         words=list(draft.words),
-        unknown_words=[word for word in draft.unknown_words if word not in negations],
+        unknown_words=list(draft.unknown_words),
         excluded_keywords=list(dict.fromkeys(filter(list_alternatives, excluded_keywords))),
     )
 

@@ -10,7 +10,7 @@ from certame.classification.phrase_table import build_phrase_key
 from certame.classification.rule_sectors import infer_rule_sectors
 from certame.classification.taxonomy import get_sectors, load_sectors
 from certame.classification.trade_lexicon import index_trade_words
-from certame.classification.typed_text import read_typed_phrase
+from certame.classification.typed_phrases import read_typed_phrase
 from certame.notices.search_vector import ITEM_PREFIX, OBJECT_PREFIX, build_pair_lexeme
 from certame.search.query import OR_OPERATORS, Term, list_lexemes, list_spellings, parse_query
 

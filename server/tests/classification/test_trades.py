@@ -67,15 +67,27 @@ def test_unknown_word_is_reported_and_kept():
     draft = build_trade_draft("Tramontina, panelas")
 
     assert draft.unknown_words == ("Tramontina",)
-    assert draft.words[:2] == ("Tramontina", "panela")
+    assert draft.words[:2] == ("Tramontina", "utensílios de cozinha")
 
 
-@pytest.mark.parametrize("negation", ["-recapagem", "exceto recapagem"])
-def test_negation_is_reported_and_not_searched(negation):
+@pytest.mark.parametrize("negation", ["-recapagem", "exceto recapagem", "não faço recapagem"])
+def test_negation_is_excluded_and_not_searched(negation):
     draft = build_trade_draft(f"pneus {negation}")
 
-    assert draft.unknown_words == (negation,)
+    assert (draft.excluded_words, draft.unknown_words) == (("recapagem",), ())
     assert draft.keyword == "pneu ou câmara de ar ou protetor de aro ou pneumático"
+
+
+def test_action_without_a_product_is_reported():
+    draft = build_trade_draft("manutenção")
+
+    assert (draft.unknown_words, draft.excluded_words, draft.keyword) == (("manutenção",), (), "")
+
+
+def test_drafting_a_draft_again_changes_nothing():
+    draft = build_trade_draft("oficina mecânica")
+
+    assert build_trade_draft(", ".join(draft.words), draft.cnae_codes) == draft
 
 
 def test_furniture_seller_gets_reseller_codes_first():
