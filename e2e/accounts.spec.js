@@ -73,7 +73,7 @@ test('a magic link signs in once, and asks an unverified account for a new passw
   const link = await readAppLink({request, server}, email, /magic-link/);
 
   await app.restart({link});
-  await getButton(page, 'Entrar e criar outra senha').click();
+  await getButton(page, 'Não sei a senha: criar outra').click();
   await getField(page, 'Nova senha').fill('uma senha nova');
   await getButton(page, 'Salvar senha').click();
   await expect(getFeedTab(page)).toBeVisible();

@@ -375,6 +375,18 @@ describe('coverage', () => {
     ]);
   });
 
+  test('a move of a plan that has ended says why it failed', async () => {
+    await renderSubscription({billing: buildBilling(), organizations});
+    apiMock.onPut('/billing/coverage').reply(409, {code: 'no_subscription'});
+
+    await pressButton({name: 'Mover para outra empresa'});
+    await pressButton({name: 'Mover plano'});
+
+    expect(
+      await screen.findByText('Sua assinatura não está mais ativa.'),
+    ).toBeOnTheScreen();
+  });
+
   test("a co-owner is offered no plan during another Owner's trial", async () => {
     const entitlement = {tier: 'trial', is_premium: true};
     await renderSubscription({

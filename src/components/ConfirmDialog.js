@@ -20,6 +20,7 @@ export default function ConfirmDialog({
   isBusy,
   isLoading,
   error,
+  errorNamespace,
   onConfirm,
   onCancel,
   children,
@@ -54,7 +55,7 @@ export default function ConfirmDialog({
           </Text>
           {Boolean(message) && <Text color="textSecondary">{message}</Text>}
           {children}
-          <ErrorBanner error={error} />
+          <ErrorBanner error={error} namespace={errorNamespace} />
           <View style={styles.actions}>
             <Button
               variant={isDestructive ? 'danger' : 'primary'}

@@ -1,7 +1,7 @@
 """PushService over the HTTP API of a Gorush gateway."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from typing import Any
 
 import httpx
@@ -48,17 +48,28 @@ class GatewayPushService:
         self._apns_environment = "development" if is_apns_sandbox else "production"
 
     def send(self, messages: Sequence[PushMessage]) -> list[PushOutcome]:
-        outcomes = [PushOutcome.FAILED] * len(messages)
+        # Each platform has its own requests. The gateway drops a disabled platform's messages with
+        # no log entry, and `counts`, which can include an iOS one twice, does not say which.
+        outcomes_by_platform = {
+            platform: iter(
+                self._send_batches(
+                    [message for message in messages if message.platform == platform]
+                )
+            )
+            for platform in DevicePlatform
+        }
+        return [next(outcomes_by_platform[message.platform]) for message in messages]
+
+    def _send_batches(self, messages: Sequence[PushMessage]) -> list[PushOutcome]:
+        outcomes: list[PushOutcome] = []
         try:
-            for indexes in _split_into_batches(messages):
-                batch_outcomes = self._send_batch([messages[index] for index in indexes])
-                for index, outcome in zip(indexes, batch_outcomes, strict=True):
-                    outcomes[index] = outcome
+            for start in range(0, len(messages), MAX_BATCH_SIZE):
+                outcomes += self._send_batch(messages[start : start + MAX_BATCH_SIZE])
         except httpx.HTTPStatusError as error:
             logger.warning("push_gateway_refused", status_code=error.response.status_code)
         except (httpx.HTTPError, ValidationError) as error:
             logger.warning("push_gateway_failed", error_type=type(error).__name__)
-        return outcomes
+        return outcomes + [PushOutcome.FAILED] * (len(messages) - len(outcomes))
 
     def _send_batch(self, messages: Sequence[PushMessage]) -> list[PushOutcome]:
         # The gateway masks tokens in its reply, so a failure is identified by `notif_id`.
@@ -122,18 +133,6 @@ def create_push_service(settings: Settings) -> PushService:
         token.get_secret_value() if token else None,
         is_apns_sandbox=settings.push_apns_sandbox,
     )
-
-
-def _split_into_batches(messages: Sequence[PushMessage]) -> Iterator[list[int]]:
-    """Yield the indexes in `messages` of each request.
-
-    A request has one platform: the gateway drops those of a disabled platform with no log entry,
-    and `counts`, which can include an iOS notification twice, does not say which.
-    """
-    for platform in DevicePlatform:
-        indexes = [index for index, message in enumerate(messages) if message.platform == platform]
-        for start in range(0, len(indexes), MAX_BATCH_SIZE):
-            yield indexes[start : start + MAX_BATCH_SIZE]
 
 
 def _get_outcome(error: str | None) -> PushOutcome:

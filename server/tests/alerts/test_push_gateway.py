@@ -177,3 +177,12 @@ def test_slow_batch_is_awaited_until_just_before_its_first_retry(push, respx_moc
 
     read_timeout = route.calls.last.request.extensions["timeout"]["read"]
     assert 45 < read_timeout < RETRY_DELAYS[0].total_seconds()
+
+
+def test_timeout_of_one_platform_does_not_stop_the_other(push, respx_mock):
+    reply = httpx.Response(200, json={"success": "ok", "counts": 1})
+    respx_mock.post().mock(side_effect=[httpx.ReadTimeout, reply])
+
+    outcomes = push.send([build_message(), build_message(platform=DevicePlatform.IOS)])
+
+    assert outcomes == ["accepted", "failed"]

@@ -46,7 +46,7 @@ export default function KeepPasswordForm({
       />
       <ErrorBanner error={error} namespace="auth" />
       <Button
-        variant="secondary"
+        variant="text"
         label={t('keepPassword.replace')}
         disabled={isBusy}
         onPress={() => onSubmit()}

@@ -29,7 +29,7 @@ function Verification({token, email}) {
   function renderOutcome(state, onAction = navigation.goBack) {
     return (
       <EmptyState
-        illustration="mail"
+        illustration={state === 'verified' ? 'sent' : 'mail'}
         title={t(`verification.${state}.title`)}
         message={t(`verification.${state}.message`, {email, currentEmail})}
         actionLabel={t(`verification.${state}.action`)}

@@ -34,6 +34,7 @@ function MoveDialog({covered, source, target, onClose}) {
       confirmLabel={t('move.confirm')}
       isBusy={choice.isPending}
       error={choice.error}
+      errorNamespace="subscription"
       onConfirm={movePlan}
       onCancel={onClose}
     />
