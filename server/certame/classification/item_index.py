@@ -1,16 +1,24 @@
 """The inverted index of a notice's items, which classification stores for matching.
 
-A preview meets hundreds of thousands of items, too many to read as rows. The index maps each
-sector and each leading word to the positions of the items that have it.
+Saving a rule meets hundreds of thousands of items, too many to read as rows. The index maps each
+sector and each leading word to the numbers of the items that have it. It is stored as four lines
+of space-separated values, which split several times faster than JSON parses:
+
+    @tires ^pneu =pneu ~radial
+    1,2 1,2 1,2 2
+    1 2
+    450000 0
+
+The lines are the keys, the item numbers of each key, all item numbers, and their totals in cents.
 """
 
+import re
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from decimal import Decimal
 from typing import NamedTuple
 
 import structlog
-from pydantic_core import from_json, to_json
 
 from certame.classification.item_names import remove_item_prefix
 from certame.classification.items import ItemClass, classify_items
@@ -28,6 +36,8 @@ DETAIL_PREFIX = "~"
 LOOKUP_PREFIXES = (SECTOR_PREFIX, HEAD_PREFIX, UNCLASSIFIED_HEAD_PREFIX)
 
 MAX_DETAIL_LENGTH = 80
+# A name that is also written as one word: "micro-ondas", "moto serra".
+COMPOUND_PATTERN = re.compile(r"\w+-\w|(?:micro|moto|auto|anti|multi|mini|semi)\s", re.IGNORECASE)
 
 logger = structlog.get_logger()
 
@@ -38,57 +48,69 @@ class ItemText(NamedTuple):
     total_value: Decimal | None
 
 
-class ItemIndex(NamedTuple):
-    positions_by_key: dict[str, list[int]]
-    numbers: list[int]
-    # 0 for an unknown value.
-    cents: list[int]
+class ItemIndex:
+    """The entries of a stored index that have one of `keys`. Item numbers stay strings."""
 
-    def list_numbers(self, positions: set[int]) -> tuple[int, ...]:
-        return tuple([self.numbers[position] for position in sorted(positions)])
+    def __init__(self, content: str, keys: Collection[str]) -> None:
+        key_line, posting_line, self._number_line, self._cent_line = content.split("\n")
+        entries = zip(key_line.split(" "), posting_line.split(" "), strict=True)
+        self.postings = {key: numbers for key, numbers in entries if key in keys}
+        self._cents_by_number: dict[str, str] | None = None
 
-    def sum_values(self, positions: set[int]) -> Decimal | None:
-        """Return the total of the items at `positions`, or None if any has no value."""
-        cents = [self.cents[position] for position in positions]
-        return Decimal(sum(cents)).scaleb(-2) if cents and all(cents) else None
+    def find_any(self, keys: Iterable[str]) -> set[str]:
+        """Return the numbers of the items that have any of `keys`."""
+        numbers: set[str] = set()
+        for key in keys:
+            if posting := self.postings.get(key):
+                numbers.update(posting.split(","))
+        return numbers
+
+    def sum_values(self, numbers: Iterable[str]) -> Decimal | None:
+        """Return the total of the given items, or None if any has no value."""
+        if self._cents_by_number is None:
+            entries = zip(self._number_line.split(" "), self._cent_line.split(" "), strict=True)
+            self._cents_by_number = dict(entries)
+        cents = [int(self._cents_by_number[number]) for number in numbers]
+        return Decimal(sum(cents)).scaleb(-2) if all(cents) else None
 
 
 def build_item_columns(object_text: str, items: Sequence[ItemText]) -> dict[str, object]:
     """Return the values of `Notice.item_index` and `Notice.item_keys`."""
     try:
-        index = _build_index(object_text, items)
+        numbers_by_key = _map_keys_to_numbers(object_text, items)
     except Exception:
         # One failing text must not block its batch.
         logger.exception("item_indexing_failed")
-        index = None
+        numbers_by_key = {}
+    if not numbers_by_key:
+        return {"item_index": None, "item_keys": None}
+    lines = (
+        numbers_by_key,
+        map(",".join, numbers_by_key.values()),
+        (str(item.number) for item in items),
+        (str(int((item.total_value or 0) * 100)) for item in items),
+    )
     return {
-        "item_index": index and to_json(index).decode(),
-        "item_keys": index and [k for k in index.positions_by_key if k.startswith(LOOKUP_PREFIXES)],
+        "item_index": "\n".join(map(" ".join, lines)),
+        "item_keys": [key for key in numbers_by_key if key.startswith(LOOKUP_PREFIXES)],
     }
 
 
-def parse_item_index(content: str) -> ItemIndex:
-    return ItemIndex(*from_json(content))
-
-
-def _build_index(object_text: str, items: Sequence[ItemText]) -> ItemIndex | None:
+def _map_keys_to_numbers(object_text: str, items: Sequence[ItemText]) -> dict[str, list[str]]:
     """Index the items that a supplier can bid on, which a contractor's inputs are not."""
-    index = ItemIndex(defaultdict(list), [], [])
+    numbers_by_key = defaultdict(list)
     item_classes = classify_items(object_text, [item.description for item in items])
     for item, item_class in zip(items, item_classes, strict=True):
-        if item_class.is_input:
-            continue
-        for key in dict.fromkeys(_iterate_keys(item.description, item_class)):
-            index.positions_by_key[key].append(len(index.numbers))
-        index.numbers.append(item.number)
-        index.cents.append(int(Decimal(item.total_value or 0).scaleb(2)))
-    return index if index.numbers else None
+        if not item_class.is_input:
+            for key in dict.fromkeys(_iterate_keys(item.description, item_class)):
+                numbers_by_key[key].append(str(item.number))
+    return numbers_by_key
 
 
 def _iterate_keys(description: str, item: ItemClass) -> Iterator[str]:
     name_words = split_tokens(item.name)
-    # "Micro-ondas" is also found as "microondas".
-    joined_words = [build_pair_lexeme(*name_words[:2])] if len(name_words) > 1 else []
+    is_compound = len(name_words) > 1 and COMPOUND_PATTERN.match(item.name)
+    joined_words = [build_pair_lexeme(*name_words[:2])] if is_compound else []
     head_prefix = HEAD_PREFIX if item.sectors else UNCLASSIFIED_HEAD_PREFIX
     yield from (SECTOR_PREFIX + sector.id for sector in item.sectors)
     yield from (head_prefix + word for word in name_words[:1] + joined_words)

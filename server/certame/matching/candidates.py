@@ -4,9 +4,10 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 
+from certame.matching.item_hits import NAME_PREFIXES, find_items
 from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.models import MonitoringRule
-from certame.matching.notice_index import NoticeFacts, unite_items
+from certame.matching.notice_index import NoticeFacts
 from certame.matching.rule_hits import NoticeHits, find_rule_hits, has_cnae_hit
 from certame.matching.rule_terms import RuleTerms, get_rule_terms
 from certame.matching.score import Evidence, compute_keyword_share, compute_score
@@ -49,10 +50,9 @@ def find_candidates(
             max_score = max(score, compute_score(can_hit, share, evidence.has_region_hit, 1))
         if max_score < min_score:
             continue
-        if hits.item_positions:
-            items = index.item_indexes[notice.id]
-            evidence.notice_item_numbers = items.list_numbers(hits.item_positions)
-            evidence.item_value = items.sum_values(hits.item_positions)
+        if hits.item_numbers:
+            evidence.notice_item_numbers = tuple(sorted(map(int, hits.item_numbers)))
+            evidence.item_value = index.items[notice.id].sum_values(hits.item_numbers)
         if _is_in_range(evidence.item_value or notice.estimated_value, min_value, max_value):
             yield Candidate(rule, notice.id, evidence, score, bool(hits.alternatives))
 
@@ -81,15 +81,14 @@ def _apply_exclusions(
     terms: RuleTerms, finder: KeywordFinder, hits_by_id: dict[str, NoticeHits]
 ) -> None:
     """Drop the items that an exclusion names, and the notices that it names or leaves with none."""
-    excluded = [finder.find_hits(exclusion) for exclusion in terms.exclusions]
-    for notice_id in set().union(*(hits.object_ids for hits in excluded)):
-        hits_by_id.pop(notice_id, None)
-    excluded_items = unite_items(hits.named_items for hits in excluded)
-    for notice_id in excluded_items.keys() & hits_by_id.keys():
-        if positions := hits_by_id[notice_id].item_positions:
-            positions -= excluded_items[notice_id]
-            if not positions:
-                del hits_by_id[notice_id]
+    for exclusion in terms.exclusions:
+        for notice_id in finder.find_object_ids(exclusion, set(hits_by_id)):
+            del hits_by_id[notice_id]
+        for notice_id in finder.find_item_word_ids(exclusion) & hits_by_id.keys():
+            if numbers := hits_by_id[notice_id].item_numbers:
+                numbers -= find_items(finder.index.items[notice_id], exclusion, NAME_PREFIXES)
+                if not numbers:
+                    del hits_by_id[notice_id]
 
 
 def _is_in_range(

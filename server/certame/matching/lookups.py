@@ -10,6 +10,7 @@ from certame.classification.item_index import (
     SECTOR_PREFIX,
     UNCLASSIFIED_HEAD_PREFIX,
 )
+from certame.matching.item_hits import list_head_keys
 from certame.matching.keywords import Alternative
 from certame.matching.rule_terms import RuleTerms
 
@@ -59,7 +60,3 @@ def collect_lookups(rules: Iterable[RuleTerms]) -> Lookups:
     lookups.tsqueries |= lookups.candidate_tsqueries
     lookups.item_keys |= lookups.candidate_item_keys
     return lookups
-
-
-def list_head_keys(alternative: Alternative, prefix: str) -> list[str]:
-    return [prefix + words[0] for words in alternative.spellings]

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, any_, cast, func, literal, or_, select, te
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
-from certame.classification.item_index import ItemIndex, parse_item_index
+from certame.classification.item_index import ItemIndex
 from certame.matching.lookups import Lookups, collect_lookups
 from certame.matching.models import MonitoringRule
 from certame.matching.rule_terms import get_rule_terms
@@ -20,9 +20,6 @@ from certame.notices.models import Notice, SmallBusinessBenefit
 MAX_INDEX_SIZE = 5000
 # With more rules than this, nearly every notice is a candidate, and selecting them costs more.
 MAX_SELECTIVE_RULE_COUNT = 100
-
-# The positions of some items in the item index of each notice.
-ItemsByNotice = dict[str, set[int]]
 
 
 class NoticeFacts(NamedTuple):
@@ -54,8 +51,8 @@ class NoticeIndex:
         self.ids_by_secondary_code: dict[str, set[str]] = defaultdict(set)
         # The key is a state or a municipality code.
         self.ids_by_region: dict[str | None, set[str]] = defaultdict(set)
-        self.item_indexes: dict[str, ItemIndex] = {}
-        self.items_by_key: dict[str, ItemsByNotice] = defaultdict(dict)
+        self.items: dict[str, ItemIndex] = {}
+        self._ids_by_item_key: dict[str, set[str]] = defaultdict(set)
         for notice in notices:
             for code in notice.cnae_codes:
                 self.ids_by_code[code].add(notice.id)
@@ -64,29 +61,13 @@ class NoticeIndex:
             self.ids_by_region[notice.uf].add(notice.id)
             self.ids_by_region[notice.municipality_code].add(notice.id)
             if notice.item_index:
-                self._add_items(notice.id, parse_item_index(notice.item_index), item_keys)
+                self.items[notice.id] = ItemIndex(notice.item_index, item_keys)
+                for key in self.items[notice.id].postings:
+                    self._ids_by_item_key[key].add(notice.id)
 
-    def _add_items(self, notice_id: str, items: ItemIndex, keys: set[str]) -> None:
-        for key in items.positions_by_key.keys() & keys:
-            self.items_by_key[key][notice_id] = set(items.positions_by_key[key])
-        # The other keys are most of the memory, and no rule reads them.
-        self.item_indexes[notice_id] = items._replace(positions_by_key={})
-
-
-def unite_items(item_sets: Iterable[ItemsByNotice]) -> ItemsByNotice:
-    united: ItemsByNotice = {}
-    for items in item_sets:
-        for notice_id, positions in items.items():
-            united[notice_id] = united[notice_id] | positions if notice_id in united else positions
-    return united
-
-
-def intersect_items(first: ItemsByNotice, second: ItemsByNotice) -> ItemsByNotice:
-    return {
-        notice_id: positions
-        for notice_id in first.keys() & second.keys()
-        if (positions := first[notice_id] & second[notice_id])
-    }
+    def find_item_keys(self, keys: Iterable[str]) -> set[str]:
+        """Return the ids of the notices whose item index has any of `keys`."""
+        return set().union(*[self._ids_by_item_key.get(key, ()) for key in keys])
 
 
 def load_indexes(

@@ -3,11 +3,12 @@
 from collections import defaultdict
 from dataclasses import dataclass, field
 
-from certame.classification.item_index import SECTOR_PREFIX
+from certame.classification.item_index import HEAD_PREFIX, SECTOR_PREFIX, UNCLASSIFIED_HEAD_PREFIX
 from certame.classification.rule_sectors import has_agreeing_keyword
+from certame.matching.item_hits import LEADING_PREFIXES, NAME_PREFIXES, find_items, list_head_keys
 from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.keywords import Alternative
-from certame.matching.notice_index import ItemsByNotice, NoticeFacts, intersect_items, unite_items
+from certame.matching.notice_index import NoticeFacts
 from certame.matching.rule_terms import RuleTerms
 
 
@@ -17,7 +18,7 @@ class NoticeHits:
 
     # The first alternative found of each keyword, by the keyword's position in the rule.
     alternatives: dict[int, Alternative] = field(default_factory=dict)
-    item_positions: set[int] = field(default_factory=set)
+    item_numbers: set[str] = field(default_factory=set)
     primary_code: str | None = None
     secondary_code: str | None = None
     # The first trade of the rule that has a code and an item.
@@ -30,45 +31,17 @@ def find_rule_hits(
     terms: RuleTerms, finder: KeywordFinder, notice_ids: set[str]
 ) -> dict[str, NoticeHits]:
     """Return the hits of those of `notice_ids` that have any."""
-    index = finder.index
-    hits: dict[str, NoticeHits] = defaultdict(NoticeHits)
     if terms.matches_everything:
         return {notice_id: NoticeHits() for notice_id in notice_ids}
-    for code in reversed(terms.codes):
-        for notice_id in index.ids_by_code[code] & notice_ids:
-            hits[notice_id].primary_code = code
-        for notice_id in index.ids_by_secondary_code[code] & notice_ids:
-            hits[notice_id].secondary_code = code
-    for sector_id in reversed(terms.code_by_sector_id):
-        items = index.items_by_key[SECTOR_PREFIX + sector_id]
-        for notice_id in items.keys() & notice_ids:
-            hits[notice_id].item_sector_id = sector_id
-            hits[notice_id].item_positions |= items[notice_id]
-    trade_items = unite_items(index.items_by_key[SECTOR_PREFIX + id_] for id_ in terms.sector_ids)
+    search = RuleSearch(terms, finder, notice_ids)
+    search.add_code_hits()
     for keyword_index, alternatives in enumerate(terms.keywords):
-        for alternative in alternatives:
-            found = finder.find_hits(alternative)
-            items = _select_items(terms, alternative, finder, trade_items)
-            sector_ids = _select_sector_ids(terms, alternative)
-            object_ids = found.object_ids
-            if not terms.codes:
-                object_ids = {i for i in object_ids if not finder.is_attribute(alternative, i)}
-            mention_ids = object_ids.union(found.specification_ids, items)
-            for notice_id in mention_ids & notice_ids:
-                notice_hits = hits[notice_id]
-                notice_hits.alternatives.setdefault(keyword_index, alternative)
-                if notice_id in items:
-                    notice_hits.item_positions |= items[notice_id]
-                    notice_hits.is_keyword_bought = True
-                elif not sector_ids.isdisjoint(index.notices[notice_id].sectors):
-                    notice_hits.is_keyword_bought = True
-    return hits
+        search.add_keyword_hits(keyword_index, alternatives)
+    return search.hits
 
 
 def has_cnae_hit(terms: RuleTerms, notice: NoticeFacts, hits: NoticeHits) -> bool:
-    if terms.matches_everything or hits.primary_code or hits.item_sector_id:
-        return True
-    if hits.is_keyword_bought:
+    if hits.primary_code or hits.item_sector_id or hits.is_keyword_bought:
         return True
     if hits.secondary_code:
         keywords = [alternative.text for alternative in hits.alternatives.values()]
@@ -76,29 +49,93 @@ def has_cnae_hit(terms: RuleTerms, notice: NoticeFacts, hits: NoticeHits) -> boo
             keywords, terms.codes, notice.sectors
         )
     are_codes_comparable = terms.codes and (notice.cnae_codes or notice.secondary_cnae_codes)
-    return bool(hits.alternatives) and not are_codes_comparable
+    return terms.matches_everything or (bool(hits.alternatives) and not are_codes_comparable)
 
 
-def _select_sector_ids(terms: RuleTerms, alternative: Alternative) -> frozenset[str]:
-    """Return the sectors of the notices that buy `alternative` when their object has it."""
-    is_phrase = len(alternative.words) > 1
-    if is_phrase and alternative.sector_ids <= terms.sector_ids:
-        return alternative.similar_sector_ids
-    return alternative.sector_ids & terms.sector_ids
+class RuleSearch:
+    def __init__(self, terms: RuleTerms, finder: KeywordFinder, notice_ids: set[str]) -> None:
+        self.hits: dict[str, NoticeHits] = defaultdict(NoticeHits)
+        self._terms = terms
+        self._finder = finder
+        self._index = finder.index
+        self._notice_ids = notice_ids
+        self._trade_keys = [SECTOR_PREFIX + sector_id for sector_id in terms.sector_ids]
+        self._trade_ids = self._index.find_item_keys(self._trade_keys)
+        self._trade_items: dict[str, set[str]] = {}
+        # Without a code for a trade, only a keyword makes its items the rule's.
+        uncoded_sector_ids = terms.sector_ids - terms.code_by_sector_id.keys()
+        self._uncoded_ids = self._index.find_item_keys(
+            SECTOR_PREFIX + sector_id for sector_id in uncoded_sector_ids
+        )
 
+    def add_code_hits(self) -> None:
+        index, hits = self._index, self.hits
+        for code in reversed(self._terms.codes):
+            for notice_id in index.ids_by_code[code] & self._notice_ids:
+                hits[notice_id].primary_code = code
+            for notice_id in index.ids_by_secondary_code[code] & self._notice_ids:
+                hits[notice_id].secondary_code = code
+        for sector_id in reversed(self._terms.code_by_sector_id):
+            keys = [SECTOR_PREFIX + sector_id]
+            for notice_id in index.find_item_keys(keys) & self._notice_ids:
+                hits[notice_id].item_sector_id = sector_id
+                hits[notice_id].item_numbers |= index.items[notice_id].find_any(keys)
 
-def _select_items(
-    terms: RuleTerms, alternative: Alternative, finder: KeywordFinder, trade_items: ItemsByNotice
-) -> ItemsByNotice:
-    """Return the items that are what `alternative` names, for a supplier of the rule's trades."""
-    found = finder.find_hits(alternative)
-    if not found.leading_items:
-        return {}
-    item_sets = [intersect_items(found.leading_items, trade_items), found.unclassified_head_items]
-    # A code says which "cadeira" is meant. Without one, a wheelchair is one too.
-    if not terms.codes or not alternative.sector_ids:
-        item_sets.append(found.head_items)
-    if not terms.codes:
-        specified_ids = found.specification_ids & found.leading_items.keys()
-        item_sets.append({id_: found.leading_items[id_] for id_ in specified_ids})
-    return unite_items(item_sets)
+    def add_keyword_hits(self, keyword_index: int, alternatives: tuple[Alternative, ...]) -> None:
+        # The notices that buy the keyword, to which more of its alternatives can only add items.
+        bought_ids: set[str] = set()
+        for alternative in alternatives:
+            for notice_id in self._add_items(alternative, bought_ids):
+                self.hits[notice_id].alternatives.setdefault(keyword_index, alternative)
+                self.hits[notice_id].is_keyword_bought = True
+                bought_ids.add(notice_id)
+            for notice_id in self._find_mentions(alternative, bought_ids):
+                self.hits[notice_id].alternatives.setdefault(keyword_index, alternative)
+                if self._is_bought(alternative, notice_id):
+                    self.hits[notice_id].is_keyword_bought = True
+                    bought_ids.add(notice_id)
+
+    def _add_items(self, alternative: Alternative, bought_ids: set[str]) -> list[str]:
+        """Add the items that are what `alternative` names, and return their notices."""
+        notice_ids = self._finder.find_item_word_ids(alternative) & self._notice_ids
+        if not notice_ids:
+            return []
+        head_keys = list_head_keys(alternative, UNCLASSIFIED_HEAD_PREFIX)
+        # A code says which "cadeira" is meant. Without one, a wheelchair is one too.
+        if not self._terms.codes or not alternative.sector_ids:
+            head_keys += list_head_keys(alternative, HEAD_PREFIX)
+        head_ids = notice_ids & self._index.find_item_keys(head_keys)
+        trade_ids = (notice_ids & self._trade_ids) - bought_ids | notice_ids & self._uncoded_ids
+        brand_ids = set() if self._terms.codes else self._finder.find_brand_ids(alternative)
+
+        found_ids = []
+        for notice_id in head_ids | trade_ids | notice_ids & brand_ids:
+            items = self._index.items[notice_id]
+            numbers = find_items(items, alternative, LEADING_PREFIXES)
+            if notice_id not in brand_ids:
+                numbers &= self._get_trade_items(notice_id)
+            if notice_id in head_ids:
+                numbers |= find_items(items, alternative, NAME_PREFIXES) & items.find_any(head_keys)
+            if numbers:
+                self.hits[notice_id].item_numbers |= numbers
+                found_ids.append(notice_id)
+        return found_ids
+
+    def _find_mentions(self, alternative: Alternative, bought_ids: set[str]) -> set[str]:
+        finder = self._finder
+        object_ids = finder.find_object_ids(alternative, self._notice_ids, bought_ids)
+        if not self._terms.codes:
+            object_ids = {id_ for id_ in object_ids if not finder.is_attribute(alternative, id_)}
+        return object_ids | finder.find_brand_ids(alternative) & self._notice_ids
+
+    def _is_bought(self, alternative: Alternative, notice_id: str) -> bool:
+        """Whether a notice that mentions `alternative` is of the trade that the rule means."""
+        notice_sector_ids = self._index.notices[notice_id].sectors
+        if len(alternative.words) > 1 and alternative.sector_ids <= self._terms.sector_ids:
+            return not alternative.similar_sector_ids.isdisjoint(notice_sector_ids)
+        return not (alternative.sector_ids & self._terms.sector_ids).isdisjoint(notice_sector_ids)
+
+    def _get_trade_items(self, notice_id: str) -> set[str]:
+        if notice_id not in self._trade_items:
+            self._trade_items[notice_id] = self._index.items[notice_id].find_any(self._trade_keys)
+        return self._trade_items[notice_id]

@@ -45,8 +45,9 @@ def test_catalog_that_fails_the_similarity_is_scored_by_the_rule_terms(
 ):
     for actor, item_name in ((owner, "Defeito"), (other_owner, "Notebook")):
         grant_premium(session, actor.org_id)
-        create_rule(session, actor.org_id, keywords=["limpeza"])
+        create_rule(session, actor.org_id, keywords=["material de limpeza"])
         create_catalog_item(session, actor.org_id, name=item_name)
+        create_catalog_item(session, actor.org_id, name="Detergente")
     create_notice(session, classification_version="test")
 
     match_notices(replace(services, ai=FailingAiService()))
