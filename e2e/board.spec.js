@@ -231,3 +231,60 @@ test('a finger drags a card', async ({app, page, server}) => {
 
   await expect(getCard(page, 'Análise', TITLE)).toBeVisible();
 });
+
+test('a move refused on a closed card is applied by a resend after the reopening', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount();
+  const card = await createCard(owner, TITLE);
+  await openBoard(app, owner);
+  await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
+  await app.goOffline();
+  await dragToChip(page, getCard(page, 'Monitorando', TITLE), 'Análise');
+  await expect(getChip(page, 'Análise 1')).toBeVisible();
+  await owner.api.post(`${card.path}/moves`, {to_stage: 'lost'});
+  await app.goOnline();
+  await expect(page.getByText('1 alteração não foi aceita.')).toBeVisible();
+  await owner.api.post(`${card.path}/reopen`);
+
+  await app.navigate('UnsentChanges');
+  await getButton(page, 'Reenviar').click();
+
+  await expect(page.getByText('Tudo enviado')).toBeVisible();
+  expect((await owner.api.get(card.path)).data.stage).toBe('analysis');
+});
+
+test('the loser of two bids keeps the typed one across a restart, and applies it again', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount();
+  const analyst = await server.addMember(owner, {role: 'analyst'});
+  const card = await createCard(owner, TITLE);
+  await openBoard(app, owner);
+  await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
+  await app.goOffline();
+  await getButton(page, 'Mover para…').click();
+  await getButton(page, 'Enviada').click();
+  await getField(page, 'Valor da proposta').fill('91.000');
+  await getButton(page, 'Mover').click();
+  await expect(getChip(page, 'Enviada 1')).toBeVisible();
+  await analyst.api.post(`${card.path}/moves`, {
+    to_stage: 'submitted',
+    bid_value: '97500.00',
+  });
+  await app.goOnline();
+  await expect(
+    page.getByText(/O que você digitou foi substituído/),
+  ).toBeVisible();
+  await app.restart();
+
+  await app.navigate('UnsentChanges');
+  await getButton(page, 'Reaplicar').click();
+
+  await expect(page.getByText('Tudo enviado')).toBeVisible();
+  expect((await owner.api.get(card.path)).data.bid_value).toBe('91000.00');
+});

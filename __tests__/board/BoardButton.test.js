@@ -42,3 +42,19 @@ test('adding a notice can be undone', async () => {
 
   expect(await findAddButton()).toBeOnTheScreen();
 });
+
+test('adding a notice that a teammate had added offers no undo', async () => {
+  stubBoard([]);
+  apiMock
+    .onPost('/opportunities')
+    .reply(200, buildCard({bid_value: '91000.00'}));
+  await renderScreen(<BoardButton noticeId="notice-1" />);
+  await findAddButton();
+
+  await pressControl('Adicionar ao quadro');
+
+  expect(
+    await screen.findByText('Esta licitação já estava no quadro.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Desfazer'})).toBeNull();
+});

@@ -22,7 +22,13 @@ import {
   USER,
 } from '../support';
 import {pressControl} from '../support/pressControl';
-import {buildCard, MOVES_PATH, stubBoard, TITLE} from './fixtures';
+import {
+  buildCard,
+  buildConflict,
+  MOVES_PATH,
+  stubBoard,
+  TITLE,
+} from './fixtures';
 
 function SyncedBoard(screenProps) {
   return (
@@ -143,23 +149,75 @@ test('the assignee filter works offline from the cached cards', async () => {
   expect(screen.queryByText('Sabonete')).toBeNull();
 });
 
-test('a move that a later one replaced is reported and acknowledged', async () => {
-  const conflict = {
-    id: 'move-1',
-    opportunity_id: 'card-1',
-    notice_title: 'Papel',
-    winning_stage: 'preparing',
-    winning_user_name: 'André',
-  };
-  apiMock.onGet('/move-conflicts').replyOnce(200, buildPage([conflict]));
-  apiMock.onDelete('/move-conflicts/move-1').reply(204);
+test('a move that a later one replaced is reported once, and stays for review', async () => {
+  apiMock
+    .onGet('/move-conflicts')
+    .reply(200, buildPage([buildConflict({is_read: false})]));
+  apiMock.onPost('/move-conflicts/move-1/read').reply(204);
 
   await renderBoard([buildCard()]);
 
   expect(
     await screen.findByText(/André moveu “Papel” para Preparando/),
   ).toBeOnTheScreen();
-  await waitFor(() => expect(apiMock.history.delete).toHaveLength(1));
+  expect(screen.getByText('1 alteração não foi aceita.')).toBeOnTheScreen();
+  await waitFor(() => expect(apiMock.history.post).toHaveLength(1));
+  expect(apiMock.history.delete).toEqual([]);
+});
+
+test('undoing a move also undoes its value', async () => {
+  const {services} = await renderBoard([buildCard()]);
+  await disconnect(services);
+  await moveCardTo('Enviada');
+  fireEvent.changeText(
+    await screen.findByLabelText('Valor da proposta'),
+    '91.000',
+  );
+  await pressControl('Mover');
+  await withinColumn('Enviada').findByText(TITLE);
+
+  await pressControl('Desfazer');
+
+  await withinColumn('Monitorando').findByText(TITLE);
+  expect(screen.queryByText(/R\$ 91/)).toBeNull();
+  apiMock
+    .onPost(MOVES_PATH)
+    .reply(200, {outcome: 'applied', opportunity: buildCard()});
+  await act(async () => services.device.setState({isOnline: true}));
+  await waitFor(() =>
+    expect(getRequestBodies('post', MOVES_PATH)).toHaveLength(2),
+  );
+  const [move, undo] = getRequestBodies('post', MOVES_PATH);
+  expect(undo.undoes_move_id).toBe(move.id);
+});
+
+test('counts include once a move that the server applied without answering', async () => {
+  const cards = [
+    buildCard(),
+    buildCard({id: 'card-2', notice: {title: 'Sabonete'}}),
+  ];
+  await renderBoard(cards);
+  apiMock.onPost(MOVES_PATH).reply(() => {
+    cards[0] = buildCard({stage: 'analysis'});
+    // Shows when the totals have been read again.
+    cards.push(
+      buildCard({
+        id: `card-${cards.length + 1}`,
+        stage: 'lost',
+        notice: {title: 'Luva'},
+      }),
+    );
+    return [504];
+  });
+  fireEvent.press(screen.getAllByRole('button', {name: 'Mover para…'})[0]);
+  await pressControl('Análise');
+  await waitFor(() => expect(apiMock.history.post).not.toHaveLength(0));
+
+  await act(() => screen.UNSAFE_getAllByType(PagedList)[0].props.onRefresh());
+
+  await screen.findByRole('tab', {name: /Perdida [1-9]/});
+  expect(screen.getByRole('tab', {name: 'Monitorando 1'})).toBeOnTheScreen();
+  expect(screen.getByRole('tab', {name: 'Análise 1'})).toBeOnTheScreen();
 });
 
 test('a drag does not render the lists again', async () => {

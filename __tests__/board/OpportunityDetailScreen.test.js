@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import i18n from '../../src/locales';
 import OpportunityDetailScreen from '../../src/screens/board/detail/OpportunityDetailScreen';
 import {apiMock, getRequestBodies, renderScreen, USER} from '../support';
 import {pressControl} from '../support/pressControl';
@@ -54,9 +55,81 @@ test('choosing a member assigns the card', async () => {
 
   await waitFor(() =>
     expect(getRequestBodies('patch', CARD_PATH)).toEqual([
-      {assignee_id: USER.id},
+      {assignee_id: USER.id, previous: {assignee_id: null}},
     ]),
   );
+});
+
+function stubEditConflict(field, currentValues) {
+  apiMock.onPatch(CARD_PATH).replyOnce(409, {
+    code: 'edit_conflict',
+    conflicts: [{field}],
+    current: buildCard(currentValues),
+  });
+  apiMock.onPatch(CARD_PATH).reply(200, buildCard());
+}
+
+test("a bid that a teammate changed meanwhile is shown beside the user's", async () => {
+  stubEditConflict('bid_value', {bid_value: '97500.00'});
+  await renderDetail(buildCard());
+  await saveBidValue('91.000');
+
+  await screen.findByRole('radio', {name: /R\$.97\.500,00/});
+  await pressControl(/R\$.91\.000,00/, 'radio');
+  await pressControl(i18n.t('editConflict.submit'));
+
+  await waitFor(() =>
+    expect(getRequestBodies('patch', CARD_PATH)).toEqual([
+      {bid_value: '91000.00', previous: {bid_value: null}},
+      {bid_value: '91000.00', previous: {bid_value: '97500.00'}},
+    ]),
+  );
+});
+
+test('an assignee that a teammate removed meanwhile is replaced only on request', async () => {
+  stubEditConflict('assignee_id', {assignee_id: null});
+  await renderDetail(buildCard({assignee_id: 'user-2'}));
+  await pressControl(/Responsável/);
+  await pressControl('Marina Duarte (você)', 'radio');
+
+  await pressControl(/: Marina Duarte/, 'radio');
+  await pressControl(i18n.t('editConflict.submit'));
+
+  await waitFor(() =>
+    expect(
+      getRequestBodies('patch', CARD_PATH).map(edit => edit.previous),
+    ).toEqual([{assignee_id: 'user-2'}, {assignee_id: null}]),
+  );
+});
+
+test.each([
+  [
+    {field: 'awarded_value', old_value: '90.00', new_value: '70.00'},
+    /Valor ganho: de R\$.90,00 para R\$.70,00/,
+  ],
+  [
+    {field: 'reason', old_value: 'Frete', new_value: null},
+    /Motivo removido \(era “Frete”\)/,
+  ],
+  [
+    {
+      field: 'assignee_id',
+      old_value: null,
+      new_value: USER.id,
+      new_assignee_name: 'Rita',
+    },
+    /Responsável: Rita/,
+  ],
+])('the history shows the change %j', async (change, expectedText) => {
+  const action = {
+    action_id: 'edit-1',
+    by_user_name: 'André',
+    at: '2027-01-06T12:00:00Z',
+  };
+
+  await renderDetail(buildCard({field_changes: [{...action, ...change}]}));
+
+  expect(screen.getByText(expectedText)).toHaveTextContent(/André/);
 });
 
 test('an analyst is told that only the owner reopens a final card', async () => {

@@ -20,6 +20,7 @@ export function buildCard({notice, ...overrides} = {}) {
     pending_document_count: 0,
     stage_changed_at: at,
     updated_at: at,
+    field_changes: [],
     stage_log: [
       {
         id: 'log-1',
@@ -48,6 +49,24 @@ export function buildCard({notice, ...overrides} = {}) {
   };
 }
 
+export function buildConflict(overrides) {
+  return {
+    id: 'move-1',
+    opportunity_id: 'card-1',
+    opportunity: buildCard({stage: 'preparing'}),
+    notice_title: 'Papel',
+    to_stage: 'submitted',
+    bid_value: '91000.00',
+    awarded_value: null,
+    reason: null,
+    winning_stage: 'preparing',
+    winning_user_name: 'André',
+    created_at: '2027-01-05T13:00:00Z',
+    is_read: true,
+    ...overrides,
+  };
+}
+
 /** Stubs the board's reads with `cards`, which a test can change afterwards. */
 export function stubBoard(cards) {
   const filterCards = ({stage, assignee}) =>
@@ -63,6 +82,9 @@ export function stubBoard(cards) {
         const count = filterCards({...params, stage}).length;
         return {stage, count, total_value: String(count * 100000)};
       }),
+      counted_cards: filterCards(params)
+        .filter(({id}) => params.opportunity_id.includes(id))
+        .map(({id, stage}) => ({id, stage, value: '100000'})),
     },
   ]);
   apiMock

@@ -234,6 +234,30 @@ test('a refused entry can be resent', async () => {
   expect(await waitForEmptyQueue()).toBeOnTheScreen();
 });
 
+test('a resent move is made now, on the card as it was reopened', async () => {
+  apiMock.onPost(MOVES_PATH).replyOnce(409, {code: 'opportunity_final'});
+  apiMock.onPost(MOVES_PATH).reply(200, APPLIED);
+  apiMock
+    .onGet('/opportunities/card-1')
+    .reply(200, buildCard({stage_log: [{id: 'reopening'}]}));
+  await renderQueue({device: {isOnline: true}});
+  await enqueueMove('submitted', {bid_value: '91000.00'});
+  await screen.findByRole('button', {name: 'Reenviar'});
+  const resentAt = new Date().toISOString();
+
+  await pressControl('Reenviar');
+
+  await waitForEmptyQueue();
+  const [, move] = getRequestBodies('post', MOVES_PATH);
+  expect(move).toMatchObject({
+    bid_value: '91000.00',
+    known_move_ids: ['reopening'],
+  });
+  expect(Date.parse(move.acted_at)).toBeGreaterThanOrEqual(
+    Date.parse(resentAt),
+  );
+});
+
 test('a move refused for a missing value offers to enter it', async () => {
   apiMock.onPost(MOVES_PATH).reply(422, {code: 'bid_value_required'});
   await renderQueue({device: {isOnline: true}});

@@ -127,6 +127,66 @@ test('offline and refused', async ({app, capture, page, server}) => {
   await capture('unsent-changes-empty');
 });
 
+test('conflicts and history', async ({app, capture, page, server}) => {
+  const owner = await server.createAccount();
+  const analyst = await server.addMember(owner, {
+    role: 'analyst',
+    name: 'Rita de Cássia Albuquerque Prado',
+  });
+  const card = await createCard(owner, 'Papel higiênico e sabonete líquido');
+  const otherCard = await createCard(
+    owner,
+    'Papel toalha interfolhado para as unidades de saúde',
+  );
+  const queuedAt = new Date().toISOString();
+  await analyst.api.post(`${card.path}/moves`, {
+    to_stage: 'submitted',
+    bid_value: '97500.00',
+  });
+  await analyst.api.post(`${otherCard.path}/moves`, {to_stage: 'preparing'});
+  await owner.api.post(`${otherCard.path}/moves`, {
+    to_stage: 'dropped',
+    reason: 'O frete até o almoxarifado central consome toda a margem',
+    acted_at: queuedAt,
+  });
+  await owner.api.post(`${card.path}/moves`, {
+    to_stage: 'submitted',
+    bid_value: '91000.00',
+    acted_at: queuedAt,
+  });
+  await openBoard(app, owner);
+  await expect(page.getByText(/2 alterações suas/)).toBeVisible();
+  await capture('conflict-toast');
+  await app.navigate('UnsentChanges');
+  await capture('conflicts');
+
+  await analyst.api.post(`${card.path}/moves`, {
+    to_stage: 'lost',
+    reason: 'Inabilitação',
+  });
+  await owner.api.post(`${card.path}/reopen`);
+  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await expect(page.getByText('Reaberta em Enviada')).toBeVisible();
+  await getButton(page, /Valor da proposta/).click();
+  await getField(page, 'Valor da proposta').fill('95.000');
+  await analyst.api.patch(card.path, {bid_value: '96200.00'});
+  await getButton(page, 'Salvar').click();
+  await page.getByRole('radio', {name: /95\.000/}).click();
+  await capture('edit-conflict');
+  await getButton(page, 'Salvar com esta escolha').click();
+  await page.getByText(/para R\$.95\.000/).waitFor();
+  await page.getByText('Movida para Perdida').scrollIntoViewIfNeeded();
+  await capture('detail-changes');
+
+  await app.goOffline();
+  await getButton(page, 'Escrever nota').click();
+  await capture('note-offline');
+  await getField(page, 'Nota').fill('Recurso aceito. Rever o preço até sexta.');
+  await getButton(page, 'Salvar nota').click();
+  await getButton(page, 'Escrever nota').scrollIntoViewIfNeeded();
+  await capture('detail-note-pending');
+});
+
 test('empty', async ({app, capture, page, server}) => {
   await openBoard(app, await server.createAccount());
   await expect(page.getByText('Seu quadro está vazio')).toBeVisible();

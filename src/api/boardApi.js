@@ -1,6 +1,9 @@
+import {HttpStatusCode} from 'axios';
 import {apiClient} from './client';
 
 /** @typedef {import('./schema').OpportunityResponse} Opportunity */
+
+const MAX_CONFLICT_COUNT = 100;
 
 /** @returns {Promise<import('./schema').BoardResponse>} */
 export async function fetchBoard(params, signal) {
@@ -15,17 +18,20 @@ export async function fetchOpportunities(params, signal) {
 }
 
 /** @returns {Promise<Opportunity>} */
-export async function fetchOpportunity(opportunityId, signal) {
+export async function fetchOpportunity(opportunityId, signal, organizationId) {
   const {data} = await apiClient.get(`/opportunities/${opportunityId}`, {
     signal,
+    organizationId,
   });
   return data;
 }
 
-/** @returns {Promise<Opportunity>} */
+/** @returns {Promise<Opportunity & {wasOnBoard: boolean}>} */
 export async function createOpportunity(noticeId) {
-  const {data} = await apiClient.post('/opportunities', {notice_id: noticeId});
-  return data;
+  const {data, status} = await apiClient.post('/opportunities', {
+    notice_id: noticeId,
+  });
+  return {...data, wasOnBoard: status !== HttpStatusCode.Created};
 }
 
 /**
@@ -65,10 +71,17 @@ export async function reopenOpportunity(opportunityId) {
 
 /** @returns {Promise<import('./schema').MoveConflictResponse[]>} */
 export async function fetchMoveConflicts(signal) {
-  const {data} = await apiClient.get('/move-conflicts', {signal});
+  const {data} = await apiClient.get('/move-conflicts', {
+    params: {limit: MAX_CONFLICT_COUNT},
+    signal,
+  });
   return data.items;
 }
 
-export async function acknowledgeMoveConflict(conflictId) {
+export async function markMoveConflictRead(conflictId) {
+  await apiClient.post(`/move-conflicts/${conflictId}/read`);
+}
+
+export async function discardMoveConflict(conflictId) {
   await apiClient.delete(`/move-conflicts/${conflictId}`);
 }

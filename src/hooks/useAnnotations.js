@@ -72,7 +72,7 @@ export function useAnnotationThreads(noticeId) {
 }
 
 /** `mutate(request)` succeeds once the annotation is stored in the offline queue. */
-export function useCreateAnnotation(noticeId) {
+export function useCreateAnnotation(noticeId, noticeTitle) {
   const {data: notice} = useNotice(noticeId);
   return useMutation({
     mutationFn: request =>
@@ -81,7 +81,7 @@ export function useCreateAnnotation(noticeId) {
         payload: {
           request,
           noticeId,
-          noticeTitle: notice?.title,
+          noticeTitle,
           attachmentTitle: notice?.attachments.find(
             ({id}) => id === request.attachment_id,
           )?.title,

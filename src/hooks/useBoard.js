@@ -9,6 +9,7 @@ import {
 } from '../offline/boardCache';
 import {
   addToTotals,
+  countCard,
   indexMovedCards,
   matchesAssignee,
   projectColumn,
@@ -19,6 +20,7 @@ import {OPEN_STAGES, STAGES} from '../utils/stages';
 import {usePagedQuery} from './usePagedQuery';
 
 const OFFLINE_PAGE_COUNT = 5;
+const MAX_COUNTED_CARD_COUNT = 100;
 
 export function usePendingMoves() {
   const moves = useQueuedMutations('move');
@@ -43,8 +45,11 @@ function sumCachedCards(queryClient, assignee) {
     getPageItems(queryClient.getQueryData(getColumnKey(stage, null))),
   )
     .filter(card => matchesAssignee(card, assignee))
-    .reduce((totals, card) => addToTotals(totals, card), emptyColumns);
-  return {columns};
+    .reduce(
+      (totals, card) => addToTotals(totals, countCard(card)),
+      emptyColumns,
+    );
+  return {columns, counted_cards: []};
 }
 
 /** Queries each column's count and total. `columns` includes the pending moves. */
@@ -53,12 +58,22 @@ export function useBoardTotals(assignee = null) {
   const moves = usePendingMoves();
   const query = useQuery({
     queryKey: [...TOTALS_KEY, assignee],
-    queryFn: ({signal}) => fetchBoard({assignee}, signal),
+    queryFn: ({signal}) =>
+      fetchBoard(
+        {
+          assignee,
+          opportunity_id: [...indexMovedCards(moves).keys()].slice(
+            0,
+            MAX_COUNTED_CARD_COUNT,
+          ),
+        },
+        signal,
+      ),
     placeholderData: () => sumCachedCards(queryClient, assignee),
     meta: {persist: true},
   });
   const columns = useMemo(
-    () => query.data && projectTotals(query.data.columns, moves, assignee),
+    () => query.data && projectTotals(query.data, moves, assignee),
     [assignee, moves, query.data],
   );
   return {...query, columns};

@@ -19,6 +19,7 @@ import {indexMovedCards} from '../offline/boardProjection';
 import {MATCHES_KEY} from './matchesKey';
 import {usePendingMoves} from './useBoard';
 import {useScreenQuery} from './useScreenQuery';
+import {useSubmit} from './useSubmit';
 
 /** Queries one card, starting from its copy in a cached list, with its pending moves applied. */
 function useCardQuery(isRequestedCard, queryOptions) {
@@ -60,9 +61,9 @@ export function useNoticeOpportunity(noticeId) {
 
 export function useCreateOpportunity() {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSubmit({
     mutationFn: createOpportunity,
-    onSuccess(card, noticeId) {
+    onSuccess({wasOnBoard, ...card}, noticeId) {
       queryClient.setQueryData([...NOTICE_OPPORTUNITY_KEY, noticeId], data =>
         data === undefined ? data : card,
       );

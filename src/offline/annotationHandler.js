@@ -1,10 +1,12 @@
 import {createAnnotation} from '../api/annotationsApi';
+import {getQueueTimes} from '../api/queueTimes';
 import {ANNOTATIONS_KEY} from '../hooks/useAnnotations';
 import {
   appendReply,
   hasAnnotation,
   prependThread,
 } from '../utils/annotationThreads';
+import {retryMutation} from './mutationQueue';
 
 function insertIntoPages(data, annotation) {
   if (
@@ -26,10 +28,10 @@ function insertIntoPages(data, annotation) {
 
 /** @type {import('./mutationHandlers').MutationHandler} */
 export default {
-  send({id, organizationId, payload}) {
+  send({id, organizationId, createdAt, payload}) {
     return createAnnotation(
       payload.noticeId,
-      {...payload.request, id},
+      {...payload.request, ...getQueueTimes(createdAt), id},
       organizationId,
     );
   },
@@ -40,6 +42,8 @@ export default {
     );
     queryClient.invalidateQueries({queryKey: ANNOTATIONS_KEY});
   },
+
+  resend: ({id}) => retryMutation(id),
 
   describe({payload}) {
     return {

@@ -1,10 +1,11 @@
-import {projectColumn, projectTotals} from './boardProjection';
+import {projectColumn, replaceInTotals} from './boardProjection';
 
 export const BOARD_KEY = ['board'];
 export const TOTALS_KEY = [...BOARD_KEY, 'totals'];
 export const COLUMN_KEY = [...BOARD_KEY, 'column'];
 export const OPPORTUNITY_KEY = [...BOARD_KEY, 'opportunity'];
 export const NOTICE_OPPORTUNITY_KEY = [...BOARD_KEY, 'notice'];
+export const CONFLICTS_KEY = [...BOARD_KEY, 'conflicts'];
 
 export function getPageItems(data) {
   return data?.pages.flatMap(page => page.items) ?? [];
@@ -58,21 +59,29 @@ export function storeCard(queryClient, card) {
     }
   }
   queryClient.setQueryData([...OPPORTUNITY_KEY, card.id], data => data && card);
+  queryClient.setQueryData(CONFLICTS_KEY, conflicts =>
+    conflicts?.map(conflict =>
+      conflict.opportunity_id === card.id
+        ? {...conflict, opportunity: card}
+        : conflict,
+    ),
+  );
   queryClient.invalidateQueries({
     queryKey: BOARD_KEY,
     predicate: query => !unaffectedQueries.has(query),
   });
 }
 
-export function storeMoveInTotals(queryClient, move) {
+export function storeMoveInTotals(queryClient, seenCard, movedCard) {
   for (const [queryKey, board] of queryClient.getQueriesData({
     queryKey: TOTALS_KEY,
   })) {
     if (board) {
       const assignee = queryKey[TOTALS_KEY.length];
-      queryClient.setQueryData(queryKey, {
-        columns: projectTotals(board.columns, [move], assignee),
-      });
+      queryClient.setQueryData(
+        queryKey,
+        replaceInTotals(board, seenCard, movedCard, assignee),
+      );
     }
   }
 }

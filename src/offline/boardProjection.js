@@ -1,33 +1,52 @@
 // Pure functions that compute the board as it will be once the server has the queued moves.
-import {getCardValue, STAGES_BEFORE_SUBMISSION} from '../utils/stages';
+import {
+  getCardValue,
+  STAGES_BEFORE_SUBMISSION,
+  TYPED_FIELDS,
+} from '../utils/stages';
 
 export const NO_ASSIGNEE = 'none';
 
 /**
- * A move's payload is `{opportunity, toStage, values, userName}`, where
- * `opportunity` is the card as the user saw it, earlier queued moves included.
+ * A move's payload is `{opportunity, toStage, values, userName, undoneMove}`, where
+ * `opportunity` is the card as the user saw it, earlier queued moves included. Only
+ * an undo has `undoneMove`: the `id` of that move and the card's `previousValues`.
  *
  * @param {import('./mutationQueue').QueuedMutation} move
  */
 export function getMovedCard({id, userId, createdAt, payload}) {
-  const {opportunity, toStage, values, userName} = payload;
+  const {opportunity, toStage, values, userName, undoneMove} = payload;
+  const card = {
+    ...opportunity,
+    reason: null,
+    ...undoneMove?.previousValues,
+    ...values,
+  };
+  const action = {by_user: userId, by_user_name: userName, at: createdAt};
   const logEntry = {
+    ...action,
     id,
     kind: 'moved',
     from_stage: opportunity.stage,
     to_stage: toStage,
-    by_user: userId,
-    by_user_name: userName,
-    at: createdAt,
     isPending: true,
   };
+  const changes = TYPED_FIELDS.filter(
+    field => card[field] !== opportunity[field],
+  ).map(field => ({
+    ...action,
+    action_id: id,
+    field,
+    old_value: opportunity[field],
+    new_value: card[field],
+  }));
   return {
-    ...opportunity,
-    reason: null,
-    ...values,
+    ...card,
     stage: toStage,
     stage_changed_at: createdAt,
     stage_log: [...opportunity.stage_log, logEntry],
+    // A card that version 1.0 queued has no field changes.
+    field_changes: [...(opportunity.field_changes ?? []), ...changes],
     isPending: true,
   };
 }
@@ -63,31 +82,58 @@ export function projectColumn(cards, changedCards, {stage, assignee}) {
     .sort((first, second) => getSortKey(first) - getSortKey(second));
 }
 
-/** Adds `card` to its column's count and total, or subtracts it if `sign` is -1. */
-export function addToTotals(columns, card, sign = 1) {
+/** @returns {import('../api/schema').CountedCard} */
+export function countCard(card) {
+  return {id: card.id, stage: card.stage, value: getCardValue(card)};
+}
+
+/** Adds a counted card to its column's count and total, or subtracts it if `sign` is -1. */
+export function addToTotals(columns, {stage, value}, sign = 1) {
   return columns.map(column =>
-    column.stage === card.stage
+    column.stage === stage
       ? {
           ...column,
           count: Math.max(0, column.count + sign),
           total_value: Math.max(
             0,
-            Number(column.total_value) + sign * Number(getCardValue(card)),
+            Number(column.total_value) + sign * Number(value),
           ).toFixed(2),
         }
       : column,
   );
 }
 
-export function projectTotals(columns, moves, assignee) {
-  return moves
-    .filter(move => matchesAssignee(move.payload.opportunity, assignee))
-    .reduce(
-      (totals, move) =>
-        addToTotals(
-          addToTotals(totals, move.payload.opportunity, -1),
-          getMovedCard(move),
-        ),
-      columns,
-    );
+/**
+ * Returns `board` with `movedCard` in place of `seenCard`. `counted_cards` comes
+ * first, because the totals can already include a move whose response was lost.
+ *
+ * @param {import('../api/schema').BoardResponse} board
+ */
+export function replaceInTotals(board, seenCard, movedCard, assignee) {
+  const countedCard =
+    board.counted_cards.find(({id}) => id === seenCard.id) ??
+    (matchesAssignee(seenCard, assignee) && countCard(seenCard));
+  const columns = countedCard
+    ? addToTotals(board.columns, countedCard, -1)
+    : board.columns;
+  const otherCards = board.counted_cards.filter(({id}) => id !== seenCard.id);
+  return matchesAssignee(movedCard, assignee)
+    ? {
+        columns: addToTotals(columns, countCard(movedCard)),
+        counted_cards: [...otherCards, countCard(movedCard)],
+      }
+    : {columns, counted_cards: otherCards};
+}
+
+export function projectTotals(board, moves, assignee) {
+  return moves.reduce(
+    (totals, move) =>
+      replaceInTotals(
+        totals,
+        move.payload.opportunity,
+        getMovedCard(move),
+        assignee,
+      ),
+    board,
+  ).columns;
 }

@@ -7,6 +7,7 @@ import moveHandler from './moveHandler';
  * @property {(queryClient: object, result: object, entry: object) => void} onSent
  *   Writes `result` to the cache. Called only for the active organization.
  * @property {(queryClient: object) => void} [onRefused]
+ * @property {(entry: object) => Promise<void>} resend Queues a refused entry again.
  * @property {(entry: object) => {title: string, text: string, route: object}} describe
  */
 

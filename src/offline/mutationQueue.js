@@ -84,6 +84,18 @@ export function retryMutation(id) {
   return setMutationError(id, null);
 }
 
+/** Sends a refused entry again as if it were made now, after every other entry. */
+export async function requeueMutation(id, payload) {
+  await getDatabase().runAsync(
+    `UPDATE queued_mutations
+     SET sequence = (SELECT max(sequence) + 1 FROM queued_mutations),
+         payload = ?, created_at = ?, error = NULL
+     WHERE id = ?`,
+    [JSON.stringify(payload), new Date().toISOString(), id],
+  );
+  await restoreMutationQueue();
+}
+
 /** `onDeleted` runs in the same tick as the store update, so both render at once. */
 export async function discardMutation(id, onDeleted) {
   await getDatabase().runAsync('DELETE FROM queued_mutations WHERE id = ?', [

@@ -9,6 +9,7 @@ export const REQUIRED_FIELDS = {
   submitted: 'bid_value',
   awarded: 'awarded_value',
 };
+export const TYPED_FIELDS = ['bid_value', 'awarded_value', 'reason'];
 export const MAX_REASON_LENGTH = 500;
 
 /** Returns the error code that forbids every move of `opportunity`, or null. */

@@ -23,6 +23,10 @@ export default function BoardButton({noticeId}) {
   const deletion = useDeleteOpportunity();
 
   function offerUndo(card) {
+    if (card.wasOnBoard) {
+      showToast({message: t('button.alreadyAdded')});
+      return;
+    }
     showToast({
       message: t('button.added'),
       actionLabel: t('common:actions.undo'),

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {
   useBoardColumn,
   useBoardTotals,
@@ -6,39 +6,40 @@ import {
 } from '../../hooks/useBoard';
 import {useChecklistPrefetch} from '../../hooks/useChecklist';
 import {
-  useAcknowledgeMoveConflicts,
-  useMoveConflicts,
+  useMarkConflictsRead,
+  useUnreadConflicts,
 } from '../../hooks/useMoveConflicts';
 import i18n from '../../locales';
 import {showToast} from '../../stores/toastStore';
 import {openRoute} from '../../navigation/openRoute';
-import {STAGES, STAGES_BEFORE_SUBMISSION} from '../../utils/stages';
+import {
+  STAGES,
+  STAGES_BEFORE_SUBMISSION,
+  TYPED_FIELDS,
+} from '../../utils/stages';
 
 const OFFLINE_CHECKLISTS_PER_COLUMN = 10;
 
-function showConflictToast(conflicts) {
-  const t = i18n.getFixedT(null, 'board');
+function describeConflicts(conflicts, t) {
   if (conflicts.length > 1) {
-    showToast({
-      message: t('conflict.several', {count: conflicts.length}),
-      actionLabel: t('conflict.view'),
-      onAction: () => openRoute({name: 'Home', params: {screen: 'Board'}}),
-    });
-    return;
+    return t('conflict.several', {count: conflicts.length});
   }
   const [conflict] = conflicts;
+  const isValueOnly =
+    !conflict.to_stage && TYPED_FIELDS.some(name => conflict[name]);
+  return t(isValueOnly ? 'conflict.singleValue' : 'conflict.single', {
+    name: conflict.winning_user_name ?? t('conflict.anotherMember'),
+    title: conflict.notice_title,
+    stage: t(`stages.${conflict.winning_stage}`),
+  });
+}
+
+function showConflictToast(conflicts) {
+  const t = i18n.getFixedT(null, 'board');
   showToast({
-    message: t('conflict.single', {
-      name: conflict.winning_user_name ?? t('conflict.anotherMember'),
-      title: conflict.notice_title,
-      stage: t(`stages.${conflict.winning_stage}`),
-    }),
-    actionLabel: t('conflict.view'),
-    onAction: () =>
-      openRoute({
-        name: 'OpportunityDetail',
-        params: {opportunityId: conflict.opportunity_id},
-      }),
+    message: describeConflicts(conflicts, t),
+    actionLabel: t('unsent.review'),
+    onAction: () => openRoute({name: 'UnsentChanges'}),
   });
 }
 
@@ -60,16 +61,25 @@ function ColumnPrefetch({stage}) {
 
 /** On every screen, keeps the board's offline copy current and reports lost conflicts. */
 export default function BoardSync() {
-  const {data: conflicts} = useMoveConflicts();
-  const {mutate: acknowledgeConflicts} = useAcknowledgeMoveConflicts();
+  const conflicts = useUnreadConflicts();
+  const {mutate: markRead} = useMarkConflictsRead();
+  const reportedKeys = useRef(new Set());
   useBoardTotals();
 
   useEffect(() => {
-    if (conflicts?.length) {
-      showConflictToast(conflicts);
-      acknowledgeConflicts(conflicts);
+    // A move can lose a second time, under the same id.
+    const getKey = ({id, created_at}) => `${id}/${created_at}`;
+    const newConflicts = (conflicts ?? []).filter(
+      conflict => !reportedKeys.current.has(getKey(conflict)),
+    );
+    if (newConflicts.length > 0) {
+      newConflicts.forEach(conflict =>
+        reportedKeys.current.add(getKey(conflict)),
+      );
+      showConflictToast(newConflicts);
+      markRead(newConflicts);
     }
-  }, [acknowledgeConflicts, conflicts]);
+  }, [conflicts, markRead]);
 
   return STAGES.map(stage => <ColumnPrefetch key={stage} stage={stage} />);
 }

@@ -8,11 +8,16 @@ import {
   Screen,
   ScreenScroll,
 } from '../../components';
+import {
+  useDiscardConflict,
+  useMoveConflicts,
+} from '../../hooks/useMoveConflicts';
 import {discardMutation, useUserMutations} from '../../offline/mutationQueue';
 import {isActiveScope} from '../../stores/sessionStore';
 import {showErrorToast} from '../../stores/toastStore';
 import {getErrorCode} from '../../utils/errors';
 import {REQUIRED_FIELDS} from '../../utils/stages';
+import ConflictCard from './ConflictCard';
 import MoveSheets from './MoveSheets';
 import UnsentChangeCard from './UnsentChangeCard';
 import {useCardMove} from './useCardMove';
@@ -20,23 +25,28 @@ import {useCardMove} from './useCardMove';
 export default function UnsentChangesScreen() {
   const {t} = useTranslation('board');
   const entries = useUserMutations();
+  const conflicts = useMoveConflicts();
+  const {mutateAsync: discardConflict} = useDiscardConflict();
   const move = useCardMove();
-  const [discardedId, setDiscardedId] = useState(null);
+  const [discarded, setDiscarded] = useState(null);
 
   /** Returns a handler if the server refused the move for a value that the card had lost. */
   function createEnterValueHandler(entry) {
-    const {opportunity, toStage} = entry.payload;
+    const {opportunity, toStage, values} = entry.payload;
     const field = REQUIRED_FIELDS[toStage];
     const isValueMissing =
-      isActiveScope(entry) && getErrorCode(entry.error) === `${field}_required`;
+      isActiveScope(entry) &&
+      getErrorCode(entry.error) === `${field}_required` &&
+      !values[field];
     return isValueMissing
       ? () => move.requestMove({...opportunity, [field]: null}, toStage)
       : undefined;
   }
 
   function discardEntry() {
-    discardMutation(discardedId).catch(showErrorToast);
-    setDiscardedId(null);
+    const discard = discarded.isConflict ? discardConflict : discardMutation;
+    discard(discarded.id).catch(showErrorToast);
+    setDiscarded(null);
   }
 
   return (
@@ -44,15 +54,23 @@ export default function UnsentChangesScreen() {
       <Header hasBack title={t('unsent.title')} />
       <OfflineBanner />
       <ScreenScroll>
+        {conflicts.map(conflict => (
+          <ConflictCard
+            key={`conflict-${conflict.id}`}
+            conflict={conflict}
+            move={move}
+            onDiscard={() => setDiscarded({id: conflict.id, isConflict: true})}
+          />
+        ))}
         {entries.map(entry => (
           <UnsentChangeCard
             key={entry.id}
             entry={entry}
-            onDiscard={() => setDiscardedId(entry.id)}
+            onDiscard={() => setDiscarded({id: entry.id})}
             onEnterValue={createEnterValueHandler(entry)}
           />
         ))}
-        {entries.length === 0 && (
+        {entries.length + conflicts.length === 0 && (
           <EmptyState
             illustration="sent"
             title={t('unsent.emptyTitle')}
@@ -63,12 +81,12 @@ export default function UnsentChangesScreen() {
       <MoveSheets move={move} />
       <ConfirmDialog
         isDestructive
-        isOpen={discardedId !== null}
+        isOpen={discarded !== null}
         title={t('unsent.discardTitle')}
         message={t('unsent.discardMessage')}
         confirmLabel={t('unsent.discard')}
         onConfirm={discardEntry}
-        onCancel={() => setDiscardedId(null)}
+        onCancel={() => setDiscarded(null)}
       />
     </Screen>
   );

@@ -3,11 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useQueueMove} from '../../hooks/useQueueMove';
 import {useRole} from '../../hooks/useSession';
 import {showToast} from '../../stores/toastStore';
+import {pickValues} from '../../utils/edits';
 import {
   FINAL_STAGES,
   findMissingField,
   getLockCode,
   OPEN_STAGES,
+  TYPED_FIELDS,
 } from '../../utils/stages';
 
 /** The steps of a move. `MoveSheets` renders the one that needs the user's input. */
@@ -22,16 +24,21 @@ export function useCardMove() {
   const closeStep = () => setStep(null);
 
   /** Resolves to whether the move was stored. */
-  async function storeMove(card, toStage, values) {
+  async function storeMove(card, toStage, values, undoneMove) {
     try {
-      const movedCard = await queueing.mutateAsync({card, toStage, values});
+      const movedCard = await queueing.mutateAsync({
+        card,
+        toStage,
+        values,
+        undoneMove,
+      });
       closeStep();
       showToast({
         message: t('move.done', {stage: t(`stages.${toStage}`)}),
         actionLabel: getLockCode(movedCard)
           ? undefined
           : t('common:actions.undo'),
-        onAction: () => storeMove(movedCard, card.stage, {reason: card.reason}),
+        onAction: () => undoMove(card, movedCard),
       });
       return true;
     } catch {
@@ -40,8 +47,19 @@ export function useCardMove() {
     }
   }
 
-  /** Resolves to false if the move is rejected or needs more input. */
-  async function requestMove(card, toStage) {
+  function undoMove(card, movedCard) {
+    const undoneMove = {
+      id: movedCard.stage_log.at(-1).id,
+      previousValues: pickValues(card, TYPED_FIELDS),
+    };
+    return storeMove(movedCard, card.stage, {reason: card.reason}, undoneMove);
+  }
+
+  /**
+   * Resolves to false if the move is rejected or needs more input. With
+   * `values` that the user typed earlier, only a missing one is asked for.
+   */
+  async function requestMove(card, toStage, values) {
     const lockCode = getLockCode(card);
     if (lockCode) {
       const canReopen = isOwner && FINAL_STAGES.includes(card.stage);
@@ -52,11 +70,12 @@ export function useCardMove() {
       });
       return false;
     }
-    if (findMissingField(card, toStage) || !OPEN_STAGES.includes(toStage)) {
+    const isClosing = !values && !OPEN_STAGES.includes(toStage);
+    if (isClosing || findMissingField({...card, ...values}, toStage)) {
       setStep({name: 'values', card, toStage});
       return false;
     }
-    return storeMove(card, toStage);
+    return storeMove(card, toStage, values);
   }
 
   return {

@@ -24,6 +24,10 @@ export function useApplyMatchAction() {
 
       try {
         const card = await setMatchState({match, state: action.state});
+        if (card?.wasOnBoard) {
+          showToast({message: t('board:button.alreadyAdded')});
+          return;
+        }
         showToast({
           message: t(`confirmations.${action.name}`),
           actionLabel: t('common:actions.undo'),

@@ -36,13 +36,15 @@ function buildRequest({body, attachmentId, entryName, page}, parent) {
 
 /**
  * With `annotation`, edits it. Otherwise writes a new one, which replies to
- * `parent` or cites the page in `reference` when those are given.
+ * `parent` or cites the page in `reference` when those are given. `noticeTitle` is
+ * shown while the notice is not on the phone.
  */
 export default function AnnotationFormScreen({route}) {
   const {noticeId, annotation, parent, reference} = route.params;
   const {t} = useTranslation('notice');
   const {data: notice} = useNotice(noticeId);
-  const creation = useCreateAnnotation(noticeId);
+  const noticeTitle = notice?.title ?? route.params.noticeTitle;
+  const creation = useCreateAnnotation(noticeId, noticeTitle);
   const update = useUpdateAnnotation();
   const mutation = annotation ? update : creation;
   const {control, handleSubmit, formState} = useForm({
@@ -73,7 +75,7 @@ export default function AnnotationFormScreen({route}) {
         <>
           <Header
             hasBack
-            eyebrow={notice?.title}
+            eyebrow={noticeTitle}
             title={annotation ? t('form.editTitle') : newTitle}
           />
           <OfflineBanner

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow, SectionTitle, Text} from '../../components';
-import {formatDate, formatDateTime} from '../../utils/dates';
+import {formatDate, formatDay} from '../../utils/dates';
 import {joinParts} from '../../utils/text';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -26,7 +26,7 @@ function VersionRow({version, documentTitle}) {
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
         {t(uploaded_by_name ? 'versions.uploadedBy' : 'versions.uploaded', {
           name: uploaded_by_name,
-          date: formatDateTime(uploaded_at),
+          date: formatDay(uploaded_at),
         })}
       </Text>
     </ListRow>

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  EditConflictSheet,
   Icon,
   ListCard,
   OptionSheet,
@@ -9,10 +10,8 @@ import {
   Touchable,
 } from '../../../components';
 import {useDisclosure} from '../../../hooks/useDisclosure';
-import {useUpdateOpportunity} from '../../../hooks/useOpportunities';
 import {useRole} from '../../../hooks/useSession';
 import {NO_ASSIGNEE} from '../../../offline/boardProjection';
-import {showErrorToast} from '../../../stores/toastStore';
 import {spacing} from '../../../styles';
 import {formatMoney} from '../../../utils/money';
 import {
@@ -21,6 +20,7 @@ import {
 } from '../../../utils/stages';
 import {useAssigneeOptions} from '../useAssigneeOptions';
 import FieldSheet from './FieldSheet';
+import {useAssignment} from './useAssignment';
 
 function getFieldNames(stage) {
   if (STAGES_BEFORE_SUBMISSION.includes(stage)) {
@@ -55,17 +55,13 @@ function ValueRow({label, value, emptyText, actionText, onPress}) {
 export default function BidSection({card}) {
   const {t} = useTranslation('board');
   const {canEdit} = useRole();
-  const update = useUpdateOpportunity(card.id);
+  const {assignCard, conflict} = useAssignment(card);
   const assignees = useAssigneeOptions();
   const assigneeSheet = useDisclosure();
   const [editedField, setEditedField] = useState(null);
 
-  function assignCard(assignee) {
-    update.mutate(
-      {assignee_id: assignee === NO_ASSIGNEE ? null : assignee},
-      {onError: error => showErrorToast(error, 'board')},
-    );
-  }
+  const formatAssignee = id =>
+    assignees.options.find(option => option.value === id)?.label;
 
   return (
     <>
@@ -100,6 +96,12 @@ export default function BidSection({card}) {
         value={card.assignee_id ?? NO_ASSIGNEE}
         onSelect={assignCard}
         onClose={assigneeSheet.close}
+      />
+      <EditConflictSheet
+        conflict={conflict}
+        fields={{
+          assignee_id: {label: t('assignee.label'), format: formatAssignee},
+        }}
       />
       {editedField && (
         <FieldSheet

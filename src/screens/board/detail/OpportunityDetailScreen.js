@@ -11,7 +11,11 @@ import {
 } from '../../../components';
 import {useRefreshBoard} from '../../../hooks/useBoard';
 import {useOpportunity} from '../../../hooks/useOpportunities';
-import {useClientName, useRole} from '../../../hooks/useSession';
+import {
+  useClientName,
+  useCurrentUser,
+  useRole,
+} from '../../../hooks/useSession';
 import {openTab} from '../../../navigation/openRoute';
 import {getErrorCode} from '../../../utils/errors';
 import {
@@ -27,10 +31,11 @@ import SyncBanners from '../SyncBanners';
 import {useCardMove} from '../useCardMove';
 import BidSection from './BidSection';
 import DeadlineSection from './DeadlineSection';
+import HistorySection from './HistorySection';
 import MergedCardsSection from './MergedCardsSection';
+import NotesSection from './NotesSection';
 import NoticeSection from './NoticeSection';
 import RemoveCardButton from './RemoveCardButton';
-import StageLogSection from './StageLogSection';
 
 function OpportunityDetail({card, navigation}) {
   const {t} = useTranslation('board');
@@ -38,6 +43,10 @@ function OpportunityDetail({card, navigation}) {
   const refreshBoard = useRefreshBoard();
   const move = useCardMove();
   const lockCode = getLockCode(card);
+  const user = useCurrentUser();
+  const isRemovable =
+    card.stage_log.length === 1 &&
+    card.field_changes.every(change => change.by_user === user.id);
   const canReopen = isOwner && FINAL_STAGES.includes(card.stage);
 
   return (
@@ -56,10 +65,9 @@ function OpportunityDetail({card, navigation}) {
           <Checklist opportunityId={card.id} />
         )}
         <MergedCardsSection mergedCards={card.merged_cards} />
-        <StageLogSection stageLog={card.stage_log} />
-        {canEdit && card.stage_log.length === 1 && (
-          <RemoveCardButton card={card} />
-        )}
+        <NotesSection notice={card.notice} />
+        <HistorySection card={card} />
+        {canEdit && isRemovable && <RemoveCardButton card={card} />}
       </ScreenScroll>
       <ActionBar>
         <Button
