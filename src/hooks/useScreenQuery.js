@@ -5,5 +5,7 @@ import {useRefetchOnFocus} from './useRefetchOnFocus';
 export function useScreenQuery(queryOptions) {
   const query = useQuery(queryOptions);
   useRefetchOnFocus(query);
-  return query;
+  // React Query renders again only for the fields that were read. The copy reads all
+  // of them, for a child that is mounted later and would get an outdated result.
+  return {...query};
 }
