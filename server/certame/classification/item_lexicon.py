@@ -16,6 +16,7 @@ from certame.classification.taxonomy import (
     load_grammar,
     load_sectors,
 )
+from certame.core.text import normalize_text
 
 
 @dataclass(frozen=True)
@@ -24,6 +25,7 @@ class ItemLexicon:
     cues: PhraseTable[list[Sector]]
     qualifiers: PhraseTable[list[Sector]]
     wrappers: PhraseTable[bool]
+    polysemous_names: frozenset[str]
     # The sectors whose products become the key's after one of its qualifiers.
     qualified_sectors: dict[Sector, set[Sector]]
     # The sectors whose one-word names become the key's in a list that it dominates.
@@ -45,6 +47,7 @@ def load_item_fields() -> dict[Sector, dict[str, str]]:
 @cache
 def load_item_lexicon() -> ItemLexicon:
     wrappers = expand_phrases(load_grammar()["item_wrappers"])
+    polysemous_names = expand_phrases(load_grammar()["polysemous_names"])
     meanings, cues = dict(_iterate_meanings()), _index_item_field("cues", "qualifiers")
     sectors_by_word: dict[str, set[Sector]] = defaultdict(set)
     for key, sectors in chain(cues.items(), ((k, m.candidates) for k, m in meanings.items())):
@@ -56,6 +59,7 @@ def load_item_lexicon() -> ItemLexicon:
         sectors_by_word=dict(sectors_by_word),
         qualifiers=PhraseTable(_index_item_field("qualifiers")),
         wrappers=PhraseTable(dict.fromkeys(map(build_phrase_key, wrappers), True)),
+        polysemous_names=frozenset(map(normalize_text, polysemous_names)),
         qualified_sectors=_read_sector_field("qualified"),
         absorbed_sectors=_read_sector_field("absorbs"),
     )

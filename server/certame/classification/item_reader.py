@@ -60,19 +60,31 @@ def _read_text(text: str) -> Meaning:
 
 
 def _apply_cues(meaning: Meaning, following_tokens: Sequence[Token]) -> Meaning:
+    lexicon = load_item_lexicon()
     qualifiers = _find_qualifiers(following_tokens)
     for sector in qualifiers:
-        if meaning.sectors and meaning.sectors[0] in load_item_lexicon().qualified_sectors[sector]:
+        if meaning.sectors and meaning.sectors[0] in lexicon.qualified_sectors[sector]:
             return Meaning(meaning.phrase, (sector,))
     meaning = meaning._replace(modifiers=_list_modifiers(following_tokens))
-    weights = _weigh_cues(following_tokens) if meaning.alternatives else Counter()
+    is_polysemous = meaning.phrase in lexicon.polysemous_names
+    if not (meaning.alternatives or is_polysemous):
+        return meaning
+    weights = _weigh_cues(following_tokens)
     best = max(meaning.candidates, key=weights.__getitem__)
-    if weights[best] >= MIN_CUE_WEIGHT or (weights[best] and not meaning.sectors):
-        is_weak = weights[best] < MIN_CUE_WEIGHT
-        return meaning._replace(sectors=(best,), alternatives=(), is_weak=is_weak)
-    return (
-        Meaning(meaning.phrase, (qualifiers[0],)) if qualifiers and not meaning.sectors else meaning
-    )
+    if weights[best] >= MIN_CUE_WEIGHT:
+        return meaning._replace(sectors=(best,), alternatives=())
+    if meaning.sectors:
+        is_doubtful = is_polysemous and not weights[meaning.sectors[0]]
+        return meaning._replace(is_weak=is_doubtful and _has_foreign_modifier(meaning))
+    if weights[best]:
+        return meaning._replace(sectors=(best,), alternatives=(), is_weak=True)
+    return Meaning(meaning.phrase, (qualifiers[0],)) if qualifiers else meaning
+
+
+def _has_foreign_modifier(meaning: Meaning) -> bool:
+    """Whether the word after the name is in no phrase of the name's sector."""
+    sectors_by_word = load_item_lexicon().sectors_by_word
+    return any(meaning.sectors[0] not in sectors_by_word.get(w, ()) for w in meaning.modifiers[:1])
 
 
 def _read_machine_name(tokens: Sequence[Token]) -> Meaning:

@@ -16,7 +16,7 @@ class Meaning(NamedTuple):
     alternatives: tuple[Sector, ...] = ()
     # The next few words, which can turn it into something else: "mesa antropométrica".
     modifiers: tuple[str, ...] = ()
-    # One distant cue chose its sector.
+    # One distant cue chose its sector, or an unexplained modifier puts it in doubt.
     is_weak: bool = False
 
     @property

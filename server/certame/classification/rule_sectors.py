@@ -42,7 +42,7 @@ def _is_drafted_word(alternative: str, drafted: set[Sector]) -> bool:
     return is_trade_word(alternative, drafted) or not drafted.isdisjoint(candidates)
 
 
-def _infer_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> set[Sector]:
+def _infer_sectors(cnae_codes: Collection[str], keywords: Iterable[str]) -> set[Sector]:
     named = set(count_keyword_sectors(keywords))
     # "Ar-condicionado" is also the keyword of those who install, repair or rent it.
     related = named.union(*map(list_service_sectors, named))
@@ -55,7 +55,15 @@ def _infer_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> set[Se
             # Otherwise the keywords explain the code: the medical wholesaler's code with the
             # keyword "reagente" describes a laboratory supplier.
             sectors.update(own_sectors)
-    return sectors
+    return sectors.difference(sector for sector in named if _is_input(sector, sectors, cnae_codes))
+
+
+def _is_input(goods: Sector, rule_sectors: set[Sector], cnae_codes: Collection[str]) -> bool:
+    """Whether the rule's codes say that it only works with `goods`, as a paver does with "CBUQ"."""
+    if goods.kind != "goods" or not cnae_codes:
+        return False
+    is_sold = any(code in cnae_codes for code in goods.codes + goods.secondary_codes)
+    return not is_sold and not rule_sectors.isdisjoint(list_service_sectors(goods))
 
 
 def has_agreeing_keyword(
