@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, DeadlineBadge, Text} from '../../components';
+import {Card, DeadlineBadge, IconText, Text} from '../../components';
 import {createStyles} from '../../styles';
 import {formatWholeMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import HighlightedText from './HighlightedText';
+import {formatModality} from './noticeText';
 
 /** A notice in a list. A search result also has highlights and a snippet. */
 export default function NoticeCard({notice, header, onPress}) {
@@ -19,10 +20,27 @@ export default function NoticeCard({notice, header, onPress}) {
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
         <HighlightedText
-          text={joinParts(notice.agency, notice.uf, notice.modality)}
+          text={joinParts(notice.agency, notice.uf, formatModality(notice))}
           ranges={notice.agency_highlights}
         />
       </Text>
+      {notice.unit_highlights?.length > 0 && (
+        <IconText icon="git-branch-outline" numberOfLines={2}>
+          <HighlightedText
+            text={notice.unit_name}
+            ranges={notice.unit_highlights}
+          />
+        </IconText>
+      )}
+      {notice.municipality_highlights?.length > 0 &&
+        !notice.agency.includes(notice.municipality) && (
+          <IconText icon="location-outline" numberOfLines={1}>
+            <HighlightedText
+              text={notice.municipality}
+              ranges={notice.municipality_highlights}
+            />
+          </IconText>
+        )}
       {snippet && (
         <View style={styles.snippet}>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
