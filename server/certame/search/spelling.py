@@ -21,12 +21,14 @@ from certame.search.vocabulary import WordUsage, fetch_prefix_usages, fetch_usag
 MIN_WORD_LENGTH = 4
 MAX_WORD_LENGTH = 30
 MAX_CHANGED_WORD_COUNT = 4
-# A shorter word has too many valid neighbors to be corrected while it finds something.
+# A shorter word has many valid neighbors.
 MIN_LONG_WORD_LENGTH = 9
 # A word in this many notices is spelled as notices spell it.
 MIN_COMMON_NOTICE_COUNT = 200
-# A word that finds something is changed only for words this many times as frequent.
-MIN_FREQUENCY_RATIO = 8
+# A word that finds something is changed only for words that are this many times as frequent.
+MIN_COMPLETION_RATIO = 8
+MIN_LONG_CORRECTION_RATIO = 30
+MIN_SHORT_CORRECTION_RATIO = 300
 MAX_COMPLETION_COUNT = 6
 # Completions rarer than the first by this factor are mostly the notices' own typing errors.
 MAX_COMPLETION_RATIO = 40
@@ -42,6 +44,11 @@ class Replacement(NamedTuple):
     notice_count: int
     is_completion: bool
 
+    @property
+    def likelihood(self) -> int:
+        # A word is more often half-typed than mistyped.
+        return self.notice_count * (MIN_COMPLETION_RATIO if self.is_completion else 1)
+
 
 def choose_changes(
     connection: Connection,
@@ -53,7 +60,7 @@ def choose_changes(
     counts = {word: usages.get(normalize_word(word), WordUsage()).notice_count for word in words}
     doubtful_words = sorted(filter(_is_doubtful, counts), key=counts.__getitem__)
     replacements = {
-        word: options
+        word: sorted(options, key=lambda option: -option.likelihood)
         for word in doubtful_words[:MAX_CHANGED_WORD_COUNT]
         if (options := list(_iterate_replacements(connection, word, counts[word])))
     }
@@ -127,8 +134,12 @@ def _is_trade_word(word: str) -> bool:
 
 
 def _is_evident(word: str, notice_count: int, replacement: Replacement) -> bool:
-    is_frequent = replacement.notice_count >= MIN_FREQUENCY_RATIO * notice_count
-    return is_frequent and (replacement.is_completion or len(word) >= MIN_LONG_WORD_LENGTH)
+    if replacement.is_completion:
+        return replacement.notice_count >= MIN_COMPLETION_RATIO * notice_count
+    if len(word) >= MIN_LONG_WORD_LENGTH:
+        return replacement.notice_count >= MIN_LONG_CORRECTION_RATIO * notice_count
+    # A word that no notice has can still be found, as an acronym or as two joined words.
+    return replacement.notice_count >= MIN_SHORT_CORRECTION_RATIO * max(notice_count, 1)
 
 
 def _iterate_replacements(
@@ -189,7 +200,7 @@ def _iterate_attempts(replacements: dict[str, list[Replacement]]) -> Iterator[Sp
         for options in product(*([None, *options] for options in replacements.values()))
     ]
     combinations.sort(
-        key=lambda chosen: (len(chosen), -prod(option.notice_count for option in chosen.values()))
+        key=lambda chosen: (len(chosen), -prod(option.likelihood for option in chosen.values()))
     )
     return map(_build_changes, filter(None, combinations))
 

@@ -36,12 +36,20 @@ def test_other_words_choose_between_two_corrections(session, search_ids):
     assert search_ids("nadeira serrada") == ["expected"]
 
 
+def test_correction_beats_a_completion_that_is_itself_mistyped(session, search):
+    create_notice(session, object="Materiais odontológiocos")
+    for _ in range(9):
+        create_notice(session, object="Material odontológico")
+
+    assert search("odontologio")["explanation"]["corrected_text"] == "odontológico"
+
+
 def test_typing_error_that_a_notice_shares_finds_both_spellings(session, search_ids):
-    for _ in range(8):
+    for _ in range(30):
         create_notice(session, object="Impressoras")
     create_notice(session, object="Impresssoras")
 
-    assert len(search_ids("impresssoras")) == 9
+    assert len(search_ids("impresssoras", limit=50)) == 31
 
 
 @pytest.mark.parametrize("query_text", ['"cadera"', "madeira", "cadeia"])
