@@ -99,6 +99,14 @@ test('a Viewer can neither add nor import', async () => {
   expect(screen.queryByText(/Adicionar item|Importar planilha/)).toBeNull();
 });
 
+test('the form of an item from an outdated list takes the current values', async () => {
+  apiMock.onGet('/catalog/item-1').reply(200, {...ITEM, unit: 'fardo'});
+
+  await renderScreen(CatalogItemFormScreen, {params: {item: ITEM}});
+
+  expect(await screen.findByDisplayValue('fardo')).toBeOnTheScreen();
+});
+
 test('an item is saved with a CNAE code found by name', async () => {
   apiMock
     .onGet('/reference/cnaes')

@@ -50,7 +50,7 @@ export async function renderForm({rules = [], preview, ...options} = {}) {
   apiMock.onGet('/rules').reply(200, buildPage(rules));
   apiMock.onGet('/trades').reply(200, buildPage(TRADES));
   apiMock.onPost('/rules').reply(201, {});
-  apiMock.onPut('/rules/rule-1').reply(200, {});
+  apiMock.onPatch('/rules/rule-1').reply(200, {});
   apiMock.onPost('/rules/preview').reply(200, {...PREVIEW, ...preview});
   apiMock
     .onPost('/rules/draft')

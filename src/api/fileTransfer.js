@@ -48,7 +48,7 @@ function convertToFormFields(fields) {
  */
 export async function uploadFile(
   files,
-  {path, params, organizationId, file, fields = {}, onProgress},
+  {path, file, fields = {}, onProgress, ...config},
 ) {
   const adapter = createAdapter(request =>
     files.upload({
@@ -58,11 +58,7 @@ export async function uploadFile(
       onProgress,
     }),
   );
-  const {data} = await apiClient.post(path, undefined, {
-    adapter,
-    params,
-    organizationId,
-  });
+  const {data} = await apiClient.post(path, undefined, {...config, adapter});
   return data;
 }
 

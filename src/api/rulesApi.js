@@ -13,17 +13,24 @@ export async function fetchRules(signal) {
  * @param {import('./schema').RuleRequest} rule
  * @returns {Promise<import('./schema').RuleResponse>}
  */
-export async function createRule(rule) {
-  const {data} = await apiClient.post('/rules', rule, RESCORE_CONFIG);
+export async function createRule(rule, idempotencyKey) {
+  const {data} = await apiClient.post('/rules', rule, {
+    ...RESCORE_CONFIG,
+    idempotencyKey,
+  });
   return data;
 }
 
 /**
- * @param {import('./schema').RuleRequest} rule
+ * @param {import('./schema').RuleEdit} edit
  * @returns {Promise<import('./schema').RuleResponse>}
  */
-export async function updateRule(ruleId, rule) {
-  const {data} = await apiClient.put(`/rules/${ruleId}`, rule, RESCORE_CONFIG);
+export async function updateRule(ruleId, edit) {
+  const {data} = await apiClient.patch(
+    `/rules/${ruleId}`,
+    edit,
+    RESCORE_CONFIG,
+  );
   return data;
 }
 

@@ -1,19 +1,21 @@
 import {
   keepPreviousData,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {
   createCatalogItem,
   deleteCatalogItem,
+  fetchCatalogItem,
   fetchCatalogItems,
   importCatalogFile,
   updateCatalogItem,
 } from '../api/catalogApi';
 import {useServices} from '../services/ServicesContext';
 import {useIsOnline} from './useIsOnline';
-import {usePagedQuery} from './usePagedQuery';
+import {replacePagedItem, usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
+import {useSubmit} from './useSubmit';
 
 const CATALOG_KEY = ['catalog'];
 
@@ -28,21 +30,41 @@ export function useCatalogItems(q) {
   });
 }
 
-function useCatalogMutation(mutationFn) {
+/** Returns the server's current copy of `item`, which comes from a list or is undefined. */
+export function useCurrentCatalogItem(item) {
+  return (
+    useScreenQuery({
+      queryKey: ['catalogItem', item?.id],
+      queryFn: ({signal}) => fetchCatalogItem(item.id, signal),
+      enabled: Boolean(item),
+      gcTime: 0,
+    }).data ?? item
+  );
+}
+
+function useCatalogMutation(mutationFn, options) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSubmit({
+    ...options,
     mutationFn,
-    onSuccess() {
+    // A request whose response was lost may still have changed the catalog.
+    onSettled() {
       queryClient.invalidateQueries({queryKey: CATALOG_KEY});
     },
   });
 }
 
-/** Creates an item when `itemId` is undefined. */
-export function useSaveCatalogItem(itemId) {
-  return useCatalogMutation(item =>
-    itemId ? updateCatalogItem(itemId, item) : createCatalogItem(item),
-  );
+export function useCreateCatalogItem() {
+  return useCatalogMutation(createCatalogItem, {
+    amend: ({id}, item) => updateCatalogItem(id, item),
+  });
+}
+
+export function useUpdateCatalogItem(itemId) {
+  const queryClient = useQueryClient();
+  return useCatalogMutation(edit => updateCatalogItem(itemId, edit), {
+    onSuccess: item => replacePagedItem(queryClient, CATALOG_KEY, item),
+  });
 }
 
 export function useDeleteCatalogItem(itemId) {
@@ -63,7 +85,7 @@ export function useCatalogImportPreview(file, options) {
 
 export function useImportCatalog(file, options) {
   const {files} = useServices();
-  return useCatalogMutation(() =>
-    importCatalogFile(files, file, {isPreview: false, options}),
+  return useCatalogMutation((_variables, idempotencyKey) =>
+    importCatalogFile(files, file, {isPreview: false, options, idempotencyKey}),
   );
 }

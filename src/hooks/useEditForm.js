@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {
   buildEdit,
   isSameValue,
@@ -27,6 +27,7 @@ export function useEditForm({
   callbacks,
 }) {
   const [conflict, setConflict] = useState(null);
+  const seenRecords = useRef([]);
   // The form's default values are those that the user saw before typing.
   const getSeenValues = () => form.formState.defaultValues;
 
@@ -54,6 +55,7 @@ export function useEditForm({
   });
   useEffect(() => {
     if (record) {
+      seenRecords.current.push(record);
       followRecord();
     }
   }, [record]);
@@ -61,6 +63,7 @@ export function useEditForm({
   function showConflict({conflicts, current}) {
     const values = form.getValues();
     const savedValues = toValues(current);
+    seenRecords.current.push(current);
     // A field of the form can stand for several fields of the API.
     const isInConflict = name =>
       listChangedNames(
@@ -71,10 +74,26 @@ export function useEditForm({
     setConflict({names, values, savedValues});
   }
 
-  function sendEdit(seenValues, values) {
-    const request = toRequest(values);
+  /** The form can respell a value, and the server compares its own spelling. */
+  function getStoredValue(name, seenValue) {
+    const seenRecord = seenRecords.current.findLast(other =>
+      isSameValue(toRequest(toValues(other))[name], seenValue),
+    );
+    return seenRecord ? seenRecord[name] : seenValue;
+  }
+
+  function buildFormEdit(seenValues, values) {
+    const edit = buildEdit(toRequest(seenValues), toRequest(values));
+    const storedEntries = Object.entries(edit.previous).map(([name, value]) => [
+      name,
+      getStoredValue(name, value),
+    ]);
+    return {...edit, previous: Object.fromEntries(storedEntries)};
+  }
+
+  function sendValues(seenValues, values) {
     mutation.mutate(
-      record ? buildEdit(toRequest(seenValues), request) : request,
+      record ? buildFormEdit(seenValues, values) : toRequest(values),
       {
         ...callbacks,
         onError: error =>
@@ -92,11 +111,11 @@ export function useEditForm({
     const nextSeenValues = {...getSeenValues(), ...seenValues};
     updateForm({seenValues, values});
     setConflict(null);
-    form.handleSubmit(nextValues => sendEdit(nextSeenValues, nextValues))();
+    form.handleSubmit(nextValues => sendValues(nextSeenValues, nextValues))();
   }
 
   return {
-    submit: values => sendEdit(getSeenValues(), values),
+    submit: values => sendValues(getSeenValues(), values),
     conflict: conflict && {
       ...conflict,
       resolve: resolveConflict,

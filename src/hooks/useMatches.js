@@ -1,7 +1,6 @@
 import {
   useMutation,
   useMutationState,
-  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
@@ -17,6 +16,7 @@ import {MATCHES_KEY} from './matchesKey';
 import {useIsOnline} from './useIsOnline';
 import {useCreateOpportunity} from './useOpportunities';
 import {usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
 
 const FEED_KEY = [...MATCHES_KEY, 'feed'];
 const STATE_CHANGE_KEY = ['setMatchState'];
@@ -59,7 +59,7 @@ export function useMatches({filter, order, visit}) {
 
 /** `data` is the notice's match with its score parts, or null. */
 export function useNoticeMatch(noticeId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...MATCHES_KEY, 'notice', noticeId],
     queryFn: ({signal}) => fetchNoticeMatch(noticeId, signal),
     meta: {persist: true},

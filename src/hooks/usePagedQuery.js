@@ -18,3 +18,15 @@ export function usePagedQuery({fetchPage, ...queryOptions}) {
   );
   return {...query, items};
 }
+
+/** Shows a saved `item` in the lists under `queryKey` before they are refetched. */
+export function replacePagedItem(queryClient, queryKey, item) {
+  const replaceInPage = page => ({
+    ...page,
+    items: page.items.map(other => (other.id === item.id ? item : other)),
+  });
+  queryClient.setQueriesData(
+    {queryKey},
+    data => data?.pages && {...data, pages: data.pages.map(replaceInPage)},
+  );
+}

@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -15,8 +14,9 @@ import {
 } from '../api/rulesApi';
 import i18n from '../locales';
 import {MATCHES_KEY} from './matchesKey';
-import {usePagedQuery} from './usePagedQuery';
+import {replacePagedItem, usePagedQuery} from './usePagedQuery';
 import {usePushPermission} from './usePushPermission';
+import {useSubmit} from './useSubmit';
 
 const RULES_KEY = ['rules'];
 
@@ -30,7 +30,7 @@ export function useRules() {
 
 function useRuleMutation(mutationOptions) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSubmit({
     ...mutationOptions,
     // A request whose response was lost may still have changed the rules.
     onSettled() {
@@ -45,6 +45,7 @@ export function useCreateRule() {
   const {requestPermission} = usePushPermission();
   return useRuleMutation({
     mutationFn: createRule,
+    amend: ({id}, rule) => updateRule(id, rule),
     onSuccess() {
       requestPermission();
     },
@@ -52,7 +53,11 @@ export function useCreateRule() {
 }
 
 export function useUpdateRule(ruleId) {
-  return useRuleMutation({mutationFn: rule => updateRule(ruleId, rule)});
+  const queryClient = useQueryClient();
+  return useRuleMutation({
+    mutationFn: edit => updateRule(ruleId, edit),
+    onSuccess: rule => replacePagedItem(queryClient, RULES_KEY, rule),
+  });
 }
 
 export function useDeleteRule(ruleId) {

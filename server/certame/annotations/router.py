@@ -4,12 +4,13 @@ from fastapi import APIRouter
 
 from certame.annotations import service
 from certame.annotations.schemas import (
+    AnnotationEdit,
     AnnotationRequest,
     AnnotationResponse,
     AnnotationThreadPage,
-    AnnotationUpdateRequest,
 )
 from certame.core.dependencies import DatabaseSession
+from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import Cursor
 from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
@@ -33,12 +34,12 @@ def create_annotation(
     return AnnotationResponse.model_validate(annotation)
 
 
-@router.patch("/annotations/{annotation_id}")
+@router.patch("/annotations/{annotation_id}", responses=EDIT_RESPONSES)
 def update_annotation(
-    annotation_id: UUID, body: AnnotationUpdateRequest, member: Editor, session: DatabaseSession
+    annotation_id: UUID, body: AnnotationEdit, member: Editor, session: DatabaseSession
 ) -> AnnotationResponse:
     annotation = service.update_annotation(
-        session, member.org_id, member.user_id, annotation_id, body.body
+        session, member.org_id, member.user_id, annotation_id, body
     )
     return AnnotationResponse.model_validate(annotation)
 

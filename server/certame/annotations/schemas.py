@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from certame.attachments.schemas import AttachmentId, EntryName
+from certame.core.edits import create_edit_model
 from certame.core.pagination import Page
 from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import RequestModel, ResponseModel
@@ -24,6 +25,10 @@ class AnnotationRequest(QueuedRequest):
 
 class AnnotationUpdateRequest(RequestModel):
     body: AnnotationBody
+
+
+class AnnotationEdit(create_edit_model(AnnotationUpdateRequest)):  # type: ignore[misc]
+    pass
 
 
 class AnnotationResponse(ResponseModel):

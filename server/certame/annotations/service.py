@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, aliased
 
 from certame.annotations.models import Annotation
 from certame.annotations.schemas import (
+    AnnotationEdit,
     AnnotationRequest,
     AnnotationResponse,
     AnnotationThread,
@@ -14,6 +15,7 @@ from certame.annotations.schemas import (
 )
 from certame.attachments.service import get_attachment
 from certame.core.clock import get_now
+from certame.core.edits import resolve_changes
 from certame.core.errors import ConflictError, ForbiddenError, NotFoundError
 from certame.core.pagination import fetch_page
 from certame.notices.service import get_notice
@@ -74,11 +76,13 @@ def create_annotation(
 
 
 def update_annotation(
-    session: Session, org_id: UUID, author_id: UUID, annotation_id: UUID, body: str
+    session: Session, org_id: UUID, author_id: UUID, annotation_id: UUID, edit: AnnotationEdit
 ) -> Annotation:
     annotation = _lock_own_annotation(session, org_id, author_id, annotation_id)
     if annotation.is_deleted:
         raise NotFoundError("annotation", annotation_id)
+    changes = resolve_changes(edit, AnnotationResponse.model_validate(annotation))
+    body = changes.get("body", annotation.body)
     if body != annotation.body:
         annotation.body = body
         annotation.edited_at = get_now()

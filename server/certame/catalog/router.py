@@ -6,6 +6,7 @@ from fastapi import APIRouter, Form, UploadFile
 from certame.catalog import imports, service
 from certame.catalog.schemas import (
     CatalogImportResponse,
+    CatalogItemEdit,
     CatalogItemRequest,
     CatalogItemResponse,
     CatalogPage,
@@ -13,6 +14,7 @@ from certame.catalog.schemas import (
 )
 from certame.catalog.spreadsheets import MAX_FILE_BYTES
 from certame.core.dependencies import DatabaseSession
+from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from certame.organizations.access import Editor, Reader
 from certame.reference.lookup import LookupQuery
@@ -68,6 +70,22 @@ def import_catalog_items(
     )
     content = file.file.read(MAX_FILE_BYTES + 1)
     return imports.import_items(session, membership.org_id, content, options, is_preview=is_preview)
+
+
+@router.get("/{item_id}")
+def get_catalog_item(
+    item_id: UUID, membership: Reader, session: DatabaseSession
+) -> CatalogItemResponse:
+    item = service.get_item(session, membership.org_id, item_id)
+    return CatalogItemResponse.model_validate(item)
+
+
+@router.patch("/{item_id}", responses=EDIT_RESPONSES)
+def edit_catalog_item(
+    item_id: UUID, request: CatalogItemEdit, membership: Editor, session: DatabaseSession
+) -> CatalogItemResponse:
+    item = service.edit_item(session, membership.org_id, item_id, request)
+    return CatalogItemResponse.model_validate(item)
 
 
 @router.put("/{item_id}")

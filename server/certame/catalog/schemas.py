@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from certame.catalog.models import MAX_DESCRIPTION_LENGTH
+from certame.core.edits import create_edit_model
 from certame.core.pagination import Page
 from certame.core.schemas import Money, RequestModel, ResponseModel, ShortText
 from certame.reference.cnae import CnaeCode, get_cnae_name
@@ -20,6 +21,10 @@ class CatalogItemRequest(RequestModel):
     cost: CostInput | None = None
     brand: str = Field(default="", max_length=100)
     code: str = Field(default="", max_length=100)
+
+
+class CatalogItemEdit(create_edit_model(CatalogItemRequest)):  # type: ignore[misc]
+    pass
 
 
 class CatalogItemResponse(ResponseModel):

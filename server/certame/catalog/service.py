@@ -5,13 +5,15 @@ from sqlalchemy.orm import Session
 
 from certame.catalog.models import MAX_ITEM_COUNT, CatalogItem
 from certame.catalog.schemas import (
+    CatalogItemEdit,
     CatalogItemRequest,
     CatalogItemResponse,
     CatalogPage,
 )
+from certame.core.edits import merge_edit
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.pagination import fetch_page
-from certame.organizations.service import request_rescore
+from certame.organizations.service import lock_organization, request_rescore
 from certame.reference.lookup import build_lookup_terms
 
 # A replacement that omits one of these keeps its value.
@@ -39,6 +41,15 @@ def list_items(
     )
 
 
+def get_item(session: Session, org_id: UUID, item_id: UUID) -> CatalogItem:
+    item = session.scalar(
+        select(CatalogItem).where(CatalogItem.id == item_id, CatalogItem.org_id == org_id)
+    )
+    if item is None:
+        raise NotFoundError("catalog_item", item_id)
+    return item
+
+
 def create_item(session: Session, org_id: UUID, request: CatalogItemRequest) -> CatalogItem:
     # This also locks the organization's row, which serializes concurrent checks of the limit.
     request_rescore(session, org_id)
@@ -53,25 +64,22 @@ def update_item(
     session: Session, org_id: UUID, item_id: UUID, request: CatalogItemRequest
 ) -> CatalogItem:
     request_rescore(session, org_id)
-    item = _get_item(session, org_id, item_id)
+    item = get_item(session, org_id, item_id)
     omitted_fields = PRICING_FIELDS - request.model_fields_set
     for field, value in request.model_dump(exclude=omitted_fields).items():
         setattr(item, field, value)
     return item
 
 
+def edit_item(session: Session, org_id: UUID, item_id: UUID, edit: CatalogItemEdit) -> CatalogItem:
+    lock_organization(session, org_id)
+    current = CatalogItemResponse.model_validate(get_item(session, org_id, item_id))
+    return update_item(session, org_id, item_id, merge_edit(edit, current, CatalogItemRequest))
+
+
 def delete_item(session: Session, org_id: UUID, item_id: UUID) -> None:
     request_rescore(session, org_id)
-    session.delete(_get_item(session, org_id, item_id))
-
-
-def _get_item(session: Session, org_id: UUID, item_id: UUID) -> CatalogItem:
-    item = session.scalar(
-        select(CatalogItem).where(CatalogItem.id == item_id, CatalogItem.org_id == org_id)
-    )
-    if item is None:
-        raise NotFoundError("catalog_item", item_id)
-    return item
+    session.delete(get_item(session, org_id, item_id))
 
 
 def _count_items(session: Session, org_id: UUID) -> int:

@@ -3,7 +3,7 @@
 A PATCH body has the changed fields and, in `previous`, the values that they replace.
 """
 
-from typing import Any, TypeVar
+from typing import Any, ClassVar, TypeVar
 
 from fastapi.exceptions import RequestValidationError
 from pydantic import BaseModel, Field, ValidationError, create_model
@@ -15,11 +15,14 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 PREVIOUS_DESCRIPTION = (
     "The values that the user saw. A field that has another value by now gives 409 "
-    "`edit_conflict`. A list gets only the additions and removals, and never conflicts."
+    "`edit_conflict`. A list of independent entries gets only the additions and removals."
 )
 
 
 class EditRequest(RequestModel):
+    # The lists that conflict like single values, because their entries depend on each other.
+    unmerged_lists: ClassVar[set[str]] = set()
+
     previous: BaseModel | None = None
 
 
@@ -57,7 +60,7 @@ def resolve_changes(edit: EditRequest, current: BaseModel) -> dict[str, Any]:
         current_value = current_values[name]
         if name not in changes or current_value in (previous_value, changes[name]):
             continue
-        if isinstance(current_value, list):
+        if isinstance(current_value, list) and name not in edit.unmerged_lists:
             changes[name] = _merge_lists(previous_value, changes[name], current_value)
         else:
             conflicts.append(

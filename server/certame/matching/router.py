@@ -3,11 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import Page
 from certame.matching import drafts, preview, rules
 from certame.matching.schemas import (
     RuleDraft,
     RuleDraftRequest,
+    RuleEdit,
     RulePreview,
     RuleRequest,
     RuleResponse,
@@ -63,6 +65,17 @@ def update_rule(
     services: AppServices,
 ) -> RuleResponse:
     return rules.update_rule(session, services.ai, membership.org_id, rule_id, request)
+
+
+@router.patch("/rules/{rule_id}", responses=EDIT_RESPONSES)
+def edit_rule(
+    rule_id: UUID,
+    request: RuleEdit,
+    membership: Editor,
+    session: DatabaseSession,
+    services: AppServices,
+) -> RuleResponse:
+    return rules.edit_rule(session, services.ai, membership.org_id, rule_id, request)
 
 
 @router.delete("/rules/{rule_id}", status_code=204)

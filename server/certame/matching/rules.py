@@ -6,6 +6,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import FREE_RULE_LIMIT, require_premium
+from certame.core.edits import merge_edit
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.ports.ai import AiService
 from certame.matching.drafts import is_incomplete, list_rule_trades
@@ -13,7 +14,7 @@ from certame.matching.locks import lock_organization_matches
 from certame.matching.models import Match, MatchState, MonitoringRule
 from certame.matching.rule_names import derive_name, has_automatic_name
 from certame.matching.rule_terms import get_rule_terms
-from certame.matching.schemas import RuleRequest, RuleResponse
+from certame.matching.schemas import RuleEdit, RuleRequest, RuleResponse
 from certame.matching.service import build_running_condition, rescore_organization
 
 MAX_RULE_COUNT = 50
@@ -62,6 +63,13 @@ def update_rule(
     return _apply_rule(session, ai, rule)
 
 
+def edit_rule(
+    session: Session, ai: AiService, org_id: UUID, rule_id: UUID, edit: RuleEdit
+) -> RuleResponse:
+    current = _describe_rule(session, _lock_rule(session, org_id, rule_id))
+    return update_rule(session, ai, org_id, rule_id, merge_edit(edit, current, RuleRequest))
+
+
 def delete_rule(session: Session, ai: AiService, org_id: UUID, rule_id: UUID) -> None:
     rule = _lock_rule(session, org_id, rule_id)
     # The other rules first take over the matches that they also make.
@@ -84,6 +92,10 @@ def _lock_rule(session: Session, org_id: UUID, rule_id: UUID) -> MonitoringRule:
 def _apply_rule(session: Session, ai: AiService, rule: MonitoringRule) -> RuleResponse:
     session.flush()
     rescore_organization(session, ai, rule.org_id, changed_rule=rule)
+    return _describe_rule(session, rule)
+
+
+def _describe_rule(session: Session, rule: MonitoringRule) -> RuleResponse:
     is_running = session.scalars(
         select(build_running_condition()).where(MonitoringRule.id == rule.id)
     ).one()

@@ -1,6 +1,6 @@
 from collections.abc import Hashable
 from datetime import datetime
-from typing import Annotated, Self, TypeVar
+from typing import Annotated, ClassVar, Self, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -12,6 +12,7 @@ from pydantic import (
     model_validator,
 )
 
+from certame.core.edits import create_edit_model
 from certame.core.errors import InvalidInputError
 from certame.core.schemas import Money, MoneyInput, RequestModel, ResponseModel, ShortText
 from certame.notices.modalities import MODALITY_LABELS
@@ -144,6 +145,11 @@ class RuleRequest(RuleTermsRequest):
                 "rule_distance_incomplete", "origin_municipality and radius_km need each other."
             )
         return self
+
+
+class RuleEdit(create_edit_model(RuleRequest)):  # type: ignore[misc]
+    # Two edits of "pneu ou aro" would merge into two keywords, which share the points.
+    unmerged_lists: ClassVar[set[str]] = {"keywords"}
 
 
 class RuleResponse(ResponseModel):

@@ -1,10 +1,11 @@
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
 from certame.alerts.drafts import build_share_draft
+from certame.alerts.models import Alert
 from certame.alerts.service import create_alerts
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
@@ -17,7 +18,10 @@ from certame.shares.schemas import ShareRequest, ShareResponse
 def share_notice(
     session: Session, org_id: UUID, sender_id: UUID, notice_id: str, request: ShareRequest
 ) -> None:
-    """Give each recipient a share and an alert, once per `request.request_id`."""
+    """Give each recipient a share and an alert, once per `request.request_id`.
+
+    A resend with another message replaces both.
+    """
     tender_id = lock_tender(session, notice_id)
     notice = get_listed_notice(session, notice_id)
     _check_recipients(session, org_id, request.to_users)
@@ -32,7 +36,16 @@ def share_notice(
         }
         for user_id in sorted(set(request.to_users))
     ]
-    statement = insert(Share).on_conflict_do_nothing().returning(Share.id, Share.to_user)
+    statement = (
+        insert(Share)
+        .values(rows)
+        .on_conflict_do_update(
+            index_elements=[Share.id],
+            set_={"message": request.message},
+            where=(Share.message != request.message) & (Share.from_user == sender_id),
+        )
+        .returning(Share.id, Share.to_user)
+    )
     drafts = [
         build_share_draft(
             org_id=org_id,
@@ -43,8 +56,15 @@ def share_notice(
             notice_title=notice.title,
             message=request.message,
         )
-        for share_id, user_id in session.execute(statement, rows)
+        for share_id, user_id in session.execute(statement)
     ]
+    session.execute(
+        delete(Alert).where(
+            Alert.user_id.in_(request.to_users),
+            Alert.org_id == org_id,
+            Alert.deduplication_key.in_([draft.deduplication_key for draft in drafts]),
+        )
+    )
     create_alerts(session, drafts)
 
 

@@ -4,13 +4,12 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from certame.core.edits import create_edit_model, resolve_changes
-from certame.matching.schemas import RuleRequest
+from certame.core.edits import resolve_changes
+from certame.matching.schemas import RuleEdit, RuleRequest
 from tests.faults.synchronization import block_writes, count_blocked_statements, wait_until
 from tests.responses import get_error
 
 LEGAL_NAME = "Alvorada Higiene Ltda"
-RuleEdit = create_edit_model(RuleRequest)
 
 
 @pytest.fixture

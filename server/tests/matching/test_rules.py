@@ -143,3 +143,23 @@ def test_rule_of_another_organization_is_not_found(client, session, owner, other
     response = client.request(method, f"/rules/{rule.id}", json={}, headers=owner.headers)
 
     assert response.status_code == 404
+
+
+def test_edit_from_a_stale_screen_keeps_the_first_edit(client, owner, post_rule):
+    path = f"/rules/{post_rule(keywords=['pneu']).json()['id']}"
+    client.patch(path, json={"min_value": "5000"}, headers=owner.headers)
+    edit = {"ufs": ["SP"], "previous": {"ufs": []}}
+
+    rule = client.patch(path, json=edit, headers=owner.headers).json()
+
+    assert (rule["keywords"], rule["min_value"], rule["ufs"]) == (["pneu"], "5000", ["SP"])
+
+
+def test_two_edits_of_the_keywords_conflict(client, owner, post_rule):
+    path = f"/rules/{post_rule(keywords=['pneu']).json()['id']}"
+    client.patch(path, json={"keywords": ["pneu ou aro"]}, headers=owner.headers)
+    edit = {"keywords": ["pneu ou roda"], "previous": {"keywords": ["pneu"]}}
+
+    response = client.patch(path, json=edit, headers=owner.headers)
+
+    assert get_error(response) == (409, "edit_conflict")

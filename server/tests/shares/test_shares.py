@@ -61,6 +61,17 @@ def test_resend_reaches_nobody_twice(session, client, owner, viewer):
     assert len(session.scalars(select(Alert.id)).all()) == 1
 
 
+def test_resend_with_another_message_replaces_the_share_and_its_alert(client, owner, viewer):
+    request_id = str(uuid4())
+    post_share(client, owner, [viewer], request_id=request_id, message="Prazo dia 10")
+
+    post_share(client, owner, [viewer], request_id=request_id, message="Prazo dia 12")
+
+    alerts = client.get("/alerts", headers=viewer.headers).json()["items"]
+    assert [share["message"] for share in list_shares(client, viewer)] == ["Prazo dia 12"]
+    assert [alert["details"] for alert in alerts] == ["“Prazo dia 12”"]
+
+
 def test_recipient_outside_the_organization_fails_the_whole_share(
     client, owner, viewer, other_owner
 ):

@@ -43,19 +43,15 @@ function OpenEditConflictSheet({conflict, fields}) {
   const [isAdoptedByName, setIsAdoptedByName] = useState({});
   const {names, values, savedValues} = conflict;
 
-  function formatValue(name, value) {
-    if (typeof value === 'boolean') {
-      return t(value ? 'editConflict.on' : 'editConflict.off');
-    }
-    const {format = String} = fields[name];
-    return value ? format(value) : '';
-  }
-
   function renderOption(name, isAdopted) {
+    const {format = String} = fields[name];
+    const [value, otherValue] = isAdopted
+      ? [savedValues[name], values[name]]
+      : [values[name], savedValues[name]];
     return (
       <ValueOption
         source={t(isAdopted ? 'editConflict.saved' : 'editConflict.yours')}
-        text={formatValue(name, (isAdopted ? savedValues : values)[name])}
+        text={value ? format(value, otherValue) : ''}
         isChecked={isAdoptedByName[name] === isAdopted}
         onPress={() =>
           setIsAdoptedByName(current => ({...current, [name]: isAdopted}))
@@ -96,7 +92,8 @@ function OpenEditConflictSheet({conflict, fields}) {
 
 /**
  * Lets the user choose between the two values of each field in `conflict`, which
- * comes from `useEditForm`. `fields` has `{label, format}` for each form field.
+ * comes from `useEditForm`. `fields` has `{label, format(value, otherValue)}` for
+ * each form field that can conflict.
  */
 export default function EditConflictSheet({conflict, fields}) {
   return conflict ? (

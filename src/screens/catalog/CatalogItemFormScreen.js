@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   DiscardGuard,
+  EditConflictSheet,
   FormScreen,
   Header,
   HeaderDeleteButton,
@@ -10,13 +11,23 @@ import {
   SelectInput,
   TextField,
 } from '../../components';
-import {useDeleteCatalogItem, useSaveCatalogItem} from '../../hooks/useCatalog';
+import {
+  useCreateCatalogItem,
+  useCurrentCatalogItem,
+  useDeleteCatalogItem,
+  useUpdateCatalogItem,
+} from '../../hooks/useCatalog';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useEditForm} from '../../hooks/useEditForm';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {showErrorToast} from '../../stores/toastStore';
 import {formatCnae} from '../../utils/cnae';
-import {formatUnitPriceInput, parseMoney} from '../../utils/money';
 import CnaeSheet from '../rules/CnaeSheet';
+import {
+  buildConflictFields,
+  convertToFormValues,
+  convertToRequest,
+} from './itemValues';
 
 const MAX_LENGTHS = {
   name: 200,
@@ -50,33 +61,24 @@ function CnaeSelectField({control}) {
 
 export default function CatalogItemFormScreen({route}) {
   const {t} = useTranslation('catalog');
-  const item = route.params?.item ?? {};
-  const saveItem = useSaveCatalogItem(item.id);
-  const deleteItem = useDeleteCatalogItem(item.id);
+  const item = useCurrentCatalogItem(route.params?.item);
+  const createItem = useCreateCatalogItem();
+  const updateItem = useUpdateCatalogItem(item?.id);
+  const deleteItem = useDeleteCatalogItem(item?.id);
+  const saveItem = item ? updateItem : createItem;
   useLeaveOnSuccess(saveItem, t('form.saved'));
   useLeaveOnSuccess(deleteItem, t('form.deleted'));
-  const {control, formState, handleSubmit, setFocus} = useForm({
-    defaultValues: {
-      name: item.name ?? '',
-      description: item.description ?? '',
-      unit: item.unit ?? '',
-      cost: formatUnitPriceInput(item.cost),
-      brand: item.brand ?? '',
-      code: item.code ?? '',
-      cnae: item.cnae ? {code: item.cnae, name: item.cnae_name} : null,
-    },
+  const form = useForm({defaultValues: convertToFormValues(item)});
+  const {control, formState, setFocus} = form;
+  const {submit, conflict} = useEditForm({
+    form,
+    mutation: saveItem,
+    record: item,
+    toValues: convertToFormValues,
+    toRequest: convertToRequest,
+    callbacks: {onError: error => showErrorToast(error, 'catalog')},
   });
-  const submitForm = handleSubmit(values =>
-    saveItem.mutate(
-      {
-        ...values,
-        cnae: values.cnae?.code ?? null,
-        cost: parseMoney(values.cost, {isUnitPrice: true}).value,
-      },
-      {onError: error => showErrorToast(error, 'catalog')},
-    ),
-  );
-  const deleteButton = item.id && (
+  const deleteButton = item && (
     <HeaderDeleteButton
       label={t('form.delete')}
       title={t('form.deleteTitle')}
@@ -90,7 +92,7 @@ export default function CatalogItemFormScreen({route}) {
       header={
         <Header
           hasBack
-          title={t(item.id ? 'form.editTitle' : 'form.newTitle')}
+          title={t(item ? 'form.editTitle' : 'form.newTitle')}
           actions={deleteButton}
         />
       }
@@ -99,7 +101,7 @@ export default function CatalogItemFormScreen({route}) {
           isExpanded
           label={t('common:actions.save')}
           isBusy={saveItem.isPending || saveItem.isSuccess}
-          onPress={submitForm}
+          onPress={form.handleSubmit(submit)}
         />
       }>
       <TextField
@@ -156,6 +158,7 @@ export default function CatalogItemFormScreen({route}) {
         autoCorrect={false}
         returnKeyType="done"
       />
+      <EditConflictSheet conflict={conflict} fields={buildConflictFields(t)} />
       <DiscardGuard
         isEnabled={
           formState.isDirty && !saveItem.isSuccess && !deleteItem.isSuccess

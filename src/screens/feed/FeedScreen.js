@@ -8,7 +8,6 @@ import {
   Screen,
 } from '../../components';
 import {useMatches} from '../../hooks/useMatches';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {formatCount} from '../../utils/numbers';
 import AlertBell from '../alerts/AlertBell';
 import FeedEmptyState from './FeedEmptyState';
@@ -45,7 +44,6 @@ export default function FeedScreen() {
   const [order, setOrder] = useState('score');
   const visit = useFeedVisit();
   const query = useMatches({filter, order, visit});
-  useRefetchOnFocus(query);
 
   return (
     <Screen>

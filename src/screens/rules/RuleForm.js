@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {
   Button,
   DiscardGuard,
+  EditConflictSheet,
   FormScreen,
   Header,
   HeaderDeleteButton,
@@ -14,6 +15,7 @@ import {
   TextLink,
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useEditForm} from '../../hooks/useEditForm';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {
   useCreateRule,
@@ -23,6 +25,7 @@ import {
 import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
 import CompletionBanner from './CompletionBanner';
+import {buildConflictFields} from './conflictFields';
 import FilterFields from './FilterFields';
 import FormSection from './FormSection';
 import KeywordJoinBanner from './KeywordJoinBanner';
@@ -36,6 +39,12 @@ import {useLivePreview} from './useLivePreview';
 import {useTradeDraft} from './useTradeDraft';
 
 const MAX_NAME_LENGTH = 200;
+
+/** Omits the offer, since a change to it would be applied to the terms. */
+function convertToStoredValues(rule) {
+  const {offer, ...values} = convertToFormValues(rule);
+  return values;
+}
 
 function FirstRunHeader() {
   const {t} = useTranslation('rules');
@@ -73,11 +82,15 @@ export default function RuleForm({rule = {}, isFirstRun}) {
 
   const changeValue = (name, value) =>
     form.setValue(name, value, {shouldDirty: true});
-  const saveValues = form.handleSubmit(values =>
-    saveRule.mutate(convertToRequest(values), {
-      onError: error => showErrorToast(error, 'rules'),
-    }),
-  );
+  const {submit, conflict} = useEditForm({
+    form,
+    mutation: saveRule,
+    record: rule.id && rule,
+    toValues: convertToStoredValues,
+    toRequest: convertToRequest,
+    callbacks: {onError: error => showErrorToast(error, 'rules')},
+  });
+  const saveValues = form.handleSubmit(submit);
   // Text typed just before saving becomes part of the rule. A failure shows beside its field.
   const submitForm = () =>
     tradeDraft.applyOffer().then(saveValues, () => form.setFocus('offer'));
@@ -170,6 +183,7 @@ export default function RuleForm({rule = {}, isFirstRun}) {
           onClose={previewSheet.close}
         />
       )}
+      <EditConflictSheet conflict={conflict} fields={buildConflictFields(t)} />
       <DiscardGuard
         isEnabled={
           formState.isDirty && !saveRule.isSuccess && !deleteRule.isSuccess

@@ -24,18 +24,23 @@ function BlockedScreen({children}) {
 
 function LoadedScreen({
   rules,
+  isFetching,
   params: {ruleId, initialValues, isFirstRun} = {},
 }) {
   const {t} = useTranslation('rules');
   const {entitlement, isPremium, isLoading} = useEntitlement();
   // Saving or deleting changes the list while the form is still closing.
   const [initialRules] = useState(rules);
-  const rule = initialRules.find(({id}) => id === ruleId);
+  const rule = [...rules, ...initialRules].find(({id}) => id === ruleId);
 
   if (ruleId && !rule) {
     return (
       <BlockedScreen>
-        <EmptyState illustration="rules" title={t('errors.rule_not_found')} />
+        {isFetching ? (
+          <ListSkeleton />
+        ) : (
+          <EmptyState illustration="rules" title={t('errors.rule_not_found')} />
+        )}
       </BlockedScreen>
     );
   }
@@ -61,7 +66,13 @@ function LoadedScreen({
 export default function RuleFormScreen({route}) {
   const query = useRules();
   if (query.data || route.params?.isFirstRun) {
-    return <LoadedScreen rules={query.items} params={route.params} />;
+    return (
+      <LoadedScreen
+        rules={query.items}
+        isFetching={query.isFetching}
+        params={route.params}
+      />
+    );
   }
   return (
     <BlockedScreen>
