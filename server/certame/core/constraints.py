@@ -14,6 +14,8 @@ CONFLICT_CODES = {
     "uq_users_email": "email_taken",
     "uq_members_user_id_org_id": "already_member",
     "uq_devices_token": "conflict",
+    # The client chooses a move's id, and can repeat one of another card.
+    "pk_stage_logs": "conflict",
 }
 # A foreign key on this column fails when the organization is deleted during the request.
 ORGANIZATION_KEY_SUFFIX = "_org_id"

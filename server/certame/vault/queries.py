@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, case, exists, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, aliased
 
@@ -96,17 +96,19 @@ def build_superseded_condition() -> ColumnElement[bool]:
     is_certificate = Document.type.in_(CERTIFICATE_TYPES) | (
         Document.subtype == DocumentSubtype.BANKRUPTCY
     )
-    is_reissue = (func.lower(successor.title) == func.lower(Document.title)) & (
-        successor.issued_at > Document.issued_at
-    )
     return exists().where(
         is_certificate,
         successor.org_id == Document.org_id,
-        successor.type == Document.type,
-        successor.subtype.is_not_distinct_from(Document.subtype),
+        _build_series_key(successor) == _build_series_key(Document),
         successor.expires_at > Document.expires_at,
-        Document.subtype.in_(NATIONAL_SUBTYPES) | is_reissue,
+        Document.subtype.in_(NATIONAL_SUBTYPES) | (successor.issued_at > Document.issued_at),
     )
+
+
+def _build_series_key(document: type[Document]) -> ColumnElement[str]:
+    """Return a value that the issues of one certificate share, so that a hash join pairs them."""
+    title = case((document.subtype.in_(NATIONAL_SUBTYPES), ""), else_=func.lower(document.title))
+    return func.concat(document.type, "/", document.subtype, "/", title)
 
 
 def _mark_superseded(session: Session, documents: list[DocumentResponse]) -> None:

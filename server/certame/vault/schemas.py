@@ -54,18 +54,21 @@ class RenewalForm(RenewalRequest):
     file: UploadFile
 
 
-class DocumentResponse(ResponseModel):
-    id: UUID
-    org_id: UUID
+class VersionFields(ResponseModel):
     type: DocumentType
     subtype: DocumentSubtype | None
     title: str
-    # Changes when the document is renewed.
+    # Differs in each version.
     file_key: str
     mime: str
     size_bytes: int
     issued_at: date
     expires_at: date | None
+
+
+class DocumentResponse(VersionFields):
+    id: UUID
+    org_id: UUID
     created_at: datetime
     version_id: UUID = Field(description="The current version. A renewal's is its `upload_id`.")
     is_superseded: bool = Field(
@@ -77,18 +80,10 @@ class DocumentResponse(ResponseModel):
         return get_expiry_status(self.expires_at, get_today())
 
 
-class VersionResponse(ResponseModel):
+class VersionResponse(VersionFields):
     id: UUID
     document_id: UUID
     is_current: bool
-    type: DocumentType
-    subtype: DocumentSubtype | None
-    title: str
-    file_key: str
-    mime: str
-    size_bytes: int
-    issued_at: date
-    expires_at: date | None
     uploaded_at: datetime
     uploaded_by_name: str | None
 

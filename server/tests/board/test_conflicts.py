@@ -5,6 +5,7 @@ import pytest
 
 from tests.board.queued_moves import build_queued_move, get_conflicts
 from tests.board_requests import (
+    add_card,
     get_card,
     get_logged_stages,
     patch_card,
@@ -30,6 +31,14 @@ def test_resend_after_a_lost_response_is_logged_once(client, owner, card):
 
     assert result["outcome"] == "applied"
     assert get_logged_stages(result["opportunity"]) == ["monitoring", "lost"]
+
+
+def test_id_of_another_cards_move_is_refused(client, session, owner, card):
+    move_id = card["stage_log"][0]["id"]
+
+    response = post_move(client, owner, add_card(client, session, owner), "analysis", id=move_id)
+
+    assert get_error(response) == (409, "conflict")
 
 
 def test_resend_does_not_undo_a_later_move(client, owner, analyst, card):
