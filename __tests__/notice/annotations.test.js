@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {useQueueStore} from '../../src/offline/mutationQueue';
 import {apiMock, getRequestBodies} from '../support';
 import {pressControl} from '../support/pressControl';
 import {renderApp} from '../support/renderApp';
@@ -81,6 +82,19 @@ test('a note can cite a page of an attachment', async () => {
   );
 });
 
+test('a double tap queues one note', async () => {
+  apiMock.onPost(ANNOTATIONS_PATH).networkError();
+  await renderNotes({route: 'AnnotationForm'});
+  fireEvent.changeText(await screen.findByLabelText('Nota'), 'Cotar o frete.');
+
+  const button = screen.getByRole('button', {name: 'Salvar nota'});
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByText('Nota salva.');
+  expect(useQueueStore.getState().entries).toHaveLength(1);
+});
+
 test('leaving a typed note asks first', async () => {
   await renderNotes();
   await pressControl('Escrever nota');
@@ -104,6 +118,9 @@ test('the author edits a note', async () => {
   await saveText('Nota', 'Dispensa amostra.');
 
   expect(await screen.findByText('Dispensa amostra.')).toBeOnTheScreen();
+  expect(getRequestBodies('patch', '/annotations/annotation-1')).toEqual([
+    {body: 'Dispensa amostra.', previous: {body: 'Exige amostra.'}},
+  ]);
 });
 
 test('the author deletes a note after confirming', async () => {

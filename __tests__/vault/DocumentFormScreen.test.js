@@ -1,4 +1,9 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   loadRetryableUploads,
   useUploadStore,
@@ -50,6 +55,18 @@ test('uploads the fields that were read from the certificate', async () => {
     title: 'CNDT',
     upload_id: expect.any(String),
   });
+});
+
+test('a double tap uploads one document', async () => {
+  const {goBack, uploadDocument} = await renderForm();
+  await pickCertificate();
+
+  const button = screen.getByRole('button', {name: 'Salvar no cofre'});
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await waitFor(() => expect(goBack).toHaveBeenCalled());
+  expect(uploadDocument).toHaveBeenCalledTimes(1);
 });
 
 test('a reading keeps the title that the user typed', async () => {

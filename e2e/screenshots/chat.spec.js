@@ -39,6 +39,14 @@ test('conversation', async ({app, capture, page, server}) => {
   await expect(page.getByText(/está indisponível/)).toBeVisible();
   await capture('unavailable');
 
+  await app.restoreRequests();
+  await app.restart();
+  await app.navigate('Chat', {noticeId});
+  await expect(page.getByText(/sobre outro assunto/)).toBeVisible();
+  await capture('unanswered-elsewhere');
+  await page.getByText('Ver pergunta').click();
+  await capture('unanswered-after-restart');
+
   await app.stallRequests('/chat/messages');
   await page.getByText(/^Tentar/).click();
   await expect(page.getByText('Consultando as fontes…')).toBeVisible();

@@ -66,6 +66,19 @@ export function createAppDriver(page) {
         route => route.fulfill({status, json: {code, detail: code}}),
       ),
 
+    /** Lets the server process the next matching request, and drops its response. */
+    loseNextResponse(method, path) {
+      let isLost = false;
+      return page.route(apiUrl + path, async route => {
+        if (isLost || route.request().method() !== method) {
+          return route.fallback();
+        }
+        isLost = true;
+        await route.fetch();
+        return abortRequest(route);
+      });
+    },
+
     restoreRequests: () => page.unrouteAll({behavior: 'ignoreErrors'}),
 
     approvePendingPurchase: () =>

@@ -15,8 +15,11 @@ export async function updateUser(changes) {
   return data;
 }
 
-export async function changePassword(passwords) {
-  await apiClient.put('/me/password', passwords, NO_ORGANIZATION);
+export async function changePassword(passwords, idempotencyKey) {
+  await apiClient.put('/me/password', passwords, {
+    ...NO_ORGANIZATION,
+    idempotencyKey,
+  });
 }
 
 export async function requestVerificationLink() {

@@ -24,8 +24,8 @@ export async function createAnnotation(noticeId, request, organizationId) {
 }
 
 /** @returns {Promise<import('./schema').AnnotationResponse>} */
-export async function updateAnnotation({id, body}) {
-  const {data} = await apiClient.patch(`/annotations/${id}`, {body});
+export async function updateAnnotation(id, edit) {
+  const {data} = await apiClient.patch(`/annotations/${id}`, edit);
   return data;
 }
 

@@ -64,8 +64,12 @@ export async function moveOpportunity(opportunityId, move, organizationId) {
 }
 
 /** @returns {Promise<Opportunity>} */
-export async function reopenOpportunity(opportunityId) {
-  const {data} = await apiClient.post(`/opportunities/${opportunityId}/reopen`);
+export async function reopenOpportunity(opportunityId, idempotencyKey) {
+  const {data} = await apiClient.post(
+    `/opportunities/${opportunityId}/reopen`,
+    undefined,
+    {idempotencyKey},
+  );
   return data;
 }
 

@@ -20,6 +20,7 @@ import {
   useSessionStore,
 } from '../stores/sessionStore';
 import {showToast} from '../stores/toastStore';
+import {useSubmit} from './useSubmit';
 
 export const ACCOUNT_KEY = ['account'];
 
@@ -87,12 +88,12 @@ export function useVerifyEmail() {
 }
 
 export function useRequestVerificationLink() {
-  return useMutation({mutationFn: requestVerificationLink});
+  return useSubmit({mutationFn: requestVerificationLink});
 }
 
 export function useChangePassword() {
   const updateAccount = useAccountUpdate();
-  return useMutation({
+  return useSubmit({
     mutationFn: changePassword,
     onSuccess: () =>
       updateAccount(({user}) => ({user: {...user, has_password: true}})),

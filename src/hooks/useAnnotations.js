@@ -1,4 +1,4 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {
   deleteAnnotation,
@@ -12,12 +12,14 @@ import {
 } from '../offline/mutationQueue';
 import {
   appendReply,
+  findAnnotation,
   hasAnnotation,
   prependThread,
 } from '../utils/annotationThreads';
 import {useNotice} from './useNotices';
 import {usePagedQuery} from './usePagedQuery';
 import {useCurrentUser} from './useSession';
+import {useSubmit} from './useSubmit';
 
 export const ANNOTATIONS_KEY = ['annotations'];
 
@@ -42,16 +44,27 @@ function insertUnsentAnnotation(threads, annotation) {
     : prependThread(threads, annotation);
 }
 
-/** `items` and `annotationCount` include the annotations in the offline queue. */
-export function useAnnotationThreads(noticeId) {
-  const user = useCurrentUser();
-  const entries = useQueuedMutations('annotation');
-  const query = usePagedQuery({
+function useStoredThreads(noticeId, options) {
+  return usePagedQuery({
+    ...options,
     queryKey: [...ANNOTATIONS_KEY, noticeId],
     fetchPage: ({cursor, signal}) =>
       fetchAnnotationThreads(noticeId, cursor, signal),
     meta: {persist: true},
   });
+}
+
+/** Returns the server's current copy of `annotation`, which can be undefined. */
+export function useCurrentAnnotation(noticeId, annotation) {
+  const {items} = useStoredThreads(noticeId, {enabled: Boolean(annotation)});
+  return annotation && (findAnnotation(items, annotation.id) ?? annotation);
+}
+
+/** `items` and `annotationCount` include the annotations in the offline queue. */
+export function useAnnotationThreads(noticeId) {
+  const user = useCurrentUser();
+  const entries = useQueuedMutations('annotation');
+  const query = useStoredThreads(noticeId);
   const storedThreads = query.items;
   const storedCount = query.data?.pages[0].annotation_count ?? 0;
 
@@ -74,7 +87,7 @@ export function useAnnotationThreads(noticeId) {
 /** `mutate(request)` succeeds once the annotation is stored in the offline queue. */
 export function useCreateAnnotation(noticeId, noticeTitle) {
   const {data: notice} = useNotice(noticeId);
-  return useMutation({
+  return useSubmit({
     mutationFn: request =>
       enqueueMutation({
         kind: 'annotation',
@@ -92,14 +105,14 @@ export function useCreateAnnotation(noticeId, noticeTitle) {
 
 function useAnnotationMutation(mutationFn) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSubmit({
     mutationFn,
     onSuccess: () => queryClient.invalidateQueries({queryKey: ANNOTATIONS_KEY}),
   });
 }
 
-export function useUpdateAnnotation() {
-  return useAnnotationMutation(updateAnnotation);
+export function useUpdateAnnotation(annotationId) {
+  return useAnnotationMutation(edit => updateAnnotation(annotationId, edit));
 }
 
 export function useDeleteAnnotation() {

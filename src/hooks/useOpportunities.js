@@ -97,8 +97,9 @@ export function useUpdateOpportunity(opportunityId) {
 
 export function useReopenOpportunity(opportunityId) {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => reopenOpportunity(opportunityId),
+  return useSubmit({
+    mutationFn: (_variables, idempotencyKey) =>
+      reopenOpportunity(opportunityId, idempotencyKey),
     onSuccess: card => storeCard(queryClient, card),
   });
 }

@@ -1,10 +1,14 @@
 /** @typedef {import('../api/schema').AnnotationThread} AnnotationThread */
 
 /** @param {AnnotationThread[]} threads */
+export function findAnnotation(threads, id) {
+  return threads
+    .flatMap(thread => [thread, ...thread.replies])
+    .find(annotation => annotation.id === id);
+}
+
 export function hasAnnotation(threads, id) {
-  return threads.some(
-    thread => thread.id === id || thread.replies.some(reply => reply.id === id),
-  );
+  return Boolean(findAnnotation(threads, id));
 }
 
 /** Returns `threads` with `reply` at the end of its thread, if that is among them. */

@@ -23,8 +23,14 @@ EXCLUDED_PATH_PREFIXES = (
     "/invitations/preview",
     "/me/deletion",
 )
-# These work only once, and return the tokens that identify the user.
-SIGN_IN_PATHS = {"/auth/sign-up", "/auth/magic-link/consume", "/auth/password-reset/consume"}
+# Without a key, a repeat of these fails after a success. The anonymous ones return the tokens that
+# identify the user.
+INCLUDED_PATHS = {
+    "/auth/sign-up",
+    "/auth/magic-link/consume",
+    "/auth/password-reset/consume",
+    "/me/password",
+}
 
 IdempotencyKey = Annotated[
     str | None,
@@ -106,8 +112,8 @@ def add_idempotency_keys(router: APIRouter) -> APIRouter:
 
 
 def _takes_key(route: APIRoute) -> bool:
-    is_excluded = route.path.startswith(EXCLUDED_PATH_PREFIXES) and route.path not in SIGN_IN_PATHS
-    return route.methods == {"POST"} and not is_excluded
+    is_excluded = route.methods != {"POST"} or route.path.startswith(EXCLUDED_PATH_PREFIXES)
+    return route.path in INCLUDED_PATHS or not is_excluded
 
 
 def _convert_route(route: APIRoute) -> IdempotentRoute:

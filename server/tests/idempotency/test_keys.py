@@ -10,6 +10,7 @@ from certame.idempotency.jobs import delete_expired_records
 from certame.idempotency.models import IdempotencyRecord
 from certame.vault.models import Document
 from dev.pdf import build_pdf
+from tests.factories import PASSWORD
 from tests.faults.synchronization import block_writes, count_blocked_statements, wait_until
 from tests.responses import get_error
 
@@ -147,6 +148,15 @@ def test_sign_up_key_with_another_password_reveals_no_tokens(client):
     sign_up(client)
 
     assert get_error(sign_up(client, password="outra senha")) == (409, "email_taken")
+
+
+def test_repeated_password_change_succeeds(client, owner):
+    body = {"current_password": PASSWORD, "new_password": "outra senha longa"}
+    client.put("/me/password", json=body, headers=owner.headers | KEY_HEADER)
+
+    response = client.put("/me/password", json=body, headers=owner.headers | KEY_HEADER)
+
+    assert response.status_code == 204
 
 
 def test_record_holds_no_token_password_or_key_in_clear(client, session):

@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   DiscardGuard,
+  EditConflictSheet,
   ErrorBanner,
   FormScreen,
   Header,
@@ -15,8 +16,10 @@ import {
 } from '../../components';
 import {
   useCreateAnnotation,
+  useCurrentAnnotation,
   useUpdateAnnotation,
 } from '../../hooks/useAnnotations';
+import {useEditForm} from '../../hooks/useEditForm';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useNotice} from '../../hooks/useNotices';
 import PageReferenceFields from './PageReferenceFields';
@@ -40,14 +43,15 @@ function buildRequest({body, attachmentId, entryName, page}, parent) {
  * shown while the notice is not on the phone.
  */
 export default function AnnotationFormScreen({route}) {
-  const {noticeId, annotation, parent, reference} = route.params;
+  const {noticeId, parent, reference} = route.params;
+  const annotation = useCurrentAnnotation(noticeId, route.params.annotation);
   const {t} = useTranslation('notice');
   const {data: notice} = useNotice(noticeId);
   const noticeTitle = notice?.title ?? route.params.noticeTitle;
   const creation = useCreateAnnotation(noticeId, noticeTitle);
-  const update = useUpdateAnnotation();
+  const update = useUpdateAnnotation(annotation?.id);
   const mutation = annotation ? update : creation;
-  const {control, handleSubmit, formState} = useForm({
+  const form = useForm({
     defaultValues: {
       body: annotation?.body ?? '',
       attachmentId: null,
@@ -55,19 +59,19 @@ export default function AnnotationFormScreen({route}) {
       ...reference,
     },
   });
+  const {control, formState} = form;
+  const {submit, conflict} = useEditForm({
+    form,
+    mutation,
+    record: annotation,
+    toValues: ({body}) => ({body}),
+    toRequest: values => buildRequest(values, parent),
+  });
   const canChooseReference =
     !annotation && !reference && notice?.attachments.length > 0;
   const newTitle = t(parent ? 'form.replyTitle' : 'form.newTitle');
 
   useLeaveOnSuccess(mutation, t('form.saved'));
-
-  const saveAnnotation = handleSubmit(values =>
-    mutation.mutate(
-      annotation
-        ? {id: annotation.id, body: values.body}
-        : buildRequest(values, parent),
-    ),
-  );
 
   return (
     <FormScreen
@@ -88,7 +92,7 @@ export default function AnnotationFormScreen({route}) {
           isExpanded
           label={t('form.submit')}
           isBusy={mutation.isPending || mutation.isSuccess}
-          onPress={saveAnnotation}
+          onPress={form.handleSubmit(submit)}
         />
       }>
       <ErrorBanner error={mutation.error} namespace="notice" />
@@ -132,6 +136,10 @@ export default function AnnotationFormScreen({route}) {
           attachments={notice.attachments}
         />
       )}
+      <EditConflictSheet
+        conflict={conflict}
+        fields={{body: {label: t('form.body')}}}
+      />
       <DiscardGuard isEnabled={formState.isDirty && !mutation.isSuccess} />
     </FormScreen>
   );
