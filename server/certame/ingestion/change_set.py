@@ -34,13 +34,14 @@ from certame.notices.models import (
     NoticeStatus,
     Tender,
 )
+from certame.notices.search_vector import INDEXED_COLUMNS
 
 MATCHED_COLUMNS = (
-    "object",
+    # A saved search can match any of these.
+    *INDEXED_COLUMNS,
     "status",
     "proposal_deadline",
     "estimated_value",
-    "uf",
     "municipality_code",
     "modality_code",
     "portal",

@@ -55,6 +55,8 @@ class MonitoringRule(Base):
     portals: Mapped[list[str]] = mapped_column(default=list)
     is_small_business_only: Mapped[bool] = mapped_column(default=False)
     is_price_registration_only: Mapped[bool] = mapped_column(default=False)
+    # A SavedSearch, which alone decides what the rule matches. The fields above then describe it.
+    search: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreatedAt]
 

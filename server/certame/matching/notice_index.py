@@ -13,6 +13,7 @@ from certame.classification.item_index import ItemIndex
 from certame.matching.lookups import Lookups, collect_lookups
 from certame.matching.models import MonitoringRule
 from certame.matching.rule_terms import get_rule_terms
+from certame.matching.saved_searches import collect_search_tsqueries, find_search_hits
 from certame.matching.scopes import NoticeScope
 from certame.notices.models import Notice, SmallBusinessBenefit
 
@@ -40,10 +41,15 @@ class NoticeFacts(NamedTuple):
 
 class NoticeIndex:
     def __init__(
-        self, notices: list[NoticeFacts], ids_by_tsquery: dict[str, set[str]], item_keys: set[str]
+        self,
+        notices: list[NoticeFacts],
+        ids_by_tsquery: dict[str, set[str]],
+        item_keys: set[str],
+        ids_by_search_rule: dict[MonitoringRule, set[str]],
     ) -> None:
         self.notices = {notice.id: notice for notice in notices}
         self.ids = set(self.notices)
+        self.ids_by_search_rule = {rule: ids & self.ids for rule, ids in ids_by_search_rule.items()}
         self.ids_by_tsquery = defaultdict(
             set, {tsquery: ids & self.ids for tsquery, ids in ids_by_tsquery.items()}
         )
@@ -74,11 +80,17 @@ def load_indexes(
     session: Session, rules: Sequence[MonitoringRule], scope: NoticeScope
 ) -> Iterator[NoticeIndex]:
     """Yield the notices of `scope` that share a code, a keyword or a trade with any of `rules`."""
-    lookups = collect_lookups(map(get_rule_terms, rules))
+    lookups = collect_lookups(get_rule_terms(rule) for rule in rules if not rule.search)
     ids_by_tsquery = _find_tsquery_hits(session, lookups.tsqueries, scope)
+    ids_by_search_rule = {}
+    if search_rules := [rule for rule in rules if rule.search]:
+        search_hits = _find_tsquery_hits(session, collect_search_tsqueries(search_rules), scope)
+        ids_by_search_rule = find_search_hits(session, search_rules, scope, search_hits)
     is_candidate: ColumnElement[bool] = true()
     if not lookups.needs_every_notice and len(rules) <= MAX_SELECTIVE_RULE_COUNT:
         is_candidate = _build_candidate_condition(session, lookups, ids_by_tsquery, scope)
+        if search_ids := set().union(*ids_by_search_rule.values()):
+            is_candidate |= Notice.id == any_(literal(list(search_ids)))
     rows = session.execute(
         select(*(getattr(Notice, name) for name in NoticeFacts._fields)).where(
             scope.condition, is_candidate
@@ -86,7 +98,7 @@ def load_indexes(
     )
     for partition in rows.partitions(MAX_INDEX_SIZE):
         notices = [NoticeFacts(*row) for row in partition]
-        yield NoticeIndex(notices, ids_by_tsquery, lookups.item_keys)
+        yield NoticeIndex(notices, ids_by_tsquery, lookups.item_keys, ids_by_search_rule)
 
 
 def _find_tsquery_hits(

@@ -16,6 +16,7 @@ from certame.matching.candidates import Candidate
 from certame.matching.keywords import join_keywords, list_alternatives, split_exclusions
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import load_indexes
+from certame.matching.saved_searches import build_rule_values
 from certame.matching.schemas import (
     KeywordJoin,
     PreviewCounts,
@@ -41,7 +42,7 @@ MAX_SUGGESTED_KEYWORD_COUNT = 8
 def preview_rule(
     session: Session, ai: AiService, org_id: UUID, request: RuleRequest
 ) -> RulePreview:
-    values = request.model_dump() | {"org_id": org_id}
+    values = build_rule_values(session, request) | {"org_id": org_id}
     rule = MonitoringRule(**values)
     joined_rule = MonitoringRule(**values | {"keywords": join_keywords(rule.keywords)})
     keywords, excluded_keywords = split_exclusions(rule.keywords, rule.excluded_keywords)

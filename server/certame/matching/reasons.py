@@ -20,6 +20,7 @@ TEXTS = {
         "cnae_short": "seu CNAE",
         "filters_short": "atende aos filtros da sua regra",
         "keywords_found": "O texto cita {keywords} ({found_count} de {count})",
+        "search_result": "Resultado da sua busca por {keywords}",
         "keywords_missing": "Nenhuma palavra-chave da regra aparece no texto",
         "keywords_unset": "Sua regra não tem palavras-chave",
         "region_hit": "Na sua região",
@@ -42,6 +43,7 @@ TEXTS = {
         "cnae_short": "your CNAE",
         "filters_short": "passes your rule's filters",
         "keywords_found": "The text mentions {keywords} ({found_count} of {count})",
+        "search_result": "A result of your search for {keywords}",
         "keywords_missing": "None of the rule's keywords is in the text",
         "keywords_unset": "Your rule has no keywords",
         "region_hit": "In your region",
@@ -125,7 +127,7 @@ def _describe_cnae(evidence: Evidence, sectors: list[str], language: Language) -
 def _describe_keywords(evidence: Evidence, texts: dict[str, str]) -> str:
     if not evidence.found_keywords:
         return texts["keywords_missing" if evidence.keyword_count else "keywords_unset"]
-    return texts["keywords_found"].format(
+    return texts["search_result" if evidence.is_saved_search else "keywords_found"].format(
         keywords=_quote_keywords(evidence.found_keywords),
         found_count=len(evidence.found_keywords),
         count=evidence.keyword_count,

@@ -4,6 +4,7 @@ from certame.core.formatting import shorten_text
 from certame.matching.drafts import is_incomplete, list_rule_trades
 from certame.matching.models import MonitoringRule
 from certame.matching.rule_terms import get_rule_terms
+from certame.matching.saved_searches import get_search_label
 from certame.reference.cnae import get_cnae_name
 from certame.reference.municipalities import get_municipality
 
@@ -12,6 +13,8 @@ MAX_NAME_LENGTH = 80
 
 def derive_name(rule: MonitoringRule) -> str:
     """Name a drafted rule after its trades, and another after its first keyword, code or region."""
+    if rule.search:
+        return _format_name(get_search_label(rule) or _get_label(rule))
     terms = get_rule_terms(rule)
     trades = [] if is_incomplete(terms) else list_rule_trades(terms)
     return _format_name(" · ".join(trade.names["pt-BR"] for trade in trades) or _get_label(rule))

@@ -14,6 +14,7 @@ from certame.matching.locks import lock_organization_matches
 from certame.matching.models import Match, MatchState, MonitoringRule
 from certame.matching.rule_names import derive_name, has_automatic_name
 from certame.matching.rule_terms import get_rule_terms
+from certame.matching.saved_searches import build_rule_values, get_saved_search, has_own_terms
 from certame.matching.schemas import RuleEdit, RuleRequest, RuleResponse
 from certame.matching.service import build_running_condition, rescore_organization
 
@@ -42,7 +43,7 @@ def create_rule(
         raise ConflictError(
             "too_many_rules", f"An organization has at most {MAX_RULE_COUNT} rules."
         )
-    rule = MonitoringRule(org_id=org_id, **request.model_dump())
+    rule = MonitoringRule(org_id=org_id, **build_rule_values(session, request))
     rule.name = request.name or derive_name(rule)
     session.add(rule)
     return _apply_rule(session, ai, rule)
@@ -53,11 +54,11 @@ def update_rule(
 ) -> RuleResponse:
     rule = _lock_rule(session, org_id, rule_id)
     keeps_automatic_name = request.name == rule.name and has_automatic_name(rule)
-    omitted_fields = (
-        DISTANCE_FIELDS if DISTANCE_FIELDS.isdisjoint(request.model_fields_set) else None
-    )
-    for field, value in request.model_dump(exclude=omitted_fields).items():
+    omitted_fields = DISTANCE_FIELDS if DISTANCE_FIELDS.isdisjoint(request.model_fields_set) else ()
+    for field, value in build_rule_values(session, request, omitted_fields).items():
         setattr(rule, field, value)
+    if rule.search and has_own_terms(rule):
+        rule.search = None
     if keeps_automatic_name or not request.name:
         rule.name = derive_name(rule)
     return _apply_rule(session, ai, rule)
@@ -67,7 +68,11 @@ def edit_rule(
     session: Session, ai: AiService, org_id: UUID, rule_id: UUID, edit: RuleEdit
 ) -> RuleResponse:
     current = _describe_rule(session, _lock_rule(session, org_id, rule_id))
-    return update_rule(session, ai, org_id, rule_id, merge_edit(edit, current, RuleRequest))
+    request = merge_edit(edit, current, RuleRequest)
+    if "search" not in edit.model_fields_set:
+        # Saving the search again would override the edit, and read its spelling anew.
+        request.search = None
+    return update_rule(session, ai, org_id, rule_id, request)
 
 
 def delete_rule(session: Session, ai: AiService, org_id: UUID, rule_id: UUID) -> None:
@@ -105,8 +110,11 @@ def _describe_rule(session: Session, rule: MonitoringRule) -> RuleResponse:
 def _build_response(rule: MonitoringRule, is_running: bool) -> RuleResponse:
     response = RuleResponse.model_validate(rule)
     response.is_paused = rule.active and not is_running
-    terms = get_rule_terms(rule)
-    response.trade_ids = [trade.id for trade in list_rule_trades(terms)]
-    response.is_incomplete = is_incomplete(terms)
     response.has_automatic_name = has_automatic_name(rule)
+    if rule.search:
+        response.agency_name = get_saved_search(rule).agency_name
+    else:
+        terms = get_rule_terms(rule)
+        response.trade_ids = [trade.id for trade in list_rule_trades(terms)]
+        response.is_incomplete = is_incomplete(terms)
     return response

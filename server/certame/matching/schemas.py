@@ -21,11 +21,14 @@ from certame.reference.cnae import Cnae, CnaeCode, get_cnae
 from certame.reference.distances import RadiusKm
 from certame.reference.municipalities import Municipality, MunicipalityCode, Uf, get_municipality
 from certame.search.query import SearchQuery, parse_query
+from certame.search.schemas import SearchDefinition
 
 MAX_CODE_COUNT = 100
 MAX_MUNICIPALITY_COUNT = 200
 MAX_KEYWORD_COUNT = 30
 MAX_KEYWORDS_LENGTH = 3000
+# GIN's setup time grows with the square of the number of terms that must all occur.
+MAX_TERM_COUNT = 100
 
 ValueT = TypeVar("ValueT", bound=Hashable)
 
@@ -52,6 +55,10 @@ def clean_keywords(keywords: list[str]) -> list[str]:
         query = parse_query(keyword)
         if query.is_empty:
             raise InvalidInputError("keyword_empty", f"Keyword {keyword!r} has no searchable word.")
+        if any(len(terms) > MAX_TERM_COUNT for terms in query.alternatives):
+            raise InvalidInputError(
+                "too_many_terms", f"A keyword requires over {MAX_TERM_COUNT} words at once."
+            )
         keywords_by_query.setdefault(query, " ".join(keyword.split()))
     # Measured as if joined, so that joining the keywords never exceeds the limit.
     if len(" ou ".join(keywords_by_query.values())) > MAX_KEYWORDS_LENGTH:
@@ -127,6 +134,11 @@ class RuleRequest(RuleTermsRequest):
     portals: Annotated[list[ShortText], Field(max_length=50), Unique] = []
     is_small_business_only: bool = False
     is_price_registration_only: bool = False
+    search: SearchDefinition | None = Field(
+        default=None,
+        description="Makes the rule match the open results of this search, and sets its terms and "
+        "filters. Changing those later, without `search`, makes it an ordinary rule.",
+    )
     active: bool = True
 
     @model_validator(mode="after")
@@ -170,6 +182,8 @@ class RuleResponse(ResponseModel):
     portals: list[str]
     is_small_business_only: bool
     is_price_registration_only: bool
+    search: SearchDefinition | None
+    agency_name: str | None = Field(default=None, description="Of the agency of `search`.")
     active: bool
     is_paused: bool = Field(default=False, description="Active, but beyond the free tier's limit.")
     trade_ids: list[str] = []

@@ -58,6 +58,8 @@ class Evidence:
     item_sector_id: str | None = None
     found_keywords: tuple[str, ...] = ()
     keyword_count: int = 0
+    # The one keyword is then what the search looks for, which the text need not have.
+    is_saved_search: bool = False
     has_region: bool = False
     has_region_hit: bool = True
     similarity: float | None = None
