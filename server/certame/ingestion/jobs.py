@@ -4,7 +4,7 @@ from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
 from certame.ingestion.connectors.factory import CONNECTOR_FACTORIES
 from certame.ingestion.detail_fetcher import fetch_queued_details, queue_due_rechecks
-from certame.ingestion.indexing import reindex_pending_notices
+from certame.ingestion.rederivation import rederive_pending_notices
 from certame.ingestion.store import close_expired_notices, join_stored_duplicates
 from certame.ingestion.synchronization import synchronize_portal
 
@@ -14,7 +14,7 @@ def create_jobs(services: Services) -> list[Job]:
     jobs = [
         Job("close_notices", 60, partial(process_batches, sessions, close_expired_notices)),
         Job("join_duplicates", 24 * 3600, partial(join_stored_duplicates, services)),
-        Job("reindex_notices", 60, partial(process_batches, sessions, reindex_pending_notices)),
+        Job("reindex_notices", 60, partial(process_batches, sessions, rederive_pending_notices)),
     ]
     # Each portal has its own jobs, and so its own threads: an outage delays no other portal.
     for portal in services.settings.enabled_portals:

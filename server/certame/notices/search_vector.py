@@ -110,7 +110,6 @@ def index_notice(notice: Notice, item_descriptions: Sequence[str]) -> None:
     heading = _collect_heading_lexemes(notice, items)
     notice.search_vector, is_whole = _format_document(heading, items)
     notice.search_parts = None if is_whole else list(_iterate_parts(heading, items))
-    notice.is_reindex_pending = False
 
 
 def _collect_heading_lexemes(notice: Notice, items: list[list[str]]) -> PositionsByLexeme:

@@ -1,5 +1,5 @@
 from certame.core.jobs import process_batches
-from certame.ingestion.indexing import reindex_pending_notices
+from certame.ingestion.rederivation import rederive_pending_notices
 
 
 def count_results(client, owner, text):
@@ -11,7 +11,7 @@ def test_search_works_before_the_reindexing(owner, client):
 
 
 def test_reindexing_adds_the_codes_and_the_vocabulary(owner, client, services):
-    process_batches(services.session_factory, reindex_pending_notices)
+    process_batches(services.session_factory, rederive_pending_notices)
 
     assert count_results(client, owner, "pregão 04/2027") == 1
     assert count_results(client, owner, "limpeza hospitlar") == 1
