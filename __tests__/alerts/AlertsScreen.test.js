@@ -31,6 +31,12 @@ test.each([
   [{}, 'NoticeDetail', {noticeId: 'target-1'}],
   [{kind: 'doc_expiry'}, 'DocumentDetail', {documentId: 'target-1'}],
   [{opportunity_id: 'card-1'}, 'OpportunityDetail', {opportunityId: 'card-1'}],
+  [
+    {kind: 'new_file', attachment_id: '2'},
+    'AttachmentViewer',
+    {noticeId: 'target-1', attachmentId: '2'},
+  ],
+  [{kind: 'new_file'}, 'NoticeDetail', {noticeId: 'target-1', tab: 'files'}],
 ])(
   'an alert with %j opens %s and shows as read',
   async (values, name, params) => {

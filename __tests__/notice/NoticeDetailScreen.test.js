@@ -30,6 +30,70 @@ test('the overview has the value, the object and the coverage note', async () =>
   expect(screen.getByText(/Nem toda impugnação/)).toBeOnTheScreen();
 });
 
+test('the header names the buying unit', async () => {
+  stubNotice({agency: 'Comando da Marinha', unit_name: 'Base Naval de Natal'});
+  await renderDetail();
+
+  expect(
+    await screen.findByText('Comando da Marinha · Base Naval de Natal · SP'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['2099-01-05T11:00:00Z', 'open', 1],
+  ['2020-01-05T11:00:00Z', 'open', 0],
+  ['2099-01-05T11:00:00Z', 'suspended', 0],
+])(
+  'a start of proposals at %s, when %s, shows %i times',
+  async (start, status, count) => {
+    stubNotice({proposal_start: start, status});
+    await renderDetail();
+    await screen.findByText('R$ 486.300');
+
+    expect(screen.queryAllByText('Início das propostas')).toHaveLength(count);
+  },
+);
+
+describe('a new file in the timeline', () => {
+  const event = {
+    id: 'event-1',
+    notice_id: NOTICE_ID,
+    type: 'file_added',
+    detail: 'Errata',
+    attachment_id: '2',
+    at: '2020-01-03T12:00:00Z',
+  };
+
+  test('opens that file', async () => {
+    stubNotice({events: [event], attachments: [buildAttachment({id: '2'})]});
+    const {navigate} = await renderDetail();
+
+    await pressControl(/Errata/);
+
+    expect(navigate).toHaveBeenCalledWith('AttachmentViewer', {
+      noticeId: NOTICE_ID,
+      attachmentId: '2',
+    });
+  });
+
+  test('is no link once the portal has removed it', async () => {
+    stubNotice({events: [event]});
+    await renderDetail();
+    await screen.findByText('Errata');
+
+    expect(screen.queryByRole('button', {name: /Errata/})).toBeNull();
+  });
+});
+
+test('a cancelled item is marked', async () => {
+  stubNotice({item_count: 1});
+  const item = {number: 1, description: 'Copo', is_cancelled: true};
+  apiMock.onGet(`${NOTICE_PATH}/items`).reply(200, buildPage([item]));
+  await renderDetail('items');
+
+  expect(await screen.findByText('Cancelado')).toBeOnTheScreen();
+});
+
 test('the offline copy says when it was updated', async () => {
   const {services} = await renderDetail();
   await screen.findByText('R$ 486.300');

@@ -1,4 +1,10 @@
-import {buildPncpRecord, expect, test} from '../support';
+import {
+  buildPncpRecord,
+  expect,
+  formatPncpTime,
+  revisePncpRecord,
+  test,
+} from '../support';
 import {getButton, getField} from '../support/locators';
 
 async function findNoticeId(account, params) {
@@ -108,6 +114,54 @@ test('unusual notices', async ({app, page, server, capture}) => {
     await capture(`viewer-${name}`);
     await getButton(page, 'Voltar').click();
   }
+});
+
+test('amended notice', async ({app, page, server, capture}) => {
+  const edital = {titulo: 'Edital', url: 'https://pncp.example/1'};
+  const errata = {
+    titulo: 'Errata 1 - prazo de entrega e quantidades do lote 2',
+    url: 'https://pncp.example/2',
+  };
+  const amounts = {quantidade: 400, valorUnitarioEstimado: 2.5};
+  const record = buildPncpRecord({
+    orgaoEntidade: {razaoSocial: 'COMANDO DO EXERCITO'},
+    unidadeOrgao: {
+      nomeUnidade: '20 REGIMENTO DE CAVALARIA BLINDADO/SP',
+      codigoUnidade: '160512',
+    },
+    dataAberturaProposta: formatPncpTime({days: 2}),
+    itens: [
+      {descricao: 'Detergente neutro, 500 ml', ...amounts},
+      {descricao: 'Água sanitária, 1 l', situacaoCompraItem: 3, ...amounts},
+    ],
+    arquivos: [edital],
+  });
+  const noticeId = record.numeroControlePNCP;
+  const account = await server.createAccount();
+  await server.publishNotices([record]);
+  await account.api.post('/opportunities', {notice_id: noticeId});
+  await server.publishNotices([
+    revisePncpRecord(record, {arquivos: [edital, errata]}),
+  ]);
+  await server.runJobs();
+
+  await app.open(account);
+  await app.navigate('NoticeDetail', {noticeId});
+  await waitForText(page, 'Início das propostas');
+  await capture('amended-overview');
+  await page.getByText(errata.titulo).scrollIntoViewIfNeeded();
+  await capture('amended-timeline');
+  await page.getByText('Nº de controle').scrollIntoViewIfNeeded();
+  await capture('amended-facts');
+  await selectTab(page, 'Itens');
+  await waitForText(page, 'Cancelado');
+  await capture('amended-items');
+  await app.navigate('Alerts');
+  await waitForText(page, 'Novo arquivo');
+  await capture('amended-alert');
+  await page.getByText('Novo arquivo').last().click();
+  await expect(page.getByTestId('pdf-page-1')).toBeVisible();
+  await capture('amended-file');
 });
 
 test('archive', async ({app, page, server, capture}) => {

@@ -1,41 +1,57 @@
 import {View} from 'react-native';
 import {createStyles} from '../styles';
 import Text from './Text';
+import Touchable from './Touchable';
 
-export default function Timeline({entries, style}) {
+function TimelineEntry({entry, hasNext}) {
+  const {title, subtitle, date, state = 'done', onPress} = entry;
   const styles = useStyles();
+  const Row = onPress ? Touchable : View;
   return (
-    <View role="list" style={style}>
-      {entries.map(({key, title, subtitle, date, state = 'done'}, index) => {
-        const hasNext = index < entries.length - 1;
-        return (
-          <View key={key} role="listitem" style={styles.entry}>
-            <View style={styles.track}>
-              <View style={[styles.dot, styles[state]]} />
-              {hasNext && <View style={styles.line} />}
-            </View>
-            <View style={[styles.texts, hasNext && styles.textsBeforeNext]}>
-              <Text variant={state === 'current' ? 'bodyStrong' : 'body'}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="caption" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-            <Text variant="caption" color="textSecondary" style={styles.date}>
-              {date}
+    <View role="listitem">
+      <Row onPress={onPress} style={[styles.entry, onPress && styles.link]}>
+        <View style={styles.track}>
+          <View style={[styles.dot, styles[state]]} />
+          {hasNext && <View style={styles.line} />}
+        </View>
+        <View style={[styles.texts, hasNext && styles.textsBeforeNext]}>
+          <Text variant={state === 'current' ? 'bodyStrong' : 'body'}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text
+              variant={onPress ? 'captionStrong' : 'caption'}
+              color={onPress ? 'primary' : 'textSecondary'}>
+              {subtitle}
             </Text>
-          </View>
-        );
-      })}
+          )}
+        </View>
+        <Text variant="caption" color="textSecondary" style={styles.date}>
+          {date}
+        </Text>
+      </Row>
     </View>
   );
 }
 
-const useStyles = createStyles(({colors, radius, spacing}) => ({
+/** An entry with `onPress` shows its subtitle as a link. */
+export default function Timeline({entries, style}) {
+  return (
+    <View role="list" style={style}>
+      {entries.map((entry, index) => (
+        <TimelineEntry
+          key={entry.key}
+          entry={entry}
+          hasNext={index < entries.length - 1}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, radius, spacing, touchTarget}) => ({
   entry: {flexDirection: 'row', gap: spacing.md},
+  link: {minHeight: touchTarget},
   track: {alignItems: 'center', top: 5},
   dot: {width: 10, height: 10, borderRadius: radius.round},
   line: {flex: 1, width: 2, backgroundColor: colors.border},

@@ -23,6 +23,8 @@ class AlertContent(BaseModel, frozen=True):
     due_at: datetime | None = None
     due_date: date | None = None
     score: int | None = None
+    # The file of the target notice that the alert opens.
+    attachment_id: str | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -43,6 +43,7 @@ def describe_alert(alert: Alert) -> AlertResponse:
         kind=alert.kind,
         target_id=alert.target_id,
         opportunity_id=alert.opportunity_id,
+        attachment_id=alert.content.get("attachment_id"),
         title=text.title,
         body=text.body,
         read=alert.read,

@@ -20,6 +20,7 @@ class AlertKind(StrEnum):
     STATUS_CHANGE = "status_change"
     DOC_EXPIRY = "doc_expiry"
     SHARE = "share"
+    NEW_FILE = "new_file"
 
 
 class Alert(Base):

@@ -41,6 +41,7 @@ def build_push_message(group: Sequence[DueAlert]) -> PushMessage:
         "kind": alert.kind,
         "target_id": alert.target_id,
         "opportunity_id": alert.opportunity_id,
+        "attachment_id": alert.content.get("attachment_id"),
     }
     data = {name: str(value) for name, value in values.items() if value is not None}
     text = format_alert(alert)

@@ -15,6 +15,7 @@ class AlertResponse(ResponseModel):
     kind: AlertKind
     target_id: str
     opportunity_id: UUID | None
+    attachment_id: str | None = Field(description="The file of the notice that the alert opens.")
     title: str = Field(description="`headline` and `organization_name`.")
     body: str = Field(description="`subject` and `details`.")
     headline: str

@@ -56,6 +56,7 @@ def build_item_source(notice: Notice, item: NoticeItem) -> Source:
         "quantity": item.quantity,
         "unit": item.unit,
         "unit_value_brl": item.unit_value,
+        "cancelled": item.is_cancelled or None,
     }
     return Source(SourceKind.NOTICE_ITEM, fields, Citation(title=notice.title, notice_id=notice.id))
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from certame.core.text import fold_accents
 from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
+from certame.ingestion.files import replace_files
 from certame.ingestion.indexing import reindex_notices
 from certame.ingestion.items import load_items, replace_items, summarize_benefit
 from certame.ingestion.records import ItemRecord, NoticeDetails
@@ -28,6 +29,7 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
     tenders = change_set.load_tenders()
     stored_items = load_items(session, notices)
     changed_items = {}
+    file_events = []
     for notice in notices.values():
         details = details_by_notice[notice.id]
         items = _sort_distinct_items(details.items or [])
@@ -36,13 +38,14 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
             _apply_items(notice, items)
         elif details.items is not None and notice.item_count is None:
             notice.item_count = 0
-        if details.attachments:
-            notice.attachments = [file.model_dump(mode="json") for file in details.attachments]
         if details.is_withdrawn:
             _withdraw_notice(notice, change_set.now)
-        # A challenge concerns the tender, whichever of its records reports it.
-        for member in tenders[notice.tender_id]:
-            _apply_challenges(change_set, member, details)
+        members = tenders[notice.tender_id]
+        challenge_title = _apply_challenges(change_set, notice, members, details)
+        if details.attachments is not None:
+            events = replace_files(notice, details.attachments, members, change_set.now)
+            # A new challenge has its own event.
+            file_events += [event for event in events if event.detail != challenge_title]
     reindex_notices(session, {notices[key]: items for key, items in changed_items.items()})
 
     for notice in filter(session.is_modified, chain.from_iterable(tenders.values())):
@@ -50,6 +53,7 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
         notice.status = derive_status(notice, change_set.now)
         change_set.add_derived_events(notice, change_set.now)
     change_set.save()
+    session.add_all(file_events)
     replace_items(session, changed_items)
 
 
@@ -65,24 +69,33 @@ def _apply_items(notice: Notice, items: list[ItemRecord]) -> None:
     notice.is_match_pending = True
 
 
-def _apply_challenges(change_set: NoticeChangeSet, notice: Notice, details: NoticeDetails) -> None:
-    if details.challenge_deadline:
-        notice.challenge_deadline = details.challenge_deadline
-        notice.is_challenge_deadline_estimated = False
+def _apply_challenges(
+    change_set: NoticeChangeSet, notice: Notice, members: list[Notice], details: NoticeDetails
+) -> str | None:
+    """Apply the challenges that `notice` reports to its whole tender. Return a new one's title."""
     titles = details.challenge_titles or []
     # A ruling is no new challenge, but it can be the only evidence of one.
     challenge_titles = [
         title for title in titles if not RULING_PATTERN.search(fold_accents(title))
     ] or titles[:1]
-    if len(challenge_titles) <= notice.challenge_count:
-        return
-    notice.challenge_count = len(challenge_titles)
-    title = challenge_titles[-1]
-    publication_times = {file.title: file.published_at for file in details.attachments or []}
-    at = min(publication_times.get(title) or change_set.now, change_set.now)
-    change_set.add_event(
-        NoticeEvent(notice_id=notice.id, type=NoticeEventType.CHALLENGE, detail=title, at=at)
-    )
+    new_title = None
+    for member in members:
+        if details.challenge_deadline:
+            member.challenge_deadline = details.challenge_deadline
+            member.is_challenge_deadline_estimated = False
+        if len(challenge_titles) > member.challenge_count:
+            member.challenge_count = len(challenge_titles)
+            new_title = challenge_titles[-1]
+            file = {file.title: file for file in details.attachments or []}.get(new_title)
+            event = NoticeEvent(
+                notice_id=member.id,
+                type=NoticeEventType.CHALLENGE,
+                detail=new_title,
+                attachment_id=file.id if file and member is notice else None,
+                at=min((file and file.published_at) or change_set.now, change_set.now),
+            )
+            change_set.add_event(event)
+    return new_title
 
 
 def _withdraw_notice(notice: Notice, now: datetime) -> None:

@@ -41,6 +41,11 @@ class NoticeEventType(StrEnum):
     DEADLINE_CHANGED = "deadline_changed"
     CHALLENGE = "challenge"
     STATUS_CHANGED = "status_changed"
+    FILE_ADDED = "file_added"
+    FILE_REPLACED = "file_replaced"
+
+
+FILE_EVENT_TYPES = (NoticeEventType.FILE_ADDED, NoticeEventType.FILE_REPLACED)
 
 
 class SmallBusinessBenefit(StrEnum):
@@ -144,6 +149,7 @@ class Notice(Base):
     # The page of the tender on the portal that takes the proposals.
     origin_url: Mapped[str | None]
     attachments: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list, deferred=True)
+    are_files_read: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Null until the items are fetched.
     item_count: Mapped[int | None]
     fetched_at: Mapped[datetime]
@@ -169,7 +175,7 @@ class Notice(Base):
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     # Null unless the items overflow search_vector. Then each item is in one of these documents.
     search_parts: Mapped[list[str] | None] = mapped_column(ARRAY(TSVECTOR), deferred=True)
-    # Set by a migration that follows a change to the lexemes.
+    # Set by a migration that follows a change to the lexemes, or to what a notice derives.
     is_reindex_pending: Mapped[bool] = mapped_column(default=False)
     search_facets: Mapped[list[str]] = mapped_column(
         Computed(SEARCH_FACETS_SQL, persisted=True), deferred=True
@@ -232,6 +238,8 @@ class NoticeEvent(Base):
     notice_id: Mapped[NoticeKey] = mapped_column(index=True)
     type: Mapped[NoticeEventType]
     detail: Mapped[str] = mapped_column(default="")
+    # The file of this notice that the event is about.
+    attachment_id: Mapped[str | None]
     previous_status: Mapped[NoticeStatus | None]
     new_status: Mapped[NoticeStatus | None]
     previous_deadline: Mapped[datetime | None]

@@ -15,8 +15,19 @@ from certame.board.models import OPEN_STAGES, Opportunity, Stage
 from certame.board.revocations import drop_revoked_opportunities
 from certame.core.clock import get_now
 from certame.matching.models import Match, MatchState
-from certame.notices.models import OPEN_STATUSES, Notice, NoticeEvent, NoticeEventType, NoticeStatus
-from certame.reminders.contents import build_moved_deadline_content, build_status_content
+from certame.notices.models import (
+    FILE_EVENT_TYPES,
+    OPEN_STATUSES,
+    Notice,
+    NoticeEvent,
+    NoticeEventType,
+    NoticeStatus,
+)
+from certame.reminders.contents import (
+    build_file_content,
+    build_moved_deadline_content,
+    build_status_content,
+)
 
 BATCH_SIZE = 100
 KINDS_BY_EVENT_TYPE = {
@@ -53,6 +64,9 @@ def process_notice_events(session: Session) -> int:
     for event in _filter_current_events(events, notices):
         notice = notices[event.notice_id]
         drafts += _build_drafts(event, notice, subscribers[notice.tender_id].values())
+    for notice_id, file_events in _group_file_events(events).items():
+        notice = notices[notice_id]
+        drafts += _build_file_drafts(file_events, notice, subscribers[notice.tender_id].values())
     # This locks the members before the cards, in the same order as the removal of a member.
     create_alerts(session, drafts)
     revoked_ids = {
@@ -115,8 +129,8 @@ def _is_current(event: NoticeEvent, notice: Notice) -> bool:
             return notice.status is event.new_status
         case NoticeEventType.CHALLENGE:
             return notice.status not in FINAL_STATUSES
-        case NoticeEventType.DEADLINE_CHANGED if event.new_deadline:
-            has_passed_since_event = event.at < event.new_deadline <= get_now()
+        case NoticeEventType.DEADLINE_CHANGED:
+            has_passed_since_event = event.at < (event.new_deadline or event.at) <= get_now()
             return (
                 event.new_deadline == notice.proposal_deadline
                 and notice.status not in (*FINAL_STATUSES, NoticeStatus.SUSPENDED)
@@ -138,7 +152,7 @@ def _build_drafts(
             org_id=subscriber.org_id,
             kind=kind,
             target_id=notice.id,
-            # A challenge opens the notice, which lists its file.
+            # A challenge opens its file, or else the notice.
             opportunity_id=None if kind is AlertKind.CHALLENGE else subscriber.opportunity_id,
             deduplication_key=f"event:{event.id}",
             content=content,
@@ -148,9 +162,36 @@ def _build_drafts(
     ]
 
 
+def _group_file_events(events: Sequence[NoticeEvent]) -> dict[str, list[NoticeEvent]]:
+    events_by_notice_id = defaultdict(list)
+    for event in events:
+        if event.type in FILE_EVENT_TYPES:
+            events_by_notice_id[event.notice_id].append(event)
+    return events_by_notice_id
+
+
+def _build_file_drafts(
+    events: Sequence[NoticeEvent], notice: Notice, subscribers: Collection[Subscriber]
+) -> list[AlertDraft]:
+    return [
+        AlertDraft(
+            org_id=subscriber.org_id,
+            kind=AlertKind.NEW_FILE,
+            # The files belong to this record, which need not be the listed one.
+            target_id=events[0].notice_id,
+            deduplication_key=f"event:{events[0].id}",
+            content=build_file_content(notice, events),
+        )
+        for subscriber in subscribers
+        if subscriber.stage in OPEN_STAGES
+    ]
+
+
 def _build_event_content(event: NoticeEvent, notice: Notice) -> AlertContent:
     if event.type is NoticeEventType.DEADLINE_CHANGED:
         return build_moved_deadline_content(notice, event.previous_deadline)
     if event.type is NoticeEventType.CHALLENGE:
-        return build_status_content(notice, NoticeStatus.CHALLENGED)
+        content = build_status_content(notice, NoticeStatus.CHALLENGED)
+        attachment_id = event.attachment_id if event.notice_id == notice.id else None
+        return content.model_copy(update={"attachment_id": attachment_id})
     return build_status_content(notice, event.new_status or notice.status, event.detail)

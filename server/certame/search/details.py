@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.core.ports.attachments import AttachmentDownloader
-from certame.notices.models import DetailRequest, Notice, NoticeEvent
+from certame.notices.models import FILE_EVENT_TYPES, DetailRequest, Notice, NoticeEvent
 from certame.notices.schemas import Attachment
 from certame.notices.tenders import get_listed_notice
 from certame.search.schemas import (
@@ -29,7 +29,10 @@ def load_notice_detail(
         session.execute(insert(DetailRequest).values(notice_id=notice.id).on_conflict_do_nothing())
     latest_events = session.scalars(
         select(NoticeEvent)
-        .where(NoticeEvent.notice_id == notice.id)
+        .join(Notice)
+        .where(Notice.tender_id == notice.tender_id)
+        # The other records repeat the listed one's changes, but can have files that it lacks.
+        .where((Notice.id == notice.id) | NoticeEvent.type.in_(FILE_EVENT_TYPES))
         .order_by(NoticeEvent.at.desc(), NoticeEvent.type.desc())
         .limit(MAX_EVENT_COUNT)
     ).all()

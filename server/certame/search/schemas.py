@@ -173,6 +173,8 @@ class NoticeEventResponse(ResponseModel):
     notice_id: str
     type: NoticeEventType
     detail: str
+    # A file of the notice `notice_id`.
+    attachment_id: str | None
     previous_status: NoticeStatus | None
     new_status: NoticeStatus | None
     previous_deadline: datetime | None
@@ -196,6 +198,8 @@ class NoticeAttachment(Attachment):
 class NoticeFields(NoticeSummary):
     object: str
     agency_cnpj: str | None
+    unit_code: str | None
+    process_number: str | None
     source_url: str | None
     origin_url: str | None
     # Null until the items and attachments are fetched.
@@ -218,3 +222,4 @@ class NoticeItemResponse(ResponseModel):
     unit_value: Money | None
     total_value: Money | None
     small_business_benefit: SmallBusinessBenefit | None
+    is_cancelled: bool

@@ -161,3 +161,10 @@ def test_second_worker_skips_a_claimed_event_and_takes_over_after_a_kill(
         assert run_reminders(NOW) == []
 
     assert run_reminders(NOW) == ["Licitação revogada"]
+
+
+def test_withdrawn_deadline_alerts_the_boarded_organization(session, notice, card, run_reminders):
+    previous_deadline, notice.proposal_deadline = notice.proposal_deadline, None
+    add_event(session, notice, "deadline_changed", previous_deadline=previous_deadline)
+
+    assert run_reminders(NOW) == ["Prazo retirado pelo órgão"]

@@ -93,5 +93,6 @@ def test_item_has_values_and_small_business_benefit(session, client, viewer):
             "unit_value": "12.50",
             "total_value": "2500.00",
             "small_business_benefit": "exclusive",
+            "is_cancelled": False,
         }
     ]

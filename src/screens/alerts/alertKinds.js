@@ -3,6 +3,7 @@ export const ALERT_KINDS = {
   deadline: {icon: 'alarm-outline', tone: 'warning'},
   challenge: {icon: 'flag-outline', tone: 'error'},
   status_change: {icon: 'swap-horizontal-outline', tone: 'primary'},
+  new_file: {icon: 'attach-outline', tone: 'primary'},
   doc_expiry: {icon: 'document-text-outline', tone: 'warning'},
   share: {icon: 'people-outline', tone: 'primary'},
 };

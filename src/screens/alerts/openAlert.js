@@ -2,13 +2,22 @@ import {openRoute} from '../../navigation/openRoute';
 import {invalidateChangingQueries} from '../../offline/invalidation';
 import {addReadAlert} from '../../offline/readAlerts';
 
-function getTargetRoute({kind, target_id, opportunity_id}) {
+function getTargetRoute({kind, target_id, opportunity_id, attachment_id}) {
   if (opportunity_id) {
     return {name: 'OpportunityDetail', params: {opportunityId: opportunity_id}};
   }
   // A push that stands for several alerts has no single target.
   if (!target_id) {
     return {name: 'Alerts'};
+  }
+  if (attachment_id) {
+    return {
+      name: 'AttachmentViewer',
+      params: {noticeId: target_id, attachmentId: attachment_id},
+    };
+  }
+  if (kind === 'new_file') {
+    return {name: 'NoticeDetail', params: {noticeId: target_id, tab: 'files'}};
   }
   return kind === 'doc_expiry'
     ? {name: 'DocumentDetail', params: {documentId: target_id}}

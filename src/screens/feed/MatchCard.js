@@ -69,6 +69,15 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
             </Text>
           )}
         </View>
+        {Boolean(notice.unit_name) && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.unit}>
+            {notice.unit_name}
+          </Text>
+        )}
         <View style={styles.facts}>
           <Text variant="bodyStrong">
             {formatValue(notice.estimated_value)}
@@ -110,6 +119,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
   },
   agencyRow: {flexDirection: 'row', gap: spacing.xs},
   agency: {flexShrink: 1},
+  unit: {marginTop: -spacing.xs},
   location: {flexShrink: 0},
   facts: {
     flexDirection: 'row',

@@ -33,7 +33,11 @@ export default function AttachmentViewerScreen({route}) {
   const {noticeId, attachmentId, entryName, page} = route.params;
   const {t} = useTranslation('notice');
   const {data: notice} = useNotice(noticeId);
-  const attachment = notice?.attachments.find(({id}) => id === attachmentId);
+  // The file can belong to another record of the tender, which has its own numbering.
+  const attachment =
+    notice?.id === noticeId
+      ? notice.attachments.find(({id}) => id === attachmentId)
+      : undefined;
   return (
     <Screen>
       <Header

@@ -35,7 +35,11 @@ export default function ItemCard({item, isMatched}) {
         {isMatched && (
           <Badge tone="success" icon="sparkles" label={t('items.matched')} />
         )}
-        {benefit && <Badge label={t(`items.benefits.${benefit}`)} />}
+        {item.is_cancelled ? (
+          <Badge tone="error" label={t('items.cancelled')} />
+        ) : (
+          benefit && <Badge label={t(`items.benefits.${benefit}`)} />
+        )}
       </View>
       <ExpandableText text={item.description} collapsedLineCount={3} />
       <View style={[styles.row, styles.amounts]}>
@@ -43,7 +47,12 @@ export default function ItemCard({item, isMatched}) {
           {formatAmounts(item)}
         </Text>
         {item.total_value ? (
-          <Text variant="bodyStrong">{formatMoney(item.total_value)}</Text>
+          <Text
+            variant="bodyStrong"
+            color={item.is_cancelled ? 'textSecondary' : 'text'}
+            style={item.is_cancelled && styles.cancelled}>
+            {formatMoney(item.total_value)}
+          </Text>
         ) : (
           <Text variant="caption" color="textSecondary">
             {t('valueNotInformed')}
@@ -62,6 +71,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  cancelled: {textDecorationLine: 'line-through'},
   expanded: {flexGrow: 1},
   amounts: {
     paddingTop: spacing.sm,

@@ -5,6 +5,7 @@ import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {createStyles} from '../../styles';
 import {formatDateTime} from '../../utils/dates';
 import {formatWholeMoney} from '../../utils/money';
+import {getUpcomingStart} from './noticeText';
 
 function Figure({label, value, caption}) {
   const {t} = useTranslation();
@@ -35,6 +36,7 @@ export default function KeyFiguresCard({notice}) {
   const {t} = useTranslation('notice');
   const styles = useStyles();
   const {estimated_value: value, proposal_deadline: deadline} = notice;
+  const start = getUpcomingStart(notice);
   return (
     <Card isPadded={false}>
       <View style={styles.figures}>
@@ -45,6 +47,9 @@ export default function KeyFiguresCard({notice}) {
             notice.is_price_registration && t('figures.priceRegistration')
           }
         />
+        {start && (
+          <Figure label={t('figures.start')} value={formatDateTime(start)} />
+        )}
         <Figure
           label={t('figures.deadline')}
           value={deadline && formatDateTime(deadline)}

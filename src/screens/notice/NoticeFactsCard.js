@@ -12,9 +12,12 @@ export default function NoticeFactsCard({notice}) {
   const benefit = notice.small_business_benefit;
   const facts = {
     agency: notice.agency,
+    unit: notice.unit_name,
+    unitCode: notice.unit_code,
     cnpj: notice.agency_cnpj && formatCnpj(notice.agency_cnpj),
     location: joinParts(notice.municipality, notice.uf),
     modality: formatModality(notice),
+    processNumber: notice.process_number,
     value: notice.estimated_value && formatMoney(notice.estimated_value),
     benefit: benefit && t(`facts.benefits.${benefit}`),
     portal: notice.portal,

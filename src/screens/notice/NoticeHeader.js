@@ -4,7 +4,7 @@ import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../styles';
 import {joinParts} from '../../utils/text';
 import DismissButton from '../feed/DismissButton';
-import {formatModality} from './noticeText';
+import {formatBuyer, formatModality} from './noticeText';
 import ShareButton from './ShareButton';
 
 function NoticeTitle({notice, ...textProps}) {
@@ -34,8 +34,8 @@ function NoticeOrigin({notice, color, style, children}) {
         </Text>
       </View>
       {children}
-      <IconText icon="business-outline" color={color} numberOfLines={2}>
-        {joinParts(notice.agency, notice.uf)}
+      <IconText icon="business-outline" color={color} numberOfLines={3}>
+        {joinParts(formatBuyer(notice), notice.uf)}
       </IconText>
     </View>
   );

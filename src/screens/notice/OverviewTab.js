@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -20,13 +21,15 @@ import {buildTimelineEntries} from './timelineEntries';
 
 export default function OverviewTab({notice, onRefresh}) {
   const {t} = useTranslation('notice');
+  const navigation = useNavigation();
+  const openFile = source => navigation.navigate('AttachmentViewer', source);
   return (
     <ScreenScroll onRefresh={onRefresh}>
       <NoticeSubheader notice={notice} />
       <KeyFiguresCard notice={notice} />
       <Card style={styles.card}>
         <SectionTitle title={t('timeline.title')} />
-        <Timeline entries={buildTimelineEntries(notice, t)} />
+        <Timeline entries={buildTimelineEntries(notice, t, openFile)} />
         <Text variant="caption" color="textSecondary">
           {t('timeline.coverage')}
         </Text>

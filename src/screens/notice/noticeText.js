@@ -7,6 +7,17 @@ export function formatModality({modality, number}) {
   return number ? `${modality} ${number}` : modality;
 }
 
+/** The agency and, where it adds to that, the buying unit. */
+export function formatBuyer({agency, unit_name: unitName}) {
+  return joinParts(agency, unitName);
+}
+
+/** Returns the start of proposals while it is ahead and still applies. */
+export function getUpcomingStart({proposal_start: start, status}) {
+  const isRunning = status === 'open' || status === 'challenged';
+  return isRunning && Date.parse(start) > Date.now() ? start : null;
+}
+
 export function formatFullDateTime(instant) {
   return `${formatDate(instant)}, ${formatTime(instant)}`;
 }
@@ -16,7 +27,7 @@ export function buildShareMessage(notice) {
   const deadline = notice.proposal_deadline;
   return [
     notice.title,
-    joinParts(notice.agency, notice.uf),
+    joinParts(formatBuyer(notice), notice.uf),
     formatModality(notice),
     notice.estimated_value &&
       i18n.t('notice:share.valueLine', {

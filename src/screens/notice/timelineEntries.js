@@ -32,6 +32,9 @@ function describeEvent(event, t) {
         subtitle: event.detail,
         state: 'error',
       };
+    case 'file_added':
+    case 'file_replaced':
+      return {title: t(`timeline.${event.type}`), subtitle: event.detail};
     default:
       return {
         title: t([
@@ -41,6 +44,15 @@ function describeEvent(event, t) {
         state: ADVERSE_STATUSES.includes(event.new_status) ? 'error' : 'done',
       };
   }
+}
+
+/** The files of the tender's other records are not known here, so they count as available. */
+function canOpenFile({notice_id: noticeId, attachment_id: fileId}, notice) {
+  const isAvailable = file => file.id === fileId && file.is_downloadable;
+  return (
+    Boolean(fileId) &&
+    (noticeId !== notice.id || notice.attachments.some(isAvailable))
+  );
 }
 
 function listDeadlines(notice, t) {
@@ -67,7 +79,7 @@ function listDeadlines(notice, t) {
  *
  * @param {import('../../api/schema').NoticeDetail} notice
  */
-export function buildTimelineEntries(notice, t) {
+export function buildTimelineEntries(notice, t, openFile) {
   const publication = {
     key: 'published',
     at: notice.published_at,
@@ -75,7 +87,18 @@ export function buildTimelineEntries(notice, t) {
   };
   const changes = notice.events
     .filter(event => event.type !== 'published')
-    .map(event => ({key: event.id, at: event.at, ...describeEvent(event, t)}));
+    .map(event => ({
+      key: event.id,
+      at: event.at,
+      ...describeEvent(event, t),
+      onPress: canOpenFile(event, notice)
+        ? () =>
+            openFile({
+              noticeId: event.notice_id,
+              attachmentId: event.attachment_id,
+            })
+        : undefined,
+    }));
   const deadlines = ADVERSE_STATUSES.includes(notice.status)
     ? []
     : listDeadlines(notice, t);

@@ -11,6 +11,7 @@ import {spacing} from '../../../styles';
 import {formatMoney} from '../../../utils/money';
 import {OPEN_STAGES} from '../../../utils/stages';
 import {joinParts} from '../../../utils/text';
+import {formatBuyer} from '../../notice/noticeText';
 import {STAGE_APPEARANCES} from '../stageAppearance';
 
 export default function NoticeSection({card: {stage, notice, isPending}}) {
@@ -36,7 +37,7 @@ export default function NoticeSection({card: {stage, notice, isPending}}) {
         {notice.title}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {joinParts(notice.agency, notice.uf)}
+        {joinParts(formatBuyer(notice), notice.uf)}
       </Text>
       <View style={styles.estimate}>
         <Text variant="caption" color="textSecondary">
