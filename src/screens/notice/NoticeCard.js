@@ -24,7 +24,7 @@ export default function NoticeCard({notice, header, onPress}) {
           ranges={notice.agency_highlights}
         />
       </Text>
-      {notice.unit_highlights?.length > 0 && (
+      {Boolean(notice.unit_name) && (
         <IconText icon="git-branch-outline" numberOfLines={2}>
           <HighlightedText
             text={notice.unit_name}
