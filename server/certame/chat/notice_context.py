@@ -14,7 +14,7 @@ from certame.core.clock import get_today
 from certame.core.formatting import shorten_text
 from certame.notices.models import Notice, NoticeItem
 from certame.summaries.clauses import split_page
-from certame.summaries.models import TenderPage
+from certame.summaries.models import SummaryStatus, TenderPage
 from certame.summaries.schemas import PageReference
 from certame.summaries.service import get_summary
 from certame.vault.queries import load_candidate_documents
@@ -40,11 +40,14 @@ def retrieve_notice_sources(
         item_count=notice.item_count,
         tender_text=summary.status,
     )
+    # While a summary is pending, the stored pages can be those of a file that was removed.
+    is_pending = summary.status is SummaryStatus.PENDING
+    passage_sources = [] if is_pending else _retrieve_passages(session, notice, question)
     return [
         notice_source,
         _build_requirements_source(session, org_id, notice, summary.required_doc_types),
         *(sources.build_fact_source(notice, fact) for fact in summary.facts),
-        *_retrieve_passages(session, notice, question),
+        *passage_sources,
         *_retrieve_items(session, notice, question),
     ]
 

@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 
 from certame.core.errors import UnavailableError
+from certame.ingestion.connectors.pncp_records import parse_details
+from certame.ingestion.detail_store import store_details
 from certame.summaries import documents
 from certame.summaries.jobs import create_jobs
 from dev.fakes.attachments import build_zip
@@ -10,6 +12,7 @@ from dev.pdf import build_pdf
 from dev.tender_document import build_tender_pdf
 from tests.factories import create_opportunity
 from tests.notice_factories import create_notice
+from tests.portal_payloads import build_pncp_file
 
 DELIVERY_CLAUSE = "O prazo de entrega é de 10 (dez) dias."
 
@@ -179,3 +182,14 @@ def test_amended_tender_is_read_again(session, services, owner, get_summary):
     run_jobs(services)
 
     assert get_summary(notice.id)["facts"][0]["value"] == 25
+
+
+def test_inactive_file_leaves_the_summary(session, services, summarize_files, get_summary):
+    notice_id = summarize_files(Edital=build_pdf([DELIVERY_CLAUSE]))
+
+    store_details(session, {notice_id: parse_details(None, [build_pncp_file(statusAtivo=False)])})
+    session.commit()
+
+    assert get_summary(notice_id)["facts"] == []
+    run_jobs(services)
+    assert get_summary(notice_id)["status"] == "no_documents"
