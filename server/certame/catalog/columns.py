@@ -32,7 +32,7 @@ FIELD_KINDS = {
     "cnae": (ColumnKind.CNAE,),
     "cost": (ColumnKind.COST, ColumnKind.PRICE),
     "brand": (ColumnKind.BRAND, ColumnKind.MANUFACTURER),
-    "code": (ColumnKind.CODE, ColumnKind.BARCODE),
+    "code": (ColumnKind.CODE, ColumnKind.SECONDARY_CODE),
 }
 WORD_PATTERN = re.compile(r"(?<![\w/.@-])[^\W\d_]{2,}(?![\w@])")
 LINK_PATTERN = re.compile(r"https?://|www\.|\.(jpe?g|png|webp)$", re.IGNORECASE)
@@ -50,7 +50,9 @@ class Column:
 
 def list_columns(header: Row | None, rows: list[Row]) -> list[Column]:
     """Return the columns that have values."""
-    sample = rows[:: len(rows) // SAMPLE_ROW_COUNT + 1]
+    # Headings and notes fill one cell, usually in the column of line numbers.
+    full_rows = [row for row in rows if len(row.list_filled_cells()) > 1] or rows
+    sample = full_rows[:: len(full_rows) // SAMPLE_ROW_COUNT + 1]
     columns: list[Column] = []
     for index in range(max((len(row.cells) for row in rows), default=0)):
         text = header.get_cell(index) if header else ""
@@ -59,7 +61,7 @@ def list_columns(header: Row | None, rows: list[Row]) -> list[Column]:
         if any(column.label == label for column in columns):
             label = f"{label} ({letter})"
         # A column that few rows fill can be empty in the sample.
-        values = _list_values(sample, index) or _list_values(rows, index)[:1]
+        values = _list_values(sample, index) or _list_values(full_rows, index)[:1]
         if values:
             columns.append(Column(index, label, classify_label(text), values))
     return columns
@@ -74,9 +76,12 @@ def choose_columns(columns: list[Column], options: ImportOptions) -> dict[str, C
     chosen_columns = {"name": name_column}
     other_columns = [column for column in columns if column is not name_column]
     for field, kinds in FIELD_KINDS.items():
-        candidates = [column for kind in kinds for column in other_columns if column.kind == kind]
-        if field == "description":
-            candidates = [column for column in candidates if any(map(has_letters, column.values))]
+        candidates = [
+            column
+            for kind in kinds
+            for column in other_columns
+            if column.kind == kind and _has_content_of(field, column)
+        ]
         if candidates:
             chosen_columns[field] = candidates[0]
     if options.cost_column in columns_by_label:
@@ -88,6 +93,13 @@ def choose_columns(columns: list[Column], options: ImportOptions) -> dict[str, C
 
 def _list_values(rows: list[Row], column_index: int) -> list[str]:
     return [cell for row in rows if (cell := row.get_cell(column_index))]
+
+
+def _has_content_of(field: str, column: Column) -> bool:
+    """A label can mislead: Origem do preço holds no amount, and Unit. can hold one."""
+    if field == "cost":
+        return any(map(str.isdigit, "".join(column.values)))
+    return field not in ("description", "unit") or any(map(has_letters, column.values))
 
 
 def _find_name_column(columns: list[Column]) -> Column | None:

@@ -26,7 +26,7 @@ class ColumnKind(Enum):
     BRAND = auto()
     MANUFACTURER = auto()
     CODE = auto()
-    BARCODE = auto()
+    SECONDARY_CODE = auto()
     CONTACT = auto()
     # A usual column that the catalog does not keep.
     OTHER = auto()
@@ -41,9 +41,13 @@ NAME_KINDS = {
 }
 PRODUCT = r"(x?prod(utos?|ucts?)?|servicos?|mercadorias?|medicamentos?|insumos?|equipamentos?)"
 SUBJECT = rf"({PRODUCT}|materia(l|is)|ite(m|ns|ms)|pecas?|artigos?|objetos?)"
-DESCRIPTION = r"(descri\w*|descr?|dsc?|discriminacao|designacao)"
+DESCRIPTION = r"(descri\w*|descr?|dsc?|discriminacao|designacao|body)"
 PRICE = r"(precos?|prc|valor(es)?|vlr?|price|r|unitario)"
 GROUP = r"(categorias?|category|(sub ?)?grupos?|familia|departamento|secao|classe|setor|tipo)"
+# Database exports join abbreviations, as in codprod and vlrcusto.
+JOINED_WORD_PATTERN = re.compile(
+    r"^(cod|descr?|nome|und|unid|vlr?|valor|preco|qtd)(?=prod|item|med|custo|venda|unit|barra)"
+)
 # The first pattern that matches a label's words, without accents or stop words, decides its kind.
 LABEL_PATTERNS = {
     rf"(?:^| ){pattern}(?: |$)": kind
@@ -60,11 +64,11 @@ LABEL_PATTERNS = {
         (rf"^(centro custo|({DESCRIPTION}|nome) (fornecedor|cliente|empresa))", ColumnKind.OTHER),
         (rf"(custo|cost|{PRICE} compra)", ColumnKind.COST),
         (rf"(^{PRICE}|precos?|price|^[pv] unit\w*)", ColumnKind.PRICE),
-        (r"(ean\d*|gtin|barras?|barcode)", ColumnKind.BARCODE),
-        (r"(^(cod(igo)?|cd|ref(erencia)?|id|cprod|part number)|sku|code|codigo$)", ColumnKind.CODE),
+        (r"(ean\d*|gtin|barras?|barcode|^id)", ColumnKind.SECONDARY_CODE),
+        (r"(^(cod(igo)?|cd|ref(erencia)?|cprod|part number)|sku|code|codigo$)", ColumnKind.CODE),
         (rf"^(n|no|nr|num|numero|seq|ordem|lote)( {SUBJECT})?$", ColumnKind.OTHER),
         (r"^(nome )?(marcas?|brand)", ColumnKind.BRAND),
-        (r"^(nome )?(fabricante|laboratorio|manufacturer)", ColumnKind.MANUFACTURER),
+        (r"^(nome )?(fabricante|laboratorio|manufacturer|vendor)", ColumnKind.MANUFACTURER),
         (r"^(unidades?|unid|und?|uni|unit|u m|ucom|uom|medida$)", ColumnKind.UNIT),
         (r"^(emb|embalagem)", ColumnKind.PACKAGING),
         (rf"^{DESCRIPTION} (longa|detalhada|completa|complementar)", ColumnKind.SPECIFICATION),
@@ -86,8 +90,8 @@ LABEL_PATTERNS = {
 def classify_label(label: str) -> ColumnKind | None:
     if len(label) > MAX_LABEL_LENGTH:
         return None
-    spaced_label = re.sub(r"(?<=[a-z])(?=[A-Z])", " ", label)
-    all_words = fold_words(spaced_label).split()
+    spaced_label = fold_words(re.sub(r"(?<=[a-z])(?=[A-Z])", " ", label))
+    all_words = JOINED_WORD_PATTERN.sub(r"\1 ", spaced_label).split()
     if all_words in (["um"], ["no"]):
         return ColumnKind.UNIT if all_words == ["um"] else ColumnKind.OTHER
     words = " ".join(word for word in all_words if word not in STOP_WORDS)

@@ -12,9 +12,11 @@ TOTAL_WORD = r"(d[aeo]s?|geral|global|estimado|final|r\$|lote|grupo|itens|produt
 # Whole cells, without accents. "Total Flex 5W30" and "Grupo gerador" are products.
 NON_PRODUCT_PATTERN = re.compile(
     rf"((valor|preco|custo) )?((sub-? ?)?tota(l|is)|soma)(( {TOTAL_WORD}(?!\w)|:| ?=).*|[\W\d]*)"
-    r"|(lote|grupo|anexo|pagina) (n\W?o?\W? ?)?(\d+|[ivx]+|unico)( ?[-–:.(].*| de \d+)?"
     r"|(lote|grupo|categoria|secao|obs\.?|observac\w+|validade|prazo|condic\w+|emitido)"
     r"( d?[aeo]m? [\w ]{1,30})? ?:.*"
+)
+HEADING_PATTERN = re.compile(
+    r"(lote|grupo|anexo|pagina) (n\W?o?\W? ?)?(\d+|[ivx]+|unico)( ?[-–:.(].*| de \d+)?"
 )
 
 
@@ -33,7 +35,11 @@ def split_rows(rows: list[Row], columns: dict[str, Column]) -> tuple[list[Row], 
     def is_product(row: Row) -> bool:
         name = row.get_cell(name_index)
         first_text = next(filter(has_letters, row.cells))
-        if NON_PRODUCT_PATTERN.fullmatch(fold_accents(name or first_text)) or _is_header(row):
+        text = fold_accents(name if has_letters(name) else first_text)
+        if NON_PRODUCT_PATTERN.fullmatch(text) or _is_header(row):
+            return False
+        # With a unit, "Lote 1 - Papel higiênico" is a product that names its lot.
+        if HEADING_PATTERN.fullmatch(text) and row.get_cell(unit_index) in ("", first_text):
             return False
         # A label and its value, such as "Valor do dólar:" and "5,10".
         if first_text.endswith(":") and len(row.list_filled_cells()) <= 2:

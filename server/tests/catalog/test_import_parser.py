@@ -90,6 +90,7 @@ def test_xls_with_two_sheets_and_an_error_cell():
         "Empresa: Alvorada;;Data: 01/02/2027\nRef.;Discriminação;Vl. Unit.\n1;{};2\n2;{};3",
         "Descrição;Valor;\n;Unitário;Total\n{};1,00;2,00\n{};1,00;2,00",
         "Produto;Preço;;Produto;Preço\n{};1,00;;{};2,00",
+        "Item;Especificação;Unid.\n1;{};UN\n2;{};UN\nAlvorada Higiene\nBotucatu, 10 de janeiro",
         "Vitrine;Atacado\n{};1,00\n{};2,00",
         "1;{};UN;1,00\n2;{};UN;2,00",
         "{}\n{}",
@@ -154,6 +155,10 @@ def test_product_named_like_a_heading_is_kept(name):
     assert parse_names(f"Produto;Preço\n{name};5,00") == [name]
 
 
+def test_product_that_names_its_lot_is_kept():
+    assert parse_names("Descrição;Unid.\nLote 1 - Balde;UN") == ["Lote 1 - Balde"]
+
+
 def test_product_without_a_price_is_kept():
     assert parse_names("Produto;Preço\nBalde;5,00\nRodo;\nPano;2,00") == ["Balde", "Rodo", "Pano"]
 
@@ -190,9 +195,15 @@ def test_html_description_becomes_text():
     assert item["description"] == "Com alça 7 L"
 
 
-def test_cost_brand_and_code_are_kept():
-    text = "EAN;Cód.;Produto;Marca;Preço de venda;Preço de custo;Custo total\n789;007;Pá;Sol;9;5;50"
-
+@pytest.mark.parametrize(
+    "text",
+    [
+        "EAN;Cód.;Produto;Marca;Preço de venda;Preço de custo;Custo total\n789;007;Pá;Sol;9;5;50",
+        "ID;SKU;Nome;Fabricante;Origem do preço;Preço\n1;007;Pá;Sol;Tabela;5",
+        "codprod,descprod,marca,precovenda,vlrcusto\n007,Pá,Sol,9,5",
+    ],
+)
+def test_cost_brand_and_code_are_kept(text):
     assert parse_items(text) == [{"name": "Pá", "cost": "5.00", "brand": "Sol", "code": "007"}]
 
 
