@@ -43,7 +43,7 @@ def list_matches(
     limit: int,
 ) -> MatchPage:
     listed_at = get_now()
-    is_unseen = build_unseen_condition(membership.user_id, visit_id)
+    is_unseen = build_unseen_condition(membership, visit_id)
     conditions = build_feed_conditions(membership.org_id, feed_filter)
     if feed_filter == FeedFilter.UNSEEN:
         conditions.append(is_unseen)
@@ -61,14 +61,16 @@ def list_matches(
     )
     is_on_page = Match.id.in_([match.id for match in page.items])
     unseen_ids = set(session.scalars(select(Match.id).where(is_on_page, is_unseen)))
-    count = select(func.count()).select_from(Match).where(*conditions)
+    total_count, unseen_count = session.execute(
+        select(func.count(), func.count().filter(is_unseen)).select_from(Match).where(*conditions)
+    ).one()
     return MatchPage(
         items=[
             MatchResponse(**dict(match), is_unseen=match.id in unseen_ids) for match in page.items
         ],
         next_cursor=page.next_cursor,
-        total_count=session.scalars(count).one(),
-        unseen_count=session.scalars(count.where(is_unseen)).one(),
+        total_count=total_count,
+        unseen_count=unseen_count,
         origins=[
             get_municipality(code) for code in dict.fromkeys(origins.codes_by_rule_id.values())
         ],

@@ -13,15 +13,19 @@ from certame.matching.store import RETENTION_PERIOD
 from certame.notices.models import Tender
 from certame.organizations.access import Membership
 
-IS_VIEW_OF_MATCH = (MatchView.org_id == Match.org_id) & (MatchView.tender_id == Match.tender_id)
+# Of one user, the latest first. PostgreSQL hashes a subquery only if it fits in work_mem.
+MAX_VIEW_COUNT = 60_000
 
 
-def build_unseen_condition(user_id: UUID, visit_id: UUID | None) -> ColumnElement[bool]:
+def build_unseen_condition(membership: Membership, visit_id: UUID | None) -> ColumnElement[bool]:
     """A match stays unseen during the visit that showed it, so that the list does not shift."""
-    views = exists().where(IS_VIEW_OF_MATCH, MatchView.user_id == user_id)
+    views = select(MatchView.tender_id).filter_by(
+        org_id=membership.org_id, user_id=membership.user_id
+    )
     if visit_id:
         views = views.where(MatchView.visit_id.is_distinct_from(visit_id))
-    return ~views
+    # NOT IN builds one hash table. With stale statistics, NOT EXISTS rereads the views per match.
+    return Match.tender_id.not_in(views.order_by(MatchView.seen_at.desc()).limit(MAX_VIEW_COUNT))
 
 
 def mark_seen(
@@ -38,9 +42,12 @@ def mark_all_seen(session: Session, membership: Membership, listed_at: datetime)
 
 def expire_views(session: Session) -> None:
     """Delete the views of past matches. The delay lets a rule be turned off and on again."""
+    has_match = exists().where(
+        Match.org_id == MatchView.org_id, Match.tender_id == MatchView.tender_id
+    )
     is_old = MatchView.seen_at < get_now() - RETENTION_PERIOD
     session.execute(
-        delete(MatchView).where(is_old, ~exists().where(IS_VIEW_OF_MATCH)),
+        delete(MatchView).where(is_old, ~has_match),
         execution_options={"synchronize_session": False},
     )
 
