@@ -28,6 +28,14 @@ test('the 7-day count follows the typing', async () => {
   expect(await screen.findByText('1.284')).toBeOnTheScreen();
 });
 
+test('an estimated count is marked', async () => {
+  await renderForm({preview: {is_estimate: true}});
+
+  await typeOffer('pneus');
+
+  expect(await screen.findByText('~1.284')).toBeOnTheScreen();
+});
+
 test('the preview lists what the exclusions remove', async () => {
   const notice = {id: 'a', title: 'Recapagem de pneus', agency: 'DER'};
   await renderForm({

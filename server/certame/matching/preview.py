@@ -3,7 +3,9 @@
 from datetime import timedelta
 from heapq import nlargest
 from operator import attrgetter
+from typing import NamedTuple
 from uuid import UUID
+from zlib import crc32
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -15,7 +17,7 @@ from certame.core.text import normalize_text
 from certame.matching.candidates import Candidate
 from certame.matching.keywords import join_keywords, list_alternatives, split_exclusions
 from certame.matching.models import MonitoringRule
-from certame.matching.notice_index import load_indexes
+from certame.matching.notice_loader import NoticeLoader
 from certame.matching.saved_searches import build_rule_values
 from certame.matching.schemas import (
     KeywordJoin,
@@ -33,10 +35,35 @@ from certame.notices.models import Notice
 from certame.reference.cnae import get_cnae
 
 PREVIEW_PERIOD = timedelta(days=7)
+SAMPLE_STEP = 600
+# A count estimated from this many matches has a standard error of at most 7%.
+SUFFICIENT_MATCH_COUNT = 200
 EXAMPLE_COUNT = 4
 MIN_JOIN_GAIN = 1.2
 MAX_SUGGESTED_CNAE_COUNT = 3
 MAX_SUGGESTED_KEYWORD_COUNT = 8
+
+
+class Sample(NamedTuple):
+    candidates: list[Candidate]
+    # How many notices each scored one stands for.
+    scale: float = 1
+
+    def select_candidates(self, rule: MonitoringRule, min_score: int) -> list[Candidate]:
+        return [
+            candidate
+            for candidate in self.candidates
+            if candidate.rule is rule and candidate.score >= min_score
+        ]
+
+    def estimate_count(self, candidates: list[Candidate]) -> int:
+        return round(len(candidates) * self.scale)
+
+    def count_matches(self, rule: MonitoringRule) -> PreviewCounts:
+        return PreviewCounts(
+            feed_count=self.estimate_count(self.select_candidates(rule, FEED_THRESHOLD)),
+            alert_count=self.estimate_count(self.select_candidates(rule, ALERT_THRESHOLD)),
+        )
 
 
 def preview_rule(
@@ -52,26 +79,21 @@ def preview_rule(
         rules.append(joined_rule)
     if excluded_keywords:
         rules.append(unfiltered_rule)
-    indexes = load_indexes(session, rules, build_recent_scope(get_now() - PREVIEW_PERIOD))
-    all_candidates = list(score_rules(session, ai, rules, indexes, min_score=0))
+    sample = _score_sample(session, ai, rules)
 
-    candidates = [candidate for candidate in all_candidates if candidate.rule is rule]
-    matches = [candidate for candidate in candidates if candidate.score >= FEED_THRESHOLD]
+    matches = sample.select_candidates(rule, FEED_THRESHOLD)
+    matched_ids = {match.notice_id for match in matches}
     near_misses = [
         candidate
-        for candidate in candidates
-        if candidate.score < FEED_THRESHOLD and candidate.mentions_keyword
+        for candidate in sample.select_candidates(rule, 0)
+        if candidate.mentions_keyword and candidate.notice_id not in matched_ids
     ]
-    matched_ids = {match.notice_id for match in matches}
     excluded = [
         candidate
-        for candidate in all_candidates
-        if candidate.rule is unfiltered_rule
-        and candidate.score >= FEED_THRESHOLD
-        and candidate.notice_id not in matched_ids
+        for candidate in sample.select_candidates(unfiltered_rule, FEED_THRESHOLD)
+        if candidate.notice_id not in matched_ids
     ]
-    counts = _count_candidates(all_candidates, rule)
-    joined_counts = _count_candidates(all_candidates, joined_rule)
+    counts, joined_counts = sample.count_matches(rule), sample.count_matches(joined_rule)
     is_join_useful = (
         joined_counts.feed_count > counts.feed_count * MIN_JOIN_GAIN
         or joined_counts.alert_count > counts.alert_count * MIN_JOIN_GAIN
@@ -79,10 +101,11 @@ def preview_rule(
     keyword_join = KeywordJoin(keywords=joined_rule.keywords, **dict(joined_counts))
     return RulePreview(
         **dict(counts),
+        is_estimate=sample.scale > 1,
         examples=_load_examples(session, matches),
-        near_miss_count=len(near_misses),
+        near_miss_count=sample.estimate_count(near_misses),
         near_misses=_load_examples(session, near_misses),
-        excluded_count=len(excluded),
+        excluded_count=sample.estimate_count(excluded),
         excluded_examples=_load_examples(session, excluded),
         keyword_join=keyword_join if is_join_useful else None,
     )
@@ -109,12 +132,18 @@ def suggest_terms(request: RuleTermsRequest) -> RuleSuggestions:
     )
 
 
-def _count_candidates(candidates: list[Candidate], rule: MonitoringRule) -> PreviewCounts:
-    scores = [candidate.score for candidate in candidates if candidate.rule is rule]
-    return PreviewCounts(
-        feed_count=sum(score >= FEED_THRESHOLD for score in scores),
-        alert_count=sum(score >= ALERT_THRESHOLD for score in scores),
-    )
+def _score_sample(session: Session, ai: AiService, rules: list[MonitoringRule]) -> Sample:
+    """Score last week's notices in a random order, until the first rule has enough matches."""
+    loader = NoticeLoader(session, rules, build_recent_scope(get_now() - PREVIEW_PERIOD))
+    # The same order each time, so that a count changes only with the rule or the notices.
+    notice_ids = sorted(loader.notice_ids, key=lambda notice_id: crc32(notice_id.encode()))
+    sample = Sample([])
+    for start in range(0, len(notice_ids), SAMPLE_STEP):
+        if len(sample.select_candidates(rules[0], FEED_THRESHOLD)) >= SUFFICIENT_MATCH_COUNT:
+            return Sample(sample.candidates, scale=len(notice_ids) / start)
+        index = loader.load_index(notice_ids[start : start + SAMPLE_STEP])
+        sample.candidates.extend(score_rules(session, ai, rules, [index], min_score=0))
+    return sample
 
 
 def _load_examples(session: Session, candidates: list[Candidate]) -> list[PreviewExample]:

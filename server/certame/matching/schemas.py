@@ -228,6 +228,7 @@ class KeywordJoin(PreviewCounts):
 
 
 class RulePreview(PreviewCounts):
+    is_estimate: bool = Field(description="The counts come from a sample of a large week.")
     examples: list[PreviewExample]
     # Notices that have a keyword but score under the Feed's threshold.
     near_miss_count: int

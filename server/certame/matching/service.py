@@ -27,7 +27,7 @@ from certame.matching.candidates import Candidate, find_candidates
 from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.locks import lock_all_matches, lock_organization_matches
 from certame.matching.models import Match, MonitoringRule
-from certame.matching.notice_index import load_indexes
+from certame.matching.notice_loader import load_indexes
 from certame.matching.scopes import NoticeScope, build_open_scope, create_batch_scope
 from certame.matching.score import FEED_THRESHOLD
 from certame.matching.scorer import score_rules, select_best_candidates

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from certame.core.clock import get_now
+from certame.matching import preview as preview_module
 from certame.notices.models import NoticeStatus
 
 CLEANING = ["4649408"]
@@ -40,6 +41,20 @@ def test_preview_covers_the_notices_of_seven_days_that_took_proposals(add_notice
     add_notice(id="duplicate", tender_id="tender-of-closed", is_listed=False)
 
     assert list_scores(fetch_preview(keywords=["limpeza"])["examples"]) == [("closed", 100)]
+
+
+@pytest.mark.parametrize(("sufficient_count", "is_estimate"), [(2, True), (5, False)])
+def test_count_is_estimated_once_enough_matches_are_found(
+    add_notice, fetch_preview, monkeypatch, sufficient_count, is_estimate
+):
+    monkeypatch.setattr(preview_module, "SAMPLE_STEP", 2)
+    monkeypatch.setattr(preview_module, "SUFFICIENT_MATCH_COUNT", sufficient_count)
+    for _ in range(5):
+        add_notice()
+
+    preview = fetch_preview(cnae_codes=CLEANING)
+
+    assert (preview["feed_count"], preview["is_estimate"]) == (5, is_estimate)
 
 
 def test_preview_stores_no_match(add_notice, fetch_preview, fetch_feed):

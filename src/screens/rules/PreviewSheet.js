@@ -68,6 +68,11 @@ export default function PreviewSheet({preview, joinBanner, onClose}) {
           label={t('preview.alerts', {count: alertCount})}
         />
       </View>
+      {preview.is_estimate && (
+        <Text variant="caption" color="textSecondary">
+          {t('preview.estimate')}
+        </Text>
+      )}
       {joinBanner}
       {feedCount === 0 && !joinBanner && (
         <Banner message={t('preview.noMatch')} />

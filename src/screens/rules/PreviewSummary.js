@@ -54,6 +54,7 @@ export default function PreviewSummary({query, onOpen}) {
       onPress={onOpen}
       style={[styles.summary, query.isPlaceholderData && styles.outdated]}>
       <Text variant="figure" color="primary">
+        {query.data.is_estimate && '~'}
         {formatCount(count)}
       </Text>
       <View style={styles.texts}>
