@@ -123,7 +123,7 @@ test('a rule with no criteria is not sent', async () => {
 
 test('opening and saving a rule leaves its terms as they were', async () => {
   const keywords = ['pneu', 'roda ou aro'];
-  await renderSavedRule({keywords, trade_ids: ['tires'], is_incomplete: true});
+  await renderSavedRule({keywords, trade_ids: ['tires']});
   await screen.findByText('Pneus e câmaras');
 
   expect(await updateRule()).toEqual({previous: {}});

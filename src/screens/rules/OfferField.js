@@ -1,7 +1,14 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {Banner, Icon, Input, SectionTitle, TextLink} from '../../components';
+import {
+  Banner,
+  Icon,
+  IconText,
+  Input,
+  SectionTitle,
+  TextLink,
+} from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {spacing, useTheme} from '../../styles';
 import {getErrorMessage} from '../../utils/errors';
@@ -26,8 +33,11 @@ export default function OfferField({control, tradeDraft}) {
     rules: {validate},
   });
   const offer = field.value;
-  const {trades = [], unknown_words: unknownWords = []} =
-    tradeDraft.draft ?? {};
+  const {
+    trades = [],
+    unknown_words: unknownWords = [],
+    excluded_keywords: exclusions = [],
+  } = tradeDraft.draft ?? {};
   const draftError =
     tradeDraft.error && getErrorMessage(tradeDraft.error, 'rules');
 
@@ -59,6 +69,11 @@ export default function OfferField({control, tradeDraft}) {
           onRemove={() => tradeDraft.removeTrade(trade)}
         />
       ))}
+      {exclusions.length > 0 && (
+        <IconText icon="remove-circle-outline">
+          {t('card.except', {exclusions: exclusions.join(', ')})}
+        </IconText>
+      )}
       {unknownWords.length > 0 && (
         <Banner
           tone="neutral"

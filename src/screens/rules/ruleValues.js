@@ -31,7 +31,11 @@ export function convertToFormValues(partialRule) {
   const rule = {...EMPTY_CRITERIA, ...partialRule};
   return {
     name: rule.has_automatic_name ? '' : (rule.name ?? ''),
-    offer: {...EMPTY_OFFER, trade_ids: rule.trade_ids ?? []},
+    // The trades of an incomplete rule are only guesses from its terms.
+    offer: {
+      ...EMPTY_OFFER,
+      trade_ids: rule.is_incomplete ? [] : (rule.trade_ids ?? []),
+    },
     cnaes: rule.cnae_details ?? [],
     included: convertToKeywordField(rule.keywords),
     excluded: {keywords: rule.excluded_keywords ?? [], draft: ''},
