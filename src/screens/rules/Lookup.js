@@ -14,6 +14,7 @@ export default function Lookup({
   labels,
   text,
   query,
+  getKey = entry => entry.code,
   describeEntry,
   onChangeText,
   onSelect,
@@ -43,7 +44,7 @@ export default function Lookup({
             {entries =>
               entries.map(entry => (
                 <OptionRow
-                  key={entry.code}
+                  key={getKey(entry)}
                   role="button"
                   option={describeEntry(entry)}
                   onPress={() => selectEntry(entry)}
