@@ -209,6 +209,18 @@ def test_repeated_first_page_does_not_end_the_poll_early(session, pncp, poll_pnc
     assert len(list_notices(session)) == 200
 
 
+def test_older_page_sent_for_another_does_not_end_the_poll_early(session, pncp, poll_pncp):
+    pncp.notices = build_notices(range(1, 71))
+    poll_pncp()
+    pncp.notices = build_notices(range(1, 201))
+    older_page = build_repeated_page(pncp.notices, 2).json() | {"numeroPagina": 2}
+    pncp.override_page(3, [Response(200, json=older_page)])
+
+    poll_pncp()
+
+    assert len(list_notices(session)) == 200
+
+
 def test_empty_answer_after_downtime_is_confirmed(session, pncp, poll_pncp, clock):
     poll_pncp()
     pncp.notices = [build_pncp_notice()]

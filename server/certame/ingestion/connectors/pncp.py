@@ -106,7 +106,11 @@ class PncpConnector:
             pagina=page_number,
             tamanhoPagina=PAGE_SIZE,
         )
-        return PAGE_FORMAT.parse_page(payload, parse_notice)
+        page = PAGE_FORMAT.parse_page(payload, parse_notice)
+        if isinstance(payload, dict) and payload.get("numeroPagina", page_number) != page_number:
+            # The entries of another page could end a poll before it reaches the cursor.
+            return replace(page, records=[], invalid_ids=[])
+        return page
 
     def build_notice_condition(self) -> ColumnElement[bool]:
         return Notice.source.in_(CONTROL_NUMBER_SOURCES)
