@@ -37,7 +37,7 @@ def load_notice_detail(
         .limit(MAX_EVENT_COUNT)
     ).all()
     duplicates = session.execute(
-        select(Notice.id, Notice.portal, Notice.status)
+        select(Notice.id, Notice.portal, Notice.status, Notice.source_url)
         .where(Notice.tender_id == notice.tender_id, Notice.id != notice.id)
         .order_by(Notice.id)
         .limit(MAX_DUPLICATE_COUNT)

@@ -188,6 +188,7 @@ class DuplicateNotice(ResponseModel):
     id: str
     portal: str
     status: NoticeStatus
+    source_url: str | None
 
 
 class NoticeAttachment(Attachment):

@@ -46,7 +46,9 @@ def test_detail_names_the_other_records_of_the_tender(session, client, viewer):
 
     detail = client.get(f"/notices/{NOTICE_ID}", headers=viewer.headers).json()
 
-    assert detail["duplicates"] == [{"id": "copy", "portal": "BNC", "status": "open"}]
+    assert detail["duplicates"] == [
+        {"id": "copy", "portal": "BNC", "status": "open", "source_url": None}
+    ]
 
 
 @pytest.mark.parametrize("suffix", ["", "/items"])

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow} from '../../components';
 import {openWebPage} from '../../navigation/openWebPage';
@@ -10,7 +9,6 @@ function getHostName(url) {
 
 export default function SourceLinks({notice}) {
   const {t} = useTranslation('notice');
-  const navigation = useNavigation();
   const links = [
     {url: notice.source_url, title: t('source.publication')},
     {
@@ -34,13 +32,14 @@ export default function SourceLinks({notice}) {
           onPress={() => openWebPage(url)}
         />
       ))}
-      {notice.duplicates.map(({id, portal, status}) => (
+      {notice.duplicates.map(({id, portal, status, source_url: url}) => (
         <ListRow
           key={id}
           icon="copy-outline"
           title={t('source.duplicate')}
           subtitle={joinParts(portal, t(`common:noticeStatus.${status}`))}
-          onPress={() => navigation.push('NoticeDetail', {noticeId: id})}
+          role={url ? 'link' : undefined}
+          onPress={url ? () => openWebPage(url) : undefined}
         />
       ))}
     </ListCard>
