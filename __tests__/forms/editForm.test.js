@@ -86,6 +86,21 @@ test('newer data replaces neither typed text nor the value that it was typed ove
   await expectLastEdit({title: 'CND', previous: {title: 'Certidão federal'}});
 });
 
+test('reverting a field after a lost response undoes what the server may have stored', async () => {
+  apiMock.onPatch(PATH).timeout();
+  await editTitle('CND');
+  await pressButton('Salvar no cofre');
+  await screen.findByText(/Verifique sua conexão/);
+
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Título'),
+    'Certidão federal',
+  );
+  await pressButton('Salvar no cofre');
+
+  await expectLastEdit({title: 'Certidão federal', previous: {title: 'CND'}});
+});
+
 test('a conflict shows both values and preselects neither', async () => {
   await saveIntoConflict();
 

@@ -42,7 +42,7 @@ test('a push for another organization asks, and declining keeps the form', async
 test('confirming opens the push in its organization', async () => {
   await openPushOverForm();
 
-  await pressButton('Descartar e trocar de empresa');
+  await pressButton('Descartar e trocar');
 
   expect(
     await screen.findByRole('heading', {name: 'Alertas'}),

@@ -35,13 +35,13 @@ export function useChatMessages() {
  * @property {{kind: string, id: string, title?: string} | null} reference
  */
 
-/** Returns a function that forgets the unanswered questions with `questionIds`. */
-export function useDiscardQuestions() {
+/** Returns a function that forgets the unanswered question with `questionId`. */
+export function useDiscardQuestion() {
   const queryClient = useQueryClient();
   return useCallback(
-    questionIds =>
+    questionId =>
       queryClient.setQueryData(UNANSWERED_KEY, (entries = []) =>
-        entries.filter(({question}) => !questionIds.includes(question.id)),
+        entries.filter(({question}) => question.id !== questionId),
       ),
     [queryClient],
   );
@@ -57,7 +57,7 @@ function isSameQuestion(first, second) {
 /** Takes a `QuestionEntry`, which is kept on the phone until it has an answer. */
 export function useAskQuestion() {
   const queryClient = useQueryClient();
-  const discardQuestions = useDiscardQuestions();
+  const discardQuestion = useDiscardQuestion();
   return useSubmit({
     mutationKey: QUESTION_KEY,
     mutationFn: ({question}) => askQuestion(question),
@@ -72,7 +72,7 @@ export function useAskQuestion() {
     },
     async onSuccess(_exchange, {question}) {
       await queryClient.invalidateQueries({queryKey: MESSAGES_KEY});
-      discardQuestions([question.id]);
+      discardQuestion(question.id);
     },
     // Consent may have been withdrawn on another device.
     onError: () => {

@@ -6,6 +6,7 @@ import {
   pickValues,
 } from '../utils/edits';
 import {getErrorCode} from '../utils/errors';
+import {isRefusal} from '../utils/refusals';
 
 /**
  * Makes `form`, whose default values are `toValues(record)`, edit `record` safely.
@@ -28,6 +29,7 @@ export function useEditForm({
 }) {
   const [conflict, setConflict] = useState(null);
   const seenRecords = useRef([]);
+  const unansweredValues = useRef({});
   // The form's default values are those that the user saw before typing.
   const getSeenValues = () => form.formState.defaultValues;
 
@@ -83,7 +85,15 @@ export function useEditForm({
   }
 
   function buildFormEdit(seenValues, values) {
-    const edit = buildEdit(toRequest(seenValues), toRequest(values));
+    // A field that the user has reverted may hold the value of an unanswered attempt.
+    const revertedNames = Object.keys(unansweredValues.current).filter(name =>
+      isSameValue(values[name], seenValues[name]),
+    );
+    const replacedValues = {
+      ...seenValues,
+      ...pickValues(unansweredValues.current, revertedNames),
+    };
+    const edit = buildEdit(toRequest(replacedValues), toRequest(values));
     const storedEntries = Object.entries(edit.previous).map(([name, value]) => [
       name,
       getStoredValue(name, value),
@@ -92,16 +102,20 @@ export function useEditForm({
   }
 
   function sendValues(seenValues, values) {
-    mutation.mutate(
-      record ? buildFormEdit(seenValues, values) : toRequest(values),
-      {
-        ...callbacks,
-        onError: error =>
-          getErrorCode(error) === 'edit_conflict'
-            ? showConflict(error.response.data)
-            : callbacks?.onError?.(error),
-      },
-    );
+    function handleError(error) {
+      if (!isRefusal(error)) {
+        const names = listChangedNames(seenValues, values);
+        Object.assign(unansweredValues.current, pickValues(values, names));
+      }
+      if (getErrorCode(error) === 'edit_conflict') {
+        showConflict(error.response.data);
+      } else {
+        callbacks?.onError?.(error);
+      }
+    }
+
+    const body = record ? buildFormEdit(seenValues, values) : toRequest(values);
+    mutation.mutate(body, {...callbacks, onError: handleError});
   }
 
   /** Saves again, with the other user's value in each of `adoptedNames`. */

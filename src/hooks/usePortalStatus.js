@@ -1,10 +1,10 @@
-import {useQuery} from '@tanstack/react-query';
 import {fetchPortalStatus} from '../api/portalsApi';
+import {useScreenQuery} from './useScreenQuery';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
 export function usePortalStatus() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['portalStatus'],
     queryFn: ({signal}) => fetchPortalStatus(signal),
     refetchInterval: REFETCH_INTERVAL_MS,

@@ -20,10 +20,11 @@ from certame.accounts.schemas import (
     SignUpRequest,
     Token,
     TokenPair,
+    UserEdit,
     UserResponse,
-    UserUpdateRequest,
 )
 from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.edits import EDIT_RESPONSES
 
 router = APIRouter(tags=["accounts"])
 
@@ -111,9 +112,9 @@ def get_account(user: CurrentUser) -> UserResponse:
     return UserResponse.model_validate(user)
 
 
-@router.patch("/me")
-def update_account(body: UserUpdateRequest, user: CurrentUser) -> UserResponse:
-    return service.update_user(user, body)
+@router.patch("/me", responses=EDIT_RESPONSES)
+def update_account(body: UserEdit, user: CurrentUser, session: DatabaseSession) -> UserResponse:
+    return service.update_user(session, user, body)
 
 
 @router.put("/me/password", status_code=204)

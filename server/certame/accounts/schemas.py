@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from certame.accounts.models import Language
+from certame.core.edits import create_edit_model
 from certame.core.schemas import RequestModel, ResponseModel, ShortText
 
 EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
@@ -56,6 +57,10 @@ class PasswordChangeRequest(RequestModel):
 class UserUpdateRequest(RequestModel):
     name: ShortText | None = None
     language: Language | None = None
+
+
+class UserEdit(create_edit_model(UserUpdateRequest)):  # type: ignore[misc]
+    pass
 
 
 class TokenPair(ResponseModel):

@@ -16,9 +16,11 @@ from certame.accounts.schemas import (
     SignInRequest,
     SignUpRequest,
     TokenPair,
+    UserEdit,
     UserResponse,
     UserUpdateRequest,
 )
+from certame.core.edits import merge_edit
 from certame.core.errors import ConflictError, InvalidInputError, UnauthenticatedError
 from certame.core.rate_limits import RateLimit, clear_attempts, count_attempt, refund_attempt
 from certame.core.settings import Settings
@@ -57,7 +59,9 @@ def sign_in(session: Session, settings: Settings, request: SignInRequest) -> Tok
     return start_auth_session(session, settings, user)
 
 
-def update_user(user: User, request: UserUpdateRequest) -> UserResponse:
+def update_user(session: Session, user: User, edit: UserEdit) -> UserResponse:
+    session.refresh(user, with_for_update={"key_share": True})
+    request = merge_edit(edit, UserResponse.model_validate(user), UserUpdateRequest)
     user.name = request.name or user.name
     user.language = request.language or user.language
     return UserResponse.model_validate(user)

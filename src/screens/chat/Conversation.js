@@ -11,7 +11,7 @@ import {
 import {
   useAskQuestion,
   useChatMessages,
-  useDiscardQuestions,
+  useDiscardQuestion,
   useUnansweredQuestions,
 } from '../../hooks/useChat';
 import {useDisclosure} from '../../hooks/useDisclosure';
@@ -39,7 +39,7 @@ export default function Conversation({initialNoticeId}) {
   const styles = useStyles();
   const query = useChatMessages();
   const askQuestion = useAskQuestion();
-  const discardQuestions = useDiscardQuestions();
+  const discardQuestion = useDiscardQuestion();
   const allUnanswered = useUnansweredQuestions();
   const picker = useDisclosure();
   const [reference, setReference] = useState(
@@ -56,10 +56,15 @@ export default function Conversation({initialNoticeId}) {
     returnObjects: true,
   }).filter(text => !askedTexts.includes(text));
 
-  // The server answered these, but its response was lost.
+  // The server answered this one, but its response was lost.
+  const answeredId = query.items.find(({id}) =>
+    allUnanswered.some(({question}) => question.id === id),
+  )?.id;
   useEffect(() => {
-    discardQuestions(query.items.map(({id}) => id));
-  }, [discardQuestions, query.items]);
+    if (answeredId) {
+      discardQuestion(answeredId);
+    }
+  }, [answeredId, discardQuestion]);
 
   function changeReference(nextReference) {
     setReference(nextReference);
@@ -110,7 +115,7 @@ export default function Conversation({initialNoticeId}) {
             onRetry={() =>
               askQuestion.mutate({question: unanswered[0].question, reference})
             }
-            onDiscard={() => discardQuestions([unanswered[0].question.id])}
+            onDiscard={() => discardQuestion(unanswered[0].question.id)}
           />
         )}
         {unanswered.length === 0 && (

@@ -1,11 +1,18 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner, FormSheet, PasswordField, Text} from '../../components';
+import {
+  Banner,
+  EditConflictSheet,
+  FormSheet,
+  PasswordField,
+  Text,
+} from '../../components';
 import {
   useChangePassword,
   useDeleteAccount,
   useUpdateUser,
 } from '../../hooks/useAccount';
+import {useEditForm} from '../../hooks/useEditForm';
 import {useCurrentUser} from '../../hooks/useSession';
 import {showToast} from '../../stores/toastStore';
 import NameField from '../auth/NameField';
@@ -14,11 +21,21 @@ export function ChangeNameSheet({onClose}) {
   const {t} = useTranslation('settings');
   const user = useCurrentUser();
   const update = useUpdateUser();
-  const {control, handleSubmit} = useForm({defaultValues: {name: user.name}});
-  const submitForm = handleSubmit(({name}) =>
-    update.mutate({name: name.trim()}, {onSuccess: onClose}),
-  );
+  const form = useForm({defaultValues: {name: user.name}});
+  const {submit, conflict} = useEditForm({
+    form,
+    mutation: update,
+    record: user,
+    toValues: ({name}) => ({name}),
+    toRequest: ({name}) => ({name: name.trim()}),
+    callbacks: {onSuccess: onClose},
+  });
+  const submitForm = form.handleSubmit(submit);
 
+  if (conflict) {
+    const fields = {name: {label: t('auth:name')}};
+    return <EditConflictSheet conflict={conflict} fields={fields} />;
+  }
   return (
     <FormSheet
       title={t('name.action')}
@@ -26,7 +43,7 @@ export function ChangeNameSheet({onClose}) {
       onSubmit={submitForm}
       onClose={onClose}>
       <NameField
-        control={control}
+        control={form.control}
         name="name"
         returnKeyType="done"
         onSubmitEditing={submitForm}
