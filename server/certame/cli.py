@@ -17,7 +17,6 @@ from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from certame.classification.lexicon import load_lexicon
 from certame.core.logs import configure_logging
 from certame.core.migrations import migrate_database
 from certame.core.services import Services
@@ -82,12 +81,13 @@ def apply_migrations() -> None:
 def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Serve the HTTP API."""
     from certame.app import create_app
+    from certame.matching.drafts import load_vocabulary
 
     services = create_services(load_settings())
     require_vault_key(services)
     app = create_app(services)
     # Otherwise the first rule preview would wait for it.
-    load_lexicon()
+    load_vocabulary()
     gc.freeze()
     uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
 

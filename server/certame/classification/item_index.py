@@ -70,8 +70,8 @@ class ItemIndex:
         if self._cents_by_number is None:
             entries = zip(self._number_line.split(" "), self._cent_line.split(" "), strict=True)
             self._cents_by_number = dict(entries)
-        cents = [int(self._cents_by_number[number]) for number in numbers]
-        return Decimal(sum(cents)).scaleb(-2) if all(cents) else None
+        cents = list(map(self._cents_by_number.__getitem__, numbers))
+        return None if "0" in cents else Decimal(sum(map(int, cents))).scaleb(-2)
 
 
 def build_item_columns(object_text: str, items: Sequence[ItemText]) -> dict[str, object]:

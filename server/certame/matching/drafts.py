@@ -38,6 +38,12 @@ def draft_rule(request: RuleDraftRequest, language: Language = Language.PORTUGUE
     )
 
 
+def load_vocabulary() -> None:
+    """Build the cached lexicons that drafts and previews read."""
+    draft = draft_rule(RuleDraftRequest(text="pneus e bateriaz"))
+    list_alternatives(draft.keywords[0])
+
+
 def describe_trades(language: Language) -> list[Trade]:
     return [_describe_trade(sector, language) for sector in list_trades()]
 

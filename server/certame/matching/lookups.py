@@ -23,6 +23,7 @@ class Lookups:
     item_keys: set[str] = field(default_factory=set)
     # A notice that has none of the following matches no rule, unless `needs_every_notice`.
     codes: set[str] = field(default_factory=set)
+    sector_ids: set[str] = field(default_factory=set)
     candidate_tsqueries: set[str] = field(default_factory=set)
     candidate_item_keys: set[str] = field(default_factory=set)
     needs_every_notice: bool = False
@@ -36,6 +37,7 @@ def collect_lookups(rules: Iterable[RuleTerms]) -> Lookups:
     for terms in rules:
         lookups.needs_every_notice |= terms.matches_everything
         lookups.codes.update(terms.codes)
+        lookups.sector_ids.update(terms.sector_ids)
         lookups.candidate_item_keys.update(SECTOR_PREFIX + id_ for id_ in terms.sector_ids)
         alternatives.update(terms.iterate_alternatives())
         exclusions.update(terms.exclusions)
