@@ -23,13 +23,11 @@ from certame.alerts.service import create_alerts
 from certame.billing.gates import has_premium, select_premium_org_ids
 from certame.billing.models import Entitlement
 from certame.core.ports.ai import AiService
-from certame.matching.candidates import Candidate, find_candidates
-from certame.matching.keyword_hits import KeywordFinder
+from certame.matching.candidates import Candidate
 from certame.matching.locks import lock_all_matches, lock_organization_matches
 from certame.matching.models import Match, MonitoringRule
 from certame.matching.notice_loader import load_indexes
 from certame.matching.scopes import NoticeScope, build_open_scope, create_batch_scope
-from certame.matching.score import FEED_THRESHOLD
 from certame.matching.scorer import score_rules, select_best_candidates
 from certame.matching.store import copy_notice_data, replace_matches
 from certame.notices.models import Notice
@@ -72,19 +70,25 @@ def rescore_organization(
 ) -> None:
     """Bring the organization's matches in line with its rules, catalog and plan, with no alert.
 
-    With `changed_rule`, the notices that it neither matched nor could match are left as they are.
+    With `changed_rule`, the notices that it neither matched nor matches are left as they are.
     """
     lock_organization_matches(session, org_id)
     rules = load_running_rules(session, MonitoringRule.org_id == org_id)
     scope = build_open_scope()
     is_scored = (Match.org_id == org_id) & Match.is_open & build_open_condition()
-    has_other_rules = any(rule is not changed_rule for rule in rules)
+    other_rules = [rule for rule in rules if rule is not changed_rule]
     # On the free tier, a change to one rule can make another the only running one.
-    if changed_rule and has_other_rules and has_premium(session, org_id):
-        any_id = any_(literal(_list_affected_ids(session, changed_rule, scope)))
-        scope = replace(scope, condition=(Notice.id == any_id) & build_open_condition())
-        is_scored &= Notice.id == any_id
-    replace_matches(session, find_best_candidates(session, ai, rules, scope), is_scored)
+    if not (changed_rule and other_rules and has_premium(session, org_id)):
+        replace_matches(session, find_best_candidates(session, ai, rules, scope), is_scored)
+        return
+    changed_rules = [changed_rule] if changed_rule in rules else []
+    candidates = list(find_best_candidates(session, ai, changed_rules, scope).values())
+    is_affected = _build_affected_condition(session, changed_rule, candidates)
+    scope = replace(scope, condition=is_affected & build_open_condition())
+    candidates += find_best_candidates(session, ai, other_rules, scope).values()
+    # The older rule wins a tie.
+    candidates.sort(key=lambda candidate: rules.index(candidate.rule))
+    replace_matches(session, select_best_candidates(candidates), is_scored & is_affected)
 
 
 def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None:
@@ -146,16 +150,15 @@ def build_running_condition() -> ColumnElement[bool]:
     return MonitoringRule.active & (is_premium | ~has_older_rule)
 
 
-def _list_affected_ids(session: Session, rule: MonitoringRule, scope: NoticeScope) -> list[str]:
+def _build_affected_condition(
+    session: Session, rule: MonitoringRule, candidates: list[Candidate]
+) -> ColumnElement[bool]:
+    """Return the condition for the notices that `rule` has matched, or matches now."""
     matched_ids = session.scalars(
         select(Notice.id).join_from(Match, Match.notice).where(Match.rule_id == rule.id)
-    ).all()
-    candidate_ids = {
-        candidate.notice_id
-        for finder in map(KeywordFinder, load_indexes(session, [rule], scope))
-        for candidate in find_candidates(rule, finder, FEED_THRESHOLD, is_premium=True)
-    }
-    return list(candidate_ids.union(matched_ids))
+    )
+    notice_ids = {candidate.notice_id for candidate in candidates}.union(matched_ids)
+    return Notice.id == any_(literal(list(notice_ids)))
 
 
 def _create_match_alerts(session: Session, candidates: list[Candidate]) -> None:
