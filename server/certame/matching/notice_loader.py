@@ -120,7 +120,8 @@ def _build_code_condition(rules: Sequence[MonitoringRule], lookups: Lookups) -> 
     # Without a keyword, only the rule's trade or a catalog confirms a secondary code.
     has_catalog = exists().where(CatalogItem.org_id.in_({rule.org_id for rule in rules}))
     can_agree = has_catalog | Notice.sectors.overlap(list(lookups.sector_ids))
-    return Notice.cnae_codes.overlap(codes) | can_agree & Notice.secondary_cnae_codes.overlap(codes)
+    has_secondary_code = can_agree & Notice.secondary_cnae_codes.overlap(codes)
+    return or_(Notice.cnae_codes.overlap(codes), has_secondary_code)
 
 
 def _build_region_condition(rules: Sequence[MonitoringRule]) -> ColumnElement[bool]:
