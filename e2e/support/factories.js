@@ -2,6 +2,9 @@ import {generateCnpj} from '@brazilian-utils/brazilian-utils/generate-cnpj';
 import moment from 'moment-timezone';
 import {randomUUID} from 'node:crypto';
 
+// Records with the same number, value and subject would be joined into one tender.
+let lastPurchaseNumber = 200;
+
 export function createEmailAddress() {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
@@ -27,8 +30,10 @@ export function buildPncpRecord({
   const cnpj = createCnpj();
   const year = moment().year();
   const publishedAt = formatPncpTime({minutes: -5});
+  lastPurchaseNumber += 1;
   return {
     numeroControlePNCP: `${cnpj}-1-000010/${year}`,
+    numeroCompra: String(lastPurchaseNumber),
     processo: `10/${year}`,
     objetoCompra: 'Aquisição de material de limpeza para as escolas municipais',
     orgaoEntidade: {

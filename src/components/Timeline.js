@@ -15,9 +15,16 @@ function TimelineEntry({entry, hasNext}) {
           {hasNext && <View style={styles.line} />}
         </View>
         <View style={[styles.texts, hasNext && styles.textsBeforeNext]}>
-          <Text variant={state === 'current' ? 'bodyStrong' : 'body'}>
-            {title}
-          </Text>
+          <View style={styles.heading}>
+            <Text
+              variant={state === 'current' ? 'bodyStrong' : 'body'}
+              style={styles.texts}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textSecondary" style={styles.date}>
+              {date}
+            </Text>
+          </View>
           {Boolean(subtitle) && (
             <Text
               variant={onPress ? 'captionStrong' : 'caption'}
@@ -26,9 +33,6 @@ function TimelineEntry({entry, hasNext}) {
             </Text>
           )}
         </View>
-        <Text variant="caption" color="textSecondary" style={styles.date}>
-          {date}
-        </Text>
       </Row>
     </View>
   );
@@ -60,6 +64,7 @@ const useStyles = createStyles(({colors, radius, spacing, touchTarget}) => ({
   upcoming: {backgroundColor: colors.borderStrong},
   error: {backgroundColor: colors.error},
   texts: {flex: 1},
+  heading: {flexDirection: 'row', gap: spacing.md},
   textsBeforeNext: {paddingBottom: 14},
   date: {marginTop: 2},
 }));
