@@ -2,20 +2,18 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Card, Text} from '../../components';
 import {createStyles} from '../../styles';
-import {formatMoney} from '../../utils/money';
+import {formatMoney, formatUnitPrice} from '../../utils/money';
 import {formatDecimal} from '../../utils/numbers';
 import ExpandableText from './ExpandableText';
 
-// Portals send quantities and unit prices with up to four decimal places.
+// Portals send quantities with up to four decimal places.
 const MAX_FRACTION_DIGITS = 4;
 
 function formatAmounts({quantity, unit, unit_value: unitValue}) {
   const quantityText =
     quantity &&
     formatDecimal(quantity, MAX_FRACTION_DIGITS).replace(/,?0{1,4}$/, '');
-  const unitPrice =
-    unitValue &&
-    `R$ ${formatDecimal(unitValue, MAX_FRACTION_DIGITS).replace(/0{1,2}$/, '')}`;
+  const unitPrice = unitValue && formatUnitPrice(unitValue);
   return [[quantityText, unit].filter(Boolean).join(' '), unitPrice]
     .filter(Boolean)
     .join(' × ');

@@ -51,6 +51,7 @@ export default function RegionFields({control}) {
         icon="map-outline"
         label={t('region.states')}
         placeholder={t(hasRegion ? 'region.noState' : 'region.country')}
+        hint={distance.value && t('region.statesHint')}
         valueLabel={ufs.value.join(', ')}
         onPress={stateSheet.open}
         onClear={() => ufs.onChange([])}
