@@ -8,6 +8,7 @@ from itertools import chain
 
 from certame.classification.lexicon import load_lexicon
 from certame.classification.parser import parse_subjects
+from certame.classification.phrase_table import build_phrase_key
 from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
 from certame.classification.tokenizer import tokenize_text
@@ -35,6 +36,14 @@ def infer_rule_sectors(cnae_codes: Iterable[str], keywords: Iterable[str]) -> fr
     other_words = [text for text in alternatives if not _is_drafted_word(text, drafted)]
     sectors = drafted | _infer_sectors(other_codes, other_words)
     return frozenset(sector_id for sector in sectors for sector_id in (sector.id, *sector.includes))
+
+
+def is_broad_word(word: str, sectors: Collection[Sector]) -> bool:
+    """Whether `word` is among the words of `sectors`, but also occurs in unrelated notices."""
+    if not is_trade_word(word, sectors):
+        return False
+    named_sectors = parse_subjects(word).sectors
+    return len(build_phrase_key(word)) == 1 or set(named_sectors).isdisjoint(sectors)
 
 
 def _is_drafted_word(alternative: str, drafted: set[Sector]) -> bool:

@@ -11,6 +11,9 @@ from certame.matching.keywords import Alternative
 from certame.matching.notice_index import NoticeFacts
 from certame.matching.rule_terms import RuleTerms
 
+# Until its items arrive, an object of "material odontológico" is easily taken for a similar trade's.
+CATEGORY_WORDS = ("material", "insumo", "produto", "artigo")
+
 
 @dataclass(slots=True)
 class NoticeHits:
@@ -100,7 +103,8 @@ class RuleSearch:
         notice_ids = self._finder.find_item_word_ids(alternative) & self._notice_ids
         if not notice_ids:
             return []
-        head_keys = list_head_keys(alternative, UNCLASSIFIED_HEAD_PREFIX)
+        is_broad = alternative in self._terms.broad_alternatives
+        head_keys = [] if is_broad else list_head_keys(alternative, UNCLASSIFIED_HEAD_PREFIX)
         # A code says which "cadeira" is meant. Without one, a wheelchair is one too.
         if not self._terms.codes or not alternative.sector_ids:
             head_keys += list_head_keys(alternative, HEAD_PREFIX)
@@ -126,14 +130,22 @@ class RuleSearch:
         object_ids = finder.find_object_ids(alternative, self._notice_ids, bought_ids)
         if not self._terms.codes:
             object_ids = {id_ for id_ in object_ids if not finder.is_attribute(alternative, id_)}
+        elif alternative in self._terms.broad_alternatives:
+            object_ids = set(filter(self._is_in_trade, object_ids))
         return object_ids | finder.find_brand_ids(alternative) & self._notice_ids
 
     def _is_bought(self, alternative: Alternative, notice_id: str) -> bool:
         """Whether a notice that mentions `alternative` is of the trade that the rule means."""
         notice_sector_ids = self._index.notices[notice_id].sectors
-        if len(alternative.words) > 1 and alternative.sector_ids <= self._terms.sector_ids:
+        is_category = alternative.words[0] in CATEGORY_WORDS and notice_id not in self._index.items
+        if is_category and alternative.sector_ids <= self._terms.sector_ids:
             return not alternative.similar_sector_ids.isdisjoint(notice_sector_ids)
         return not (alternative.sector_ids & self._terms.sector_ids).isdisjoint(notice_sector_ids)
+
+    def _is_in_trade(self, notice_id: str) -> bool:
+        sector_ids, hits = self._index.notices[notice_id].sectors, self.hits.get(notice_id)
+        has_code = hits and (hits.primary_code or (hits.secondary_code and not sector_ids))
+        return bool(has_code) or not self._terms.sector_ids.isdisjoint(sector_ids)
 
     def _get_trade_items(self, notice_id: str) -> set[str]:
         if notice_id not in self._trade_items:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 from itertools import chain
 
-from certame.classification.rule_sectors import infer_rule_sectors
+from certame.classification.rule_sectors import infer_rule_sectors, is_broad_word
 from certame.classification.taxonomy import get_sectors
 from certame.matching.keywords import Alternative, list_alternatives, split_exclusions
 from certame.matching.models import MonitoringRule
@@ -21,6 +21,8 @@ class RuleTerms:
     sector_ids: frozenset[str]
     # The trades for which the rule has a code, with that code.
     code_by_sector_id: dict[str, str]
+    # The alternatives, such as "cabo" or "veículo", that count only in a notice of those trades.
+    broad_alternatives: frozenset[Alternative]
 
     @property
     def matches_everything(self) -> bool:
@@ -40,12 +42,20 @@ def _build_terms(
 ) -> RuleTerms:
     included, excluded = split_exclusions(keywords, excluded_keywords)
     sector_ids = infer_rule_sectors(codes, included)
+    alternative_lists = tuple(map(list_alternatives, included))
+    code_by_sector_id = _map_sectors_to_codes(sector_ids, codes)
+    coded_sectors = get_sectors(code_by_sector_id)
     return RuleTerms(
         codes=codes,
-        keywords=tuple(map(list_alternatives, included)),
+        keywords=alternative_lists,
         exclusions=tuple(chain.from_iterable(map(list_alternatives, excluded))),
         sector_ids=sector_ids,
-        code_by_sector_id=_map_sectors_to_codes(sector_ids, codes),
+        code_by_sector_id=code_by_sector_id,
+        broad_alternatives=frozenset(
+            alternative
+            for alternative in chain.from_iterable(alternative_lists)
+            if is_broad_word(alternative.text, coded_sectors)
+        ),
     )
 
 
