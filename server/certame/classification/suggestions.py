@@ -1,33 +1,33 @@
 """Suggests CNAE codes and keywords for a monitoring rule."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
-from itertools import zip_longest
+from collections.abc import Iterable
 
 from certame.classification.rule_sectors import count_keyword_sectors, list_service_sectors
 from certame.classification.taxonomy import Sector, get_own_sectors, load_sectors
+from certame.classification.trade_lexicon import list_trade_codes
+from certame.classification.trades import interleave_lists
 
 MAX_SUGGESTED_CODE_COUNT = 8
 MAX_SUGGESTED_KEYWORD_COUNT = 12
-MAX_CODES_PER_SECTOR = 4
 
 
 def suggest_cnae_codes(keywords: Iterable[str]) -> list[str]:
     """Return the codes that suppliers of `keywords` register, most typical first."""
     counts = count_keyword_sectors(keywords)
     code_lists = [
-        sector.suggested_codes or (sector.codes + sector.secondary_codes)[:MAX_CODES_PER_SECTOR]
+        list_trade_codes(sector)
         for sector, _ in counts.most_common()
         if not _is_service_input(sector, counts)
     ]
-    return _interleave_lists(code_lists)[:MAX_SUGGESTED_CODE_COUNT]
+    return interleave_lists(code_lists)[:MAX_SUGGESTED_CODE_COUNT]
 
 
 def suggest_keywords(cnae_codes: Iterable[str]) -> list[str]:
     """Return the phrases that notices use for `cnae_codes`, spelled for display."""
     counts = Counter(sector for code in cnae_codes for sector in _find_code_sectors(code))
     keyword_lists = [sector.keywords for sector, _ in counts.most_common()]
-    return _interleave_lists(keyword_lists)[:MAX_SUGGESTED_KEYWORD_COUNT]
+    return interleave_lists(keyword_lists)[:MAX_SUGGESTED_KEYWORD_COUNT]
 
 
 def _is_service_input(sector: Sector, counts: Counter[Sector]) -> bool:
@@ -40,8 +40,3 @@ def _find_code_sectors(cnae_code: str) -> list[Sector]:
     return get_own_sectors(cnae_code) or [
         sector for sector in load_sectors().values() if cnae_code in sector.secondary_codes
     ]
-
-
-def _interleave_lists(lists: Sequence[Sequence[str]]) -> list[str]:
-    """Return the first value of each list, then the second of each, and so on, without repeats."""
-    return list(dict.fromkeys(value for row in zip_longest(*lists) for value in row if value))

@@ -48,8 +48,8 @@ def build_trade_draft(
     typed = read_typed_parts([part for part in parts if not is_trade_word(part, drafted)])
     named = [*get_sectors(sector_ids), *drafted, *typed.sectors]
     sectors = list(dict.fromkeys(named + _find_code_sectors(codes, named)))
-    all_codes = dict.fromkeys(codes + _interleave_lists(map(list_trade_codes, sectors)))
-    trade_words = _interleave_lists(map(list_trade_words, sectors))
+    all_codes = dict.fromkeys(codes + interleave_lists(map(list_trade_codes, sectors)))
+    trade_words = interleave_lists(map(list_trade_words, sectors))
     return TradeDraft(
         sectors=tuple(sectors),
         cnae_codes=tuple(all_codes)[: max(MAX_CODE_COUNT, len(codes))],
@@ -87,6 +87,6 @@ def _select_words(typed_words: Sequence[str], trade_words: Sequence[str]) -> tup
     return tuple(selected)
 
 
-def _interleave_lists(lists: Iterable[Sequence[str]]) -> list[str]:
+def interleave_lists(lists: Iterable[Sequence[str]]) -> list[str]:
     """Return the first value of each list, then the second of each, and so on, without repeats."""
     return list(dict.fromkeys(value for row in zip_longest(*lists) for value in row if value))
