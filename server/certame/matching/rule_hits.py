@@ -11,7 +11,7 @@ from certame.matching.keywords import Alternative
 from certame.matching.notice_index import NoticeFacts
 from certame.matching.rule_terms import RuleTerms
 
-# Until its items arrive, an object of "material odontológico" is easily taken for a similar trade's.
+# Until its items arrive, a notice of "material odontológico" is easily taken for a similar trade.
 CATEGORY_WORDS = ("material", "insumo", "produto", "artigo")
 
 
