@@ -47,9 +47,6 @@ export default function KeyFiguresCard({notice}) {
             notice.is_price_registration && t('figures.priceRegistration')
           }
         />
-        {start && (
-          <Figure label={t('figures.start')} value={formatDateTime(start)} />
-        )}
         <Figure
           label={t('figures.deadline')}
           value={deadline && formatDateTime(deadline)}
@@ -57,6 +54,9 @@ export default function KeyFiguresCard({notice}) {
             deadline && t('figures.deadlineNote', {context: notice.status})
           }
         />
+        {start && (
+          <Figure label={t('figures.start')} value={formatDateTime(start)} />
+        )}
       </View>
     </Card>
   );
