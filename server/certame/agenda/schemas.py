@@ -18,6 +18,7 @@ class AgendaEntry(ResponseModel):
     legal_name: str
     title: str
     agency: str | None
+    unit_name: str | None
     # The day in Brasília.
     due_date: date
     # Null when only the day is known.

@@ -85,6 +85,7 @@ def _select_page() -> Select[*tuple[Any, ...]]:
             page,
             func.coalesce(Notice.title, page.c.document_title).label("title"),
             Notice.agency,
+            Notice.unit_name,
             (is_proposal | ~Notice.is_challenge_deadline_estimated).label("has_time"),
         )
         .outerjoin_from(page, Notice, Notice.id == page.c.notice_id)
@@ -147,6 +148,7 @@ def _build_entry(row: Row[*tuple[Any, ...]], legal_name: str) -> AgendaEntry:
         legal_name=legal_name,
         title=row.title,
         agency=row.agency,
+        unit_name=row.unit_name,
         due_date=get_brasilia_date(row.due_at),
         due_at=row.due_at if row.has_time else None,
         opportunity_id=None if is_document else row.target_id,

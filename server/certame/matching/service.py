@@ -30,6 +30,7 @@ from certame.matching.notice_loader import load_indexes
 from certame.matching.scopes import NoticeScope, build_open_scope, create_batch_scope
 from certame.matching.scorer import score_rules, select_best_candidates
 from certame.matching.store import copy_notice_data, replace_matches
+from certame.notices.agencies import format_buyer
 from certame.notices.models import Notice
 from certame.notices.service import build_open_condition
 from certame.organizations.models import Organization
@@ -173,7 +174,7 @@ def _create_match_alerts(session: Session, candidates: list[Candidate]) -> None:
             notice_id=candidate.notice_id,
             tender_id=notices[candidate.notice_id].tender_id,
             notice_title=notices[candidate.notice_id].title,
-            agency=notices[candidate.notice_id].agency,
+            agency=format_buyer(notices[candidate.notice_id]),
             score=candidate.score,
         )
         for candidate in candidates

@@ -5,6 +5,7 @@ from functools import lru_cache
 
 from certame.core.text import STOP_WORDS, fold_words
 from certame.notices.casing import UF, format_name
+from certame.notices.models import Notice
 
 # São Paulo state prefixes its budget units: "(UO) ESP-".
 BUDGET_PREFIX_PATTERN = re.compile(r"^(\(UO\) ?)?(ESP-)?")
@@ -48,3 +49,7 @@ def format_unit_name(name: str | None, agency: str | None, municipality: str | N
     if all(map(GENERIC_UNIT_WORD_PATTERN.fullmatch, own_words)):
         return None
     return format_name(name.strip(". "), municipality)
+
+
+def format_buyer(notice: Notice) -> str:
+    return " · ".join(filter(None, (notice.agency, notice.unit_name)))

@@ -5,6 +5,7 @@ from datetime import datetime
 
 from certame.alerts.drafts import AlertContent
 from certame.core.clock import get_brasilia_date
+from certame.notices.agencies import format_buyer
 from certame.notices.models import Notice, NoticeEvent, NoticeStatus
 
 # The details of a status event that say more than its new status.
@@ -16,7 +17,7 @@ def build_notice_content(
     template: str, notice: Notice, due_at: datetime | None = None
 ) -> AlertContent:
     return AlertContent(
-        template=template, subject=notice.title, details=notice.agency, due_at=due_at
+        template=template, subject=notice.title, details=format_buyer(notice), due_at=due_at
     )
 
 

@@ -41,6 +41,14 @@ def test_reminder_states_the_deadline_in_each_language_and_opens_the_card(
     }
 
 
+def test_reminder_names_the_buying_unit(session, notice, card, run_reminders):
+    notice.agency, notice.unit_name = "Comando da Marinha", "Base Naval de Natal"
+
+    run_reminders("2027-01-15T09:00")
+
+    assert read_alerts(session)[0].details.endswith("Comando da Marinha · Base Naval de Natal")
+
+
 def test_after_downtime_only_the_most_urgent_reminder_is_sent(card, run_reminders):
     assert run_reminders("2027-01-18T07:00") == ["Prazo em até 24 h"]
 

@@ -3,6 +3,7 @@ import {Card, IconText, ListRow, Text} from '../../components';
 import {openRoute} from '../../navigation/openRoute';
 import {createStyles} from '../../styles';
 import {formatDay, formatTime, getDaysUntil} from '../../utils/dates';
+import {formatBuyer} from '../notice/noticeText';
 
 const KIND_APPEARANCES = {
   proposal_deadline: {icon: 'calendar-outline', tone: 'primary'},
@@ -44,7 +45,7 @@ export default function AgendaEntryCard({entry, hasOrganizationName}) {
       <ListRow hasChevron icon={icon} tone={tone} title={entry.title}>
         {Boolean(entry.agency) && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {entry.agency}
+            {formatBuyer(entry)}
           </Text>
         )}
         <Text variant="captionStrong" color={tone} style={styles.description}>

@@ -5,6 +5,7 @@ import {createStyles} from '../../styles';
 import {formatCount} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import ScoreColumn from '../feed/ScoreColumn';
+import {formatBuyer} from '../notice/noticeText';
 
 function Figure({count, label}) {
   const styles = useStyles();
@@ -43,7 +44,7 @@ function ExampleList({title, hint, examples}) {
               {notice.title}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {joinParts(notice.uf, notice.agency)}
+              {joinParts(notice.uf, formatBuyer(notice))}
             </Text>
           </View>
         </Card>
