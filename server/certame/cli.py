@@ -82,12 +82,14 @@ def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
     """Serve the HTTP API."""
     from certame.app import create_app
     from certame.matching.drafts import load_vocabulary
+    from certame.search.planning import load_search_tables
 
     services = create_services(load_settings())
     require_vault_key(services)
     app = create_app(services)
-    # Otherwise the first rule preview would wait for it.
+    # Otherwise the first rule preview and the first search would wait for them.
     load_vocabulary()
+    load_search_tables()
     gc.freeze()
     uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
 

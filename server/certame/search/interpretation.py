@@ -16,6 +16,7 @@ from certame.reference.states import STATE_NAMES
 from certame.search.places import Words, find_place_key, list_other_spellings
 from certame.search.query import Chunk, Term, build_term, list_spellings, split_query
 from certame.search.schemas import SpellingChanges
+from certame.search.spelling import is_trade_word
 from certame.search.tsqueries import Operand
 
 MAX_NAME_WORD_COUNT = 6
@@ -25,6 +26,10 @@ NUMBER_WITH_YEAR_PATTERN = re.compile(r"\d[/.-](20)?2\d\b")
 # How some portals write a number: "(12284) | 46-0/2026" and "78 | Processo 215/2026".
 ANNOTATED_NUMBER_PATTERN = re.compile(
     r"(?:[(\[]\d+[)\]] (?:\| )?(\d+)(?:-0)?|(\d+) \| Processo [^/]*)(?=/\d{4})", re.IGNORECASE
+)
+# A letter that the index drops as an article or a conjunction, where it is neither: "tipo A".
+CLASS_LETTER_PATTERN = re.compile(
+    r"\b(?:tipo|classe|categoria|grupo|vitamina|hepatite) ([aeo])\b(?!-)", re.IGNORECASE
 )
 # Before a code, these say what it is, and the notice need not have them.
 CODE_LABELS = frozenset(
@@ -84,10 +89,13 @@ def interpret_text(
         exclusions=list(filter(None, exclusions)),
         synonyms=list(dict.fromkeys(synonyms)),
         ignored_words=[
-            chunk.text
-            for chunks in (*chunk_lists, excluded_chunks)
-            for chunk in chunks
-            if _is_unsearchable(chunk.text)
+            *(
+                chunk.text
+                for chunks in (*chunk_lists, excluded_chunks)
+                for chunk in chunks
+                if _is_unsearchable(chunk.text)
+            ),
+            *CLASS_LETTER_PATTERN.findall(text),
         ],
     )
 
@@ -137,8 +145,13 @@ def _add_places(typed_terms: list[TypedTerm]) -> None:
             PLACE_WORD_PREFIX + other for word in words for other in list_other_spellings(word)
         ]
     for span, key in _iterate_spans(typed_terms, find_place_key):
+        phrase = build_term([word for typed_term in span for word in typed_term.words])
+        # The words of a place's name count only together, unless it can be a product: Cabo Verde.
+        is_whole = len(span) > 1 and not is_trade_word(span[0].words[0])
         for typed_term in span:
             typed_term.operand.key_lexemes.append(KEY_PREFIX + key)
+            if is_whole:
+                typed_term.operand.spellings = [phrase]
     if uf := _find_final_uf(typed_terms):
         typed_terms[-1].operand.key_lexemes.append(KEY_PREFIX + uf)
 

@@ -3,19 +3,25 @@
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import Connection, any_, func, select
 
 from certame.notices.models import Notice
 from certame.search.criteria import SearchCriteria
 from certame.search.planning import SearchPlan
 from certame.search.relevance import list_tier_tsqueries
-from certame.search.scan import NoticeScan
+from certame.search.scan import NoticeScan, has_few_matches
 from certame.search.schemas import SearchOrder
 from certame.search.tsqueries import join_all
 
 
-def build_scans(plan: SearchPlan, order: SearchOrder, started_at: datetime) -> list[NoticeScan]:
+def build_scans(
+    connection: Connection, plan: SearchPlan, order: SearchOrder, started_at: datetime
+) -> list[NoticeScan]:
     criteria, alternatives = plan.criteria, plan.interpretation.alternatives
+    if order is not SearchOrder.NEWEST and criteria.tsquery and not criteria.is_selective:
+        # These orders have several scans, and few matches would take every window of each.
+        is_selective = has_few_matches(connection, _build_newest_scans(criteria)[-1])
+        criteria = replace(criteria, is_selective=is_selective)
     if order is SearchOrder.DEADLINE:
         return _build_deadline_scans(criteria, started_at)
     if order is SearchOrder.RELEVANCE and criteria.tsquery and alternatives:

@@ -71,6 +71,11 @@ def plan_search(connection: Connection, filters: NoticeFilters) -> SearchPlan:
     return _estimate_selectivity(plan, usages)
 
 
+def load_search_tables() -> None:
+    """Build the cached tables of places, trade words and synonyms that reading a text needs."""
+    interpret_text("pneus são paulo", SpellingChanges())
+
+
 def build_plan(filters: NoticeFilters, changes: SpellingChanges) -> SearchPlan:
     if not filters.q or is_reference(filters.q):
         return SearchPlan(filters, changes, Interpretation(), build_criteria(filters, None))

@@ -6,7 +6,7 @@ windows of days until the page is full.
 """
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Any, NamedTuple
 
@@ -19,6 +19,7 @@ from sqlalchemy import (
     desc,
     func,
     literal,
+    literal_column,
     select,
     text,
     tuple_,
@@ -29,7 +30,7 @@ from certame.core.database import build_row_filter
 from certame.notices.models import Notice
 from certame.notices.search_facets import build_day_start, get_day_number
 from certame.search.criteria import Condition, SearchCriteria, build_facet_condition
-from certame.search.text_condition import build_tsquery_condition
+from certame.search.text_condition import CANDIDATE_ID, CANDIDATES_NAME, build_tsquery_condition
 
 # psycopg prepares repeated statements, and a generic plan ignores how selective the values are.
 # A bitmap that exceeds work_mem turns lossy, and PostgreSQL then reads every candidate's document.
@@ -42,6 +43,7 @@ PLANNER_SETTINGS = text(
     " set_config('cpu_index_tuple_cost', '0.1', true),"
     " set_config('work_mem', '64MB', true)"
 )
+MAX_FEW_MATCH_COUNT = 300
 
 
 class SortKey(NamedTuple):
@@ -87,7 +89,7 @@ def count_matches(connection: Connection, scan: NoticeScan, limit: int) -> int:
     """Return the number of matches, counting no further than `limit`."""
     match_count = 0
     for conditions in _iterate_windows(connection, scan, last_key=None):
-        matches = select_matching_ids(scan.criteria, conditions)
+        matches = _apply_check(select(Notice.id).where(*conditions), scan.criteria, CANDIDATE_ID)
         matches = matches.limit(limit - match_count)
         match_count += connection.scalars(
             select(func.count()).select_from(matches.subquery())
@@ -97,16 +99,29 @@ def count_matches(connection: Connection, scan: NoticeScan, limit: int) -> int:
     return match_count
 
 
-def select_matching_ids(criteria: SearchCriteria, conditions: list[Condition]) -> Select[str]:
-    """Return the ids that satisfy `conditions`, which come from `build_conditions`."""
-    statement = select(Notice.id).where(*conditions)
-    if criteria.checked_text is None:
-        return statement
-    candidates = statement.offset(0).subquery()
-    return select(candidates.c.id).where(criteria.checked_text.build_check(candidates.c.id))
+def has_few_matches(connection: Connection, scan: NoticeScan) -> bool:
+    """Return whether the days of the scan's windows have so few candidates that it needs none."""
+    whole_scan = replace(scan, window_day_counts=(sum(scan.window_day_counts),))
+    conditions = next(_iterate_windows(connection, whole_scan, last_key=None), None)
+    if conditions is None:
+        return True
+    statement = select(Notice.id).where(*conditions).offset(MAX_FEW_MATCH_COUNT).limit(1)
+    return connection.scalar(statement) is None
 
 
-def build_conditions(
+def _apply_check(
+    candidates: Select[*tuple[Any, ...]], criteria: SearchCriteria, *columns: ColumnElement[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Return `columns` of the `candidates` whose documents have the text.
+
+    OFFSET keeps the check above any sort, so that it reads documents only until a limit is reached.
+    """
+    statement = select(*columns).select_from(candidates.offset(0).subquery(CANDIDATES_NAME))
+    text = criteria.checked_text
+    return statement.where(text.candidate_check) if text else statement
+
+
+def _build_conditions(
     criteria: SearchCriteria, bounds: Sequence[Condition], *window_conditions: Condition
 ) -> list[Condition]:
     row_filter = build_row_filter(and_(*criteria.row_conditions, *bounds))
@@ -137,27 +152,22 @@ def _iterate_windows(
         step = -1 if scan.is_descending else 1
         for day_count in scan.window_day_counts:
             days = range(first_day, first_day + step * day_count, step)
-            yield build_conditions(criteria, bounds, build_facet_condition(column.key, days))
+            yield _build_conditions(criteria, bounds, build_facet_condition(column.key, days))
             if scan.is_descending:
                 bounds = [*scan.date_conditions, column < build_day_start(days[-1])]
             else:
                 bounds = [*scan.date_conditions, column >= build_day_start(days.stop)]
             first_day = days.stop
-    yield build_conditions(criteria, bounds, *criteria.deadline_index_conditions)
+    yield _build_conditions(criteria, bounds, *criteria.deadline_index_conditions)
 
 
-def _select_ordered_keys(scan: NoticeScan, conditions: list[Condition]) -> Select[Any, str]:
-    statement = select(scan.date_column, Notice.id).where(*conditions)
-    statement = statement.order_by(*_build_order(scan, *statement.selected_columns))
+def _select_ordered_keys(scan: NoticeScan, conditions: list[Condition]) -> Select[*tuple[Any, ...]]:
+    columns = (scan.date_column.expression, Notice.id.expression)
+    candidates = select(*columns).where(*conditions).order_by(*_build_order(scan, *columns))
     if scan.criteria.checked_text is None:
-        return statement
-    # OFFSET keeps the check above the sort, so that it reads documents only until the page is full.
-    candidates = statement.offset(0).subquery()
-    return (
-        select(*candidates.c)
-        .where(scan.criteria.checked_text.build_check(candidates.c.id))
-        .order_by(*_build_order(scan, *candidates.c))
-    )
+        return candidates
+    keys = (literal_column(scan.date_column.key, scan.date_column.type), CANDIDATE_ID)
+    return _apply_check(candidates, scan.criteria, *keys).order_by(*_build_order(scan, *keys))
 
 
 def _build_order(

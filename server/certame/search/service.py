@@ -72,7 +72,7 @@ def fetch_page_ids(
     if cursor:
         started_at, first_scan_index, *key_values = decode_cursor(cursor, CURSOR_TYPES)
         last_key = SortKey(*key_values)
-    scans = build_scans(plan, order, started_at)
+    scans = build_scans(connection, plan, order, started_at)
 
     # One more than the page shows whether a next page exists.
     matches: list[tuple[int, SortKey]] = []

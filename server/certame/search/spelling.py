@@ -35,8 +35,11 @@ MAX_COMPLETION_RATIO = 40
 MAX_CORRECTION_COUNT = 4
 MAX_ATTEMPT_COUNT = 8
 LAST_WORD_PATTERN = re.compile(r"\b[^\W\d_]{3,}$")
-# Letters that sound alike. One of these swaps can come with another error in the same word.
-HOMOPHONES = (("s", "z"), ("ss", "c"), ("s", "c"), ("x", "ch"), ("g", "j"), ("l", "u"), ("e", "i"))
+# Letters that sound alike. A word can have two of these swaps, but only one other error.
+HOMOPHONES = (
+    *(("s", "z"), ("ss", "c"), ("s", "c"), ("x", "ch"), ("g", "j"), ("l", "u"), ("e", "i")),
+    *(("t", "d"), ("m", "n"), ("r", "rr"), ("s", "ss")),
+)
 
 
 class Replacement(NamedTuple):
@@ -126,10 +129,10 @@ def _is_doubtful(word: str) -> bool:
     if not MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH or is_place_word(word):
         return False
     # The taxonomy also lists the frequent misspellings of long words.
-    return len(word) >= MIN_LONG_WORD_LENGTH or not _is_trade_word(word)
+    return len(word) >= MIN_LONG_WORD_LENGTH or not is_trade_word(word)
 
 
-def _is_trade_word(word: str) -> bool:
+def is_trade_word(word: str) -> bool:
     return normalize_word(word) in load_lexicon().vocabulary
 
 
@@ -145,20 +148,19 @@ def _is_evident(word: str, notice_count: int, replacement: Replacement) -> bool:
 def _iterate_replacements(
     connection: Connection, word: str, notice_count: int
 ) -> Iterator[Replacement]:
-    if not _is_trade_word(word):
+    if not is_trade_word(word):
         usages = _list_completions(connection, word)
         if (total_count := sum(usage.notice_count for usage in usages)) > notice_count:
             spellings = [usage.usual_spelling for usage in usages]
             yield Replacement(spellings, total_count, is_completion=True)
     if notice_count < MIN_COMMON_NOTICE_COUNT:
-        corrections = _find_corrections(connection, word, _list_edits(word))
-        if not corrections and not notice_count:
-            edits = {edit for variant in _list_homophones(word) for edit in _list_edits(variant)}
-            corrections = _find_corrections(connection, word, edits)
+        corrections = _find_corrections(connection, word)
         yield from (option for option in corrections if option.notice_count > notice_count)
 
 
-def _find_corrections(connection: Connection, word: str, edits: set[str]) -> list[Replacement]:
+def _find_corrections(connection: Connection, word: str) -> list[Replacement]:
+    homophones = _list_homophones(word)
+    edits = _list_edits(word).union(homophones, *map(_list_homophones, homophones))
     # The cache of `normalize_word` is for real words.
     tokens = set(map(normalize_word.__wrapped__, edits)) - {normalize_word(word)}
     usages = list(fetch_usages(connection, tokens).values())[:MAX_CORRECTION_COUNT]

@@ -4,9 +4,11 @@ A notice's items make its document large, and reading documents is what makes a 
 would read one for every candidate of a phrase, or of two words that only the items have.
 """
 
+import re
 from dataclasses import dataclass
+from functools import cached_property
 
-from sqlalchemy import ColumnElement, any_, cast, func, select
+from sqlalchemy import ColumnElement, Text, any_, cast, func, literal_column, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from certame.notices.models import Notice
@@ -23,6 +25,10 @@ EXACT, SUPERSET, SUBSET = (
     TsqueryFormatter((OBJECT_PREFIX, NAME_PREFIX), precision)
     for precision in (Precision.EXACT, Precision.SUPERSET, Precision.SUBSET)
 )
+POSITION_OPERATOR_PATTERN = re.compile("<[-0]>")
+# The subquery whose rows are checked.
+CANDIDATES_NAME = "candidates"
+CANDIDATE_ID = literal_column(f"{CANDIDATES_NAME}.id", Text)
 CHECKED_NOTICES = Notice.__table__.alias("checked_notices")
 # The parts are null unless the document was too large.
 CHECKED_DOCUMENTS = func.array_append(
@@ -40,11 +46,19 @@ class TextCondition:
     superset: str
     subset: str
 
+    @cached_property
+    def candidate_check(self) -> ColumnElement[bool]:
+        """Built once, because one search sends several statements."""
+        return self.build_check(CANDIDATE_ID)
+
     def build_check(self, notice_id: ColumnElement[str]) -> ColumnElement[bool]:
-        """Return the exact condition, which reads the document of `notice_id`."""
+        """Return the exact condition for a notice of the superset. It reads the document."""
         is_match = _match_any_document(self.required)
         if self.excluded:
             is_match &= ~_match_any_document(self.excluded)
+        if not POSITION_OPERATOR_PATTERN.search(f"{self.required} {self.excluded}"):
+            # The superset is then exact, unless the document overflowed.
+            is_match = CHECKED_NOTICES.c.search_parts.is_(None) | is_match
         return select(is_match).where(CHECKED_NOTICES.c.id == notice_id).scalar_subquery()
 
 

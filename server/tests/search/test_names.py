@@ -91,6 +91,19 @@ def test_names_are_not_folded_as_plurals(session, search_ids, query_text, city, 
     assert search_ids(query_text) == ["expected"]
 
 
+def test_words_of_a_city_count_only_together(session, search_ids):
+    create_city_notice(session, "São José dos Campos", id="expected")
+    create_city_notice(session, "São José do Rio Preto", "Pneus para atividades de campo")
+
+    assert search_ids("pneus sao jose dos campos") == ["expected"]
+
+
+def test_product_that_is_also_a_city_can_have_its_words_apart(session, search_ids):
+    create_notice(session, ["Cabo flexível verde"], id="expected")
+
+    assert search_ids("cabo verde") == ["expected"]
+
+
 def test_product_is_found_in_the_city_of_its_name(session, search_ids):
     create_city_notice(session, "Vassouras", "Vassouras e rodos", id="expected")
     create_city_notice(session, "Vassouras", "Pneus para o Município de Vassouras")

@@ -14,6 +14,7 @@ DAY_OFFSETS = [0.1, 0.6, 1, 1.5, 2, 3, 17, 17.5, 18, 19, 50, 81, 82, 83, 84, 200
 @pytest.fixture(autouse=True, params=[0, 1000], ids=["common", "rare"])
 def max_selective_notice_count(request, monkeypatch):
     monkeypatch.setattr("certame.search.planning.MAX_SELECTIVE_NOTICE_COUNT", request.param)
+    monkeypatch.setattr("certame.search.scan.MAX_FEW_MATCH_COUNT", request.param)
 
 
 @pytest.fixture
@@ -33,11 +34,12 @@ def list_all_ids(search):
 
 @pytest.mark.parametrize("q", ["", "limpeza"])
 @pytest.mark.parametrize("limit", [3, 20])
-def test_newest_order_lists_every_notice_once(session, list_all_ids, q, limit):
+@pytest.mark.parametrize("order", ["newest", "relevance"])
+def test_equal_notices_are_listed_once_newest_first(session, list_all_ids, q, limit, order):
     for days in DAY_OFFSETS:
         create_notice(session, id=str(days), published_at=get_now() - timedelta(days=days))
 
-    assert list_all_ids(q, limit=limit) == [str(days) for days in DAY_OFFSETS]
+    assert list_all_ids(q, limit=limit, order=order) == [str(days) for days in DAY_OFFSETS]
 
 
 @pytest.mark.parametrize("q", ["", "limpeza"])

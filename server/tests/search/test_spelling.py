@@ -140,5 +140,9 @@ def test_quoted_word_has_no_synonym(session, search_ids):
     assert search_ids('"merenda"') == []
 
 
-def test_what_cannot_be_searched_is_reported(search):
-    assert search("pneu - para 轮胎 😀")["explanation"]["ignored_words"] == ["轮胎", "😀"]
+@pytest.mark.parametrize(
+    ("query_text", "expected"),
+    [("pneu - para 轮胎 😀", ["轮胎", "😀"]), ("ambulância tipo A", ["A"]), ("mesa e cadeira", [])],
+)
+def test_what_cannot_be_searched_is_reported(search, query_text, expected):
+    assert search(query_text)["explanation"]["ignored_words"] == expected
