@@ -1,22 +1,31 @@
-"""Reads the files of a ZIP attachment in memory, within limits on their count and size."""
+"""Reads the files of an archive in memory, within limits, and reports what it leaves out."""
 
-import zlib
-from collections.abc import Iterator
-from contextlib import suppress
-from dataclasses import dataclass
-from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
+import re
+from dataclasses import dataclass, field
 
-from certame.attachments.file_types import HEADER_BYTE_COUNT, PDF, ZIP, FileType, detect_file_type
-from certame.core.errors import InvalidInputError, NotFoundError
+from certame.attachments.archive_formats import (
+    ArchiveMember,
+    iterate_bsdtar_members,
+    iterate_zip_members,
+)
+from certame.attachments.file_types import (
+    ARCHIVE_TYPES,
+    HEADER_BYTE_COUNT,
+    ZIP,
+    FileType,
+    detect_file_type,
+    is_container,
+)
+from certame.core.unreadable_files import UnreadableFileError, UnreadReason
 
-MAX_ENTRY_COUNT = 200
+MAX_ENTRY_COUNT = 1000
 MAX_ENTRY_BYTES = 60 * 1024 * 1024
 MAX_TOTAL_BYTES = 200 * 1024 * 1024
-# The code page of the names that Windows writes in Brazil.
-LEGACY_NAME_ENCODING = "cp850"
-# RuntimeError covers encrypted entries and unsupported ZIP features.
-ZIP_ERRORS = (BadZipFile, EOFError, OverflowError, RuntimeError, ValueError, zlib.error)
+MAX_DEPTH = 3
+# Each RAR or 7z archive starts a process.
+MAX_ARCHIVE_COUNT = 50
+# These formats are ZIP files whose content does not always identify them.
+ZIP_BASED_NAME_PATTERN = re.compile(r"\.(docx|xls[xm]|pptx|od[pst]|kmz)$", re.I)
 
 
 @dataclass(frozen=True)
@@ -24,90 +33,81 @@ class ArchiveEntry:
     # The path in the archive. An entry of a nested archive is `outer.zip/inner.pdf`.
     name: str
     file_type: FileType
-    archive: ZipFile
-    info: ZipInfo
+    member: ArchiveMember
 
     def read_content(self) -> bytes:
+        return self.member.read_bytes(self.member.size_bytes)
+
+
+@dataclass
+class ArchiveListing:
+    entries: list[ArchiveEntry] = field(default_factory=list)
+    # By entry name. The name of an archive, or None for the outer one, stands for its other files.
+    omissions: dict[str | None, UnreadReason] = field(default_factory=dict)
+
+
+def is_archive(name: str, file_type: FileType) -> bool:
+    return file_type in ARCHIVE_TYPES and not ZIP_BASED_NAME_PATTERN.search(name)
+
+
+def list_archive(content: bytes) -> ArchiveListing:
+    """Return the files of a ZIP, RAR or 7z archive and of the archives inside it."""
+    reader = _ArchiveReader()
+    reader.add_archive(content, archive_name=None, depth=1)
+    return reader.listing
+
+
+class _ArchiveReader:
+    def __init__(self) -> None:
+        self.listing = ArchiveListing()
+        self._names: set[str] = set()
+        self._remaining_bytes = MAX_TOTAL_BYTES
+        self._archive_count = 0
+
+    def add_archive(self, content: bytes, archive_name: str | None, depth: int) -> None:
+        self._archive_count += 1
+        if depth > MAX_DEPTH or self._archive_count > MAX_ARCHIVE_COUNT:
+            self.listing.omissions[archive_name] = UnreadReason.OVER_LIMIT
+            return
+        members = (
+            iterate_zip_members(content)
+            if detect_file_type(content) == ZIP
+            else iterate_bsdtar_members(content, self._remaining_bytes)
+        )
         try:
-            return _read_bytes(self.archive, self.info, self.info.file_size)
-        except ZIP_ERRORS as error:
-            detail = f"ZIP entry {self.name!r} cannot be decompressed."
-            raise InvalidInputError("attachment_damaged", detail) from error
+            for member in members:
+                if member.size_bytes == 0 or member.name.startswith("__MACOSX/"):
+                    continue
+                if len(self.listing.entries) + len(self.listing.omissions) >= MAX_ENTRY_COUNT:
+                    self.listing.omissions[archive_name] = UnreadReason.OVER_LIMIT
+                    return
+                self._add_member(member, self._reserve_name(member, archive_name), depth)
+        except UnreadableFileError as error:
+            self.listing.omissions[archive_name] = error.reason
+            if error.reason is UnreadReason.OVER_LIMIT:
+                # bsdtar's output used up the rest, and stays in memory.
+                self._remaining_bytes = 0
 
+    def _reserve_name(self, member: ArchiveMember, archive_name: str | None) -> str:
+        """Return the member's path. A repeated one gets a numbered directory, to stay unique."""
+        path = f"{archive_name}/{member.name}" if archive_name else member.name
+        name = f"{len(self._names)}/{path}" if path in self._names else path
+        self._names.add(name)
+        return name
 
-def list_archive_entries(content: bytes) -> list[ArchiveEntry]:
-    """Return the readable files of a ZIP archive and of the archives directly inside it.
-
-    Entries that are damaged, encrypted or over a limit are left out.
-    """
-    entries: list[ArchiveEntry] = []
-    remaining_bytes = MAX_TOTAL_BYTES
-    for entry in _iterate_nested_entries(content):
-        remaining_bytes -= entry.info.file_size
-        if remaining_bytes < 0 or len(entries) == MAX_ENTRY_COUNT:
-            break
-        entries.append(entry)
-    return entries
-
-
-def get_archive_entry(content: bytes, entry_name: str) -> ArchiveEntry:
-    for entry in list_archive_entries(content):
-        if entry.name == entry_name:
-            return entry
-    raise NotFoundError("archive_entry", entry_name)
-
-
-def iterate_pdfs(content: bytes) -> Iterator[tuple[str | None, bytes]]:
-    """Yield `(entry_name, content)` for each PDF of an attachment. A bare PDF has no entry name."""
-    file_type = detect_file_type(content)
-    if file_type == PDF:
-        yield None, content
-    elif file_type == ZIP:
-        for entry in list_archive_entries(content):
-            if entry.file_type == PDF:
-                with suppress(InvalidInputError):
-                    yield entry.name, entry.read_content()
-
-
-def _iterate_nested_entries(content: bytes) -> Iterator[ArchiveEntry]:
-    for entry in _iterate_entries(content, name_prefix=""):
-        yield entry
-        if entry.file_type == ZIP and entry.name.lower().endswith(".zip"):
-            with suppress(InvalidInputError):
-                yield from _iterate_entries(entry.read_content(), name_prefix=f"{entry.name}/")
-
-
-def _iterate_entries(content: bytes, name_prefix: str) -> Iterator[ArchiveEntry]:
-    try:
-        archive = ZipFile(BytesIO(content), metadata_encoding=LEGACY_NAME_ENCODING)
-    except ZIP_ERRORS:
-        return
-    for info in [info for info in archive.infolist() if _is_readable(info)][:MAX_ENTRY_COUNT]:
+    def _add_member(self, member: ArchiveMember, name: str, depth: int) -> None:
+        if member.size_bytes > min(MAX_ENTRY_BYTES, self._remaining_bytes):
+            self.listing.omissions[name] = UnreadReason.OVER_LIMIT
+            return
+        self._remaining_bytes -= member.size_bytes
         try:
-            header = _read_bytes(archive, info, HEADER_BYTE_COUNT)
-        except ZIP_ERRORS:
-            continue
-        name = name_prefix + _decode_name(info)
-        yield ArchiveEntry(name, detect_file_type(header), archive, info)
-
-
-def _is_readable(info: ZipInfo) -> bool:
-    return (
-        0 < info.file_size <= MAX_ENTRY_BYTES
-        # zipfile cannot bound the output of the other compression methods.
-        and info.compress_type in (ZIP_STORED, ZIP_DEFLATED)
-        and not info.filename.startswith("__MACOSX/")
-    )
-
-
-def _read_bytes(archive: ZipFile, info: ZipInfo, max_bytes: int) -> bytes:
-    with archive.open(info) as file:
-        return file.read(max_bytes)
-
-
-def _decode_name(info: ZipInfo) -> str:
-    # Some tools write UTF-8 names without setting the flag that says so.
-    try:
-        return info.filename.encode(LEGACY_NAME_ENCODING).decode()
-    except UnicodeError:
-        return info.filename
+            content = member.read_bytes(HEADER_BYTE_COUNT)
+            if is_container(content) or detect_file_type(content) in ARCHIVE_TYPES:
+                content = member.read_bytes(member.size_bytes)
+        except UnreadableFileError as error:
+            self.listing.omissions[name] = error.reason
+            return
+        file_type = detect_file_type(content)
+        self.listing.entries.append(ArchiveEntry(name, file_type, member))
+        if is_archive(name, file_type):
+            self.add_archive(content, name, depth + 1)

@@ -43,10 +43,11 @@ async def download_attachment(
     session: DatabaseSession,
     services: AppServices,
     entry_name: EntryName | None = None,
+    as_pdf: bool = False,
 ) -> Response:
     downloader = services.attachment_downloader
     file, content = await run_without_connection(
-        request, session, lambda: service.read_file(downloader, attachment, entry_name)
+        request, session, lambda: service.read_file(downloader, attachment, entry_name, as_pdf)
     )
     headers = {
         "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.file_name)}",

@@ -3,12 +3,28 @@ import unicodedata
 
 from sqlalchemy.orm import Session
 
-from certame.attachments.archives import ArchiveEntry, get_archive_entry, list_archive_entries
+from certame.attachments.archives import (
+    ZIP_BASED_NAME_PATTERN,
+    ArchiveEntry,
+    ArchiveListing,
+    is_archive,
+    list_archive,
+)
+from certame.attachments.conversion import convert_to_pdf
 from certame.attachments.errors import AttachmentNotDownloadableError
-from certame.attachments.file_types import ZIP, FileType, detect_file_type
-from certame.attachments.schemas import AttachmentContents, AttachmentFile
-from certame.core.errors import NotFoundError
+from certame.attachments.file_types import (
+    ARCHIVE_TYPES,
+    CONVERTIBLE_TYPES,
+    PDF,
+    ZIP,
+    FileType,
+    detect_file_type,
+)
+from certame.attachments.schemas import AttachmentContents, AttachmentFile, OmittedEntry
+from certame.core.errors import InvalidInputError, NotFoundError
 from certame.core.ports.attachments import AttachmentDownloader
+from certame.core.programs import Program, is_installed
+from certame.core.unreadable_files import UnreadableFileError
 from certame.notices.schemas import Attachment
 from certame.notices.service import get_notice
 from certame.notices.tenders import get_listed_notice
@@ -16,9 +32,7 @@ from certame.notices.tenders import get_listed_notice
 MAX_FILE_NAME_LENGTH = 100
 UNSAFE_NAME_PATTERN = re.compile(r"[^\w .,()-]+")
 # Portals add an extension that is often wrong, such as a ZIP titled edital.pdf.
-EXTENSION_PATTERN = re.compile(r"\.(pdf|zip|rar|7z|docx?|xlsx?|od[st]|rtf|jpe?g|png)$", re.I)
-# These formats are ZIP files whose first bytes do not always identify them.
-ZIP_BASED_NAME_PATTERN = re.compile(r"\.(docx|xls[xm]|pptx|od[pst]|kmz)$", re.I)
+EXTENSION_PATTERN = re.compile(r"\.(pdf|zip|rar|7z|docx?|xlsx?|od[st]|rtf|html?|jpe?g|png)$", re.I)
 
 
 def get_attachment(session: Session, notice_id: str, attachment_id: str) -> Attachment:
@@ -33,27 +47,54 @@ def get_attachment(session: Session, notice_id: str, attachment_id: str) -> Atta
 def inspect_attachment(
     downloader: AttachmentDownloader, attachment: Attachment
 ) -> AttachmentContents:
-    file, content = read_file(downloader, attachment, entry_name=None)
-    entries = list_archive_entries(content) if file.file_name.endswith(".zip") else []
-    return AttachmentContents(file=file, entries=list(map(_describe_entry, entries)))
+    content = _download_attachment(downloader, attachment)
+    file_type = detect_file_type(content)
+    listing = list_archive(content) if is_archive(attachment.title, file_type) else ArchiveListing()
+    return AttachmentContents(
+        file=_describe_file(None, attachment.title, file_type, len(content)),
+        entries=[
+            _describe_file(entry.name, entry.name, entry.file_type, entry.member.size_bytes)
+            for entry in listing.entries
+        ],
+        omitted_entries=[
+            OmittedEntry(entry_name=name, reason=reason)
+            for name, reason in listing.omissions.items()
+        ],
+    )
 
 
 def read_file(
-    downloader: AttachmentDownloader, attachment: Attachment, entry_name: str | None
+    downloader: AttachmentDownloader, attachment: Attachment, entry_name: str | None, as_pdf: bool
 ) -> tuple[AttachmentFile, bytes]:
-    """Download `attachment`, and return it or its ZIP entry `entry_name`."""
+    """Download `attachment`, and return it or its entry `entry_name`.
+
+    With `as_pdf`, a text document is converted.
+    """
+    content = _download_attachment(downloader, attachment)
+    try:
+        if entry_name is not None:
+            content = _get_entry(content, entry_name).read_content()
+        file_type = detect_file_type(content)
+        if as_pdf and file_type in CONVERTIBLE_TYPES:
+            content, file_type = convert_to_pdf(content, file_type), PDF
+    except UnreadableFileError as error:
+        raise InvalidInputError("attachment_damaged", str(error)) from error
+    title = entry_name or attachment.title
+    return _describe_file(entry_name, title, file_type, len(content)), content
+
+
+def _download_attachment(downloader: AttachmentDownloader, attachment: Attachment) -> bytes:
     if attachment.url is None:
         raise AttachmentNotDownloadableError(None)
-    content = downloader.download(attachment.url)
-    if entry_name is not None:
-        entry = get_archive_entry(content, entry_name)
-        return _describe_entry(entry), entry.read_content()
-    return _describe_file(None, attachment.title, detect_file_type(content), len(content)), content
+    return downloader.download(attachment.url)
 
 
-def _describe_entry(entry: ArchiveEntry) -> AttachmentFile:
-    base_name = entry.name.rpartition("/")[2]
-    return _describe_file(entry.name, base_name, entry.file_type, entry.info.file_size)
+def _get_entry(content: bytes, entry_name: str) -> ArchiveEntry:
+    if detect_file_type(content) in ARCHIVE_TYPES:
+        for entry in list_archive(content).entries:
+            if entry.name == entry_name:
+                return entry
+    raise NotFoundError("archive_entry", entry_name)
 
 
 def _describe_file(
@@ -61,9 +102,10 @@ def _describe_file(
 ) -> AttachmentFile:
     return AttachmentFile(
         entry_name=entry_name,
-        file_name=_build_file_name(title, file_type),
+        file_name=_build_file_name(title.rpartition("/")[2] if entry_name else title, file_type),
         media_type=file_type.media_type,
         size_bytes=size_bytes,
+        is_convertible=file_type in CONVERTIBLE_TYPES and is_installed(Program.LIBREOFFICE),
     )
 
 

@@ -3,48 +3,66 @@
 PDFium runs in a child process: it is not thread-safe, and a damaged file can hang or crash it.
 """
 
-import json
 import subprocess
 import sys
 from pathlib import Path
 
-import pypdfium2
+from pydantic import BaseModel
 
-# PDFium writes this character in place of a hyphen that ends a line.
-LINE_BREAK_HYPHEN = "\ufffe"
-MAX_PAGE_LENGTH = 20_000
+from certame.core.unreadable_files import UnreadableFileError, UnreadReason
+
+CHILD_SCRIPT_PATH = Path(__file__).with_name("pdf_process.py")
+TIMEOUT_SECONDS = 30
 
 
-class UnreadablePdfError(Exception):
+class UnreadablePdfError(UnreadableFileError):
     """The file is damaged or encrypted, or reading it exceeded the timeout."""
+
+
+class PdfPage(BaseModel):
+    # The text layer, which is empty on a scanned page.
+    text: str
+    # Both are 0 on a page with much text.
+    image_share: float
+    path_count: int
+
+
+class PdfContents(BaseModel):
+    page_count: int
+    pages: list[PdfPage]
+
+
+def inspect_pdf(
+    content: bytes, *, max_page_count: int, timeout_seconds: float = TIMEOUT_SECONDS
+) -> PdfContents:
+    """Return the number of pages, and the first `max_page_count` of them."""
+    output = _run_child_process(content, ["inspect", str(max_page_count)], timeout_seconds)
+    return PdfContents.model_validate_json(output)
 
 
 def extract_page_texts(content: bytes, *, max_page_count: int, timeout_seconds: float) -> list[str]:
     """Return the text of each of the first `max_page_count` pages. A scanned page gives ''."""
+    contents = inspect_pdf(content, max_page_count=max_page_count, timeout_seconds=timeout_seconds)
+    return [page.text for page in contents.pages]
+
+
+def render_page(content: bytes, page_index: int) -> bytes:
+    """Return the page as a grayscale PGM image."""
+    return _run_child_process(content, ["render", str(page_index)], TIMEOUT_SECONDS)
+
+
+def _run_child_process(content: bytes, arguments: list[str], timeout_seconds: float) -> bytes:
     try:
-        process = subprocess.run(
-            # -P keeps this file's directory out of the child's import path.
-            [sys.executable, "-P", Path(__file__), str(max_page_count)],
+        return subprocess.run(
+            # -P keeps the script's directory out of the child's import path.
+            [sys.executable, "-P", CHILD_SCRIPT_PATH, *arguments],
             input=content,
             capture_output=True,
             timeout=timeout_seconds,
             check=True,
-        )
+        ).stdout
     except subprocess.SubprocessError as error:
-        raise UnreadablePdfError(f"PDF extraction failed: {type(error).__name__}.") from error
-    page_texts: list[str] = json.loads(process.stdout)
-    return page_texts
-
-
-def _read_page_texts(content: bytes, max_page_count: int) -> list[str]:
-    document = pypdfium2.PdfDocument(content)
-    page_texts = []
-    for index in range(min(len(document), max_page_count)):
-        text = document[index].get_textpage().get_text_range()[:MAX_PAGE_LENGTH]
-        text = text.replace("\r\n", "\n").replace(LINE_BREAK_HYPHEN, "").replace("\x00", "")
-        page_texts.append(text)
-    return page_texts
-
-
-if __name__ == "__main__":
-    json.dump(_read_page_texts(sys.stdin.buffer.read(), int(sys.argv[1])), sys.stdout)
+        is_timeout = isinstance(error, subprocess.TimeoutExpired)
+        reason = UnreadReason.OVER_LIMIT if is_timeout else UnreadReason.DAMAGED
+        detail = f"PDF extraction failed: {type(error).__name__}."
+        raise UnreadablePdfError(reason, detail) from error

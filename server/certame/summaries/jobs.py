@@ -1,41 +1,39 @@
 """Reads the scheduled tenders. No transaction is open while a file is downloaded or read."""
 
-from dataclasses import dataclass
 from datetime import timedelta
+from threading import BoundedSemaphore
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
-from certame.notices.models import Notice
-from certame.notices.schemas import Attachment
-from certame.summaries.documents import TenderText, is_readable_text, read_tender_text
+from certame.summaries import coverage
+from certame.summaries.claims import (
+    ProgressRecorder,
+    ReadingDeferredError,
+    SummaryClaim,
+    claim_summary,
+)
+from certame.summaries.documents import TenderText, read_tender_text
 from certame.summaries.facts import extract_facts
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
 from certame.summaries.schemas import PageReference, TenderFact
-from certame.summaries.service import (
-    ATTACHMENTS_DIGEST,
-    schedule_amended_summaries,
-    schedule_boarded_summaries,
-)
+from certame.summaries.service import schedule_amended_summaries, schedule_boarded_summaries
 
-# A claim expires after this time, so that another worker takes over from one that died.
-LEASE_DURATION = timedelta(minutes=10)
+# Scans and large archives take half of the readers at most, so other tenders never wait for them.
+READER_COUNT = 4
+SLOW_READER_COUNT = 2
 RETRY_DELAY = timedelta(minutes=1)
 MAX_ATTEMPT_COUNT = 3
-
-
-@dataclass(frozen=True)
-class SummaryClaim:
-    tender_id: str
-    attachments: list[Attachment]
-    attachments_digest: str
-    attempt_count: int
+# The delay doubles after each stored result, so the retries span a week.
+OUTAGE_RETRY_DELAY = timedelta(minutes=5)
+MAX_OUTAGE_RETRY_COUNT = 11
 
 
 def create_jobs(services: Services) -> list[Job]:
+    slow_slots = BoundedSemaphore(SLOW_READER_COUNT)
     return [
         Job(
             "schedule_boarded_summaries",
@@ -48,42 +46,76 @@ def create_jobs(services: Services) -> list[Job]:
             600,
             lambda: process_batches(services.session_factory, schedule_amended_summaries),
         ),
-        Job("summarize_tenders", 2, lambda: summarize_tenders(services)),
+        *(
+            Job(f"summarize_tenders_{number}", 2, lambda: summarize_tenders(services, slow_slots))
+            for number in range(1, READER_COUNT + 1)
+        ),
     ]
 
 
-def summarize_tenders(services: Services) -> None:
+def summarize_tenders(services: Services, slow_slots: BoundedSemaphore) -> None:
     while True:
         with services.session_factory.begin() as session:
-            claim = _claim_summary(session)
+            claim = claim_summary(session)
         if claim is None:
             return
-        if claim.attempt_count > MAX_ATTEMPT_COUNT:
-            # Every attempt ended without a result, so the files themselves may be the cause.
-            tender_text = TenderText(is_partial=True)
-        else:
-            tender_text = read_tender_text(services.attachment_downloader, claim.attachments)
-        facts = _build_facts(tender_text.pages)
-        with services.session_factory.begin() as session:
-            _store_summary(session, claim, tender_text, facts)
+        try:
+            _summarize_tender(services, claim, slow_slots)
+        except ReadingDeferredError:
+            with services.session_factory.begin() as session:
+                _defer_summary(session, claim.tender_id, claim.attempt_count - 1)
 
 
-def _claim_summary(session: Session) -> SummaryClaim | None:
-    row = session.execute(
-        select(TenderSummary, Notice.attachments, ATTACHMENTS_DIGEST)
-        .join(TenderSummary.notice)
-        .where(TenderSummary.run_at <= get_now())
-        .order_by(TenderSummary.run_at)
-        .limit(1)
-        .with_for_update(of=TenderSummary, skip_locked=True)
-    ).first()
-    if row is None:
-        return None
-    summary, attachment_values, digest = row
-    summary.run_at = get_now() + LEASE_DURATION
-    summary.attempt_count += 1
-    attachments = [Attachment.model_validate(value) for value in attachment_values]
-    return SummaryClaim(summary.tender_id, attachments, digest, summary.attempt_count)
+def _summarize_tender(
+    services: Services, claim: SummaryClaim, slow_slots: BoundedSemaphore
+) -> None:
+    if claim.attempt_count > MAX_ATTEMPT_COUNT:
+        # Every attempt ended without a result, so the files themselves may be the cause.
+        tender_text, status = TenderText(), SummaryStatus.FAILED
+    else:
+        with ProgressRecorder(services.session_factory, claim.tender_id, slow_slots) as recorder:
+            tender_text = read_tender_text(
+                services.attachment_downloader, claim.attachments, recorder.record_progress
+            )
+        status = coverage.decide_status(tender_text.files)
+    facts = _build_facts(tender_text.pages)
+    with services.session_factory.begin() as session:
+        summary = session.get(TenderSummary, claim.tender_id, with_for_update=True)
+        # The tender can be merged into another while its files are read.
+        if summary is not None and _schedule_next_reading(summary, claim, tender_text, status):
+            summary.status = status
+            summary.attachments_digest = claim.attachments_digest
+            _store_summary(session, summary, tender_text, facts)
+
+
+def _defer_summary(session: Session, tender_id: str, attempt_count: int) -> None:
+    session.execute(
+        update(TenderSummary)
+        .filter_by(tender_id=tender_id)
+        .values(run_at=get_now() + RETRY_DELAY, attempt_count=attempt_count, progress=None)
+    )
+
+
+def _schedule_next_reading(
+    summary: TenderSummary, claim: SummaryClaim, tender_text: TenderText, status: SummaryStatus
+) -> bool:
+    """Schedule a retry if a portal was unavailable. Return whether this reading is to be stored."""
+    summary.progress = summary.run_at = None
+    summary.attempt_count = 0
+    if not coverage.has_outage(tender_text.files):
+        summary.outage_count = 0
+        return True
+    is_pending = summary.status is SummaryStatus.PENDING
+    if is_pending and status is not SummaryStatus.READY and claim.attempt_count < MAX_ATTEMPT_COUNT:
+        summary.run_at = get_now() + RETRY_DELAY
+        summary.attempt_count = claim.attempt_count
+        return False
+    if summary.outage_count < MAX_OUTAGE_RETRY_COUNT:
+        summary.run_at = get_now() + OUTAGE_RETRY_DELAY * 2**summary.outage_count
+    summary.outage_count += 1
+    # A retry never replaces a reading that had more pages.
+    stored_page_count = summary.page_count - summary.unreadable_page_count
+    return is_pending or len(tender_text.pages) >= stored_page_count
 
 
 def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
@@ -100,33 +132,14 @@ def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
 
 
 def _store_summary(
-    session: Session, claim: SummaryClaim, tender_text: TenderText, facts: list[TenderFact]
+    session: Session, summary: TenderSummary, tender_text: TenderText, facts: list[TenderFact]
 ) -> None:
-    summary = session.get(TenderSummary, claim.tender_id, with_for_update=True)
-    if summary is None:
-        # The tender was merged into another while its files were read.
-        return
-    if tender_text.can_retry and claim.attempt_count < MAX_ATTEMPT_COUNT:
-        summary.run_at = get_now() + RETRY_DELAY
-        return
-
-    readable_pages = [page for page in tender_text.pages if is_readable_text(page.text)]
-    session.execute(delete(TenderPage).where(TenderPage.tender_id == claim.tender_id))
-    for page in readable_pages:
-        page.tender_id = claim.tender_id
+    session.execute(delete(TenderPage).where(TenderPage.tender_id == summary.tender_id))
+    for page in tender_text.pages:
+        page.tender_id = summary.tender_id
         session.add(page)
-    summary.status = _decide_status(tender_text, has_text=bool(readable_pages or facts))
     summary.facts = [fact.model_dump(mode="json") for fact in facts]
-    summary.page_count = len(tender_text.pages)
-    summary.unreadable_page_count = len(tender_text.pages) - len(readable_pages)
-    summary.is_partial = tender_text.is_partial
-    summary.attachments_digest = claim.attachments_digest
-    summary.run_at = None
-
-
-def _decide_status(tender_text: TenderText, *, has_text: bool) -> SummaryStatus:
-    if has_text:
-        return SummaryStatus.READY
-    if tender_text.pages:
-        return SummaryStatus.SCANNED
-    return SummaryStatus.FAILED if tender_text.is_partial else SummaryStatus.NO_DOCUMENTS
+    summary.files = [file.model_dump(mode="json") for file in tender_text.files]
+    summary.page_count = sum(file.page_count for file in tender_text.files)
+    summary.unreadable_page_count = summary.page_count - len(tender_text.pages)
+    summary.is_partial = coverage.is_partial(tender_text.files)

@@ -1,6 +1,9 @@
+from enum import StrEnum
+
 from certame.core.schemas import ResponseModel
+from certame.core.unreadable_files import UnreadReason
 from certame.summaries.findings import FactField
-from certame.summaries.models import SummaryStatus
+from certame.summaries.models import FileRole, SummaryStatus
 
 
 class PageReference(ResponseModel):
@@ -8,6 +11,7 @@ class PageReference(ResponseModel):
     attachment_title: str
     entry_name: str | None
     page: int
+    is_ocr: bool = False
 
 
 class TenderFact(ResponseModel):
@@ -19,10 +23,45 @@ class TenderFact(ResponseModel):
     pages: list[PageReference]
 
 
+class FileStatus(StrEnum):
+    READ = "read"
+    PARTLY_READ = "partly_read"
+    NOT_READ = "not_read"
+
+
+class TenderFile(ResponseModel):
+    attachment_id: str
+    attachment_title: str
+    entry_name: str | None
+    role: FileRole
+    status: FileStatus
+    # Null for a file that was read whole.
+    reason: UnreadReason | None
+    page_count: int
+    read_page_count: int
+    ocr_page_count: int
+
+
+class ReadingProgress(ResponseModel):
+    file_name: str
+    # Both are 0 while no page of that file is being read by OCR.
+    finished_ocr_page_count: int = 0
+    ocr_page_count: int = 0
+
+
 class TenderSummaryResponse(ResponseModel):
     status: SummaryStatus
-    # A field that is absent was not found.
+    # The record whose attachments were read. Another record of the tender numbers its own.
+    notice_id: str | None = None
+    # A field that is absent was not found only if `is_edital_read`.
     facts: list[TenderFact] = []
+    # Null for a summary that is yet to be read, or to be read again, by this version.
+    files: list[TenderFile] | None = None
+    # Whether there is an edital, and it and its amendments were read whole.
+    is_edital_read: bool = False
+    # Whether a new request may read a file that this summary lacks.
+    can_retry: bool = False
+    progress: ReadingProgress | None = None
     page_count: int = 0
     unreadable_page_count: int = 0
     is_partial: bool = False

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, cast, exists, func, select
+from sqlalchemy import ColumnElement, Select, Text, cast, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,8 +11,8 @@ from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
 from certame.core.rate_limits import RateLimit, count_attempt
 from certame.notices.models import Notice
-from certame.notices.service import get_notice
-from certame.notices.tenders import lock_tender
+from certame.notices.tenders import get_listed_notice, lock_tender
+from certame.summaries import coverage
 from certame.summaries.findings import FactField
 from certame.summaries.models import SummaryStatus, TenderSummary
 from certame.summaries.schemas import TenderSummaryResponse
@@ -31,12 +31,16 @@ REQUIREMENTS_BY_FIELD: dict[FactField, str] = {
 
 def get_summary(session: Session, notice_id: str) -> TenderSummaryResponse:
     """Return the summary. One whose attachments have changed is scheduled again, not returned."""
-    tender_id = get_notice(session, notice_id).tender_id
+    notice = get_listed_notice(session, notice_id)
+    tender_id = notice.tender_id
     _schedule_outdated_summaries(session, TenderSummary.tender_id == tender_id)
     summary = session.get(TenderSummary, tender_id, populate_existing=True)
     if summary is None:
         return TenderSummaryResponse(status=SummaryStatus.NOT_REQUESTED)
     response = TenderSummaryResponse.model_validate(summary)
+    response.notice_id = notice.id
+    response.is_edital_read = coverage.is_edital_read(response.files or [])
+    response.can_retry = coverage.can_retry(response.status, response.files or [])
     response.required_doc_types = [
         REQUIREMENTS_BY_FIELD[fact.field]
         for fact in response.facts
@@ -47,7 +51,7 @@ def get_summary(session: Session, notice_id: str) -> TenderSummaryResponse:
 
 def request_summary(session: Session, org_id: UUID, notice_id: str) -> TenderSummaryResponse:
     summary = get_summary(session, notice_id)
-    if summary.status not in (SummaryStatus.NOT_REQUESTED, SummaryStatus.FAILED):
+    if summary.status is not SummaryStatus.NOT_REQUESTED and not summary.can_retry:
         return summary
     count_attempt(session, REQUEST_LIMIT, org_id)
     _schedule_summaries(session, [lock_tender(session, notice_id)])
@@ -66,13 +70,18 @@ def schedule_amended_summaries(session: Session) -> int:
 
 
 def _schedule_outdated_summaries(session: Session, condition: ColumnElement[bool]) -> int:
+    # A summary that does not list its files may have missed some. It stays visible meanwhile.
+    is_unverified = condition & TenderSummary.files.is_(None) & TenderSummary.run_at.is_(None)
+    session.execute(
+        update(TenderSummary).where(is_unverified).values(run_at=get_now(), attempt_count=0)
+    )
     return _schedule_batch(
         session,
         select(TenderSummary.tender_id)
         .join(TenderSummary.notice)
         .where(
             condition,
-            TenderSummary.run_at.is_(None),
+            TenderSummary.status != SummaryStatus.PENDING,
             TenderSummary.attachments_digest.is_distinct_from(ATTACHMENTS_DIGEST),
         ),
     )
@@ -86,12 +95,19 @@ def _schedule_batch(session: Session, statement: Select[str]) -> int:
 
 
 def _schedule_summaries(session: Session, tender_ids: list[str]) -> None:
-    values = {"status": SummaryStatus.PENDING, "facts": [], "run_at": get_now(), "attempt_count": 0}
+    values: dict[str, object] = {
+        "status": SummaryStatus.PENDING,
+        "facts": [],
+        "files": None,
+        "run_at": get_now(),
+        "attempt_count": 0,
+        "outage_count": 0,
+    }
     session.execute(
         insert(TenderSummary).on_conflict_do_update(
             index_elements=[TenderSummary.tender_id],
             set_=values,
-            where=TenderSummary.run_at.is_(None),
+            where=TenderSummary.status != SummaryStatus.PENDING,
         ),
         [{"tender_id": tender_id, **values} for tender_id in tender_ids],
     )

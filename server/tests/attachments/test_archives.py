@@ -6,8 +6,8 @@ from hypothesis import strategies as st
 from xlsxwriter import Workbook
 
 from certame.attachments import archives
-from certame.attachments.archives import iterate_pdfs, list_archive_entries
-from certame.attachments.file_types import detect_file_type
+from certame.attachments.archives import list_archive
+from certame.attachments.file_types import PDF, detect_file_type
 from dev.fakes.attachments import build_zip
 
 PDF_CONTENT = b"%PDF-1.7 edital"
@@ -15,7 +15,7 @@ ZIP_CONTENT = build_zip({"a.pdf": PDF_CONTENT, "b.zip": build_zip({"c.pdf": PDF_
 
 
 def list_entry_names(content):
-    return [entry.name for entry in list_archive_entries(content)]
+    return [entry.name for entry in list_archive(content).entries]
 
 
 @pytest.mark.parametrize(
@@ -41,22 +41,17 @@ def test_spreadsheet_is_not_a_zip():
     assert detect_file_type(buffer.getvalue()).extension == "xlsx"
 
 
-def test_bare_pdf_has_no_entry_name():
-    assert list(iterate_pdfs(PDF_CONTENT)) == [(None, PDF_CONTENT)]
-
-
 def test_pdfs_of_a_zip_are_found_by_content():
     content = build_zip({"EDITAL": PDF_CONTENT, "planilha.pdf": b"a;b"})
 
-    assert list(iterate_pdfs(content)) == [("EDITAL", PDF_CONTENT)]
+    assert [entry.file_type.extension for entry in list_archive(content).entries] == ["pdf", None]
 
 
-def test_only_one_level_of_nested_archives_is_opened():
-    assert list_entry_names(build_zip({"anexos.zip": ZIP_CONTENT})) == [
-        "anexos.zip",
-        "anexos.zip/a.pdf",
-        "anexos.zip/b.zip",
-    ]
+def test_archive_nested_too_deep_is_reported():
+    listing = list_archive(build_zip({"1.zip": build_zip({"2.zip": ZIP_CONTENT})}))
+
+    assert listing.entries[2].name == "1.zip/2.zip/a.pdf"
+    assert listing.omissions == {"1.zip/2.zip/b.zip": "over_limit"}
 
 
 @pytest.mark.parametrize("encoding", ["cp850", "utf-8"])
@@ -100,4 +95,6 @@ def test_truncated_archive_has_no_entries():
 def test_damaged_archive_yields_only_readable_pdfs(bytes_by_index):
     content = bytes(bytes_by_index.get(index, byte) for index, byte in enumerate(ZIP_CONTENT))
 
-    assert all(pdf == PDF_CONTENT for _, pdf in iterate_pdfs(content))
+    pdf_entries = [entry for entry in list_archive(content).entries if entry.file_type == PDF]
+
+    assert all(entry.read_content() == PDF_CONTENT for entry in pdf_entries)

@@ -47,6 +47,7 @@ def test_zip_attachment_is_not_opened_as_pdf(client, viewer, create_attachment, 
             "file_name": "Termo.pdf",
             "media_type": "application/pdf",
             "size_bytes": 15,
+            "is_convertible": False,
         }
     ]
 
