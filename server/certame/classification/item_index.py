@@ -22,6 +22,8 @@ import structlog
 
 from certame.classification.item_names import remove_item_prefix
 from certame.classification.items import ItemClass, classify_items
+from certame.classification.parser import MAX_OBJECT_LENGTH, parse_subjects
+from certame.classification.subjects import Confidence
 from certame.notices.search_vector import build_pair_lexeme, split_tokens
 
 # Each key is one of these prefixes and a sector id or a normalized word.
@@ -100,19 +102,27 @@ def _map_keys_to_numbers(object_text: str, items: Sequence[ItemText]) -> dict[st
     """Index the items that a supplier can bid on, which a contractor's inputs are not."""
     numbers_by_key = defaultdict(list)
     item_classes = classify_items(object_text, [item.description for item in items])
+    default_keys = _list_default_keys(object_text)
     for item, item_class in zip(items, item_classes, strict=True):
         if not item_class.is_input:
-            for key in dict.fromkeys(_iterate_keys(item.description, item_class)):
+            keys = [SECTOR_PREFIX + sector.id for sector in item_class.sectors] or default_keys
+            for key in dict.fromkeys([*keys, *_iterate_word_keys(item.description, item_class)]):
                 numbers_by_key[key].append(str(item.number))
     return numbers_by_key
 
 
-def _iterate_keys(description: str, item: ItemClass) -> Iterator[str]:
+def _list_default_keys(object_text: str) -> list[str]:
+    """Return the key of an unknown item: a title in a tender for books is a book."""
+    sectors, confidence, *_ = parse_subjects(object_text[:MAX_OBJECT_LENGTH])
+    has_one_trade = len(sectors) == 1 and confidence is Confidence.PHRASE
+    return [SECTOR_PREFIX + sectors[0].id] if has_one_trade else []
+
+
+def _iterate_word_keys(description: str, item: ItemClass) -> Iterator[str]:
     name_words = split_tokens(item.name)
     is_compound = len(name_words) > 1 and COMPOUND_PATTERN.match(item.name)
     joined_words = [build_pair_lexeme(*name_words[:2])] if is_compound else []
     head_prefix = HEAD_PREFIX if item.sectors else UNCLASSIFIED_HEAD_PREFIX
-    yield from (SECTOR_PREFIX + sector.id for sector in item.sectors)
     yield from (head_prefix + word for word in name_words[:1] + joined_words)
     yield from (NAME_PREFIX + word for word in name_words + joined_words)
     for word in split_tokens(remove_item_prefix(description)[:MAX_DETAIL_LENGTH]):

@@ -40,6 +40,8 @@ def find_rule_hits(
     search.add_code_hits()
     for keyword_index, alternatives in enumerate(terms.keywords):
         search.add_keyword_hits(keyword_index, alternatives)
+    if not terms.codes:
+        search.widen_object_hits()
     return search.hits
 
 
@@ -97,6 +99,21 @@ class RuleSearch:
                 if self._is_bought(alternative, notice_id):
                     self.hits[notice_id].is_keyword_bought = True
                     bought_ids.add(notice_id)
+
+    def widen_object_hits(self) -> None:
+        """Make a keyword in the object of a single trade match all of it, not only a few items.
+
+        Few items of a tender for "material de limpeza" have those words in their name.
+        """
+        notices = self._index.notices
+        single_trade_ids = {id_ for id_ in self.hits if len(notices[id_].sectors) == 1}
+        notice_ids = single_trade_ids & self._index.items.keys()
+        for alternative in self._terms.iterate_alternatives():
+            for notice_id in self._finder.find_object_ids(alternative, notice_ids):
+                if notices[notice_id].sectors[0] in self._terms.sector_ids:
+                    self.hits[notice_id].item_numbers |= self._get_trade_items(notice_id)
+                else:
+                    self.hits[notice_id].item_numbers.clear()
 
     def _add_items(self, alternative: Alternative, bought_ids: set[str]) -> list[str]:
         """Add the items that are what `alternative` names, and return their notices."""

@@ -60,6 +60,24 @@ def test_value_range_applies_to_the_notice_when_an_item_has_no_value(add_bread_t
     assert score_rule(keywords=["pão"], min_value=60_000).keys() == {"a"}
 
 
+@pytest.mark.parametrize("keyword", ["material de limpeza", "limpeza", "zorbex"])
+def test_keyword_that_is_the_whole_object_is_not_valued_by_a_few_items(
+    add_tender, score_rule, keyword
+):
+    items = {"Material de limpeza Zorbex": Decimal(100), "Detergente": Decimal(99_900)}
+    add_tender("a", "Aquisição de material de limpeza Zorbex", items)
+
+    assert score_rule(keywords=[keyword], min_value=50_000) == {"a": 100}
+
+
+def test_unknown_item_belongs_to_the_only_trade_of_its_notice(add_tender, score_rule, fetch_feed):
+    add_tender("a", "Aquisição de livros", ["Dom Casmurro", "Vidas Secas"])
+
+    score_rule(cnae_codes=["4761001"])
+
+    assert fetch_feed()[0]["item_count"] == 2
+
+
 @pytest.mark.parametrize("codes", [[], FURNITURE])
 def test_word_in_another_products_specification_is_no_hit(add_tender, score_rule, codes):
     add_tender("grapes", GROCERIES, ["Uva tipo de mesa, sem semente"])

@@ -1,7 +1,11 @@
 import pytest
+from hypothesis import HealthCheck, given, seed, settings
+from hypothesis import strategies as st
 
 MEDICINES = ["4644301"]
 TIRES = ["4530705"]
+SYNTAX_FRAGMENTS = ["pneu", "câmara", "175/70", "de", " ou ", " -", "–", "😀", *"\"“”'()&|!:, "]
+typed_texts = st.lists(st.sampled_from(SYNTAX_FRAGMENTS), max_size=10).map("".join)
 
 
 @pytest.mark.parametrize(
@@ -74,3 +78,21 @@ def test_minus_sign_excludes_wherever_it_is_typed(add_tender, score_rule, terms)
     add_tender("other", "Aquisição de notebooks")
 
     assert score_rule(**terms) == {"tires": 100}
+
+
+def test_any_typed_keyword_is_previewed_and_drafted_or_refused_by_name(client, owner, add_tender):
+    add_tender("a", "Aquisição de pneus", ["Pneu 175/70", "Câmara de ar"])
+
+    @seed(1)
+    @settings(max_examples=60, deadline=None, database=None, suppress_health_check=HealthCheck)
+    @given(keyword=typed_texts, exclusion=typed_texts)
+    def check_keyword(keyword, exclusion):
+        bodies = {
+            "/rules/preview": {"keywords": [keyword], "excluded_keywords": [exclusion]},
+            "/rules/draft": {"keywords": [keyword], "text": exclusion},
+        }
+        for path, body in bodies.items():
+            response = client.post(path, json=body, headers=owner.headers)
+            assert response.is_success or response.json()["code"] == "keyword_empty"
+
+    check_keyword()
