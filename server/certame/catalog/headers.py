@@ -9,6 +9,9 @@ from certame.core.text import STOP_WORDS, fold_words
 
 MAX_HEADER_ROW_COUNT = 50
 MAX_LABEL_LENGTH = 60
+# A row with fewer kinds of column can also be a product, as in "Serviço;UN".
+MIN_CERTAIN_RATING = 3
+MAX_TITLE_ROW_COUNT = 2
 
 
 class ColumnKind(Enum):
@@ -41,7 +44,8 @@ NAME_KINDS = {
 }
 PRODUCT = r"(x?prod(utos?|ucts?)?|servicos?|mercadorias?|medicamentos?|insumos?|equipamentos?)"
 SUBJECT = rf"({PRODUCT}|materia(l|is)|ite(m|ns|ms)|pecas?|artigos?|objetos?)"
-DESCRIPTION = r"(descri\w*|descr?|dsc?|discriminacao|designacao|body)"
+# Inside a text, "desc" abbreviates descartável. B1_DESC is a field of the Protheus system.
+DESCRIPTION = r"(descri\w*|discriminacao|designacao|^(b1 )?(descr?|dsc?)|^body html)"
 PRICE = r"(precos?|prc|valor(es)?|vlr?|price|r|unitario)"
 GROUP = r"(categorias?|category|(sub ?)?grupos?|familia|departamento|secao|classe|setor|tipo)"
 # Database exports join abbreviations, as in codprod and vlrcusto.
@@ -69,7 +73,7 @@ LABEL_PATTERNS = {
         (rf"^(n|no|nr|num|numero|seq|ordem|lote)( {SUBJECT})?$", ColumnKind.OTHER),
         (r"^(nome )?(marcas?|brand)", ColumnKind.BRAND),
         (r"^(nome )?(fabricante|laboratorio|manufacturer|vendor)", ColumnKind.MANUFACTURER),
-        (r"^(unidades?|unid|und?|uni|unit|u m|ucom|uom|medida$)", ColumnKind.UNIT),
+        (r"^(unidades?|unid|und?|uni|unit|u ?m|ucom|uom|medida$)", ColumnKind.UNIT),
         (r"^(emb|embalagem)", ColumnKind.PACKAGING),
         (rf"^{DESCRIPTION} (longa|detalhada|completa|complementar)", ColumnKind.SPECIFICATION),
         (r"(^(nome|nm|titulo|denominacao)|name|title)", ColumnKind.NAME),
@@ -92,9 +96,7 @@ def classify_label(label: str) -> ColumnKind | None:
         return None
     spaced_label = fold_words(re.sub(r"(?<=[a-z])(?=[A-Z])", " ", label))
     all_words = JOINED_WORD_PATTERN.sub(r"\1 ", spaced_label).split()
-    if all_words in (["um"], ["no"]):
-        return ColumnKind.UNIT if all_words == ["um"] else ColumnKind.OTHER
-    words = " ".join(word for word in all_words if word not in STOP_WORDS)
+    words = " ".join([word for word in all_words if word not in STOP_WORDS] or all_words)
     return next(
         (kind for pattern, kind in LABEL_PATTERNS.items() if re.search(pattern, words)), None
     )
@@ -126,7 +128,12 @@ def find_header(rows: list[Row]) -> Row | None:
     header = max(rows[:MAX_HEADER_ROW_COUNT], key=rate_header, default=None)
     if header is None or not rate_header(header):
         return None
-    for row in rows[rows.index(header) + 1 : MAX_HEADER_ROW_COUNT]:
+    header_index = rows.index(header)
+    widths = [len(row.list_filled_cells()) for row in rows[: header_index + 1]]
+    follows_products = widths[:-1].count(widths[-1]) > MAX_TITLE_ROW_COUNT
+    if follows_products and rate_header(header) < MIN_CERTAIN_RATING:
+        return None
+    for row in rows[header_index + 1 : MAX_HEADER_ROW_COUNT]:
         if len(header.list_filled_cells()) > 1 or rate_header(row) < rate_header(header):
             break
         header = row

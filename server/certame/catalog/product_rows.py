@@ -4,7 +4,13 @@ import re
 from statistics import median
 
 from certame.catalog.columns import Column
-from certame.catalog.headers import classify_label, has_letters, is_number, rate_header
+from certame.catalog.headers import (
+    MIN_CERTAIN_RATING,
+    classify_label,
+    has_letters,
+    is_number,
+    rate_header,
+)
 from certame.catalog.tables import Row
 from certame.core.text import fold_accents
 
@@ -36,7 +42,7 @@ def split_rows(rows: list[Row], columns: dict[str, Column]) -> tuple[list[Row], 
         name = row.get_cell(name_index)
         first_text = next(filter(has_letters, row.cells))
         text = fold_accents(name if has_letters(name) else first_text)
-        if NON_PRODUCT_PATTERN.fullmatch(text) or _is_header(row):
+        if NON_PRODUCT_PATTERN.fullmatch(text) or _is_header(row, columns["name"]):
             return False
         # With a unit, "Lote 1 - Papel higiênico" is a product that names its lot.
         if HEADING_PATTERN.fullmatch(text) and row.get_cell(unit_index) in ("", first_text):
@@ -59,11 +65,13 @@ def split_rows(rows: list[Row], columns: dict[str, Column]) -> tuple[list[Row], 
     return product_rows, other_rows
 
 
-def _is_header(row: Row) -> bool:
-    """Return whether `row` repeats the header, as on each page of a report, or continues it."""
+def _is_header(row: Row, name_column: Column) -> bool:
+    """Return whether `row` repeats the header, continues it, or heads another block."""
+    name = row.get_cell(name_column.index)
     cells = row.list_filled_cells()
-    has_only_labels = len(cells) > 1 and all(map(classify_label, cells))
-    return not _has_number(row) and (has_only_labels or rate_header(row) > 2)
+    is_second_line = not name and len(cells) > 1 and all(map(classify_label, cells))
+    is_other_header = rate_header(row) >= MIN_CERTAIN_RATING
+    return not _has_number(row) and (name == name_column.label or is_second_line or is_other_header)
 
 
 def _has_number(row: Row) -> bool:

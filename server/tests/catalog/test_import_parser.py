@@ -155,6 +155,14 @@ def test_product_named_like_a_heading_is_kept(name):
     assert parse_names(f"Produto;Preço\n{name};5,00") == [name]
 
 
+@pytest.mark.parametrize("header", ["Produto;Unidade\n", ""])
+@pytest.mark.parametrize("name", ["Copo desc. 200 ml", "Body infantil", "Medicamentos"])
+def test_product_named_like_a_label_is_kept(header, name):
+    names = ["Balde azul", "Rodo duplo", "Pano de chão", name, "Luva de látex"]
+
+    assert parse_names(header + "\n".join(f"{name};UN" for name in names)) == names
+
+
 def test_product_that_names_its_lot_is_kept():
     assert parse_names("Descrição;Unid.\nLote 1 - Balde;UN") == ["Lote 1 - Balde"]
 
