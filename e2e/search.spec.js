@@ -1,6 +1,6 @@
 import {buildPncpRecord, expect, formatPncpTime, test} from './support';
 import {getButton, getField} from './support/locators';
-import {openSearch, submitSearch} from './support/search';
+import {buildHospitalRecord, openSearch, submitSearch} from './support/search';
 
 test('acceptance 4: a search filtered by SP is saved as a rule with that state', async ({
   app,
@@ -77,4 +77,54 @@ test('results follow the value filter and the deadline order', async ({
     'refletor',
     'solar',
   ]);
+});
+
+test('a mistyped search is corrected, exported, and saved with its results', async ({
+  app,
+  page,
+  server,
+}) => {
+  await server.publishNotices([
+    buildHospitalRecord({objetoCompra: 'Aquisição de espirômetros'}),
+  ]);
+  const owner = await server.createAccount();
+  await openSearch(app, owner);
+
+  await submitSearch(page, 'espirometor dourados');
+  await expect(
+    page.getByText(/resultados para “espirômetros dourados”/),
+  ).toBeVisible();
+  await getButton(page, 'Exportar planilha').click();
+  await expect
+    .poll(async () => JSON.stringify((await app.getDevice()).sharedItems))
+    .toMatch(/licitacoes-[\d-]+\.xlsx/);
+  await getButton(page, 'Monitorar esta busca').click();
+  await getButton(page, 'Criar regra').click();
+
+  await expect(page.getByText('Estamos monitorando esta busca.')).toBeVisible();
+  const {data: matches} = await owner.api.get('/matches');
+  expect(matches.items.map(match => match.notice.title)).toEqual([
+    'Espirômetros',
+  ]);
+});
+
+test("a notice leads to its agency's tenders, which can be followed", async ({
+  app,
+  page,
+  server,
+}) => {
+  const record = buildHospitalRecord();
+  await server.publishNotices([record]);
+  const owner = await server.createAccount();
+  await app.open(owner);
+  await app.navigate('NoticeDetail', {noticeId: record.numeroControlePNCP});
+
+  await page.getByText('Ver licitações deste órgão').click();
+  await expect(page.getByText('1 licitação', {exact: true})).toBeVisible();
+  await getButton(page, 'Seguir este órgão').click();
+  await getButton(page, 'Criar regra').click();
+
+  await expect(page.getByText('Estamos seguindo este órgão.')).toBeVisible();
+  const {data: matches} = await owner.api.get('/matches');
+  expect(matches.items).toMatchObject([{notice_id: record.numeroControlePNCP}]);
 });

@@ -1,6 +1,6 @@
 import {expect, test} from '../support';
 import {getButton, getField} from '../support/locators';
-import {openSearch, submitSearch} from '../support/search';
+import {buildHospitalRecord, openSearch, submitSearch} from '../support/search';
 
 async function searchUntilText(page, text, expectedText) {
   await submitSearch(page, text);
@@ -22,6 +22,59 @@ test('results', async ({app, page, server, capture}) => {
   await capture('too-long');
   await searchUntilText(page, '', 'Buscas recentes');
   await capture('recent');
+});
+
+test('reading of the text', async ({app, page, server, capture}) => {
+  const record = buildHospitalRecord();
+  await server.publishNotices([record]);
+  await openSearch(app, await server.createAccount());
+  await page.getByRole('searchbox').fill('dedetiz');
+  await expect(page.getByText('Inclui dedetização.')).toBeVisible();
+  await capture('completions');
+  await searchUntilText(page, 'detetização hospital dourados', /^Mostrando/);
+  await capture('corrected');
+  await getButton(page, 'Remover controle de pragas').click();
+  await getButton(page, 'Buscar como digitei').click();
+  await expect(page.getByText(/como foi digitado/)).toBeVisible();
+  await capture('exact');
+  await searchUntilText(
+    page,
+    record.numeroControlePNCP,
+    /identifica a licitação/,
+  );
+  await capture('reference');
+  await searchUntilText(
+    page,
+    'https://example.com/edital/1',
+    /Ainda não temos/,
+  );
+  await capture('reference-empty');
+});
+
+test('buyers', async ({app, page, server, capture}) => {
+  const record = buildHospitalRecord();
+  await server.publishNotices([record]);
+  await openSearch(app, await server.createAccount());
+  await getButton(page, 'Órgão').click();
+  await page.getByRole('searchbox').last().fill('ebserh');
+  await expect(page.getByText(/· Dourados\/MS$/).first()).toBeVisible();
+  await capture('filter-buyer');
+  await page
+    .getByText(/· Dourados\/MS$/)
+    .first()
+    .click();
+  await getButton(page, 'Seguir este órgão').click();
+  await capture('follow');
+  await getButton(page, 'Criar regra').click();
+  await getButton(page, 'Ver regra').click();
+  await expect(page.getByText('Busca monitorada')).toBeVisible();
+  await capture('rule');
+  await getButton(page, 'Editar na busca').click();
+  await expect(getButton(page, 'Atualizar a regra')).toBeVisible();
+  await capture('rule-editing');
+  await app.navigate('NoticeDetail', {noticeId: record.numeroControlePNCP});
+  await page.getByText('Seguir esta unidade').scrollIntoViewIfNeeded();
+  await capture('notice-buyer');
 });
 
 test('sheets', async ({app, page, server, capture}) => {
@@ -53,7 +106,9 @@ test('sheets', async ({app, page, server, capture}) => {
 
 test('saving', async ({app, page, server, capture}) => {
   await openSearch(app, await server.signIn('free@example.com'));
-  await getButton(page, 'Registro de preços').click();
+  await getButton(page, 'Prazo').click();
+  await getButton(page, '30 dias').click();
+  await getButton(page, 'Aplicar').click();
   await searchUntilText(page, 'papel toalha', /^Item \d+:/);
   await getButton(page, 'Monitorar esta busca').click();
   await capture('save');

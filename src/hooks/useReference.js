@@ -1,6 +1,7 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {fetchCnaes, fetchMunicipalities} from '../api/referenceApi';
 import {fetchRuleSuggestions} from '../api/rulesApi';
+import {fetchBuyers} from '../api/searchApi';
 import {useDebouncedValue} from './useDebouncedValue';
 
 // Suppliers type what they sell, such as "notebook", which no official name contains.
@@ -29,4 +30,8 @@ export function useCnaeSearch(text) {
 
 export function useMunicipalitySearch(text) {
   return useLookup('municipalities', fetchMunicipalities, text);
+}
+
+export function useBuyerSearch(text) {
+  return useLookup('buyers', fetchBuyers, text);
 }

@@ -1,7 +1,7 @@
 """Scores the notices in which a rule has hits, and applies the rule's filters."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from certame.matching.item_hits import NAME_PREFIXES, find_items
@@ -10,6 +10,7 @@ from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import NoticeFacts
 from certame.matching.rule_hits import NoticeHits, find_rule_hits, has_cnae_hit
 from certame.matching.rule_terms import RuleTerms, get_rule_terms
+from certame.matching.saved_searches import build_search_evidence
 from certame.matching.score import Evidence, compute_keyword_share, compute_score
 
 
@@ -29,6 +30,12 @@ def find_candidates(
     rule: MonitoringRule, finder: KeywordFinder, min_score: int, *, is_premium: bool
 ) -> Iterator[Candidate]:
     """Yield the candidates that could reach `min_score`, scored by the rule terms alone."""
+    if rule.search:
+        evidence = build_search_evidence(rule)
+        score = compute_score(*evidence.rule_terms, None)
+        for notice_id in finder.index.ids_by_search_rule[rule]:
+            yield Candidate(rule, notice_id, replace(evidence), score, mentions_keyword=True)
+        return
     index, terms = finder.index, get_rule_terms(rule)
     regions = rule.list_regions()
     region_ids = set().union(*(index.ids_by_region[region] for region in regions))

@@ -12,6 +12,9 @@ export default function NoticeCard({notice, header, onPress}) {
   const {t} = useTranslation('notice');
   const styles = useStyles();
   const {snippet} = notice;
+  const showsMunicipality =
+    notice.municipality_highlights?.length > 0 &&
+    !joinParts(notice.agency, notice.unit_name).includes(notice.municipality);
   return (
     <Card onPress={onPress} style={styles.card}>
       {header}
@@ -32,15 +35,14 @@ export default function NoticeCard({notice, header, onPress}) {
           />
         </IconText>
       )}
-      {notice.municipality_highlights?.length > 0 &&
-        !notice.agency.includes(notice.municipality) && (
-          <IconText icon="location-outline" numberOfLines={1}>
-            <HighlightedText
-              text={notice.municipality}
-              ranges={notice.municipality_highlights}
-            />
-          </IconText>
-        )}
+      {showsMunicipality && (
+        <IconText icon="location-outline" numberOfLines={1}>
+          <HighlightedText
+            text={notice.municipality}
+            ranges={notice.municipality_highlights}
+          />
+        </IconText>
+      )}
       {snippet && (
         <View style={styles.snippet}>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>

@@ -11,6 +11,7 @@ import {
 import {spacing} from '../../styles';
 import {formatRelativeTime} from '../../utils/dates';
 import ScoreBreakdown from '../feed/ScoreBreakdown';
+import BuyerActions from '../search/BuyerActions';
 import TenderSummaryCard from '../summary/TenderSummaryCard';
 import ExpandableText from './ExpandableText';
 import KeyFiguresCard from './KeyFiguresCard';
@@ -41,6 +42,7 @@ export default function OverviewTab({notice, onRefresh}) {
       </Card>
       <ScoreBreakdown noticeId={notice.id} />
       <NoticeFactsCard notice={notice} />
+      <BuyerActions notice={notice} />
       <SourceLinks notice={notice} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('source.fetchedAt', {time: formatRelativeTime(notice.fetched_at)})}

@@ -61,9 +61,15 @@ export default function RuleCard({rule, onPress}) {
   const codes = rule.cnae_codes.map(formatCnae).join(', ');
   const exclusions = rule.excluded_keywords.join(', ');
   const lines = [
+    rule.search
+      ? {icon: 'search', text: rule.search.q}
+      : {
+          icon: 'pricetags-outline',
+          text: convertToKeywordField(rule.keywords).keywords.join(', '),
+        },
     {
-      icon: 'pricetags-outline',
-      text: convertToKeywordField(rule.keywords).keywords.join(', '),
+      icon: 'business-outline',
+      text: joinParts(rule.agency_name, rule.search?.unit_name[0]),
     },
     {icon: 'briefcase-outline', text: codes && t('card.cnaes', {codes})},
     {icon: 'location-outline', text: describeRegion(rule, t)},

@@ -11,6 +11,7 @@ import {
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useRules} from '../../hooks/useRules';
 import RuleForm from './RuleForm';
+import SavedSearchForm from './SavedSearchForm';
 
 function BlockedScreen({children}) {
   const {t} = useTranslation('rules');
@@ -59,6 +60,9 @@ function LoadedScreen({
         <PremiumGate feature="rules" />
       </BlockedScreen>
     );
+  }
+  if (rule?.search) {
+    return <SavedSearchForm rule={rule} />;
   }
   return <RuleForm rule={rule ?? initialValues} isFirstRun={isFirstRun} />;
 }

@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Chip, ChipRow} from '../../components';
 import {SWITCH_FILTER_NAMES} from './searchFilters';
 
 const SHEET_FILTER_NAMES = [
   'uf',
+  'municipalities',
+  'distance',
+  'buyer',
   'status',
   'modality',
   'value',
@@ -27,6 +31,7 @@ export default function FilterChips({activeFilters, onChange, onOpenSheet}) {
           isSelected
           label={label}
           onRemove={() => onChange(removal)}
+          style={styles.activeChip}
         />
       ))}
       {SHEET_FILTER_NAMES.filter(isInactive).map(name => (
@@ -49,3 +54,5 @@ export default function FilterChips({activeFilters, onChange, onOpenSheet}) {
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({activeChip: {maxWidth: 260}});

@@ -2,6 +2,9 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button, Sheet, SwitchField, Text} from '../../components';
 import {formatMoneyInput, parseMoney} from '../../utils/money';
+import MunicipalitySheet from '../rules/MunicipalitySheet';
+import {BuyerField, DistanceField, MunicipalitiesField} from './buyerFields';
+import BuyerSheet from './BuyerSheet';
 import {
   DeadlineRangeFields,
   ListFilterField,
@@ -15,6 +18,7 @@ const CLEARED_VALUES = {
   all: EMPTY_FILTERS,
   value: {min_value: null, max_value: null},
   deadline: {deadline_from: null, deadline_to: null},
+  distance: {distance: null},
 };
 
 function convertValueRange(filters, convert) {
@@ -31,6 +35,7 @@ function FilterFormSheet({name, filters, onApply, onClose}) {
     defaultValues: convertValueRange(filters, formatMoneyInput),
   });
   const hasEveryFilter = name === 'all';
+  const hasFilter = filterName => hasEveryFilter || name === filterName;
 
   const clearFields = () =>
     reset(
@@ -63,17 +68,28 @@ function FilterFormSheet({name, filters, onApply, onClose}) {
           />
         </>
       }>
-      {hasEveryFilter &&
-        LIST_FILTER_NAMES.map(fieldName => (
-          <ListFilterField key={fieldName} control={control} name={fieldName} />
-        ))}
-      {name !== 'deadline' && <ValueRangeFields control={control} />}
+      {hasEveryFilter && (
+        <>
+          <ListFilterField control={control} name="uf" />
+          <MunicipalitiesField control={control} />
+        </>
+      )}
+      {hasFilter('distance') && <DistanceField control={control} />}
+      {hasEveryFilter && (
+        <>
+          <BuyerField control={control} />
+          <ListFilterField control={control} name="status" />
+          <ListFilterField control={control} name="modality" />
+          <ListFilterField control={control} name="portal" />
+        </>
+      )}
+      {hasFilter('value') && <ValueRangeFields control={control} />}
       {name === 'value' && (
         <Text variant="caption" color="textSecondary">
           {t('value.hint')}
         </Text>
       )}
-      {name !== 'value' && (
+      {hasFilter('deadline') && (
         <DeadlineRangeFields control={control} setValue={setValue} />
       )}
       {hasEveryFilter &&
@@ -92,6 +108,21 @@ function FilterFormSheet({name, filters, onApply, onClose}) {
 
 /** An open sheet for the filter `name`, or for every filter if `name` is `all`. */
 export default function FilterSheet({name, filters, onApply, onClose}) {
+  const {t} = useTranslation('search');
+  if (name === 'buyer') {
+    return (
+      <BuyerSheet onSelect={buyer => onApply({buyer})} onClose={onClose} />
+    );
+  }
+  if (name === 'municipalities') {
+    return (
+      <MunicipalitySheet
+        title={t('filters.municipalities')}
+        onSelect={municipality => onApply({municipalities: [municipality]})}
+        onClose={onClose}
+      />
+    );
+  }
   return LIST_FILTER_NAMES.includes(name) ? (
     <ListFilterSheet
       name={name}

@@ -5,7 +5,7 @@ import {
   QueryView,
   Sheet,
 } from '../../components';
-import {useSearchFilterOptions} from '../../hooks/useNotices';
+import {useSearchFilterOptions} from '../../hooks/useSearch';
 import {useListFilterOptions} from './useFilterLabels';
 
 export default function ListFilterSheet({name, values, onApply, onClose}) {

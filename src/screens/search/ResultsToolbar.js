@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Icon,
+  IconButton,
   OptionSheet,
   Shimmer,
   Text,
@@ -9,10 +10,14 @@ import {
   Touchable,
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useExportSearch} from '../../hooks/useSearch';
+import {useIsNarrowWindow} from '../../hooks/useWindowSize';
+import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
+import {getToday} from '../../utils/dates';
 import {formatCount} from '../../utils/numbers';
 
-const ORDERS = ['newest', 'deadline'];
+const DATE_ORDERS = ['newest', 'deadline'];
 
 function ResultCount({query}) {
   const {t} = useTranslation('search');
@@ -32,14 +37,41 @@ function ResultCount({query}) {
   );
 }
 
+function ExportButton({params}) {
+  const {t} = useTranslation('search');
+  const spreadsheetExport = useExportSearch();
+
+  function exportSpreadsheet() {
+    spreadsheetExport.mutate(
+      {params, fileName: t('export.fileName', {date: getToday()})},
+      {onError: error => showErrorToast(error, 'search')},
+    );
+  }
+
+  return (
+    <IconButton
+      icon="download-outline"
+      color="primary"
+      label={t('export.action')}
+      isBusy={spreadsheetExport.isPending}
+      onPress={exportSpreadsheet}
+      style={styles.exportButton}
+    />
+  );
+}
+
 export default function ResultsToolbar({
+  params,
   countQuery,
   order,
+  canExport,
+  saveAction,
   onOrderChange,
-  onSave,
 }) {
   const {t} = useTranslation('search');
   const orderSheet = useDisclosure();
+  const isNarrow = useIsNarrowWindow();
+  const orders = params.q ? ['relevance', ...DATE_ORDERS] : DATE_ORDERS;
   return (
     <View style={styles.toolbar}>
       <Touchable
@@ -54,18 +86,22 @@ export default function ResultsToolbar({
           <Icon name="chevron-down" size={13} />
         </View>
       </Touchable>
-      {onSave && (
+      {saveAction && (
         <TextLink
           icon="notifications-outline"
-          label={t('save.action')}
-          onPress={onSave}
+          label={t(
+            `save.${isNarrow ? 'shortAction' : 'action'}.${saveAction.mode}`,
+          )}
+          aria-label={t(`save.action.${saveAction.mode}`)}
+          onPress={saveAction.onPress}
           style={styles.saveLink}
         />
       )}
+      {canExport && <ExportButton params={{...params, order}} />}
       <OptionSheet
         isOpen={orderSheet.isOpen}
         title={t('order.title')}
-        options={ORDERS.map(value => ({
+        options={orders.map(value => ({
           value,
           label: t(`order.${value}.label`),
           description: t(`order.${value}.description`),
@@ -82,12 +118,12 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     marginVertical: -spacing.xs,
   },
-  summary: {minHeight: 44, justifyContent: 'center'},
+  summary: {minHeight: 44, marginRight: 'auto', justifyContent: 'center'},
   countShimmer: {marginVertical: 3},
   order: {flexDirection: 'row', alignItems: 'center', gap: 2},
   saveLink: {flexShrink: 1},
+  exportButton: {marginRight: -spacing.sm},
 });

@@ -1,23 +1,46 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, OfflineBanner, PagedList} from '../../components';
-import {useNoticeCount, useNoticeSearch} from '../../hooks/useNotices';
+import {useNoticeSearch} from '../../hooks/useSearch';
 import NoticeCard from '../notice/NoticeCard';
+import QueryNotes from './QueryNotes';
 import ResultsToolbar from './ResultsToolbar';
+
+function NoResults({isReference, tips, onClearFilters}) {
+  const {t} = useTranslation('search');
+  if (isReference) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('empty.title')}
+        message={t('empty.referenceMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('empty.title')}
+      message={t(onClearFilters ? 'empty.filteredMessage' : 'empty.message')}
+      actionLabel={t('empty.clearFilters')}
+      onAction={onClearFilters}>
+      {!onClearFilters && tips}
+    </EmptyState>
+  );
+}
 
 export default function SearchResults({
   params,
   order,
   header,
   tips,
+  saveAction,
   onOrderChange,
+  onQueryChange,
   onOpenNotice,
-  onSave,
   onClearFilters,
 }) {
-  const {t} = useTranslation('search');
-  const query = useNoticeSearch(params, order);
-  const countQuery = useNoticeCount(params);
+  const {query, countQuery, explanation} = useNoticeSearch(params, order);
   const renderItem = useCallback(
     ({item}) => (
       <NoticeCard notice={item} onPress={() => onOpenNotice(item.id)} />
@@ -25,6 +48,8 @@ export default function SearchResults({
     [onOpenNotice],
   );
   const hasToolbar = query.isLoading || query.data !== undefined;
+  const hasResults = query.items.length > 0;
+  const isReference = Boolean(explanation?.is_reference);
 
   return (
     <>
@@ -41,25 +66,31 @@ export default function SearchResults({
             <>
               {header}
               <ResultsToolbar
+                params={params}
                 countQuery={countQuery}
                 order={order}
+                canExport={hasResults}
+                // One tender is followed on the board, and not by a rule.
+                saveAction={!isReference && saveAction}
                 onOrderChange={onOrderChange}
-                onSave={onSave}
               />
+              {explanation && (
+                <QueryNotes
+                  query={params}
+                  explanation={explanation}
+                  hasResults={hasResults}
+                  onChange={onQueryChange}
+                />
+              )}
             </>
           )
         }
         empty={
-          <EmptyState
-            illustration="search"
-            title={t('empty.title')}
-            message={t(
-              onClearFilters ? 'empty.filteredMessage' : 'empty.message',
-            )}
-            actionLabel={t('empty.clearFilters')}
-            onAction={onClearFilters}>
-            {!onClearFilters && !header && tips}
-          </EmptyState>
+          <NoResults
+            isReference={isReference}
+            tips={!header && tips}
+            onClearFilters={onClearFilters}
+          />
         }
       />
     </>

@@ -1,7 +1,8 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {
+  Banner,
   EmptyState,
   Header,
   IconButton,
@@ -14,9 +15,10 @@ import {spacing} from '../../styles';
 import FilterChips from './FilterChips';
 import FilterSheet from './FilterSheet';
 import RecentSearches from './RecentSearches';
-import SaveSearchSheet from './SaveSearchSheet';
+import SaveSearchSheet, {getSaveMode} from './SaveSearchSheet';
 import SearchField from './SearchField';
 import {
+  buildQuery,
   buildSearchParams,
   DEFAULT_FILTERS,
   EMPTY_FILTERS,
@@ -27,16 +29,21 @@ import SearchResults from './SearchResults';
 import SearchTips from './SearchTips';
 import {useActiveFilters} from './useFilterLabels';
 
-export default function SearchScreen({navigation}) {
+/** `route.params.search` opens `{query, filters}`, and with `rule` edits that saved search. */
+export default function SearchScreen({navigation, route}) {
   const {t} = useTranslation('search');
   const {canEdit} = useRole();
   const {recentSearches, addRecentSearch, clearRecentSearches} =
     useRecentSearches();
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState(buildQuery(''));
+  const text = query.q;
   // Changing the key restarts the field from `text`.
   const [fieldKey, setFieldKey] = useState(0);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const [order, setOrder] = useState('newest');
+  const [chosenOrder, setChosenOrder] = useState('relevance');
+  // Without text, every notice is equally relevant.
+  const order = chosenOrder === 'relevance' && !text ? 'newest' : chosenOrder;
+  const [editedRule, setEditedRule] = useState(null);
   const [openFilterName, setOpenFilterName] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
   const activeFilters = useActiveFilters(filters);
@@ -44,6 +51,25 @@ export default function SearchScreen({navigation}) {
     useActiveFilters(getLastingFilters(filters)).length > 0;
   const canSave = canEdit && (text !== '' || hasLastingFilter);
 
+  const openedSearch = route.params?.search;
+  useEffect(() => {
+    if (openedSearch) {
+      setQuery(openedSearch.query);
+      setFilters(openedSearch.filters);
+      setEditedRule(openedSearch.rule);
+      setFieldKey(key => key + 1);
+    }
+  }, [openedSearch]);
+
+  const setText = useCallback(
+    newText =>
+      setQuery(current =>
+        current.q === newText ? current : buildQuery(newText),
+      ),
+    [],
+  );
+  const changeQuery = changes =>
+    setQuery(current => ({...current, ...changes}));
   const changeFilters = changes =>
     setFilters(current => ({...current, ...changes}));
 
@@ -85,27 +111,35 @@ export default function SearchScreen({navigation}) {
   return (
     <Screen>
       <Header style={styles.header}>
-        <View style={styles.fieldRow}>
-          <SearchField
-            key={fieldKey}
-            initialText={text}
-            onChange={setText}
-            onSubmit={submitText}
-            style={styles.field}
+        <SearchField
+          key={fieldKey}
+          initialText={text}
+          action={
+            <IconButton
+              variant="headerTile"
+              icon="options-outline"
+              label={t('filters.all')}
+              onPress={() => setOpenFilterName('all')}
+            />
+          }
+          onChange={setText}
+          onSubmit={submitText}>
+          <FilterChips
+            activeFilters={activeFilters}
+            onChange={changeFilters}
+            onOpenSheet={setOpenFilterName}
           />
-          <IconButton
-            variant="headerTile"
-            icon="options-outline"
-            label={t('filters.all')}
-            onPress={() => setOpenFilterName('all')}
-          />
-        </View>
-        <FilterChips
-          activeFilters={activeFilters}
-          onChange={changeFilters}
-          onOpenSheet={setOpenFilterName}
-        />
+        </SearchField>
       </Header>
+      {editedRule && (
+        <Banner
+          isStrip
+          icon="create-outline"
+          message={t('save.editing', {name: editedRule.name})}
+          actionLabel={t('common:actions.cancel')}
+          onAction={() => setEditedRule(null)}
+        />
+      )}
       {text.length > MAX_QUERY_LENGTH ? (
         <ScreenScroll>
           <EmptyState
@@ -116,13 +150,19 @@ export default function SearchScreen({navigation}) {
         </ScreenScroll>
       ) : (
         <SearchResults
-          params={buildSearchParams(text, filters)}
+          params={buildSearchParams(query, filters)}
           order={order}
           header={!text && !hasLastingFilter && suggestions}
           tips={tips}
-          onOrderChange={setOrder}
+          saveAction={
+            canSave && {
+              mode: getSaveMode(text, filters, editedRule),
+              onPress: () => setIsSaving(true),
+            }
+          }
+          onOrderChange={setChosenOrder}
+          onQueryChange={changeQuery}
           onOpenNotice={openNotice}
-          onSave={canSave ? () => setIsSaving(true) : undefined}
           onClearFilters={
             activeFilters.length > 0
               ? () => setFilters(EMPTY_FILTERS)
@@ -140,8 +180,10 @@ export default function SearchScreen({navigation}) {
       )}
       {isSaving && (
         <SaveSearchSheet
-          text={text}
+          query={query}
           filters={filters}
+          rule={editedRule}
+          onSaved={() => setEditedRule(null)}
           onClose={() => setIsSaving(false)}
         />
       )}
@@ -149,8 +191,4 @@ export default function SearchScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({
-  header: {gap: spacing.md},
-  fieldRow: {flexDirection: 'row', gap: spacing.sm},
-  field: {flex: 1},
-});
+const styles = StyleSheet.create({header: {gap: spacing.md}});

@@ -4,6 +4,7 @@ import {ChipRow, IconTile, Text, Touchable} from '../../components';
 import {createStyles} from '../../styles';
 
 const TIPS = [
+  {name: 'place', icon: 'location-outline', isQuery: true},
   {name: 'phrase', icon: 'text-outline', isQuery: true},
   {name: 'alternative', icon: 'git-branch-outline', isQuery: true},
   {name: 'exclusion', icon: 'remove-circle-outline', isQuery: true},

@@ -1,6 +1,6 @@
 export const MAX_QUERY_LENGTH = 200;
 
-/** The keys are the API's query parameters. */
+/** Apart from the last three, the keys are the API's query parameters. */
 export const EMPTY_FILTERS = {
   uf: [],
   status: [],
@@ -12,6 +12,12 @@ export const EMPTY_FILTERS = {
   deadline_to: null,
   is_small_business_only: false,
   is_price_registration: false,
+  // The API's municipalities.
+  municipalities: [],
+  // `{origin, radiusKm}`.
+  distance: null,
+  // `{agency_cnpj, agency, unit_name}`. Without a unit, the whole agency.
+  buyer: null,
 };
 
 export const DEFAULT_FILTERS = {...EMPTY_FILTERS, status: ['open']};
@@ -21,35 +27,76 @@ export const SWITCH_FILTER_NAMES = [
   'is_price_registration',
 ];
 
-export function buildSearchParams(text, filters) {
+/** A text, and what the user declined of the way in which it was read. */
+export function buildQuery(text) {
+  return {q: text, is_spelling_exact: false, excluded_synonym: []};
+}
+
+export function buildBuyerFilters({agency_cnpj, agency, unit_name = null}) {
+  return {...DEFAULT_FILTERS, buyer: {agency_cnpj, agency, unit_name}};
+}
+
+export function buildSearchParams(
+  query,
+  {municipalities, distance, buyer, ...filters},
+) {
   // A challenged notice still takes proposals.
   const statuses = filters.status.flatMap(status =>
     status === 'open' ? ['open', 'challenged'] : status,
   );
   return {
+    ...query,
     ...filters,
-    q: text,
     status: [...new Set(statuses)],
     is_price_registration: filters.is_price_registration || null,
+    municipality: municipalities.map(({code}) => code),
+    origin_municipality: distance?.origin.code ?? null,
+    radius_km: distance?.radiusKm ?? null,
+    agency_cnpj: buyer ? [buyer.agency_cnpj] : [],
+    unit_name: buyer?.unit_name ? [buyer.unit_name] : [],
   };
 }
 
-/** Drops the filters that a rule cannot have: it always follows open notices. */
+/** Drops the filter that a rule cannot have: it always follows open notices. */
 export function getLastingFilters(filters) {
-  return {...filters, status: [], deadline_from: null, deadline_to: null};
+  return {...filters, status: []};
 }
 
-/** @returns {import('../../api/schema').RuleRequest} */
-export function buildRuleRequest(text, filters) {
+/** @returns {import('../../api/schema').SearchDefinition} */
+export function buildSearchDefinition(query, filters) {
+  const definition = buildSearchParams(query, filters);
+  delete definition.status;
+  return definition;
+}
+
+/** @param {import('../../api/schema').RuleResponse} rule */
+export function readSavedSearch({search, ...rule}) {
+  const {q, is_spelling_exact, excluded_synonym} = search;
+  const parameters = Object.entries(search).filter(
+    ([name]) => name in EMPTY_FILTERS,
+  );
+  const [agencyCnpj] = search.agency_cnpj;
   return {
-    keywords: text ? [text] : [],
-    ufs: filters.uf,
-    is_region_required: true,
-    modality_codes: filters.modality,
-    portals: filters.portal,
-    min_value: filters.min_value,
-    max_value: filters.max_value,
-    is_small_business_only: filters.is_small_business_only,
-    is_price_registration_only: filters.is_price_registration,
+    query: {q, is_spelling_exact, excluded_synonym},
+    filters: {
+      ...DEFAULT_FILTERS,
+      ...Object.fromEntries(parameters),
+      municipalities: rule.municipality_details,
+      distance: rule.origin_details && {
+        origin: rule.origin_details,
+        radiusKm: search.radius_km,
+      },
+      buyer: agencyCnpj
+        ? {
+            agency_cnpj: agencyCnpj,
+            agency: rule.agency_name ?? agencyCnpj,
+            unit_name: search.unit_name[0] ?? null,
+          }
+        : null,
+    },
   };
+}
+
+export function formatBuyer(buyer) {
+  return buyer.unit_name ?? buyer.agency;
 }

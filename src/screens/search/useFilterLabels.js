@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useSearchFilterOptions} from '../../hooks/useNotices';
+import {useSearchFilterOptions} from '../../hooks/useSearch';
 import {formatDay} from '../../utils/dates';
 import {formatWholeMoney} from '../../utils/money';
 import {STATE_OPTIONS} from '../../utils/states';
-import {SWITCH_FILTER_NAMES} from './searchFilters';
+import {formatDistance} from '../rules/DistanceInput';
+import {formatMunicipality} from '../rules/ruleValues';
+import {formatBuyer, SWITCH_FILTER_NAMES} from './searchFilters';
 
 const STATUSES = [
   'open',
@@ -58,6 +60,23 @@ export function useActiveFilters(filters) {
         })),
   );
 
+  const {buyer, municipalities, distance} = filters;
+  const buyerEntries = [
+    buyer && {name: 'buyer', label: formatBuyer(buyer), removal: {buyer: null}},
+    ...municipalities.map(municipality => ({
+      name: 'municipalities',
+      label: formatMunicipality(municipality),
+      removal: {
+        municipalities: municipalities.filter(other => other !== municipality),
+      },
+    })),
+    distance && {
+      name: 'distance',
+      label: formatDistance(distance, t),
+      removal: {distance: null},
+    },
+  ].filter(Boolean);
+
   const rangeEntries = RANGE_FILTERS.flatMap(
     ({name, startKey, endKey, format}) => {
       const start = filters[startKey] && format(filters[startKey]);
@@ -78,5 +97,5 @@ export function useActiveFilters(filters) {
     }),
   );
 
-  return [...listEntries, ...rangeEntries, ...switchEntries];
+  return [...buyerEntries, ...listEntries, ...rangeEntries, ...switchEntries];
 }

@@ -1,0 +1,82 @@
+import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {
+  countNotices,
+  downloadSearchExport,
+  fetchCompletions,
+  fetchFilterOptions,
+  searchNotices,
+} from '../api/searchApi';
+import {useServices} from '../services/ServicesContext';
+import {foldText} from '../utils/text';
+import {useDebouncedValue} from './useDebouncedValue';
+import {usePagedQuery} from './usePagedQuery';
+
+// Each pause in typing makes a query, so unused ones leave the cache soon.
+const SEARCH_GC_TIME_MS = 60_000;
+const COMPLETION_DEBOUNCE_MS = 150;
+const HALF_TYPED_WORD_PATTERN = /[a-zà-ÿ]{3}$/i;
+
+export function useNoticeCount(params) {
+  return useQuery({
+    queryKey: ['search', 'count', params],
+    queryFn: ({signal}) => countNotices(params, signal),
+    gcTime: SEARCH_GC_TIME_MS,
+  });
+}
+
+export function useNoticeSearch(params, order) {
+  const query = usePagedQuery({
+    queryKey: ['search', 'results', params, order],
+    fetchPage: ({cursor, signal}) =>
+      searchNotices({...params, order, cursor}, signal),
+    gcTime: SEARCH_GC_TIME_MS,
+  });
+  const countQuery = useNoticeCount(params);
+
+  // The list has the only retry button, so results that arrive retry a count that failed earlier.
+  const {refetch, isError, errorUpdatedAt} = countQuery;
+  const isCountBehind = isError && query.dataUpdatedAt >= errorUpdatedAt;
+  useEffect(() => {
+    if (isCountBehind) {
+      refetch();
+    }
+  }, [isCountBehind, refetch]);
+
+  return {query, countQuery, explanation: query.data?.pages[0].explanation};
+}
+
+/** Returns `text` with its last word completed in each usual way. */
+export function useCompletions(text) {
+  const debouncedText = useDebouncedValue(text, COMPLETION_DEBOUNCE_MS);
+  const {data = []} = useQuery({
+    queryKey: ['search', 'completions', debouncedText],
+    queryFn: ({signal}) => fetchCompletions(debouncedText, signal),
+    enabled: HALF_TYPED_WORD_PATTERN.test(debouncedText),
+    placeholderData: keepPreviousData,
+    gcTime: SEARCH_GC_TIME_MS,
+    retry: false,
+  });
+  // Those of an earlier text stay only while they still complete this one.
+  return HALF_TYPED_WORD_PATTERN.test(text)
+    ? data.filter(completion => foldText(completion).startsWith(foldText(text)))
+    : [];
+}
+
+export function useSearchFilterOptions() {
+  return useQuery({
+    queryKey: ['search', 'filterOptions'],
+    queryFn: ({signal}) => fetchFilterOptions(signal),
+    staleTime: Infinity,
+    meta: {persist: true},
+  });
+}
+
+/** Downloads the results as a spreadsheet and opens the share sheet with it. */
+export function useExportSearch() {
+  const {files, share} = useServices();
+  return useMutation({
+    mutationFn: async request =>
+      share.shareFile(await downloadSearchExport(files, request)),
+  });
+}
