@@ -61,8 +61,7 @@ test('a new user goes from sign-up to the first rule', async ({app, page}) => {
     cnpj: '12abc34501de35',
   });
 
-  await getField(page, 'Palavras-chave').fill('material de limpeza');
-  await page.keyboard.press('Enter');
+  await getField(page, 'O que você vende?').fill('material de limpeza');
   await getButton(page, 'Salvar').click();
 
   await expect(getSwitcher(page, 'Aurora Ltda')).toBeVisible();

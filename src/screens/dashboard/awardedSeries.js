@@ -6,7 +6,8 @@ import {
 } from '../../utils/dates';
 
 const SEGMENT_COUNT = 12;
-const LABEL_COUNT = 4;
+// Four dates with their years do not fit a small phone.
+const LABEL_COUNT = 3;
 const MAX_DAYS_WITH_DAY_LABELS = 90;
 
 function countDays({first_day, last_day}) {
