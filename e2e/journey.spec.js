@@ -38,7 +38,7 @@ test('an analyst goes from sign-up to an award by tapping alone', async ({
   });
 
   await test.step('saves a rule', async () => {
-    await getField(page, 'Palavras-chave').fill('toalha de microfibra');
+    await getField(page, 'O que você vende?').fill('toalha de microfibra');
     await getButton(page, 'Salvar').click();
     await expect(page.getByText('Regra salva.')).toBeVisible();
   });

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {apiMock, getRequestBodies} from '../support';
 import {pressButton} from '../support/pressControl';
 import {renderForm, saveRule, typeOffer, typeText} from './ruleForm';
@@ -127,6 +127,28 @@ test('opening and saving a rule leaves its terms as they were', async () => {
   await screen.findByText('Pneus e câmaras');
 
   expect(await updateRule()).toEqual({previous: {}});
+});
+
+test('typing a trade and erasing it keeps the saved words', async () => {
+  await renderSavedRule({keywords: ['pneu']});
+  await typeOffer('pneus');
+  await screen.findByText('Pneus e câmaras');
+
+  await typeOffer('');
+
+  await waitFor(() => expect(screen.queryByText('câmara de ar')).toBeNull());
+  expect(screen.getByText('pneu')).toBeOnTheScreen();
+});
+
+test('removing a trade of a saved rule removes its saved words', async () => {
+  await renderSavedRule({
+    keywords: ['pneu ou bateria'],
+    trade_ids: ['tires', 'batteries'],
+  });
+
+  await pressButton('Remover Pneus e câmaras');
+
+  expect((await updateRule()).keywords).toEqual(['bateria']);
 });
 
 test('an incomplete rule is completed in one tap', async () => {

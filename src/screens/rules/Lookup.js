@@ -14,6 +14,7 @@ export default function Lookup({
   labels,
   text,
   query,
+  autoFocus = true,
   getKey = entry => entry.code,
   describeEntry,
   onChangeText,
@@ -28,7 +29,7 @@ export default function Lookup({
   return (
     <>
       <SearchInput
-        autoFocus
+        autoFocus={autoFocus}
         value={text}
         placeholder={labels.placeholder}
         maxLength={MAX_QUERY_LENGTH}

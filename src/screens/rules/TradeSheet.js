@@ -16,14 +16,14 @@ function filterTrades(trades, text) {
 function TradeLookup({onSelect, onClose}) {
   const {t} = useTranslation('rules');
   const [text, setText] = useState('');
-  const query = useTrades(trades =>
-    filterTrades(trades, text).map(trade => ({...trade, code: trade.id})),
-  );
+  const query = useTrades(trades => filterTrades(trades, text));
   return (
     <Lookup
       labels={t('offer.lookup', {returnObjects: true})}
       text={text}
       query={query}
+      autoFocus={false}
+      getKey={trade => trade.id}
       describeEntry={({name, examples}) => ({
         label: name,
         description: examples.join(', '),

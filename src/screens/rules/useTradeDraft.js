@@ -2,42 +2,11 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useFetchRuleDraft, useRuleDraft} from '../../hooks/useRules';
+import {applyDraft} from './applyDraft';
 import {listExclusions, removeRepeatedKeywords} from './keywordValues';
-import {convertToRequest, EMPTY_OFFER} from './ruleValues';
+import {convertToFormValues, convertToRequest, EMPTY_OFFER} from './ruleValues';
 
 const DEBOUNCE_MS = 400;
-
-/** Removes what only `previous` had and adds what only `next` has, which keeps the user's edits. */
-function applyDifference(values, previous, next, getKey = value => value) {
-  const isIn = list => value => list.map(getKey).includes(getKey(value));
-  const kept = values.filter(v => isIn(next)(v) || !isIn(previous)(v));
-  return [...kept, ...next.filter(v => !isIn(previous)(v) && !isIn(kept)(v))];
-}
-
-function applyDraft({getValues, setValue}, previous, next) {
-  const {included, excluded, cnaes} = getValues();
-  const updateKeywords = (field, name) => ({
-    ...field,
-    keywords: removeRepeatedKeywords(
-      applyDifference(field.keywords, previous[name], next[name]),
-    ),
-  });
-  const words = updateKeywords(included, 'words');
-  const values = {
-    // The words of a trade are alternatives: no tender has them all.
-    included: {...words, isJoined: included.isJoined || next.trades.length > 0},
-    excluded: updateKeywords(excluded, 'excluded_keywords'),
-    cnaes: applyDifference(
-      cnaes,
-      previous.cnae_details,
-      next.cnae_details,
-      cnae => cnae.code,
-    ),
-  };
-  Object.entries(values).forEach(([name, value]) =>
-    setValue(name, value, {shouldDirty: true}),
-  );
-}
 
 /**
  * Keeps the form's codes and keywords in step with its `offer`: what the user
@@ -56,14 +25,14 @@ export function useTradeDraft(form) {
     setShownOffer(offer);
   }
 
-  async function applyOffer() {
+  async function applyOffer(keptValues = form.formState.defaultValues) {
     while (appliedKey.current !== JSON.stringify(getValues('offer'))) {
       const previousKey = appliedKey.current;
       const offers = [JSON.parse(previousKey), {...getValues('offer')}];
       const drafts = await Promise.all(offers.map(fetchDraft));
       // An overlapping call may have applied another offer meanwhile.
       if (appliedKey.current === previousKey) {
-        applyDraft(form, ...drafts);
+        applyDraft(form, ...drafts, keptValues);
         markApplied(offers[1]);
         form.clearErrors('offer');
       }
@@ -84,7 +53,7 @@ export function useTradeDraft(form) {
       'offer.trade_ids',
       others.map(other => other.id),
     );
-    await applyOffer();
+    await applyOffer(convertToFormValues({}));
   }
 
   async function completeRule() {
