@@ -32,11 +32,12 @@ class ItemContext:
         self._hires_labor = bool(LABOR_PATTERN.search(fold_accents(object_text))) or any(
             sector.kind != "goods" for sector in self._support
         )
-        if subjects.confidence >= Confidence.HINT:
-            self._support.update(dict.fromkeys(subjects.sectors, OBJECT_WEIGHT))
+        # A guess from the context is too often wrong to decide an item.
+        object_sectors = subjects.sectors if subjects.confidence >= Confidence.HINT else ()
+        self._support.update(dict.fromkeys(object_sectors, OBJECT_WEIGHT))
         main_count = max(self._support.values(), default=0)
         self._min_support = max(MIN_SUPPORT_COUNT, MIN_SUPPORT_SHARE * main_count)
-        self._main_sector = max(subjects.sectors, key=self._support.__getitem__, default=None)
+        self._main_sector = max(object_sectors, key=self._support.__getitem__, default=None)
         self._total_support = max(self._support.total(), 1)
 
     def resolve_meaning(self, meaning: Meaning) -> tuple[Sector, ...]:
