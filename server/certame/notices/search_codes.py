@@ -51,6 +51,9 @@ def list_code_keys(text: str) -> set[str]:
         keys.add(_build_unmasked_key(cnpj))
     if groups := _split_groups(text):
         keys.add("/".join(groups)[:MAX_KEY_LENGTH])
+    # PNCP appends its own year, which can be the next one: 57/2026/2027.
+    if len(groups) == 3 and all(map(YEAR_PATTERN.fullmatch, groups[1:])):
+        keys.add("/".join(groups[:2])[:MAX_KEY_LENGTH])
     digits = "".join(DIGITS_PATTERN.findall(text))
     if len(digits) >= MIN_UNMASKED_DIGIT_COUNT:
         keys.add(_build_unmasked_key(digits))

@@ -58,6 +58,7 @@ COMPOUND_PREFIX_PATTERN = re.compile(
 # What follows says where or for whom, or specifies the product.
 SUBJECT_END_PATTERN = re.compile(r" (?:para|n[ao]s?|aos?|às?|em|com|tipo|destinad\w+) ", re.I)
 
+PLAIN_NUMBER_PATTERN = re.compile(r"[0-9]+/[0-9]{4}")
 # A name of one word can also be a product, as Vassouras is. After these tokens it is the place.
 PLACE_INTRODUCTIONS = ("municipio", "municipal", "prefeitura", "cidade", "estado")
 
@@ -117,6 +118,9 @@ def _collect_heading_lexemes(notice: Notice, items: list[list[str]]) -> Position
     buyer_names = list_buyer_names(notice)
     acronyms = {acronym for name in buyer_names for acronym in list_acronyms(name, notice.uf)}
     names = {variant for name in buyer_names for variant in list_name_variants(name)}
+    if notice.number and not PLAIN_NUMBER_PATTERN.fullmatch(notice.number):
+        # It is typed as several words, which no key stands for: "273 AB 1/2026".
+        names.add(notice.number)
     object_tokens = split_tokens(notice.object)
     name_tokens = [split_tokens(name) for name in (*names, *acronyms, notice.municipality or "")]
     # The modality's other words count only beside its first: "ponto eletrônico" is no pregão.

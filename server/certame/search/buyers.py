@@ -16,7 +16,8 @@ from certame.search.text_condition import build_tsquery_condition
 from certame.search.tsqueries import Operand, Precision, TsqueryFormatter, join_all, join_any
 
 MAX_BUYER_COUNT = 30
-MAX_UNIT_COUNT = 8
+# An agency and its most active unit.
+MIN_OPTION_COUNT = 2
 # The buyers are those of this many matching notices. A more precise text finds the others.
 SAMPLE_SIZE = 3000
 MIN_PREFIX_LENGTH = 3
@@ -40,11 +41,12 @@ def find_buyers(session: Session, text: str) -> list[Buyer]:
     for row, count in Counter(rows.all()).most_common():
         units_by_cnpj.setdefault(row.agency_cnpj, []).append(Buyer.model_validate(row))
         counts[row.agency_cnpj] += count
-    cnpjs = [cnpj for cnpj, _ in counts.most_common(MAX_BUYER_COUNT)]
+    cnpjs = [cnpj for cnpj, _ in counts.most_common(MAX_BUYER_COUNT // MIN_OPTION_COUNT)]
     # An agency that has the words in its own name comes before one that only has a unit with them.
     cnpjs.sort(key=lambda cnpj: not _names_agency(text, units_by_cnpj[cnpj][0]))
-    buyers = [buyer for cnpj in cnpjs for buyer in _list_options(units_by_cnpj[cnpj])]
-    return buyers[:MAX_BUYER_COUNT]
+    # The agencies share the list, so that the units of the first do not crowd out the others.
+    option_count = MAX_BUYER_COUNT // max(len(cnpjs), 1)
+    return [buyer for cnpj in cnpjs for buyer in _list_options(units_by_cnpj[cnpj])[:option_count]]
 
 
 def _format_operand(operand: Operand, is_last: bool) -> str:
@@ -72,4 +74,4 @@ def _list_options(units: list[Buyer]) -> list[Buyer]:
     units_by_name: dict[str | None, Buyer] = {None: agency}
     for unit in units:
         units_by_name.setdefault(unit.unit_name, unit)
-    return list(units_by_name.values())[: MAX_UNIT_COUNT + 1]
+    return list(units_by_name.values())

@@ -25,7 +25,7 @@ CODE_PATTERN = re.compile(r"^[\W\d]+$|\d[^\d\s]*[/.-](20)?2\d\b|(\d\D*){6}")
 NUMBER_WITH_YEAR_PATTERN = re.compile(r"\d[/.-](20)?2\d\b")
 # How some portals write a number: "(12284) | 46-0/2026" and "78 | Processo 215/2026".
 ANNOTATED_NUMBER_PATTERN = re.compile(
-    r"(?:[(\[]\d+[)\]] (?:\| )?(\d+)(?:-0)?|(\d+) \| Processo [^/]*)(?=/\d{4})", re.IGNORECASE
+    r"(?:[(\[]\d+[)\]] (?:\| )?(\d+)(?:-\w)?|(\d+) \| Processo [^/]*)(?=/\d{4})", re.IGNORECASE
 )
 # A letter that the index drops as an article or a conjunction, where it is neither: "tipo A".
 CLASS_LETTER_PATTERN = re.compile(

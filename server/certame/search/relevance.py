@@ -8,7 +8,7 @@ from itertools import pairwise
 
 from certame.notices.search_vector import ITEM_PREFIX, NAME_PREFIX, OBJECT_PREFIX, SUBJECT_PREFIX
 from certame.search.query import Term, list_lexemes
-from certame.search.tsqueries import Operand, join_all, join_any
+from certame.search.tsqueries import MAX_INDEXED_OPERAND_COUNT, Operand, join_all, join_any
 
 # Bounds the pairs of two words that each have many completions or synonyms.
 MAX_COMBINED_TERM_COUNT = 4
@@ -18,6 +18,7 @@ Operands = Sequence[Operand]
 
 def list_tier_tsqueries(alternatives: Sequence[Operands]) -> list[str]:
     """Return one tsquery for each tier, best first. Every document satisfies exactly one."""
+    alternatives = [operands[:MAX_INDEXED_OPERAND_COUNT] for operands in alternatives]
     tiers = [join_any(map(format_tier, alternatives)) for format_tier in TIER_FORMATS]
     return [
         join_all([*tiers[index : index + 1], *(f"!({better})" for better in tiers[:index])])

@@ -10,6 +10,8 @@ from certame.search.query import Term, list_lexemes
 
 # In no document.
 ABSENT_LEXEME = "_absent"
+# GIN's setup time grows with the square of the count, so only documents check the later terms.
+MAX_INDEXED_OPERAND_COUNT = 10
 
 
 # Compared by identity, because two words of a query can have the same spellings.
@@ -79,6 +81,10 @@ class TsqueryFormatter:
         return tsqueries
 
     def _format_alternative(self, operands: Sequence[Operand]) -> str:
+        if len(operands) > MAX_INDEXED_OPERAND_COUNT and self.precision is Precision.SUBSET:
+            return ABSENT_LEXEME
+        if self.precision is Precision.SUPERSET:
+            operands = operands[:MAX_INDEXED_OPERAND_COUNT]
         conditions = [
             join_any([*self._list_in_heading(operand), *self.list_in_items(operand.terms)])
             for operand in operands

@@ -1,9 +1,22 @@
 import pytest
+from hypothesis import HealthCheck, given, seed, settings
+from hypothesis import strategies as st
 
 from certame.notices.models import NoticeStatus
 from tests.notice_factories import create_duplicate, create_notice
 
 CONTROL_NUMBER = "46634101000115-1-000116/2027"
+TYPED_FRAGMENTS = [
+    *'"-/.: \x00٣½0',
+    " ou ",
+    "2026",
+    "pará",
+    "são paulo",
+    "merenda",
+    "http://",
+    "nº",
+    "ßß",
+]
 
 
 @pytest.mark.parametrize(
@@ -177,6 +190,26 @@ def test_symbols_are_ignored(session, search_ids, query_text):
     create_notice(session, ["Pneus"], id="a")
 
     assert search_ids(query_text) == ["a"]
+
+
+@seed(1)
+@settings(
+    max_examples=60,
+    deadline=None,
+    database=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture],
+)
+@given(
+    query_text=st.text(max_size=200)
+    | st.lists(st.sampled_from(TYPED_FRAGMENTS), max_size=12).map("".join)
+)
+def test_any_text_is_answered(client, viewer, query_text):
+    responses = [
+        client.get(path, params={"q": query_text, "order": "relevance"}, headers=viewer.headers)
+        for path in ("/notices", "/notices/count", "/notices/completions", "/notices/buyers")
+    ]
+
+    assert [response.status_code for response in responses] == [200] * 4
 
 
 def test_query_of_200_characters_is_accepted(search_ids):
