@@ -54,12 +54,7 @@ def find_pending_bid_value(
 
 
 def withdraw_conflicts(
-    session: Session,
-    opportunity: Opportunity,
-    action: Action,
-    *,
-    is_stage_settled: bool,
-    undone_id: UUID | None = None,
+    session: Session, opportunity: Opportunity, action: Action, *, is_stage_settled: bool
 ) -> None:
     """Close the conflicts of the author of `action` that no longer hold anything lost."""
     for conflict in _load_open_conflicts(session, opportunity, action):
@@ -68,7 +63,7 @@ def withdraw_conflicts(
             for name in ("bid_value", "awarded_value", "reason")
         )
         has_lost_stage = conflict.to_stage is not None and not is_stage_settled
-        if conflict.id == undone_id or not (has_lost_value or has_lost_stage):
+        if not (has_lost_value or has_lost_stage):
             conflict.is_acknowledged = True
 
 

@@ -64,9 +64,7 @@ def apply_move(
         opportunity.updated_at = acted_at
     _apply_values(session, opportunity, history, move, action, values)
     check_required_values(opportunity.stage, opportunity.bid_value, opportunity.awarded_value)
-    withdraw_conflicts(
-        session, opportunity, action, is_stage_settled=is_latest, undone_id=move.undoes_move_id
-    )
+    withdraw_conflicts(session, opportunity, action, is_stage_settled=is_latest)
     if is_stage_change:
         _report_replaced_move(session, opportunity, history, move, action)
     return MoveOutcome.APPLIED if is_latest else MoveOutcome.SUPERSEDED

@@ -133,6 +133,19 @@ def test_move_made_after_the_loss_neither_applies_nor_withdraws_the_lost_bid(
     assert list_losses(client, analyst) == [{"to_stage": "submitted", "bid_value": "91000"}]
 
 
+def test_undo_of_a_lost_move_keeps_its_bid_in_the_conflict(client, owner, analyst, card):
+    post_move(client, owner, card, "analysis", **build_queued_move(10))
+    move = build_queued_move(15)
+    post_move(client, analyst, card, "submitted", bid_value="91000", **move)
+
+    post_move(
+        client, analyst, card, "monitoring", undoes_move_id=move["id"], **build_queued_move(5)
+    )
+
+    assert get_card(client, owner, card)["bid_value"] is None
+    assert list_losses(client, analyst) == [{"to_stage": "submitted", "bid_value": "91000"}]
+
+
 def test_applying_a_lost_move_again_closes_its_conflict(client, owner, analyst, card):
     post_move(client, owner, card, "analysis")
     post_move(client, analyst, card, "submitted", bid_value="91000", **build_queued_move(15))
