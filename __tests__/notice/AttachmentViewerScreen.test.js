@@ -16,6 +16,12 @@ const ZIP_FILE = {
   file_name: 'Edital.zip',
   media_type: 'application/zip',
 };
+const DOCX_FILE = {
+  ...PDF_FILE,
+  file_name: 'Edital.docx',
+  media_type: 'application/msword',
+  is_convertible: true,
+};
 
 function renderViewer(params, options) {
   return renderScreen(AttachmentViewerScreen, {
@@ -118,4 +124,66 @@ test('a PDF that cannot be drawn is downloaded again on retry', async () => {
 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   expect(services.files.download).toHaveBeenCalledTimes(2);
+});
+
+function buildEntry(name) {
+  return {...PDF_FILE, entry_name: name, file_name: name};
+}
+
+test('a page cited in a ZIP without its file opens in the edital', async () => {
+  stubContents(
+    ZIP_FILE,
+    ['Anexo do Edital.pdf', '1. Edital.pdf'].map(buildEntry),
+  );
+  const {services} = await renderViewer({page: 12});
+
+  expect(await screen.findByTestId('pdf-view')).toHaveProp('page', 12);
+  expect(services.files.download.mock.calls[0][0].fileName).toBe(
+    '1. Edital.pdf',
+  );
+});
+
+test('a page cited in a ZIP with no edital asks for the file', async () => {
+  stubContents(ZIP_FILE, ['a.pdf', 'b.pdf'].map(buildEntry));
+  await renderViewer({page: 12});
+
+  expect(
+    await screen.findByText(/arquivo para abrir a página 12/),
+  ).toBeOnTheScreen();
+});
+
+test('a Word document opens as a PDF', async () => {
+  stubContents(DOCX_FILE);
+  const {services} = await renderViewer();
+
+  await screen.findByTestId('pdf-view');
+
+  expect(services.files.download.mock.calls[0][0]).toMatchObject({
+    url: expect.stringContaining('as_pdf=true'),
+    fileName: 'Edital.pdf',
+  });
+});
+
+test('the original of a converted document is handed to the phone', async () => {
+  stubContents(DOCX_FILE);
+  const {services} = await renderViewer();
+
+  fireEvent.press(await screen.findByText('Abrir o original'));
+
+  await waitFor(() =>
+    expect(services.files.open).toHaveBeenCalledWith(
+      expect.objectContaining({name: 'Edital.docx'}),
+    ),
+  );
+});
+
+test('an archive names the entry that it could not list', async () => {
+  apiMock.onGet(ATTACHMENT_PATH).reply(200, {
+    file: ZIP_FILE,
+    entries: [buildEntry('a.pdf')],
+    omitted_entries: [{entry_name: 'b.pdf', reason: 'damaged'}],
+  });
+  await renderViewer();
+
+  expect(await screen.findByText(/b\.pdf · Danificado/)).toBeOnTheScreen();
 });

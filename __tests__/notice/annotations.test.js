@@ -82,6 +82,52 @@ test('a note can cite a page of an attachment', async () => {
   );
 });
 
+describe('a note that cites a page of an archive', () => {
+  async function chooseEntry() {
+    apiMock.onPost(ANNOTATIONS_PATH).reply(201, buildThread());
+    apiMock.onGet(/attachments\/1$/).reply(200, {
+      entries: [
+        {
+          entry_name: 'a/Termo.pdf',
+          file_name: 'Termo.pdf',
+          media_type: 'application/pdf',
+        },
+      ],
+    });
+    await renderNotes({route: 'AnnotationForm'});
+    await pressControl('Citar um arquivo (opcional)');
+    await pressControl('Edital', 'radio');
+    await pressControl('Arquivo da pasta compactada');
+    await pressControl(/Termo/, 'radio');
+  }
+
+  test('names the file in it', async () => {
+    await chooseEntry();
+
+    await saveText('Nota', 'Exige amostra.');
+
+    await waitFor(() =>
+      expect(getRequestBodies('post', ANNOTATIONS_PATH)).toMatchObject([
+        {attachment_id: '1', entry_name: 'a/Termo.pdf'},
+      ]),
+    );
+  });
+
+  test('drops that file with the attachment', async () => {
+    await chooseEntry();
+
+    await pressControl('Citar um arquivo (opcional)');
+    await pressControl(/Nenhum/, 'radio');
+    await saveText('Nota', 'Exige amostra.');
+
+    await waitFor(() =>
+      expect(getRequestBodies('post', ANNOTATIONS_PATH)).toMatchObject([
+        {attachment_id: null, entry_name: null},
+      ]),
+    );
+  });
+});
+
 test('a double tap queues one note', async () => {
   apiMock.onPost(ANNOTATIONS_PATH).networkError();
   await renderNotes({route: 'AnnotationForm'});

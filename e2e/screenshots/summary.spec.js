@@ -31,27 +31,161 @@ test('summary', async ({app, capture, page, server}) => {
   await capture('passage');
 });
 
+const EDITAL = {
+  attachment_id: '1',
+  attachment_title: 'Edital e anexos',
+  entry_name: 'Edital do Pregão Eletrônico 12-2027 assinado digitalmente.pdf',
+  role: 'edital',
+  status: 'read',
+  reason: null,
+  page_count: 89,
+  read_page_count: 89,
+  ocr_page_count: 0,
+};
+const UNREAD = {
+  ...EDITAL,
+  status: 'not_read',
+  page_count: 0,
+  read_page_count: 0,
+};
+const NOTHING_READ = {facts: [], is_edital_read: false};
+
+function buildPartialSummary(summary) {
+  const [firstFact, ...otherFacts] = summary.facts;
+  const source = {
+    ...firstFact.pages[0],
+    entry_name: 'Termo de referência.docx',
+  };
+  return {
+    is_edital_read: false,
+    facts: [
+      {
+        ...firstFact,
+        pages: [
+          {...source, is_ocr: true},
+          {...EDITAL, page: 40},
+        ],
+      },
+      ...otherFacts
+        .slice(0, 3)
+        .map(fact => ({...fact, pages: [{...EDITAL, page: 7}]})),
+    ],
+    files: [
+      {
+        ...EDITAL,
+        status: 'partly_read',
+        reason: 'illegible',
+        read_page_count: 87,
+        ocr_page_count: 17,
+      },
+      {...EDITAL, entry_name: source.entry_name, role: 'annex'},
+      {
+        ...UNREAD,
+        entry_name: 'Planilha de preços.xlsx',
+        role: 'annex',
+        reason: 'unsupported_format',
+      },
+      {
+        ...UNREAD,
+        entry_name: 'AtaTotal.pdf',
+        role: 'minutes',
+        reason: 'not_tender_document',
+      },
+    ],
+  };
+}
+
+async function openChangedSummary({app, page, server}, buildChanges, text) {
+  const owner = await server.createAccount();
+  const noticeId = await publishSummarizedTender(server, owner);
+  const {data: summary} = await owner.api.get(`/notices/${noticeId}/summary`);
+  await page.route('**/notices/**/summary', route =>
+    route.fulfill({json: {...summary, ...buildChanges(summary)}}),
+  );
+  await app.open(owner);
+  await app.navigate('NoticeDetail', {noticeId});
+  await page.getByText(text).waitFor();
+  await scrollToCard(page);
+}
+
 for (const [name, changes, text] of [
-  ['scanned', {status: 'scanned'}, /digitalizado como imagem/],
-  ['no-documents', {status: 'no_documents'}, /Ainda não há um edital/],
-  ['failed', {status: 'failed'}, /baixar ou abrir o edital/],
   [
-    'partial',
-    {is_partial: true, page_count: 89, unreadable_page_count: 19},
-    /19 de 89 páginas/,
+    'scanned',
+    {status: 'scanned', files: [{...UNREAD, reason: 'illegible'}]},
+    /O edital é uma imagem/,
+  ],
+  [
+    'no-documents',
+    {status: 'no_documents', files: []},
+    /Ainda não há um edital/,
+  ],
+  [
+    'failed',
+    {
+      status: 'failed',
+      can_retry: true,
+      files: [{...UNREAD, reason: 'portal_unavailable'}],
+    },
+    /baixar ou abrir o edital/,
+  ],
+  [
+    'ocr-progress',
+    {
+      status: 'pending',
+      files: null,
+      progress: {
+        file_name: EDITAL.entry_name,
+        finished_ocr_page_count: 13,
+        ocr_page_count: 52,
+      },
+    },
+    /página 14 de 52/,
   ],
 ]) {
   test(name, async ({app, capture, page, server}) => {
-    const owner = await server.createAccount();
-    const noticeId = await publishSummarizedTender(server, owner);
-    const {data: summary} = await owner.api.get(`/notices/${noticeId}/summary`);
-    await page.route('**/notices/**/summary', route =>
-      route.fulfill({json: {...summary, ...changes}}),
+    await openChangedSummary(
+      {app, page, server},
+      () => ({...NOTHING_READ, ...changes}),
+      text,
     );
-    await app.open(owner);
-    await app.navigate('NoticeDetail', {noticeId});
-    await page.getByText(text).waitFor();
-    await scrollToCard(page);
     await capture(name);
   });
 }
+
+test('partial', async ({app, capture, page, server}) => {
+  await openChangedSummary(
+    {app, page, server},
+    buildPartialSummary,
+    /Nem tudo foi lido/,
+  );
+  await capture('partial');
+
+  await page.getByText(/Lido de imagem/).click();
+  await page.getByText(/pode ter erros/).waitFor();
+  await capture('ocr-passage');
+
+  await getButton(page, 'Fechar').click();
+  await page.getByText('O que foi lido').click();
+  await page.getByText('AtaTotal.pdf').waitFor();
+  await capture('files');
+});
+
+test('converted document', async ({app, capture, page, server}) => {
+  const noticeId = await publishTender(server);
+  await page.route(/attachments\/\w+$/, route =>
+    route.fulfill({
+      json: {
+        file: {
+          entry_name: null,
+          file_name: 'Edital.docx',
+          is_convertible: true,
+        },
+        entries: [],
+      },
+    }),
+  );
+  await app.open(await server.createAccount());
+  await app.navigate('AttachmentViewer', {noticeId, attachmentId: '1'});
+  await page.getByText('Abrir o original').waitFor();
+  await capture('converted-document');
+});

@@ -18,12 +18,21 @@ export async function fetchAttachmentContents(source, signal) {
   return data;
 }
 
-/** @param {import('./schema').AttachmentFile} file */
-export function downloadAttachmentFile(files, source, file, onProgress) {
+/**
+ * With `asPdf`, the server converts the text document.
+ *
+ * @param {import('./schema').AttachmentFile} file
+ */
+export function downloadAttachmentFile(
+  files,
+  source,
+  file,
+  {asPdf, onProgress} = {},
+) {
   return downloadFile(files, {
     path: `${getAttachmentPath(source)}/file`,
-    params: {entry_name: file.entry_name},
-    fileName: file.file_name,
+    params: {entry_name: file.entry_name, as_pdf: asPdf || undefined},
+    fileName: asPdf ? file.file_name.replace(/\.\w+$/, '.pdf') : file.file_name,
     onProgress,
   });
 }

@@ -17,13 +17,17 @@ export function useAttachmentContents(source) {
   });
 }
 
-/** Downloads `file`. Adds `progress`, from 0 to 1, to the query. */
+/** Downloads `file` as a PDF. Adds `progress`, from 0 to 1, to the query. */
 export function useLocalAttachmentFile(source, file) {
   const {files} = useServices();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
     queryKey: ['attachments', source, file],
-    queryFn: () => downloadAttachmentFile(files, source, file, setProgress),
+    queryFn: () =>
+      downloadAttachmentFile(files, source, file, {
+        asPdf: file.is_convertible,
+        onProgress: setProgress,
+      }),
     staleTime: Infinity,
   });
   return {...query, progress};

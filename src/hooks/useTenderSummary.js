@@ -2,7 +2,22 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {fetchTenderSummary, requestTenderSummary} from '../api/summaryApi';
 import {useScreenQuery} from './useScreenQuery';
 
-const POLL_INTERVAL_MS = 2000;
+const READING_POLL_INTERVAL_MS = 2000;
+const WAITING_POLL_INTERVAL_MS = 15_000;
+
+/** The server reads again by itself when the files arrive or the portal is back. */
+function getPollInterval(summary) {
+  if (!summary || summary.status === 'not_requested') {
+    return false;
+  }
+  if (!summary.files) {
+    return READING_POLL_INTERVAL_MS;
+  }
+  const isWaiting =
+    summary.files.length === 0 ||
+    summary.files.some(file => file.reason === 'portal_unavailable');
+  return isWaiting && WAITING_POLL_INTERVAL_MS;
+}
 
 function buildSummaryKey(noticeId) {
   return ['tenderSummary', noticeId];
@@ -12,8 +27,7 @@ export function useTenderSummary(noticeId) {
   return useScreenQuery({
     queryKey: buildSummaryKey(noticeId),
     queryFn: ({signal}) => fetchTenderSummary(noticeId, signal),
-    refetchInterval: query =>
-      query.state.data?.status === 'pending' && POLL_INTERVAL_MS,
+    refetchInterval: query => getPollInterval(query.state.data),
     meta: {persist: true},
   });
 }

@@ -131,10 +131,7 @@ export default function AnnotationFormScreen({route}) {
         inputStyle={styles.body}
       />
       {canChooseReference && (
-        <PageReferenceFields
-          control={control}
-          attachments={notice.attachments}
-        />
+        <PageReferenceFields control={control} notice={notice} />
       )}
       <EditConflictSheet
         conflict={conflict}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {
+  Banner,
   Button,
   EmptyState,
   Icon,
@@ -15,14 +16,35 @@ import {showErrorToast} from '../../stores/toastStore';
 import {useTheme} from '../../styles';
 import {formatFileSize} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
-import {getFileIcon, isPdf} from './fileTypes';
+import {
+  getEntryBaseName,
+  getEntryDirectory,
+  getFileIcon,
+  isViewable,
+} from './fileTypes';
 
-function getEntryDirectory(entryName) {
-  return entryName.split('/').slice(0, -1).join(' / ');
+const MAX_NAMED_OMISSION_COUNT = 5;
+
+function OmissionsBanner({omissions = []}) {
+  const {t} = useTranslation('notice');
+  const lines = omissions
+    .slice(0, MAX_NAMED_OMISSION_COUNT)
+    .map(({entry_name: entryName, reason}) =>
+      joinParts(getEntryBaseName(entryName), t(`unreadReasons.${reason}`)),
+    );
+  return (
+    lines.length > 0 && (
+      <Banner
+        tone="warning"
+        title={t('viewer.omitted')}
+        message={lines.join('\n')}
+      />
+    )
+  );
 }
 
-/** An attachment that is not a PDF: the entries of a ZIP, or a file for another app. */
-export default function AttachmentFileList({source, contents}) {
+/** The entries of an archive, or a file for another app. The chosen entry opens at `page`. */
+export default function AttachmentFileList({source, contents, page}) {
   const {t} = useTranslation('notice');
   const {colors} = useTheme();
   const navigation = useNavigation();
@@ -30,10 +52,11 @@ export default function AttachmentFileList({source, contents}) {
   const isOpening = file => opening.isPending && opening.variables === file;
 
   function openFile(file) {
-    if (isPdf(file)) {
+    if (isViewable(file)) {
       navigation.push('AttachmentViewer', {
         ...source,
         entryName: file.entry_name,
+        page,
       });
     } else if (!opening.isPending) {
       opening.mutate(file, {onError: error => showErrorToast(error, 'notice')});
@@ -49,7 +72,7 @@ export default function AttachmentFileList({source, contents}) {
         />
       );
     }
-    return !isPdf(entry) && <Icon name="open-outline" size={18} />;
+    return !isViewable(entry) && <Icon name="open-outline" size={18} />;
   }
 
   const {file, entries} = contents;
@@ -63,6 +86,7 @@ export default function AttachmentFileList({source, contents}) {
   if (entries.length === 0) {
     return (
       <ScreenScroll>
+        <OmissionsBanner omissions={contents.omitted_entries} />
         <EmptyState
           illustration="files"
           title={t('viewer.notPdf')}
@@ -77,6 +101,8 @@ export default function AttachmentFileList({source, contents}) {
       <Text color="textSecondary">
         {t('viewer.entryCount', {count: entries.length})}
       </Text>
+      <OmissionsBanner omissions={contents.omitted_entries} />
+      {Boolean(page) && <Banner message={t('viewer.chooseEntry', {page})} />}
       <ListCard>
         {entries.map((entry, index) => (
           <ListRow

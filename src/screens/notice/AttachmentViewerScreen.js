@@ -4,11 +4,10 @@ import {useAttachmentContents} from '../../hooks/useAttachments';
 import {useNotice} from '../../hooks/useNotices';
 import AttachmentFileList from './AttachmentFileList';
 import AttachmentStatus from './AttachmentStatus';
-import {getEntryBaseName, isPdf} from './fileTypes';
+import {findMainEntry, getEntryBaseName, isViewable} from './fileTypes';
 import PdfReader from './PdfReader';
 
-function AttachmentContent({source, entryName, page, portalUrl}) {
-  const query = useAttachmentContents(source);
+function AttachmentContent({source, query, entryName, page, portalUrl}) {
   const contents = query.data;
   if (!contents) {
     return <AttachmentStatus query={query} portalUrl={portalUrl} />;
@@ -16,7 +15,7 @@ function AttachmentContent({source, entryName, page, portalUrl}) {
   const file =
     contents.entries.find(entry => entry.entry_name === entryName) ??
     contents.file;
-  return isPdf(file) ? (
+  return isViewable(file) ? (
     <PdfReader
       source={source}
       file={file}
@@ -24,13 +23,17 @@ function AttachmentContent({source, entryName, page, portalUrl}) {
       portalUrl={portalUrl}
     />
   ) : (
-    <AttachmentFileList source={source} contents={contents} />
+    <AttachmentFileList source={source} contents={contents} page={page} />
   );
 }
 
-/** `entryName` selects a file inside a ZIP attachment, and `page` a page of a PDF. */
+/** `entryName` selects a file inside an archive, and `page` a page of a document. */
 export default function AttachmentViewerScreen({route}) {
-  const {noticeId, attachmentId, entryName, page} = route.params;
+  const {noticeId, attachmentId, page} = route.params;
+  const source = {noticeId, attachmentId};
+  const query = useAttachmentContents(source);
+  const mainEntry = page ? findMainEntry(query.data?.entries ?? []) : undefined;
+  const entryName = route.params.entryName ?? mainEntry?.entry_name;
   const {t} = useTranslation('notice');
   const {data: notice} = useNotice(noticeId);
   // The file can belong to another record of the tender, which has its own numbering.
@@ -49,7 +52,8 @@ export default function AttachmentViewerScreen({route}) {
       />
       <AttachmentContent
         key={JSON.stringify(route.params)}
-        source={{noticeId, attachmentId}}
+        source={source}
+        query={query}
         entryName={entryName}
         page={page}
         portalUrl={attachment?.url ?? notice?.source_url}

@@ -1,8 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Button, IconButton} from '../../components';
-import {useLocalAttachmentFile} from '../../hooks/useAttachments';
+import {ActionBar, Banner, Button, IconButton} from '../../components';
+import {
+  useLocalAttachmentFile,
+  useOpenAttachmentFile,
+} from '../../hooks/useAttachments';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRole} from '../../hooks/useSession';
 import {useServices} from '../../services/ServicesContext';
@@ -10,6 +13,27 @@ import {showErrorToast} from '../../stores/toastStore';
 import {createStyles} from '../../styles';
 import AttachmentStatus, {AttachmentError} from './AttachmentStatus';
 import GoToPageSheet from './GoToPageSheet';
+
+/** A converted document's original is the one to fill in, such as a proposal template. */
+function OriginalFileBanner({source, file}) {
+  const {t} = useTranslation('notice');
+  const opening = useOpenAttachmentFile(source);
+  return (
+    <Banner
+      isStrip
+      message={t('viewer.converted')}
+      actionLabel={t(
+        opening.isPending ? 'common:loading' : 'viewer.openOriginal',
+      )}
+      onAction={() =>
+        !opening.isPending &&
+        opening.mutate(file, {
+          onError: error => showErrorToast(error, 'notice'),
+        })
+      }
+    />
+  );
+}
 
 export default function PdfReader({source, file, initialPage, portalUrl}) {
   const {t} = useTranslation('notice');
@@ -61,6 +85,9 @@ export default function PdfReader({source, file, initialPage, portalUrl}) {
   }
   return (
     <>
+      {file.is_convertible && (
+        <OriginalFileBanner source={source} file={file} />
+      )}
       <PdfView
         key={target.key}
         uri={query.data.uri}

@@ -1,42 +1,41 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge, Banner, Text, Touchable} from '../../components';
+import {Badge, Text, Touchable} from '../../components';
 import {createStyles} from '../../styles';
+import {joinParts} from '../../utils/text';
 import AddToChecklistButton from './AddToChecklistButton';
 import FactSheet from './FactSheet';
 import {FACT_FIELDS, formatFactValue} from './facts';
+import {getFileName, isSameFile} from './tenderFiles';
 
-function FactRow({fact, onPress}) {
+function FactRow({fact, mainFile, onPress}) {
   const {t} = useTranslation('summary');
   const styles = useStyles();
+  const [source] = fact.pages;
+  const note = joinParts(
+    source.is_ocr && t('ocr'),
+    mainFile && !isSameFile(source, mainFile) && getFileName(source),
+  );
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <Text color="textSecondary" style={styles.label}>
-        {t(`fields.${fact.field}`)}
-      </Text>
+      <View style={styles.label}>
+        <Text color="textSecondary">{t(`fields.${fact.field}`)}</Text>
+        {Boolean(note) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {note}
+          </Text>
+        )}
+      </View>
       <Text variant="bodyStrong">{formatFactValue(t, fact)}</Text>
       <View>
         <Badge
           isUppercase={false}
-          label={t('pageShort', {page: fact.pages[0].page})}
+          tone={source.is_ocr ? 'warning' : 'primary'}
+          label={t('pageShort', {page: source.page})}
         />
       </View>
     </Touchable>
-  );
-}
-
-function CoverageBanner({summary}) {
-  const {t} = useTranslation('summary');
-  const {unreadable_page_count: count, page_count: total} = summary;
-  const warnings = [
-    summary.is_partial && t('partial'),
-    count > 0 && t('unreadablePages', {count, total}),
-  ].filter(Boolean);
-  return (
-    warnings.length > 0 && (
-      <Banner tone="warning" message={warnings.join(' ')} />
-    )
   );
 }
 
@@ -49,7 +48,12 @@ export default function FactList({noticeId, summary}) {
     const fact = summary.facts.find(candidate => candidate.field === field);
     if (fact) {
       return (
-        <FactRow key={field} fact={fact} onPress={() => setOpenFact(fact)} />
+        <FactRow
+          key={field}
+          fact={fact}
+          mainFile={summary.files?.[0]}
+          onPress={() => setOpenFact(fact)}
+        />
       );
     }
     return (
@@ -58,7 +62,7 @@ export default function FactList({noticeId, summary}) {
           {t(`fields.${field}`)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('notFound')}
+          {t(summary.is_edital_read ? 'notFound' : 'notChecked')}
         </Text>
       </View>
     );
@@ -66,7 +70,6 @@ export default function FactList({noticeId, summary}) {
 
   return (
     <>
-      <CoverageBanner summary={summary} />
       <View>{FACT_FIELDS.map(renderField)}</View>
       <AddToChecklistButton
         noticeId={noticeId}

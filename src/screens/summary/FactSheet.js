@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Chip, ChipRow, Sheet, Text} from '../../components';
+import {Banner, Button, Chip, ChipRow, Sheet, Text} from '../../components';
 import {openTenderPage} from '../../navigation/openTenderPage';
 import {createStyles} from '../../styles';
+import {joinParts} from '../../utils/text';
 import {formatFactValue} from './facts';
+import {getFileName, isSameFile} from './tenderFiles';
 
 export default function FactSheet({noticeId, fact, onClose}) {
   const {t} = useTranslation('summary');
@@ -35,11 +37,14 @@ export default function FactSheet({noticeId, fact, onClose}) {
         <Text selectable>{fact.passage}</Text>
         <Text variant="caption" color="textSecondary">
           {t('source', {
-            title: source.entry_name ?? source.attachment_title,
+            title: getFileName(source),
             page: source.page,
           })}
         </Text>
       </View>
+      {source.is_ocr && (
+        <Banner tone="warning" icon="scan-outline" message={t('ocrWarning')} />
+      )}
       {otherSources.length > 0 && (
         <View>
           <Text variant="label">{t('otherPages')}</Text>
@@ -48,7 +53,10 @@ export default function FactSheet({noticeId, fact, onClose}) {
               <Chip
                 key={index}
                 icon="document-outline"
-                label={t('pageShort', {page: reference.page})}
+                label={joinParts(
+                  t('pageShort', {page: reference.page}),
+                  !isSameFile(reference, source) && getFileName(reference),
+                )}
                 onPress={() => openPage(reference)}
               />
             ))}

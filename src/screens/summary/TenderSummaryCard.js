@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
@@ -15,16 +14,11 @@ import {
   useTenderSummary,
 } from '../../hooks/useTenderSummary';
 import {createStyles} from '../../styles';
+import ProgressBar from '../vault/ProgressBar';
 import FactList from './FactList';
+import {FileCoverageRow, UnreadFilesBanner} from './FileCoverage';
 
 const SHIMMER_WIDTHS = ['90%', '70%', '80%'];
-const REQUESTABLE_STATUSES = ['not_requested', 'failed'];
-const UNREADABLE_STATUSES = ['scanned', 'no_documents'];
-const WARNING_ICONS = {
-  scanned: 'image-outline',
-  no_documents: 'document-outline',
-  failed: 'warning-outline',
-};
 
 function FactShimmer() {
   return SHIMMER_WIDTHS.map(width => (
@@ -32,40 +26,80 @@ function FactShimmer() {
   ));
 }
 
-function SummaryStatus({noticeId, status}) {
+function OcrProgress({progress}) {
   const {t} = useTranslation('summary');
-  const navigation = useNavigation();
-  const {canEdit} = useRole();
-  const request = useRequestTenderSummary(noticeId);
-  const message = t(`status.${status}`, {
-    context: canEdit ? undefined : 'viewer',
-  });
+  const {finished_ocr_page_count: finishedCount, ocr_page_count: total} =
+    progress;
+  const label = t('ocrProgress', {page: finishedCount + 1, total});
   return (
     <>
-      {status in WARNING_ICONS ? (
-        <Banner tone="warning" icon={WARNING_ICONS[status]} message={message} />
-      ) : (
-        <Text color="textSecondary">{message}</Text>
-      )}
-      {UNREADABLE_STATUSES.includes(status) && (
-        <Button
-          variant="secondary"
-          icon="folder-open-outline"
-          label={t('openFiles')}
-          onPress={() => navigation.setParams({tab: 'files'})}
-        />
-      )}
-      {status === 'pending' && <FactShimmer />}
+      <Text variant="label" numberOfLines={1}>
+        {progress.file_name}
+      </Text>
+      <ProgressBar label={label} fraction={finishedCount / total} />
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+    </>
+  );
+}
+
+function getCoverageWarningKey(summary) {
+  if (summary.status !== 'ready') {
+    return `status.${summary.status}`;
+  }
+  if (summary.is_edital_read) {
+    return null;
+  }
+  const hasEdital = summary.files.some(file => file.role === 'edital');
+  return hasEdital ? 'partial' : 'noEdital';
+}
+
+function ReadingStatus({summary}) {
+  const {t} = useTranslation('summary');
+  const {canEdit} = useRole();
+  const {status, files, progress} = summary;
+  if (files) {
+    const warningKey = getCoverageWarningKey(summary);
+    return (
+      <UnreadFilesBanner files={files} title={warningKey && t(warningKey)} />
+    );
+  }
+  const isReading = status !== 'not_requested';
+  const hasOcr = progress?.ocr_page_count > 0;
+  return (
+    <>
+      <Text color="textSecondary">
+        {isReading
+          ? t(status === 'ready' ? 'rereading' : 'status.pending')
+          : t('status.not_requested', {
+              context: canEdit ? undefined : 'viewer',
+            })}
+      </Text>
+      {hasOcr && <OcrProgress progress={progress} />}
+      {status === 'pending' && !hasOcr && <FactShimmer />}
+    </>
+  );
+}
+
+function RequestButton({noticeId, summary}) {
+  const {t} = useTranslation('summary');
+  const {canEdit} = useRole();
+  const request = useRequestTenderSummary(noticeId);
+  const isFirstRequest = summary.status === 'not_requested';
+  if (!canEdit || !(isFirstRequest || summary.can_retry)) {
+    return null;
+  }
+  return (
+    <>
       <ErrorBanner error={request.error} />
-      {canEdit && REQUESTABLE_STATUSES.includes(status) && (
-        <Button
-          variant="secondary"
-          icon="reader-outline"
-          label={t(status === 'failed' ? 'common:actions.retry' : 'read')}
-          isBusy={request.isPending}
-          onPress={() => request.mutate()}
-        />
-      )}
+      <Button
+        variant="secondary"
+        icon="reader-outline"
+        label={t(isFirstRequest ? 'read' : 'common:actions.retry')}
+        isBusy={request.isPending}
+        onPress={() => request.mutate()}
+      />
     </>
   );
 }
@@ -74,11 +108,18 @@ function SummaryContent({noticeId}) {
   const {t} = useTranslation('summary');
   const query = useTenderSummary(noticeId);
   const summary = query.data;
-  if (summary?.status === 'ready') {
-    return <FactList noticeId={noticeId} summary={summary} />;
-  }
   if (summary) {
-    return <SummaryStatus noticeId={noticeId} status={summary.status} />;
+    const filesNoticeId = summary.notice_id ?? noticeId;
+    return (
+      <>
+        <ReadingStatus summary={summary} />
+        {(summary.status === 'ready' || summary.facts?.length > 0) && (
+          <FactList noticeId={filesNoticeId} summary={summary} />
+        )}
+        <FileCoverageRow noticeId={filesNoticeId} files={summary.files ?? []} />
+        <RequestButton noticeId={noticeId} summary={summary} />
+      </>
+    );
   }
   if (query.isFetching) {
     return <FactShimmer />;
