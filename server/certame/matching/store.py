@@ -73,7 +73,8 @@ def replace_matches(
     for start in range(0, len(sorted_candidates), WRITE_CHUNK_SIZE):
         _upsert_matches(session, sorted_candidates[start : start + WRITE_CHUNK_SIZE])
     silent_keys = {(org_id, notice_id) for org_id, notice_id, _, has_reached in rows if has_reached}
-    silent_keys.update(map(tuple, session.execute(keys.where(~IS_UNTRIAGED))))
+    triaged_rows = session.execute(keys.where(~IS_UNTRIAGED))
+    silent_keys.update((org_id, notice_id) for org_id, notice_id in triaged_rows)
     return [
         candidate
         for key, candidate in candidates.items()
