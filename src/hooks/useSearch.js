@@ -11,6 +11,7 @@ import {useServices} from '../services/ServicesContext';
 import {foldText} from '../utils/text';
 import {useDebouncedValue} from './useDebouncedValue';
 import {usePagedQuery} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
 
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const SEARCH_GC_TIME_MS = 60_000;
@@ -18,7 +19,7 @@ const COMPLETION_DEBOUNCE_MS = 150;
 const HALF_TYPED_WORD_PATTERN = /[a-zà-ÿ]{3}$/i;
 
 export function useNoticeCount(params) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['search', 'count', params],
     queryFn: ({signal}) => countNotices(params, signal),
     gcTime: SEARCH_GC_TIME_MS,
