@@ -1,6 +1,6 @@
 import App from '../../App';
 import {openRoute} from '../../src/navigation/openRoute';
-import {initializeDatabase} from '../../src/offline/database';
+import {getDatabase, initializeDatabase} from '../../src/offline/database';
 import {recordInstallation} from '../../src/offline/sessionPersistence';
 import {openDatabase} from '../../src/services/database';
 import {loadFonts} from '../../src/services/fonts';
@@ -53,7 +53,12 @@ const services = {
 };
 
 // End-to-end tests and the browser's console control the fakes through this.
-window.preview = {device, services, openRoute};
+/** Resolves after the statements that are already queued, since they run in order. */
+async function waitForStorage() {
+  await getDatabase().getFirstAsync('SELECT 1');
+}
+
+window.preview = {device, services, openRoute, waitForStorage};
 
 export function Preview() {
   return <App services={services} />;

@@ -34,7 +34,13 @@ export function createAppDriver(page) {
     },
 
     /** A cold start, from the certame:// `link` if given. */
-    restart: ({link = ''} = {}) => launchApp(link.replace('certame://', '')),
+    async restart({link = ''} = {}) {
+      // A reload drops queued writes. The wait fails only before the database is open.
+      await page.evaluate(() =>
+        window.preview.waitForStorage().catch(() => {}),
+      );
+      await launchApp(link.replace('certame://', ''));
+    },
 
     navigate: (name, params) =>
       page.evaluate(route => window.preview.openRoute(route), {name, params}),
