@@ -94,7 +94,7 @@ test('the distance order needs a rule with an origin', async () => {
 
 test.each([
   [{distance_km: 1290}, '· MG · 1.290 km'],
-  [{distance_km: 0}, '· MG · sua cidade'],
+  [{distance_km: 0}, '· sua cidade'],
   [{item_count: 7, item_value: '297400.00'}, '7 itens seus · R$ 297 mil'],
   [{item_count: 1, item_value: null}, '1 item seu'],
 ])('a card with %j says "%s"', async (values, text) => {

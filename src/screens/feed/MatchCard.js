@@ -29,7 +29,7 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
       : formatWholeMoney;
   const distanceKm = match.distance_km ?? null;
   const location = joinParts(
-    notice.uf,
+    distanceKm !== 0 && notice.uf,
     distanceKm !== null &&
       t('distance', {count: distanceKm, distance: formatCount(distanceKm)}),
   );
