@@ -19,6 +19,7 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from certame.core.logs import configure_logging
 from certame.core.migrations import migrate_database
+from certame.core.programs import report_missing_programs
 from certame.core.services import Services
 from certame.core.settings import Settings
 from certame.ingestion import commands as ingestion_commands
@@ -86,6 +87,7 @@ def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
 
     services = create_services(load_settings())
     require_vault_key(services)
+    report_missing_programs()
     app = create_app(services)
     # Otherwise the first rule preview and the first search would wait for them.
     load_vocabulary()
@@ -99,6 +101,7 @@ def run_worker() -> None:
     """Poll the portals, match notices and send alerts."""
     services = create_services(load_settings())
     require_vault_key(services)
+    report_missing_programs()
     run_scheduler(create_all_jobs(services))
 
 

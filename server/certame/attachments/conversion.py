@@ -1,5 +1,6 @@
 """Converts text documents to PDF with LibreOffice, so that every document has pages."""
 
+import re
 import shutil
 from functools import lru_cache
 from pathlib import Path
@@ -23,6 +24,7 @@ IMPORT_FILTERS = {
     RTF: "Rich Text Format",
     HTML: "HTML (StarWriter)",
 }
+RTF_FIELD_PATTERN = re.compile(rb"(?:\\\*\s*)?\\fldinst")
 # No attribute that can hold an address is kept.
 HTML_ATTRIBUTES = {
     "*": {"align"},
@@ -37,7 +39,7 @@ HTML_ATTRIBUTES = {
 def convert_to_pdf(content: bytes, file_type: FileType) -> bytes:
     with create_working_directory() as directory:
         input_path = directory / f"document.{file_type.extension}"
-        input_path.write_bytes(_sanitize_html(content) if file_type == HTML else content)
+        input_path.write_bytes(_remove_links(content, file_type))
         # A new profile for each run lets several run at once.
         settings_directory = directory / "profile" / "user"
         settings_directory.mkdir(parents=True)
@@ -57,8 +59,16 @@ def convert_to_pdf(content: bytes, file_type: FileType) -> bytes:
         return output_path.read_bytes()
 
 
+def _remove_links(content: bytes, file_type: FileType) -> bytes:
+    """Remove the links that LibreOffice follows whatever its settings."""
+    if file_type == RTF:
+        # An INCLUDEPICTURE field reads a local file. Without its instruction, a field shows the
+        # result that was saved with it.
+        return RTF_FIELD_PATTERN.sub(rb"\\*\\ignored", content)
+    return _sanitize_html(content) if file_type == HTML else content
+
+
 def _sanitize_html(content: bytes) -> bytes:
-    """Remove style sheets, frames and images, which LibreOffice loads whatever its settings."""
     markup = str(from_bytes(content, cp_isolation=["utf_8", "cp1252"]).best() or "")
     body = nh3.clean(
         markup,

@@ -67,6 +67,9 @@ def _detect_office_type(content: bytes) -> FileType | None:
     """Identify the file by its parts, which not every editor writes in the usual order."""
     with suppress(*ZIP_ERRORS), ZipFile(BytesIO(content)) as archive:
         names = set(archive.namelist())
+        if "mimetype" in names:
+            with archive.open("mimetype") as file:
+                return ODT if file.read(100) == ODT.media_type.encode() else None
         if "[Content_Types].xml" in names:
             if any(name.startswith("word/") for name in names):
                 return DOCX

@@ -85,8 +85,11 @@ def _list_entry_files(archive: SourceFile, content: bytes) -> list[SourceFile]:
                 file.role = FileRole.ANNEX
             file.pages.reason = UnreadReason.UNSUPPORTED_FORMAT
         files.append(file)
+    listed_names = {entry.name for entry in listing.entries}
     for name, reason in listing.omissions.items():
-        files.append(describe_entry(name, unnamed_role))
+        # The unlisted rest of an archive can hold anything, an amendment included.
+        is_archive_rest = name is None or name in listed_names
+        files.append(describe_entry(name, archive.role if is_archive_rest else unnamed_role))
         files[-1].pages.reason = reason
     if not files:
         archive.pages.reason = UnreadReason.DAMAGED

@@ -1,43 +1,12 @@
 """The downloader against two HTTP servers on loopback: a portal, and a host that is not one."""
 
-from contextlib import contextmanager
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
-
 import httpx
 import pytest
 
 from certame.attachments import downloader as downloader_module
 from certame.attachments.downloader import PortalAttachmentDownloader
 from certame.core.errors import DomainError
-
-PDF_CONTENT = b"%PDF-1.7 edital"
-
-
-class MockHandler(BaseHTTPRequestHandler):
-    def do_GET(self):
-        self.server.requested_paths.append(self.path)
-        status, headers, body = self.server.responses.get(self.path, (200, {}, PDF_CONTENT))
-        if status is None:
-            return
-        self.send_response_only(status)
-        for name, value in headers.items():
-            self.send_header(name, value)
-        self.end_headers()
-        self.wfile.write(body)
-
-
-@contextmanager
-def run_server(host_name):
-    with HTTPServer(("127.0.0.1", 0), MockHandler) as server:
-        server.url = f"http://{host_name}:{server.server_port}"
-        server.responses = {}
-        server.requested_paths = []
-        Thread(target=server.serve_forever, args=(0.01,)).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()
+from tests.attachments.mock_server import PDF_CONTENT, run_server
 
 
 @pytest.fixture

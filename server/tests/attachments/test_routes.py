@@ -1,8 +1,11 @@
 import pytest
 
 from certame.attachments.errors import AttachmentUnavailableError
+from certame.core.programs import Program
 from dev.fakes.attachments import build_zip
+from tests.attachments.builders import build_docx, build_rar
 from tests.notice_factories import create_notice
+from tests.programs import requires_program
 from tests.responses import get_error
 
 PDF_CONTENT = b"%PDF-1.7 edital"
@@ -100,3 +103,36 @@ def test_portal_outage_is_reported_as_unavailable(client, viewer, create_attachm
     response = client.get(PATH, headers=viewer.headers)
 
     assert get_error(response) == (503, "attachment_unavailable")
+
+
+@requires_program(Program.BSDTAR)
+def test_entries_of_a_rar_are_listed(client, viewer, create_attachment):
+    create_attachment(build_rar({"Edital.pdf": PDF_CONTENT}))
+
+    contents = client.get(PATH, headers=viewer.headers).json()
+
+    assert [entry["entry_name"] for entry in contents["entries"]] == ["Edital.pdf"]
+
+
+def test_damaged_archive_says_that_entries_are_missing(client, viewer, create_attachment):
+    create_attachment(build_zip({"Edital.pdf": PDF_CONTENT})[:40])
+
+    contents = client.get(PATH, headers=viewer.headers).json()
+
+    assert contents["omitted_entries"] == [{"entry_name": None, "reason": "damaged"}]
+
+
+def test_word_document_is_served_unchanged_by_default(client, viewer, create_attachment):
+    content = build_docx("Edital")
+    create_attachment(content)
+
+    assert client.get(f"{PATH}/file", headers=viewer.headers).content == content
+
+
+@requires_program(Program.LIBREOFFICE)
+def test_word_document_is_served_as_pdf_on_request(client, viewer, create_attachment):
+    create_attachment(build_docx("Edital"))
+
+    response = client.get(f"{PATH}/file?as_pdf=true", headers=viewer.headers)
+
+    assert (response.headers["Content-Type"], response.content[:5]) == ("application/pdf", b"%PDF-")

@@ -2,73 +2,16 @@ from datetime import timedelta
 
 import pytest
 
-from certame.attachments.conversion import convert_to_pdf
-from certame.core.errors import UnavailableError
 from certame.ingestion.connectors.pncp_records import parse_details
 from certame.ingestion.detail_store import store_details
 from certame.summaries import documents
-from certame.summaries.jobs import create_jobs
 from dev.fakes.attachments import build_zip
 from dev.pdf import build_pdf
 from dev.tender_document import build_tender_pdf
 from tests.factories import create_opportunity
 from tests.notice_factories import create_notice
 from tests.portal_payloads import build_pncp_file
-
-DELIVERY_CLAUSE = "O prazo de entrega é de 10 (dez) dias."
-
-
-def build_attachment(services, content, title="Edital"):
-    url = f"{services.settings.pncp_base_url}/files/{title}"
-    services.attachment_downloader.files[url] = content
-    return {"id": title, "title": title, "type": None, "url": url, "published_at": None}
-
-
-def run_jobs(services):
-    for job in create_jobs(services):
-        job.run()
-
-
-@pytest.fixture
-def get_summary(client, owner):
-    return lambda notice_id: client.get(
-        f"/notices/{notice_id}/summary", headers=owner.headers
-    ).json()
-
-
-@pytest.fixture
-def summarize_files(client, session, services, owner):
-    """Return a function that summarizes a notice with the given files and returns its id."""
-
-    def summarize_files(**contents_by_title):
-        attachments = [
-            build_attachment(services, content, title)
-            for title, content in contents_by_title.items()
-        ]
-        notice_id = create_notice(session, attachments=attachments).id
-        client.post(f"/notices/{notice_id}/summary", headers=owner.headers)
-        run_jobs(services)
-        return notice_id
-
-    return summarize_files
-
-
-@pytest.fixture
-def missing_programs(monkeypatch, tmp_path):
-    monkeypatch.setenv("PATH", str(tmp_path))
-    convert_to_pdf.cache_clear()
-
-
-@pytest.fixture
-def portal_outage(services):
-    """Make every download fail until the test calls `undo()`."""
-
-    def raise_unavailable(url):
-        raise UnavailableError("attachment_unavailable", url)
-
-    patch = pytest.MonkeyPatch()
-    patch.setattr(services.attachment_downloader, "download", raise_unavailable)
-    return patch
+from tests.summaries.reading import DELIVERY_CLAUSE, build_attachment, run_jobs
 
 
 def test_notice_has_no_summary_until_one_is_requested(session, services, get_summary):
