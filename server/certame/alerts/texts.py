@@ -38,6 +38,7 @@ TEMPLATES = {
         "withdrawn": ("Licitação retirada do portal", ""),
         "expiry_warning": ("Documento a vencer", "Vence em {date}"),
         "expiry_day": ("Último dia de validade", "Vence em {date}. Renove no cofre."),
+        "expired": ("Documento vencido", "Venceu em {date}. Renove no cofre."),
     },
     Language.ENGLISH: {
         "new_match": ("New tender: {score} points", ""),
@@ -66,6 +67,7 @@ TEMPLATES = {
         "withdrawn": ("Tender withdrawn from the portal", ""),
         "expiry_warning": ("Document expires soon", "Expires on {date}"),
         "expiry_day": ("Last valid day", "Expires on {date}. Renew it in the vault."),
+        "expired": ("Document expired", "Expired on {date}. Renew it in the vault."),
     },
 }
 MONTH_ABBREVIATIONS = {

@@ -64,6 +64,11 @@ def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> 
     kept_card.required_doc_types = list(
         dict.fromkeys(kept_card.required_doc_types + card.required_doc_types)
     )
+    kept_card.dismissed_doc_types = sorted(
+        set(kept_card.dismissed_doc_types) & set(card.dismissed_doc_types)
+    )
+    kept_card.line_names = card.line_names | kept_card.line_names
+    kept_card.chosen_document_ids = card.chosen_document_ids | kept_card.chosen_document_ids
     kept_card.created_at = min(kept_card.created_at, card.created_at)
     session.add(
         MergedOpportunity(

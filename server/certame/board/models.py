@@ -14,6 +14,7 @@ from sqlalchemy import (
     literal_column,
     text,
 )
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from certame.accounts.models import User
@@ -97,6 +98,13 @@ class Opportunity(Base):
     reason: Mapped[str | None]
     # Each entry is a DocumentType or a DocumentSubtype value.
     required_doc_types: Mapped[list[str]] = mapped_column(default=list)
+    # The checklist also has what the tender demands, except for these, which a user removed.
+    dismissed_doc_types: Mapped[list[str]] = mapped_column(default=list, server_default="{}")
+    # Both are by checklist line id. A chosen document can have been deleted.
+    line_names: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict, server_default="{}")
+    chosen_document_ids: Mapped[dict[str, str]] = mapped_column(
+        JSONB, default=dict, server_default="{}"
+    )
     created_at: Mapped[CreatedAt]
     # Equals `at` of the latest stage log entry.
     stage_changed_at: Mapped[datetime] = mapped_column(default=get_now)

@@ -39,7 +39,7 @@ from certame.board.schemas import (
     CountedCard,
     OpportunityResponse,
 )
-from certame.core.clock import get_today
+from certame.checklists.lines import LineBuilder, count_pending_lines
 from certame.core.database import build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
@@ -47,8 +47,6 @@ from certame.matching.models import NO_DEADLINE, Match
 from certame.notices.models import Notice
 from certame.notices.schemas import NoticeSummary
 from certame.notices.tenders import select_tender_id
-from certame.vault.queries import load_candidate_documents
-from certame.vault.requirements import count_pending_requirements, find_best_documents
 
 MAX_HISTORY_LENGTH = 100
 
@@ -209,21 +207,20 @@ def load_cards(
     stage_logs = _group_by_card(session.execute(STAGE_LOG_STATEMENT, parameters))
     field_changes = _group_by_card(session.execute(FIELD_CHANGE_STATEMENT, parameters))
     merged_cards = _group_by_card(session.execute(MERGED_CARD_STATEMENT, parameters))
-    best_documents = find_best_documents(load_candidate_documents(session, org_id))
-    today = get_today()
+    builder = LineBuilder(session, org_id, rows)
     return [
         OpportunityResponse(
-            **row._asdict(),
+            **row._asdict() | {"required_doc_types": builder.list_requirements(row)},
             notice_id=row.notice.id,
             merged_cards=merged_cards[row.id],
             stage_log=stage_logs[row.id][-MAX_HISTORY_LENGTH:],
             field_changes=field_changes[row.id][-MAX_HISTORY_LENGTH:],
-            pending_document_count=count_pending_requirements(
-                row.required_doc_types if row.stage in OPEN_STAGES else (),
-                best_documents,
-                row.notice.proposal_deadline,
-                today,
+            pending_document_count=count_pending_lines(
+                builder.build_lines(row, row.notice.proposal_deadline)
+                if row.stage in OPEN_STAGES
+                else []
             ),
+            is_tender_read=builder.get_demands(row).is_complete,
         )
         for row in sorted(rows, key=lambda row: opportunity_ids.index(row.id))
     ]

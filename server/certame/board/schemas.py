@@ -110,6 +110,8 @@ class OpportunityResponse(ResponseModel):
     score: int | None
     required_doc_types: list[str]
     pending_document_count: int
+    # Whether the checklist has what the tender demands. Otherwise it may lack lines.
+    is_tender_read: bool
     stage_log: list[StageLogResponse] = Field(description="Oldest entry first.")
     field_changes: list[FieldChangeResponse] = Field(description="Oldest change first.")
     merged_cards: list[MergedCardResponse]

@@ -6,19 +6,16 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.board.service import find_notice_opportunity
 from certame.chat import sources
 from certame.chat.ranking import rank_texts
 from certame.chat.sources import Source, SourceKind
-from certame.core.clock import get_today
+from certame.checklists.service import list_tender_lines
 from certame.core.formatting import shorten_text
 from certame.notices.models import Notice, NoticeItem
 from certame.summaries.clauses import split_page
 from certame.summaries.models import SummaryStatus, TenderPage
 from certame.summaries.schemas import PageReference
 from certame.summaries.service import get_summary
-from certame.vault.queries import load_candidate_documents
-from certame.vault.requirements import USUAL_REQUIREMENTS, find_best_document, get_requirement_state
 
 MAX_OBJECT_LENGTH = 700
 ITEM_COUNT = 5
@@ -45,7 +42,7 @@ def retrieve_notice_sources(
     passage_sources = [] if is_pending else _retrieve_passages(session, notice, question)
     return [
         notice_source,
-        _build_requirements_source(session, org_id, notice, summary.required_doc_types),
+        _build_requirements_source(session, org_id, notice),
         *(sources.build_fact_source(notice, fact) for fact in summary.facts),
         *passage_sources,
         *_retrieve_items(session, notice, question),
@@ -86,16 +83,7 @@ def _retrieve_items(session: Session, notice: Notice, question: str) -> list[Sou
     return [sources.build_item_source(notice, item) for item in best_items]
 
 
-def _build_requirements_source(
-    session: Session, org_id: UUID, notice: Notice, tender_requirements: list[str]
-) -> Source:
-    opportunity = find_notice_opportunity(session, org_id, notice.id)
-    checklist = opportunity.required_doc_types if opportunity else USUAL_REQUIREMENTS
-    documents = load_candidate_documents(session, org_id)
-    states = {
-        requirement: get_requirement_state(
-            find_best_document(requirement, documents), notice.proposal_deadline, get_today()
-        )
-        for requirement in (*checklist, *tender_requirements)
-    }
+def _build_requirements_source(session: Session, org_id: UUID, notice: Notice) -> Source:
+    lines = list_tender_lines(session, org_id, notice)
+    states = {line.name or line.requirement: line.state for line in lines}
     return Source(SourceKind.REQUIRED_DOCUMENTS, {"state_in_vault": states})

@@ -1,13 +1,13 @@
-from collections import defaultdict
+from collections import Counter
 from collections.abc import Iterable
-from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.board.models import OPEN_STAGES, Opportunity
+from certame.board.models import OPEN_STAGES, Opportunity, Stage
 from certame.board.service import get_opportunity
+from certame.checklists.lines import LineBuilder, count_pending_lines
 from certame.checklists.schemas import (
     ChecklistEdit,
     ChecklistLine,
@@ -15,109 +15,168 @@ from certame.checklists.schemas import (
     ChecklistResponse,
     ExpiryImpact,
 )
-from certame.core.clock import get_end_of_day, get_today
 from certame.core.edits import merge_edit
+from certame.core.errors import ConflictError, NotFoundError
+from certame.core.text import fold_words
 from certame.notices.models import Notice
+from certame.summaries.models import TenderSummary
 from certame.vault.models import DocumentSubtype, DocumentType
-from certame.vault.queries import load_candidate_documents
-from certame.vault.requirements import (
-    PENDING_STATES,
-    TYPES_BY_SUBTYPE,
-    RequirementState,
-    find_best_document,
-    find_best_documents,
-    get_requirement_state,
-)
+from certame.vault.queries import get_document
+from certame.vault.requirements import TYPES_BY_SUBTYPE, USUAL_REQUIREMENTS, RequirementState
+
+MAX_NAMED_LINE_COUNT = 50
+EXPIRY_STATES = (RequirementState.EXPIRED, RequirementState.EXPIRES_BEFORE_DEADLINE)
 
 
 def get_checklist(session: Session, org_id: UUID, opportunity_id: UUID) -> ChecklistResponse:
-    return _build_checklist(session, get_opportunity(session, org_id, opportunity_id))
+    card = get_opportunity(session, org_id, opportunity_id)
+    return _build_checklist(session, card, card.notice)
+
+
+def list_tender_lines(session: Session, org_id: UUID, notice: Notice) -> list[ChecklistLine]:
+    """Return the lines of the tender's card, or those that a new card would have."""
+    statement = select(Opportunity).filter_by(org_id=org_id, tender_id=notice.tender_id)
+    card = session.scalar(statement) or Opportunity(
+        org_id=org_id,
+        tender_id=notice.tender_id,
+        stage=Stage.MONITORING,
+        required_doc_types=list(USUAL_REQUIREMENTS),
+        dismissed_doc_types=[],
+        line_names={},
+        chosen_document_ids={},
+    )
+    return _build_checklist(session, card, notice).lines
 
 
 def replace_requirements(
     session: Session, org_id: UUID, opportunity_id: UUID, requirements: Iterable[str]
 ) -> ChecklistResponse:
-    opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
-    opportunity.required_doc_types = _remove_duplicates(requirements)
-    return _build_checklist(session, opportunity)
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    _set_requirements(card, _list_requirements(session, card), requirements)
+    return _build_checklist(session, card, card.notice)
 
 
 def edit_requirements(
     session: Session, org_id: UUID, opportunity_id: UUID, edit: ChecklistEdit
 ) -> ChecklistResponse:
-    opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
-    current = ChecklistRequest(requirements=opportunity.required_doc_types)
-    request = merge_edit(edit, current, ChecklistRequest)
-    return replace_requirements(session, org_id, opportunity_id, request.requirements)
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    current = _list_requirements(session, card)
+    request = merge_edit(edit, ChecklistRequest(requirements=current), ChecklistRequest)
+    _set_requirements(card, current, request.requirements)
+    return _build_checklist(session, card, card.notice)
 
 
 def add_requirements(
     session: Session, org_id: UUID, opportunity_id: UUID, requirements: Iterable[str]
 ) -> ChecklistResponse:
-    opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
-    opportunity.required_doc_types = _remove_duplicates(
-        [*opportunity.required_doc_types, *requirements]
-    )
-    return _build_checklist(session, opportunity)
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    current = _list_requirements(session, card)
+    _set_requirements(card, current, [*current, *requirements])
+    return _build_checklist(session, card, card.notice)
+
+
+def add_named_line(
+    session: Session, org_id: UUID, opportunity_id: UUID, name: str
+) -> ChecklistResponse:
+    """Add a line called `name`, unless the card has one."""
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    if fold_words(name) not in map(fold_words, card.line_names.values()):
+        if len(card.line_names) >= MAX_NAMED_LINE_COUNT:
+            detail = f"A checklist has at most {MAX_NAMED_LINE_COUNT} named lines."
+            raise ConflictError("checklist_full", detail)
+        card.line_names = card.line_names | {str(uuid4()): name}
+    return _build_checklist(session, card, card.notice)
+
+
+def remove_line(
+    session: Session, org_id: UUID, opportunity_id: UUID, line_id: str
+) -> ChecklistResponse:
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    card.line_names = _omit_key(card.line_names, line_id)
+    current = _list_requirements(session, card)
+    _set_requirements(card, current, [value for value in current if value != line_id])
+    return _build_checklist(session, card, card.notice)
+
+
+def choose_document(
+    session: Session, org_id: UUID, opportunity_id: UUID, line_id: str, document_id: UUID | None
+) -> ChecklistResponse:
+    """Link a line to `document_id`. None restores the automatic link."""
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    if line_id not in (*card.line_names, *_list_requirements(session, card)):
+        raise NotFoundError("checklist_line", line_id)
+    chosen_ids = _omit_key(card.chosen_document_ids, line_id)
+    if document_id:
+        chosen_ids[line_id] = str(get_document(session, org_id, document_id).id)
+    card.chosen_document_ids = chosen_ids
+    return _build_checklist(session, card, card.notice)
 
 
 def measure_expiry_impact(session: Session, org_id: UUID) -> ExpiryImpact:
-    documents = load_candidate_documents(session, org_id)
-    requirements_by_document = defaultdict(list)
-    for requirement, document in find_best_documents(documents).items():
-        requirements_by_document[document].append(requirement)
-    conditions = {
-        document.id: _build_affected_condition(requirements, document.expires_at)
-        for document, requirements in requirements_by_document.items()
-        if document and document.expires_at
-    }
-    if not conditions:
-        return ExpiryImpact(opportunity_counts={})
-    counts = session.execute(
-        select(*(func.count().filter(condition) for condition in conditions.values()))
+    cards = session.execute(
+        select(*Opportunity.__table__.columns, Notice.proposal_deadline)
         .select_from(Opportunity)
         .join(Opportunity.notice)
         .where(Opportunity.org_id == org_id, Opportunity.stage.in_(OPEN_STAGES))
-    ).one()
-    pairs = zip(conditions, counts, strict=True)
-    return ExpiryImpact(
-        opportunity_counts={document_id: count for document_id, count in pairs if count}
+    ).all()
+    builder = LineBuilder(session, org_id, cards)
+    counts: Counter[UUID] = Counter()
+    for card in cards:
+        lines = builder.build_lines(card, card.proposal_deadline)
+        counts.update(
+            {line.document.id for line in lines if line.document and line.state in EXPIRY_STATES}
+        )
+    return ExpiryImpact(opportunity_counts=counts)
+
+
+def _list_requirements(session: Session, card: Opportunity) -> list[str]:
+    return LineBuilder(session, card.org_id, [card]).list_requirements(card)
+
+
+def _set_requirements(card: Opportunity, current: list[str], requested: Iterable[str]) -> None:
+    """Store `requested`. What it drops from `current` stays out even if the tender demands it."""
+    card.required_doc_types = list(dict.fromkeys(map(str, requested)))
+    card.dismissed_doc_types = sorted(
+        {*card.dismissed_doc_types, *current} - set(card.required_doc_types)
     )
+    card.chosen_document_ids = {
+        line_id: document_id
+        for line_id, document_id in card.chosen_document_ids.items()
+        if line_id in (*card.required_doc_types, *card.line_names)
+    }
 
 
-def _build_affected_condition(requirements: Iterable[str], expires_at: date) -> ColumnElement[bool]:
-    is_required: ColumnElement[bool] = Opportunity.required_doc_types.overlap(list(requirements))
-    if expires_at < get_today():
-        return is_required
-    last_valid_instant = get_end_of_day(expires_at)
-    return (Notice.proposal_deadline > last_valid_instant) & is_required
+def _omit_key(values: dict[str, str], omitted_key: str) -> dict[str, str]:
+    return {key: value for key, value in values.items() if key != omitted_key}
 
 
-def _build_checklist(session: Session, opportunity: Opportunity) -> ChecklistResponse:
-    documents = load_candidate_documents(session, opportunity.org_id)
-    deadline = opportunity.notice.proposal_deadline
-    lines = []
-    for requirement in opportunity.required_doc_types:
-        document = find_best_document(requirement, documents)
-        state = get_requirement_state(document, deadline, get_today())
-        lines.append(ChecklistLine(requirement=requirement, state=state, document=document))
+def _build_checklist(session: Session, card: Opportunity, notice: Notice) -> ChecklistResponse:
+    builder = LineBuilder(session, card.org_id, [card])
+    lines = builder.build_lines(card, notice.proposal_deadline)
     lines.sort(key=lambda line: list(RequirementState).index(line.state))
+    statement = select(TenderSummary.required_documents).filter_by(tender_id=card.tender_id)
+    sources = {source["requirement"]: source for source in session.scalar(statement) or []}
     missing_types = {
-        TYPES_BY_SUBTYPE[line.requirement]
+        TYPES_BY_SUBTYPE[DocumentSubtype(line.requirement)]
         for line in lines
-        if line.document is None and isinstance(line.requirement, DocumentSubtype)
+        if line.document is None and line.requirement in TYPES_BY_SUBTYPE
     } - {DocumentType.OTHER}
+    is_closed = card.stage not in OPEN_STAGES
     return ChecklistResponse(
-        proposal_deadline=deadline,
-        lines=lines,
-        pending_count=sum(line.state in PENDING_STATES for line in lines),
+        notice_id=notice.id,
+        proposal_deadline=notice.proposal_deadline,
+        is_closed=is_closed,
+        is_tender_read=builder.get_demands(card).is_complete,
+        lines=[
+            ChecklistLine(
+                **vars(line), is_pending=line.state.is_pending, source=sources.get(line.id)
+            )
+            for line in lines
+        ],
+        pending_count=0 if is_closed else count_pending_lines(lines),
         unclassified_documents=[
             document
-            for document in documents
+            for document in builder.documents
             if document.subtype is None and document.type in missing_types
         ],
     )
-
-
-def _remove_duplicates(requirements: Iterable[str]) -> list[str]:
-    return list(dict.fromkeys(map(str, requirements)))

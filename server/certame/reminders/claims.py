@@ -11,7 +11,7 @@ from certame.organizations.models import Organization
 from certame.reminders.models import ReminderType, SentReminder
 
 BATCH_SIZE = 500
-RETENTION_PERIOD = timedelta(days=7)
+RETENTION_PERIOD = timedelta(days=32)
 
 
 def claim_reminders(

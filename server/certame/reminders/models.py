@@ -13,6 +13,8 @@ class ReminderType(StrEnum):
     CHALLENGE_DEADLINE = "challenge_deadline"
     EXPIRY_WARNING = "expiry_warning"
     EXPIRY_DAY = "expiry_day"
+    # Replaces an EXPIRY_DAY reminder that was not sent on its day.
+    EXPIRED = "expired"
 
 
 class SentReminder(Base):

@@ -41,6 +41,12 @@ class TenderSummary(Base):
     # Identifies the attachment list that was read, so that an amended tender is read again.
     attachments_digest: Mapped[str | None]
     facts: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    # These two outlast a new schedule, so that no checklist loses lines until the next reading.
+    required_documents: Mapped[list[dict[str, Any]]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )
+    # The values of an AgeLimit, by requirement.
+    age_limits: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict, server_default="{}")
     # What was read of each file. Null until a reading records it.
     files: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
     # Set while a worker reads the files.

@@ -4,6 +4,7 @@ from certame.core.schemas import ResponseModel
 from certame.core.unreadable_files import UnreadReason
 from certame.summaries.findings import FactField
 from certame.summaries.models import FileRole, SummaryStatus
+from certame.vault.requirements import Requirement
 
 
 class PageReference(ResponseModel):
@@ -18,6 +19,13 @@ class TenderFact(ResponseModel):
     field: FactField
     value: bool | int
     is_business_days: bool
+    passage: str
+    # The page of `passage` comes first.
+    pages: list[PageReference]
+
+
+class RequiredDocument(ResponseModel):
+    requirement: Requirement
     passage: str
     # The page of `passage` comes first.
     pages: list[PageReference]
@@ -65,5 +73,6 @@ class TenderSummaryResponse(ResponseModel):
     page_count: int = 0
     unreadable_page_count: int = 0
     is_partial: bool = False
-    # The checklist requirements that the facts call for.
+    required_documents: list[RequiredDocument] = []
+    # The requirement of each of `required_documents`.
     required_doc_types: list[str] = []

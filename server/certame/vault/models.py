@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.database import Base, CreatedAt, OptionalUserKey, OrganizationKey, UuidKey
@@ -29,6 +29,19 @@ class DocumentSubtype(StrEnum):
     BANKRUPTCY = "bankruptcy"
     BALANCE_SHEET = "balance_sheet"
     ARTICLES_OF_ASSOCIATION = "articles_of_association"
+    SIMPLIFIED_CERTIFICATE = "simplified_certificate"
+    OPERATING_PERMIT = "operating_permit"
+    SANITARY_LICENSE = "sanitary_license"
+    ANVISA_AUTHORIZATION = "anvisa_authorization"
+    ANVISA_REGISTRATION = "anvisa_registration"
+    TECHNICAL_LEAD = "technical_lead"
+    COUNCIL_REGISTRATION = "council_registration"
+    TECHNICAL_RECORD = "technical_record"
+    ENVIRONMENTAL_LICENSE = "environmental_license"
+    FUEL_AUTHORIZATION = "fuel_authorization"
+    PRODUCT_CERTIFICATION = "product_certification"
+    ANIMAL_INSPECTION = "animal_inspection"
+    FIRE_CERTIFICATE = "fire_certificate"
 
 
 class VersionColumns:
@@ -46,6 +59,14 @@ class VersionColumns:
     size_bytes: Mapped[int]
     uploaded_at: Mapped[CreatedAt]
     uploaded_by: Mapped[OptionalUserKey]
+    # Whether the file was read for the two flags below, which are those of CertificateReading.
+    is_inspected: Mapped[bool] = mapped_column(default=False, server_default=false())
+    is_positive: Mapped[bool] = mapped_column(default=False, server_default=false())
+    other_cnpj: Mapped[str | None]
+
+    @property
+    def is_flagged(self) -> bool:
+        return self.is_positive or self.other_cnpj is not None
 
     def get_version_values(self) -> dict[str, Any]:
         return {name: getattr(self, name) for name in VersionColumns.__annotations__}

@@ -9,22 +9,24 @@ from certame.core.clock import get_today
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.vault.expiry import ExpiryStatus, get_expiry_ranges
-from certame.vault.models import Document, DocumentSubtype, DocumentType
+from certame.vault.inspections import IS_CERTIFICATE
+from certame.vault.models import Document, DocumentSubtype
 from certame.vault.schemas import DocumentResponse, VaultSummary
 
 # A company needs one of each of these. It can need several state or municipal certificates.
 NATIONAL_SUBTYPES = (DocumentSubtype.FEDERAL, DocumentSubtype.FGTS, DocumentSubtype.CNDT)
-CERTIFICATE_TYPES = (
-    DocumentType.TAX_CERTIFICATE,
-    DocumentType.LABOR_CERTIFICATE,
-    DocumentType.FEDERAL_REGISTRY,
+CANDIDATE_GROUP = (
+    Document.type,
+    Document.subtype,
+    Document.expires_at.is_(None),
+    Document.is_positive,
+    Document.other_cnpj.is_(None),
 )
-CANDIDATE_GROUP = (Document.type, Document.subtype, Document.expires_at.is_(None))
 CANDIDATE_STATEMENT = (
     select(Document)
     .ext(distinct_on(*CANDIDATE_GROUP))
     .where(Document.org_id == bindparam("org_id"))
-    .order_by(*CANDIDATE_GROUP, Document.expires_at.desc(), Document.issued_at.desc())
+    .order_by(*CANDIDATE_GROUP, Document.expires_at.desc(), Document.issued_at.desc(), Document.id)
 )
 
 
@@ -53,7 +55,7 @@ def list_documents(
     *,
     include_superseded: bool = True,
 ) -> Page[DocumentResponse]:
-    """Return the documents by type, and within a type by earliest expiry."""
+    """Return the documents by type, then by earliest expiry, then in upload order."""
     statement = select(Document).where(Document.org_id == org_id)
     if status:
         statement = statement.where(_build_status_condition(status))
@@ -62,7 +64,7 @@ def list_documents(
     page = fetch_page(
         session,
         statement,
-        sort_columns=[Document.type, Document.sort_date, Document.id],
+        sort_columns=[Document.type, Document.sort_date, Document.created_at, Document.id],
         cursor=cursor,
         create_item=DocumentResponse.model_validate,
         is_descending=False,
@@ -93,11 +95,10 @@ def load_candidate_documents(session: Session, org_id: UUID) -> list[Document]:
 def build_superseded_condition() -> ColumnElement[bool]:
     """Match a certificate whose successor was uploaded beside it instead of as a renewal."""
     successor = aliased(Document)
-    is_certificate = Document.type.in_(CERTIFICATE_TYPES) | (
-        Document.subtype == DocumentSubtype.BANKRUPTCY
-    )
     return exists().where(
-        is_certificate,
+        IS_CERTIFICATE,
+        ~successor.is_positive,
+        successor.other_cnpj.is_(None),
         successor.org_id == Document.org_id,
         _build_series_key(successor) == _build_series_key(Document),
         successor.expires_at > Document.expires_at,

@@ -3,16 +3,13 @@
 A requirement is the value of a DocumentType or of a DocumentSubtype.
 """
 
-from collections.abc import Collection, Iterable, Mapping
-from datetime import date, datetime, timedelta
+from collections.abc import Iterable
+from datetime import date, timedelta
 from enum import StrEnum
+from typing import NamedTuple
 
-from certame.core.clock import get_brasilia_date
 from certame.vault.expiry import get_expiry_status
-from certame.vault.models import Document, DocumentSubtype, DocumentType
-
-# The strictest age limit that tenders set for a certificate that prints no expiry date.
-UNDATED_CERTIFICATE_VALIDITY = timedelta(days=30)
+from certame.vault.models import Document, DocumentSubtype, DocumentType, VersionColumns
 
 Requirement = DocumentType | DocumentSubtype
 
@@ -26,93 +23,114 @@ USUAL_REQUIREMENTS: tuple[str, ...] = (
     DocumentSubtype.CNDT.value,
     DocumentSubtype.BANKRUPTCY.value,
 )
-TYPES_BY_SUBTYPE = {
+TYPES_BY_SUBTYPE = dict.fromkeys(DocumentSubtype, DocumentType.OTHER) | {
     DocumentSubtype.FEDERAL: DocumentType.TAX_CERTIFICATE,
     DocumentSubtype.STATE: DocumentType.TAX_CERTIFICATE,
     DocumentSubtype.MUNICIPAL: DocumentType.TAX_CERTIFICATE,
     DocumentSubtype.FGTS: DocumentType.LABOR_CERTIFICATE,
     DocumentSubtype.CNDT: DocumentType.LABOR_CERTIFICATE,
-    DocumentSubtype.BANKRUPTCY: DocumentType.OTHER,
-    DocumentSubtype.BALANCE_SHEET: DocumentType.OTHER,
-    DocumentSubtype.ARTICLES_OF_ASSOCIATION: DocumentType.OTHER,
 }
-CERTIFICATE_SUBTYPES = frozenset(DocumentSubtype) - {
-    DocumentSubtype.BALANCE_SHEET,
-    DocumentSubtype.ARTICLES_OF_ASSOCIATION,
-}
+CERTIFICATE_KINDS: tuple[str, ...] = (
+    DocumentType.TAX_CERTIFICATE,
+    DocumentType.LABOR_CERTIFICATE,
+    DocumentSubtype.FEDERAL,
+    DocumentSubtype.STATE,
+    DocumentSubtype.MUNICIPAL,
+    DocumentSubtype.FGTS,
+    DocumentSubtype.CNDT,
+    DocumentSubtype.BANKRUPTCY,
+    DocumentSubtype.SIMPLIFIED_CERTIFICATE,
+)
+YEARLY_KINDS: tuple[str, ...] = (
+    DocumentType.FEDERAL_REGISTRY,
+    DocumentType.REGISTRATION_CERTIFICATE,
+    DocumentSubtype.SANITARY_LICENSE,
+    DocumentSubtype.OPERATING_PERMIT,
+    DocumentSubtype.TECHNICAL_LEAD,
+    DocumentSubtype.COUNCIL_REGISTRATION,
+    DocumentSubtype.ENVIRONMENTAL_LICENSE,
+    DocumentSubtype.FIRE_CERTIFICATE,
+)
+# For a document without an expiry date. 30 days is the strictest limit that tenders set.
+ASSUMED_VALIDITY_DAYS = dict.fromkeys(CERTIFICATE_KINDS, 30) | dict.fromkeys(YEARLY_KINDS, 365)
+
+
+class AgeLimit(NamedTuple):
+    """The maximum age of a certificate, as a tender states it."""
+
+    day_count: int
+    # Whether it also binds a certificate that prints a later expiry date.
+    is_strict: bool
 
 
 class RequirementState(StrEnum):
     """From the most urgent to the least."""
 
     EXPIRED = "expired"
+    # There is no document, or only a flagged one.
     MISSING = "missing"
     EXPIRES_BEFORE_DEADLINE = "expires_before_deadline"
-    EXPIRING_SOON = "expiring_soon"
-    # A certificate without an expiry date that is older than some tenders accept.
+    # The document has no expiry date, and is older than ASSUMED_VALIDITY_DAYS.
     UNKNOWN_VALIDITY = "unknown_validity"
+    EXPIRING_SOON = "expiring_soon"
     VALID = "valid"
 
+    @property
+    def is_pending(self) -> bool:
+        return self not in (RequirementState.EXPIRING_SOON, RequirementState.VALID)
 
-PENDING_STATES = frozenset(
-    {RequirementState.EXPIRES_BEFORE_DEADLINE, RequirementState.EXPIRED, RequirementState.MISSING}
-)
+
+def get_kind(version: VersionColumns) -> str:
+    return version.subtype or version.type
 
 
-def find_best_document(requirement: str, documents: Iterable[Document]) -> Document | None:
-    """Return the document that meets `requirement` and stays valid longest."""
+def find_best_document(
+    requirement: str, documents: Iterable[Document], age_limit: AgeLimit | None
+) -> Document | None:
+    """Return the document of `requirement` that stays valid longest. A flagged one comes last."""
+    # OTHER is no category, so only the user can tell which document meets it.
+    if requirement == DocumentType.OTHER:
+        return None
     return max(
-        (document for document in documents if _meets_requirement(document, requirement)),
-        key=lambda document: (_get_last_valid_date(document), document.issued_at),
+        (document for document in documents if requirement in (document.type, document.subtype)),
+        key=lambda document: (
+            not document.is_flagged,
+            get_last_valid_date(requirement, document, age_limit) or date.max,
+            document.issued_at,
+        ),
         default=None,
     )
 
 
-def find_best_documents(documents: Collection[Document]) -> dict[str, Document | None]:
-    """Return the best document for every requirement."""
-    requirements = (*DocumentType, *DocumentSubtype)
-    return {requirement: find_best_document(requirement, documents) for requirement in requirements}
+def get_last_valid_date(
+    requirement: str, document: Document, age_limit: AgeLimit | None
+) -> date | None:
+    if age_limit and (age_limit.is_strict or document.expires_at is None):
+        limit_date = document.issued_at + timedelta(days=age_limit.day_count)
+        return min(limit_date, document.expires_at or date.max)
+    assumed_days = ASSUMED_VALIDITY_DAYS.get(get_kind(document)) or ASSUMED_VALIDITY_DAYS.get(
+        requirement
+    )
+    if document.expires_at is None and assumed_days:
+        return document.issued_at + timedelta(days=assumed_days)
+    return document.expires_at
 
 
 def get_requirement_state(
-    document: Document | None, proposal_deadline: datetime | None, today: date
-) -> RequirementState:
-    """Return the state of a requirement that `document` meets."""
-    if document is None:
-        return RequirementState.MISSING
-    required_date = max(today, get_brasilia_date(proposal_deadline)) if proposal_deadline else today
-    if document.expires_at is None:
-        is_recent = _get_last_valid_date(document) >= required_date
-        return RequirementState.VALID if is_recent else RequirementState.UNKNOWN_VALIDITY
-    if today <= document.expires_at < required_date:
-        return RequirementState.EXPIRES_BEFORE_DEADLINE
-    return RequirementState(get_expiry_status(document.expires_at, today))
-
-
-def count_pending_requirements(
-    requirements: Iterable[str],
-    best_documents: Mapping[str, Document | None],
-    proposal_deadline: datetime | None,
+    requirement: str,
+    document: Document | None,
+    age_limit: AgeLimit | None,
+    *,
     today: date,
-) -> int:
-    """Count the requirements that would disqualify a bid: see PENDING_STATES."""
-    return sum(
-        get_requirement_state(best_documents[requirement], proposal_deadline, today)
-        in PENDING_STATES
-        for requirement in requirements
-    )
-
-
-def _meets_requirement(document: Document, requirement: str) -> bool:
-    # OTHER is no category: a balance sheet does not meet a request for some other document.
-    if requirement == DocumentType.OTHER and document.subtype is not None:
-        return False
-    return requirement in (document.type, document.subtype)
-
-
-def _get_last_valid_date(document: Document) -> date:
-    if document.expires_at is not None:
-        return document.expires_at
-    if document.subtype in CERTIFICATE_SUBTYPES:
-        return document.issued_at + UNDATED_CERTIFICATE_VALIDITY
-    return date.max
+    deadline_date: date | None,
+) -> RequirementState:
+    if document is None or document.is_flagged:
+        return RequirementState.MISSING
+    last_valid_date = get_last_valid_date(requirement, document, age_limit) or date.max
+    if last_valid_date >= max(today, deadline_date or today):
+        return RequirementState(get_expiry_status(document.expires_at, today))
+    if document.expires_at is None and age_limit is None:
+        return RequirementState.UNKNOWN_VALIDITY
+    if last_valid_date < today:
+        return RequirementState.EXPIRED
+    return RequirementState.EXPIRES_BEFORE_DEADLINE

@@ -9,6 +9,7 @@ import structlog
 from fastapi import APIRouter, Form, Request, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
+from sqlalchemy.orm import Session
 
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
 from certame.core.edits import EDIT_RESPONSES
@@ -20,7 +21,8 @@ from certame.organizations.models import Organization
 from certame.vault import queries, service, versions
 from certame.vault.certificates import read_certificate
 from certame.vault.expiry import ExpiryStatus
-from certame.vault.file_types import validate_file
+from certame.vault.file_types import AcceptedFile, validate_file
+from certame.vault.inspections import is_certificate
 from certame.vault.models import VersionColumns
 from certame.vault.schemas import (
     CertificateReading,
@@ -55,17 +57,29 @@ def list_documents(
 
 
 @router.post("", status_code=201)
-def create_document(
+async def create_document(
     form: Annotated[NewDocumentForm, Form(media_type="multipart/form-data")],
+    request: Request,
     member: Editor,
     session: DatabaseSession,
     services: AppServices,
 ) -> DocumentResponse:
-    file = validate_file(form.file.file)
-    document = service.create_document(
-        session, services.settings, member.org_id, form, file, form.upload_id, member.user_id
+    file = await run_in_threadpool(validate_file, form.file.file)
+    reading = (
+        await _read_file(request, session, member.org_id, file) if is_certificate(form) else None
     )
-    return queries.describe_document(session, document)
+    document = await run_in_threadpool(
+        service.create_document,
+        session,
+        services.settings,
+        member.org_id,
+        form,
+        file,
+        form.upload_id,
+        member.user_id,
+        reading,
+    )
+    return await run_in_threadpool(queries.describe_document, session, document)
 
 
 @router.get("/summary")
@@ -80,10 +94,7 @@ async def create_certificate_reading(
     """Propose a document's fields from the text of `file`, which is not stored."""
     await run_in_threadpool(count_attempt, session, READING_LIMIT, member.user_id)
     accepted_file = await run_in_threadpool(validate_file, file.file)
-    organization = await run_in_threadpool(session.get_one, Organization, member.org_id)
-    return await run_without_connection(
-        request, session, partial(read_certificate, accepted_file, organization.cnpj)
-    )
+    return await _read_file(request, session, member.org_id, accepted_file)
 
 
 @router.get("/{document_id}")
@@ -124,18 +135,30 @@ def download_document(
 
 
 @router.post("/{document_id}/file")
-def renew_document(
+async def renew_document(
     document_id: UUID,
     form: Annotated[RenewalForm, Form(media_type="multipart/form-data")],
+    request: Request,
     member: Editor,
     session: DatabaseSession,
     services: AppServices,
 ) -> DocumentResponse:
-    file = validate_file(form.file.file)
-    document = versions.renew_document(
-        session, services.settings, member.org_id, member.user_id, document_id, form, file
+    file = await run_in_threadpool(validate_file, form.file.file)
+    reading = (
+        await _read_file(request, session, member.org_id, file) if is_certificate(form) else None
     )
-    return queries.describe_document(session, document)
+    document = await run_in_threadpool(
+        versions.renew_document,
+        session,
+        services.settings,
+        member.org_id,
+        member.user_id,
+        document_id,
+        form,
+        file,
+        reading,
+    )
+    return await run_in_threadpool(queries.describe_document, session, document)
 
 
 @router.get("/{document_id}/versions")
@@ -175,6 +198,15 @@ def delete_version(
     services: AppServices,
 ) -> None:
     versions.delete_version(session, services.settings, member.org_id, document_id, version_id)
+
+
+async def _read_file(
+    request: Request, session: Session, org_id: UUID, file: AcceptedFile
+) -> CertificateReading:
+    organization = await run_in_threadpool(session.get_one, Organization, org_id)
+    return await run_without_connection(
+        request, session, partial(read_certificate, file.source, organization.cnpj)
+    )
 
 
 def _stream_file(

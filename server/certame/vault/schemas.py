@@ -64,6 +64,8 @@ class VersionFields(ResponseModel):
     size_bytes: int
     issued_at: date
     expires_at: date | None
+    is_positive: bool = Field(description="The file is a certificate that reports debts.")
+    other_cnpj: str | None = Field(description="The file is a certificate of this other CNPJ.")
 
 
 class DocumentResponse(VersionFields):

@@ -13,10 +13,11 @@ from certame.core.locks import acquire_advisory_lock
 from certame.core.settings import Settings
 from certame.vault.encryption import DecryptionError
 from certame.vault.file_types import AcceptedFile
+from certame.vault.inspections import set_flags
 from certame.vault.models import Document, DocumentVersion, VersionColumns
 from certame.vault.queries import describe_document, get_document
 from certame.vault.removals import commit_and_remove_files, reserve_file_key
-from certame.vault.schemas import DocumentEdit, DocumentRequest
+from certame.vault.schemas import CertificateReading, DocumentEdit, DocumentRequest
 from certame.vault.storage import read_file, write_file
 
 MAX_DOCUMENT_COUNT = 2000
@@ -32,6 +33,7 @@ def create_document(
     file: AcceptedFile,
     upload_id: UUID | None = None,
     user_id: UUID | None = None,
+    reading: CertificateReading | None = None,
 ) -> Document:
     """Store a new document, or return the one that `upload_id` already created."""
     file_key = reserve_file_key(session, settings, org_id)
@@ -44,7 +46,7 @@ def create_document(
     _check_document_limit(session, org_id)
     document = Document(org_id=org_id, upload_id=upload_id, uploaded_by=user_id)
     _set_fields(document, fields)
-    store_file(session, settings, document, file_key, file)
+    store_file(session, settings, document, file_key, file, reading)
     return document
 
 
@@ -85,10 +87,17 @@ def open_file(settings: Settings, version: VersionColumns) -> Iterator[bytes]:
 
 
 def store_file(
-    session: Session, settings: Settings, version: VersionColumns, file_key: str, file: AcceptedFile
+    session: Session,
+    settings: Settings,
+    version: VersionColumns,
+    file_key: str,
+    file: AcceptedFile,
+    reading: CertificateReading | None,
 ) -> None:
     """Insert the row of `version`, and write `file` under a reserved `file_key`."""
     version.file_key, version.mime, version.size_bytes = file_key, file.mime, file.size_bytes
+    if reading:
+        set_flags(version, reading)
     session.add(version)
     # The row comes first: its locks make a deletion of the organization wait for the file.
     session.flush()

@@ -15,7 +15,12 @@ from certame.vault.file_types import AcceptedFile
 from certame.vault.models import Document, DocumentVersion, VersionColumns
 from certame.vault.queries import get_document
 from certame.vault.removals import commit_and_remove_files, reserve_file_key
-from certame.vault.schemas import DocumentRequest, RenewalRequest, VersionResponse
+from certame.vault.schemas import (
+    CertificateReading,
+    DocumentRequest,
+    RenewalRequest,
+    VersionResponse,
+)
 from certame.vault.service import store_file
 
 MAX_VERSION_COUNT = 300
@@ -58,6 +63,7 @@ def renew_document(
     document_id: UUID,
     renewal: RenewalRequest,
     file: AcceptedFile,
+    reading: CertificateReading | None = None,
 ) -> Document:
     """Add a version. It becomes current unless another did after the user made `renewal`."""
     file_key = reserve_file_key(session, settings, org_id)
@@ -79,7 +85,7 @@ def renew_document(
         uploaded_by=user_id,
         uploaded_at=acted_at,
     )
-    store_file(session, settings, version, file_key, file)
+    store_file(session, settings, version, file_key, file, reading)
     if not is_stale:
         _swap_versions(document, version, acted_at)
     return document

@@ -52,6 +52,7 @@ def create_rows(client, session, settings):
             "document_id": document_id,
             "document_ids": [document_id],
             "item_id": item_id,
+            "line_id": "federal",
             "match_id": match_id,
             "member_id": post_row("/members", email="convite@example.com", role="viewer"),
             "opportunity_id": opportunity_id,

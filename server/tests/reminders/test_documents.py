@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 
@@ -8,7 +8,8 @@ from tests.factories import create_document
 
 @pytest.fixture
 def document(session, owner):
-    return create_document(session, owner.org_id, subtype="federal", expires_at=date(2027, 3, 1))
+    dates = {"expires_at": date(2027, 3, 1), "uploaded_at": datetime(2027, 1, 4, tzinfo=UTC)}
+    return create_document(session, owner.org_id, subtype="federal", **dates)
 
 
 def test_alerts_are_sent_once_in_the_morning_at_30_days_and_on_the_expiry_day(
@@ -21,6 +22,13 @@ def test_alerts_are_sent_once_in_the_morning_at_30_days_and_on_the_expiry_day(
     assert run_reminders("2027-03-01T07:59:59") == []
     assert run_reminders("2027-03-01T08:00") == ["Último dia de validade"]
     assert run_reminders("2027-03-01T23:59") == []
+    assert run_reminders("2027-03-02T08:00") == []
+
+
+def test_document_that_was_uploaded_expired_raises_no_alert(document, run_reminders):
+    document.uploaded_at = datetime(2027, 3, 3, tzinfo=UTC)
+
+    assert run_reminders("2027-03-04T08:00") == []
 
 
 def test_alert_names_the_document_and_its_date(session, document, run_reminders):
@@ -36,7 +44,9 @@ def test_alert_names_the_document_and_its_date(session, document, run_reminders)
     [
         ("2027-02-10T15:00", ["Documento a vencer"]),
         ("2027-03-01T22:00", ["Último dia de validade"]),
-        ("2027-03-02T08:00", []),
+        ("2027-03-02T08:00", ["Documento vencido"]),
+        ("2027-03-20T08:00", ["Documento vencido"]),
+        ("2027-04-20T08:00", []),
     ],
 )
 def test_after_downtime_only_the_alert_that_still_holds_is_sent(

@@ -1,0 +1,127 @@
+"""Joins a card's own requirements with its tender's, and links each to a vault document."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, cast, func, select
+from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
+from sqlalchemy.orm import Session
+
+from certame.board.models import Opportunity
+from certame.core.clock import get_brasilia_date, get_today
+from certame.summaries.models import SummaryStatus, TenderSummary
+from certame.vault.models import Document, DocumentType
+from certame.vault.queries import load_candidate_documents
+from certame.vault.requirements import (
+    AgeLimit,
+    RequirementState,
+    find_best_document,
+    get_last_valid_date,
+    get_requirement_state,
+)
+
+# An Opportunity, or a row with its columns.
+Card = Opportunity | Row[*tuple[Any, ...]]
+
+
+@dataclass(frozen=True)
+class TenderDemands:
+    requirements: list[str] = field(default_factory=list)
+    age_limits: dict[str, AgeLimit] = field(default_factory=dict)
+    # Whether every tender document was read, and its list of qualification documents was found.
+    is_complete: bool = False
+
+
+@dataclass(frozen=True)
+class Line:
+    # The requirement, or the UUID of a named line.
+    id: str
+    requirement: str
+    name: str | None
+    document: Document | None
+    is_document_chosen: bool
+    state: RequirementState
+    valid_until: date | None
+    max_age_days: int | None
+
+
+class LineBuilder:
+    """Builds the lines of an organization's `cards`, with a fixed number of statements."""
+
+    def __init__(self, session: Session, org_id: UUID, cards: Sequence[Card]) -> None:
+        self.documents = load_candidate_documents(session, org_id)
+        self._demands = _load_demands(session, {card.tender_id for card in cards})
+        chosen_ids = {UUID(value) for card in cards for value in card.chosen_document_ids.values()}
+        statement = select(Document).where(Document.org_id == org_id, Document.id.in_(chosen_ids))
+        chosen_documents = session.scalars(statement).all() if chosen_ids else []
+        self._chosen_documents = {str(document.id): document for document in chosen_documents}
+        self._best_documents: dict[tuple[str, AgeLimit | None], Document | None] = {}
+        self._today = get_today()
+
+    def get_demands(self, card: Card) -> TenderDemands:
+        return self._demands.get(card.tender_id) or TenderDemands()
+
+    def list_requirements(self, card: Card) -> list[str]:
+        demanded = self.get_demands(card).requirements
+        kept = [value for value in demanded if value not in card.dismissed_doc_types]
+        return list(dict.fromkeys([*card.required_doc_types, *kept]))
+
+    def build_lines(self, card: Card, proposal_deadline: datetime | None) -> list[Line]:
+        deadline_date = get_brasilia_date(proposal_deadline) if proposal_deadline else None
+        line_ids = [*self.list_requirements(card), *card.line_names]
+        return [self._build_line(card, line_id, deadline_date) for line_id in line_ids]
+
+    def _build_line(self, card: Card, line_id: str, deadline_date: date | None) -> Line:
+        name = card.line_names.get(line_id)
+        requirement = DocumentType.OTHER if name else line_id
+        age_limit = self.get_demands(card).age_limits.get(requirement)
+        chosen_document = self._chosen_documents.get(card.chosen_document_ids.get(line_id, ""))
+        document = chosen_document or self._find_best_document(requirement, age_limit)
+        valid_until = get_last_valid_date(requirement, document, age_limit) if document else None
+        is_limited = document is None or valid_until != document.expires_at
+        return Line(
+            id=line_id,
+            requirement=requirement,
+            name=name,
+            document=document,
+            is_document_chosen=chosen_document is not None,
+            state=get_requirement_state(
+                requirement, document, age_limit, today=self._today, deadline_date=deadline_date
+            ),
+            valid_until=valid_until,
+            max_age_days=age_limit.day_count if age_limit and is_limited else None,
+        )
+
+    def _find_best_document(self, requirement: str, age_limit: AgeLimit | None) -> Document | None:
+        key = (requirement, age_limit)
+        if key not in self._best_documents:
+            self._best_documents[key] = find_best_document(requirement, self.documents, age_limit)
+        return self._best_documents[key]
+
+
+def count_pending_lines(lines: list[Line]) -> int:
+    return sum(line.state.is_pending for line in lines)
+
+
+def _load_demands(session: Session, tender_ids: Collection[str]) -> dict[str, TenderDemands]:
+    rows = session.execute(
+        select(
+            TenderSummary.tender_id,
+            func.jsonb_path_query_array(
+                TenderSummary.required_documents, cast("$[*].requirement", JSONPATH), type_=JSONB
+            ),
+            TenderSummary.age_limits,
+            (TenderSummary.status == SummaryStatus.READY) & ~TenderSummary.is_partial,
+        ).where(TenderSummary.tender_id.in_(tender_ids))
+    )
+    return {
+        tender_id: TenderDemands(
+            requirements=requirements,
+            age_limits={kind: AgeLimit(*values) for kind, values in age_limits.items()},
+            is_complete=is_read and bool(requirements),
+        )
+        for tender_id, requirements, age_limits, is_read in rows
+    }
