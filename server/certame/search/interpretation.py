@@ -13,7 +13,12 @@ from certame.core.text import fold_accents
 from certame.notices.search_codes import list_code_keys
 from certame.notices.search_vector import KEY_PREFIX, PLACE_WORD_PREFIX, split_words
 from certame.reference.states import STATE_NAMES
-from certame.search.places import Words, find_place_key, list_other_spellings
+from certame.search.places import (
+    Words,
+    find_place_key,
+    has_city_named_after_para,
+    list_other_spellings,
+)
 from certame.search.query import Chunk, Term, build_term, list_spellings, split_query
 from certame.search.schemas import SpellingChanges
 from certame.search.spelling import is_trade_word
@@ -107,11 +112,15 @@ def _is_unsearchable(text: str) -> bool:
 
 
 def _build_typed_terms(chunks: list[Chunk], changes: SpellingChanges) -> list[TypedTerm]:
+    text = " ".join(chunk.text for chunk in chunks)
     typed_terms = []
     for chunk in chunks:
         # The state's name would be dropped as a preposition.
-        word_groups = [("para",)] if chunk.text.lower() == "pará" else chunk.list_word_groups()
-        for words in word_groups:
+        if chunk.text.lower() == "pará" and not has_city_named_after_para(text):
+            typed_terms.append(
+                TypedTerm(chunk, ("para",), Operand([], key_lexemes=[f"{KEY_PREFIX}PA"]))
+            )
+        for words in chunk.list_word_groups():
             operand = Operand([])
             if not chunk.is_quoted:
                 other_words = changes.completions.get(words[0], [])
@@ -158,8 +167,6 @@ def _add_places(typed_terms: list[TypedTerm]) -> None:
 
 def _find_final_uf(typed_terms: list[TypedTerm]) -> str | None:
     """Return the state of `pneus MG` and `Betim/MG`, but not of `500 mg` or `mesa com pé`."""
-    if typed_terms[-1].words == ("para",):
-        return "PA"
     uf = re.split(r"[/(-]", typed_terms[-1].chunk.text.upper().rstrip(").,"))[-1]
     follows_word = len(typed_terms) > 1 and typed_terms[-2].words[-1].isalpha()
     return uf if uf in STATE_NAMES and follows_word else None

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from functools import cache
 
-from certame.core.text import normalize_word
+from certame.core.text import fold_words, normalize_word
 from certame.notices.search_vector import build_municipality_key, split_words
 from certame.reference.states import STATE_NAMES
 from certame.reference.tables import read_table
@@ -23,6 +23,17 @@ def is_place_word(word: str) -> bool:
 def list_other_spellings(word: str) -> list[str]:
     """Return the words of places that differ from `word` and have its token: campina(s)."""
     return sorted(_load_spellings().get(normalize_word(word), set()) - {word})
+
+
+def has_city_named_after_para(text: str) -> bool:
+    """Whether "Pará" is part of a city's name, which can be in another state: Pará de Minas."""
+    return any(name in fold_words(text) for name in _load_names_with_para())
+
+
+@cache
+def _load_names_with_para() -> list[str]:
+    names = (row["name"] for row in read_table("municipalities.tsv"))
+    return [fold_words(name) for name in names if "Pará" in name.split()]
 
 
 @cache

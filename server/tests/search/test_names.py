@@ -19,7 +19,8 @@ def test_city_is_searched(session, search_ids, query_text):
 
 
 @pytest.mark.parametrize(
-    ("query_text", "uf"), [("pneus MG", "MG"), ("pneus minas gerais", "MG"), ("pneus Pará", "PA")]
+    ("query_text", "uf"),
+    [("pneus MG", "MG"), ("pneus minas gerais", "MG"), ("pneus Pará", "PA"), ("pará pneus", "PA")],
 )
 def test_state_is_searched(session, search_ids, query_text, uf):
     create_notice(session, id="expected", object="Pneus", uf=uf)
@@ -89,6 +90,13 @@ def test_names_are_not_folded_as_plurals(session, search_ids, query_text, city, 
     create_city_notice(session, other_city, mention, item_descriptions=[mention])
 
     assert search_ids(query_text) == ["expected"]
+
+
+@pytest.mark.parametrize("city", ["Pará de Minas", "São Gonçalo do Pará"])
+def test_state_in_the_name_of_a_city_is_not_required(session, search_ids, city):
+    create_city_notice(session, city, id="expected", uf="MG")
+
+    assert search_ids(f"pneus {city}") == ["expected"]
 
 
 def test_words_of_a_city_count_only_together(session, search_ids):
