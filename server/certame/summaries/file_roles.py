@@ -31,8 +31,8 @@ PROCEEDING_HEADING = (
     r"|impugnacao ao edital|recurso administrativo|contrarrazoes|parecer (?:juridico|tecnico)"
 )
 PROCEEDINGS = (
-    rf"{PROCEEDING_HEADING}|impugna\w+|esclarecimentos?|recurso|homologacao|adjudicacao|parecer"
-    r"|vencedores"
+    rf"{PROCEEDING_HEADING}|impugna\w*|esclarecimentos?|recurso|homologacao|adjudicacao|parecer"
+    r"|vencedores|diligencia|manifestacao|webmail|gmail|^(?:contrato|ata de registro de precos) \d+"
 )
 ROLE_PATTERNS = {
     FileRole.AMENDMENT: AMENDMENT,
@@ -52,17 +52,15 @@ def classify_attachment(title: str, portal_type: str | None) -> FileRole | None:
     role = classify_name(title)
     if type_role is FileRole.EDITAL:
         # The title often names the object, which can be a study, a report or a risk analysis.
-        is_other = role is FileRole.AMENDMENT or (
+        is_other = (role is FileRole.AMENDMENT and not _search(REISSUE, name)) or (
             role in (FileRole.MINUTES, FileRole.OTHER)
             and _find_leading_role(name.lstrip("0123456789 "), ROLE_PATTERNS) is role
         )
         return role if is_other else FileRole.EDITAL
-    # Agencies file results under the edital's number, with the type "Outros Documentos".
     if portal_type and role is FileRole.EDITAL and not _search(REISSUE, name):
-        if _search(MINUTES, name):
-            return FileRole.MINUTES
-        if _search(PROCEEDINGS, name):
-            return FileRole.OTHER
+        # Agencies file every kind of paper under the edital's number: "Edital 12 - Parecer".
+        remainder = name.partition("edital")[2].lstrip("0123456789 ")
+        return _find_leading_role(remainder, ROLE_PATTERNS) or _find_result_role(name) or role
     return role or type_role
 
 
@@ -96,6 +94,12 @@ def classify_heading(first_page_text: str) -> FileRole | None:
         if role and line.lstrip()[0].isupper():
             return role
     return None
+
+
+def _find_result_role(name: str) -> FileRole | None:
+    if _search(MINUTES, name):
+        return FileRole.MINUTES
+    return FileRole.OTHER if _search(PROCEEDINGS, name) else None
 
 
 def _find_leading_role(text: str, patterns: dict[FileRole, str]) -> FileRole | None:

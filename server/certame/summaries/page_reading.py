@@ -18,6 +18,7 @@ from certame.core.pdf_text import inspect_pdf
 from certame.core.unreadable_files import UnreadableFileError, UnreadReason
 
 MAX_STAMP_LENGTH = 300
+SCAN_IMAGE_SHARE = 0.8
 
 # Receives the number of pages that OCR has finished, and the number that need it.
 OcrListener = Callable[[int, int], None]
@@ -81,9 +82,11 @@ def _read_pdf(
         pages.reason = UnreadReason.OVER_LIMIT
     ocr_indexes = []
     for index, page in enumerate(pdf.pages):
-        if needs_ocr(page):
+        is_ocr_needed = needs_ocr(page)
+        if is_ocr_needed:
             ocr_indexes.append(index)
-        else:
+        # The text beside a picture is kept even if OCR fails.
+        if not is_ocr_needed or (page.image_share < SCAN_IMAGE_SHARE and _is_body_text(page.text)):
             pages.texts[index + 1] = PageText(page.text)
     has_body_text = any(page.text.strip() for page in pages.texts.values())
     for finished_count, index in enumerate(ocr_indexes):

@@ -26,6 +26,10 @@ OTHER_TYPE = "Outros Documentos"
         ("EDITAL2027004 Termo de Homologacao", OTHER_TYPE, "other"),
         ("TERMO%20DE%20ADJUDICACAO", OTHER_TYPE, "other"),
         ("123456", "Estudo Técnico Preliminar", "other"),
+        ("EDITAL2027004 Termo de Referencia", "Termo de Referência", "annex"),
+        ("EDITAL2027004 ATA", OTHER_TYPE, "minutes"),
+        ("Pedido_de_Impugna__o_Edital.pdf", OTHER_TYPE, "other"),
+        ("PE_10_MATERIAL_DE_LIMPEZA.retificado", "Edital", "edital"),
         ("DOU", OTHER_TYPE, None),
     ],
 )
