@@ -11,7 +11,8 @@ from certame.summaries.search_text import build_search_text
 
 MAX_HEADING_LENGTH = 100
 MAX_QUESTION_LENGTH = 300
-PREVIOUS_CLAUSE_COUNT = 4
+# About one section, whose first clause can make the others conditional.
+PREVIOUS_CLAUSE_COUNT = 20
 
 CAPITAL = r"[A-ZÀ-Ú]"
 # A numbered or lettered item, or a bullet: 7.1.2, 7 -, b), IV -, •.
@@ -34,10 +35,12 @@ SENTENCE_OPENER = (
     r"|Validade|Condiç(?:ão|ões)|Atestado|Certidão|Balanço|Vistoria|Visita|Amostras?|Garantia)\b)"
 )
 ROW_LABEL = rf"{CAPITAL}[^\n:?,.]{{2,45}}[:?]"
+# A heading whose number has no period: "4 DO PAGAMENTO".
+NUMBERED_HEADING = rf"\d{{1,2}} (?!(?i:dias?|horas?|meses)\b){CAPITAL}"
 BOUNDARY_PATTERN = re.compile(
     rf"\n(?={ITEM_MARKER})"
     # The end of a heading or of a table row, which has no punctuation.
-    rf"|{COMPLETE_LINE_END}(?={SENTENCE_OPENER}|{ROW_LABEL})"
+    rf"|{COMPLETE_LINE_END}(?={SENTENCE_OPENER}|{ROW_LABEL}|{NUMBERED_HEADING})"
     # The end of a row whose value is "Não".
     rf"|\n(?<=[:?)]\s(?:Não|NÃO)\n)(?!SE|H[AÁ]|É|NÃO|Não|SIM|Sim)(?={CAPITAL})"
     # The end of a sentence. A full stop after a short number belongs to an item marker.

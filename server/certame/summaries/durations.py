@@ -37,7 +37,8 @@ DURATION_PATTERN = re.compile(
 # Terms in other units, and the "next business day" of the rules on counting terms.
 OTHER_DURATION_PATTERN = re.compile(
     r"(?<!as )\b\d{1,3} ?(?:\([a-z ]{2,40}\) ?)?(?:horas?|mes|meses|anos?)\b"
-    r"|\b(?:primeiro|1[o°](?: \(primeiro\))?) dia util (?:subsequente|seguinte|posterior)"
+    r"|\b(?:primeiro|1[o°](?: \(primeiro\))?) dia util (?:imediatamente )?"
+    r"(?:subsequente|seguinte|posterior|anterior|imediato|que se)"
 )
 # It has no number for a rule to read, and no rule reads past it to a later term.
 OTHER_DURATION_MARK = "<>"

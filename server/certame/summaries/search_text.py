@@ -21,11 +21,18 @@ REPLACEMENTS = (
     (r"(?<=[a-z]) ?\((?:s|es|oes|ao|is|eis|ns|m|as?|os?)\)", ""),
     # A hyphen at a line break: "en- trega"
     (r"(?<=[a-z])- (?!se\b|l[ao]s?\b|ao?\b|financeir|nao\b|sim\b)(?=[a-z]{2})", ""),
+    # The "ti" ligature, extracted as another character or lost: "cer'dao", "garan a"
+    (r"(?<=[a-z]{2})['’ɵ](?=[a-z])", "ti"),
+    (r"\b(cer(?=.?d(?:ao|oes))|(?:nega|faculta)(?=.?v[ao])|garan(?=.?as?\b))[^tdva]?", r"\1ti"),
+    (r"(?<=dia )u[^t]?l\b", "util"),
     # A letter for a zero: "3O (trinta) dias"
     (r"(?<=\d)o(?= ?(?:\([a-z ]+\) ?)?dias)", "0"),
     # An option that is not checked says nothing, and a checked one answers the text before it.
     (rf" ?{EMPTY_BOX} ?{SHORT_OPTION}(?! (?:ser|ha|se |e ))", ""),
     (rf" ?{EMPTY_BOX} ?(?!dias|correspond|equival)[a-z](?:(?!{BOX}).){{0,400}}", ""),
+    # The boxes are images, and only the mark is text: "? X Sim Não, porque ..."
+    (r"\bx (sim|nao)[.,]? (?!\1)(?:sim|nao)\b(?! ser| ha)[^?]{0,400}(?=$|\. )", r"\1"),
+    (r"(?<=\?) (?:sim|nao), [^?]{3,400}? x (?=(?:sim|nao)\b)", " "),
     (rf"^ ?{CHECKED_BOX} ?", ""),
     (rf"(?<=[:?]) ?{CHECKED_BOX} ?", " "),
     (rf" ?{CHECKED_BOX} ?", ": "),
@@ -36,7 +43,8 @@ KEYWORDS = (
     "prazo validade proposta propostas inferior pagamento pagamentos efetuado realizado entrega "
     "entregue entregues impugnar atestado capacidade tecnica balanco patrimonial certidao negativa "
     "falencia garantia contratual execucao vistoria amostra amostras exigida exigido exigencia "
-    "havera sera serao devera deverao ser nao ate dias uteis maximo minimo"
+    "havera sera serao devera deverao ser nao ate dia dias util uteis corridos consecutivos "
+    "contados decorridos maximo minimo"
 )
 VOCABULARY = frozenset(KEYWORDS.split()) | STOP_WORDS
 JOINED_WORDS_PATTERN = re.compile(r"\b[a-z]{5,40}\b")

@@ -15,6 +15,8 @@ BEFORE_SESSION = (
     r"[^<]{0,25}?(?:antes|anterior|antecede|precede"
     r"|d[ao] (?:data (?:fixada|designada|marcada|prevista|d[ae] abertura)|abertura|sessao))"
 )
+# The addresses and office hours for filing can stand between the subject and its term.
+ADDRESS_GAP = r"(?:[^<]|<>){0,700}?"
 
 CHALLENGE_RULE = Rule(
     FactField.CHALLENGE_BUSINESS_DAYS,
@@ -40,7 +42,7 @@ CHALLENGE_RULE = Rule(
         Wording(
             Strength.IMPLIED,
             "A impugnação será protocolada até 3 dias úteis antes da abertura.",
-            rf"impugn{LONG_TERM_GAP}{DAYS}{BEFORE_SESSION}",
+            rf"impugn{ADDRESS_GAP}{DAYS}{BEFORE_SESSION}",
         ),
         Wording(
             Strength.IMPLIED,

@@ -30,7 +30,7 @@ WAIVER_CONDITION = (
 TRAILING_CONDITION = (
     r"(?: (?!ou\b)\w+){0,4},? \(?(?:quando|se|caso|sempre que|desde que) (?:\w+ ){0,2}?"
     r"(?:exigid|solicitad|necessari|houver|couber|aplicavel|previst|o caso)"
-    r"|[^.?:]{0,120}\?"
+    r"|[^?:]{0,199}\?"
 )
 # Beside an implied demand, these show a waiver in a wording that no rule knows.
 LEADING_NEGATION = rf"{NOT_REQUIRED}|{WAIVED}"
@@ -40,6 +40,10 @@ PARTIAL_SCOPE = (
     r"microempre|pequeno porte|\bmei\b|\bepps?\b|simples nacional|pessoas? fisicas?|agricultor"
     r"|constituidas? (?:ha|no)|recem|demais (?:itens|lotes)|pre-? ?(?:aprovad|qualificad)"
     r"|marcas? (?:\w+ )?(?:referencia|aprovad|sugerid|indicad|homologad)"
+    # "Para o lote 1", "dos itens 3 e 4". "Do item 5.1" is a reference to a clause.
+    r"|(?:\b(?:para os?|aos?) ite(?:m|ns)|\bitens|\b(?:lote|grupo)s?) (?:n[o.°]+ ?)?"
+    r"(?:\d+\b(?!\.\d)|[ivx]+\b)"
+    r"|\b(?:exceto|excetua\w+|excecao|salvo (?:para|quanto)|alguns|os demais)\b"
 )
 # The justification of a waiver does not limit its scope.
 REASON = r"\b(?:pois|por se|por ser|por tratar|tendo em|uma vez|visto|considerando|bastando)\b"

@@ -19,7 +19,8 @@ DELIVERY = r"(?:entregas?|fornecimentos?)\b"
 OBJECT = r"objetos?(?!.{0,320}(?:mente concluid|ordem de servico))"
 GOODS = (
     rf"\b(?:{OBJECT}|produtos?|materia(?:l|is)|bens|o bem|ite(?:m|ns)|mercadorias?|equipamentos?"
-    r"|medicamentos?|veiculos?|generos|alimentos|insumos|pecas|moveis|mobiliarios?|maquinas?)\b"
+    r"|medicamentos?|veiculos?|generos|alimentos|insumos|pecas|moveis|mobiliarios?|maquinas?"
+    r"|licencas|subscricoes)\b"
 )
 PURCHASE_ORDER = (
     r"(?:empenho|(?:orde(?:m|ns)|autorizacao|solicitacao|pedido) de (?:fornecimento|compra|entrega)"
@@ -45,7 +46,7 @@ WILL_BE_MADE = (
 
 DELIVERY_RULE = Rule(
     FactField.DELIVERY_DAYS,
-    keyword=r"entreg|fornec",
+    keyword=r"entreg|fornec|disponibiliz",
     wordings=(
         Wording(
             Strength.EXPLICIT,
@@ -76,8 +77,9 @@ DELIVERY_RULE = Rule(
         Wording(
             Strength.IMPLIED,
             "Entregar os materiais no prazo de 10 dias.",
-            rf"\b(?:(?:entregar|fornecer)a? (?:\w+ )?{GOODS}"
-            rf"|(?:efetuar|realizar|fazer)a? a entrega{OF_GOODS}){LONG_TERM_GAP}{WITHIN_DAYS}",
+            rf"\b(?:(?:entregar|fornecer)(?:ao?)? (?:\w+ )?{GOODS}"
+            rf"|(?:efetuar|realizar|fazer|far)(?:ao?)? a entrega{OF_GOODS})"
+            rf"{LONG_TERM_GAP}{WITHIN_DAYS}",
         ),
         Wording(
             Strength.IMPLIED,
@@ -94,6 +96,12 @@ DELIVERY_RULE = Rule(
             Strength.IMPLIED,
             "Os pneus serão entregues em até 15 dias após a nota de empenho.",
             rf"\bentreg{LONG_TERM_GAP}{WITHIN_DAYS}[^<]{{0,90}}?{PURCHASE_ORDER}",
+        ),
+        Wording(
+            Strength.IMPLIED,
+            "A disponibilização das licenças ocorrerá em até 10 dias.",
+            rf"(?:\ba disponibilizacao {OF} {GOODS}(?>{TERM_GAP}{WILL_BE_MADE})"
+            rf"|{GOODS} {WILL_BE} disponibilizad){TERM_GAP}{WITHIN_DAYS}",
         ),
         Wording(
             Strength.WEAK,
@@ -116,6 +124,12 @@ DELIVERY_RULE = Rule(
         r"(?:substitu|troca|\brepor|corrig|repar)[^<]{0,80}<\w+>$",
         # "Ultrapassado o prazo de entrega em 15 dias, cabe multa."
         r"atraso|multa|ultrapassado|findo|(?:prorrogacao|dilacao) d[eo]|prorrogad[oa] (?:por|em)",
+        # A threshold, not the term: "Prazos superiores a 30 dias exigem contrato."
+        r"^(?!.*\b(?:nao|nunca|jamais|sem|desclassific\w+)\b).*"
+        r"\b(?:superior|acima|maior|exced|ultrapass|inferior)\w*(?: a| de| que| do que)? <\w+>$",
+        r"\b(?:caso|se|quando) (?:o prazo de|a) entrega|\b(?:considerad|entendid)[ao]s? aquel",
+        # The reason printed beside an option of a form, which may be the unchecked one.
+        r"\b(?:sim|nao), porque",
         # Steps that follow the delivery.
         r"(?:pagamento|conferencia|liquidacao)[^<:]*(?:sera|ocorrera)|pagamento:? [^<]{0,12}<",
         r"receb\w+ (?:provis|defini)",

@@ -50,7 +50,8 @@ GUARANTEE_RULE = Rule(
             Strength.IMPLIED,
             "Não será exigida garantia.",
             rf"(?:{NOT_REQUIRED}|{WAIVED}){FILLER}{GUARANTEE}"
-            r"(?=$|[.,;]| (?:para|nest[ae]|n[ao] presente)\b)",
+            r"(?=$|[.,;]| \(?(?:para|nest[ae]|n[ao] presente|nos (?:moldes|termos)|na forma"
+            r"|conforme|prevista|de que trata|art)\b)",
             is_waiver=True,
         ),
         *build_demands(CONTRACT_GUARANTEE, "garantia contratual"),

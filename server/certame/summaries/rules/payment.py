@@ -62,7 +62,7 @@ PAYMENT_RULE = Rule(
         Wording(
             Strength.IMPLIED,
             "O Município pagará à contratada em até 30 dias.",
-            r"\b(?:pagara?|(?:efetuar|realizar|providenciar|far)a? os? pagamentos?)\b"
+            r"\b(?:pagar(?:ao?)?|(?:efetuar|realizar|providenciar|far)(?:ao?)? os? pagamentos?)\b"
             rf"{LONG_TERM_GAP}{WITHIN_DAYS}",
         ),
         Wording(
@@ -95,8 +95,10 @@ PAYMENT_RULE = Rule(
         r"(?:rede|estabelecimentos|oficinas|postos) credenciad",
         # "A vencedora pagará ao Município"
         PAYING_BIDDER,
-        r"\bpagara? (?:ao municipio|a prefeitura|a administracao|ao? contratante)",
-        r"(?:vencedora?|contratad[ao]|licitante) (?:devera |deve )?(?:pagar|\w+ o pagamento)",
+        r"\bpagar(?:ao?)? (?:ao municipio|a prefeitura|a administracao|ao? contratante)",
+        r"(?:vencedor[ae]?|contratad[ao]|licitante)s? (?:deve\w* )?(?:pagar|\w+ o pagamento)",
+        # A due date that falls on a closed day moves to the next business day.
+        r"(?:expediente|feriado|nao util|fi\w+ de semana|sabado|domingo).*<1b?>$",
         # Late payment, and the new term that follows a rejected invoice.
         r"atraso|(?:\berro|incorrec|irregularidade|devolu|devolvid).*\bpag",
         # Exceptions to the general term, such as the five days of Lei 8.666 for small amounts.

@@ -56,7 +56,8 @@ PROPOSAL_VALIDITY_RULE = Rule(
         rf"validade (?:minima )?{OF} (?:produto|medicamento|ite[mn]|materia|ata|contrato|registro)",
         # "Na validade da proposta, o vencedor será convocado em 5 dias."
         r"valid.*(?:convoca|assina[rt]|adjudicatari|vencedor|prorrogad)",
+        r"\b(?:durante|dentro d[aeo])(?: \w+){0,3} validade[^<]*\b(?:para|no prazo|em ate)\b",
     ),
     # "... emitidos nos 60 dias anteriores à sessão"
-    trailing_exclusions=(r" (?:anteriores|antes|para (?:assinar|retirar))",),
+    trailing_exclusions=(r" (?:anteriores|antes)|[ ,]+(?:para )?(?:assinar|retirar)",),
 )

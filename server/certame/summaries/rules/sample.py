@@ -15,7 +15,11 @@ SHALL_SUBMIT = (
 )
 BE_SUBMITTED = r"ser (?:apresentad|entregue|enviad|encaminhad)\w*"
 # Samples for a laboratory, and samples of materials for the inspector of a work.
-OTHER_PURPOSE = r"(?:coleta|biologic|\bsoro\b|sangu|urina|plasma|concreto|\bsolo\b|fiscalizacao)"
+OTHER_PURPOSE = (
+    r"(?:coleta|biologic|\bsoro\b|sangu|urina|plasma|concreto|\bsolo\b|fiscalizacao|microscop"
+    r"|analisador|centrifug|espectro|cromatogra|pacientes?\b"
+    r"|(?:volume|preparo|preparacao|processamento|diluicao|porta)[ -](?:d[ae]s? )?amostra)"
+)
 
 SAMPLE_RULE = Rule(
     FactField.REQUIRES_SAMPLE,

@@ -51,6 +51,10 @@ def build_waivers(
         f"Não será exigida a apresentação de {example_subject}.": (
             rf"{NOT_REQUIRED}{OTHER_ITEMS}{FILLER}{subject}(?! (?:sera|devera|a ser)\b)"
         ),
+        f"Não será necessário catálogo, laudo, {example_subject}, nem marca.": (
+            rf"{NOT_REQUIRED}(?: [a-z]+){{1,4}},(?:(?: [a-z]+){{1,3}},){{0,8}}? {subject}"
+            r"(?=[,.;]| (?:ou|nem) )"
+        ),
         f"Não haverá {example_subject}.": rf"{THERE_IS_NO}{FILLER}{subject}{STATEMENT_END}",
         f"Fica dispensada a apresentação de {example_subject}.": rf"{WAIVED}{FILLER}{subject}",
         f"{example_subject}: não se aplica.": rf"{subject}{LABEL_END}{NEGATIVE_ANSWER}",
@@ -77,7 +81,8 @@ def build_demands(subject: str, example_subject: str) -> tuple[Wording, ...]:
         ),
         f"{example_subject}: sim.": rf"{subject}{LABEL_END}{POSITIVE_ANSWER}",
         f"A apresentação de {example_subject} é obrigatória.": (
-            rf"{subject}[^.:;<]{{0,50}}? (?<!nao )(?:{IS}|carater) (?:condicao )?"
+            rf"{subject}[^.:;<,]{{0,50}}?(?:, (?!\w+ndo)[^.:;<,]{{3,50}},|,(?= (?:de|em) carater))?"
+            rf" (?<!nao )(?:{IS}|(?:de |em )?carater) (?:condicao )?"
             rf"(?:obrigatori[oa]s?|indispensavel)\b{STATEMENT_END}"
         ),
         f"{example_subject} (obrigatório)": rf"{subject} \(?(?:obrigatori[oa]s?\b|sim$)",
