@@ -10,6 +10,7 @@ from certame.core.clock import get_now
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
 from certame.summaries import coverage
+from certame.summaries.amendments import extract_current_facts
 from certame.summaries.claims import (
     ProgressRecorder,
     ReadingDeferredError,
@@ -17,7 +18,6 @@ from certame.summaries.claims import (
     claim_summary,
 )
 from certame.summaries.documents import TenderText, read_tender_text
-from certame.summaries.facts import extract_facts
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
 from certame.summaries.schemas import PageReference, TenderFact
 from certame.summaries.service import schedule_amended_summaries, schedule_boarded_summaries
@@ -127,7 +127,7 @@ def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
             passage=fact.passage,
             pages=[PageReference.model_validate(pages[index]) for index in fact.page_indexes],
         )
-        for field, fact in extract_facts([page.text for page in pages]).items()
+        for field, fact in extract_current_facts(pages).facts.items()
     ]
 
 

@@ -36,7 +36,8 @@ def test_stated_deadline_is_read_only_when_it_is_certain(text, expected):
     ("errata", "expected"),
     [
         (
-            "Onde se lê: Prazo de impugnação: 19/01/2027.\nLeia-se: Prazo de impugnação: 20/01/2027.",
+            "Onde se lê: Prazo de impugnação: 19/01/2027.\n"
+            "Leia-se: Prazo de impugnação: 20/01/2027.",
             "20 23:59",
         ),
         ("Cabe impugnação até 5 dias úteis antes da sessão.", None),

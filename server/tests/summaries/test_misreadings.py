@@ -10,7 +10,7 @@ UNRELATED_CLAUSES = "".join(f"7.{number}. O frete cabe à empresa.\n" for number
 @pytest.mark.parametrize(
     "text",
     [
-        "Sem expediente bancário, o pagamento ocorrerá no primeiro dia útil imediatamente seguinte.",
+        "Sem expediente, o pagamento ocorrerá no primeiro dia útil imediatamente seguinte.",
         "Se o vencimento cair em feriado, o pagamento será feito em 1 (um) dia útil.",
         "As contratadas efetuarão o pagamento em até 10 dias.",
         "Prazo de entrega (prazos superiores a 45 dias exigem termo de contrato).",
@@ -22,7 +22,7 @@ UNRELATED_CLAUSES = "".join(f"7.{number}. O frete cabe à empresa.\n" for number
         "O analisador deverá fornecer resultado com uma amostra de 10 microlitros.",
         "Não será exigida amostra para os itens 3 e 4.",
         "Não serão exigidas amostras, exceto dos uniformes.",
-        "Será exigida garantia contratual, conforme o art. 96 da Lei nº 14.133/2021, de 3% do total?",
+        "Será exigida garantia contratual, conforme o art. 96 da Lei nº 14.133/2021, de 3%?",
         "7.1. O pregoeiro poderá solicitar amostra.\n"
         f"{UNRELATED_CLAUSES}7.12. A amostra deverá ser enviada na embalagem original.",
     ],
