@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import date
 
 import pytest
 from sqlalchemy import delete, select
@@ -26,7 +27,9 @@ def test_new_card_starts_in_monitoring_with_a_log_entry(client, session, analyst
 
 
 def test_new_card_counts_the_usual_documents_that_the_vault_lacks(client, session, owner):
-    create_document(session, owner.org_id, subtype=DocumentSubtype.FEDERAL)
+    create_document(
+        session, owner.org_id, subtype=DocumentSubtype.FEDERAL, expires_at=date(2099, 1, 1)
+    )
 
     card = add_card(client, session, owner)
 
