@@ -1,6 +1,7 @@
 """A table of phrases that is searched at a given token, for the longest match."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import Generic, TypeVar
 
 from certame.classification.tokenizer import Token, tokenize_text
@@ -9,6 +10,8 @@ Value = TypeVar("Value")
 PhraseKey = tuple[str, ...]
 
 
+# The rules of one trade repeat the same phrases.
+@lru_cache(maxsize=50_000)
 def build_phrase_key(phrase: str) -> PhraseKey:
     return tuple(token.key for token in tokenize_text(phrase))
 

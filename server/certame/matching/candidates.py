@@ -46,7 +46,10 @@ def find_candidates(
 
     for notice in _filter_notices(rule, [index.notices[notice_id] for notice_id in hits_by_id]):
         hits = hits_by_id[notice.id]
-        evidence = _build_evidence(terms, notice, hits)
+        is_hit = has_cnae_hit(terms, notice, hits)
+        if not (is_hit or is_premium or hits.alternatives):
+            continue
+        evidence = _build_evidence(terms, notice, hits, is_hit)
         evidence.has_region = bool(regions)
         evidence.has_region_hit = not regions or notice.id in region_ids
         score = max_score = compute_score(*evidence.rule_terms, None)
@@ -64,8 +67,9 @@ def find_candidates(
             yield Candidate(rule, notice.id, evidence, score, bool(hits.alternatives))
 
 
-def _build_evidence(terms: RuleTerms, notice: NoticeFacts, hits: NoticeHits) -> Evidence:
-    is_hit = has_cnae_hit(terms, notice, hits)
+def _build_evidence(
+    terms: RuleTerms, notice: NoticeFacts, hits: NoticeHits, is_hit: bool
+) -> Evidence:
     alternatives = list(hits.alternatives.values())
     if not is_hit and notice.sectors:
         # The notice buys something else, as "escavadeira sobre pneus" does.
