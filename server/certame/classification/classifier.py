@@ -50,7 +50,8 @@ def classify_notice(object_text: str, item_descriptions: Sequence[str] = ()) -> 
         return Classification(sectors=[], cnae_codes=[], secondary_cnae_codes=[])
     all_codes = dict.fromkeys(code for sector in sectors for code in sector.codes)
     all_codes |= dict.fromkeys(code for sector in sectors for code in sector.secondary_codes)
-    if confidence is Confidence.CONTEXT:
+    is_work = confidence is Confidence.HINT and sectors[0].kind == "works"
+    if confidence is not Confidence.PHRASE and not is_work:
         # Most such guesses are wrong, so a keyword of the rule must confirm each code.
         return Classification(sectors=[], cnae_codes=[], secondary_cnae_codes=list(all_codes))
     shared_codes = get_shared_codes()

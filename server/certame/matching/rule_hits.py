@@ -160,9 +160,10 @@ class RuleSearch:
         return not (alternative.sector_ids & self._terms.sector_ids).isdisjoint(notice_sector_ids)
 
     def _is_in_trade(self, notice_id: str) -> bool:
-        if notice_id in self.hits and self.hits[notice_id].primary_code:
-            return True
-        return not self._terms.sector_ids.isdisjoint(self._index.notices[notice_id].sectors)
+        """Whether the notice has a trade of the rule or, without sectors, a guess of its code."""
+        sector_ids, hits = self._index.notices[notice_id].sectors, self.hits.get(notice_id)
+        has_code = hits and (hits.primary_code or (hits.secondary_code and not sector_ids))
+        return bool(has_code) or not self._terms.sector_ids.isdisjoint(sector_ids)
 
     def _get_trade_items(self, notice_id: str) -> set[str]:
         if notice_id not in self._trade_items:
