@@ -43,15 +43,15 @@ def get_classification_version() -> str:
 
 def classify_notice(object_text: str, item_descriptions: Sequence[str] = ()) -> Classification:
     try:
-        sectors, confidence, *_ = infer_sectors(object_text, item_descriptions)
+        subjects = infer_sectors(object_text, item_descriptions)
     except Exception:
         # Notices are classified in batches, which one failing text would block on every retry.
         logger.exception("classification_failed")
         return Classification(sectors=[], cnae_codes=[], secondary_cnae_codes=[])
+    sectors = subjects.sectors
     all_codes = dict.fromkeys(code for sector in sectors for code in sector.codes)
     all_codes |= dict.fromkeys(code for sector in sectors for code in sector.secondary_codes)
-    is_work = confidence is Confidence.HINT and sectors[0].kind == "works"
-    if confidence is not Confidence.PHRASE and not is_work:
+    if _is_guess(subjects):
         # Most such guesses are wrong, so a keyword of the rule must confirm each code.
         return Classification(sectors=[], cnae_codes=[], secondary_cnae_codes=list(all_codes))
     shared_codes = get_shared_codes()
@@ -79,6 +79,14 @@ def infer_sectors(object_text: str, item_descriptions: Sequence[str] = ()) -> Su
     ]
     sectors = _remove_absent_goods(subjects.sectors, items) + goods
     return subjects._replace(sectors=tuple(dict.fromkeys(sectors or subjects.sectors)))
+
+
+def _is_guess(subjects: Subjects) -> bool:
+    """Whether the sectors come from the context or from an unreliable hint."""
+    if subjects.confidence is Confidence.HINT and not subjects.mentions:
+        sector = subjects.sectors[0]
+        return sector.kind != "works" and not sector.has_reliable_hints
+    return subjects.confidence < Confidence.HINT
 
 
 def _remove_absent_goods(sectors: Sequence[Sector], items: Sequence[ItemClass]) -> list[Sector]:

@@ -65,10 +65,10 @@ def _apply_cues(meaning: Meaning, following_tokens: Sequence[Token]) -> Meaning:
     for sector in qualifiers:
         if meaning.sectors and meaning.sectors[0] in lexicon.qualified_sectors[sector]:
             return Meaning(meaning.phrase, (sector,))
-    meaning = meaning._replace(modifiers=_list_modifiers(following_tokens))
     is_polysemous = meaning.phrase in lexicon.polysemous_names
     if not (meaning.alternatives or is_polysemous):
         return meaning
+    meaning = meaning._replace(modifiers=_list_modifiers(following_tokens))
     weights = _weigh_cues(following_tokens)
     best = max(meaning.candidates, key=weights.__getitem__)
     if weights[best] >= MIN_CUE_WEIGHT:

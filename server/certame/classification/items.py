@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import lru_cache
-from operator import attrgetter
 from typing import NamedTuple
 
 from certame.classification.item_context import ItemContext
@@ -78,7 +77,7 @@ def _confirm_isolated_item(
         word_sectors = load_item_lexicon().sectors_by_word.get(word, set())
         is_specific = len(word_sectors) <= MAX_MODIFIER_SECTOR_COUNT
         if is_specific and word_sectors.isdisjoint(sectors) and word_sectors & established:
-            return (min(word_sectors & established, key=attrgetter("id")),)
+            return ()
     return tuple(
         sector
         for sector in sectors

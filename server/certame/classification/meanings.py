@@ -14,7 +14,7 @@ class Meaning(NamedTuple):
     sectors: tuple[Sector, ...] = ()
     # Sectors that it belongs to when a cue or the rest of the list says so.
     alternatives: tuple[Sector, ...] = ()
-    # The next few words, which can turn it into something else: "mesa antropométrica".
+    # After a name with several meanings, the next few words: "mesa antropométrica".
     modifiers: tuple[str, ...] = ()
     # One distant cue chose its sector, or an unexplained modifier puts it in doubt.
     is_weak: bool = False

@@ -46,6 +46,13 @@ def is_broad_word(word: str, sectors: Collection[Sector]) -> bool:
     return len(build_phrase_key(word)) == 1 or set(named_sectors).isdisjoint(sectors)
 
 
+def is_minor_word(word: str, sectors: Collection[Sector]) -> bool:
+    """Whether `word` is among the words of `sectors`, but not among their keywords."""
+    keywords = chain.from_iterable(sector.keywords for sector in sectors)
+    is_keyword = build_phrase_key(word) in map(build_phrase_key, keywords)
+    return is_trade_word(word, sectors) and not is_keyword
+
+
 def _is_drafted_word(alternative: str, drafted: set[Sector]) -> bool:
     candidates = read_typed_phrase(alternative).candidates
     return is_trade_word(alternative, drafted) or not drafted.isdisjoint(candidates)

@@ -36,6 +36,7 @@ class Sector:
     redirects: Mapping[str, str]
     complements: Mapping[str, str]
     has_components: bool
+    has_reliable_hints: bool
 
     # Threads that load the taxonomy at the same time each get their own instances.
     def __eq__(self, other: object) -> bool:
@@ -147,4 +148,5 @@ def _parse_sector(sector_id: str, domain: str, fields: dict[str, Any]) -> Sector
         redirects=fields.get("redirects", {}),
         complements=fields.get("complements", {}),
         has_components=fields.get("has_components", False),
+        has_reliable_hints=fields.get("has_reliable_hints", False),
     )

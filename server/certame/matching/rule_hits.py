@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
+from itertools import filterfalse
 
 from certame.classification.item_index import HEAD_PREFIX, SECTOR_PREFIX, UNCLASSIFIED_HEAD_PREFIX
 from certame.classification.rule_sectors import has_agreeing_keyword
@@ -127,6 +128,8 @@ class RuleSearch:
             head_keys += list_head_keys(alternative, HEAD_PREFIX)
         head_ids = notice_ids & self._index.find_item_keys(head_keys)
         trade_ids = (notice_ids & self._trade_ids) - bought_ids | notice_ids & self._uncoded_ids
+        if alternative in self._terms.minor_alternatives:
+            trade_ids = set(filterfalse(self._has_lone_item, trade_ids))
         brand_ids = set() if self._terms.codes else self._finder.find_brand_ids(alternative)
 
         found_ids = []
@@ -160,10 +163,15 @@ class RuleSearch:
         return not (alternative.sector_ids & self._terms.sector_ids).isdisjoint(notice_sector_ids)
 
     def _is_in_trade(self, notice_id: str) -> bool:
-        """Whether the notice has a trade of the rule or, without sectors, a guess of its code."""
+        """Whether the notice has a trade of the rule or, for lack of items, a guess of its code."""
         sector_ids, hits = self._index.notices[notice_id].sectors, self.hits.get(notice_id)
-        has_code = hits and (hits.primary_code or (hits.secondary_code and not sector_ids))
+        is_guessed = not sector_ids and notice_id not in self._index.items
+        has_code = hits and (hits.primary_code or (hits.secondary_code and is_guessed))
         return bool(has_code) or not self._terms.sector_ids.isdisjoint(sector_ids)
+
+    def _has_lone_item(self, notice_id: str) -> bool:
+        """Whether one item is all that the notice has of the rule's trades."""
+        return not self._is_in_trade(notice_id) and len(self._get_trade_items(notice_id)) == 1
 
     def _get_trade_items(self, notice_id: str) -> set[str]:
         if notice_id not in self._trade_items:

@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from functools import lru_cache
 from itertools import chain
 
-from certame.classification.rule_sectors import infer_rule_sectors, is_broad_word
+from certame.classification.rule_sectors import infer_rule_sectors, is_broad_word, is_minor_word
 from certame.classification.taxonomy import get_sectors
+from certame.classification.trade_lexicon import find_drafted_sectors
 from certame.matching.keywords import Alternative, list_alternatives, split_exclusions
 from certame.matching.models import MonitoringRule
 
@@ -23,6 +24,8 @@ class RuleTerms:
     code_by_sector_id: dict[str, str]
     # The alternatives, such as "cabo" or "veículo", that count only in a notice of those trades.
     broad_alternatives: frozenset[Alternative]
+    # The products that a draft adds to its trades' keywords. In a lone item they raise no alert.
+    minor_alternatives: frozenset[Alternative]
 
     @property
     def matches_everything(self) -> bool:
@@ -45,6 +48,8 @@ def _build_terms(
     alternative_lists = tuple(map(list_alternatives, included))
     code_by_sector_id = _map_sectors_to_codes(sector_ids, codes)
     coded_sectors = get_sectors(code_by_sector_id)
+    alternatives = list(chain.from_iterable(alternative_lists))
+    drafted = find_drafted_sectors(codes, [alternative.text for alternative in alternatives])
     return RuleTerms(
         codes=codes,
         keywords=alternative_lists,
@@ -52,9 +57,10 @@ def _build_terms(
         sector_ids=sector_ids,
         code_by_sector_id=code_by_sector_id,
         broad_alternatives=frozenset(
-            alternative
-            for alternative in chain.from_iterable(alternative_lists)
-            if is_broad_word(alternative.text, coded_sectors)
+            entry for entry in alternatives if is_broad_word(entry.text, coded_sectors)
+        ),
+        minor_alternatives=frozenset(
+            entry for entry in alternatives if is_minor_word(entry.text, drafted)
         ),
     )
 

@@ -161,6 +161,13 @@ def test_raw_material_is_not_the_subject():
     assert get_sectors("Aquisição de pinças de aço") == ["medical_supplies"]
 
 
+def test_ambiguous_word_gives_only_secondary_codes():
+    classification = classify_notice("Aquisição de placas")
+
+    assert (classification.sectors, classification.cnae_codes) == ([], [])
+    assert "3299003" in classification.secondary_cnae_codes
+
+
 def test_vague_object_has_no_codes():
     assert classify_notice("Aquisição de material de consumo") == Classification([], [], [])
 

@@ -34,3 +34,12 @@ def test_goods_that_a_contractor_works_with_are_not_its_trade(add_tender, score_
     add_tender("a", "Aquisição de CBUQ", [])
 
     assert score_rule(cnae_codes=["4211101"], keywords=["pavimentação", "CBUQ"]) == {}
+
+
+@pytest.mark.parametrize(("description", "expected_score"), [("Papel A4", 100), ("Lápis", 63)])
+def test_lone_item_alerts_only_as_a_main_product(
+    add_tender, score_trade, description, expected_score
+):
+    add_tender("a", "Aquisição de ferramentas", ["Alicate", "Martelo", "Serrote", description])
+
+    assert score_trade("papelaria") == {"a": expected_score}
