@@ -17,9 +17,19 @@ class KeywordFinder:
 
     def __init__(self, index: NoticeIndex) -> None:
         self.index = index
+        self._possible_ids: dict[Alternative, set[str]] = {}
         self._item_word_ids: dict[Alternative, set[str]] = {}
         self._is_together_by_id: dict[Alternative, dict[str, bool]] = defaultdict(dict)
         self._object_tokens: dict[str, list[str]] = {}
+
+    def is_absent(self, alternative: Alternative, notice_ids: set[str]) -> bool:
+        """Whether none of `notice_ids` has the words, which is the usual case and a quick test."""
+        if alternative not in self._possible_ids:
+            self._possible_ids[alternative] = self.find_item_word_ids(alternative).union(
+                self.index.ids_by_tsquery[alternative.object_tsquery],
+                self.find_brand_ids(alternative),
+            )
+        return self._possible_ids[alternative].isdisjoint(notice_ids)
 
     def find_object_ids(
         self, alternative: Alternative, notice_ids: set[str], skipped_ids: Collection[str] = ()

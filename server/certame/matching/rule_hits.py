@@ -91,6 +91,8 @@ class RuleSearch:
         # The notices that buy the keyword, to which more of its alternatives can only add items.
         bought_ids: set[str] = set()
         for alternative in alternatives:
+            if self._finder.is_absent(alternative, self._notice_ids):
+                continue
             for notice_id in self._add_items(alternative, bought_ids):
                 self.hits[notice_id].alternatives.setdefault(keyword_index, alternative)
                 self.hits[notice_id].is_keyword_bought = True
