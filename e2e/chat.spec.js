@@ -28,9 +28,8 @@ test('an answer about a notice cites the page, which opens', async ({
   await app.navigate('NoticeDetail', {noticeId});
 
   await getButton(page, 'Perguntar').click();
-  await getButton(page, 'Autorizar e continuar').click();
   await getButton(page, 'Qual é o prazo de entrega?').click();
-  await getButton(page, 'Edital, p. 5').click();
+  await getButton(page, 'p. 5 · Edital').click();
 
   await expect(page.getByTestId('pdf-page-5')).toBeInViewport();
 });

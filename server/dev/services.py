@@ -8,7 +8,6 @@ from certame.core.services import Services
 from certame.core.settings import SERVER_DIRECTORY, Settings
 from certame.production import create_services
 from dev.database import get_database_url
-from dev.fakes.ai import DevAiService
 from dev.fakes.attachments import FakeAttachmentDownloader
 from dev.fakes.purchases import FakePurchaseVerifier
 from dev.fakes.push import FakePushService
@@ -39,6 +38,4 @@ def create_dev_services(*, is_live: bool = False) -> Services:
     )
     if not is_live:
         services = replace(services, attachment_downloader=FakeAttachmentDownloader())
-    if settings.ai_base_url is None:
-        services = replace(services, ai=DevAiService(settings))
     return services

@@ -27,13 +27,13 @@ export async function clearConversation() {
   await apiClient.delete('/chat/messages');
 }
 
-/** @returns {Promise<import('./schema').ChatConsentState>} */
+/** @returns {Promise<import('./schema').ChatConsentResponse>} */
 export async function fetchChatConsent(signal) {
   const {data} = await apiClient.get('/chat/consent', {signal});
   return data;
 }
 
-/** @returns {Promise<import('./schema').ChatConsentState>} */
+/** @returns {Promise<import('./schema').ChatConsentResponse>} */
 export async function saveChatConsent(isGranted) {
   const {data} = await apiClient.put('/chat/consent', {is_granted: isGranted});
   return data;

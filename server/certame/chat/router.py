@@ -4,6 +4,7 @@ from fastapi.concurrency import run_in_threadpool
 from certame.accounts.authentication import CurrentUser
 from certame.chat import consent, service
 from certame.chat.schemas import (
+    ChatConsentResponse,
     ChatConsentState,
     ChatExchange,
     ChatMessageResponse,
@@ -19,16 +20,21 @@ router = APIRouter(tags=["chat"])
 
 
 @router.get("/chat/consent")
-def get_chat_consent(user: CurrentUser, session: DatabaseSession) -> ChatConsentState:
-    return ChatConsentState(is_granted=consent.has_consent(session, user.id))
+def get_chat_consent(
+    user: CurrentUser, session: DatabaseSession, services: AppServices
+) -> ChatConsentResponse:
+    return ChatConsentResponse(
+        is_granted=consent.has_consent(session, user.id),
+        is_built_in=services.settings.ai_base_url is None,
+    )
 
 
 @router.put("/chat/consent")
 def set_chat_consent(
-    body: ChatConsentState, user: CurrentUser, session: DatabaseSession
-) -> ChatConsentState:
+    body: ChatConsentState, user: CurrentUser, session: DatabaseSession, services: AppServices
+) -> ChatConsentResponse:
     consent.set_consent(session, user.id, body.is_granted)
-    return body
+    return get_chat_consent(user, session, services)
 
 
 @router.get("/chat/messages")
@@ -54,6 +60,8 @@ async def ask_question(
     if exchange := await run_in_threadpool(service.find_exchange, session, member, body.id):
         return exchange
     settings = services.settings
+    if settings.ai_base_url is None:
+        return await run_in_threadpool(service.answer_from_data, session, settings, member, body)
     prepared = await run_in_threadpool(service.prepare_question, session, settings, member, body)
     try:
         reply = await run_without_connection(
@@ -62,4 +70,4 @@ async def ask_question(
     except AiUnavailableError as error:
         await run_in_threadpool(service.refund_question, session, settings, member)
         raise UnavailableError("ai_unavailable", str(error)) from error
-    return await run_in_threadpool(service.store_exchange, session, member, prepared, reply)
+    return await run_in_threadpool(service.store_reply, session, member, prepared, reply)

@@ -1,8 +1,10 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
+from certame.chat.markdown import TextBlock, parse_blocks
 from certame.chat.models import ChatRole
 from certame.core.schemas import NoticeId, RequestModel, ResponseModel
 from certame.summaries.schemas import PageReference
@@ -28,6 +30,13 @@ class Citation(ResponseModel):
     document_id: UUID | None = None
 
 
+@dataclass(frozen=True)
+class Answer:
+    # Markdown.
+    text: str
+    citations: list[Citation]
+
+
 class ChatMessageResponse(ResponseModel):
     id: UUID
     org_id: UUID
@@ -38,6 +47,12 @@ class ChatMessageResponse(ResponseModel):
     citations: list[Citation]
     created_at: datetime
 
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def blocks(self) -> list[TextBlock]:
+        """The parsed Markdown of an answer. A question is plain text and has none."""
+        return parse_blocks(self.text) if self.role is ChatRole.AGENT else []
+
 
 class ChatExchange(ResponseModel):
     question: ChatMessageResponse
@@ -46,3 +61,9 @@ class ChatExchange(ResponseModel):
 
 class ChatConsentState(RequestModel):
     is_granted: bool
+
+
+class ChatConsentResponse(ResponseModel):
+    is_granted: bool
+    # No model is configured: the server quotes its own data, sends nothing and needs no consent.
+    is_built_in: bool

@@ -5,12 +5,14 @@ from datetime import date, datetime
 from enum import StrEnum
 
 from certame.catalog.models import CatalogItem
+from certame.chat.passages import Passage
+from certame.chat.retrieval import cite_document, cite_notice
 from certame.chat.schemas import Citation
 from certame.core.clock import BRASILIA_TIMEZONE, get_today
 from certame.core.formatting import shorten_text
 from certame.notices.models import Notice, NoticeItem
 from certame.notices.schemas import NoticeSummary
-from certame.summaries.schemas import PageReference, TenderFact
+from certame.summaries.schemas import TenderFact
 from certame.vault.expiry import get_expiry_status
 from certame.vault.models import Document
 
@@ -46,7 +48,7 @@ def build_notice_source(
         "value_brl": notice.estimated_value,
         "proposal_deadline": format_instant(notice.proposal_deadline),
     }
-    return Source(kind, fields | extra_fields, Citation(title=notice.title, notice_id=notice.id))
+    return Source(kind, fields | extra_fields, cite_notice(notice))
 
 
 def build_item_source(notice: Notice, item: NoticeItem) -> Source:
@@ -58,7 +60,7 @@ def build_item_source(notice: Notice, item: NoticeItem) -> Source:
         "unit_value_brl": item.unit_value,
         "cancelled": item.is_cancelled or None,
     }
-    return Source(SourceKind.NOTICE_ITEM, fields, Citation(title=notice.title, notice_id=notice.id))
+    return Source(SourceKind.NOTICE_ITEM, fields, cite_notice(notice))
 
 
 def build_fact_source(notice: Notice, fact: TenderFact) -> Source:
@@ -68,13 +70,16 @@ def build_fact_source(notice: Notice, fact: TenderFact) -> Source:
         "business_days": fact.is_business_days or None,
         "page": fact.pages[0].page,
     }
-    citation = Citation(title=notice.title, notice_id=notice.id, page=fact.pages[0])
-    return Source(SourceKind.TENDER_FACT, fields, citation)
+    return Source(SourceKind.TENDER_FACT, fields, cite_notice(notice, fact.pages[0]))
 
 
-def build_passage_source(notice: Notice, page: PageReference, text: str) -> Source:
-    citation = Citation(title=notice.title, notice_id=notice.id, page=page)
-    return Source(SourceKind.TENDER_PASSAGE, {"page": page.page, "text": text}, citation)
+def build_passage_source(notice: Notice, passage: Passage) -> Source:
+    fields = {
+        "page": passage.page.page,
+        "amendment": passage.is_amendment or None,
+        "text": passage.text,
+    }
+    return Source(SourceKind.TENDER_PASSAGE, fields, cite_notice(notice, passage.page))
 
 
 def build_catalog_source(item: CatalogItem) -> Source:
@@ -89,9 +94,10 @@ def build_document_source(document: Document) -> Source:
         "title": document.title,
         "expires_at": format_date(document.expires_at),
         "status": get_expiry_status(document.expires_at, get_today()),
+        "reports_debts": document.is_positive or None,
+        "of_another_company": bool(document.other_cnpj) or None,
     }
-    citation = Citation(title=document.title, document_id=document.id)
-    return Source(SourceKind.VAULT_DOCUMENT, fields, citation)
+    return Source(SourceKind.VAULT_DOCUMENT, fields, cite_document(document))
 
 
 def format_instant(instant: datetime | None) -> str | None:

@@ -105,9 +105,13 @@ def find_notice_match(
 def list_matched_items(
     session: Session, org_id: UUID, notice_id: str, query: str, cursor: str | None, limit: int
 ) -> Page[NoticeItemResponse]:
-    match = session.scalar(select(Match).where(_build_notice_condition(org_id, notice_id)))
-    numbers = match.get_evidence().notice_item_numbers if match else ()
+    numbers = get_matched_item_numbers(session, org_id, notice_id)
     return list_items(session, notice_id, query, cursor, limit, numbers)
+
+
+def get_matched_item_numbers(session: Session, org_id: UUID, notice_id: str) -> tuple[int, ...]:
+    match = session.scalar(select(Match).where(_build_notice_condition(org_id, notice_id)))
+    return match.get_evidence().notice_item_numbers if match else ()
 
 
 def set_match_state(session: Session, org_id: UUID, match_id: UUID, state: MatchState) -> None:

@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 
-from certame.ai.service import ProductionAiService
 from certame.core.ports.ai import (
     AiUnavailableError,
     CatalogEntry,
@@ -9,15 +8,7 @@ from certame.core.ports.ai import (
     PromptMessage,
     Similarity,
 )
-from dev.fakes.chat import answer_from_context
 from dev.fakes.similarity import compute_shared_word_similarity
-
-
-class DevAiService(ProductionAiService):
-    """The built-in similarity, which needs no model, with the fake chat."""
-
-    def chat(self, messages: Sequence[PromptMessage]) -> ChatReply:
-        return answer_from_context(messages)
 
 
 class FakeAiService:
@@ -25,6 +16,7 @@ class FakeAiService:
 
     def __init__(self) -> None:
         self.is_available = True
+        self.reply = ChatReply("Sim.", ("S1",))
         self.prompts: list[Sequence[PromptMessage]] = []
 
     def similarity(self, catalog_items: tuple[CatalogEntry, ...], notice: NoticeText) -> Similarity:
@@ -34,7 +26,7 @@ class FakeAiService:
     def chat(self, messages: Sequence[PromptMessage]) -> ChatReply:
         self._check_availability()
         self.prompts.append(messages)
-        return answer_from_context(messages)
+        return self.reply
 
     def _check_availability(self) -> None:
         if not self.is_available:

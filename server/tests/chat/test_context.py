@@ -1,24 +1,17 @@
+from certame.core.clock import get_now
 from certame.core.ports.ai import ChatReply
-from certame.summaries.models import TenderPage
+from tests.chat.factories import create_page
 from tests.factories import (
     create_catalog_item,
     create_document,
     create_match,
     create_opportunity,
-    get_tender_id,
-    save_row,
 )
 from tests.notice_factories import create_notice
 
 
 def get_last_prompt(services):
     return "\n".join(message.content for message in services.ai.prompts[-1])
-
-
-def create_page(session, notice_id, page, text):
-    reference = {"attachment_id": "1", "attachment_title": "Edital", "page": page}
-    tender_id = get_tender_id(session, notice_id)
-    save_row(session, TenderPage(tender_id=tender_id, index=page, text=text, **reference))
 
 
 def test_answer_cites_the_feed(session, owner, ask_question):
@@ -55,7 +48,9 @@ def test_referenced_catalog_item_is_searched(session, owner, ask_question):
     assert response.json()["answer"]["cited_notice_ids"] == [notice.id]
 
 
-def test_answer_cites_the_best_page_of_the_referenced_notice(session, ask_question):
+def test_answer_cites_the_best_page_of_the_referenced_notice(session, services, ask_question):
+    # The notice and its required documents are S1 and S2.
+    services.ai.reply = ChatReply("Não.", ("S3",))
     notice = create_notice(session)
     create_page(session, notice.id, 1, "O objeto consta do termo de referência.")
     create_page(session, notice.id, 2, "É vedada a participação de consórcios.")
@@ -67,7 +62,7 @@ def test_answer_cites_the_best_page_of_the_referenced_notice(session, ask_questi
 
 def test_citation_that_was_not_in_the_context_is_dropped(session, services, ask_question):
     notice = create_notice(session)
-    services.ai.chat = lambda messages: ChatReply("Sim.", ("S99", "S1"))
+    services.ai.reply = ChatReply("Sim.", ("S99", "S1"))
 
     answer = ask_question(notice_id=notice.id).json()["answer"]
 
@@ -99,6 +94,18 @@ def test_prompt_has_only_the_title_and_state_of_a_document(session, services, ow
     assert services.ai.prompts[0][0].content.endswith(
         'SOURCES:\n{"id":"S1","kind":"vault_document","title":"CNDT","status":"valid"}\n'
     )
+
+
+def test_prompt_marks_an_estimated_challenge_deadline(session, services, ask_question):
+    ask_question(notice_id=create_notice(session, challenge_deadline=get_now()).id)
+
+    assert '"estimated_challenge_deadline"' in get_last_prompt(services)
+
+
+def test_prompt_says_that_the_documents_were_not_read(session, services, ask_question):
+    ask_question(notice_id=create_notice(session).id)
+
+    assert '"are_documents_read":false' in get_last_prompt(services)
 
 
 def test_prompt_has_the_previous_question(services, ask_question):

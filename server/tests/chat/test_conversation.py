@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from certame.core.ports.ai import ChatReply
 from tests.responses import get_error
 
 
@@ -52,6 +53,12 @@ def test_unavailable_model_gives_503_and_stores_nothing(client, services, owner,
     services.ai.is_available = False
 
     assert (ask_question().status_code, list_roles(client, owner)) == (503, [])
+
+
+def test_truncated_answer_says_so(services, ask_question):
+    services.ai.reply = ChatReply("O prazo", (), is_truncated=True)
+
+    assert "A resposta foi cortada" in ask_question().json()["answer"]["text"]
 
 
 def test_question_over_the_daily_limit_is_refused(settings, ask_question):

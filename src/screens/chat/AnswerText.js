@@ -1,42 +1,65 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Text} from '../../components';
-import {spacing} from '../../styles';
+import {createStyles, spacing} from '../../styles';
 
-const LIST_MARKER_PATTERN = /^\s*[-*] /;
-const BOLD_PATTERN = /\*\*(.+?)\*\*/;
 const NO_BREAK_SPACE = '\u00A0';
 
-function Paragraph({text}) {
-  // Splitting on the capturing group puts the bold parts at the odd indexes.
-  const parts = text.replace(LIST_MARKER_PATTERN, '').split(BOLD_PATTERN);
+function getTextProps({kind, spans, depth}) {
+  if (kind === 'heading') {
+    return {variant: 'cardTitle', role: 'heading'};
+  }
+  // A paragraph that is all in italics is a footnote.
+  const isNote = depth === 0 && spans.every(span => span.is_italic);
+  if (isNote) {
+    return {variant: 'caption', color: 'textSecondary'};
+  }
+  return {variant: 'body', color: kind === 'quote' ? 'textSecondary' : 'text'};
+}
+
+/** @param {{block: import('../../api/schema').TextBlock}} props */
+function Block({block}) {
+  const styles = useStyles();
+  const textProps = getTextProps(block);
+  const indentCount = block.marker ? block.depth - 1 : block.depth;
+  // The app's typeface has no italic, so both emphases are bold.
+  const isEmphasized = span =>
+    textProps.variant === 'body' && (span.is_bold || span.is_italic);
+
   return (
-    <View style={styles.paragraph}>
-      {LIST_MARKER_PATTERN.test(text) && <Text color="textSecondary">•</Text>}
-      <Text selectable style={styles.text}>
-        {parts.map((part, index) =>
-          index % 2 === 1 ? (
-            <Text key={index} variant="bodyStrong">
-              {part}
-            </Text>
-          ) : (
-            part
-          ),
-        )}
+    <View
+      style={[
+        styles.block,
+        block.kind === 'quote' && styles.quote,
+        {marginLeft: indentCount * spacing.lg},
+      ]}>
+      {block.marker && <Text color="textSecondary">{block.marker}</Text>}
+      <Text selectable {...textProps} style={styles.text}>
+        {block.spans.map((span, index) => (
+          <Text
+            key={index}
+            variant={isEmphasized(span) ? 'bodyStrong' : textProps.variant}
+            color={textProps.color}
+            style={span.is_struck && styles.struck}>
+            {span.text.replaceAll('R$ ', `R$${NO_BREAK_SPACE}`)}
+          </Text>
+        ))}
       </Text>
     </View>
   );
 }
 
-/** Shows the two formats that the model may use: bold text and list items. */
-export default function AnswerText({text}) {
-  return text
-    .replaceAll('R$ ', `R$${NO_BREAK_SPACE}`)
-    .split('\n')
-    .filter(line => line.trim())
-    .map((line, index) => <Paragraph key={index} text={line} />);
+/** Draws the blocks that the server parsed from an answer's Markdown. */
+export default function AnswerText({blocks}) {
+  return blocks.map((block, index) => <Block key={index} block={block} />);
 }
 
-const styles = StyleSheet.create({
-  paragraph: {flexDirection: 'row', gap: spacing.sm},
+const useStyles = createStyles(({colors}) => ({
+  block: {flexDirection: 'row', gap: spacing.sm},
+  quote: {
+    borderLeftWidth: 3,
+    borderLeftColor: colors.borderStrong,
+    paddingLeft: spacing.md,
+  },
   text: {flexShrink: 1},
-});
+  struck: {textDecorationLine: 'line-through'},
+}));

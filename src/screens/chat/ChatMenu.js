@@ -4,7 +4,7 @@ import {useClearConversation, useSaveChatConsent} from '../../hooks/useChat';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {showErrorToast} from '../../stores/toastStore';
 
-export default function ChatMenu() {
+export default function ChatMenu({hasConsent}) {
   const {t} = useTranslation('chat');
   const menu = useDisclosure();
   const dialog = useDisclosure();
@@ -34,13 +34,13 @@ export default function ChatMenu() {
             tone: 'error',
             label: t('menu.clear'),
           },
-          {
+          hasConsent && {
             value: 'withdraw',
             icon: 'hand-left-outline',
             label: t('menu.withdraw'),
             description: t('menu.withdrawHint'),
           },
-        ]}
+        ].filter(Boolean)}
         onSelect={value => actions[value]()}
         onClose={menu.close}
       />

@@ -18,7 +18,8 @@ export default function ChatScreen({route}) {
   const clientName = useClientName();
   const {canEdit} = useRole();
   const consentQuery = useChatConsent();
-  const hasConsent = consentQuery.data?.is_granted;
+  const {is_granted: hasConsent, is_built_in: isBuiltIn} = consentQuery.data ?? {};
+  const canAsk = hasConsent || isBuiltIn;
   const noticeId = route.params?.noticeId;
 
   return (
@@ -27,13 +28,13 @@ export default function ChatScreen({route}) {
         hasBack
         title={t('title')}
         eyebrow={clientName}
-        actions={canEdit && hasConsent && <ChatMenu />}
+        actions={canEdit && canAsk && <ChatMenu hasConsent={hasConsent} />}
       />
       {canEdit ? (
         <PremiumGate feature="chat">
           <QueryView query={consentQuery}>
             {() =>
-              hasConsent ? (
+              canAsk ? (
                 <Conversation key={noticeId} initialNoticeId={noticeId} />
               ) : (
                 <ConsentPrompt />

@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components';
 import {openTenderPage} from '../../navigation/openTenderPage';
+import {joinParts} from '../../utils/text';
+import {getFileName} from '../summary/tenderFiles';
 
 /** @param {{citation: import('../../api/schema').Citation}} props */
 export default function CitationChip({citation}) {
@@ -13,7 +15,7 @@ export default function CitationChip({citation}) {
     return (
       <Chip
         icon="document-outline"
-        label={t('page', {page: page.page})}
+        label={joinParts(t('summary:pageShort', {page: page.page}), getFileName(page))}
         onPress={() => openTenderPage(navigation, noticeId, page)}
       />
     );

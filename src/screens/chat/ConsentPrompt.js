@@ -3,12 +3,11 @@ import {
   ActionBar,
   Button,
   ErrorBanner,
-  ListCard,
-  ListRow,
   ScreenScroll,
   Text,
 } from '../../components';
 import {useSaveChatConsent} from '../../hooks/useChat';
+import TopicList from './TopicList';
 
 const TOPICS = [
   {key: 'sent', icon: 'paper-plane-outline', tone: 'primary'},
@@ -27,17 +26,7 @@ export default function ConsentPrompt() {
         </Text>
         <Text color="textSecondary">{t('consent.message')}</Text>
         <ErrorBanner error={saveConsent.error} />
-        <ListCard>
-          {TOPICS.map(({key, icon, tone}) => (
-            <ListRow
-              key={key}
-              icon={icon}
-              tone={tone}
-              title={t(`consent.${key}.title`)}>
-              <Text color="textSecondary">{t(`consent.${key}.message`)}</Text>
-            </ListRow>
-          ))}
-        </ListCard>
+        <TopicList section="consent" topics={TOPICS} />
       </ScreenScroll>
       <ActionBar>
         <Button

@@ -34,7 +34,7 @@ function AnswerBubble({message}) {
   const styles = useStyles();
   return (
     <Card style={styles.answer}>
-      <AnswerText text={message.text} />
+      <AnswerText blocks={message.blocks} />
       {message.citations.length > 0 && (
         <ChipRow isWrapped>
           {message.citations.map((citation, index) => (

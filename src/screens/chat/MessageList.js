@@ -1,8 +1,7 @@
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {EmptyState, ScreenScroll} from '../../components';
 import {spacing} from '../../styles';
+import EmptyConversation from './EmptyConversation';
 import MessageBubble, {WaitingBubble} from './MessageBubble';
 
 function renderMessage({item}) {
@@ -15,7 +14,6 @@ export default function MessageList({
   isWaiting,
   hasReference,
 }) {
-  const {t} = useTranslation('chat');
   const listRef = useRef(null);
   const unstoredMessages = unansweredQuestions
     .filter(question => !query.items.some(({id}) => id === question.id))
@@ -28,15 +26,7 @@ export default function MessageList({
   }, [lastQuestionId]);
 
   if (messages.length === 0) {
-    return (
-      <ScreenScroll>
-        <EmptyState
-          illustration="chat"
-          title={t('empty.title')}
-          message={t(hasReference ? 'empty.referenceMessage' : 'empty.message')}
-        />
-      </ScreenScroll>
-    );
+    return <EmptyConversation hasReference={hasReference} />;
   }
   // FlatList, because FlashList cannot be inverted to start at the newest message.
   return (

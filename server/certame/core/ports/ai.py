@@ -42,6 +42,7 @@ class PromptMessage:
 class ChatReply:
     text: str
     cited_ids: tuple[str, ...]
+    is_truncated: bool = False
 
 
 class AiService(Protocol):
