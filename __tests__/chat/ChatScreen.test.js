@@ -4,8 +4,15 @@ import {apiMock, buildPage, getRequestBodies, renderScreen} from '../support';
 
 const NOTICE_ID = '46634101000115-1-000001/2027';
 
-async function renderChat({messages = [], isGranted = true, isBuiltIn = false, ...options} = {}) {
-  apiMock.onGet('/chat/consent').reply(200, {is_granted: isGranted, is_built_in: isBuiltIn});
+async function renderChat({
+  messages = [],
+  isGranted = true,
+  isBuiltIn = false,
+  ...options
+} = {}) {
+  apiMock
+    .onGet('/chat/consent')
+    .reply(200, {is_granted: isGranted, is_built_in: isBuiltIn});
   apiMock.onGet('/chat/messages').reply(200, buildPage(messages));
   return renderScreen(ChatScreen, options);
 }
@@ -25,7 +32,9 @@ test('asks for consent before the first question', async () => {
 test('without a model, says that nothing is sent and asks for no consent', async () => {
   await renderChat({isGranted: false, isBuiltIn: true});
 
-  expect(await screen.findByText('Nada é enviado a terceiros')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Nada é enviado a terceiros'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Pergunte algo')).toBeOnTheScreen();
   expect(screen.queryByText('O que é enviado')).toBeNull();
 });
@@ -36,9 +45,13 @@ test('draws the headings and list markers of an answer', async () => {
     {kind: 'paragraph', depth: 1, marker: '2.', spans: [{text: 'Entrega'}]},
   ];
 
-  await renderChat({messages: [{id: '1', role: 'agent', blocks, citations: []}]});
+  await renderChat({
+    messages: [{id: '1', role: 'agent', blocks, citations: []}],
+  });
 
-  expect(await screen.findByRole('heading', {name: 'Prazos'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Prazos'}),
+  ).toBeOnTheScreen();
   expect(screen.getByText('2.')).toBeOnTheScreen();
 });
 
@@ -125,7 +138,12 @@ test('keeps a question over the length limit in the field, unsent', async () => 
 });
 
 test('names the cited file, and opens its page', async () => {
-  const page = {attachment_id: '1', attachment_title: 'Errata', entry_name: null, page: 17};
+  const page = {
+    attachment_id: '1',
+    attachment_title: 'Errata',
+    entry_name: null,
+    page: 17,
+  };
   const citations = [{title: 'Limpeza', notice_id: NOTICE_ID, page}];
   const {navigate} = await renderChat({
     messages: [{id: '1', role: 'agent', blocks: [], citations}],

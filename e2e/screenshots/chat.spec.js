@@ -7,10 +7,6 @@ test('conversation', async ({app, capture, page, server}) => {
   const noticeId = await publishSummarizedTender(server, owner);
   await app.open(owner);
   await app.navigate('Chat');
-  await expect(page.getByText('O que é enviado')).toBeVisible();
-  await capture('consent');
-
-  await getButton(page, 'Autorizar e continuar').click();
   await expect(page.getByText('Como posso ajudar?')).toBeVisible();
   await capture('empty');
 
@@ -22,8 +18,10 @@ test('conversation', async ({app, capture, page, server}) => {
   await getButton(page, 'Voltar').click();
   await app.navigate('Chat', {noticeId});
   await getButton(page, 'Qual é o prazo de entrega?').click();
+  await expect(getButton(page, 'p. 5 · Edital')).toBeVisible();
+  await capture('fact');
   await getButton(page, 'Minha documentação está em dia?').click();
-  await expect(page.getByText(/Conferi o seu cofre/)).toBeVisible();
+  await expect(page.getByText(/Válidos no cofre/)).toBeVisible();
   await capture('notice');
 
   await getButton(page, 'Remover o assunto').click();
@@ -55,6 +53,44 @@ test('conversation', async ({app, capture, page, server}) => {
   await app.goOffline();
   await getButton(page, 'Mais opções').click();
   await capture('offline-menu');
+});
+
+test('with a model', async ({app, capture, page, server}) => {
+  const buildBlock = (text, values) => ({
+    kind: 'paragraph',
+    depth: 0,
+    spans: [{text}],
+    ...values,
+  });
+  const blocks = [
+    buildBlock('Prazos da licitação', {kind: 'heading'}),
+    buildBlock('Impugnação até 15/01 (estimativa).', {depth: 1, marker: '1.'}),
+    buildBlock('Entrega parcelada:', {depth: 1, marker: '2.'}),
+    buildBlock('Lote 1, em 10 dias…', {depth: 2, marker: '•'}),
+    buildBlock('', {
+      spans: [{text: 'A resposta foi cortada antes do fim.', is_bold: true}],
+    }),
+  ];
+  const items = [{id: '1', role: 'agent', blocks, citations: []}];
+  await app.open(await server.createAccount());
+  await page.route('**/chat/consent', route =>
+    route.fulfill({
+      json: {
+        is_granted: route.request().method() === 'PUT',
+        is_built_in: false,
+      },
+    }),
+  );
+  await page.route('**/chat/messages*', route =>
+    route.fulfill({json: {items, next_cursor: null}}),
+  );
+  await app.navigate('Chat');
+  await expect(page.getByText('O que é enviado')).toBeVisible();
+  await capture('consent');
+
+  await getButton(page, 'Autorizar e continuar').click();
+  await expect(page.getByText('Prazos da licitação')).toBeVisible();
+  await capture('markdown');
 });
 
 for (const [name, options, text] of [

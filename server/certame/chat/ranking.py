@@ -20,7 +20,8 @@ QUESTION_TOKENS = frozenset(
         "se ser sera vai vao foi ter tenho temos ta pra pro q oq vc voce nao sim mais funciona "
         "caso compra comprando fica faco fazer "
         "what which when where who how is are there the any does do can i my our show find for in "
-        "of about open tender notice bid opportunity it this that an to be will we have has need "
+        "of about open tender notice bid opportunity opportunities it this that an to be "
+        "will we have has need "
         "required require allowed allow accept accepted say please hi hello thanks list search "
         "today tomorrow week month new much many on at and or if by with buying s t"
     )

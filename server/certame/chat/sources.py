@@ -74,7 +74,7 @@ def build_fact_source(notice: Notice, fact: TenderFact) -> Source:
 
 
 def build_passage_source(notice: Notice, passage: Passage) -> Source:
-    fields = {
+    fields: dict[str, object] = {
         "page": passage.page.page,
         "amendment": passage.is_amendment or None,
         "text": passage.text,

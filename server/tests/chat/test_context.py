@@ -39,7 +39,9 @@ def test_answer_cites_the_search_results_for_the_subject(session, ask_question):
     assert answer["cited_notice_ids"] == [notice.id]
 
 
-def test_referenced_catalog_item_is_searched(session, owner, ask_question):
+def test_referenced_catalog_item_is_searched(session, services, owner, ask_question):
+    # The catalog item is S1.
+    services.ai.reply = ChatReply("Botucatu.", ("S2",))
     item = create_catalog_item(session, owner.org_id, name="Pneu")
     notice = create_notice(session, object="Aquisição de pneus")
 

@@ -18,7 +18,8 @@ export default function ChatScreen({route}) {
   const clientName = useClientName();
   const {canEdit} = useRole();
   const consentQuery = useChatConsent();
-  const {is_granted: hasConsent, is_built_in: isBuiltIn} = consentQuery.data ?? {};
+  const {is_granted: hasConsent, is_built_in: isBuiltIn} =
+    consentQuery.data ?? {};
   const canAsk = hasConsent || isBuiltIn;
   const noticeId = route.params?.noticeId;
 

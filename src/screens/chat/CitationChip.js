@@ -15,7 +15,10 @@ export default function CitationChip({citation}) {
     return (
       <Chip
         icon="document-outline"
-        label={joinParts(t('summary:pageShort', {page: page.page}), getFileName(page))}
+        label={joinParts(
+          t('summary:pageShort', {page: page.page}),
+          getFileName(page),
+        )}
         onPress={() => openTenderPage(navigation, noticeId, page)}
       />
     );
