@@ -6,7 +6,12 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {openTenderPage} from '../../navigation/openTenderPage';
 import {spacing} from '../../styles';
 import {getFileIcon} from '../notice/fileTypes';
-import {describeReading, getFileName, isTenderDocument} from './tenderFiles';
+import {
+  describeGap,
+  describeReading,
+  getFileName,
+  isTenderDocument,
+} from './tenderFiles';
 
 const MAX_NAMED_FILE_COUNT = 2;
 const STATUS_TONES = {
@@ -23,7 +28,7 @@ export function UnreadFilesBanner({files, title}) {
   );
   const lines = unreadFiles
     .slice(0, MAX_NAMED_FILE_COUNT)
-    .map(file => `${getFileName(file)}: ${describeReading(t, file)}`);
+    .map(file => `• ${getFileName(file)}: ${describeGap(t, file)}`);
   if (unreadFiles.length > MAX_NAMED_FILE_COUNT) {
     lines.push(
       t('files.more', {count: unreadFiles.length - MAX_NAMED_FILE_COUNT}),

@@ -32,3 +32,11 @@ export function describeReading(t, file) {
     file.reason && t(`notice:unreadReasons.${file.reason}`),
   );
 }
+
+/** The short form of `describeReading`, for a file that was not read whole. */
+export function describeGap(t, file) {
+  const {page_count: count, read_page_count: readCount} = file;
+  return readCount > 0 && readCount < count
+    ? t('files.pageShare', {count, readCount})
+    : t(`notice:unreadReasons.${file.reason}`);
+}
