@@ -92,12 +92,8 @@ def _is_guess(subjects: Subjects) -> bool:
 def _remove_absent_goods(sectors: Sequence[Sector], items: Sequence[ItemClass]) -> list[Sector]:
     """Drop the goods that an object names although its well-understood items have none."""
     recognized_count = sum(bool(item.sectors) for item in items)
-    item_ids = {sector.id for item in items for sector in item.sectors}
-    present = [
-        sector
-        for sector in sectors
-        if sector.kind != "goods" or not item_ids.isdisjoint((sector.id, *sector.includes))
-    ]
+    item_sectors = {sector for item in items for sector in item.sectors}
+    present = [sector for sector in sectors if sector.kind != "goods" or sector in item_sectors]
     is_understood = recognized_count >= MIN_UNDERSTOOD_SHARE * len(items)
     is_conclusive = recognized_count >= (MIN_SECTOR_ITEM_COUNT if present else MIN_OVERRULING_COUNT)
     return present if is_understood and is_conclusive else list(sectors)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 from certame.classification.item_lexicon import load_item_lexicon
+from certame.classification.lexicon import load_lexicon
 from certame.classification.meanings import Meaning, choose_sectors, count_support
 from certame.classification.parser import MAX_OBJECT_LENGTH, parse_subjects
 from certame.classification.subjects import Confidence
@@ -58,8 +59,12 @@ class ItemContext:
         # A vet's "dipirona" is a veterinary product.
         return tuple(sectors[0].follow_complement(main_sector)) or sectors
 
-    def is_input(self, sectors: tuple[Sector, ...]) -> bool:
-        """Whether the contractor of a work or a service buys an item of `sectors`."""
+    def is_input(self, phrase: str, sectors: tuple[Sector, ...]) -> bool:
+        """Whether an item is something that the contractor buys, or one step of the supply."""
+        term = load_lexicon().get_word_term(phrase)
+        if term and term.is_step and self.subjects.mentions:
+            # The "treinamento" of a software contract is no tender for a school.
+            return set(sectors).isdisjoint(self.subjects.sectors)
         kinds = {sector.kind for sector in self.subjects.sectors}
         is_contract = self._hires_labor and bool(kinds) and "goods" not in kinds
         if not is_contract or not set(sectors).isdisjoint(self.subjects.sectors):

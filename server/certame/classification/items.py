@@ -42,7 +42,7 @@ def _classify_items(object_text: str, descriptions: tuple[str, ...]) -> list[Ite
     established = _find_established_sectors(meanings, sector_lists).union(context.subjects.sectors)
     items = []
     for description, meaning, sectors in zip(descriptions, meanings, sector_lists, strict=True):
-        if is_input := context.is_input(sectors):
+        if is_input := context.is_input(meaning.phrase, sectors):
             sectors = ()
         elif not established.issuperset(sectors):
             sectors = _confirm_isolated_item(meaning, sectors, established)

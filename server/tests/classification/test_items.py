@@ -107,6 +107,12 @@ def test_goods_of_a_work_or_a_service_are_inputs(object_text):
     assert (item.sectors, item.is_input) == ((), True)
 
 
+def test_step_of_a_supply_is_an_input():
+    [item] = classify_items("Locação de software de gestão", ["Treinamento dos usuários"])
+
+    assert item.is_input
+
+
 def test_service_listed_beside_another_service_is_no_input():
     assert list_sector_ids("Segurança desarmada", "Organização de eventos") == ["security_guards"]
 

@@ -30,7 +30,7 @@ def test_careless_text_names_its_trade(text, expected_ids):
         ("detetização", "pest_control"),
         ("asougue", "meat"),
         ("ortifruti", "produce"),
-        ("informatca", "computers"),
+        ("imprensora", "printers"),
         ("material de limpesa", "cleaning_products"),
     ],
 )
@@ -51,6 +51,11 @@ def test_typing_error_is_corrected(text, expected_id):
 )
 def test_list_names_each_of_its_trades(text, expected_ids):
     assert list_sector_ids(text) == expected_ids
+
+
+def test_shop_name_is_wider_than_one_of_its_products():
+    assert list_sector_ids("informatca") == ["computers", "network_equipment", "printers"]
+    assert list_sector_ids("notebook") == ["computers"]
 
 
 def test_ambiguous_word_follows_the_others():
