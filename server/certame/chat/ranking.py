@@ -5,7 +5,7 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 
-from certame.core.text import normalize_tokens
+from certame.core.text import fold_words, normalize_tokens
 
 # Words that phrase a question and say nothing about its subject.
 QUESTION_TOKENS = frozenset(
@@ -32,6 +32,7 @@ EQUIVALENTS = {
     for word, equivalents in {
         "onde": "local endereço",
         "where": "local endereço",
+        "site": "plataforma sistema endereço",
         "address": "endereço",
         "late": "atraso",
         "delay": "atraso",
@@ -72,6 +73,12 @@ EQUIVALENTS = {
 }
 # Long words are compared by their start, so that subcontratar finds subcontratação.
 STEM_LENGTH = 7
+# A question about an amount or a term prefers a text that states one: "10%", "12 (doze) meses".
+AMOUNT_QUESTION_PATTERN = re.compile(
+    r"\b(?:quant[oa]|prazo|valor|multa|vigencia|duracao|validade|percent|how (?:much|long)|fine)"
+)
+AMOUNT_PATTERN = re.compile(r"\d ?(?:%|(?:\([^)]{1,40}\) ?)?(?:dias|meses|anos?|horas))", re.I)
+AMOUNT_WEIGHT = 1.5
 
 
 def extract_subject_words(question: str) -> list[str]:
@@ -92,6 +99,9 @@ def rank_texts(question: str, texts: Sequence[str], limit: int) -> list[int]:
         for index, stems in enumerate(shared_stems)
         if stems
     }
+    if AMOUNT_QUESTION_PATTERN.search(fold_words(question)):
+        for index in scores:
+            scores[index] *= AMOUNT_WEIGHT if AMOUNT_PATTERN.search(texts[index]) else 1
     return sorted(scores, key=lambda index: -scores[index])[:limit]
 
 

@@ -174,6 +174,13 @@ def test_other_subject_gives_the_best_passage(session, notice, ask_about_notice,
     assert list_pages(ask_about_notice(question)) == [2]
 
 
+def test_passage_with_an_amount_is_quoted_first(session, notice, ask_about_notice):
+    create_page(session, notice.id, 1, "Durante a vigência da ata, cabe adesão.")
+    create_page(session, notice.id, 2, "A vigência da ata é de 12 (doze) meses.")
+
+    assert list_pages(ask_about_notice("qual a vigencia da ata")) == [2, 1]
+
+
 def test_amendment_is_quoted_first(session, notice, ask_about_notice):
     create_page(session, notice.id, 1, "A multa é de 5%.")
     create_page(session, notice.id, 2, "A multa é de 20%.", role=FileRole.AMENDMENT)

@@ -28,7 +28,12 @@ QUESTIONS_BY_TOPIC = {
     ],
     Topic.ITEMS: ["quantos itens tem", "item 3", "quantidade de luva"],
     Topic.VALUE: ["qual o valor estimado", "How much is it?"],
-    Topic.OVERVIEW: ["Resuma esta licitação", "do que se trata", "Summarize this tender"],
+    Topic.OVERVIEW: [
+        "Resuma esta licitação",
+        "do que se trata",
+        "me explica esse edital",
+        "Summarize this tender",
+    ],
     Topic.SMALL_BUSINESS: ["é exclusiva ME/EPP?", "mei pode participar"],
     Topic.ADVICE: ["vale a pena?", "Should we bid?"],
     Topic.CLAUSE: [

@@ -75,6 +75,7 @@ NOTICE_PATTERNS: Mapping[AnyTopic, str] = {
     Topic.VALUE: r"valor(?:es)?|orcamento|estimado|quanto (?:custa|vale)|value|budget|how much",
     Topic.OVERVIEW: (
         r"resum\w+|objeto|se trata|sobre o que|orgao|modalidade|situacao|status|suspens\w+"
+        r"|expli(?:ca|que) (?:o|a|es[st][ea]) (?:edital|licitacao|pregao)|explain (?:it|this)"
         r"|comprador|comprando|summar\w+|overview|agency|buyer|buying|(?:it|this|tender) about"
     ),
 }
@@ -95,13 +96,18 @@ SEARCH_PATTERN = re.compile(
     r"|(?:licitacao|edital|pregao) (?:abert[ao] )?(?:de|para)|quem (?:\w+ )?compra\w*|bus[cq]\w+"
     r"|procur\w+|tenders|opportunit\w+|any tender|who (?:is )?buy\w+|search|find)\b"
 )
+BOARD_PATTERN = re.compile(r"\b(?:meus|minhas|noss[oa]s|my|our|quadro|board|falt\w+|missing)\b")
 GENERAL_PATTERNS: Mapping[AnyTopic, str] = {
     Topic.DOCUMENTS: rf"{DOCUMENT_PATTERN}|atestados?|balanco|{PENDING_PATTERN}|expir\w+|renov\w+",
     Topic.BEST_MATCHES: (
         r"melhor(?:es)?|prioriz\w+|recomend\w+|suger\w+|p(?:a)?ra mim|novidades?|feed"
         r"|best|top|recommend\w*|prioriti\w+|for (?:me|us)"
     ),
-    Topic.DEADLINES: rf"{DEADLINE_PATTERN}|quadro|proxim\w+|urgente\w*|board|next|upcoming",
+    Topic.DEADLINES: (
+        rf"{DEADLINE_PATTERN}|impugn\w+|quadro|proxim\w+|urgente\w*|(?:pra|para|que) fazer"
+        r"|(?:meus|minhas|noss[oa]s|my|our) (?:licitacoes|pregoes|editais|tenders|bids)"
+        r"|board|next|upcoming|to do"
+    ),
 }
 
 
@@ -128,13 +134,15 @@ def parse_general_question(text: str) -> Question:
 
 
 def is_search(text: str) -> bool:
-    return SEARCH_PATTERN.search(fold_words(text)) is not None
+    words = fold_words(text)
+    return bool(SEARCH_PATTERN.search(words)) and not BOARD_PATTERN.search(words)
 
 
 def is_about_one_tender(text: str) -> bool:
     """Return whether `text` asks for something that only an attached tender can answer."""
     topics = set(parse_notice_question(text).topics)
-    return not is_search(text) and not topics <= {Topic.DEADLINES, Topic.DOCUMENTS}
+    board_topics = {Topic.DEADLINES, FactField.CHALLENGE_BUSINESS_DAYS, Topic.DOCUMENTS}
+    return not is_search(text) and not topics <= board_topics
 
 
 def _match_topics(patterns: Mapping[AnyTopic, str], words: str) -> tuple[list[AnyTopic], str]:

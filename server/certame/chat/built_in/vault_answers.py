@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from certame.chat.built_in.writer import AnswerWriter, Markdown
 from certame.chat.ranking import rank_texts
-from certame.chat.retrieval import cite_document
+from certame.chat.retrieval import cite_document, cite_notice, fetch_upcoming_cards
 from certame.core.clock import get_today
 from certame.vault.expiry import EXPIRY_WARNING_PERIOD, get_expiry_status
 from certame.vault.models import Document
@@ -48,6 +48,12 @@ def write_vault(session: Session, writer: AnswerWriter, org_id: UUID, question: 
     if absent_kinds := [kind for kind in USUAL_REQUIREMENTS if kind not in kinds]:
         names = (writer.format_text(f"requirements.{kind}") for kind in absent_kinds)
         writer.add_text("vault.absent", names=", ".join(names))
+    cards = fetch_upcoming_cards(session, org_id).items
+    if pending_cards := [card for card in cards if card.pending_document_count]:
+        writer.add_text("vault.pending_cards")
+    for card in pending_cards:
+        pending = writer.format_text("board.pending", count=card.pending_document_count)
+        writer.add_entry(card.notice.title, [pending], cite_notice(card.notice))
     writer.add_text("vault.choose_tender")
 
 
