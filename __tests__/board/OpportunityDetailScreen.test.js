@@ -86,6 +86,40 @@ test("a bid that a teammate changed meanwhile is shown beside the user's", async
   );
 });
 
+async function saveChallengeTime(text) {
+  const card = buildCard({challenge_deadline: '2027-01-14T02:59:00Z'});
+  card.notice = {...card.notice, challenge_deadline: card.challenge_deadline};
+  await renderDetail(card);
+  await pressControl(/Impugnação até/);
+  fireEvent.changeText(
+    await screen.findByLabelText('Horário de Brasília'),
+    text,
+  );
+  await pressControl('Salvar');
+}
+
+test('a challenge deadline is sent in Brasília time, with the one it replaces', async () => {
+  apiMock.onPatch(CARD_PATH).reply(200, buildCard());
+
+  await saveChallengeTime('930');
+
+  await waitFor(() =>
+    expect(getRequestBodies('patch', CARD_PATH)).toEqual([
+      {
+        challenge_deadline: '2027-01-13T12:30:00.000Z',
+        previous: {challenge_deadline: '2027-01-14T02:59:00Z'},
+      },
+    ]),
+  );
+});
+
+test('an impossible challenge time is not sent', async () => {
+  await saveChallengeTime('2500');
+
+  expect(await screen.findByText(/Informe hora e minutos/)).toBeOnTheScreen();
+  expect(getRequestBodies('patch', CARD_PATH)).toEqual([]);
+});
+
 test('an assignee that a teammate removed meanwhile is replaced only on request', async () => {
   stubEditConflict('assignee_id', {assignee_id: null});
   await renderDetail(buildCard({assignee_id: 'user-2'}));

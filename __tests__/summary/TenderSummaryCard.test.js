@@ -70,6 +70,46 @@ test('shows the passage of a fact', async () => {
   expect(await screen.findByText(DELIVERY_FACT.passage)).toBeOnTheScreen();
 });
 
+const AMENDMENT = {
+  field: 'delivery_days',
+  passage: 'Leia-se: entrega em cinco dias úteis.',
+  page: {...DELIVERY_FACT.pages[0], attachment_id: '2', page: 1},
+  previous: {
+    ...DELIVERY_FACT,
+    value: 30,
+    passage: 'O prazo de entrega é de trinta dias úteis.',
+  },
+};
+
+test('an amended fact shows both passages', async () => {
+  await renderCard({amendments: [AMENDMENT]});
+
+  fireEvent.press(await screen.findByText('Antes: 30 dias úteis'));
+
+  expect(await screen.findByText(DELIVERY_FACT.passage)).toBeOnTheScreen();
+  expect(screen.getByText(AMENDMENT.previous.passage)).toBeOnTheScreen();
+});
+
+test('a withdrawn fact shows the amendment in place of a value', async () => {
+  await renderCard({facts: [], amendments: [AMENDMENT]});
+
+  fireEvent.press(await screen.findByText('Ver retificação'));
+
+  expect(await screen.findByText(AMENDMENT.passage)).toBeOnTheScreen();
+});
+
+test('an empty search of a partly read tender says that pages are missing', async () => {
+  apiMock
+    .onGet('/notices/1/summary/search', {params: {q: 'multa'}})
+    .reply(200, {notice_id: '1', hits: [], page_count: 0});
+  await renderCard({...PARTLY_READ, is_partial: true});
+
+  fireEvent.press(await screen.findByText('Buscar nos documentos'));
+  fireEvent.press(await screen.findByText('multa'));
+
+  expect(await screen.findByText(/ficou de fora/)).toBeOnTheScreen();
+});
+
 test('marks the facts that were not found', async () => {
   await renderCard();
 

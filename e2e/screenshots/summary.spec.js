@@ -1,5 +1,5 @@
 import {test} from '../support';
-import {getButton} from '../support/locators';
+import {getButton, getField} from '../support/locators';
 import {publishSummarizedTender, publishTender} from '../support/tender';
 
 function scrollToCard(page) {
@@ -188,4 +188,81 @@ test('converted document', async ({app, capture, page, server}) => {
   await app.navigate('AttachmentViewer', {noticeId, attachmentId: '1'});
   await page.getByText('Abrir o original').waitFor();
   await capture('converted-document');
+});
+
+function buildAmendedSummary({facts}) {
+  const page = {...EDITAL, entry_name: 'Errata nº 1.pdf', page: 1};
+  const [delivery, sample] = ['delivery_days', 'requires_sample'].map(field =>
+    facts.find(fact => fact.field === field),
+  );
+  const passage = 'Leia-se: O prazo de entrega será de 5 (cinco) dias.';
+  return {
+    facts: [
+      {...delivery, value: 5, passage, pages: [page]},
+      ...facts.filter(fact => fact !== delivery && fact !== sample),
+    ],
+    amendments: [
+      {field: delivery.field, passage, page, previous: delivery},
+      {
+        field: sample.field,
+        passage: 'Fica excluído o item 7.1 do edital.',
+        page,
+        previous: sample,
+      },
+    ],
+  };
+}
+
+test('amended', async ({app, capture, page, server}) => {
+  await openChangedSummary(
+    {app, page, server},
+    buildAmendedSummary,
+    'Ver retificação',
+  );
+  await capture('amended');
+
+  await page.getByText('Antes: 10 dias').click();
+  await getButton(page, 'Abrir o texto anterior').waitFor();
+  await capture('amended-passages');
+});
+
+test('page search', async ({app, capture, page, server}) => {
+  const title = 'Buscar nos documentos';
+  await openChangedSummary({app, page, server}, () => ({}), title);
+  await page.getByText(title).click();
+  await page.getByRole('dialog').getByText('reajuste').waitFor();
+  await capture('search');
+
+  await page.getByRole('searchbox').fill('inexistente');
+  await page.getByText('Nada encontrado').waitFor();
+  await capture('search-empty');
+
+  await page.getByRole('searchbox').fill('prazo');
+  await page.getByText(/^Em \d+ páginas$/).waitFor();
+  await capture('search-results');
+
+  await page.getByRole('dialog').getByText('p. 5').click();
+  await page.getByRole('dialog').waitFor({state: 'detached'});
+  await capture('search-page');
+});
+
+test('challenge deadline', async ({app, capture, page, server}) => {
+  const owner = await server.createAccount();
+  const {data: card} = await owner.api.post('/opportunities', {
+    notice_id: await publishSummarizedTender(server, owner),
+  });
+  await app.open(owner);
+  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await page.getByText(/Contado pelo prazo do edital/).click();
+  await page.getByText('Automático', {exact: true}).waitFor();
+  await capture('challenge-sheet');
+
+  await page.getByText('Automático', {exact: true}).click();
+  await page.getByTestId('date-picker-confirm').click();
+  await getField(page, 'Horário de Brasília').fill('1700');
+  await capture('challenge-time');
+
+  await getButton(page, 'Salvar').click();
+  await page.getByText(/Definido pela equipe/).scrollIntoViewIfNeeded();
+  await capture('challenge-set');
 });

@@ -16,3 +16,12 @@ export async function requestTenderSummary(noticeId) {
   const {data} = await apiClient.post(buildSummaryPath(noticeId));
   return data;
 }
+
+/** @returns {Promise<import('./schema').PageSearchResponse>} */
+export async function searchTenderPages(noticeId, text, signal) {
+  const {data} = await apiClient.get(`${buildSummaryPath(noticeId)}/search`, {
+    params: {q: text},
+    signal,
+  });
+  return data;
+}

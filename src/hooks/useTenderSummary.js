@@ -1,5 +1,9 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {fetchTenderSummary, requestTenderSummary} from '../api/summaryApi';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  fetchTenderSummary,
+  requestTenderSummary,
+  searchTenderPages,
+} from '../api/summaryApi';
 import {useScreenQuery} from './useScreenQuery';
 
 const READING_POLL_INTERVAL_MS = 2000;
@@ -38,5 +42,12 @@ export function useRequestTenderSummary(noticeId) {
     mutationFn: () => requestTenderSummary(noticeId),
     onSuccess: summary =>
       queryClient.setQueryData(buildSummaryKey(noticeId), summary),
+  });
+}
+
+export function usePageSearch(noticeId, text) {
+  return useQuery({
+    queryKey: [...buildSummaryKey(noticeId), 'search', text],
+    queryFn: ({signal}) => searchTenderPages(noticeId, text, signal),
   });
 }

@@ -24,6 +24,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from certame.agenda.schemas import AgendaEntry, AgendaKind
+from certame.board.challenge_deadlines import CHALLENGE_DEADLINE, IS_CHALLENGE_DEADLINE_ESTIMATED
 from certame.board.models import HAS_OPEN_STATUS, STAGES_BEFORE_SUBMISSION, Opportunity
 from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_today
 from certame.core.database import NOW, build_row_filter
@@ -86,9 +87,10 @@ def _select_page() -> Select[*tuple[Any, ...]]:
             func.coalesce(Notice.title, page.c.document_title).label("title"),
             Notice.agency,
             Notice.unit_name,
-            (is_proposal | ~Notice.is_challenge_deadline_estimated).label("has_time"),
+            (is_proposal | ~IS_CHALLENGE_DEADLINE_ESTIMATED).label("has_time"),
         )
         .outerjoin_from(page, Notice, Notice.id == page.c.notice_id)
+        .outerjoin_from(page, Opportunity, Opportunity.id == page.c.target_id)
         .order_by(page.c.due_at, page.c.kind, page.c.target_id)
     )
 
@@ -99,7 +101,7 @@ def _select_deadlines() -> Select[*tuple[Any, ...]]:
         .data(
             [
                 (AgendaKind.PROPOSAL_DEADLINE.value, Notice.proposal_deadline),
-                (AgendaKind.CHALLENGE_DEADLINE.value, Notice.challenge_deadline),
+                (AgendaKind.CHALLENGE_DEADLINE.value, CHALLENGE_DEADLINE),
             ]
         )
         .lateral()

@@ -1,7 +1,7 @@
-"""The only function that changes a card's values, reason or assignee, and records it."""
+"""The only function that changes a card's values, reason, assignee or deadline, and records it."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
@@ -12,7 +12,7 @@ from certame.board.models import CardField, FieldChange, Opportunity
 from certame.core.clock import get_now
 from certame.organizations.models import Member
 
-FieldValue = Decimal | UUID | str | None
+FieldValue = Decimal | UUID | datetime | str | None
 
 
 @dataclass(frozen=True)
@@ -52,12 +52,16 @@ def set_field(
 def format_value(value: FieldValue) -> str | None:
     if value is None:
         return None
+    if isinstance(value, datetime):
+        return value.astimezone(UTC).isoformat()
     return f"{value:f}" if isinstance(value, Decimal) else str(value)
 
 
 def parse_value(field: CardField, text: str | None) -> FieldValue:
     if text is None or field == CardField.REASON:
         return text
+    if field == CardField.CHALLENGE_DEADLINE:
+        return datetime.fromisoformat(text)
     return UUID(text) if field == CardField.ASSIGNEE_ID else Decimal(text)
 
 

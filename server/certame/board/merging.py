@@ -88,7 +88,7 @@ def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> 
             update(model).filter_by(opportunity_id=card.id).values(opportunity_id=kept_card.id)
         )
     action = create_action(None)
-    for field in (CardField.ASSIGNEE_ID, CardField.BID_VALUE):
+    for field in (CardField.ASSIGNEE_ID, CardField.BID_VALUE, CardField.CHALLENGE_DEADLINE):
         value = getattr(kept_card, field) or getattr(card, field)
         set_field(session, kept_card, field, value, action)
     session.execute(delete(Opportunity).filter_by(id=card.id))

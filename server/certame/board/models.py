@@ -64,6 +64,7 @@ class CardField(StrEnum):
     BID_VALUE = "bid_value"
     AWARDED_VALUE = "awarded_value"
     REASON = "reason"
+    CHALLENGE_DEADLINE = "challenge_deadline"
 
 
 class Opportunity(Base):
@@ -83,7 +84,7 @@ class Opportunity(Base):
             "stage",
             "stage_changed_at",
             "id",
-            postgresql_include=["tender_id", "awarded_value"],
+            postgresql_include=["tender_id", "awarded_value", "challenge_deadline"],
         ),
     )
 
@@ -96,6 +97,8 @@ class Opportunity(Base):
     awarded_value: Mapped[Decimal | None]
     # Why the card was lost or dropped.
     reason: Mapped[str | None]
+    # Set by a member. It overrides the notice's, for this organization only.
+    challenge_deadline: Mapped[datetime | None]
     # Each entry is a DocumentType or a DocumentSubtype value.
     required_doc_types: Mapped[list[str]] = mapped_column(default=list)
     # The checklist also has what the tender demands, except for these, which a user removed.
@@ -157,7 +160,7 @@ class FieldChange(Base):
     # Shared by the changes of one edit or move, and by that move's stage log entry.
     action_id: Mapped[UUID]
     field: Mapped[CardField]
-    # An amount, a reason or a user id, as text.
+    # An amount, a reason, an instant or a user id, as text.
     old_value: Mapped[str | None]
     new_value: Mapped[str | None]
     by_user: Mapped[OptionalUserKey]

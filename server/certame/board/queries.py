@@ -22,6 +22,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
 
 from certame.accounts.models import User
+from certame.board.challenge_deadlines import build_user_fields
 from certame.board.models import (
     OPEN_STAGES,
     STAGES_BEFORE_SUBMISSION,
@@ -210,7 +211,11 @@ def load_cards(
     builder = LineBuilder(session, org_id, rows)
     return [
         OpportunityResponse(
-            **row._asdict() | {"required_doc_types": builder.list_requirements(row)},
+            **row._asdict()
+            | {
+                "required_doc_types": builder.list_requirements(row),
+                "notice": row.notice._asdict() | build_user_fields(row.challenge_deadline),
+            },
             notice_id=row.notice.id,
             merged_cards=merged_cards[row.id],
             stage_log=stage_logs[row.id][-MAX_HISTORY_LENGTH:],

@@ -9,6 +9,7 @@ from certame.board.models import CardField, Stage, StageLogKind
 from certame.core.edits import create_edit_model
 from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import (
+    InstantInput,
     Money,
     MoneyInput,
     NoticeId,
@@ -35,6 +36,7 @@ class OpportunityFields(RequestModel):
     bid_value: PositiveMoneyInput | None = None
     awarded_value: PositiveMoneyInput | None = None
     reason: Reason | None = None
+    challenge_deadline: InstantInput | None = None
 
 
 class OpportunityUpdate(create_edit_model(OpportunityFields)):  # type: ignore[misc]
@@ -107,6 +109,9 @@ class OpportunityResponse(ResponseModel):
     bid_value: Money | None
     awarded_value: Money | None
     reason: str | None
+    challenge_deadline: datetime | None = Field(
+        description="The date that a member set. `notice` has the one that applies."
+    )
     score: int | None
     required_doc_types: list[str]
     pending_document_count: int

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
+from certame.board.challenge_deadlines import check_challenge_deadline
 from certame.board.conflicts import withdraw_conflicts
 from certame.board.field_changes import create_action, set_field
 from certame.board.models import (
@@ -102,6 +103,8 @@ def edit_opportunity(
         _check_active_member(session, org_id, changes["assignee_id"])
     if changes.get("reason") and opportunity.stage not in STAGES_WITH_REASON:
         raise InvalidInputError("reason_not_allowed", f"Stage {opportunity.stage} takes no reason.")
+    if changes.get("challenge_deadline"):
+        check_challenge_deadline(changes["challenge_deadline"], opportunity.notice)
     had_bid_value = opportunity.bid_value is not None
     action = create_action(user_id)
     for field_name, value in changes.items():

@@ -2,6 +2,7 @@
 
 from sqlalchemy import Date, DateTime, and_, bindparam, case, cast, func, select
 
+from certame.board.challenge_deadlines import CHALLENGE_DEADLINE, IS_CHALLENGE_DEADLINE_ESTIMATED
 from certame.board.models import STAGES_BEFORE_SUBMISSION, Opportunity, Stage
 from certame.board.queries import MATCH_SCORE
 from certame.core.clock import BRASILIA_TIMEZONE
@@ -21,7 +22,7 @@ IS_PREVIOUS_WIN = and_(
 )
 WIN_DAY = cast(func.timezone(BRASILIA_TIMEZONE.key, Opportunity.stage_changed_at), Date)
 WON_VALUE = func.sum(Opportunity.awarded_value)
-NEXT_CHALLENGE_DEADLINE = case((Notice.challenge_deadline > NOW, Notice.challenge_deadline))
+NEXT_CHALLENGE_DEADLINE = case((CHALLENGE_DEADLINE > NOW, CHALLENGE_DEADLINE))
 
 STAGE_STATEMENT = (
     select(
@@ -63,7 +64,7 @@ DEADLINE_STATEMENT = (
         Notice.municipality,
         Notice.proposal_deadline,
         NEXT_CHALLENGE_DEADLINE.label("challenge_deadline"),
-        Notice.is_challenge_deadline_estimated,
+        IS_CHALLENGE_DEADLINE_ESTIMATED.label("is_challenge_deadline_estimated"),
     )
     .join(Opportunity.notice)
     .where(Opportunity.id.in_(NEAREST_CARD_IDS))

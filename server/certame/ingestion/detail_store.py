@@ -14,7 +14,13 @@ from certame.ingestion.indexing import reindex_notices
 from certame.ingestion.items import load_items, replace_items, summarize_benefit
 from certame.ingestion.records import ItemRecord, NoticeDetails
 from certame.ingestion.store import store_records
-from certame.notices.models import Notice, NoticeEvent, NoticeEventType, SourceStatus
+from certame.notices.models import (
+    ChallengeSource,
+    Notice,
+    NoticeEvent,
+    NoticeEventType,
+    SourceStatus,
+)
 from certame.notices.statuses import derive_status
 
 RULING_PATTERN = re.compile("resp|julga|decis|parecer|analise|despacho")
@@ -83,6 +89,7 @@ def _apply_challenges(
         if details.challenge_deadline:
             member.challenge_deadline = details.challenge_deadline
             member.is_challenge_deadline_estimated = False
+            member.challenge_deadline_source = ChallengeSource.PORTAL
         if len(challenge_titles) > member.challenge_count:
             member.challenge_count = len(challenge_titles)
             new_title = challenge_titles[-1]

@@ -8,7 +8,7 @@ from certame.core.clock import get_now
 from certame.core.ports.ai import NoticeText
 from certame.ingestion.grouping import generate_tender_id
 from certame.ingestion.records import NoticeRecord
-from certame.notices.deadlines import estimate_challenge_deadline
+from certame.notices.deadlines import derive_challenge_deadline
 from certame.notices.duplicates import SOURCE_RANKS, build_duplicate_key
 from certame.notices.modalities import UNKNOWN_MODALITY_LABEL
 from certame.notices.models import LIVE_STATUSES, Notice, SourceStatus
@@ -27,7 +27,6 @@ def build_notice(record: NoticeRecord) -> Notice:
         "agency": "",
         "modality": UNKNOWN_MODALITY_LABEL,
         "source_status": SourceStatus.PUBLISHED,
-        "is_challenge_deadline_estimated": True,
         "challenge_count": 0,
     }
     notice = Notice(
@@ -79,8 +78,7 @@ def derive_fields(notice: Notice, now: datetime) -> None:
     )
     notice.status = derive_status(notice, now)
     notice.duplicate_key = build_duplicate_key(notice)
-    if notice.is_challenge_deadline_estimated:
-        notice.challenge_deadline = estimate_challenge_deadline(notice)
+    derive_challenge_deadline(notice)
 
 
 def _get_stated_values(record: NoticeRecord, now: datetime) -> dict[str, object]:

@@ -21,7 +21,7 @@ from certame.ingestion.merging import (
 )
 from certame.ingestion.models import FetchKind
 from certame.ingestion.records import NoticeRecord
-from certame.notices.models import LIVE_STATUSES, Notice
+from certame.notices.models import LIVE_STATUSES, ChallengeSource, Notice
 from certame.notices.search_vector import INDEXED_COLUMNS
 from certame.notices.statuses import build_expired_condition, derive_status
 from certame.search.vocabulary import record_words
@@ -106,8 +106,9 @@ def _update_notice(change_set: NoticeChangeSet, notice: Notice, changes: dict[st
     if "object" in changes:
         notice.classification_version = None
     if "proposal_deadline" in changes:
-        # A challenge deadline that the portal stated referred to the previous date.
-        notice.is_challenge_deadline_estimated = True
+        # A challenge deadline that the portal or a document stated referred to the previous date.
+        notice.challenge_deadline_source = ChallengeSource.ESTIMATE
+        notice.document_challenge_deadline = None
     notice.fetched_at = now
     derive_fields(notice, now)
     change_set.add_derived_events(notice, min(notice.source_updated_at or now, now))

@@ -1,4 +1,4 @@
-"""Business days, and the estimated last day to challenge a notice."""
+"""Business days, and the last day to challenge a notice."""
 
 from datetime import date, datetime, time, timedelta
 from functools import cache
@@ -8,12 +8,14 @@ from holidays.countries.brazil import Brazil
 
 from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date
 from certame.notices.modalities import DIRECT_PURCHASE_CODES
-from certame.notices.models import Notice
+from certame.notices.models import ChallengeSource, Notice
 from certame.reference.municipal_holidays import is_municipal_holiday
 
 # Lei 14.133, art. 164, and Lei 13.303, art. 87.
 CHALLENGE_BUSINESS_DAY_COUNT = 3
 STATE_COMPANY_CHALLENGE_BUSINESS_DAY_COUNT = 5
+# An earlier date in a document was set for a session that has been postponed since.
+MAX_CHALLENGE_INTERVAL = timedelta(days=15)
 END_OF_DAY = time(23, 59)
 SATURDAY = 5
 
@@ -39,17 +41,45 @@ def add_business_days(
     return day
 
 
+def derive_challenge_deadline(notice: Notice) -> None:
+    """Use the portal's date, or else the documents' date, their term or the legal term."""
+    if notice.challenge_deadline_source is ChallengeSource.PORTAL:
+        return
+    stated_deadline = _get_document_deadline(notice)
+    notice.challenge_deadline = stated_deadline or estimate_challenge_deadline(notice)
+    notice.is_challenge_deadline_estimated = stated_deadline is None
+    has_document_term = notice.challenge_deadline and notice.document_challenge_day_count
+    notice.challenge_deadline_source = (
+        ChallengeSource.DOCUMENT
+        if stated_deadline or has_document_term
+        else ChallengeSource.ESTIMATE
+    )
+
+
 def estimate_challenge_deadline(notice: Notice) -> datetime | None:
     if notice.proposal_deadline is None or notice.modality_code in DIRECT_PURCHASE_CODES:
         return None
-    day_count = (
+    day_count = notice.document_challenge_day_count or (
         STATE_COMPANY_CHALLENGE_BUSINESS_DAY_COUNT
         if notice.is_state_company
         else CHALLENGE_BUSINESS_DAY_COUNT
     )
     proposal_day = get_brasilia_date(notice.proposal_deadline)
-    day = add_business_days(proposal_day, -day_count, notice.uf, notice.municipality_code)
+    if notice.document_challenge_day_count and not notice.is_document_challenge_in_business_days:
+        day = proposal_day - timedelta(days=day_count)
+        if not is_business_day(day, notice.uf, notice.municipality_code):
+            day = add_business_days(day, -1, notice.uf, notice.municipality_code)
+    else:
+        day = add_business_days(proposal_day, -day_count, notice.uf, notice.municipality_code)
     return datetime.combine(day, END_OF_DAY, BRASILIA_TIMEZONE)
+
+
+def _get_document_deadline(notice: Notice) -> datetime | None:
+    deadline, proposal_deadline = notice.document_challenge_deadline, notice.proposal_deadline
+    if not deadline or not proposal_deadline or notice.modality_code in DIRECT_PURCHASE_CODES:
+        return None
+    is_current = proposal_deadline - MAX_CHALLENGE_INTERVAL <= deadline <= proposal_deadline
+    return deadline if is_current else None
 
 
 @cache

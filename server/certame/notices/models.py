@@ -36,6 +36,14 @@ class SourceStatus(StrEnum):
     WITHDRAWN = "withdrawn"
 
 
+class ChallengeSource(StrEnum):
+    """Where Notice.challenge_deadline comes from, in order of precedence."""
+
+    PORTAL = "portal"
+    DOCUMENT = "document"
+    ESTIMATE = "estimate"
+
+
 class NoticeEventType(StrEnum):
     PUBLISHED = "published"
     DEADLINE_CHANGED = "deadline_changed"
@@ -144,7 +152,17 @@ class Notice(Base):
     proposal_start: Mapped[datetime | None]
     proposal_deadline: Mapped[datetime | None]
     challenge_deadline: Mapped[datetime | None]
+    # Whether the deadline is counted from a term, and so has no time and depends on holidays.
     is_challenge_deadline_estimated: Mapped[bool] = mapped_column(default=True)
+    challenge_deadline_source: Mapped[ChallengeSource] = mapped_column(
+        default=ChallengeSource.ESTIMATE, server_default="estimate"
+    )
+    # What the tender's documents state, as their summary read it.
+    document_challenge_deadline: Mapped[datetime | None]
+    document_challenge_day_count: Mapped[int | None]
+    is_document_challenge_in_business_days: Mapped[bool] = mapped_column(
+        default=False, server_default=false()
+    )
     source_url: Mapped[str | None]
     # The page of the tender on the portal that takes the proposals.
     origin_url: Mapped[str | None]

@@ -1,10 +1,10 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field
 
 from certame.core.schemas import Money, ResponseModel
-from certame.notices.models import NoticeStatus, SmallBusinessBenefit
+from certame.notices.models import ChallengeSource, NoticeStatus, SmallBusinessBenefit
 
 ModalityCode = Annotated[int, Field(ge=1, le=999)]
 
@@ -42,3 +42,5 @@ class NoticeSummary(ResponseModel):
     proposal_deadline: datetime | None
     challenge_deadline: datetime | None
     is_challenge_deadline_estimated: bool
+    # "user" appears only on a card and in the detail of a notice.
+    challenge_deadline_source: ChallengeSource | Literal["user"]

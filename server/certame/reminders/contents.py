@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from certame.alerts.drafts import AlertContent
+from certame.board.models import Opportunity
 from certame.core.clock import get_brasilia_date
 from certame.notices.agencies import format_buyer
 from certame.notices.models import Notice, NoticeEvent, NoticeStatus
@@ -21,8 +22,9 @@ def build_notice_content(
     )
 
 
-def build_challenge_deadline_content(notice: Notice, deadline: datetime) -> AlertContent:
-    if notice.is_challenge_deadline_estimated:
+def build_challenge_deadline_content(opportunity: Opportunity, deadline: datetime) -> AlertContent:
+    notice = opportunity.notice
+    if opportunity.challenge_deadline is None and notice.is_challenge_deadline_estimated:
         content = build_notice_content("estimated_challenge_deadline", notice)
         return content.model_copy(update={"due_date": get_brasilia_date(deadline)})
     return build_notice_content("challenge_deadline", notice, deadline)

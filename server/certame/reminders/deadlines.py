@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session, joinedload
 from certame.alerts.drafts import AlertDraft
 from certame.alerts.models import AlertKind
 from certame.alerts.service import create_alerts
+from certame.board.challenge_deadlines import CHALLENGE_DEADLINE
 from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity
 from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.notices.deadlines import add_business_days
@@ -56,13 +57,13 @@ def send_challenge_reminders(session: Session) -> int:
     if is_before_morning(now):
         return 0
     upcoming_subjects = (
-        select(Opportunity.id, Notice.challenge_deadline)
+        select(Opportunity.id, CHALLENGE_DEADLINE)
         .join(Opportunity.notice)
         .where(
             Opportunity.stage.in_(OPEN_STAGES),
             build_open_condition(),
-            Notice.challenge_deadline > now,
-            Notice.challenge_deadline <= now + MAX_CLOSURE_DURATION,
+            now < CHALLENGE_DEADLINE,
+            now + MAX_CLOSURE_DURATION >= CHALLENGE_DEADLINE,
         )
     )
     rows = session.execute(upcoming_subjects.add_columns(Notice.uf, Notice.municipality_code))
@@ -90,7 +91,7 @@ def _create_reminder_alerts(session: Session, reminders: dict[UUID, SentReminder
 
 def _build_draft(opportunity: Opportunity, reminder: SentReminder) -> AlertDraft:
     if reminder.type is ReminderType.CHALLENGE_DEADLINE:
-        content = build_challenge_deadline_content(opportunity.notice, reminder.deadline)
+        content = build_challenge_deadline_content(opportunity, reminder.deadline)
     else:
         content = build_notice_content(reminder.type, opportunity.notice, reminder.deadline)
     return AlertDraft(

@@ -1,9 +1,12 @@
 """Reads one notice with its history."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from certame.board.challenge_deadlines import load_challenge_fields
 from certame.core.ports.attachments import AttachmentDownloader
 from certame.notices.models import FILE_EVENT_TYPES, DetailRequest, Notice, NoticeEvent
 from certame.notices.schemas import Attachment
@@ -21,7 +24,7 @@ MAX_DUPLICATE_COUNT = 20
 
 
 def load_notice_detail(
-    session: Session, downloader: AttachmentDownloader, notice_id: str
+    session: Session, downloader: AttachmentDownloader, org_id: UUID, notice_id: str
 ) -> NoticeDetail:
     """Return the tender's listed notice, and request its items and files if it has none."""
     notice = get_listed_notice(session, notice_id)
@@ -43,7 +46,8 @@ def load_notice_detail(
         .limit(MAX_DUPLICATE_COUNT)
     )
     return NoticeDetail(
-        **dict(NoticeFields.model_validate(notice)),
+        **dict(NoticeFields.model_validate(notice))
+        | load_challenge_fields(session, org_id, notice),
         attachments=[_build_attachment(downloader, values) for values in notice.attachments],
         events=[NoticeEventResponse.model_validate(event) for event in reversed(latest_events)],
         duplicates=[DuplicateNotice.model_validate(row) for row in duplicates],

@@ -75,9 +75,11 @@ def get_search_filter_options(_member: Reader) -> SearchFilterOptions:
 
 @router.get(NOTICE_PATH)
 def get_notice(
-    notice_id: NoticeId, _member: Reader, session: DatabaseSession, services: AppServices
+    notice_id: NoticeId, member: Reader, session: DatabaseSession, services: AppServices
 ) -> NoticeDetail:
-    return details.load_notice_detail(session, services.attachment_downloader, notice_id)
+    return details.load_notice_detail(
+        session, services.attachment_downloader, member.org_id, notice_id
+    )
 
 
 @router.get(f"{NOTICE_PATH}/items")

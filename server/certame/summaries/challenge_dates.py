@@ -9,14 +9,11 @@ from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date
 from certame.notices.deadlines import END_OF_DAY
 from certame.summaries.clauses import Clause
 from certame.summaries.revisions import Revision
+from certame.vault.certificate_dates import MONTH_NAMES
 
-MONTH_NAMES = (
-    "janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro"
-)
-MONTHS = MONTH_NAMES.split()
 DATE = (
     r"(?P<day>\d{1,2})o?(?:[/.]| de )"
-    rf"(?P<month>\d{{1,2}}|{'|'.join(MONTHS)})(?:[/.]| de )(?P<year>20\d\d)\b"
+    rf"(?P<month>\d{{1,2}}|{'|'.join(MONTH_NAMES)})(?:[/.]| de )(?P<year>20\d\d)\b"
 )
 TIME_PATTERN = re.compile(r"\b([01]?\d|2[0-3]) ?(?:h(?:oras|s)?|:(?=\d)) ?:?([0-5]\d)?")
 # Between the subject and its date there can be a time, but no term and no other subject.
@@ -71,7 +68,8 @@ def _list_session_days(clauses: Sequence[Clause]) -> Iterator[date]:
 
 
 def _parse_date(match: re.Match[str]) -> date | None:
-    month = int(match["month"]) if match["month"].isdigit() else MONTHS.index(match["month"]) + 1
+    month_text = match["month"]
+    month = int(month_text) if month_text.isdigit() else MONTH_NAMES.index(month_text) + 1
     with suppress(ValueError):
         return date(int(match["year"]), month, int(match["day"]))
     return None

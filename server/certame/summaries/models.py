@@ -47,6 +47,7 @@ class TenderSummary(Base):
     )
     # The values of an AgeLimit, by requirement.
     age_limits: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict, server_default="{}")
+    amendments: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
     # What was read of each file. Null until a reading records it.
     files: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
     # Set while a worker reads the files.

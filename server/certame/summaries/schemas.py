@@ -2,6 +2,7 @@ from enum import StrEnum
 
 from certame.core.schemas import ResponseModel
 from certame.core.unreadable_files import UnreadReason
+from certame.search.schemas import TextRange
 from certame.summaries.findings import FactField
 from certame.summaries.models import FileRole, SummaryStatus
 from certame.vault.requirements import Requirement
@@ -29,6 +30,29 @@ class RequiredDocument(ResponseModel):
     passage: str
     # The page of `passage` comes first.
     pages: list[PageReference]
+
+
+class FactAmendment(ResponseModel):
+    """The passage of a later file that replaced `previous`, or that put it in doubt."""
+
+    field: FactField
+    passage: str
+    page: PageReference
+    previous: TenderFact
+
+
+class PageHit(ResponseModel):
+    page: PageReference
+    text: str
+    highlights: list[TextRange]
+
+
+class PageSearchResponse(ResponseModel):
+    # The record whose attachments the hits are in.
+    notice_id: str
+    hits: list[PageHit]
+    # The number of matching pages, which can exceed that of `hits`.
+    page_count: int
 
 
 class FileStatus(StrEnum):
@@ -63,6 +87,8 @@ class TenderSummaryResponse(ResponseModel):
     notice_id: str | None = None
     # A field that is absent was not found only if `is_edital_read`.
     facts: list[TenderFact] = []
+    # An amended field is absent from `facts` when its new value could not be read.
+    amendments: list[FactAmendment] = []
     # Null for a summary that is yet to be read, or to be read again, by this version.
     files: list[TenderFile] | None = None
     # Whether there is an edital, and it and its amendments were read whole.

@@ -112,6 +112,16 @@ def test_kept_card_gains_the_values_that_it_lacked(client, owner, cards, merge_t
     assert (card["bid_value"], card["assignee_id"]) == ("975.00", str(owner.user_id))
 
 
+def test_kept_card_gains_the_challenge_deadline_that_it_lacked(client, owner, cards, merge_tenders):
+    deadline = cards[1]["notice"]["proposal_deadline"]
+    post_move(client, owner, cards[0], "analysis")
+    patch_card(client, owner, cards[1], challenge_deadline=deadline)
+
+    merge_tenders()
+
+    assert get_card(client, owner, cards[0])["challenge_deadline"] == deadline
+
+
 def test_both_bids_stay_readable(client, owner, cards, merge_tenders):
     post_move(client, owner, cards[0], "submitted", bid_value="910.00")
     patch_card(client, owner, cards[1], bid_value="975.00")

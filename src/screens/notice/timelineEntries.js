@@ -63,7 +63,7 @@ function listDeadlines(notice, t) {
     {
       key: 'challengeDeadline',
       at: notice.challenge_deadline,
-      title: t(challengeKey),
+      title: t(challengeKey, {context: notice.challenge_deadline_source}),
     },
     {
       key: 'proposalDeadline',

@@ -6,23 +6,28 @@ import {createStyles} from '../../styles';
 import {joinParts} from '../../utils/text';
 import AddToChecklistButton from './AddToChecklistButton';
 import FactSheet from './FactSheet';
-import {FACT_FIELDS, formatFactValue} from './facts';
+import {FACT_FIELDS, findFact, formatFactValue} from './facts';
 import {getFileName, isSameFile} from './tenderFiles';
 
 function FactRow({fact, mainFile, onPress}) {
   const {t} = useTranslation('summary');
   const styles = useStyles();
+  const {previous} = fact;
   const [source] = fact.pages;
   const note = joinParts(
+    previous && t('amended.previous', {value: formatFactValue(t, previous)}),
     source.is_ocr && t('ocr'),
-    mainFile && !isSameFile(source, mainFile) && getFileName(source),
+    !previous &&
+      mainFile &&
+      !isSameFile(source, mainFile) &&
+      getFileName(source),
   );
   return (
     <Touchable style={styles.row} onPress={onPress}>
       <View style={styles.label}>
         <Text color="textSecondary">{t(`fields.${fact.field}`)}</Text>
         {Boolean(note) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {note}
           </Text>
         )}
@@ -31,7 +36,7 @@ function FactRow({fact, mainFile, onPress}) {
       <View>
         <Badge
           isUppercase={false}
-          tone={source.is_ocr ? 'warning' : 'primary'}
+          tone={source.is_ocr || previous ? 'warning' : 'primary'}
           label={t('pageShort', {page: source.page})}
         />
       </View>
@@ -42,17 +47,18 @@ function FactRow({fact, mainFile, onPress}) {
 export default function FactList({noticeId, summary}) {
   const {t} = useTranslation('summary');
   const styles = useStyles();
-  const [openFact, setOpenFact] = useState(null);
+  const [openField, setOpenField] = useState(null);
+  const openFact = findFact(summary, openField);
 
   function renderField(field) {
-    const fact = summary.facts.find(candidate => candidate.field === field);
+    const fact = findFact(summary, field);
     if (fact) {
       return (
         <FactRow
           key={field}
           fact={fact}
           mainFile={summary.files?.[0]}
-          onPress={() => setOpenFact(fact)}
+          onPress={() => setOpenField(field)}
         />
       );
     }
@@ -82,7 +88,7 @@ export default function FactList({noticeId, summary}) {
         <FactSheet
           noticeId={noticeId}
           fact={openFact}
-          onClose={() => setOpenFact(null)}
+          onClose={() => setOpenField(null)}
         />
       )}
     </>

@@ -8,10 +8,25 @@ import {joinParts} from '../../utils/text';
 import {formatFactValue} from './facts';
 import {getFileName, isSameFile} from './tenderFiles';
 
+function Quote({fact}) {
+  const {t} = useTranslation('summary');
+  const styles = useStyles();
+  const [source] = fact.pages;
+  return (
+    <View style={styles.quote}>
+      <Text selectable>{fact.passage}</Text>
+      <Text variant="caption" color="textSecondary">
+        {t('source', {title: getFileName(source), page: source.page})}
+      </Text>
+    </View>
+  );
+}
+
 export default function FactSheet({noticeId, fact, onClose}) {
   const {t} = useTranslation('summary');
   const styles = useStyles();
   const navigation = useNavigation();
+  const {previous} = fact;
   const [source, ...otherSources] = fact.pages;
 
   function openPage(reference) {
@@ -33,15 +48,16 @@ export default function FactSheet({noticeId, fact, onClose}) {
         />
       }>
       <Text variant="figure">{formatFactValue(t, fact)}</Text>
-      <View style={styles.quote}>
-        <Text selectable>{fact.passage}</Text>
-        <Text variant="caption" color="textSecondary">
-          {t('source', {
-            title: getFileName(source),
-            page: source.page,
-          })}
-        </Text>
-      </View>
+      {previous && (
+        <Banner
+          tone="warning"
+          icon="create-outline"
+          message={t(
+            fact.value === null ? 'amended.unread' : 'amended.changed',
+          )}
+        />
+      )}
+      <Quote fact={fact} />
       {source.is_ocr && (
         <Banner tone="warning" icon="scan-outline" message={t('ocrWarning')} />
       )}
@@ -63,11 +79,25 @@ export default function FactSheet({noticeId, fact, onClose}) {
           </ChipRow>
         </View>
       )}
+      {previous && (
+        <View style={styles.previous}>
+          <Text variant="label">
+            {t('amended.previous', {value: formatFactValue(t, previous)})}
+          </Text>
+          <Quote fact={previous} />
+          <Button
+            variant="secondary"
+            label={t('amended.openPrevious')}
+            onPress={() => openPage(previous.pages[0])}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }
 
 const useStyles = createStyles(({colors, radius, spacing}) => ({
+  previous: {gap: spacing.sm},
   quote: {
     gap: spacing.sm,
     padding: spacing.lg,

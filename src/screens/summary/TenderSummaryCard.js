@@ -17,6 +17,7 @@ import {createStyles} from '../../styles';
 import ProgressBar from '../vault/ProgressBar';
 import FactList from './FactList';
 import {FileCoverageRow, UnreadFilesBanner} from './FileCoverage';
+import PageSearchRow from './PageSearchRow';
 
 const SHIMMER_WIDTHS = ['90%', '70%', '80%'];
 
@@ -115,6 +116,9 @@ function SummaryContent({noticeId}) {
         <ReadingStatus summary={summary} />
         {(summary.status === 'ready' || summary.facts?.length > 0) && (
           <FactList noticeId={filesNoticeId} summary={summary} />
+        )}
+        {summary.files?.some(file => file.read_page_count > 0) && (
+          <PageSearchRow noticeId={noticeId} isPartial={summary.is_partial} />
         )}
         <FileCoverageRow noticeId={filesNoticeId} files={summary.files ?? []} />
         <RequestButton noticeId={noticeId} summary={summary} />

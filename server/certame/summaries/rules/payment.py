@@ -61,6 +61,11 @@ PAYMENT_RULE = Rule(
         ),
         Wording(
             Strength.IMPLIED,
+            "A medição é mensal, sendo os pagamentos efetuados em até 30 dias.",
+            rf"\bsendo os? pagamentos? {PERFORMED}{TERM_GAP}{WITHIN_DAYS}",
+        ),
+        Wording(
+            Strength.IMPLIED,
             "O Município pagará à contratada em até 30 dias.",
             r"\b(?:pagar(?:ao?)?|(?:efetuar|realizar|providenciar|far)(?:ao?)? os? pagamentos?)\b"
             rf"{LONG_TERM_GAP}{WITHIN_DAYS}",

@@ -39,7 +39,8 @@ PROPOSAL_VALIDITY_RULE = Rule(
         Wording(
             Strength.IMPLIED,
             "O proponente manterá a sua proposta por 60 dias.",
-            rf"\bmanter\w* (?:as? )?(?:suas? )?{PROPOSAL}{SHORT_TERM_GAP}{DAYS}",
+            rf"\bmanter\w* (?:as? )?(?:valida(?:de)? (?:a )?)?(?:suas )?{OF_PROPOSAL}"
+            rf"{SHORT_TERM_GAP}{DAYS}",
         ),
         Wording(
             Strength.WEAK,

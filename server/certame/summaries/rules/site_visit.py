@@ -63,6 +63,12 @@ SITE_VISIT_RULE = Rule(
             rf"(?: realizacao)?(?: {OF}| a)? {VISIT}",
             is_waiver=True,
         ),
+        Wording(
+            Strength.EXPLICIT,
+            "A licitante poderá declinar da visita.",
+            rf"{MAY} (?:declinar|renunciar|abrir mao|abdicar){FILLER}{VISIT}",
+            is_waiver=True,
+        ),
         *build_demands(VISIT, "visita técnica"),
         Wording(
             Strength.IMPLIED,

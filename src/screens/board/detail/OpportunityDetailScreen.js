@@ -60,7 +60,7 @@ function OpportunityDetail({card, navigation}) {
         )}
         <NoticeSection card={card} />
         <BidSection card={card} />
-        <DeadlineSection notice={card.notice} />
+        <DeadlineSection card={card} />
         {!STAGES_WITH_REASON.includes(card.stage) && (
           <Checklist opportunityId={card.id} />
         )}
