@@ -46,6 +46,9 @@ function OcrProgress({progress}) {
 }
 
 function getCoverageWarningKey(summary) {
+  if (summary.status === 'no_documents' && summary.files.length === 0) {
+    return 'awaitingFiles';
+  }
   if (summary.status !== 'ready') {
     return `status.${summary.status}`;
   }
