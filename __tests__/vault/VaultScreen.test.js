@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import VaultScreen from '../../src/screens/vault/VaultScreen';
 import {renderScreen} from '../support';
 import {pressButton} from '../support/pressControl';
@@ -86,4 +86,38 @@ test('a superseded certificate is neither shown nor counted as expired', async (
     await screen.findByRole('button', {name: /federal/}),
   ).toHaveTextContent(/Substituída/);
   expect(screen.getByRole('button', {name: '0 vencidos'})).toBeOnTheScreen();
+});
+
+test('a cached status follows the date', async () => {
+  stubVault([buildDocument({status: 'valid', expires_at: '2021-01-01'})]);
+  await renderScreen(VaultScreen);
+
+  expect(
+    await screen.findByRole('button', {name: '1 vencido'}),
+  ).toBeOnTheScreen();
+});
+
+test("another company's certificate is neither shown nor counted as valid", async () => {
+  stubVault([buildDocument({other_cnpj: '11444777000161'})]);
+  await renderScreen(VaultScreen);
+
+  expect(await screen.findByText('Outro CNPJ')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '0 válidos'})).toBeOnTheScreen();
+});
+
+test('search finds a document by its kind, without accents', async () => {
+  const licence = {type: 'other', subtype: 'sanitary_license', title: 'Matriz'};
+  stubVault([
+    ...DOCUMENTS,
+    ...['a', 'b', 'c'].map(id => buildDocument({id, ...licence})),
+  ]);
+  await renderScreen(VaultScreen);
+
+  await fireEventAsync.changeText(
+    await screen.findByRole('searchbox'),
+    'sanitaria',
+  );
+
+  expect(screen.getAllByText('Matriz')).toHaveLength(3);
+  expect(screen.queryByText('FGTS')).toBeNull();
 });

@@ -9,6 +9,7 @@ import {
   renewDocument,
 } from '../support/documents';
 import {getButton} from '../support/locators';
+import {publishSummarizedTender} from '../support/tender';
 
 const VAULT_TAB = {screen: 'Vault'};
 
@@ -142,6 +143,51 @@ test('checklist and free limit', async ({app, capture, page, server}) => {
   await capture('checklist');
   await getButton(page, 'Editar documentos exigidos').click();
   await capture('checklist-edit');
+});
+
+test('checklist of a read tender', async ({app, capture, page, server}) => {
+  const owner = await server.createAccount();
+  const noticeId = await publishSummarizedTender(server, owner);
+  const {data: card} = await owner.api.post('/opportunities', {
+    notice_id: noticeId,
+  });
+  const {buffer} = await fetchSeedCertificate(server, 'federal');
+  const flagged = await createDocument(owner, {
+    file: new Blob([buffer]),
+    expires_at: formatDateInDays(90),
+  });
+  for (const title of [
+    'Hospital de Base',
+    'Escola',
+    'Creche',
+    'Câmara',
+    'UPA',
+  ]) {
+    await createDocument(owner, {type: 'attestation', subtype: '', title});
+  }
+  await app.open(owner);
+  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await getButton(page, 'Adicionar outra exigência').click();
+  await page
+    .getByRole('textbox', {name: /Nome do documento/})
+    .fill('Carta de solidariedade do fabricante');
+  await capture('checklist-add-line');
+  await getButton(page, 'Adicionar').last().click();
+  await getButton(page, /Carta de solidariedade/).scrollIntoViewIfNeeded();
+  await capture('checklist-tender');
+  await getButton(page, 'Opções da linha').last().click();
+  await capture('checklist-line');
+  await getButton(page, 'Escolher do cofre').click();
+  await capture('checklist-choice');
+  await page.getByRole('radio', {name: 'Creche'}).click();
+  await expect(getButton(page, /Atestado.*Creche/)).toBeVisible();
+
+  await app.navigate('DocumentDetail', {documentId: flagged.id});
+  await expect(page.getByText(/outra empresa/)).toBeVisible();
+  await capture('detail-flagged');
+  await app.navigate('Home', VAULT_TAB);
+  await page.getByRole('searchbox').fill('cr');
+  await capture('list-search');
 });
 
 test('read-only', async ({app, capture, page, server}) => {

@@ -26,6 +26,32 @@ export async function addRequirements({opportunityId, requirements}) {
   return data;
 }
 
+/** @returns {Promise<Checklist>} */
+export async function addNamedLine({opportunityId, name}) {
+  const {data} = await apiClient.post(
+    `${getChecklistPath(opportunityId)}/lines`,
+    {name},
+  );
+  return data;
+}
+
+/** @returns {Promise<Checklist>} */
+export async function chooseLineDocument({opportunityId, lineId, documentId}) {
+  const {data} = await apiClient.put(
+    `${getChecklistPath(opportunityId)}/lines/${lineId}`,
+    {document_id: documentId},
+  );
+  return data;
+}
+
+/** @returns {Promise<Checklist>} */
+export async function removeLine({opportunityId, lineId}) {
+  const {data} = await apiClient.delete(
+    `${getChecklistPath(opportunityId)}/lines/${lineId}`,
+  );
+  return data;
+}
+
 /** @returns {Promise<import('./schema').ExpiryImpact>} */
 export async function fetchExpiryImpact({signal}) {
   const {data} = await apiClient.get('/checklists/expiry-impact', {signal});

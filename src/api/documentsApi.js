@@ -5,16 +5,11 @@ import {getQueueTimes} from './queueTimes';
 /** @typedef {import('./schema').DocumentResponse} Document */
 /** @typedef {import('./schema').VersionResponse} Version */
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 100;
 
 /** @returns {Promise<{items: Document[], next_cursor: string | null}>} */
-export async function fetchDocuments({status, cursor}, signal) {
-  const params = {
-    status,
-    include_superseded: !status,
-    cursor,
-    limit: PAGE_SIZE,
-  };
+export async function fetchDocuments(cursor, signal) {
+  const params = {cursor, limit: PAGE_SIZE};
   const {data} = await apiClient.get('/documents', {params, signal});
   return data;
 }

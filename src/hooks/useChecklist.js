@@ -1,10 +1,13 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {
+  addNamedLine,
   addRequirements,
+  chooseLineDocument,
   editRequirements,
   fetchChecklist,
   fetchExpiryImpact,
+  removeLine,
 } from '../api/checklistsApi';
 import {BOARD_KEY} from '../offline/boardCache';
 import {useScreenQuery} from './useScreenQuery';
@@ -65,6 +68,21 @@ function useChecklistMutation(mutationFn) {
 /** Takes `{opportunityId, requirements}`. */
 export function useAddRequirements() {
   return useChecklistMutation(addRequirements);
+}
+
+/** Takes `{opportunityId, name}`. */
+export function useAddNamedLine() {
+  return useChecklistMutation(addNamedLine);
+}
+
+/** Takes `{opportunityId, lineId, documentId}`. */
+export function useChooseLineDocument() {
+  return useChecklistMutation(chooseLineDocument);
+}
+
+/** Takes `{opportunityId, lineId}`. */
+export function useRemoveLine() {
+  return useChecklistMutation(removeLine);
 }
 
 /** Takes `{opportunityId, edit}`. */

@@ -1,5 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {
   deleteDocument,
   deleteVersion,
@@ -32,13 +32,20 @@ export function useInvalidateVault() {
   }, [queryClient]);
 }
 
-/** @param {import('../api/schema').ExpiryStatus | null} status */
-export function useDocuments(status) {
-  return usePagedQuery({
-    queryKey: [...LIST_KEY, status],
-    fetchPage: ({cursor, signal}) => fetchDocuments({status, cursor}, signal),
+/** Loads every page, so that the vault can be searched and filtered offline. */
+export function useDocuments() {
+  const query = usePagedQuery({
+    queryKey: LIST_KEY,
+    fetchPage: ({cursor, signal}) => fetchDocuments(cursor, signal),
     meta: {persist: true},
   });
+  const {hasNextPage, fetchStatus, isError, fetchNextPage, data} = query;
+  useEffect(() => {
+    if (hasNextPage && fetchStatus === 'idle' && !isError) {
+      fetchNextPage({cancelRefetch: false});
+    }
+  }, [data, fetchNextPage, fetchStatus, hasNextPage, isError]);
+  return query;
 }
 
 export function useVaultSummary() {
@@ -57,7 +64,7 @@ export function useVaultSummary() {
 }
 
 export function useDocument(documentId) {
-  const listState = useQueryClient().getQueryState([...LIST_KEY, null]);
+  const listState = useQueryClient().getQueryState(LIST_KEY);
   return useScreenQuery({
     queryKey: [...DOCUMENTS_KEY, 'detail', documentId],
     queryFn: ({signal}) => fetchDocument(documentId, signal),

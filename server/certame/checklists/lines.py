@@ -54,10 +54,9 @@ class LineBuilder:
     def __init__(self, session: Session, org_id: UUID, cards: Sequence[Card]) -> None:
         self.documents = load_candidate_documents(session, org_id)
         self._demands = _load_demands(session, {card.tender_id for card in cards})
-        chosen_ids = {UUID(value) for card in cards for value in card.chosen_document_ids.values()}
-        statement = select(Document).where(Document.org_id == org_id, Document.id.in_(chosen_ids))
-        chosen_documents = session.scalars(statement).all() if chosen_ids else []
-        self._chosen_documents = {str(document.id): document for document in chosen_documents}
+        linked_documents = _load_linked_documents(session, org_id, cards)
+        self._documents_by_id = {str(document.id): document for document in linked_documents}
+        self._documents_by_title = {document.title: document for document in linked_documents}
         self._best_documents: dict[tuple[str, AgeLimit | None], Document | None] = {}
         self._today = get_today()
 
@@ -78,8 +77,12 @@ class LineBuilder:
         name = card.line_names.get(line_id)
         requirement = DocumentType.OTHER if name else line_id
         age_limit = self.get_demands(card).age_limits.get(requirement)
-        chosen_document = self._chosen_documents.get(card.chosen_document_ids.get(line_id, ""))
-        document = chosen_document or self._find_best_document(requirement, age_limit)
+        chosen_document = self._documents_by_id.get(card.chosen_document_ids.get(line_id, ""))
+        document = (
+            chosen_document
+            or self._documents_by_title.get(name or "")
+            or self._find_best_document(requirement, age_limit)
+        )
         valid_until = get_last_valid_date(requirement, document, age_limit) if document else None
         is_limited = document is None or valid_until != document.expires_at
         return Line(
@@ -104,6 +107,19 @@ class LineBuilder:
 
 def count_pending_lines(lines: list[Line]) -> int:
     return sum(line.state.is_pending for line in lines)
+
+
+def _load_linked_documents(
+    session: Session, org_id: UUID, cards: Sequence[Card]
+) -> Sequence[Document]:
+    """Return the chosen documents and those titled like a named line, by issue date."""
+    chosen_ids = {UUID(value) for card in cards for value in card.chosen_document_ids.values()}
+    names = {name for card in cards for name in card.line_names.values()}
+    if not chosen_ids and not names:
+        return []
+    is_linked = Document.id.in_(chosen_ids) | Document.title.in_(names)
+    statement = select(Document).where(Document.org_id == org_id, is_linked)
+    return session.scalars(statement.order_by(Document.issued_at, Document.id)).all()
 
 
 def _load_demands(session: Session, tender_ids: Collection[str]) -> dict[str, TenderDemands]:

@@ -19,6 +19,8 @@ from certame.summaries.claims import (
 )
 from certame.summaries.documents import TenderText, read_tender_text
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
+from certame.summaries.qualification import build_required_documents
+from certame.summaries.required_documents import Qualification, extract_qualification
 from certame.summaries.schemas import PageReference, TenderFact
 from certame.summaries.service import schedule_amended_summaries, schedule_boarded_summaries
 
@@ -79,6 +81,7 @@ def _summarize_tender(
             )
         status = coverage.decide_status(tender_text.files)
     facts = _build_facts(tender_text.pages)
+    qualification = extract_qualification([page.text for page in tender_text.pages])
     with services.session_factory.begin() as session:
         summary = session.get(TenderSummary, claim.tender_id, with_for_update=True)
         # The tender can be merged into another while its files are read.
@@ -86,6 +89,7 @@ def _summarize_tender(
             summary.status = status
             summary.attachments_digest = claim.attachments_digest
             _store_summary(session, summary, tender_text, facts)
+            _store_qualification(summary, tender_text.pages, qualification, facts)
 
 
 def _defer_summary(session: Session, tender_id: str, attempt_count: int) -> None:
@@ -129,6 +133,19 @@ def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
         )
         for field, fact in extract_current_facts(pages).facts.items()
     ]
+
+
+def _store_qualification(
+    summary: TenderSummary,
+    pages: list[TenderPage],
+    qualification: Qualification,
+    facts: list[TenderFact],
+) -> None:
+    # A failed reading must not take lines out of the checklists.
+    if pages:
+        documents = build_required_documents(pages, qualification, facts)
+        summary.required_documents = [document.model_dump(mode="json") for document in documents]
+        summary.age_limits = qualification.age_limits
 
 
 def _store_summary(

@@ -3,6 +3,7 @@
 from bisect import bisect_left
 
 from certame.summaries.findings import Finding
+from certame.summaries.required_documents import DocumentDemand
 from certame.summaries.search_text import build_search_text
 
 # A longer clause is cut to about this length, but never within the words that state the fact.
@@ -11,7 +12,7 @@ PASSAGE_LENGTH = 600
 MIN_CONTEXT_LENGTH = 80
 
 
-def build_passage(finding: Finding) -> str:
+def build_passage(finding: Finding | DocumentDemand) -> str:
     text = finding.clause.text
     if len(text) <= PASSAGE_LENGTH:
         return text
@@ -26,7 +27,7 @@ def build_passage(finding: Finding) -> str:
     return passage
 
 
-def list_page_indexes(finding: Finding) -> list[int]:
+def list_page_indexes(finding: Finding | DocumentDemand) -> list[int]:
     """Return the indexes of the one or two pages that hold the words of `finding`."""
     clause = finding.clause
     start, end = finding.span

@@ -100,5 +100,5 @@ class TenderSummaryResponse(ResponseModel):
     unreadable_page_count: int = 0
     is_partial: bool = False
     required_documents: list[RequiredDocument] = []
-    # The requirement of each of `required_documents`.
+    # The checklist requirements that the facts call for.
     required_doc_types: list[str] = []

@@ -13,20 +13,14 @@ from certame.core.rate_limits import RateLimit, count_attempt
 from certame.notices.models import Notice
 from certame.notices.tenders import get_listed_notice, lock_tender
 from certame.summaries import coverage
-from certame.summaries.findings import FactField
 from certame.summaries.models import SummaryStatus, TenderSummary
+from certame.summaries.qualification import apply_facts
 from certame.summaries.schemas import TenderSummaryResponse
-from certame.vault.models import DocumentSubtype, DocumentType
 
 REQUEST_LIMIT = RateLimit("summary_request", 300, timedelta(days=1))
 SCHEDULE_BATCH_SIZE = 500
 ATTACHMENTS_DIGEST = func.md5(cast(Notice.attachments, Text))
 BOARDED_TENDER_IDS = select(Opportunity.tender_id).where(Opportunity.stage.in_(OPEN_STAGES))
-REQUIREMENTS_BY_FIELD: dict[FactField, str] = {
-    FactField.REQUIRES_ATTESTATION: DocumentType.ATTESTATION,
-    FactField.REQUIRES_BALANCE_SHEET: DocumentSubtype.BALANCE_SHEET,
-    FactField.REQUIRES_BANKRUPTCY_CERTIFICATE: DocumentSubtype.BANKRUPTCY,
-}
 
 
 def get_summary(session: Session, notice_id: str) -> TenderSummaryResponse:
@@ -41,11 +35,8 @@ def get_summary(session: Session, notice_id: str) -> TenderSummaryResponse:
     response.notice_id = notice.id
     response.is_edital_read = coverage.is_edital_read(response.files or [])
     response.can_retry = coverage.can_retry(response.status, response.files or [])
-    response.required_doc_types = [
-        REQUIREMENTS_BY_FIELD[fact.field]
-        for fact in response.facts
-        if fact.value and fact.field in REQUIREMENTS_BY_FIELD
-    ]
+    documents = apply_facts([], response.facts)
+    response.required_doc_types = [document.requirement for document in documents]
     return response
 
 

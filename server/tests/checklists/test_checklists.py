@@ -1,29 +1,9 @@
-from datetime import date, datetime
+from datetime import date
 
 import pytest
 
-from tests.factories import create_document, create_opportunity
+from tests.factories import create_document
 from tests.notice_factories import create_notice
-
-# In UTC this is already 21 January.
-PROPOSAL_DEADLINE = datetime.fromisoformat("2027-01-20T22:00-03:00")
-
-
-@pytest.fixture(autouse=True)
-def freeze_clock(time_machine):
-    time_machine.move_to(datetime.fromisoformat("2027-01-11T10:00-03:00"), tick=False)
-
-
-@pytest.fixture
-def create_checklist(session, owner):
-    def create_path(*requirements, **values):
-        notice = create_notice(session, proposal_deadline=PROPOSAL_DEADLINE)
-        opportunity = create_opportunity(
-            session, owner.org_id, notice.id, required_doc_types=list(requirements), **values
-        )
-        return f"/opportunities/{opportunity.id}/checklist"
-
-    return create_path
 
 
 def list_requirements(response):
@@ -86,6 +66,7 @@ def test_undated_certificate_is_not_valid_forever(
     checklist = client.get(create_checklist(subtype), headers=owner.headers).json()
 
     assert checklist["lines"][0]["state"] == expected_state
+    assert checklist["pending_count"] == (expected_state != "valid")
 
 
 def test_line_links_the_document_that_stays_valid_longest(client, session, owner, create_checklist):

@@ -3,9 +3,11 @@ from datetime import date
 import pytest
 from fpdf import FPDF
 
+from certame.core.programs import Program
 from certame.vault.certificates import parse_certificate
 from dev.certificates import build_certificate_pdf
-from dev.pdf import build_pdf
+from dev.pdf import build_pdf, build_scan_image
+from tests.programs import requires_program
 
 CNPJ = "11222333000181"
 STATE_TITLE = "Secretaria da Fazenda do Estado\nCertidão negativa de débitos\n"
@@ -123,7 +125,79 @@ def test_only_a_plain_positive_title_is_flagged(title, is_positive):
     assert parse_certificate(title, CNPJ).is_positive is is_positive
 
 
-def test_attestation_from_a_city_hall_is_not_a_municipal_certificate():
-    text = "Prefeitura de Bauru\nAtestado de capacidade técnica\nEmitido em 05/01/2027"
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Prefeitura de Bauru\nAtestado de capacidade técnica\nEmitido em 05/01/2027",
+        "Prefeitura de Bauru\nAlvará de funcionamento\nDepende de certidão negativa de débitos",
+        "Conselho Regional de Engenharia\nCertidão de registro\nSem débitos. Obra da Prefeitura",
+        "CREA-MG\nCertidão de Acervo Técnico\nContratante: Prefeitura. Nota fiscal 12",
+        "Sistema de Cadastramento Unificado de Fornecedores - SICAF\nRelatório de Ocorrências",
+    ],
+)
+def test_other_document_is_not_read_as_a_certificate(text):
+    assert parse_certificate(text, CNPJ).type is None
 
-    assert parse_certificate(text, CNPJ).subtype is None
+
+@pytest.mark.parametrize(
+    ("text", "expected_dates"),
+    [
+        ("Liberação:\nValidade:\n7 - 2026\nACME\n05/10/2026\n03/04/2027", "2026-10-05 2027-04-03"),
+        ("Validade: Data de emissão:\n03/04/2027 05/10/2026", "2026-10-05 2027-04-03"),
+        ("05/10/2026 Emissão: 03/04/2027 Validade: Código", "2026-10-05 2027-04-03"),
+        (
+            "VALIDA POR 60 DIAS.\nLOCAL E DATA: ANAPOLIS, 2 NOVEMBRO DE 2026",
+            "2026-11-02 2027-01-01",
+        ),
+        (
+            "Validade de 30 dias.\nIlhéus/BA, terça-feira, 5 de janeiro de 2027",
+            "2027-01-05 2027-02-04",
+        ),
+        (
+            "Validade de até 5 (cinco) dias úteis. Emitida por Ana, dia 01/07/2026",
+            "2026-07-01 2026-07-08",
+        ),
+        (
+            "Válida até 05 de abril de 2027. Emitida via internet em 05/01/2027",
+            "2027-01-05 2027-04-05",
+        ),
+        (
+            "Válida até 05/05/2027\nEmitido via Internet (05/01/2027 18:00:50)",
+            "2027-01-05 2027-05-05",
+        ),
+        (
+            "Válida por noventa dias. Lapa, aos 5 dias do mês de janeiro de 2027",
+            "2027-01-05 2027-04-05",
+        ),
+        ("Emitida conforme a Portaria 7, de 02/10/2014. Válida por 30 dias.", "None None"),
+        (
+            "Emissão 05/01/2027. Válida por 90 dias; se positiva, válida por 30 dias",
+            "2027-01-05 None",
+        ),
+    ],
+)
+def test_dates_are_read_in_each_layout(text, expected_dates):
+    reading = parse_certificate(STATE_TITLE + text, CNPJ)
+
+    assert f"{reading.issued_at} {reading.expires_at}" == expected_dates
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Prefeitura de Bauru CNPJ 11.444.777/0001-61\nCertidão negativa de débitos\nAlvorada Ltda",
+        STATE_TITLE + "CNPJ: 11.222.338/0001-81",
+    ],
+    ids=["issuer", "ocr_error"],
+)
+def test_cnpj_of_no_holder_is_not_reported(text):
+    assert parse_certificate(text, CNPJ).other_cnpj is None
+
+
+@requires_program(Program.TESSERACT)
+def test_photo_is_read(client, owner):
+    content = build_scan_image(CNDT_TITLE + "Expedição: 05/01/2027\nValidade: 04/07/2027")
+
+    reading = read_file(client, owner, content)
+
+    assert (reading["subtype"], reading["expires_at"]) == ("cndt", "2027-07-04")

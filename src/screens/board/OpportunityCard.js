@@ -35,6 +35,12 @@ function describeCardState(card, t) {
       }),
     };
   }
+  if (count === 0 && !card.is_tender_read) {
+    return {
+      icon: 'document-text-outline',
+      text: t('vault:checklist.unverifiedCard'),
+    };
+  }
   return count > 0
     ? {
         icon: 'document-text-outline',

@@ -88,7 +88,7 @@ function DocumentOptions(optionProps) {
   return (
     <ReferenceOptions
       {...optionProps}
-      query={useDocuments(null)}
+      query={useDocuments()}
       getReference={({id, title}) => ({id, title})}
     />
   );

@@ -8,15 +8,21 @@ import {
   ErrorBanner,
   IconText,
   ListCard,
+  ListRow,
   MultiOptionSheet,
   SectionTitle,
+  Text,
   TextLink,
 } from '../../components';
 import {useChecklist, useEditRequirements} from '../../hooks/useChecklist';
 import {useRole} from '../../hooks/useSession';
+import {usePendingUploads} from '../../offline/uploadList';
 import {spacing} from '../../styles';
 import ChecklistLine from './ChecklistLine';
 import {buildKindOptions} from './documentKinds';
+import LineActions from './LineActions';
+import {countPendingLines, findLineUpload} from './lineStates';
+import NamedLineSheet from './NamedLineSheet';
 import StateRow from './StateRow';
 
 function UnclassifiedRow({document}) {
@@ -40,8 +46,43 @@ function UnclassifiedRow({document}) {
   );
 }
 
-function ChecklistContent({query}) {
+function ChecklistSummary({checklist}) {
   const {t} = useTranslation('vault');
+  const count = countPendingLines(checklist);
+  let summary = {
+    icon: 'shield-checkmark-outline',
+    color: 'success',
+    key: 'complete',
+  };
+  if (checklist.is_closed) {
+    summary = {icon: 'archive-outline', key: 'closed'};
+  } else if (count > 0) {
+    summary = {icon: 'document-text-outline', color: 'error', key: 'pending'};
+  } else if (!checklist.is_tender_read) {
+    summary = {icon: 'document-text-outline', key: 'listComplete'};
+  }
+  return (
+    <View style={styles.summary}>
+      <IconText icon={summary.icon} color={summary.color} variant="label">
+        {t(`checklist.${summary.key}`, {count, total: checklist.lines.length})}
+      </IconText>
+      {!checklist.is_closed && (
+        <Text variant="caption" color="textSecondary">
+          {t(
+            checklist.is_tender_read
+              ? 'checklist.fromTender'
+              : 'checklist.unverified',
+          )}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function ChecklistContent({query, onOpenActions, onAddLine}) {
+  const {t} = useTranslation('vault');
+  const {canEdit} = useRole();
+  const uploads = usePendingUploads();
   if (!query.data && query.isPaused) {
     return (
       <Banner
@@ -63,36 +104,36 @@ function ChecklistContent({query}) {
       <CardSkeleton />
     );
   }
-  const {
-    lines,
-    proposal_deadline,
-    unclassified_documents,
-    pending_count: count,
-  } = query.data;
-  if (lines.length === 0) {
-    return <Banner tone="neutral" message={t('checklist.empty')} />;
-  }
+  const {lines, proposal_deadline, unclassified_documents} = query.data;
   return (
     <ListCard>
-      <IconText
-        icon={count > 0 ? 'document-text-outline' : 'shield-checkmark-outline'}
-        color={count > 0 ? 'error' : 'success'}
-        variant="label"
-        style={styles.summary}>
-        {count > 0
-          ? t('checklist.pending', {count, total: lines.length})
-          : t('checklist.complete')}
-      </IconText>
+      {lines.length > 0 ? (
+        <ChecklistSummary checklist={query.data} />
+      ) : (
+        <Text color="textSecondary" style={styles.summary}>
+          {t('checklist.empty')}
+        </Text>
+      )}
       {lines.map(line => (
         <ChecklistLine
-          key={line.requirement}
+          key={line.id}
           line={line}
+          upload={findLineUpload(line, uploads)}
           proposalDeadline={proposal_deadline}
+          onOpenActions={() => onOpenActions(line)}
         />
       ))}
       {unclassified_documents.map(document => (
         <UnclassifiedRow key={document.id} document={document} />
       ))}
+      {canEdit && (
+        <ListRow
+          icon="add"
+          title={t('checklist.addLine')}
+          hasChevron={false}
+          onPress={onAddLine}
+        />
+      )}
     </ListCard>
   );
 }
@@ -104,9 +145,13 @@ export default function Checklist({opportunityId}) {
   const query = useChecklist(opportunityId);
   const mutation = useEditRequirements();
   const [openEdit, setOpenEdit] = useState(null);
+  const [selectedLine, setSelectedLine] = useState(null);
+  const [isAddingLine, setIsAddingLine] = useState(false);
 
   function openSheet() {
-    const requirements = query.data.lines.map(line => line.requirement);
+    const requirements = query.data.lines
+      .filter(line => !line.name)
+      .map(line => line.requirement);
     // After a failed save, the sheet reopens with the unsaved choice.
     setOpenEdit(
       mutation.isError
@@ -133,7 +178,23 @@ export default function Checklist({opportunityId}) {
         }
       />
       <ErrorBanner error={mutation.error} />
-      <ChecklistContent query={query} />
+      <ChecklistContent
+        query={query}
+        onOpenActions={setSelectedLine}
+        onAddLine={() => setIsAddingLine(true)}
+      />
+      <LineActions
+        opportunityId={opportunityId}
+        noticeId={query.data?.notice_id}
+        line={selectedLine}
+        onClose={() => setSelectedLine(null)}
+      />
+      {isAddingLine && (
+        <NamedLineSheet
+          opportunityId={opportunityId}
+          onClose={() => setIsAddingLine(false)}
+        />
+      )}
       <MultiOptionSheet
         isOpen={openEdit !== null}
         title={t('checklist.sheetTitle')}
@@ -151,5 +212,9 @@ export default function Checklist({opportunityId}) {
 const styles = StyleSheet.create({
   section: {gap: spacing.md},
   editLink: {justifyContent: 'flex-end', marginVertical: -spacing.md},
-  summary: {paddingVertical: spacing.md, paddingHorizontal: spacing.lg},
+  summary: {
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
 });

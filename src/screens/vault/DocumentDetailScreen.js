@@ -22,7 +22,9 @@ import {openWebPage} from '../../navigation/openWebPage';
 import DocumentFileCard from './DocumentFileCard';
 import {ISSUER_URLS} from './documentKinds';
 import DocumentLoader from './DocumentLoader';
+import {getExpiryStatus} from './documentStates';
 import EarlierVersions from './EarlierVersions';
+import FlagBanners from './FlagBanners';
 import ValidityCard from './ValidityCard';
 
 function DeleteButton({document}) {
@@ -44,7 +46,7 @@ function ImpactBanner({document}) {
   const {t} = useTranslation('vault');
   const navigation = useNavigation();
   const count = useExpiryImpact().data?.[document.id];
-  const isExpired = document.status === 'expired';
+  const isExpired = getExpiryStatus(document) === 'expired';
   return count > 0 ? (
     <Banner
       tone={isExpired ? 'error' : 'warning'}
@@ -94,6 +96,7 @@ export default function DocumentDetailScreen({navigation, route}) {
               Promise.all([query.refetch(), versions.refetch()])
             }>
             <ValidityCard document={document} />
+            <FlagBanners certificate={document} />
             {document.is_superseded && (
               <Banner message={t('detail.superseded')} />
             )}

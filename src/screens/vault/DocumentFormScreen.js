@@ -6,7 +6,7 @@ import {getKind} from './documentKinds';
 import DocumentLoader from './DocumentLoader';
 import UploadForm from './UploadForm';
 
-function NewDocumentForm({kind}) {
+function NewDocumentForm({kind, title}) {
   const {t} = useTranslation('vault');
   const summary = useVaultSummary();
   // Once shown, the form stays: the gate must not replace what the user entered.
@@ -17,7 +17,7 @@ function NewDocumentForm({kind}) {
   }
 
   return isAllowed ? (
-    <UploadForm kind={kind} />
+    <UploadForm kind={kind} title={title} />
   ) : (
     <Screen>
       <Header title={t('form.create.title')} hasBack />
@@ -30,10 +30,10 @@ function NewDocumentForm({kind}) {
   );
 }
 
-/** Renews the document with `documentId`, or adds one of `type` and `subtype`. */
+/** Renews the document with `documentId`, or adds one of `type`, `subtype` and `title`. */
 export default function DocumentFormScreen({route: {params = {}}}) {
   if (!params.documentId) {
-    return <NewDocumentForm kind={getKind(params)} />;
+    return <NewDocumentForm kind={getKind(params)} title={params.title} />;
   }
   return (
     <DocumentLoader documentId={params.documentId}>

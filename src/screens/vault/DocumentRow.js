@@ -25,7 +25,7 @@ function DocumentRow({document, affectedCount}) {
       tone: 'primary',
     }),
   };
-  return document.expires_at ? (
+  return document.expires_at || state !== 'valid' ? (
     <StateRow kind={kind} state={state} {...rowProps} />
   ) : (
     <ListRow {...rowProps} />

@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components';
-import {useOrganization} from '../../hooks/useSession';
-import {formatCnpj} from '../../utils/cnpj';
 import {getKind} from './documentKinds';
+import {getFlag} from './documentStates';
+import FlagBanners from './FlagBanners';
 
 /** Reports what the server read in the chosen file. */
 export default function ReadingBanners({mutation, expectedKind}) {
   const {t} = useTranslation('vault');
-  const organization = useOrganization();
   if (mutation.isPending) {
     return <Banner icon="scan-outline" message={t('reading.pending')} />;
   }
@@ -17,32 +16,30 @@ export default function ReadingBanners({mutation, expectedKind}) {
     return <Banner tone="neutral" message={t('reading.manual')} />;
   }
 
-  const warnings = Object.entries({
-    otherCompany: reading.other_cnpj,
-    positive: reading.is_positive,
-    otherKind: expectedKind && ![kind, reading.type].includes(expectedKind),
-  }).filter(([, isPresent]) => isPresent);
-  if (warnings.length === 0) {
-    return (
-      <Banner
-        tone="success"
-        title={t('reading.success.title')}
-        message={t('reading.success.message')}
-      />
-    );
-  }
-  const values = {
-    cnpj: formatCnpj(reading.other_cnpj ?? ''),
-    expectedCnpj: formatCnpj(organization.cnpj),
-    kind: t(`kinds.${kind}`),
-    expectedKind: t(`kinds.${expectedKind ?? kind}`),
-  };
-  return warnings.map(([name]) => (
+  const isOtherKind =
+    Boolean(expectedKind) && ![kind, reading.type].includes(expectedKind);
+  // Most bankruptcy certificates print no expiry date.
+  const isComplete =
+    reading.issued_at && (reading.expires_at || kind === 'bankruptcy');
+  const renderBanner = (name, tone) => (
     <Banner
-      key={name}
-      tone="warning"
+      tone={tone}
       title={t(`reading.${name}.title`)}
-      message={t(`reading.${name}.message`, values)}
+      message={t(`reading.${name}.message`, {
+        kind: t(`kinds.${kind}`),
+        expectedKind: t(`kinds.${expectedKind ?? kind}`),
+      })}
     />
-  ));
+  );
+  return (
+    <>
+      <FlagBanners certificate={reading} />
+      {isOtherKind && renderBanner('otherKind', 'warning')}
+      {!isOtherKind &&
+        !getFlag(reading) &&
+        (isComplete
+          ? renderBanner('success', 'success')
+          : renderBanner('partial', 'neutral'))}
+    </>
+  );
 }

@@ -5,15 +5,25 @@ import {useIsNarrowWindow} from '../../hooks/useWindowSize';
 import {spacing} from '../../styles';
 import {getStateLabel, STATE_STYLES} from './documentStates';
 
+export function StateBadge({kind, state, style}) {
+  const {t} = useTranslation('vault');
+  return (
+    <Badge
+      tone={STATE_STYLES[state].tone}
+      label={getStateLabel(t, state, kind)}
+      style={style}
+    />
+  );
+}
+
 /** A row with the icon and the badge of `state`. */
 export default function StateRow({kind, state, ...rowProps}) {
-  const {t} = useTranslation('vault');
   const isStacked = useIsNarrowWindow();
   const {icon, tone} = STATE_STYLES[state];
   const badge = (
-    <Badge
-      tone={tone}
-      label={getStateLabel(t, state, kind)}
+    <StateBadge
+      kind={kind}
+      state={state}
       style={isStacked && styles.stackedBadge}
     />
   );

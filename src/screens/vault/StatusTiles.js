@@ -4,6 +4,7 @@ import {Text, Touchable} from '../../components';
 import {useIsShortWindow} from '../../hooks/useWindowSize';
 import {createStyles} from '../../styles';
 import {formatCount} from '../../utils/numbers';
+import {getDocumentState} from './documentStates';
 
 const STATUSES = ['valid', 'expiring_soon', 'expired'];
 
@@ -41,8 +42,8 @@ function StatusTile({status, count, isSelected, onPress}) {
   );
 }
 
-/** The count of each expiry status, without superseded certificates. A tile toggles the list's filter. */
-export default function StatusTiles({summary, selectedStatus, onSelect}) {
+/** The count of each expiry status, without superseded or flagged certificates. A tile toggles the list's filter. */
+export default function StatusTiles({documents, selectedStatus, onSelect}) {
   const styles = useStyles();
   return (
     <View style={styles.tiles}>
@@ -51,8 +52,8 @@ export default function StatusTiles({summary, selectedStatus, onSelect}) {
           key={status}
           status={status}
           count={
-            summary &&
-            summary.counts[status] - summary.superseded_counts[status]
+            documents?.filter(document => getDocumentState(document) === status)
+              .length
           }
           isSelected={status === selectedStatus}
           onPress={() => onSelect(status === selectedStatus ? null : status)}

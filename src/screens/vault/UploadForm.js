@@ -8,17 +8,21 @@ import FileField from './FileField';
 import ReadingBanners from './ReadingBanners';
 import {buildDocumentFields, useDocumentForm} from './useDocumentForm';
 
-// A larger file is a scan or a contract, and reading it would double its upload.
-const MAX_READABLE_BYTES = 2 * 1024 * 1024;
+// Reading a file doubles its upload. A larger PDF is a contract, not a certificate.
+const MAX_READABLE_PDF_BYTES = 2 * 1024 * 1024;
+const MAX_READABLE_IMAGE_BYTES = 8 * 1024 * 1024;
 
 function isReadable({mimeType, sizeBytes}) {
-  return !mimeType?.startsWith('image/') && sizeBytes <= MAX_READABLE_BYTES;
+  const isImage = mimeType?.startsWith('image/');
+  return (
+    sizeBytes <= (isImage ? MAX_READABLE_IMAGE_BYTES : MAX_READABLE_PDF_BYTES)
+  );
 }
 
 /** Uploads a new document of `kind`, or renews `document`. */
-export default function UploadForm({kind, document}) {
+export default function UploadForm({kind, title, document}) {
   const {t} = useTranslation('vault');
-  const form = useDocumentForm({kind, title: document?.title});
+  const form = useDocumentForm({kind, title: document?.title ?? title});
   const reading = useReadCertificate();
   const upload = useUploadDocument();
   const mode = document ? 'renew' : 'create';

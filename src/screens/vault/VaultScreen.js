@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
@@ -12,25 +12,34 @@ import {
   PagedList,
   PremiumBanner,
   Screen,
+  SearchInput,
 } from '../../components';
 import {useExpiryImpact} from '../../hooks/useChecklist';
 import {useDocuments, useVaultSummary} from '../../hooks/useDocuments';
 import {useOrganizations, useRole} from '../../hooks/useSession';
 import {usePendingUploads} from '../../offline/uploadList';
 import DocumentRow from './DocumentRow';
+import {filterDocuments} from './filterDocuments';
 import PendingUploads from './PendingUploads';
 import StatusTiles from './StatusTiles';
 
-function EmptyVault({status, onClearStatus, onAdd}) {
+// A shorter list fits on the screen.
+const MIN_SEARCHABLE_COUNT = 6;
+
+function EmptyVault({status, searchText, onClearFilters, onAdd}) {
   const {t} = useTranslation('vault');
   const {canEdit} = useRole();
-  if (status) {
+  if (status || searchText) {
     return (
       <EmptyState
         illustration="vault"
-        title={t(`empty.${status}`)}
+        title={
+          searchText
+            ? t('empty.search', {text: searchText})
+            : t(`empty.${status}`)
+        }
         actionLabel={t('empty.showAll')}
-        onAction={onClearStatus}
+        onAction={onClearFilters}
       />
     );
   }
@@ -51,14 +60,15 @@ export default function VaultScreen({navigation}) {
   const {canEdit} = useRole();
   const hasSeveralOrganizations = useOrganizations().length > 1;
   const [status, setStatus] = useState(null);
-  const documents = useDocuments(status);
+  const [searchText, setSearchText] = useState('');
+  const documents = useDocuments();
   const summary = useVaultSummary();
   const impact = useExpiryImpact();
   const uploads = usePendingUploads();
 
-  const rows = useMemo(
-    () => groupRows(documents.items, document => document.type),
-    [documents.items],
+  const rows = groupRows(
+    filterDocuments(t, documents.items, {status, searchText}),
+    document => document.type,
   );
   const renderRow = useCallback(
     ({item: {item: document, isFirst, isLast}}) => (
@@ -78,6 +88,8 @@ export default function VaultScreen({navigation}) {
   const hasUploads = uploads.length > 0;
   const hasAddButton = canEdit && (rows.length > 0 || hasUploads);
   const hasPremiumBanner = canEdit && summary.isFull;
+  const hasSearch =
+    documents.items.length >= MIN_SEARCHABLE_COUNT || Boolean(searchText);
   const usage =
     summary.freeLimit !== null &&
     t('usage', {used: summary.documentCount, limit: summary.freeLimit});
@@ -88,7 +100,7 @@ export default function VaultScreen({navigation}) {
         title={t('title')}
         eyebrow={hasSeveralOrganizations ? <OrganizationSwitcher /> : usage}>
         <StatusTiles
-          summary={summary.data}
+          documents={documents.data && documents.items}
           selectedStatus={status}
           onSelect={setStatus}
         />
@@ -107,8 +119,15 @@ export default function VaultScreen({navigation}) {
           )
         }
         header={
-          (hasPremiumBanner || hasUploads) && (
+          (hasSearch || hasPremiumBanner || hasUploads) && (
             <>
+              {hasSearch && (
+                <SearchInput
+                  value={searchText}
+                  placeholder={t('search')}
+                  onChangeText={setSearchText}
+                />
+              )}
               {hasPremiumBanner && <PremiumBanner feature="vault" />}
               {hasUploads && <PendingUploads uploads={uploads} />}
             </>
@@ -119,7 +138,11 @@ export default function VaultScreen({navigation}) {
           !hasUploads && (
             <EmptyVault
               status={status}
-              onClearStatus={() => setStatus(null)}
+              searchText={searchText.trim()}
+              onClearFilters={() => {
+                setStatus(null);
+                setSearchText('');
+              }}
               onAdd={openForm}
             />
           )

@@ -11,6 +11,19 @@ const TYPES_BY_KIND = {
   balance_sheet: 'other',
   federal_registry: 'federal_registry',
   registration_certificate: 'registration_certificate',
+  simplified_certificate: 'other',
+  operating_permit: 'other',
+  sanitary_license: 'other',
+  anvisa_authorization: 'other',
+  anvisa_registration: 'other',
+  technical_lead: 'other',
+  council_registration: 'other',
+  technical_record: 'other',
+  environmental_license: 'other',
+  fuel_authorization: 'other',
+  product_certification: 'other',
+  animal_inspection: 'other',
+  fire_certificate: 'other',
   tax_certificate: 'tax_certificate',
   labor_certificate: 'labor_certificate',
   other: 'other',
@@ -47,7 +60,7 @@ export function getKindIcon(kind) {
 
 export function isCertificate(kind) {
   return (
-    kind === 'bankruptcy' ||
+    ['bankruptcy', 'simplified_certificate'].includes(kind) ||
     ['tax_certificate', 'labor_certificate'].includes(TYPES_BY_KIND[kind])
   );
 }
