@@ -84,7 +84,8 @@ def _apply_cues(meaning: Meaning, following_tokens: Sequence[Token]) -> Meaning:
 def _has_foreign_modifier(meaning: Meaning) -> bool:
     """Whether the word after the name is in no phrase of the name's sector."""
     sectors_by_word = load_item_lexicon().sectors_by_word
-    return any(meaning.sectors[0] not in sectors_by_word.get(w, ()) for w in meaning.modifiers[:1])
+    sector, words = meaning.sectors[0], meaning.modifiers[:1]
+    return any(sector not in sectors_by_word.get(word, ()) for word in words)
 
 
 def _read_machine_name(tokens: Sequence[Token]) -> Meaning:

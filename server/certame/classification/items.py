@@ -40,12 +40,13 @@ def _classify_items(object_text: str, descriptions: tuple[str, ...]) -> list[Ite
     context = ItemContext(object_text, meanings)
     sector_lists = [context.resolve_meaning(meaning) for meaning in meanings]
     established = _find_established_sectors(meanings, sector_lists).union(context.subjects.sectors)
+    specialty_ids = {id_ for sector in context.subjects.sectors for id_ in sector.includes}
     items = []
     for description, meaning, sectors in zip(descriptions, meanings, sector_lists, strict=True):
         if is_input := context.is_input(meaning.phrase, sectors):
             sectors = ()
         elif not established.issuperset(sectors):
-            sectors = _confirm_isolated_item(meaning, sectors, established)
+            sectors = _confirm_isolated_item(meaning, sectors, established, specialty_ids)
         items.append(ItemClass(extract_item_name(description), sectors, is_input))
     return items
 
@@ -67,20 +68,24 @@ def _find_established_sectors(
 
 
 def _confirm_isolated_item(
-    meaning: Meaning, sectors: tuple[Sector, ...], established: set[Sector]
+    meaning: Meaning, sectors: tuple[Sector, ...], established: set[Sector], specialty_ids: set[str]
 ) -> tuple[Sector, ...]:
     """Return the sectors of an item that is nearly alone in them, and so often misread.
 
-    It keeps a sector only as a typical product, with no modifier of the list's own trades.
+    It must be a typical product of the sector, or else the sector a specialty of the object's, and
+    have no modifier of the list's own trades.
     """
     for word in meaning.modifiers:
         word_sectors = load_item_lexicon().sectors_by_word.get(word, set())
         is_specific = len(word_sectors) <= MAX_MODIFIER_SECTOR_COUNT
         if is_specific and word_sectors.isdisjoint(sectors) and word_sectors & established:
             return ()
+    if meaning.is_weak:
+        return ()
     return tuple(
         sector
         for sector in sectors
         if sector in established
-        or (not meaning.is_weak and is_typical_product(meaning.phrase, sector))
+        or sector.id in specialty_ids
+        or is_typical_product(meaning.phrase, sector)
     )

@@ -78,6 +78,10 @@ def test_isolated_typical_product_keeps_its_sector():
     assert list_sector_ids("Pão francês", "Gêneros alimentícios", GROCERIES) == ["bakery"]
 
 
+def test_isolated_specialty_of_the_object_keeps_its_sector():
+    assert list_sector_ids("Alcatra", "Gêneros alimentícios", GROCERIES) == ["meat"]
+
+
 def test_isolated_accessory_has_no_sector():
     assert list_sector_ids("Adaptador de tomada", "Gêneros alimentícios", GROCERIES) == []
 
