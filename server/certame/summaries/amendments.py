@@ -60,6 +60,8 @@ def _apply_revision(current: CurrentFacts, revision: Revision, pages: Sequence[T
     if revision.is_errata:
         findings_by_field = _select_reliable_findings(findings_by_field)
     new_facts = decide_facts(findings_by_field)
+    if revision.is_errata:
+        new_facts = _remove_quoted_terms(new_facts, current.facts, revision)
     for field, previous in list(current.facts.items()):
         if fact := new_facts.get(field):
             if (fact.value, fact.is_business_days) != (previous.value, previous.is_business_days):
@@ -91,6 +93,26 @@ def _select_reliable_findings(
         if len({finding.value for finding in findings}) == 1
         and any(finding.strength > Strength.WEAK for finding in findings)
     }
+
+
+def _remove_quoted_terms(
+    new_facts: dict[FactField, Fact], facts: dict[FactField, Fact], errata: Revision
+) -> dict[FactField, Fact]:
+    """Beside a term that no rule reads, a repeated term can be the one that is replaced."""
+    unread_terms = _collect_terms(errata.clauses) - _collect_terms(errata.old_clauses)
+    unread_terms -= {str(fact.value) for fact in new_facts.values()}
+    return {
+        field: fact
+        for field, fact in new_facts.items()
+        if not unread_terms
+        or isinstance(fact.value, bool)
+        or field not in facts
+        or fact.value != facts[field].value
+    }
+
+
+def _collect_terms(clauses: Sequence[Clause]) -> set[str]:
+    return {term for clause in clauses for term in re.findall(r"<(\d*)b?>", clause.search_text)}
 
 
 def _find_correction(errata: Revision, field: FactField, fact: Fact) -> Clause | None:

@@ -7,7 +7,8 @@ from dataclasses import replace
 from certame.summaries.clauses import Clause
 
 OLD_MARKER = (
-    r"\bonde (?:se )?(?:le(?:ia)?(?:[ -]+se)?|lia(?:-se)?|consta(?:va|m)?|constou|esta escrito)\b"
+    r"\bonde[ -]+(?:se )?"
+    r"(?:le(?:ia)?(?:[ -]+se)?|lia(?:-se)?|consta(?:va|m)?|constou|esta escrito)\b"
     r"|\b(?:redacao|texto) (?:anterior|original|antig[ao]|atual)\b|^(?:de|antes) ?:"
 )
 NEW_MARKER = (

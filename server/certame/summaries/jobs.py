@@ -9,8 +9,10 @@ from sqlalchemy.orm import Session
 from certame.core.clock import get_now
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
+from certame.ingestion.change_set import lock_notice_writes
 from certame.summaries import coverage
 from certame.summaries.amendments import extract_current_facts
+from certame.summaries.challenge_terms import store_challenge_terms
 from certame.summaries.claims import (
     ProgressRecorder,
     ReadingDeferredError,
@@ -21,8 +23,9 @@ from certame.summaries.documents import TenderText, read_tender_text
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
 from certame.summaries.qualification import build_required_documents
 from certame.summaries.required_documents import Qualification, extract_qualification
-from certame.summaries.schemas import PageReference, TenderFact
+from certame.summaries.schemas import TenderFact
 from certame.summaries.service import schedule_amended_summaries, schedule_boarded_summaries
+from certame.summaries.stored_facts import build_amendments, build_facts
 
 # Scans and large archives take half of the readers at most, so other tenders never wait for them.
 READER_COUNT = 4
@@ -80,9 +83,12 @@ def _summarize_tender(
                 services.attachment_downloader, claim.attachments, recorder.record_progress
             )
         status = coverage.decide_status(tender_text.files)
-    facts = _build_facts(tender_text.pages)
+    current = extract_current_facts(tender_text.pages)
+    facts = build_facts(current, tender_text.pages)
     qualification = extract_qualification([page.text for page in tender_text.pages])
     with services.session_factory.begin() as session:
+        # Ingestion takes this lock before any row's, and so must a job that changes notices.
+        lock_notice_writes(session)
         summary = session.get(TenderSummary, claim.tender_id, with_for_update=True)
         # The tender can be merged into another while its files are read.
         if summary is not None and _schedule_next_reading(summary, claim, tender_text, status):
@@ -90,6 +96,9 @@ def _summarize_tender(
             summary.attachments_digest = claim.attachments_digest
             _store_summary(session, summary, tender_text, facts)
             _store_qualification(summary, tender_text.pages, qualification, facts)
+            summary.amendments = build_amendments(current, tender_text.pages)
+            if tender_text.pages:
+                store_challenge_terms(session, claim.tender_id, current)
 
 
 def _defer_summary(session: Session, tender_id: str, attempt_count: int) -> None:
@@ -120,19 +129,6 @@ def _schedule_next_reading(
     # A retry never replaces a reading that had more pages.
     stored_page_count = summary.page_count - summary.unreadable_page_count
     return is_pending or len(tender_text.pages) >= stored_page_count
-
-
-def _build_facts(pages: list[TenderPage]) -> list[TenderFact]:
-    return [
-        TenderFact(
-            field=field,
-            value=fact.value,
-            is_business_days=fact.is_business_days,
-            passage=fact.passage,
-            pages=[PageReference.model_validate(pages[index]) for index in fact.page_indexes],
-        )
-        for field, fact in extract_current_facts(pages).facts.items()
-    ]
 
 
 def _store_qualification(

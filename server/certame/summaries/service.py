@@ -89,6 +89,7 @@ def _schedule_summaries(session: Session, tender_ids: list[str]) -> None:
     values: dict[str, object] = {
         "status": SummaryStatus.PENDING,
         "facts": [],
+        "amendments": [],
         "files": None,
         "run_at": get_now(),
         "attempt_count": 0,

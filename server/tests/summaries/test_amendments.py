@@ -1,6 +1,9 @@
 import pytest
 
+from dev.pdf import build_pdf
+from tests.notice_factories import create_notice
 from tests.summaries.extraction import build_page, extract_from_files
+from tests.summaries.test_summaries import build_attachment, run_jobs
 
 EDITAL = """5.1. O prazo de entrega será de 30 (trinta) dias.
 6.1. O pagamento será efetuado em até 30 (trinta) dias.
@@ -43,6 +46,8 @@ def test_errata_replaces_the_value_and_keeps_both_sources(errata):
     ("errata", "field"),
     [
         ("Prazo de entrega\nOnde se lê: 30 dias.\nLeia-se: 48 horas.", "delivery_days"),
+        ("Onde se lê Leia-se\nPrazo de entrega: 30 dias 5 dias", "delivery_days"),
+        ("O prazo de entrega de 30 dias fica ampliado em 10 dias.", "delivery_days"),
         ("A entrega passa a ser imediata, ficando sem efeito o item 5.1.", "delivery_days"),
         ("Fica excluída a exigência de atestado de capacidade técnica.", "requires_attestation"),
         ("Ficam suprimidos os itens:\na) Atestado de capacidade técnica;", "requires_attestation"),
@@ -117,3 +122,18 @@ def test_sentence_does_not_continue_in_the_next_file():
     )
 
     assert current.facts == {}
+
+
+def test_summary_of_an_amended_tender_has_both_sources(client, session, services, owner):
+    texts = {"Edital": EDITAL, "Errata": "Leia-se: O prazo de entrega é de 20 dias."}
+    files = [build_attachment(services, build_pdf([text]), name) for name, text in texts.items()]
+    path = f"/notices/{create_notice(session, attachments=files).id}/summary"
+    client.post(path, headers=owner.headers)
+    run_jobs(services)
+
+    summary = client.get(path, headers=owner.headers).json()
+
+    [fact] = [fact for fact in summary["facts"] if fact["field"] == "delivery_days"]
+    previous = summary["amendments"][0]["previous"]
+    assert (fact["value"], fact["pages"][0]["attachment_title"]) == (20, "Errata")
+    assert (previous["value"], previous["pages"][0]["attachment_title"]) == (30, "Edital")
