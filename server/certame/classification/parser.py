@@ -25,6 +25,12 @@ def parse_subjects(text: str, *, is_single_subject: bool = False) -> Subjects:
     return max(subjects, _parse_tokens(corrected, is_single_subject), key=attrgetter("confidence"))
 
 
+@lru_cache(maxsize=50_000)
+def parse_phrase(phrase: str) -> Subjects:
+    """Return the subjects of a keyword, which many rules share."""
+    return parse_subjects(phrase)
+
+
 def _parse_tokens(tokens: Sequence[Token], is_single_subject: bool) -> Subjects:
     finder = SubjectFinder()
     mentions, end = finder.find_subject(tokens)

@@ -91,6 +91,7 @@ def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
     return index
 
 
+@lru_cache(maxsize=20_000)
 def _classify_entry(entry: CatalogEntry) -> Subjects:
     # The name may be a brand or a model number.
     subjects = classify_item(entry.name)
@@ -105,6 +106,7 @@ def _classify_entry(entry: CatalogEntry) -> Subjects:
     return subjects._replace(mentions=())
 
 
+@lru_cache(maxsize=20_000)
 def _build_product_keys(description: str) -> tuple[ProductKey, ...]:
     meaning = read_item(description)
     if meaning.phrase and meaning.sectors:

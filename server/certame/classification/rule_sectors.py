@@ -7,7 +7,7 @@ from functools import lru_cache
 from itertools import chain
 
 from certame.classification.lexicon import load_lexicon
-from certame.classification.parser import parse_subjects
+from certame.classification.parser import parse_phrase
 from certame.classification.phrase_table import build_phrase_key
 from certame.classification.subjects import Confidence, Subjects, resolve_ambiguous_subjects
 from certame.classification.taxonomy import Sector, get_own_sectors
@@ -42,15 +42,15 @@ def is_broad_word(word: str, sectors: Collection[Sector]) -> bool:
     """Whether `word` is among the words of `sectors`, but also occurs in unrelated notices."""
     if not is_trade_word(word, sectors):
         return False
-    named_sectors = parse_subjects(word).sectors
+    named_sectors = parse_phrase(word).sectors
     return len(build_phrase_key(word)) == 1 or set(named_sectors).isdisjoint(sectors)
 
 
 def is_minor_word(word: str, sectors: Collection[Sector]) -> bool:
     """Whether `word` is among the words of `sectors`, but not among their keywords."""
     keywords = chain.from_iterable(sector.keywords for sector in sectors)
-    is_keyword = build_phrase_key(word) in map(build_phrase_key, keywords)
-    return is_trade_word(word, sectors) and not is_keyword
+    keys = map(build_phrase_key, keywords)
+    return is_trade_word(word, sectors) and build_phrase_key(word) not in keys
 
 
 def _is_drafted_word(alternative: str, drafted: set[Sector]) -> bool:
@@ -112,7 +112,7 @@ def list_service_sectors(sector: Sector) -> list[Sector]:
 @lru_cache(maxsize=50_000)
 def _parse_keyword(keyword: str) -> tuple[Subjects, ...]:
     """Return the subjects of each alternative of `keyword`, which has the search syntax."""
-    return tuple(map(parse_subjects, _split_alternatives(keyword)))
+    return tuple(map(parse_phrase, _split_alternatives(keyword)))
 
 
 def _split_alternatives(keyword: str) -> list[str]:

@@ -8,7 +8,7 @@ from certame.classification.item_lexicon import load_item_lexicon
 from certame.classification.item_reader import read_item
 from certame.classification.lexicon import load_lexicon
 from certame.classification.meanings import Meaning
-from certame.classification.parser import parse_subjects
+from certame.classification.parser import parse_phrase
 from certame.classification.phrase_table import build_phrase_key
 from certame.classification.subjects import Confidence
 from certame.classification.tokenizer import tokenize_text
@@ -25,7 +25,7 @@ def read_typed_phrase(phrase: str) -> Meaning:
     tokens = tokenize_text(phrase)
     if not tokens:
         return Meaning()
-    subjects = parse_subjects(phrase)
+    subjects = parse_phrase(phrase)
     named, end = load_trade_names().match_phrase(tokens, 0)
     if named and end == len(tokens):
         # Beside "portaria", "limpeza" is the service and not the products.
