@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from certame.board.challenge_deadlines import load_challenge_fields
 from certame.chat import sources
 from certame.chat.passages import find_passages
 from certame.chat.ranking import rank_texts
@@ -23,7 +24,8 @@ def retrieve_notice_sources(
     session: Session, org_id: UUID, notice: Notice, question: str
 ) -> list[Source]:
     summary = get_summary(session, notice.id)
-    prefix = "estimated_" if notice.is_challenge_deadline_estimated else ""
+    challenge = load_challenge_fields(session, org_id, notice)
+    prefix = "estimated_" if challenge["is_challenge_deadline_estimated"] else ""
     notice_source = sources.build_notice_source(
         SourceKind.NOTICE,
         notice,
@@ -32,13 +34,14 @@ def retrieve_notice_sources(
         small_business_benefit=notice.small_business_benefit,
         item_count=notice.item_count,
         are_documents_read=summary.is_edital_read and not summary.is_partial,
-        **{f"{prefix}challenge_deadline": sources.format_instant(notice.challenge_deadline)},
+        **{f"{prefix}challenge_deadline": sources.format_instant(challenge["challenge_deadline"])},
     )
     passages = find_passages(session, notice, summary, question, PASSAGE_COUNT)
     return [
         notice_source,
         _build_requirements_source(session, org_id, notice),
         *(sources.build_fact_source(notice, fact) for fact in summary.facts),
+        *(sources.build_amendment_source(notice, amendment) for amendment in summary.amendments),
         *(sources.build_passage_source(notice, passage) for passage in passages),
         *_retrieve_items(session, notice, question),
     ]

@@ -12,7 +12,7 @@ from certame.core.clock import BRASILIA_TIMEZONE, get_today
 from certame.core.formatting import shorten_text
 from certame.notices.models import Notice, NoticeItem
 from certame.notices.schemas import NoticeSummary
-from certame.summaries.schemas import TenderFact
+from certame.summaries.schemas import FactAmendment, TenderFact
 from certame.vault.expiry import get_expiry_status
 from certame.vault.models import Document
 
@@ -71,6 +71,11 @@ def build_fact_source(notice: Notice, fact: TenderFact) -> Source:
         "page": fact.pages[0].page,
     }
     return Source(SourceKind.TENDER_FACT, fields, cite_notice(notice, fact.pages[0]))
+
+
+def build_amendment_source(notice: Notice, amendment: FactAmendment) -> Source:
+    text = shorten_text(amendment.passage, 300)
+    return build_passage_source(notice, Passage(amendment.page, text, is_amendment=True))
 
 
 def build_passage_source(notice: Notice, passage: Passage) -> Source:

@@ -24,6 +24,12 @@ def build_fact(field, value):
     }
 
 
+def build_amendment(field, previous_value):
+    previous = build_fact(field, previous_value) | {"pages": [FILE | {"page": 9}]}
+    page = FILE | {"attachment_id": "2", "attachment_title": "Errata", "page": 1}
+    return {"field": field, "passage": "Leia-se: a combinar.", "page": page, "previous": previous}
+
+
 def build_required_document(requirement):
     return {"requirement": requirement, "passage": "Apresentar.", "pages": [FILE | {"page": 37}]}
 

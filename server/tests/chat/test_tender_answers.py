@@ -9,7 +9,13 @@ from certame.core.clock import get_today
 from certame.notices.models import NoticeStatus
 from certame.summaries.models import FileRole, SummaryStatus
 from certame.vault.requirements import USUAL_REQUIREMENTS
-from tests.chat.factories import build_fact, build_required_document, create_page, create_summary
+from tests.chat.factories import (
+    build_amendment,
+    build_fact,
+    build_required_document,
+    create_page,
+    create_summary,
+)
 from tests.factories import create_document, create_match, create_opportunity
 from tests.notice_factories import create_notice
 
@@ -88,6 +94,42 @@ def test_estimated_challenge_deadline_is_marked(session, get_answer):
     text = get_answer("até quando posso impugnar?", notice_id=notice.id)["text"]
 
     assert "até 15/01/2099, 23:59 (Brasília), **estimativa**" in text
+
+
+def test_challenge_deadline_is_the_one_set_on_the_card(session, owner, notice, ask_about_notice):
+    deadline = datetime(2099, 1, 10, 20, tzinfo=UTC)
+    create_opportunity(session, owner.org_id, notice.id, challenge_deadline=deadline)
+
+    assert (
+        "**Impugnação**: até 10/01/2099, 17:00 (Brasília)\n" in ask_about_notice("prazos")["text"]
+    )
+
+
+def test_amended_fact_cites_both_sources(session, notice, ask_about_notice):
+    amendments = [build_amendment("delivery_days", 30)]
+    create_summary(session, notice, facts=[build_fact("delivery_days", 5)], amendments=amendments)
+
+    answer = ask_about_notice("prazo de entrega")
+
+    assert "5 dias · **alterado por retificação**" in answer["text"]
+    assert list_pages(answer) == [5, 9]
+
+
+@pytest.mark.parametrize("question", ["prazo de entrega", "resumo"])
+def test_fact_with_an_unread_amendment_has_no_value(session, notice, ask_about_notice, question):
+    create_summary(session, notice, amendments=[build_amendment("delivery_days", 30)])
+    create_page(session, notice.id, 9, "O prazo de entrega é de 30 dias.")
+
+    text = ask_about_notice(question)["text"]
+
+    assert ("Leia-se: a combinar." in text, "30 dias" in text) == (True, False)
+
+
+def test_passage_of_an_amended_tender_has_a_warning(session, notice, ask_about_notice):
+    create_summary(session, notice, amendments=[build_amendment("delivery_days", 30)])
+    create_page(session, notice.id, 1, "A multa é de 5%.")
+
+    assert "O edital foi retificado" in ask_about_notice("qual a multa")["text"]
 
 
 def test_deadline_of_a_suspended_tender_says_so(session, get_answer):

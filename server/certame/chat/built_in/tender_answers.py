@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from certame.board.challenge_deadlines import load_challenge_fields
 from certame.chat.built_in.checklist_answers import write_checklist
 from certame.chat.built_in.item_answers import write_items, write_matched_items, write_named_items
 from certame.chat.built_in.notice_details import describe_deadline, describe_status, describe_value
@@ -15,8 +16,8 @@ from certame.chat.retrieval import cite_notice
 from certame.core.formatting import shorten_text
 from certame.notices.models import Notice
 from certame.summaries.findings import FactField
-from certame.summaries.models import SummaryStatus
-from certame.summaries.schemas import PageReference, TenderFact
+from certame.summaries.models import FileRole, SummaryStatus
+from certame.summaries.schemas import FactAmendment, PageReference, TenderFact
 from certame.summaries.service import get_summary
 
 PASSAGE_COUNT = 2
@@ -33,6 +34,8 @@ class TenderAnswer:
         self._notice = notice
         self._question = parse_notice_question(text)
         self._summary = get_summary(session, notice.id)
+        self._amendments = {amendment.field: amendment for amendment in self._summary.amendments}
+        self._challenge = load_challenge_fields(session, org_id, notice)
         # Whether the answer depends on the tender's documents, and so must say what was not read.
         self._uses_documents = False
 
@@ -94,21 +97,22 @@ class TenderAnswer:
         for fact in self._summary.facts:
             if fact.value and fact.field is not FactField.CHALLENGE_BUSINESS_DAYS:
                 self._write_fact_value(fact)
+        for field in sorted(self._amendments.keys() - {fact.field for fact in self._summary.facts}):
+            self._write_unread_amendment(self._amendments[field])
         self._uses_documents = True
 
     def _write_deadlines(self) -> None:
         writer, notice = self._writer, self._notice
         deadline = describe_deadline(writer, notice.proposal_deadline)
         self._write_field("proposals", deadline, *describe_status(writer, notice))
-        if notice.challenge_deadline:
+        if self._challenge["challenge_deadline"]:
             self._write_challenge_deadline()
 
     def _write_challenge_deadline(self) -> None:
-        notice = self._notice
         deadline = describe_deadline(
             self._writer,
-            notice.challenge_deadline,
-            is_estimated=notice.is_challenge_deadline_estimated,
+            self._challenge["challenge_deadline"],
+            is_estimated=self._challenge["is_challenge_deadline_estimated"],
         )
         self._write_field("challenge", deadline)
 
@@ -118,9 +122,16 @@ class TenderAnswer:
             self._write_fact_value(fact)
             self._write_quote(fact.passage, fact.pages[0])
             return
+        if field in self._amendments:
+            self._write_unread_amendment(self._amendments[field])
+            return
         key = "facts.not_found" if self._summary.is_edital_read else "facts.not_checked"
         self._write_field(field, self._writer.format_text(key))
         self._write_passages()
+
+    def _write_unread_amendment(self, amendment: FactAmendment) -> None:
+        self._write_field(amendment.field, self._writer.format_text("facts.unread_amendment"))
+        self._write_quote(amendment.passage, amendment.page, is_amendment=True)
 
     def _write_fact_value(self, fact: TenderFact) -> None:
         if isinstance(fact.value, bool):
@@ -129,10 +140,15 @@ class TenderAnswer:
             unit = "business_day" if fact.is_business_days else "day"
             key = f"facts.{unit}" if fact.value == 1 else f"facts.{unit}s"
         details = [self._writer.format_text(key, count=fact.value)]
+        amendment = self._amendments.get(fact.field)
+        if amendment:
+            details.append(self._writer.format_text("facts.amended"))
         if fact.pages[0].is_ocr:
             details.append(self._writer.format_text("facts.ocr"))
         label = self._writer.format_text(f"fields.{fact.field}")
         self._writer.add_entry(label, details, cite_notice(self._notice, fact.pages[0]))
+        if amendment:
+            self._writer.add_citation(cite_notice(self._notice, amendment.previous.pages[0]))
 
     def _write_search_results(self) -> None:
         is_item_question = Topic.CLAUSE not in self._question.topics
@@ -155,6 +171,9 @@ class TenderAnswer:
             [best_index] = rank_texts(text, clauses, limit=1)
             quote = " ".join(clauses[best_index:])
             self._write_quote(quote, passage.page, is_amendment=passage.is_amendment)
+        roles = {file.role for file in self._summary.files or []}
+        if passages and (self._amendments or FileRole.AMENDMENT in roles):
+            self._writer.add_text("tender.has_amendment")
 
     def _write_quote(self, text: str, page: PageReference, *, is_amendment: bool = False) -> None:
         key = "tender.amendment_quote" if is_amendment else "tender.quote"
