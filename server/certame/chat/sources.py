@@ -99,8 +99,8 @@ def build_document_source(document: Document) -> Source:
         "title": document.title,
         "expires_at": format_date(document.expires_at),
         "status": get_expiry_status(document.expires_at, get_today()),
-        "reports_debts": document.is_positive or None,
-        "of_another_company": bool(document.other_cnpj) or None,
+        # The reason comes from the file's content, which is never sent.
+        "unacceptable": document.is_flagged or None,
     }
     return Source(SourceKind.VAULT_DOCUMENT, fields, cite_document(document))
 

@@ -98,6 +98,14 @@ def test_prompt_has_only_the_title_and_state_of_a_document(session, services, ow
     )
 
 
+def test_prompt_marks_a_flagged_document(session, services, owner, ask_question):
+    create_document(session, owner.org_id, is_positive=True)
+
+    ask_question()
+
+    assert '"unacceptable":true' in get_last_prompt(services)
+
+
 def test_prompt_marks_an_estimated_challenge_deadline(session, services, ask_question):
     ask_question(notice_id=create_notice(session, challenge_deadline=get_now()).id)
 

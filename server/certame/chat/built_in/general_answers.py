@@ -17,11 +17,13 @@ from certame.chat.built_in.topics import (
 from certame.chat.built_in.vault_answers import write_vault
 from certame.chat.built_in.writer import AnswerWriter, Markdown
 from certame.core.clock import get_now
+from certame.core.formatting import shorten_text
 from certame.core.text import fold_words
 from certame.notices.models import Notice
 from certame.reference.states import STATE_NAMES
 from certame.search.schemas import SearchOrder
 
+MAX_AGENCY_LENGTH = 50
 UFS_BY_NAME = {fold_words(name): uf for uf, name in STATE_NAMES.items()} | {
     uf.lower(): uf for uf in STATE_NAMES
 }
@@ -92,7 +94,7 @@ def _write_best_matches(session: Session, writer: AnswerWriter, org_id: UUID) ->
 def _write_notice(writer: AnswerWriter, notice: Notice, *first_details: Markdown) -> None:
     details = [
         *first_details,
-        writer.format_text("formats.plain", text=notice.agency),
+        writer.format_text("formats.plain", text=shorten_text(notice.agency, MAX_AGENCY_LENGTH)),
         describe_value(writer, notice),
         describe_deadline(writer, notice.proposal_deadline),
     ]
