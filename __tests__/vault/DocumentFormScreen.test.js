@@ -121,6 +121,24 @@ test.each([
   },
 );
 
+test('a reading without dates announces no success', async () => {
+  await renderForm({reading: {type: 'tax_certificate', subtype: 'state'}});
+
+  await pressButton('Escolher arquivo');
+
+  expect(await screen.findByText(/Lemos só parte/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Lemos a certidão/)).toBeNull();
+});
+
+test('a photo is read too', async () => {
+  const {files} = await renderForm();
+  files.pick.mockResolvedValue(buildLocalFile({mimeType: 'image/jpeg'}));
+
+  await pickCertificate();
+
+  expect(screen.getByText(/Lemos a certidão/)).toBeOnTheScreen();
+});
+
 test('rejects an expiry date before the issue date', async () => {
   const {uploadDocument} = await renderForm();
   await pickCertificate();

@@ -62,6 +62,10 @@ function useChecklistMutation(mutationFn) {
       queryClient.setQueryData([...CHECKLISTS_KEY, opportunityId], checklist);
       queryClient.invalidateQueries({queryKey: BOARD_KEY});
     },
+    // A teammate may have changed the lines.
+    onError: () => {
+      queryClient.invalidateQueries({queryKey: CHECKLISTS_KEY});
+    },
   });
 }
 

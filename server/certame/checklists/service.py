@@ -91,7 +91,7 @@ def add_named_line(
 def remove_line(
     session: Session, org_id: UUID, opportunity_id: UUID, line_id: str
 ) -> ChecklistResponse:
-    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    card = _lock_card_with_line(session, org_id, opportunity_id, line_id)
     card.line_names = _omit_key(card.line_names, line_id)
     current = _list_requirements(session, card)
     _set_requirements(card, current, [value for value in current if value != line_id])
@@ -102,9 +102,7 @@ def choose_document(
     session: Session, org_id: UUID, opportunity_id: UUID, line_id: str, document_id: UUID | None
 ) -> ChecklistResponse:
     """Link a line to `document_id`. None restores the automatic link."""
-    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
-    if line_id not in (*card.line_names, *_list_requirements(session, card)):
-        raise NotFoundError("checklist_line", line_id)
+    card = _lock_card_with_line(session, org_id, opportunity_id, line_id)
     chosen_ids = _omit_key(card.chosen_document_ids, line_id)
     if document_id:
         chosen_ids[line_id] = str(get_document(session, org_id, document_id).id)
@@ -127,6 +125,15 @@ def measure_expiry_impact(session: Session, org_id: UUID) -> ExpiryImpact:
             {line.document.id for line in lines if line.document and line.state in EXPIRY_STATES}
         )
     return ExpiryImpact(opportunity_counts=counts)
+
+
+def _lock_card_with_line(
+    session: Session, org_id: UUID, opportunity_id: UUID, line_id: str
+) -> Opportunity:
+    card = get_opportunity(session, org_id, opportunity_id, for_update=True)
+    if line_id not in (*card.line_names, *_list_requirements(session, card)):
+        raise NotFoundError("checklist_line", line_id)
+    return card
 
 
 def _list_requirements(session: Session, card: Opportunity) -> list[str]:

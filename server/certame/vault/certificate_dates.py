@@ -36,6 +36,8 @@ GAP = (
     r"(?:(?!valid|vencim|lein?[o°.]*\d|decreto|portaria|resolucao|instrucao|provimento|abertura"
     r"|inicio|nascimento|constituicao|atualizad|cadastr|ate<|desde|periodo)[^<])"
 )
+# "de" precedes the date of a law, except in "às 10:00 de".
+NO_LAW_DATE = r"(?:(?<!de)|(?<=:\d\dde))"
 DATE_PAIR = rf"<(?P<first>[\d-]{{10}})>{TIME}(?:a|ate|-)?<(?P<second>[\d-]{{10}})>"
 # Each gives both dates. The text of a table can have its labels before or after its values.
 PAIR_PATTERNS = (
@@ -47,14 +49,17 @@ PAIR_PATTERNS = (
 )
 ISSUE_PATTERNS = (
     rf"{ISSUE_LABEL}(?:dacertidao)?(?:em)?:?{WEEKDAY}{DATE}",
-    rf"(?:emitid|expedid|gerad|extraid|lavrad|liberad)[ao]{GAP}{{0,120}}(?<!de){DATE}",
-    rf"(?:data(?:e|/)hora|locale?data|datadacertidao){GAP}{{0,50}}(?<!de){DATE}",
+    rf"(?:emitid|expedid|gerad|extraid|lavrad|liberad)[ao]{GAP}{{0,120}}{NO_LAW_DATE}{DATE}",
+    rf"(?:data(?:e|/)hora|locale?data|datadacertidao){GAP}{{0,50}}{NO_LAW_DATE}{DATE}",
     # The place and date above the signature: "Salvador/BA, segunda-feira, 4 de janeiro de 2027".
     rf"^.*[a-z)](?<!ate)[,.]{WEEKDAY}(?:em|aos?)?{DATE}",
+    rf"[a-z][/-][a-z]{{2}}(?<!de)(?<!em){DATE}",
+    rf"(?<!atea)(?<!ateapresente)data:?{DATE}",
 )
 EXPIRY_PATTERNS = (
     rf"(?:valid(?:a|o|ade)|eficacia|vigencia){GAP}{{0,60}}ate(?:odia|adatade)?:?{WEEKDAY}{DATE}",
     rf"(?:validade|vencimento)(?:d(?:est)?[aeo](?:certidao|documento))?(?:em)?[:.-]*{DATE}",
+    rf"validade\([^()<]{{0,80}}\):{DATE}",
     rf"(?:expira|vence)em:?{DATE}",
     rf"validade:?\d{{1,3}}(?:\([a-z]+\))?dias[(-]{DATE}\)",
 )

@@ -27,7 +27,8 @@ COMPANY_WIDE_KINDS = (DocumentSubtype.FEDERAL, DocumentSubtype.CNDT)
 TITLE_PATTERN = r"certidao|certificadoderegularidade|sicaf|cadastramentounificado"
 # These name a city hall, a treasury or a certificate too. One counts before the title or in it.
 OTHER_DOCUMENT_PATTERN = (
-    r"alvara|licenca(?:sanitaria|ambiental|de(?:funcionamento|operacao|localizacao))"
+    r"(?<!isse)(?<!tributose)alvara"
+    r"|licenca(?:sanitaria|ambiental|de(?:funcionamento|operacao|localizacao))"
     r"|atestadode|atestamos|contratosocial|notafiscal|editalde|pregao|conselho(?:regional|federal)"
     r"|conselhodearquitetura|acervotecnico|registroequitacao|juntacomercial|certidaosimplificada"
     r"|certificadoderegistrocadastral|certidaode(?:uso|inteiroteor|valorvenal|baixa)"
@@ -58,7 +59,7 @@ TAX_KINDS = (DocumentSubtype.MUNICIPAL, DocumentSubtype.STATE)
 TAX_SUBJECT_PATTERN = r"debito|tribut|dividaativa|fiscal|pendencia|negativa|positiva"
 
 # Only the title counts, because the body can mention the other results.
-RESULT_PATTERN = r"certidao[^.]{0,70}?(negativa|positiva)"
+RESULT_PATTERN = r"nadaconsta|certidao[^.]{0,70}?(negativa|positiva)"
 RESULT_SEARCH_LENGTH = 300
 NEGATIVE_EFFECT_PATTERN = (
     r"(?<!sem)(?<!naotem)(?<!naopossui)(?<!naoproduz)efeitos?(?:d[ea])?(?:uma)?(?:certidao)?negativ"

@@ -55,7 +55,7 @@ def list_documents(
     *,
     include_superseded: bool = True,
 ) -> Page[DocumentResponse]:
-    """Return the documents by type, then by earliest expiry, then in upload order."""
+    """Return the documents by type, then by earliest expiry, then by title."""
     statement = select(Document).where(Document.org_id == org_id)
     if status:
         statement = statement.where(_build_status_condition(status))
@@ -64,7 +64,7 @@ def list_documents(
     page = fetch_page(
         session,
         statement,
-        sort_columns=[Document.type, Document.sort_date, Document.created_at, Document.id],
+        sort_columns=[Document.type, Document.sort_date, Document.title, Document.id],
         cursor=cursor,
         create_item=DocumentResponse.model_validate,
         is_descending=False,

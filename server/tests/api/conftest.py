@@ -38,6 +38,8 @@ def create_rows(client, session, settings):
         document_id = document["id"]
         annotation_id = post_row(f"/notices/{notice_id}/annotations", body="Nota")
         opportunity_id = post_row("/opportunities", notice_id=notice_id)
+        lines_path = f"/opportunities/{opportunity_id}/checklist/lines"
+        checklist = client.post(lines_path, json={"name": "Carta"}, headers=actor.headers).json()
         conflict = MoveConflict(
             opportunity_id=opportunity_id, user_id=actor.user_id, winning_stage=Stage.MONITORING
         )
@@ -52,7 +54,7 @@ def create_rows(client, session, settings):
             "document_id": document_id,
             "document_ids": [document_id],
             "item_id": item_id,
-            "line_id": "federal",
+            "line_id": next(line["id"] for line in checklist["lines"] if line["name"]),
             "match_id": match_id,
             "member_id": post_row("/members", email="convite@example.com", role="viewer"),
             "opportunity_id": opportunity_id,

@@ -2,7 +2,9 @@ from datetime import date
 
 import pytest
 
-from tests.factories import create_document
+from certame.board.merging import merge_opportunities
+from tests.factories import create_document, create_opportunity
+from tests.notice_factories import create_notice
 
 NAME = "Carta do fabricante"
 
@@ -73,3 +75,17 @@ def test_closed_card_has_no_pending_count(client, owner, create_checklist):
     path = create_checklist("federal", stage="dropped")
 
     assert client.get(path, headers=owner.headers).json()["pending_count"] == 0
+
+
+def test_merged_card_keeps_the_named_lines_of_both(session, owner, get_lines):
+    merged, kept = (
+        create_opportunity(
+            session, owner.org_id, create_notice(session).id, line_names={name: name}
+        )
+        for name in ("Carta", "Laudo")
+    )
+
+    merge_opportunities(session, merged.tender_id, kept.tender_id)
+    session.commit()
+
+    assert sorted(get_lines(f"/opportunities/{kept.id}/checklist")) == ["Carta", "Laudo"]

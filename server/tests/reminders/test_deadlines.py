@@ -165,6 +165,6 @@ def test_only_an_estimated_challenge_deadline_is_labelled(
 def test_records_of_past_deadlines_are_removed(session, card, run_reminders):
     run_reminders("2027-01-17T09:00")
 
-    run_reminders("2027-01-26T09:00")
+    run_reminders("2027-02-26T09:00")
 
     assert session.scalars(select(SentReminder)).all() == []

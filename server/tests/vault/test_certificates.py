@@ -169,6 +169,10 @@ def test_other_document_is_not_read_as_a_certificate(text):
             "Válida por noventa dias. Lapa, aos 5 dias do mês de janeiro de 2027",
             "2027-01-05 2027-04-05",
         ),
+        ("Emissão: 05/01/2027\nValidade (Lei 12/66): 06/03/2027", "2027-01-05 2027-03-06"),
+        ("Data: 05/01/2027 Hora: 10:00\nValidade: 60 dias", "2027-01-05 2027-03-06"),
+        ("Lapa - PR 05 de janeiro de 2027\nValidade de 60 dias", "2027-01-05 2027-03-06"),
+        ("Emitida às 10:00 de 05/01/2027. Válida por 60 dias", "2027-01-05 2027-03-06"),
         ("Emitida conforme a Portaria 7, de 02/10/2014. Válida por 30 dias.", "None None"),
         (
             "Emissão 05/01/2027. Válida por 90 dias; se positiva, válida por 30 dias",

@@ -136,3 +136,12 @@ def test_another_organization_cannot_download_the_file(client, owner, other_owne
     response = client.get(f"/documents/{document_id}/file", headers=other_owner.headers)
 
     assert response.status_code == 404
+
+
+def test_documents_with_one_expiry_are_listed_by_title(client, session, owner):
+    for title in "EDCBA":
+        create_document(session, owner.org_id, title=title)
+
+    documents = client.get("/documents", headers=owner.headers).json()["items"]
+
+    assert [document["title"] for document in documents] == list("ABCDE")
