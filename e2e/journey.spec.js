@@ -85,7 +85,7 @@ test('an analyst goes from sign-up to an award by tapping alone', async ({
     );
     await expect(page.getByText('O CNPJ é de outra empresa')).toBeVisible();
     await getButton(page, 'Salvar no cofre').click();
-    await expect(getButton(page, /CNDT.*Válida/)).toBeVisible();
+    await expect(getButton(page, /CNDT.*Outro CNPJ/)).toBeVisible();
   });
 
   await test.step('submits the bid and records the award', async () => {
