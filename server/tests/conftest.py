@@ -4,6 +4,7 @@ import os
 from dataclasses import replace
 
 import pytest
+import structlog
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
@@ -28,6 +29,13 @@ PORTAL_BASE_URLS = {
     "compras_gov": "http://127.0.0.2:9",
     "pcp": "http://127.0.0.3:9",
 }
+
+
+@pytest.fixture(autouse=True)
+def plain_tracebacks():
+    """structlog's default formatter prints every local variable, which takes seconds."""
+    renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+    structlog.configure(processors=[renderer])
 
 
 @pytest.fixture(scope="session")
