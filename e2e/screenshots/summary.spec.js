@@ -23,6 +23,7 @@ test('summary', async ({app, capture, page, server}) => {
   await server.runJobs();
   const deliveryRow = getButton(page, 'Entrega 10 dias p. 5');
   await deliveryRow.waitFor();
+  await page.getByText(/impugnar \(pelo prazo do edital\)/).waitFor();
   await scrollToCard(page);
   await capture('ready');
 

@@ -28,9 +28,21 @@ function buildSummaryKey(noticeId) {
 }
 
 export function useTenderSummary(noticeId) {
+  const queryClient = useQueryClient();
+
+  async function fetchSummary({queryKey, signal}) {
+    const previous = queryClient.getQueryData(queryKey);
+    const summary = await fetchTenderSummary(noticeId, signal);
+    // A reading that has just ended can have changed the notice's challenge deadline.
+    if (previous && !previous.files && summary.files) {
+      queryClient.invalidateQueries({queryKey: ['notices']});
+    }
+    return summary;
+  }
+
   return useScreenQuery({
     queryKey: buildSummaryKey(noticeId),
-    queryFn: ({signal}) => fetchTenderSummary(noticeId, signal),
+    queryFn: fetchSummary,
     refetchInterval: query => getPollInterval(query.state.data),
     meta: {persist: true},
   });

@@ -52,6 +52,8 @@ JOINED_WORDS_PATTERN = re.compile(r"\b[a-z]{5,40}\b")
 
 def build_search_text(text: str) -> str:
     """Return `text` in lowercase, without accents, with checkboxes read and durations marked."""
+    if not text:
+        return ""
     text = fold_accents(text.translate(CHARACTER_REPLACEMENTS))
     text = TRAILING_BOXES_PATTERN.sub(_move_boxes_before_options, text)
     for pattern, replacement in REPLACEMENTS:
