@@ -5,7 +5,7 @@ from collections.abc import Collection
 
 from certame.classification.taxonomy import get_sectors
 from certame.classification.tokenizer import LIST_LINKS, tokenize_text
-from certame.matching.item_hits import LEADING_PREFIXES
+from certame.matching.item_hits import LEADING_PREFIXES, find_items
 from certame.matching.keywords import Alternative
 from certame.matching.notice_index import NoticeIndex
 from certame.matching.proximity import Proximity, measure_proximity
@@ -20,6 +20,7 @@ class KeywordFinder:
         self._possible_ids: dict[Alternative, set[str]] = {}
         self._item_word_ids: dict[Alternative, set[str]] = {}
         self._is_together_by_id: dict[Alternative, dict[str, bool]] = defaultdict(dict)
+        self._leading_items: dict[tuple[Alternative, str], set[str]] = {}
         self._object_tokens: dict[str, list[str]] = {}
 
     def is_absent(self, alternative: Alternative, notice_ids: set[str]) -> bool:
@@ -59,6 +60,14 @@ class KeywordFinder:
                 notice_ids &= self.index.ids_by_tsquery[alternative.item_tsquery]
             self._item_word_ids[alternative] = self._remove_excluded(alternative, notice_ids)
         return self._item_word_ids[alternative]
+
+    def find_leading_items(self, alternative: Alternative, notice_id: str) -> set[str]:
+        """Return the items that have the words in their name or soon after it. Do not mutate it."""
+        key = (alternative, notice_id)
+        if key not in self._leading_items:
+            items = self.index.items[notice_id]
+            self._leading_items[key] = find_items(items, alternative, LEADING_PREFIXES)
+        return self._leading_items[key]
 
     def is_attribute(self, alternative: Alternative, notice_id: str) -> bool:
         """Whether the words only describe the object's product: "escavadeira sobre pneus"."""

@@ -6,7 +6,7 @@ from itertools import filterfalse
 
 from certame.classification.item_index import HEAD_PREFIX, SECTOR_PREFIX, UNCLASSIFIED_HEAD_PREFIX
 from certame.classification.rule_sectors import has_agreeing_keyword
-from certame.matching.item_hits import LEADING_PREFIXES, NAME_PREFIXES, find_items, list_head_keys
+from certame.matching.item_hits import NAME_PREFIXES, find_items, list_head_keys
 from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.keywords import Alternative
 from certame.matching.notice_index import NoticeFacts
@@ -136,12 +136,13 @@ class RuleSearch:
 
         found_ids = []
         for notice_id in head_ids | trade_ids | notice_ids & brand_ids:
-            items = self._index.items[notice_id]
-            numbers = find_items(items, alternative, LEADING_PREFIXES)
+            numbers = self._finder.find_leading_items(alternative, notice_id)
             if notice_id not in brand_ids:
-                numbers &= self._get_trade_items(notice_id)
+                numbers = numbers & self._get_trade_items(notice_id)
             if notice_id in head_ids:
-                numbers |= find_items(items, alternative, NAME_PREFIXES) & items.find_any(head_keys)
+                items = self._index.items[notice_id]
+                named_numbers = find_items(items, alternative, NAME_PREFIXES)
+                numbers = numbers | named_numbers & items.find_any(head_keys)
             if numbers:
                 self.hits[notice_id].item_numbers |= numbers
                 found_ids.append(notice_id)
