@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -57,7 +58,8 @@ class LineBuilder:
         linked_documents = _load_linked_documents(session, org_id, cards)
         self._documents_by_id = {str(document.id): document for document in linked_documents}
         self._documents_by_title = {document.title: document for document in linked_documents}
-        self._best_documents: dict[tuple[str, AgeLimit | None], Document | None] = {}
+        # Most lines repeat between cards.
+        self._get_line = cache(self._build_line)
         self._today = get_today()
 
     def get_demands(self, card: Card) -> TenderDemands:
@@ -70,18 +72,33 @@ class LineBuilder:
 
     def build_lines(self, card: Card, proposal_deadline: datetime | None) -> list[Line]:
         deadline_date = get_brasilia_date(proposal_deadline) if proposal_deadline else None
-        line_ids = [*self.list_requirements(card), *card.line_names]
-        return [self._build_line(card, line_id, deadline_date) for line_id in line_ids]
+        names, chosen_ids = card.line_names, card.chosen_document_ids
+        age_limits = self.get_demands(card).age_limits
+        return [
+            self._get_line(
+                line_id,
+                names.get(line_id),
+                chosen_ids.get(line_id),
+                age_limits.get(line_id),
+                deadline_date,
+            )
+            for line_id in [*self.list_requirements(card), *names]
+        ]
 
-    def _build_line(self, card: Card, line_id: str, deadline_date: date | None) -> Line:
-        name = card.line_names.get(line_id)
+    def _build_line(
+        self,
+        line_id: str,
+        name: str | None,
+        chosen_id: str | None,
+        age_limit: AgeLimit | None,
+        deadline_date: date | None,
+    ) -> Line:
         requirement = DocumentType.OTHER if name else line_id
-        age_limit = self.get_demands(card).age_limits.get(requirement)
-        chosen_document = self._documents_by_id.get(card.chosen_document_ids.get(line_id, ""))
+        chosen_document = self._documents_by_id.get(chosen_id or "")
         document = (
             chosen_document
             or self._documents_by_title.get(name or "")
-            or self._find_best_document(requirement, age_limit)
+            or find_best_document(requirement, self.documents, age_limit)
         )
         valid_until = get_last_valid_date(requirement, document, age_limit) if document else None
         is_limited = document is None or valid_until != document.expires_at
@@ -97,12 +114,6 @@ class LineBuilder:
             valid_until=valid_until,
             max_age_days=age_limit.day_count if age_limit and is_limited else None,
         )
-
-    def _find_best_document(self, requirement: str, age_limit: AgeLimit | None) -> Document | None:
-        key = (requirement, age_limit)
-        if key not in self._best_documents:
-            self._best_documents[key] = find_best_document(requirement, self.documents, age_limit)
-        return self._best_documents[key]
 
 
 def count_pending_lines(lines: list[Line]) -> int:
