@@ -83,7 +83,7 @@ test('a certificate fills in the form and warns of another CNPJ', async ({
   await expect(page.getByText(/traz 11\.222\.333\/0001-81/)).toBeVisible();
   await getButton(page, 'Salvar no cofre').click();
 
-  await expect(getButton(page, /FGTS \(CRF\)/)).toContainText('Vence em breve');
+  await expect(getButton(page, /FGTS \(CRF\)/)).toContainText('Outro CNPJ');
   const seedDocument = await fetchSeedDocument(server, 'fgts');
   expect(await fetchDocuments(owner)).toMatchObject([
     {
