@@ -63,8 +63,8 @@ export default function ChecklistLine({
     }
     if (document) {
       return joinParts(
-        document.title !== name && document.title,
         describeValidity(t, line, proposalDeadline),
+        document.title !== name && document.title,
       );
     }
     if (!canEdit) {

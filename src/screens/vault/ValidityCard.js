@@ -5,7 +5,12 @@ import {Badge, Card, Text} from '../../components';
 import {getToneColor, spacing} from '../../styles';
 import {formatDate, getDaysUntil} from '../../utils/dates';
 import {getKind} from './documentKinds';
-import {getDocumentState, getStateLabel, STATE_STYLES} from './documentStates';
+import {
+  getDocumentState,
+  getFlag,
+  getStateLabel,
+  STATE_STYLES,
+} from './documentStates';
 
 function describeRemainingDays(t, expiresAt) {
   const dayCount = getDaysUntil(expiresAt);
@@ -39,7 +44,7 @@ export default function ValidityCard({document}) {
     <Card style={styles.card}>
       <View style={styles.statusRow}>
         <Badge tone={tone} label={getStateLabel(t, state, kind)} />
-        {expires_at && (
+        {expires_at && !getFlag(document) && (
           <Text variant="captionStrong" color={getToneColor(tone)}>
             {describeRemainingDays(t, expires_at)}
           </Text>
