@@ -32,7 +32,9 @@ export const test = baseTest.extend({
   ],
 
   /** Fails the test if the app logs an error or throws. */
-  app: async ({page}, use) => {
+  app: async ({page, server}, use) => {
+    // Work that an earlier test left pending would raise this test's alerts.
+    await server.runJobs();
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
