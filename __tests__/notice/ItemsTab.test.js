@@ -20,14 +20,12 @@ async function renderItems() {
   stubNotice({item_count: 40});
   stubItems('items', [BREAD, RICE]);
   stubItems('matched-items', [BREAD]);
-  apiMock
-    .onGet(`${NOTICE_PATH}/match`)
-    .reply(200, {
-      id: 'match-1',
-      notice_item_numbers: [1],
-      item_count: 1,
-      item_value: '50000.00',
-    });
+  apiMock.onGet(`${NOTICE_PATH}/match`).reply(200, {
+    id: 'match-1',
+    notice_item_numbers: [1],
+    item_count: 1,
+    item_value: '50000.00',
+  });
   await renderScreen(NoticeDetailScreen, {
     params: {noticeId: NOTICE_ID, tab: 'items'},
   });
