@@ -23,6 +23,7 @@ from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
 
 from certame.accounts.models import User
 from certame.board.challenge_deadlines import build_user_fields
+from certame.board.checklist_lines import LineBuilder, count_pending_lines
 from certame.board.models import (
     OPEN_STAGES,
     STAGES_BEFORE_SUBMISSION,
@@ -40,7 +41,6 @@ from certame.board.schemas import (
     CountedCard,
     OpportunityResponse,
 )
-from certame.checklists.lines import LineBuilder, count_pending_lines
 from certame.core.database import build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page

@@ -5,9 +5,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from certame.board.checklist_lines import LineBuilder, count_pending_lines
 from certame.board.models import OPEN_STAGES, Opportunity, Stage
 from certame.board.service import get_opportunity
-from certame.checklists.lines import LineBuilder, count_pending_lines
 from certame.checklists.schemas import (
     ChecklistEdit,
     ChecklistLine,
