@@ -24,6 +24,7 @@ from certame.idempotency.routing import add_idempotency_keys
 from certame.ingestion.router import router as ingestion_router
 from certame.matching.feed_router import router as feed_router
 from certame.matching.router import router as matching_router
+from certame.notice_details.router import router as notice_details_router
 from certame.organizations.router import router as organizations_router
 from certame.privacy.router import router as privacy_router
 from certame.reference.router import router as reference_router
@@ -42,6 +43,7 @@ ROUTERS = (
     billing_router,
     alerts_router,
     search_router,
+    notice_details_router,
     attachments_router,
     catalog_router,
     matching_router,

@@ -2,18 +2,17 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.dependencies import DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Reader
 from certame.reference.lookup import LookupQuery
-from certame.search import buyers, details, export, items, service
+from certame.search import buyers, export, items, service
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import (
     Buyer,
     NoticeCount,
-    NoticeDetail,
     NoticeFilters,
     NoticeItemResponse,
     NoticeSearchRequest,
@@ -71,15 +70,6 @@ def export_notices(
 @router.get("/notices/filter-options")
 def get_search_filter_options(_member: Reader) -> SearchFilterOptions:
     return service.build_filter_options()
-
-
-@router.get(NOTICE_PATH)
-def get_notice(
-    notice_id: NoticeId, member: Reader, session: DatabaseSession, services: AppServices
-) -> NoticeDetail:
-    return details.load_notice_detail(
-        session, services.attachment_downloader, member.org_id, notice_id
-    )
 
 
 @router.get(f"{NOTICE_PATH}/items")

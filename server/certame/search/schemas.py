@@ -1,7 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Self
-from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
@@ -15,7 +14,7 @@ from certame.core.schemas import (
     ResponseModel,
     ShortText,
 )
-from certame.notices.models import NoticeEventType, NoticeStatus, SmallBusinessBenefit
+from certame.notices.models import NoticeStatus, SmallBusinessBenefit
 from certame.notices.schemas import Attachment, ModalityCode, NoticeSummary
 from certame.reference.distances import RadiusKm
 from certame.reference.municipalities import MunicipalityCode, Uf
@@ -166,53 +165,6 @@ class ModalityOption(ResponseModel):
 class SearchFilterOptions(ResponseModel):
     modalities: list[ModalityOption]
     portals: list[str]
-
-
-class NoticeEventResponse(ResponseModel):
-    id: UUID
-    notice_id: str
-    type: NoticeEventType
-    detail: str
-    # A file of the notice `notice_id`.
-    attachment_id: str | None
-    previous_status: NoticeStatus | None
-    new_status: NoticeStatus | None
-    previous_deadline: datetime | None
-    new_deadline: datetime | None
-    at: datetime
-
-
-class DuplicateNotice(ResponseModel):
-    """Another record of the same tender."""
-
-    id: str
-    portal: str
-    status: NoticeStatus
-    source_url: str | None
-
-
-class NoticeAttachment(Attachment):
-    # False when the file is only linked: the app opens `url` in the browser.
-    is_downloadable: bool
-
-
-class NoticeFields(NoticeSummary):
-    object: str
-    agency_cnpj: str | None
-    unit_code: str | None
-    process_number: str | None
-    source_url: str | None
-    origin_url: str | None
-    # Null until the items and attachments are fetched.
-    item_count: int | None
-    fetched_at: datetime
-
-
-class NoticeDetail(NoticeFields):
-    attachments: list[NoticeAttachment]
-    # Oldest first.
-    events: list[NoticeEventResponse]
-    duplicates: list[DuplicateNotice]
 
 
 class NoticeItemResponse(ResponseModel):

@@ -8,16 +8,16 @@ from sqlalchemy.orm import Session
 
 from certame.board.challenge_deadlines import load_challenge_fields
 from certame.core.ports.attachments import AttachmentDownloader
-from certame.notices.models import FILE_EVENT_TYPES, DetailRequest, Notice, NoticeEvent
-from certame.notices.schemas import Attachment
-from certame.notices.tenders import get_listed_notice
-from certame.search.schemas import (
+from certame.notice_details.schemas import (
     DuplicateNotice,
     NoticeAttachment,
     NoticeDetail,
     NoticeEventResponse,
     NoticeFields,
 )
+from certame.notices.models import FILE_EVENT_TYPES, DetailRequest, Notice, NoticeEvent
+from certame.notices.schemas import Attachment
+from certame.notices.tenders import get_listed_notice
 
 MAX_EVENT_COUNT = 200
 MAX_DUPLICATE_COUNT = 20
