@@ -55,9 +55,13 @@ export async function signIn(email) {
 /** Returns `account` acting in a new organization that it owns. */
 export async function addOrganization(
   account,
-  {legalName = 'Aurora Suprimentos Ltda', tier = 'premium'} = {},
+  {
+    legalName = 'Aurora Suprimentos Ltda',
+    cnpj = createCnpj(),
+    tier = 'premium',
+  } = {},
 ) {
-  const body = {legal_name: legalName, cnpj: createCnpj(), size: 'small'};
+  const body = {legal_name: legalName, cnpj, size: 'small'};
   const {data} = await account.api.post('/organizations', body);
   if (tier !== 'free') {
     await setTier(data.id, tier);
