@@ -3,7 +3,7 @@
 from io import BytesIO
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from certame.core.services import Services
@@ -42,23 +42,20 @@ def inspect_documents(services: Services) -> None:
         select(Document.file_key, Organization.cnpj)
         .join(Organization, Organization.id == Document.org_id)
         .where(IS_CERTIFICATE, ~Document.is_inspected)
-        .order_by(Document.uploaded_at.desc())
+        # An unreadable file stays pending, and must not keep the others waiting.
+        .order_by(func.random())
     )
     with services.session_factory() as session:
         rows = session.execute(statement.limit(BATCH_SIZE)).all()
     for file_key, cnpj in rows:
-        reading = _read_stored_file(services, file_key, cnpj)
+        try:
+            content = b"".join(read_file(services.settings, file_key))
+        except (OSError, DecryptionError) as error:
+            logger.error("file_read_failed", file_key=file_key, reason=str(error))
+            continue
+        reading = read_certificate(BytesIO(content), cnpj)
         with services.session_factory.begin() as session:
             _store_reading(session, file_key, reading)
-
-
-def _read_stored_file(services: Services, file_key: str, cnpj: str) -> CertificateReading:
-    try:
-        content = b"".join(read_file(services.settings, file_key))
-    except (OSError, DecryptionError) as error:
-        logger.error("file_read_failed", file_key=file_key, reason=str(error))
-        return CertificateReading()
-    return read_certificate(BytesIO(content), cnpj)
 
 
 def _store_reading(session: Session, file_key: str, reading: CertificateReading) -> None:

@@ -55,6 +55,19 @@ def test_renewal_clears_the_flag(upload_text):
     assert not upload_text(NEGATIVE_TEXT, path=f"/documents/{document['id']}/file")["is_positive"]
 
 
+def test_worker_flags_a_file_once_the_storage_is_back(client, services, owner, upload_text):
+    path = f"/documents/{upload_text(POSITIVE_TEXT, type='other', subtype='')['id']}"
+    client.patch(path, headers=owner.headers, json=CNDT_FIELDS)
+    directory = services.settings.storage_directory
+    moved_directory = directory.rename(directory.with_name("unmounted"))
+    inspect_documents(services)
+    moved_directory.rename(directory)
+
+    inspect_documents(services)
+
+    assert client.get(path, headers=owner.headers).json()["is_positive"]
+
+
 def test_worker_flags_a_file_that_was_not_read_at_upload(client, services, owner, upload_text):
     path = f"/documents/{upload_text(POSITIVE_TEXT, type='other', subtype='')['id']}"
     client.patch(path, headers=owner.headers, json=CNDT_FIELDS)
