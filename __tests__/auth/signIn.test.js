@@ -41,10 +41,17 @@ test('a refused sign-in says why and keeps the input', async () => {
   );
 });
 
-test('a malformed address is not sent', async () => {
+test.each([
+  'marina@example',
+  'nome@empresa,com.br',
+  'nome,sobrenome@empresa.com.br',
+  'nome@empresa..com.br',
+  'nome@empresa.com.br.',
+  'nome@empresa.com.br;',
+])('the malformed address %s is not sent', async email => {
   await renderApp({isSignedIn: false});
 
-  await submitCredentials('marina@example', 'senha segura');
+  await submitCredentials(email, 'senha segura');
 
   expect(await screen.findByText('Digite um e-mail válido.')).toBeOnTheScreen();
   expect(apiMock.history.post).toEqual([]);

@@ -14,6 +14,7 @@ import {getDatabase} from '../../src/offline/database';
 import QueueRunner from '../../src/offline/QueueRunner';
 import BoardScreen from '../../src/screens/board/BoardScreen';
 import BoardSync from '../../src/screens/board/BoardSync';
+import {lightTheme} from '../../src/styles/theme';
 import {
   apiMock,
   buildPage,
@@ -117,6 +118,18 @@ test.each([
       {to_stage: 'submitted', bid_value: expected},
     ]),
   );
+});
+
+test('the bid value sheet opens with an instruction and no warning', async () => {
+  await renderBoard([buildCard()]);
+
+  await moveCardTo('Enviada');
+
+  expect(
+    await screen.findByText(
+      'Informe o valor da proposta para mover para Enviada.',
+    ),
+  ).toHaveStyle({color: lightTheme.colors.textSecondary});
 });
 
 test('a bid value of zero is refused in the form', async () => {

@@ -1,3 +1,4 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import CatalogImportScreen from '../../src/screens/catalog/CatalogImportScreen';
 import CatalogItemFormScreen from '../../src/screens/catalog/CatalogItemFormScreen';
@@ -216,4 +217,26 @@ test('an oversized file is not uploaded', async () => {
 
   expect(await screen.findByText(/passa de 10 MB/)).toBeOnTheScreen();
   expect(files.upload).not.toHaveBeenCalled();
+});
+
+test('renaming an item marks the cached matches, which name it, as stale', async () => {
+  const matchKey = ['matches', 'notice', 'notice-1'];
+  let queryClient;
+  function FormWithCache(screenProps) {
+    queryClient = useQueryClient();
+    return <CatalogItemFormScreen {...screenProps} />;
+  }
+  apiMock.onPatch('/catalog/item-1').reply(200, {...ITEM, name: 'Toalha'});
+  await renderScreen(FormWithCache, {params: {item: ITEM}});
+  queryClient.setQueryData(matchKey, {id: 'match-1'});
+
+  await fireEventAsync.changeText(
+    await screen.findByDisplayValue('Papel toalha'),
+    'Toalha',
+  );
+  await pressButton('Salvar');
+
+  await waitFor(() =>
+    expect(queryClient.getQueryState(matchKey).isInvalidated).toBe(true),
+  );
 });

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {apiMock, getRequestBodies, ORGANIZATION} from '../support';
+import {apiMock, buildPage, getRequestBodies, ORGANIZATION} from '../support';
 import {pressControl} from '../support/pressControl';
 import {renderApp} from '../support/renderApp';
 
@@ -100,4 +100,36 @@ test('an analyst can leave, but cannot edit or delete', async () => {
   expect(await screen.findByText('Sair da empresa')).toBeOnTheScreen();
   expect(screen.queryByText('Editar dados')).toBeNull();
   expect(screen.queryByText('Excluir empresa')).toBeNull();
+});
+
+test.each([
+  [['owner'], 'Só você está nesta empresa'],
+  [['owner', 'analyst'], 'Nomeie outro proprietário'],
+])(
+  'the only Owner among %j is not asked to confirm leaving',
+  async (roles, title) => {
+    apiMock
+      .onGet('/members/active')
+      .reply(200, buildPage(roles.map(role => ({role}))));
+    await renderApp({route: 'Organization'});
+
+    await pressControl('Sair da empresa');
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.queryByText('Sim, sair')).toBeNull();
+  },
+);
+
+test('a role changed elsewhere applies on the next navigation', async () => {
+  await renderApp({route: 'Home', params: {screen: 'More'}});
+  await screen.findByText('Equipe');
+  apiMock
+    .onGet('/organizations')
+    .reply(200, buildPage([{...ORGANIZATION, role: 'viewer'}]));
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+
+  await pressControl(/^Dados da empresa/);
+
+  expect(await screen.findByText('Leitor')).toBeOnTheScreen();
+  now.mockRestore();
 });

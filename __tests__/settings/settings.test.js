@@ -67,11 +67,13 @@ test('a changed name is shown at once', async () => {
 
 test.each([
   [422, 'wrong_password', 'A senha informada não confere.'],
-  [409, 'last_owner', /^Você é o único proprietário/],
+  [409, 'last_owner', /^Você é o único proprietário de Boa Vista Ltda,/],
 ])(
   'account deletion refused with %i %s says why',
   async (status, code, message) => {
-    apiMock.onPost('/me/deletion').reply(status, {code});
+    apiMock
+      .onPost('/me/deletion')
+      .reply(status, {code, organization_name: 'Boa Vista Ltda'});
     await renderApp({route: 'Account'});
 
     await pressControl('Excluir minha conta');
@@ -99,3 +101,11 @@ test.each([
     expect(screen.queryAllByText('Equipe')).toHaveLength(expectedCount);
   },
 );
+
+test('More abbreviates an unread count over 99, as the bell does', async () => {
+  apiMock.onGet('/alerts/unread-count').reply(200, {count: 100});
+
+  await renderApp({route: 'Home', params: {screen: 'More'}});
+
+  expect(await screen.findByText('99+')).toBeOnTheScreen();
+});

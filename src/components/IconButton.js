@@ -1,10 +1,10 @@
 import {ActivityIndicator, View} from 'react-native';
 import {createStyles, useTheme} from '../styles';
+import {formatBadgeCount} from '../utils/numbers';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const MAX_BADGE_COUNT = 99;
 const ICON_COLORS = {
   plain: 'textSecondary',
   tinted: 'primary',
@@ -46,7 +46,7 @@ export default function IconButton({
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <Text variant="badge" color="onAccent" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       )}

@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {
   changePassword,
   deleteAccount,
@@ -49,15 +51,31 @@ export async function syncAccount(signal) {
   return {user, organizations};
 }
 
+const ACCOUNT_QUERY = {
+  queryKey: ACCOUNT_KEY,
+  queryFn: ({signal}) => syncAccount(signal),
+};
+
 /**
  * Keeps the user and the organizations current. They are held in the session
  * store, because they outlive the query cache of any one organization.
  */
 export function useAccountSync() {
-  return useQuery({
-    queryKey: ACCOUNT_KEY,
-    queryFn: ({signal}) => syncAccount(signal),
-  });
+  return useQuery(ACCOUNT_QUERY);
+}
+
+/** Refetches a stale account on each navigation, so that a screen follows a changed role. */
+export function useAccountSyncOnNavigation() {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      navigation.addListener('state', () =>
+        // After a failure, the stored account stays until the next navigation.
+        queryClient.query(ACCOUNT_QUERY).catch(() => {}),
+      ),
+    [navigation, queryClient],
+  );
 }
 
 /** Returns a function that applies a mutation's result to the account. */

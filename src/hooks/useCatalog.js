@@ -12,6 +12,7 @@ import {
   updateCatalogItem,
 } from '../api/catalogApi';
 import {useServices} from '../services/ServicesContext';
+import {MATCHES_KEY} from './matchesKey';
 import {useIsOnline} from './useIsOnline';
 import {replacePagedItem, usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
@@ -50,6 +51,11 @@ function useCatalogMutation(mutationFn, options) {
     // A request whose response was lost may still have changed the catalog.
     onSettled() {
       queryClient.invalidateQueries({queryKey: CATALOG_KEY});
+      // A match names catalog items. The worker rescores it, so it is read when next shown.
+      queryClient.invalidateQueries({
+        queryKey: MATCHES_KEY,
+        refetchType: 'none',
+      });
     },
   });
 }

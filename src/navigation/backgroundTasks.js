@@ -1,5 +1,5 @@
 import {useLayoutEffect} from 'react';
-import {useAccountSync} from '../hooks/useAccount';
+import {useAccountSync, useAccountSyncOnNavigation} from '../hooks/useAccount';
 import {useEntitlement} from '../hooks/useEntitlement';
 import {useCurrentUser} from '../hooks/useSession';
 import i18n from '../locales';
@@ -28,6 +28,7 @@ export function AccountTasks() {
 export function OrganizationTasks() {
   // Cached in advance, so that the premium gates also work offline.
   useEntitlement();
+  useAccountSyncOnNavigation();
   return (
     <>
       <BoardSync />

@@ -14,7 +14,8 @@ export function isNetworkError(error) {
 
 /**
  * Translates the server's error code, looking in `namespace` first. An unknown
- * code falls back to a message for the HTTP status.
+ * code falls back to a message for the HTTP status. A text can interpolate the
+ * other fields of the error's body.
  */
 export function getErrorMessage(error, namespace = 'common') {
   if (isNetworkError(error)) {
@@ -25,7 +26,7 @@ export function getErrorMessage(error, namespace = 'common') {
     i18n.exists(codeKey, {ns}),
   );
   if (codeNamespace) {
-    return i18n.t(codeKey, {ns: codeNamespace});
+    return i18n.t(codeKey, {ns: codeNamespace, replace: error.response.data});
   }
   return i18n.t([`httpErrors.${getErrorStatus(error)}`, 'errors.unknown']);
 }

@@ -1,5 +1,6 @@
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * 1024;
+const MAX_BADGE_COUNT = 99;
 
 /** Formats with Brazilian separators, without depending on Hermes's `Intl`. */
 export function formatDecimal(value, fractionDigits) {
@@ -15,6 +16,10 @@ export function formatShortDecimal(value) {
 
 export function formatCount(count) {
   return formatDecimal(count, 0);
+}
+
+export function formatBadgeCount(count) {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 export function formatFileSize(sizeBytes) {

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.pagination import Page
-from certame.organizations.models import Member, MemberStatus, Role
+from certame.organizations.models import Member, MemberStatus, Organization, Role
 from certame.organizations.schemas import MemberResponse
 from certame.organizations.service import lock_organization
 
@@ -26,18 +26,18 @@ def list_members(
 
 
 def change_role(session: Session, org_id: UUID, member_id: UUID, role: Role) -> MemberResponse:
-    lock_organization(session, org_id)
+    organization = lock_organization(session, org_id)
     member = get_member(session, org_id, member_id)
     member.role = role
-    _check_owner_remains(session, org_id)
+    _check_owner_remains(session, organization)
     return build_member_response(member)
 
 
 def remove_member(session: Session, org_id: UUID, member_id: UUID) -> None:
     """Remove a member or cancel an invitation."""
-    lock_organization(session, org_id)
+    organization = lock_organization(session, org_id)
     session.delete(get_member(session, org_id, member_id))
-    _check_owner_remains(session, org_id)
+    _check_owner_remains(session, organization)
 
 
 def leave_organization(session: Session, org_id: UUID, user_id: UUID) -> None:
@@ -75,11 +75,17 @@ def build_member_response(member: Member) -> MemberResponse:
     )
 
 
-def _check_owner_remains(session: Session, org_id: UUID) -> None:
+def _check_owner_remains(session: Session, organization: Organization) -> None:
     owner_id = session.scalar(
         select(Member.id).where(
-            Member.org_id == org_id, Member.role == Role.OWNER, Member.status == MemberStatus.ACTIVE
+            Member.org_id == organization.id,
+            Member.role == Role.OWNER,
+            Member.status == MemberStatus.ACTIVE,
         )
     )
     if owner_id is None:
-        raise ConflictError("last_owner", f"Organization {org_id} would have no owner.")
+        raise ConflictError(
+            "last_owner",
+            f"Organization {organization.id} would have no owner.",
+            organization_name=organization.legal_name,
+        )

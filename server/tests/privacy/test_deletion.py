@@ -67,3 +67,10 @@ def test_account_deletion_deletes_only_organizations_without_other_members(
 
 def test_only_owner_of_a_team_cannot_delete_the_account(client, owner, analyst):
     assert delete_account(client, owner).json()["code"] == "last_owner"
+
+
+def test_refused_account_deletion_names_the_organization(client, session, owner, analyst):
+    session.get(Organization, owner.org_id).legal_name = "Boa Vista Ltda"
+    session.commit()
+
+    assert delete_account(client, owner).json()["organization_name"] == "Boa Vista Ltda"

@@ -9,7 +9,11 @@ import IconButton from '../IconButton';
 import Input from './Input';
 import {useField} from './useField';
 
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+// Both parts are dot-separated labels, without the punctuation that the server refuses.
+const EMAIL_LABEL = String.raw`[^\s@.,;:()<>[\]\\"]+`;
+const EMAIL_PATTERN = new RegExp(
+  String.raw`^\s*${EMAIL_LABEL}(\.${EMAIL_LABEL})*@${EMAIL_LABEL}(\.${EMAIL_LABEL})+\s*$`,
+);
 const MAX_EMAIL_LENGTH = 254;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;

@@ -1,6 +1,6 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner, FormSheet, IconText} from '../../components';
+import {FormSheet, IconText, Text} from '../../components';
 import {
   FINAL_STAGES,
   findMissingField,
@@ -31,11 +31,7 @@ export default function MoveValuesSheet({card, toStage, move}) {
       onSubmit={submitForm}
       onClose={move.closeStep}>
       {findMissingField(card, toStage) && (
-        <Banner
-          tone="warning"
-          title={t('move.rejected', {stage: t(`stages.${card.stage}`)})}
-          message={t(`errors.${name}_required`)}
-        />
+        <Text color="textSecondary">{t(`errors.${name}_required`)}</Text>
       )}
       <CardField
         isRequired

@@ -17,7 +17,7 @@ import {useUnreadAlertCount} from '../../hooks/useAlerts';
 import {useEntitlement} from '../../hooks/useEntitlement';
 import {useCurrentUser, useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
-import {formatCount} from '../../utils/numbers';
+import {formatBadgeCount} from '../../utils/numbers';
 import VerificationBanner from '../settings/VerificationBanner';
 
 const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
@@ -49,7 +49,7 @@ export default function MoreScreen({navigation}) {
   const unreadCount = useUnreadAlertCount();
   const badgesByRoute = {
     Alerts: unreadCount > 0 && (
-      <Badge label={formatCount(unreadCount)} tone="warning" />
+      <Badge label={formatBadgeCount(unreadCount)} tone="warning" />
     ),
     Subscription: tier && (
       <Badge label={t(`tiers.${tier}`)} tone={TIER_TONES[tier]} />

@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
+  ConfirmDialog,
   Header,
   ListCard,
   ListRow,
@@ -8,6 +10,7 @@ import {
   ScreenScroll,
 } from '../../components';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useActiveMembers} from '../../hooks/useMembers';
 import {useLeaveOrganization} from '../../hooks/useOrganizationMutations';
 import {useCurrentUser, useOrganization, useRole} from '../../hooks/useSession';
 import {showToast} from '../../stores/toastStore';
@@ -15,12 +18,51 @@ import {formatCnpj} from '../../utils/cnpj';
 import OwnerExitDialog from '../subscription/OwnerExitDialog';
 import DeleteOrganizationSheet from './DeleteOrganizationSheet';
 
-function LeaveDialog({name, onClose}) {
+/** Explains that the only Owner cannot leave, and offers the next step. */
+function LastOwnerDialog({name, isSoleMember, onDelete, onClose}) {
+  const {t} = useTranslation('organization');
+  const navigation = useNavigation();
+  const keyPrefix = isSoleMember ? 'leave.soleMember' : 'leave.soleOwner';
+
+  function openNextStep() {
+    onClose();
+    if (isSoleMember) {
+      onDelete();
+    } else {
+      navigation.navigate('Members');
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive={isSoleMember}
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`, {name})}
+      confirmLabel={t(`${keyPrefix}.action`)}
+      onConfirm={openNextStep}
+      onCancel={onClose}
+    />
+  );
+}
+
+function LeaveDialog({name, members, onDelete, onClose}) {
   const {t} = useTranslation('organization');
   const member = {user_id: useCurrentUser().id, role: useRole().role};
   const leave = useLeaveOrganization({
     onSuccess: () => showToast({message: t('leave.done')}),
   });
+  const owners = members.filter(({role}) => role === 'owner');
+  if (member.role === 'owner' && owners.length === 1) {
+    return (
+      <LastOwnerDialog
+        name={name}
+        isSoleMember={members.length === 1}
+        onDelete={onDelete}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <OwnerExitDialog
       member={member}
@@ -40,6 +82,7 @@ export default function OrganizationScreen({navigation}) {
   const {t} = useTranslation('organization');
   const {legal_name: name, cnpj, size} = useOrganization();
   const {role, isOwner} = useRole();
+  const members = useActiveMembers().items;
   const leaveDialog = useDisclosure();
   const deleteSheet = useDisclosure();
 
@@ -97,7 +140,12 @@ export default function OrganizationScreen({navigation}) {
         </ListCard>
       </ScreenScroll>
       {leaveDialog.isOpen && (
-        <LeaveDialog name={name} onClose={leaveDialog.close} />
+        <LeaveDialog
+          name={name}
+          members={members}
+          onDelete={deleteSheet.open}
+          onClose={leaveDialog.close}
+        />
       )}
       {deleteSheet.isOpen && (
         <DeleteOrganizationSheet onClose={deleteSheet.close} />
