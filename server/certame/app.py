@@ -22,6 +22,7 @@ from certame.dashboard.router import router as dashboard_router
 from certame.health.router import router as health_router
 from certame.idempotency.routing import add_idempotency_keys
 from certame.ingestion.router import router as ingestion_router
+from certame.manual_cards.router import router as manual_cards_router
 from certame.matching.feed_router import router as feed_router
 from certame.matching.router import router as matching_router
 from certame.notice_details.router import router as notice_details_router
@@ -50,6 +51,7 @@ ROUTERS = (
     feed_router,
     vault_router,
     board_router,
+    manual_cards_router,
     checklists_router,
     annotations_router,
     shares_router,

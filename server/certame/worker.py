@@ -17,6 +17,7 @@ from certame.core.jobs import Job
 from certame.core.services import Services
 from certame.idempotency import jobs as idempotency_jobs
 from certame.ingestion import jobs as ingestion_jobs
+from certame.manual_cards import jobs as manual_cards_jobs
 from certame.matching import jobs as matching_jobs
 from certame.organizations import jobs as organizations_jobs
 from certame.reminders import jobs as reminders_jobs
@@ -26,6 +27,7 @@ from certame.vault import jobs as vault_jobs
 # In pipeline order: the output of a job is the input of a later one.
 JOB_FACTORIES = (
     ingestion_jobs.create_jobs,
+    manual_cards_jobs.create_jobs,
     classification_jobs.create_jobs,
     billing_jobs.create_jobs,
     matching_jobs.create_jobs,

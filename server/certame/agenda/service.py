@@ -30,7 +30,7 @@ from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_today
 from certame.core.database import NOW, build_row_filter
 from certame.core.pagination import Page, decode_cursor, encode_cursor
 from certame.notices.models import Notice
-from certame.notices.service import build_open_condition
+from certame.notices.service import build_proposal_period_condition
 from certame.organizations.models import Member, MemberStatus, Organization
 from certame.vault.models import Document
 from certame.vault.queries import build_superseded_condition
@@ -121,7 +121,7 @@ def _select_deadlines() -> Select[*tuple[Any, ...]]:
             Opportunity.org_id.in_(bindparam("org_ids")),
             Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
             HAS_OPEN_STATUS,
-            build_row_filter(build_open_condition()),
+            build_row_filter(build_proposal_period_condition()),
         )
     )
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from certame.accounts.models import User
@@ -21,6 +21,8 @@ class Annotation(Base):
     __table_args__ = (Index("ix_annotations_tender", "tender_id", "org_id", "created_at"),)
 
     id: Mapped[UuidKey]
+    # Orders the annotations that have the same `created_at`.
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     tender_id: Mapped[TenderKey]
     # The notice on which it was written, whose attachment it can cite.
     notice_id: Mapped[NoticeKey] = mapped_column(index=True)

@@ -36,7 +36,7 @@ def list_threads(
         select(Annotation).where(
             is_visible, Annotation.parent_id.is_(None), ~Annotation.is_deleted | HAS_REPLIES
         ),
-        sort_columns=[Annotation.created_at, Annotation.id],
+        sort_columns=[Annotation.created_at, Annotation.sequence],
         cursor=cursor,
         create_item=AnnotationResponse.model_validate,
     )
@@ -112,7 +112,7 @@ def _load_replies(
     for reply in session.scalars(
         select(Annotation)
         .where(Annotation.parent_id.in_(thread_ids), ~Annotation.is_deleted)
-        .order_by(Annotation.created_at, Annotation.id)
+        .order_by(Annotation.created_at, Annotation.sequence)
     ):
         replies_by_thread_id[reply.parent_id].append(AnnotationResponse.model_validate(reply))
     return replies_by_thread_id

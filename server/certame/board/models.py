@@ -28,7 +28,12 @@ from certame.core.database import (
     UserKey,
     UuidKey,
 )
-from certame.notices.models import OPEN_STATUSES, Notice, build_listed_notice_relationship
+from certame.notices.models import (
+    IS_CURRENT_NOTICE,
+    OPEN_STATUSES,
+    Notice,
+    build_listed_notice_relationship,
+)
 
 
 class Stage(StrEnum):
@@ -214,7 +219,7 @@ Index(
         "estimated_value",
         "is_price_registration",
     ],
-    postgresql_where=text("is_listed"),
+    postgresql_where=IS_CURRENT_NOTICE,
 )
 # A prepared statement uses a partial index only if its condition has literals.
 HAS_OPEN_STATUS = Notice.status.in_([literal_column(f"'{status}'") for status in OPEN_STATUSES])
@@ -222,5 +227,5 @@ Index(
     "ix_notices_board_open",
     Notice.tender_id,
     postgresql_include=["id", "status", "proposal_deadline", "challenge_deadline"],
-    postgresql_where=Notice.is_listed & HAS_OPEN_STATUS,
+    postgresql_where=IS_CURRENT_NOTICE & HAS_OPEN_STATUS,
 )

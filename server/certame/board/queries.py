@@ -45,7 +45,7 @@ from certame.core.database import build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.matching.models import NO_DEADLINE, Match
-from certame.notices.models import Notice
+from certame.notices.models import IS_CURRENT_NOTICE, Notice
 from certame.notices.schemas import NoticeSummary
 from certame.notices.tenders import select_tender_id
 
@@ -68,7 +68,7 @@ CARD_VALUE = func.coalesce(
     AWARDED_VALUE,
     Opportunity.bid_value,
     select(Notice.estimated_value)
-    .where(Notice.tender_id == Opportunity.tender_id, Notice.is_listed)
+    .where(Notice.tender_id == Opportunity.tender_id, IS_CURRENT_NOTICE)
     .scalar_subquery(),
 )
 ANY_OPPORTUNITY_ID = any_(bindparam("opportunity_ids", type_=ARRAY(Uuid)))
@@ -76,6 +76,7 @@ CARD_STATEMENT = (
     select(
         *Opportunity.__table__.columns,
         NOTICE_SUMMARY,
+        Notice.org_id.is_not(None).label("is_manual"),
         User.name.label("assignee_name"),
         MATCH_SCORE.label("score"),
     )

@@ -103,6 +103,7 @@ class OpportunityResponse(ResponseModel):
     org_id: UUID
     notice_id: str
     notice: NoticeSummary
+    is_manual: bool = Field(description="Whether a member typed `notice`, which no portal has.")
     stage: Stage
     assignee_id: UUID | None
     assignee_name: str | None

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
+from certame.annotations.models import Annotation
 from certame.board.challenge_deadlines import check_challenge_deadline
 from certame.board.conflicts import withdraw_conflicts
 from certame.board.field_changes import create_action, set_field
@@ -26,8 +27,11 @@ from certame.board.schemas import OpportunityUpdate
 from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
 from certame.core.edits import resolve_changes
 from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
+from certame.notices.models import Notice
+from certame.notices.private import check_notice_access, delete_private_notice
 from certame.notices.tenders import lock_tender, select_tender_id
 from certame.organizations.models import Member, MemberStatus
+from certame.shares.models import Share
 from certame.vault.requirements import USUAL_REQUIREMENTS
 
 
@@ -58,6 +62,7 @@ def add_opportunity(
     session: Session, org_id: UUID, user_id: UUID, notice_id: str
 ) -> tuple[Opportunity, bool]:
     """Return the tender's card, and whether this call created it."""
+    check_notice_access(session, org_id, notice_id)
     tender_id = lock_tender(session, notice_id)
     opportunity = session.scalar(
         insert(Opportunity)
@@ -92,6 +97,8 @@ def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunit
             f"Opportunity {opportunity_id} has a history and cannot be deleted.",
         )
     session.delete(opportunity)
+    if opportunity.notice.is_manual:
+        _remove_manual_notice(session, opportunity.notice)
 
 
 def edit_opportunity(
@@ -114,6 +121,19 @@ def edit_opportunity(
         # Reopening can return the card to Submitted.
         check_required_values(Stage.SUBMITTED, opportunity.bid_value, opportunity.awarded_value)
     withdraw_conflicts(session, opportunity, action, is_stage_settled=False)
+
+
+def _remove_manual_notice(session: Session, notice: Notice) -> None:
+    """Delete the notice, which only its card leads to, unless that would lose a note or a share."""
+    # An annotation or a share is inserted under a shared lock of this row.
+    session.refresh(notice, with_for_update=True)
+    has_note = exists().where(Annotation.tender_id == notice.tender_id, ~Annotation.is_deleted)
+    was_shared = exists().where(Share.tender_id == notice.tender_id)
+    if session.scalar(select(has_note | was_shared)):
+        raise ConflictError(
+            "opportunity_has_notes", f"Notice {notice.id} has annotations or was shared."
+        )
+    delete_private_notice(session, notice)
 
 
 def _check_active_member(session: Session, org_id: UUID, user_id: UUID) -> None:

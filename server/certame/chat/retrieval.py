@@ -20,6 +20,7 @@ from certame.matching.feed_orders import SCORE_SORT_COLUMNS
 from certame.matching.feed_schemas import FeedFilter
 from certame.matching.models import Match
 from certame.notices.models import Notice, NoticeItem, NoticeStatus
+from certame.notices.private import check_notice_access
 from certame.notices.schemas import NoticeSummary
 from certame.notices.tenders import get_listed_notice
 from certame.search.query import MAX_QUERY_LENGTH
@@ -59,6 +60,8 @@ def cite_document(document: Document | DocumentResponse) -> Citation:
 
 
 def load_references(session: Session, org_id: UUID, question: QuestionRequest) -> References:
+    if question.notice_id:
+        check_notice_access(session, org_id, question.notice_id)
     return References(
         notice=get_listed_notice(session, question.notice_id) if question.notice_id else None,
         catalog_items=_get_rows(session, CatalogItem, org_id, question.catalog_item_ids),

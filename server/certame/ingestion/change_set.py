@@ -90,10 +90,12 @@ class NoticeChangeSet:
     def load_notices(
         self, condition: ColumnElement[bool], limit: int | None = None
     ) -> dict[str, Notice]:
+        """Lock and return the public notices that meet `condition`."""
         # The row locks keep a concurrent job from clearing a pipeline flag for the old version.
         notices = self._session.scalars(
             select(Notice)
             .where(condition, ~build_any_condition(Notice.id, self._stored_notices))
+            .where(Notice.org_id.is_(None))
             .options(undefer(Notice.attachments))
             .limit(limit)
             .with_for_update(key_share=True)

@@ -44,6 +44,7 @@ class NoticeFields(NoticeSummary):
     # Null until the items and attachments are fetched.
     item_count: int | None
     fetched_at: datetime
+    is_manual: bool
 
 
 class NoticeDetail(NoticeFields):

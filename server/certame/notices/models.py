@@ -1,9 +1,10 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any
+from typing import Annotated, Any
+from uuid import UUID
 
-from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Index, false, text
+from sqlalchemy import CHAR, BigInteger, CheckConstraint, Computed, ForeignKey, Index, false, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
@@ -63,10 +64,19 @@ class SmallBusinessBenefit(StrEnum):
     PARTIAL = "partial"
 
 
+# The organization that typed a manual card. Null for what a portal published.
+PrivateOrganizationKey = Annotated[
+    UUID | None, mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
+]
+
+
 class Tender(Base):
     """One purchase, which one or more notices publish. An organization's data refers to it."""
 
     __tablename__ = "tenders"
+    __table_args__ = (
+        Index("ix_tenders_org_id", "org_id", postgresql_where=text("org_id IS NOT NULL")),
+    )
 
     # Opaque, and unchanged when another notice becomes the listed one.
     id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True)
@@ -76,10 +86,11 @@ class Tender(Base):
         ForeignKey("notices.id", deferrable=True, initially="DEFERRED", use_alter=True),
         index=True,
     )
+    org_id: Mapped[PrivateOrganizationKey]
 
 
 class Notice(Base):
-    """One portal's record of a tender."""
+    """One portal's record of a tender, or the private record of a manual card."""
 
     __tablename__ = "notices"
     __table_args__ = (
@@ -121,6 +132,11 @@ class Notice(Base):
             "ix_notices_live",
             "proposal_deadline",
             postgresql_where=text("status IN ('open', 'challenged', 'suspended')"),
+        ),
+        Index("ix_notices_org_id", "org_id", postgresql_where=text("org_id IS NOT NULL")),
+        # Search and matching read listed notices only, and reindexing shares a notice's words.
+        CheckConstraint(
+            "org_id IS NULL OR NOT (is_listed OR is_reindex_pending)", name="private_is_unlisted"
         ),
     )
 
@@ -187,8 +203,9 @@ class Notice(Base):
     duplicate_key: Mapped[int | None] = mapped_column(BigInteger, index=True)
     pcp_id: Mapped[int | None]
     tender_id: Mapped[TenderKey] = mapped_column(index=True)
-    # Whether Tender.notice_id is this notice. The copy saves every list a join.
+    # Whether the notice is public and is Tender.notice_id. The copy saves every list a join.
     is_listed: Mapped[bool] = mapped_column(default=True)
+    org_id: Mapped[PrivateOrganizationKey]
 
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     # Null unless the items overflow search_vector. Then each item is in one of these documents.
@@ -211,12 +228,21 @@ class Notice(Base):
     classification_version: Mapped[str | None] = mapped_column(index=True)
     is_match_pending: Mapped[bool] = mapped_column(default=True)
 
+    @property
+    def is_manual(self) -> bool:
+        return self.org_id is not None
+
+
+# The one notice that represents a card's tender: the listed one, or a manual card's.
+IS_CURRENT_NOTICE = Notice.is_listed | Notice.org_id.is_not(None)
+
 
 def build_listed_notice_relationship(model_name: str) -> Relationship[Notice]:
-    """Return the read-only relationship from the `tender_id` of a model to the listed notice."""
+    """Return the read-only relationship from the `tender_id` of a model to the current notice."""
     return relationship(
         Notice,
-        primaryjoin=f"and_(foreign({model_name}.tender_id) == Notice.tender_id, Notice.is_listed)",
+        primaryjoin=f"and_(foreign({model_name}.tender_id) == Notice.tender_id, "
+        "or_(Notice.is_listed, Notice.org_id.is_not(None)))",
         uselist=False,
         viewonly=True,
         lazy="raise",

@@ -15,8 +15,12 @@ def get_notice(session: Session, notice_id: str) -> Notice:
 
 def build_open_condition() -> ColumnElement[bool]:
     """Return the SQL condition for the listed notices that can still take proposals."""
+    return Notice.is_listed & build_proposal_period_condition()
+
+
+def build_proposal_period_condition() -> ColumnElement[bool]:
+    """Return the condition without `is_listed`, for a card's notice, which can be private."""
     return and_(
-        Notice.is_listed,
         Notice.status.in_(OPEN_STATUSES),
         Notice.proposal_deadline.is_(None) | (Notice.proposal_deadline > NOW),
     )

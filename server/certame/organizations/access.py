@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Request
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
@@ -15,6 +15,7 @@ from certame.accounts.authentication import AuthSessionId, SignedOutError
 from certame.accounts.models import AuthSession, Language, User
 from certame.core.dependencies import DatabaseSession
 from certame.core.errors import ForbiddenError, NotFoundError
+from certame.notices.private import check_notice_access
 from certame.organizations.models import Member, MemberStatus, Role
 
 IS_ACTIVE_MEMBER = and_(
@@ -54,6 +55,7 @@ class RoleRequirement:
 
     def __call__(
         self,
+        request: Request,
         auth_session_id: AuthSessionId,
         x_organization_id: Annotated[UUID, Header()],
         session: DatabaseSession,
@@ -61,6 +63,9 @@ class RoleRequirement:
         membership = load_membership(session, auth_session_id, x_organization_id)
         if membership.role not in self.allowed_roles:
             raise ForbiddenError("forbidden", f"Role {membership.role} cannot use this route.")
+        # Checked here, so that no route under a notice's path can omit it.
+        if notice_id := request.path_params.get("notice_id"):
+            check_notice_access(session, membership.org_id, notice_id)
         return membership
 
 

@@ -18,7 +18,7 @@ from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportun
 from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.notices.deadlines import add_business_days
 from certame.notices.models import Notice
-from certame.notices.service import build_open_condition
+from certame.notices.service import build_proposal_period_condition
 from certame.reminders.claims import claim_reminders
 from certame.reminders.contents import build_challenge_deadline_content, build_notice_content
 from certame.reminders.models import ReminderType, SentReminder
@@ -42,7 +42,7 @@ def send_proposal_reminders(session: Session) -> int:
             .join(Opportunity.notice)
             .where(
                 Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
-                build_open_condition(),
+                build_proposal_period_condition(),
                 Notice.proposal_deadline > now + min_remaining,
                 Notice.proposal_deadline <= now + max_remaining,
             )
@@ -61,7 +61,7 @@ def send_challenge_reminders(session: Session) -> int:
         .join(Opportunity.notice)
         .where(
             Opportunity.stage.in_(OPEN_STAGES),
-            build_open_condition(),
+            build_proposal_period_condition(),
             now < CHALLENGE_DEADLINE,
             now + MAX_CLOSURE_DURATION >= CHALLENGE_DEADLINE,
         )

@@ -49,6 +49,7 @@ def create_rows(client, session, settings):
             "alert_id": client.get("/alerts", headers=actor.headers).json()["items"][0]["id"],
             "annotation_id": annotation_id,
             "assignee_id": teammate_id,
+            "card_id": post_row("/manual-cards", title="Cotação de pneus", agency="SESC"),
             "catalog_item_ids": [item_id],
             "conflict_id": str(save_row(session, conflict).id),
             "document_id": document_id,
