@@ -20,6 +20,7 @@ def claim_reminders(
     """Mark one batch of unsent reminders as sent, and return them by subject id.
 
     `due_subjects` selects the id and the deadline of every subject whose reminder is due.
+    The table of that id has an `org_id` column.
     """
     subject_id, deadline = due_subjects.selected_columns
     is_sent = exists().where(
@@ -29,7 +30,7 @@ def claim_reminders(
     )
     batch = (
         due_subjects.add_columns(literal(reminder_type, SentReminder.type.type))
-        .join(Organization)
+        .join(Organization, Organization.id == subject_id.table.c.org_id)
         .where(~is_sent)
         .limit(BATCH_SIZE)
         # Removing a member locks the member and then the cards, the reverse of this job. Both
