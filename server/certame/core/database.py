@@ -1,5 +1,6 @@
 """The declarative base, shared column types and the engine."""
 
+from collections.abc import Collection
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -15,12 +16,20 @@ from sqlalchemy import (
     MetaData,
     Numeric,
     Text,
+    any_,
     bindparam,
     create_engine,
+    literal,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine import make_url
-from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
+from sqlalchemy.orm import (
+    DeclarativeBase,
+    InstrumentedAttribute,
+    Session,
+    mapped_column,
+    sessionmaker,
+)
 
 from certame.core.clock import get_now
 
@@ -72,6 +81,13 @@ DerivedTenderKey = Annotated[
 OptionalUserKey = Annotated[
     UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
 ]
+
+
+def build_any_condition(
+    column: InstrumentedAttribute[object], values: Collection[object]
+) -> ColumnElement[bool]:
+    """Return `column IN values` with one array parameter, however many the values are."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def build_row_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]:

@@ -5,21 +5,19 @@ from datetime import datetime
 
 from sqlalchemy import (
     ColumnElement,
-    any_,
     exists,
     inspect,
-    literal,
     select,
     update,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import InstrumentedAttribute, Session, undefer
+from sqlalchemy.orm import Session, undefer
 from sqlalchemy.orm.attributes import flag_modified
 
 from certame.board.models import Opportunity
+from certame.core.bulk_insert import copy_rows
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
 from certame.core.locks import acquire_advisory_lock
-from certame.ingestion.bulk_insert import copy_rows
 from certame.ingestion.duplicate_lookup import build_duplicate_condition
 from certame.ingestion.grouping import group_by_tender, join_tenders, split_tender
 from certame.ingestion.tender_merging import merge_tenders
@@ -61,13 +59,6 @@ IDENTITY_COLUMNS = (
     "duplicate_key",
     "pcp_id",
 )
-
-
-def build_any_condition(
-    column: InstrumentedAttribute[object], values: Collection[object]
-) -> ColumnElement[bool]:
-    """Return `column IN values` with one array parameter, however many the values are."""
-    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def lock_notice_writes(session: Session) -> None:

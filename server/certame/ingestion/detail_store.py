@@ -7,8 +7,10 @@ from itertools import chain
 
 from sqlalchemy.orm import Session
 
+from certame.awards.changes import mark_result_changes
+from certame.core.database import build_any_condition
 from certame.core.text import fold_accents
-from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
+from certame.ingestion.change_set import NoticeChangeSet
 from certame.ingestion.files import replace_files
 from certame.ingestion.indexing import reindex_notices
 from certame.ingestion.items import load_items, replace_items, summarize_benefit
@@ -16,6 +18,7 @@ from certame.ingestion.records import ItemRecord, NoticeDetails
 from certame.ingestion.store import store_records
 from certame.notices.models import (
     ChallengeSource,
+    ItemOutcome,
     Notice,
     NoticeEvent,
     NoticeEventType,
@@ -61,6 +64,18 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
     change_set.save()
     session.add_all(file_events)
     replace_items(session, changed_items)
+    mark_result_changes(
+        session,
+        [
+            notice_id
+            for notice_id, items in changed_items.items()
+            if _collect_outcomes(items) != _collect_outcomes(stored_items[notice_id])
+        ],
+    )
+
+
+def _collect_outcomes(items: list[ItemRecord]) -> set[tuple[int, ItemOutcome | None]]:
+    return {(item.number, item.outcome) for item in items if item.outcome or item.is_cancelled}
 
 
 def _sort_distinct_items(items: list[ItemRecord]) -> list[ItemRecord]:

@@ -1,9 +1,7 @@
 """SQL conditions for the stored notices that can be duplicates. `is_same_tender` decides."""
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
-    Integer,
     Numeric,
     Text,
     any_,
@@ -17,6 +15,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
+from certame.core.database import build_any_condition
 from certame.notices.duplicates import build_number_key
 from certame.notices.models import LIVE_STATUSES, Notice
 
@@ -41,9 +40,8 @@ def build_duplicate_condition(notices: list[Notice]) -> ColumnElement[bool]:
     # With IN instead of an array, PostgreSQL could use no index for the three alternatives.
     return or_(
         Notice.id == any_(func.array(numbered_ids.correlate(None).scalar_subquery())),
-        Notice.duplicate_key == any_(literal(list(duplicate_keys), ARRAY(BigInteger))),
-        (Notice.pcp_id == any_(literal(list(pcp_ids), ARRAY(Integer))))
-        & Notice.pcp_id.is_not(None),
+        build_any_condition(Notice.duplicate_key, duplicate_keys),
+        build_any_condition(Notice.pcp_id, pcp_ids) & Notice.pcp_id.is_not(None),
     )
 
 

@@ -9,7 +9,8 @@ from contextlib import closing
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.ingestion.change_set import build_any_condition, lock_notice_writes
+from certame.core.database import build_any_condition
+from certame.ingestion.change_set import lock_notice_writes
 from certame.ingestion.detail_store import store_details
 from certame.ingestion.items import load_items
 from certame.ingestion.records import ItemRecord, NoticeDetails

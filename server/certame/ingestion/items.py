@@ -7,8 +7,8 @@ from dataclasses import fields
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from certame.ingestion.bulk_insert import copy_rows
-from certame.ingestion.change_set import build_any_condition
+from certame.core.bulk_insert import copy_rows
+from certame.core.database import build_any_condition
 from certame.ingestion.records import ItemRecord
 from certame.notices.models import NoticeItem, SmallBusinessBenefit
 

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import Any
 
 from certame.core.settings import PortalName
-from certame.notices.models import SmallBusinessBenefit, SourceStatus
+from certame.notices.models import ItemOutcome, SmallBusinessBenefit, SourceStatus
 from certame.notices.schemas import Attachment
 
 NON_COLUMN_FIELDS = frozenset(
@@ -78,6 +78,11 @@ class ItemRecord:
     total_value: Decimal | None = None
     small_business_benefit: SmallBusinessBenefit | None = None
     is_cancelled: bool = False
+    catalog_code: str | None = None
+    is_service: bool | None = None
+    is_highest_discount: bool = False
+    lot_number: int | None = None
+    outcome: ItemOutcome | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -5,7 +5,8 @@ from dataclasses import replace
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
+from certame.core.database import build_any_condition
+from certame.ingestion.change_set import NoticeChangeSet
 from certame.ingestion.indexing import reindex_notices
 from certame.ingestion.items import load_items, replace_items
 from certame.ingestion.merging import derive_fields

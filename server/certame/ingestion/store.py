@@ -7,8 +7,9 @@ from datetime import datetime, timedelta
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
 from certame.core.services import Services
-from certame.ingestion.change_set import NoticeChangeSet, build_any_condition
+from certame.ingestion.change_set import NoticeChangeSet
 from certame.ingestion.detail_queue import enqueue_fetches
 from certame.ingestion.duplicate_lookup import build_unjoined_condition
 from certame.ingestion.indexing import reindex_stored_notices

@@ -70,6 +70,16 @@ PrivateOrganizationKey = Annotated[
 ]
 
 
+class ItemOutcome(StrEnum):
+    """How the dispute for an item ended."""
+
+    AWARDED = "awarded"
+    # Nobody bid.
+    DESERTED = "deserted"
+    # No bid was accepted.
+    FAILED = "failed"
+
+
 class Tender(Base):
     """One purchase, which one or more notices publish. An organization's data refers to it."""
 
@@ -262,6 +272,15 @@ class NoticeItem(Base):
     small_business_benefit: Mapped[SmallBusinessBenefit | None]
     # A cancelled item is still shown, but counts in no total, search or match.
     is_cancelled: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The federal CATMAT or CATSER code. The two catalogs share numbers.
+    catalog_code: Mapped[str | None]
+    is_service: Mapped[bool | None]
+    # Bids are a discount on a price table, and the highest one wins.
+    is_highest_discount: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The lot that the item is disputed in. PNCP does not state it.
+    lot_number: Mapped[int | None]
+    # Null while the item is undecided. Its awards can be stored later than AWARDED is.
+    outcome: Mapped[ItemOutcome | None]
 
 
 class DetailRequest(Base):

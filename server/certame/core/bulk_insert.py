@@ -18,7 +18,9 @@ def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, A
     if not rows:
         return
     table = Base.metadata.tables[model.__tablename__]
-    columns = [column for column in table.columns if column.computed is None]
+    columns = [
+        column for column in table.columns if column.computed is None and column.identity is None
+    ]
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(model.__tablename__),
         sql.SQL(", ").join(sql.Identifier(column.name) for column in columns),

@@ -1,0 +1,118 @@
+"""Stores results and researched prices. Storing them again changes nothing."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from typing import Any
+
+from sqlalchemy import ColumnElement, Integer, Text, func, literal, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from certame.awards.changes import mark_result_changes
+from certame.awards.duplicates import (
+    add_duplicate_key,
+    add_research_values,
+    find_duplicate,
+    load_candidates,
+)
+from certame.awards.models import Award, AwardSource
+from certame.awards.records import ItemResults, PriceRecord
+from certame.awards.rows import AwardRow, RowChanges, build_row, load_rows, lock_award_writes
+from certame.awards.winners import select_winners
+
+# The purchase's control number and the item's number.
+ItemKey = tuple[str, int]
+
+# A leilão sells the agency's goods to the highest bidder.
+SALE_MODALITY_CODES = frozenset({1, 13})
+
+
+def store_results(session: Session, source: AwardSource, entries: Sequence[ItemResults]) -> int:
+    """Apply `entries`, each of a different item. Return how many awards changed or were deleted."""
+    entries_by_key = {
+        (entry.purchase.id, entry.item.number): entry
+        for entry in entries
+        if entry.purchase.id
+        and entry.item.number is not None
+        and entry.purchase.modality_code not in SALE_MODALITY_CODES
+    }
+    if not entries_by_key:
+        return 0
+    lock_award_writes(session)
+    stored_rows = load_item_rows(session, entries_by_key)
+    changes = RowChanges()
+    for key, entry in entries_by_key.items():
+        stored_by_id = {row["id"]: row for row in stored_rows[key]}
+        for row in select_winners(source, entry, stored_rows[key]):
+            if "id" not in row:
+                changes.inserted.append(row)
+            elif row != stored_by_id.pop(row["id"]):
+                changes.updated.append(row)
+        changes.deleted += stored_by_id.values()
+    changed_rows = changes.list_rows()
+    _absorb_researched_prices(session, changes)
+    changes.save(session)
+    mark_result_changes(session, {row["purchase_id"] for row in changed_rows})
+    return len(changed_rows)
+
+
+def store_prices(session: Session, records: Iterable[PriceRecord]) -> int:
+    """Add the awards that no route has supplied, complete the others, and return how many."""
+    rows = [
+        add_duplicate_key(row)
+        for record in records
+        if (
+            row := build_row(
+                AwardSource.PRICE_RESEARCH, record.purchase, record.item, record.result
+            )
+        )
+    ]
+    lock_award_writes(session)
+    candidates = load_candidates(session, rows)
+    changes = RowChanges()
+    for row in rows:
+        duplicate = find_duplicate(row, candidates[row["duplicate_key"]])
+        if duplicate is None:
+            candidates[row["duplicate_key"]].append(row)
+            changes.inserted.append(row)
+        elif (completed_row := add_research_values(duplicate, row)) != duplicate:
+            duplicate.update(completed_row)
+            if "id" in duplicate:
+                changes.updated.append(duplicate)
+    changes.save(session)
+    return len(changes.list_rows())
+
+
+def load_item_rows(session: Session, keys: Iterable[ItemKey]) -> dict[ItemKey, list[AwardRow]]:
+    """Return the awards of each item. An item with none maps to an empty list."""
+    rows_by_item = defaultdict(list)
+    condition = build_item_condition(Award.purchase_id, Award.item_number, keys)
+    for row in load_rows(session, condition):
+        rows_by_item[row["purchase_id"], row["item_number"]].append(row)
+    return rows_by_item
+
+
+def build_item_condition(
+    id_column: InstrumentedAttribute[Any],
+    number_column: InstrumentedAttribute[Any],
+    keys: Iterable[ItemKey],
+) -> ColumnElement[bool]:
+    """Return `(id_column, number_column) IN keys` with two array parameters."""
+    keys = list(keys)
+    key_rows = func.unnest(
+        literal([purchase_id for purchase_id, _ in keys], ARRAY(Text)),
+        literal([number for _, number in keys], ARRAY(Integer)),
+    ).table_valued("purchase_id", "item_number")
+    return tuple_(id_column, number_column).in_(select(key_rows.render_derived()))
+
+
+def _absorb_researched_prices(session: Session, changes: RowChanges) -> None:
+    """Make a new award replace the price-research row of the same award, and keep that id."""
+    candidates = load_candidates(session, changes.inserted, is_research_only=True)
+    new_rows, changes.inserted = changes.inserted, []
+    for row in new_rows:
+        if duplicate := find_duplicate(row, candidates[row["duplicate_key"]]):
+            candidates[row["duplicate_key"]].remove(duplicate)
+            changes.updated.append(add_research_values(row, duplicate) | {"id": duplicate["id"]})
+        else:
+            changes.inserted.append(row)
