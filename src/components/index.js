@@ -12,6 +12,7 @@ export {default as DeadlineBadge} from './DeadlineBadge';
 export {default as EmptyState} from './EmptyState';
 export {default as ErrorBanner} from './ErrorBanner';
 export {default as ErrorState} from './ErrorState';
+export {default as FigureGrid, Figure} from './FigureGrid';
 export {default as FloatingButton} from './FloatingButton';
 export {default as GroupedRow, groupRows} from './GroupedRow';
 export {default as Header} from './Header';

@@ -1,6 +1,8 @@
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 * 1024;
 const MAX_BADGE_COUNT = 99;
+// Portals send quantities with up to four decimal places.
+const MAX_QUANTITY_FRACTION_DIGITS = 4;
 
 /** Formats with Brazilian separators, without depending on Hermes's `Intl`. */
 export function formatDecimal(value, fractionDigits) {
@@ -16,6 +18,19 @@ export function formatShortDecimal(value) {
 
 export function formatCount(count) {
   return formatDecimal(count, 0);
+}
+
+/** Omits trailing zeros, as in 1.200 and 0,5. */
+export function formatQuantity(quantity) {
+  return formatDecimal(quantity, MAX_QUANTITY_FRACTION_DIGITS).replace(
+    /,?0{1,4}$/,
+    '',
+  );
+}
+
+/** Formats 0.254 as 25%. */
+export function formatPercent(fraction) {
+  return `${formatCount(Math.round(fraction * 100))}%`;
 }
 
 export function formatBadgeCount(count) {

@@ -3,16 +3,11 @@ import {View} from 'react-native';
 import {Badge, Card, Text} from '../../components';
 import {createStyles} from '../../styles';
 import {formatMoney, formatUnitPrice} from '../../utils/money';
-import {formatDecimal} from '../../utils/numbers';
+import {formatQuantity} from '../../utils/numbers';
 import ExpandableText from './ExpandableText';
 
-// Portals send quantities with up to four decimal places.
-const MAX_FRACTION_DIGITS = 4;
-
 function formatAmounts({quantity, unit, unit_value: unitValue}) {
-  const quantityText =
-    quantity &&
-    formatDecimal(quantity, MAX_FRACTION_DIGITS).replace(/,?0{1,4}$/, '');
+  const quantityText = quantity && formatQuantity(quantity);
   const unitPrice = unitValue && formatUnitPrice(unitValue);
   return [[quantityText, unit].filter(Boolean).join(' '), unitPrice]
     .filter(Boolean)
@@ -20,7 +15,7 @@ function formatAmounts({quantity, unit, unit_value: unitValue}) {
 }
 
 /** @param {{item: import('../../api/schema').NoticeItemResponse}} props */
-export default function ItemCard({item, isMatched}) {
+export default function ItemCard({item, isMatched, children}) {
   const {t} = useTranslation('notice');
   const styles = useStyles();
   const benefit = item.small_business_benefit;
@@ -57,6 +52,7 @@ export default function ItemCard({item, isMatched}) {
           </Text>
         )}
       </View>
+      {children}
     </Card>
   );
 }
