@@ -15,6 +15,16 @@ export function getToday() {
   return toBrasiliaTime().format(ISO_DATE_FORMAT);
 }
 
+/** Returns the `YYYY-MM-DD` date of `instant` in Brasília, or null. */
+export function toDay(instant) {
+  return instant ? toBrasiliaTime(instant).format(ISO_DATE_FORMAT) : null;
+}
+
+/** Joins a date and an `HH:mm` time in Brasília. Returns null without `day`. */
+export function toInstant(day, time) {
+  return day ? toBrasiliaTime(`${day} ${time}`).toISOString() : null;
+}
+
 /** Counts calendar days: 0 for today, negative for the past. */
 export function getDaysUntil(value) {
   const today = toBrasiliaTime().startOf('day');

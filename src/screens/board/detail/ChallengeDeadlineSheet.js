@@ -4,32 +4,14 @@ import {
   DateField,
   EditConflictSheet,
   FormSheet,
-  MaskedField,
   Text,
 } from '../../../components';
+import TimeField from '../../../components/form/TimeField';
 import {useEditForm} from '../../../hooks/useEditForm';
 import {useUpdateOpportunity} from '../../../hooks/useOpportunities';
-import {
-  formatDay,
-  formatTime,
-  ISO_DATE_FORMAT,
-  toBrasiliaTime,
-} from '../../../utils/dates';
+import {formatDay, formatTime, toDay, toInstant} from '../../../utils/dates';
 
 const END_OF_DAY = '23:59';
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
-
-function maskTime(text) {
-  const digits = text
-    .replace(/\D/g, '')
-    .replace(/^[3-9]/, '0$&')
-    .slice(0, 4);
-  return digits.replace(/^(\d\d)(\d)/, '$1:$2');
-}
-
-function toDay(instant) {
-  return instant ? toBrasiliaTime(instant).format(ISO_DATE_FORMAT) : null;
-}
 
 function toValues({challenge_deadline: deadline}) {
   return {
@@ -40,7 +22,7 @@ function toValues({challenge_deadline: deadline}) {
 
 function toRequest({day, time}) {
   return {
-    challenge_deadline: day && toBrasiliaTime(`${day} ${time}`).toISOString(),
+    challenge_deadline: toInstant(day, time),
   };
 }
 
@@ -86,17 +68,11 @@ export default function ChallengeDeadlineSheet({card, onClose}) {
         maximumDate={toDay(card.notice.proposal_deadline)}
       />
       {Boolean(day) && (
-        <MaskedField
+        <TimeField
           isRequired
           control={form.control}
           name="time"
           label={t('challenge.time')}
-          icon="time-outline"
-          inputMode="numeric"
-          mask={maskTime}
-          rules={{
-            pattern: {value: TIME_PATTERN, message: t('challenge.invalidTime')},
-          }}
         />
       )}
     </FormSheet>
