@@ -28,9 +28,7 @@ test('a deadline reminder reaches the inbox and opens its card', async ({
 
   await getButton(page, 'Alertas, 1 não lido').click();
   await getButton(page, /^Não lido. Prazo em até 24 h/).click();
-  await expect(
-    page.getByRole('heading', {name: 'Checklist de habilitação'}),
-  ).toBeVisible();
+  await expect(getButton(page, 'Mover para…')).toBeVisible();
 
   await getButton(page, 'Voltar').click();
   await expect(getButton(page, /^Prazo em até 24 h/)).toBeVisible();

@@ -78,6 +78,7 @@ test('an analyst goes from sign-up to an award by tapping alone', async ({
   await test.step('uploads a missing certificate from the checklist', async () => {
     await page.getByRole('tab', {name: 'Quadro'}).click();
     await getCard(page, 'Monitorando', TITLE).click();
+    await page.getByRole('tab', {name: 'Documentos'}).click();
     await getButton(page, /CNDT/).click();
     await app.pickFile(
       getButton(page, 'Escolher arquivo'),
@@ -89,6 +90,7 @@ test('an analyst goes from sign-up to an award by tapping alone', async ({
   });
 
   await test.step('submits the bid and records the award', async () => {
+    await page.getByRole('tab', {name: 'Resumo'}).click();
     await moveCard(page, 'Enviada');
     await getField(page, 'Valor da proposta').fill('412.500,00');
     await getButton(page, 'Mover').click();

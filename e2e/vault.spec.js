@@ -41,7 +41,10 @@ test('acceptance 7: a document expiring in 10 days is marked in the vault and in
     'Vence em breve',
   );
 
-  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await app.navigate('OpportunityDetail', {
+    opportunityId: card.id,
+    tab: 'documents',
+  });
   await expect(getButton(page, /Certidão federal/)).toContainText(
     'Vence em breve',
   );
@@ -209,7 +212,10 @@ test('a card that was never opened has its checklist offline', async ({
   await prefetch;
 
   await app.goOffline();
-  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await app.navigate('OpportunityDetail', {
+    opportunityId: card.id,
+    tab: 'documents',
+  });
 
   await expect(getButton(page, /CNDT/)).toContainText('Falta');
 });

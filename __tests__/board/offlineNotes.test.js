@@ -16,6 +16,7 @@ async function writeOfflineNote() {
   });
   await screen.findByText(TITLE);
   await act(async () => services.device.setState({isOnline: false}));
+  await pressControl('Notas', 'tab');
   await pressControl(/Escrever nota/);
   fireEvent.changeText(await screen.findByLabelText('Nota'), 'Exige amostra.');
   await pressControl('Salvar nota');

@@ -179,11 +179,12 @@ test('conflicts and history', async ({app, capture, page, server}) => {
   await capture('detail-changes');
 
   await app.goOffline();
+  await page.getByRole('tab', {name: 'Notas'}).click();
   await getButton(page, 'Escrever nota').click();
   await capture('note-offline');
   await getField(page, 'Nota').fill('Recurso aceito. Rever o preço até sexta.');
   await getButton(page, 'Salvar nota').click();
-  await getButton(page, 'Escrever nota').scrollIntoViewIfNeeded();
+  await page.getByText('Aguardando envio').waitFor();
   await capture('detail-note-pending');
 });
 

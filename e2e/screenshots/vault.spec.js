@@ -138,7 +138,10 @@ test('checklist and free limit', async ({app, capture, page, server}) => {
   await getButton(page, 'Adicionar').click();
   await capture('form-gate');
 
-  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await app.navigate('OpportunityDetail', {
+    opportunityId: card.id,
+    tab: 'documents',
+  });
   await getButton(page, /FGTS/).scrollIntoViewIfNeeded();
   await capture('checklist');
   await getButton(page, 'Editar documentos exigidos').click();
@@ -166,7 +169,10 @@ test('checklist of a read tender', async ({app, capture, page, server}) => {
     await createDocument(owner, {type: 'attestation', subtype: '', title});
   }
   await app.open(owner);
-  await app.navigate('OpportunityDetail', {opportunityId: card.id});
+  await app.navigate('OpportunityDetail', {
+    opportunityId: card.id,
+    tab: 'documents',
+  });
   await getButton(page, 'Adicionar outra exigência').click();
   await page
     .getByRole('textbox', {name: /Nome do documento/})

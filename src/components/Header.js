@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsShortWindow} from '../hooks/useWindowSize';
 import {spacing} from '../styles';
@@ -16,6 +17,7 @@ export default function Header({
   actions,
   children,
   style,
+  titleRowStyle,
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -31,7 +33,7 @@ export default function Header({
     <HeaderBackground
       style={[styles.header, {paddingTop, paddingBottom}, style]}>
       {hasTitleRow && (
-        <View style={styles.titleRow}>
+        <Animated.View style={[styles.titleRow, titleRowStyle]}>
           {hasBackButton && (
             <IconButton
               icon="arrow-back"
@@ -61,7 +63,7 @@ export default function Header({
             )}
           </View>
           {actions && <View style={styles.actions}>{actions}</View>}
-        </View>
+        </Animated.View>
       )}
       {children}
     </HeaderBackground>

@@ -2,13 +2,18 @@ import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {useScrollEndPadding} from '../hooks/useBottomInset';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {spacing, useTheme} from '../styles';
 import Button from './Button';
+import CollapsingScroll, {
+  useCollapseDistance,
+} from './collapsing/CollapsingScroll';
 import ListSkeleton from './ListSkeleton';
 import QueryView from './QueryView';
 
+const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
 // With anchoring enabled, rows inserted at the top would stay out of view.
 const NO_SCROLL_ANCHORING = {disabled: true};
 
@@ -54,7 +59,8 @@ export default function PagedList({
   ...listProps
 }) {
   const paddingBottom = useScrollEndPadding(hasFloatingButton);
-  const refreshControl = useRefreshControl(onRefresh);
+  const paddingTop = useCollapseDistance();
+  const refreshControl = useRefreshControl(onRefresh, paddingTop);
   const renderRow = useCallback(
     row => (
       <View style={[styles.row, {paddingBottom: gap}]}>{renderItem(row)}</View>
@@ -69,7 +75,9 @@ export default function PagedList({
   }
 
   return (
-    <FlashList
+    <CollapsingScroll
+      component={FlashList}
+      animatedComponent={AnimatedFlashList}
       data={items}
       renderItem={renderRow}
       keyExtractor={getItemId}
@@ -80,7 +88,7 @@ export default function PagedList({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={[
         items.length === 0 && styles.emptyContent,
-        {paddingBottom},
+        {paddingTop, paddingBottom},
       ]}
       ListHeaderComponent={
         header || items.length > 0 ? (

@@ -1,7 +1,11 @@
 import {ScrollView, StyleSheet} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {useScrollEndPadding} from '../hooks/useBottomInset';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {spacing} from '../styles';
+import CollapsingScroll, {
+  useCollapseDistance,
+} from './collapsing/CollapsingScroll';
 
 export default function ScreenScroll({
   onRefresh,
@@ -10,14 +14,18 @@ export default function ScreenScroll({
   ...scrollProps
 }) {
   const paddingBottom = useScrollEndPadding(hasFloatingButton);
-  const refreshControl = useRefreshControl(onRefresh);
+  const topInset = useCollapseDistance();
+  const refreshControl = useRefreshControl(onRefresh, topInset);
   return (
-    <ScrollView
+    <CollapsingScroll
+      component={ScrollView}
+      animatedComponent={Animated.ScrollView}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,
         {paddingBottom},
+        topInset > 0 && {paddingTop: topInset + spacing.lg},
         contentContainerStyle,
       ]}
       {...scrollProps}

@@ -53,6 +53,7 @@ export {default as TextLink} from './TextLink';
 export {default as Timeline} from './Timeline';
 export {default as ToastHost} from './ToastHost';
 export {default as Touchable} from './Touchable';
+export {default as CollapsingHeader} from './collapsing/CollapsingHeader';
 export {default as DiscardGuard} from './form/DiscardGuard';
 export {default as EditConflictSheet} from './form/EditConflictSheet';
 export {default as FieldFrame} from './form/FieldFrame';

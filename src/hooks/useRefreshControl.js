@@ -4,7 +4,7 @@ import {RefreshControl} from 'react-native';
 import {useTheme} from '../styles';
 
 /** Returns a `refreshControl` whose spinner ignores background refetches. */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, topOffset) {
   const {colors} = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -25,6 +25,7 @@ export function useRefreshControl(onRefresh) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={topOffset}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

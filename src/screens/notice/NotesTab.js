@@ -8,6 +8,7 @@ import {createStyles} from '../../styles';
 import AnnotationMenu from './AnnotationMenu';
 import AnnotationView from './AnnotationView';
 
+/** `notice` can be a card's, which has no `attachments`. */
 export default function NotesTab({notice, query}) {
   const {t} = useTranslation('notice');
   const styles = useStyles();
@@ -17,7 +18,11 @@ export default function NotesTab({notice, query}) {
   const [menuAnnotation, setMenuAnnotation] = useState(null);
 
   const openForm = params =>
-    navigation.navigate('AnnotationForm', {noticeId: notice.id, ...params});
+    navigation.navigate('AnnotationForm', {
+      noticeId: notice.id,
+      noticeTitle: notice.title,
+      ...params,
+    });
 
   function renderAnnotation(annotation) {
     // A pending annotation may already be on its way, so it cannot be changed.
@@ -26,7 +31,7 @@ export default function NotesTab({notice, query}) {
       : canEdit && annotation.author_id === user.id;
     const viewerParams = {
       noticeId: annotation.notice_id,
-      attachmentId: annotation.attachment_id ?? notice.attachments[0]?.id,
+      attachmentId: annotation.attachment_id ?? notice.attachments?.[0]?.id,
       entryName: annotation.entry_name,
       page: annotation.page,
     };

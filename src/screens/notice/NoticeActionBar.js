@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {ActionBar, Button, IconButton, IconText} from '../../components';
 import {useRole} from '../../hooks/useSession';
 import BoardButton from '../board/BoardButton';
+import AddNoteBar from './AddNoteBar';
 
 const MIN_WIDTH_FOR_TWO_LABELS = 380;
 
@@ -21,16 +22,7 @@ export default function NoticeActionBar({noticeId, tab}) {
     );
   }
   if (tab === 'notes') {
-    return (
-      <ActionBar>
-        <Button
-          isExpanded
-          icon="create-outline"
-          label={t('notes.add')}
-          onPress={() => navigation.navigate('AnnotationForm', {noticeId})}
-        />
-      </ActionBar>
-    );
+    return <AddNoteBar noticeId={noticeId} />;
   }
 
   const askProps = {

@@ -9,7 +9,6 @@ import {
 import {useAnnotationThreads} from '../../hooks/useAnnotations';
 import {useMarkNoticeSeen} from '../../hooks/useMatches';
 import {useNotice, useNoticeItems} from '../../hooks/useNotices';
-import {formatCount} from '../../utils/numbers';
 import FilesTab from './FilesTab';
 import ItemsTab from './ItemsTab';
 import NotesTab from './NotesTab';
@@ -32,16 +31,20 @@ function NoticeDetail({query, tab, onSelectTab}) {
   };
   const tabs = Object.entries(countsByTab).map(([key, count]) => ({
     key,
-    label: count
-      ? `${t(`tabs.${key}`)} ${formatCount(count)}`
-      : t(`tabs.${key}`),
+    label: t(`tabs.${key}`),
+    count,
   }));
 
   return (
-    <>
-      <NoticeHeader notice={notice} />
-      <TabStrip tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
-      <OfflineBanner query={tab === 'notes' ? threadsQuery : query} />
+    <NoticeHeader
+      notice={notice}
+      pinned={
+        <>
+          {' '}
+          <TabStrip tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
+          <OfflineBanner query={tab === 'notes' ? threadsQuery : query} />
+        </>
+      }>
       {tab === 'overview' && (
         <OverviewTab notice={notice} onRefresh={query.refetch} />
       )}
@@ -57,7 +60,7 @@ function NoticeDetail({query, tab, onSelectTab}) {
       )}
       {tab === 'notes' && <NotesTab notice={notice} query={threadsQuery} />}
       <NoticeActionBar noticeId={notice.id} tab={tab} />
-    </>
+    </NoticeHeader>
   );
 }
 

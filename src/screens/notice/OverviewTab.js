@@ -16,7 +16,6 @@ import TenderSummaryCard from '../summary/TenderSummaryCard';
 import ExpandableText from './ExpandableText';
 import KeyFiguresCard from './KeyFiguresCard';
 import NoticeFactsCard from './NoticeFactsCard';
-import {NoticeSubheader} from './NoticeHeader';
 import SourceLinks from './SourceLinks';
 import {buildTimelineEntries} from './timelineEntries';
 
@@ -26,7 +25,6 @@ export default function OverviewTab({notice, onRefresh}) {
   const openFile = source => navigation.navigate('AttachmentViewer', source);
   return (
     <ScreenScroll onRefresh={onRefresh}>
-      <NoticeSubheader notice={notice} />
       <KeyFiguresCard notice={notice} />
       <Card style={styles.card}>
         <SectionTitle title={t('timeline.title')} />

@@ -1,123 +1,71 @@
 import {useTranslation} from 'react-i18next';
 import {
-  ActionBar,
-  Banner,
-  Button,
   EmptyState,
   Header,
   QueryView,
   Screen,
-  ScreenScroll,
+  TabStrip,
 } from '../../../components';
-import {useRefreshBoard} from '../../../hooks/useBoard';
+import {useAnnotationThreads} from '../../../hooks/useAnnotations';
 import {useOpportunity} from '../../../hooks/useOpportunities';
-import {
-  useClientName,
-  useCurrentUser,
-  useRole,
-} from '../../../hooks/useSession';
+import {useClientName} from '../../../hooks/useSession';
 import {openTab} from '../../../navigation/openRoute';
 import {getErrorCode} from '../../../utils/errors';
-import {
-  FINAL_STAGES,
-  getLockCode,
-  STAGES_WITH_REASON,
-} from '../../../utils/stages';
-import {joinParts} from '../../../utils/text';
-import {formatModality} from '../../notice/noticeText';
-import Checklist from '../../vault/Checklist';
-import MoveSheets from '../MoveSheets';
 import SyncBanners from '../SyncBanners';
-import {useCardMove} from '../useCardMove';
-import BidSection from './BidSection';
-import DeadlineSection from './DeadlineSection';
-import HistorySection from './HistorySection';
-import MergedCardsSection from './MergedCardsSection';
-import NotesSection from './NotesSection';
-import NoticeSection from './NoticeSection';
-import RemoveCardButton from './RemoveCardButton';
+import DocumentsTab from './DocumentsTab';
+import NotesTab from './NotesTab';
+import OpportunityHeader from './OpportunityHeader';
+import OverviewTab from './OverviewTab';
+import TasksTab from './TasksTab';
 
-function OpportunityDetail({card, navigation}) {
+// A tab takes `card`, and renders one `ScreenScroll` or `PagedList`, then its `ActionBar`.
+const TAB_COMPONENTS = {
+  overview: OverviewTab,
+  documents: DocumentsTab,
+  tasks: TasksTab,
+  notes: NotesTab,
+};
+
+function OpportunityDetail({query, tab, onSelectTab}) {
   const {t} = useTranslation('board');
-  const {canEdit, isOwner} = useRole();
-  const refreshBoard = useRefreshBoard();
-  const move = useCardMove();
-  const lockCode = getLockCode(card);
-  const user = useCurrentUser();
-  const isRemovable =
-    card.stage_log.length === 1 &&
-    card.field_changes.every(change => change.by_user === user.id);
-  const canReopen = isOwner && FINAL_STAGES.includes(card.stage);
-
+  const card = query.data;
+  const countsByTab = {
+    notes: useAnnotationThreads(card.notice_id).annotationCount,
+  };
+  const tabs = Object.keys(TAB_COMPONENTS).map(key => ({
+    key,
+    label: t(`notice:tabs.${key}`),
+    count: countsByTab[key],
+  }));
+  const Tab = TAB_COMPONENTS[tab];
   return (
-    <>
-      <ScreenScroll onRefresh={refreshBoard}>
-        {canEdit && lockCode && !canReopen && (
-          <Banner
-            icon="lock-closed-outline"
-            message={t(`errors.${lockCode}`)}
-          />
-        )}
-        <NoticeSection card={card} />
-        <BidSection card={card} />
-        <DeadlineSection card={card} />
-        {!STAGES_WITH_REASON.includes(card.stage) && (
-          <Checklist opportunityId={card.id} />
-        )}
-        <MergedCardsSection mergedCards={card.merged_cards} />
-        <NotesSection notice={card.notice} />
-        <HistorySection card={card} />
-        {canEdit && isRemovable && <RemoveCardButton card={card} />}
-      </ScreenScroll>
-      <ActionBar>
-        <Button
-          isExpanded
-          variant="secondary"
-          label={t('detail.openNotice')}
-          onPress={() =>
-            navigation.navigate(
-              'NoticeDetail',
-              {noticeId: card.notice_id},
-              {pop: true},
-            )
-          }
-        />
-        {canEdit && !lockCode && (
-          <Button
-            isExpanded
-            icon="swap-horizontal"
-            label={t('move.action')}
-            onPress={() => move.chooseStage(card)}
-          />
-        )}
-        {canReopen && (
-          <Button
-            isExpanded
-            icon="lock-open-outline"
-            label={t('detail.reopen')}
-            disabled={card.isPending}
-            onPress={() => move.confirmReopen(card)}
-          />
-        )}
-      </ActionBar>
-      <MoveSheets move={move} />
-    </>
+    <OpportunityHeader
+      card={card}
+      pinned={
+        <>
+          {' '}
+          <TabStrip tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
+          <SyncBanners query={query} />
+        </>
+      }>
+      <Tab card={card} />
+    </OpportunityHeader>
   );
 }
 
+/** `tab` is `overview`, `items`, `documents`, `tasks` or `notes`. */
 export default function OpportunityDetailScreen({navigation, route}) {
+  const {opportunityId, tab = 'overview'} = route.params;
   const {t} = useTranslation('board');
-  const query = useOpportunity(route.params.opportunityId);
+  const query = useOpportunity(opportunityId);
   const clientName = useClientName();
-  const notice = query.data?.notice;
+  const isRemoved = getErrorCode(query.error) === 'opportunity_not_found';
   return (
     <Screen>
-      <Header
-        hasBack
-        title={t('detail.title')}
-        eyebrow={joinParts(clientName, notice && formatModality(notice))}
-      />
-      {getErrorCode(query.error) === 'opportunity_not_found' ? (
+      {(isRemoved || !query.data) && (
+        <Header hasBack title={t('detail.title')} eyebrow={clientName} />
+      )}
+      {isRemoved ? (
         <EmptyState
           illustration="board"
           title={t('errors.opportunity_not_found')}
@@ -125,18 +73,16 @@ export default function OpportunityDetailScreen({navigation, route}) {
           onAction={() => openTab(navigation, 'Board')}
         />
       ) : (
-        <>
-          <SyncBanners query={query} />
-          <QueryView query={query}>
-            {card => (
-              <OpportunityDetail
-                key={card.id}
-                card={card}
-                navigation={navigation}
-              />
-            )}
-          </QueryView>
-        </>
+        <QueryView query={query}>
+          {card => (
+            <OpportunityDetail
+              key={card.id}
+              query={query}
+              tab={tab}
+              onSelectTab={key => navigation.setParams({tab: key})}
+            />
+          )}
+        </QueryView>
       )}
     </Screen>
   );
