@@ -54,6 +54,7 @@ function EmptyBoard({navigation}) {
 
 export default function BoardScreen({navigation, route: {params}}) {
   const {t} = useTranslation('board');
+  const {canEdit} = useRole();
   const hasSeveralOrganizations = useOrganizations().length > 1;
   const [assignee, setAssignee] = useState(null);
   const [visibleStage, setVisibleStage] = useState(STAGES[0]);
@@ -90,6 +91,14 @@ export default function BoardScreen({navigation, route: {params}}) {
         }
         actions={
           <>
+            {canEdit && (
+              <IconButton
+                variant="header"
+                icon="add"
+                label={t('manual.newTitle')}
+                onPress={() => navigation.navigate('NewManualCard')}
+              />
+            )}
             <IconButton
               variant="header"
               icon="stats-chart-outline"
