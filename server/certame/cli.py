@@ -30,6 +30,12 @@ from certame.worker import create_all_jobs, run_scheduler
 DATE_FORMATS = ["%Y-%m-%d"]
 GC_ALLOCATION_THRESHOLD = 20_000
 
+InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
+ItemFile = Annotated[
+    Path | None,
+    typer.Option(exists=True, dir_okay=False, help="PNCP items, each with numeroControlePNCP."),
+]
+
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
 
@@ -107,14 +113,29 @@ def run_worker() -> None:
 
 @cli.command()
 def import_notices(
-    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
-    items: Annotated[
-        Path | None,
-        typer.Option(exists=True, dir_okay=False, help="PNCP items, each with numeroControlePNCP."),
+    file: InputFile,
+    items: ItemFile = None,
+    results: Annotated[
+        Path | None, typer.Option(exists=True, dir_okay=False, help="A file for import-results.")
     ] = None,
 ) -> None:
     """Store and match the PNCP records of a .jsonl or .jsonl.gz file."""
-    ingestion_commands.import_notices(create_services(load_settings()), file, items)
+    ingestion_commands.import_notices(create_services(load_settings()), file, items, results)
+
+
+@cli.command()
+def import_results(
+    file: InputFile,
+    notices: Annotated[
+        Path | None, typer.Option(exists=True, dir_okay=False, help="PNCP notices.")
+    ] = None,
+    items: ItemFile = None,
+) -> None:
+    """Store a file's results, researched prices, contracts and price registers.
+
+    --notices and --items describe the results whose notices are not stored, and are not stored.
+    """
+    ingestion_commands.import_results(create_services(load_settings()), file, notices, items)
 
 
 @cli.command()

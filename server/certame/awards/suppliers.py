@@ -12,11 +12,14 @@ CPF_LENGTH = 11
 REDACTION = "***"
 # A sole trader is registered under the owner's name, with any of "ME", "EPP" or "Comércio".
 LEGAL_FORM_PATTERN = re.compile(
-    r"ltda|\b(ltd|lt$|limitada|eireli|s a\b(?! \w\b)(?<!^s a)|sa$|s s$|cia|companhia|sociedade"
-    r"|coop\w*|associacao|fundacao|instituto|consorcio|empresa|universidade|banco|sindicato"
-    r"|servico (nacional|social|federal|autonomo)|municipio|prefeitura|secretaria"
-    r"|inc|llc|gmbh|corp|corporation|limited)\b"
+    r"ltda|\b(ltd|lt$|limitada|eireli|cia|s s$|inc|llc|gmbh|corp|corporation|limited)\b"
+    # Initials also spell "S A", and Sá is a surname.
+    r"|(?<=\w\w )s a\b(?! \w\b)|^\w+ sa$|\b(comerci|industri|distribui|produtos|servicos).* sa$"
+    r"|\b(companhia|sociedade|coop\w*|associacao|fundacao|instituto|consorcio|empresa|universidade"
+    r"|banco|sindicato|servico (nacional|social|federal|autonomo)|municipio|prefeitura|secretaria)"
+    r"\b(?!.* (me|epp|mei)$)"
 )
+CORPORATION_SUFFIX_PATTERN = re.compile(r" S[ .] ?[aA]\.?$")
 # A micro-entrepreneur's name ends with their CPF, or starts with the root of their CNPJ.
 PERSONAL_NAME_PATTERN = re.compile(r"\d{3}\.?\d{3}\.?\d{3}-?\d{2}|^\d{2}\.?\d{3}\.?\d{3}\b")
 CPF_PATTERN = re.compile(
@@ -33,7 +36,7 @@ def identify_supplier(tax_id: str | None, name: str | None, *, is_person: bool =
     is_entity = name and not PERSONAL_NAME_PATTERN.search(name) and _has_legal_form(name)
     return Supplier(
         supplier_cnpj=_parse_cnpj(tax_id, is_entity=bool(is_entity)),
-        supplier_name=format_name(name) if name and is_entity else None,
+        supplier_name=_format_company_name(name) if name and is_entity else None,
     )
 
 
@@ -49,6 +52,10 @@ def redact_personal_data(text: str, person_name: str | None = None) -> str:
     for match in reversed(list(re.finditer(name_pattern, fold_letters(text)))):
         text = text[: match.start()] + REDACTION + text[match.end() :]
     return text
+
+
+def _format_company_name(name: str) -> str:
+    return CORPORATION_SUFFIX_PATTERN.sub(" S.A.", format_name(name))
 
 
 def _has_legal_form(name: str) -> bool:

@@ -16,7 +16,6 @@ from certame.ingestion.connectors.factory import CONNECTOR_FACTORIES
 from certame.ingestion.connectors.interface import Connector, ListQuery
 from certame.ingestion.errors import (
     IncompleteListError,
-    InvalidRecordError,
     PortalError,
     PortalUnavailableError,
     RecordFileError,
@@ -26,8 +25,9 @@ from certame.ingestion.item_import import iterate_item_batches, merge_items
 from certame.ingestion.list_reader import build_window, iterate_pages
 from certame.ingestion.models import ListKind
 from certame.ingestion.progress import Progress
-from certame.ingestion.record_file import iterate_lines, parse_item_line
+from certame.ingestion.record_file import iterate_records, parse_item_line
 from certame.ingestion.records import ItemRecord, NoticeRecord
+from certame.ingestion.result_import import import_result_file
 from certame.ingestion.service import lock_portal_state
 from certame.ingestion.store import store_records
 from certame.matching.service import match_pending_notices
@@ -41,13 +41,23 @@ MAX_SYNC_LOOKAHEAD = timedelta(days=730)
 MAX_PAGE_ROUND_COUNT = 4
 
 
-def import_notices(services: Services, path: Path, items_path: Path | None = None) -> None:
+def import_notices(
+    services: Services, path: Path, items_path: Path | None = None, results_path: Path | None = None
+) -> None:
     progress = Progress()
     errors = _import_records(services, path, progress)
     progress.report_counts()
     if items_path:
         errors += _import_items(services, items_path)
+    if results_path:
+        errors += import_result_file(services.session_factory, results_path, path, items_path)
     _finish_command(services, progress.changed_count, errors)
+
+
+def import_results(
+    services: Services, path: Path, notices_path: Path | None, items_path: Path | None
+) -> None:
+    exit_on_errors(import_result_file(services.session_factory, path, notices_path, items_path))
 
 
 def _import_records(services: Services, path: Path, progress: Progress) -> list[str]:
@@ -74,11 +84,7 @@ def _import_items(services: Services, path: Path) -> list[str]:
 
     def iterate_items() -> Iterator[tuple[str, ItemRecord]]:
         try:
-            for line_number, line in iterate_lines(path):
-                try:
-                    yield parse_item_line(line)
-                except InvalidRecordError as error:
-                    progress.report_skip(f"Line {line_number} of {path} skipped: {error}")
+            yield from iterate_records(path, parse_item_line, progress.report_skip)
         except RecordFileError as error:
             errors.append(str(error))
 
@@ -172,6 +178,10 @@ def _finish_command(services: Services, changed_count: int, errors: list[str]) -
     match_batch = partial(match_pending_notices, ai=services.ai)
     notice_count = process_batches(services.session_factory, match_batch)
     typer.echo(f"{notice_count} notices compared with the monitoring rules")
+    exit_on_errors(errors)
+
+
+def exit_on_errors(errors: list[str]) -> None:
     if errors:
         typer.echo("\n".join(f"Error: {error}" for error in errors), err=True)
         raise typer.Exit(1)

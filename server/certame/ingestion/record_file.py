@@ -4,14 +4,17 @@ import codecs
 import gzip
 import json
 import zlib
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from decimal import Decimal
 from pathlib import Path
+from typing import TypeVar
 
 from certame.ingestion.connectors.fields import FieldReader
 from certame.ingestion.connectors.pncp_records import parse_control_number, parse_item, parse_notice
 from certame.ingestion.errors import InvalidRecordError, RecordFileError
 from certame.ingestion.records import ItemRecord, NoticeRecord
+
+RecordT = TypeVar("RecordT")
 
 GZIP_SIGNATURE = b"\x1f\x8b"
 MAX_LINE_BYTES = 1024 * 1024
@@ -38,17 +41,28 @@ def iterate_lines(path: Path) -> Iterator[tuple[int, bytes]]:
         raise RecordFileError(f"Cannot read {path} after line {line_number}: {error}") from error
 
 
+def iterate_records(
+    path: Path, parse_record: Callable[[bytes], RecordT], report_skip: Callable[[str], object]
+) -> Iterator[RecordT]:
+    """Yield the record of each valid line, and pass a message for any other to `report_skip`."""
+    for line_number, line in iterate_lines(path):
+        try:
+            yield parse_record(line)
+        except InvalidRecordError as error:
+            report_skip(f"Line {line_number} of {path} skipped: {error}")
+
+
 def parse_line(line: bytes) -> NoticeRecord:
-    return parse_notice(_decode_line(line))
+    return parse_notice(decode_line(line))
 
 
 def parse_item_line(line: bytes) -> tuple[str, ItemRecord]:
     """Return the notice's id and the item. The file adds the id, which PNCP's items lack."""
-    payload = _decode_line(line)
+    payload = decode_line(line)
     return parse_control_number(FieldReader(payload)), parse_item(payload)
 
 
-def _decode_line(line: bytes) -> object:
+def decode_line(line: bytes) -> object:
     try:
         return json.loads(line.decode("utf-8-sig"), parse_float=Decimal, strict=False)
     except UnicodeDecodeError:

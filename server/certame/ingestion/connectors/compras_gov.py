@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement
 
 from certame.core.services import Services
 from certame.ingestion.connectors import pncp_records
-from certame.ingestion.connectors.fields import FieldReader
+from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader
 from certame.ingestion.connectors.interface import Fetcher, ListQuery, RelativeWindow, SyncSchedule
 from certame.ingestion.connectors.pages import PageFormat, RecordPage
 from certame.ingestion.connectors.parsing import parse_valid_records
@@ -47,15 +47,25 @@ NESTED_FIELD_NAMES = {
         "codigoIbge": "unidadeOrgaoCodigoIbge",
     },
 }
-ITEM_FIELD_NAMES = {"numeroItem": "numeroItemPncp", "descricao": "descricaoResumida"}
+ITEM_FIELD_NAMES = {
+    "numeroItem": "numeroItemPncp",
+    "descricao": "descricaoResumida",
+    "catalogoCodigoItem": "codItemCatalogo",
+    "criterioJulgamentoId": "criterioJulgamentoIdPncp",
+}
+
+
+def convert_notice(fields: FieldReader) -> dict[str, object]:
+    """Return the record in PNCP's format."""
+    nested_objects = {
+        name: fields.alias_fields(names) for name, names in NESTED_FIELD_NAMES.items()
+    }
+    return fields.alias_fields(NOTICE_FIELD_NAMES) | nested_objects
 
 
 def parse_notice(payload: object) -> NoticeRecord:
     fields = FieldReader(payload)
-    nested_objects = {
-        name: fields.alias_fields(names) for name, names in NESTED_FIELD_NAMES.items()
-    }
-    record = pncp_records.parse_notice(fields.alias_fields(NOTICE_FIELD_NAMES) | nested_objects)
+    record = pncp_records.parse_notice(convert_notice(fields))
     is_deleted = fields.read_boolean("contratacaoExcluida")
     return replace(
         record,
@@ -68,11 +78,19 @@ def parse_notice(payload: object) -> NoticeRecord:
     )
 
 
-def parse_item_version(payload: object) -> tuple[str, ItemRecord]:
-    """Return the item and its update time, because a response holds several versions of it."""
+def parse_item(payload: object) -> ItemRecord:
     fields = FieldReader(payload)
     item = pncp_records.parse_item(fields.alias_fields(ITEM_FIELD_NAMES))
-    return fields.read_text("dataAtualizacaoPncp") or "", item
+    return replace(
+        item,
+        description=fields.read_text("descricaodetalhada", MAX_TEXT_LENGTH) or item.description,
+        lot_number=fields.read_integer("numeroGrupo") or None,
+    )
+
+
+def parse_item_version(payload: object) -> tuple[str, ItemRecord]:
+    """Return the item and its update time, because a response holds several versions of it."""
+    return FieldReader(payload).read_text("dataAtualizacaoPncp") or "", parse_item(payload)
 
 
 class ComprasGovConnector:

@@ -4,7 +4,7 @@ import html
 import re
 import reprlib
 import unicodedata
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal, InvalidOperation
 from urllib.parse import urlsplit
 
@@ -114,6 +114,15 @@ class FieldReader:
         if instant.tzinfo:
             return instant.astimezone(BRASILIA_TIMEZONE)
         return instant.replace(tzinfo=BRASILIA_TIMEZONE)
+
+    def read_date(self, name: str) -> date | None:
+        instant = self.read_instant(name)
+        return instant.date() if instant else None
+
+    def read_code(self, name: str) -> str | None:
+        """Return a positive number without its leading zeros. Agencies also type free text."""
+        text = self._read_scalar(name).lstrip("0")
+        return text if text.isascii() and text.isdecimal() and len(text) < 10 else None
 
     def read_deadline(self, name: str, published_at: datetime) -> datetime | None:
         deadline = self.read_instant(name)

@@ -7,6 +7,7 @@ from typing import TypeVar
 
 import structlog
 
+from certame.awards.suppliers import redact_personal_data
 from certame.core.text import fold_accents
 from certame.ingestion.connectors.fields import round_amount
 from certame.ingestion.errors import InvalidRecordError
@@ -19,6 +20,7 @@ NUMBER_ANNOTATION_PATTERN = re.compile(
 )
 NUMBER_PATTERN = re.compile(r"\D*0*(\d+)[^\d/]*(?:[/.-](20\d\d|\d\d)\b[^\d/]*)?(?:/20\d\d)?")
 MAX_NUMBER_LENGTH = 30
+PERSONAL_FIELD_PATTERN = re.compile("Fornecedor|objetoContrato|informacaoCompl|motivoCancel")
 
 logger = structlog.get_logger()
 
@@ -32,8 +34,19 @@ def parse_valid_records(
         try:
             records.append(parse_record(payload))
         except InvalidRecordError as error:
-            logger.warning("record_skipped", reason=str(error), record=ascii(payload)[:2000])
+            logger.warning("record_skipped", reason=str(error), record=_describe_payload(payload))
     return records
+
+
+def _describe_payload(payload: object) -> str:
+    """Return the payload without the fields that can name a natural person."""
+    if isinstance(payload, dict):
+        payload = {
+            name: value
+            for name, value in payload.items()
+            if not PERSONAL_FIELD_PATTERN.search(name)
+        }
+    return redact_personal_data(ascii(payload)[:2000])
 
 
 def format_number(text: str | None, year: int) -> str | None:

@@ -87,19 +87,23 @@ class PcpConnector:
         )
 
     def _fetch_items(self, notice: Notice) -> list[ItemRecord]:
+        has_lots = False
+
         def fetch_entries(page_number: int) -> tuple[list[object], bool]:
+            nonlocal has_lots
             payload = self._client.fetch_json(f"/{notice.pcp_id}/itens", pagina=page_number)
             fields = FieldReader(payload or {})
-            has_lots = fields.read_boolean("isLote")
+            has_lots = bool(fields.read_boolean("isLote"))
             page = fields.read_object("lotes" if has_lots else "itens")
             entries = page.read_list("result") or []
-            if has_lots:
-                entries = [
-                    item for lot in entries for item in FieldReader(lot).read_list("itens") or []
-                ]
             return entries, page_number < (page.read_integer("pageCount") or 0)
 
-        items = parse_valid_records(list(iterate_entries(fetch_entries)), pcp_records.parse_item)
+        entries = list(iterate_entries(fetch_entries))
+        if has_lots:
+            lots = enumerate(entries, start=1)
+            items = [item for number, lot in lots for item in pcp_records.parse_lot(lot, number)]
+        else:
+            items = parse_valid_records(entries, pcp_records.parse_item)
         if len({item.number for item in items}) == len(items):
             return items
         # Each lot can number its items from 1.

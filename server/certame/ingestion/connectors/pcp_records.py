@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping
+from dataclasses import replace
 from datetime import datetime
 from decimal import Decimal
 from hashlib import sha256
@@ -10,12 +11,17 @@ from typing import TypeVar
 from certame.core.clock import BRASILIA_TIMEZONE
 from certame.core.text import fold_accents
 from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader, round_amount
-from certame.ingestion.connectors.parsing import calculate_total, format_number, is_challenge_title
+from certame.ingestion.connectors.parsing import (
+    calculate_total,
+    format_number,
+    is_challenge_title,
+    parse_valid_records,
+)
 from certame.ingestion.records import ItemRecord, NoticeRecord
 from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
-from certame.notices.models import Notice, SmallBusinessBenefit, SourceStatus
+from certame.notices.models import ItemOutcome, Notice, SmallBusinessBenefit, SourceStatus
 from certame.notices.portals import PCP_DOMAIN, PCP_NAME
 from certame.notices.schemas import Attachment
 from certame.notices.statuses import REVOKING_STATUSES
@@ -52,6 +58,7 @@ BENEFITS_BY_PATTERN = {
     "exclusiv": SmallBusinessBenefit.EXCLUSIVE,
     "cota reservada": SmallBusinessBenefit.PARTIAL,
 }
+OUTCOMES_BY_PATTERN = {"desert": ItemOutcome.DESERTED, "fracassad": ItemOutcome.FAILED}
 
 
 def parse_notice(payload: object) -> NoticeRecord:
@@ -126,7 +133,14 @@ def parse_item(payload: object) -> ItemRecord:
         total_value=calculate_total(quantity, unit_value),
         small_business_benefit=_match_label(fields, "participacao", BENEFITS_BY_PATTERN),
         is_cancelled=_match_label(fields, "situacao", STATUSES_BY_PATTERN) in REVOKING_STATUSES,
+        is_highest_discount="desconto" in fold_accents(fields.read_text("tipoJulgamento") or ""),
+        outcome=_match_label(fields, "situacao", OUTCOMES_BY_PATTERN),
     )
+
+
+def parse_lot(payload: object, lot_number: int) -> list[ItemRecord]:
+    items = parse_valid_records(FieldReader(payload).read_list("itens") or [], parse_item)
+    return [replace(item, lot_number=lot_number) for item in items]
 
 
 def parse_document(payload: object) -> tuple[Attachment, bool]:

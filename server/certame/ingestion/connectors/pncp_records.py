@@ -3,6 +3,7 @@
 import re
 from urllib.parse import urlsplit
 
+from certame.awards.records import Buyer
 from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader
 from certame.ingestion.connectors.parsing import (
     calculate_total,
@@ -15,7 +16,7 @@ from certame.ingestion.records import ItemRecord, NoticeDetails, NoticeRecord
 from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
-from certame.notices.models import SmallBusinessBenefit, SourceStatus
+from certame.notices.models import ItemOutcome, SmallBusinessBenefit, SourceStatus
 from certame.notices.portals import PCP_DOMAIN, PNCP_DOMAIN, find_portal_name
 from certame.notices.schemas import Attachment
 
@@ -43,23 +44,49 @@ CLEARABLE_FIELDS = {
 }
 DIRECT_AWARD_INSTRUMENT_CODE = 3
 CANCELLED_ITEM_STATUS_CODE = 3
+ITEM_OUTCOMES = {2: ItemOutcome.AWARDED, 4: ItemOutcome.DESERTED, 5: ItemOutcome.FAILED}
+HIGHEST_DISCOUNT_CRITERION_CODE = 2
+# Any other catalog is an agency's own, whose codes mean nothing elsewhere.
+FEDERAL_CATALOG_CODES = (None, "1")
 
 
-def split_control_number(control_number: str) -> tuple[str, int, int]:
+def split_control_number(
+    control_number: str, field_name: str = "numeroControlePNCP"
+) -> tuple[str, int, int]:
     """Return the agency's CNPJ, the year and the sequence number."""
     match = CONTROL_NUMBER_PATTERN.fullmatch(control_number)
     if match is None:
         raise InvalidRecordError(
-            "numeroControlePNCP: expected a control number such as 11222333000181-1-000010/2027, "
+            f"{field_name}: expected a control number such as 11222333000181-1-000010/2027, "
             f"got {control_number!r}"
         )
     return match[1], int(match[3]), int(match[2])
 
 
-def parse_control_number(fields: FieldReader) -> str:
-    control_number = (fields.read_text("numeroControlePNCP") or "").upper()
-    split_control_number(control_number)
+def parse_control_number(fields: FieldReader, name: str = "numeroControlePNCP") -> str:
+    control_number = (fields.read_text(name) or "").upper()
+    split_control_number(control_number, name)
     return control_number
+
+
+def parse_buyer(fields: FieldReader, cnpj: str | None) -> Buyer:
+    unit = fields.read_object("unidadeOrgao")
+    municipality = unit.read_text("municipioNome")
+    municipality = municipality and format_name(municipality)
+    if municipality and municipality.isupper():
+        # format_name takes a single unknown word for an acronym.
+        municipality = municipality.title()
+    agency = fields.read_object("orgaoEntidade").read_text("razaoSocial")
+    agency = agency and format_agency_name(agency, municipality)
+    return Buyer(
+        buyer_cnpj=cnpj,
+        buyer_name=agency,
+        buyer_unit_code=unit.read_text("codigoUnidade"),
+        buyer_unit_name=format_unit_name(unit.read_text("nomeUnidade"), agency, municipality),
+        uf=unit.read_uf("ufSigla"),
+        municipality=municipality,
+        municipality_code=unit.read_text("codigoIbge"),
+    )
 
 
 def parse_notice(payload: object) -> NoticeRecord:
@@ -68,11 +95,7 @@ def parse_notice(payload: object) -> NoticeRecord:
     cnpj, year, sequence = split_control_number(control_number)
     published_at = fields.require_instant("dataPublicacaoPncp")
     object_text = fields.read_text("objetoCompra", MAX_TEXT_LENGTH) or ""
-    unit = fields.read_object("unidadeOrgao")
-    municipality = unit.read_text("municipioNome")
-    municipality = municipality and format_name(municipality)
-    agency = fields.read_object("orgaoEntidade").read_text("razaoSocial")
-    agency = agency and format_agency_name(agency, municipality)
+    buyer = parse_buyer(fields, cnpj)
     modality_code = fields.read_integer("modalidadeId")
     instrument_code = fields.read_integer("tipoInstrumentoConvocatorioCodigo")
     legal_basis = fields.read_object("amparoLegal").read_text("nome")
@@ -94,14 +117,14 @@ def parse_notice(payload: object) -> NoticeRecord:
         pcp_id=int(pcp_match[1]) if pcp_match else None,
         number=format_number(fields.read_text("numeroCompra"), year),
         object=PORTAL_PREFIX_PATTERN.sub("", object_text) or None,
-        agency=agency,
+        agency=buyer.buyer_name,
         agency_cnpj=cnpj,
-        unit_name=format_unit_name(unit.read_text("nomeUnidade"), agency, municipality),
-        unit_code=unit.read_text("codigoUnidade"),
+        unit_name=buyer.buyer_unit_name,
+        unit_code=buyer.buyer_unit_code,
         process_number=fields.read_text("processo"),
-        uf=unit.read_uf("ufSigla"),
-        municipality=municipality,
-        municipality_code=unit.read_text("codigoIbge"),
+        uf=buyer.uf,
+        municipality=buyer.municipality,
+        municipality_code=buyer.municipality_code,
         modality=MODALITY_LABELS.get(modality_code or 0) or fields.read_text("modalidadeNome"),
         modality_code=modality_code,
         estimated_value=fields.read_amount("valorTotalEstimado"),
@@ -123,6 +146,10 @@ def parse_item(payload: object) -> ItemRecord:
     fields = FieldReader(payload)
     quantity = fields.read_amount("quantidade")
     unit_value = fields.read_amount("valorUnitarioEstimado")
+    status_code = fields.read_integer("situacaoCompraItem") or 0
+    has_result = fields.read_boolean("temResultado")
+    is_federal_catalog = fields.read_object("catalogo").read_code("id") in FEDERAL_CATALOG_CODES
+    criterion_code = fields.read_integer("criterioJulgamentoId")
     return ItemRecord(
         number=fields.require_integer("numeroItem"),
         description=fields.read_text("descricao", MAX_TEXT_LENGTH) or "",
@@ -131,7 +158,11 @@ def parse_item(payload: object) -> ItemRecord:
         unit_value=unit_value,
         total_value=fields.read_amount("valorTotal") or calculate_total(quantity, unit_value),
         small_business_benefit=BENEFITS.get(fields.read_integer("tipoBeneficio") or 0),
-        is_cancelled=fields.read_integer("situacaoCompraItem") == CANCELLED_ITEM_STATUS_CODE,
+        is_cancelled=status_code == CANCELLED_ITEM_STATUS_CODE,
+        catalog_code=fields.read_code("catalogoCodigoItem") if is_federal_catalog else None,
+        is_service={"M": False, "S": True}.get(fields.read_text("materialOuServico") or ""),
+        is_highest_discount=criterion_code == HIGHEST_DISCOUNT_CRITERION_CODE,
+        outcome=ITEM_OUTCOMES.get(status_code, ItemOutcome.AWARDED if has_result else None),
     )
 
 
