@@ -27,6 +27,7 @@ from certame.matching.feed_router import router as feed_router
 from certame.matching.router import router as matching_router
 from certame.notice_details.router import router as notice_details_router
 from certame.organizations.router import router as organizations_router
+from certame.price_sheets.router import router as price_sheets_router
 from certame.privacy.router import router as privacy_router
 from certame.reference.router import router as reference_router
 from certame.search.router import router as search_router
@@ -53,6 +54,7 @@ ROUTERS = (
     board_router,
     manual_cards_router,
     checklists_router,
+    price_sheets_router,
     annotations_router,
     shares_router,
     ingestion_router,

@@ -1,5 +1,6 @@
 """Merges an organization's two cards when their tenders turn out to be one."""
 
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -30,8 +31,13 @@ STAGES_BY_PRECEDENCE = (
 )
 MODELS_WITH_OPPORTUNITY_KEY = (StageLog, FieldChange, MoveConflict, MergedOpportunity, Alert)
 
+# Moves the rows of a package above this one from the first card to the second, which is kept.
+CardMerger = Callable[[Session, Opportunity, Opportunity], None]
 
-def merge_opportunities(session: Session, merged_tender_id: str, kept_tender_id: str) -> None:
+
+def merge_opportunities(
+    session: Session, merged_tender_id: str, kept_tender_id: str, mergers: Sequence[CardMerger] = ()
+) -> None:
     """Leave each organization one card of the two tenders."""
     cards = session.scalars(
         select(Opportunity)
@@ -44,6 +50,8 @@ def merge_opportunities(session: Session, merged_tender_id: str, kept_tender_id:
     for card in sorted(cards, key=_get_precedence, reverse=True):
         kept_card = cards_by_org_id.setdefault(card.org_id, card)
         if card is not kept_card:
+            for merge_rows in mergers:
+                merge_rows(session, card, kept_card)
             _merge_card(session, card, kept_card)
     for card in cards_by_org_id.values():
         card.tender_id = kept_tender_id

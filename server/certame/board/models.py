@@ -11,6 +11,7 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
+    false,
     literal_column,
     text,
 )
@@ -99,6 +100,8 @@ class Opportunity(Base):
     stage: Mapped[Stage] = mapped_column(default=Stage.MONITORING)
     assignee_id: Mapped[OptionalUserKey]
     bid_value: Mapped[Decimal | None]
+    # Whether bid_value is the total of the card's price sheet, which alone changes it then.
+    is_bid_from_sheet: Mapped[bool] = mapped_column(default=False, server_default=false())
     awarded_value: Mapped[Decimal | None]
     # Why the card was lost or dropped.
     reason: Mapped[str | None]

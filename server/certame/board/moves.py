@@ -139,8 +139,10 @@ def _apply_values(
         if value == current_value:
             continue
         change = history.find_last_change(field)
-        if change and change.at > action.at:
-            record_conflict(session, opportunity, action, change.by_user, {field: value})
+        is_from_sheet = field == CardField.BID_VALUE and opportunity.is_bid_from_sheet
+        if is_from_sheet or (change and change.at > action.at):
+            winner_id = change.by_user if change else None
+            record_conflict(session, opportunity, action, winner_id, {field: value})
             continue
         set_field(session, opportunity, field, value, action)
         if change and current_value is not None and _is_unseen(move, change.action_id):

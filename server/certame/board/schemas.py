@@ -108,6 +108,7 @@ class OpportunityResponse(ResponseModel):
     assignee_id: UUID | None
     assignee_name: str | None
     bid_value: Money | None
+    is_bid_from_sheet: bool = Field(description="Only the price sheet changes `bid_value` then.")
     awarded_value: Money | None
     reason: str | None
     challenge_deadline: datetime | None = Field(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import column, exists, select, table
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
@@ -33,6 +33,9 @@ from certame.notices.tenders import lock_tender, select_tender_id
 from certame.organizations.models import Member, MemberStatus
 from certame.shares.models import Share
 from certame.vault.requirements import USUAL_REQUIREMENTS
+
+# That package imports this one, so its table is named here instead of imported.
+SHEETS = table("price_sheets", column("opportunity_id"))
 
 
 def get_opportunity(
@@ -82,7 +85,7 @@ def add_opportunity(
 
 
 def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID) -> None:
-    """Undo `add_opportunity`. A card with a move or a teammate's edit can only be dropped."""
+    """Undo `add_opportunity`. A card with a move, a sheet or a teammate's edit is kept."""
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
     has_moved = exists().where(
         StageLog.opportunity_id == opportunity_id, StageLog.kind != StageLogKind.CREATED
@@ -90,8 +93,9 @@ def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunit
     has_teammate_edit = exists().where(
         FieldChange.opportunity_id == opportunity_id, FieldChange.by_user.is_distinct_from(user_id)
     )
+    has_sheet_edit = exists().where(SHEETS.c.opportunity_id == opportunity_id)
     was_merged = exists().where(MergedOpportunity.opportunity_id == opportunity_id)
-    if session.scalar(select(has_moved | has_teammate_edit | was_merged)):
+    if session.scalar(select(has_moved | has_teammate_edit | has_sheet_edit | was_merged)):
         raise ConflictError(
             "opportunity_has_moves",
             f"Opportunity {opportunity_id} has a history and cannot be deleted.",
@@ -112,6 +116,9 @@ def edit_opportunity(
         raise InvalidInputError("reason_not_allowed", f"Stage {opportunity.stage} takes no reason.")
     if changes.get("challenge_deadline"):
         check_challenge_deadline(changes["challenge_deadline"], opportunity.notice)
+    bid_value = changes.get("bid_value", opportunity.bid_value)
+    if opportunity.is_bid_from_sheet and bid_value != opportunity.bid_value:
+        raise ConflictError("bid_value_from_sheet", "bid_value is the total of the price sheet.")
     had_bid_value = opportunity.bid_value is not None
     action = create_action(user_id)
     for field_name, value in changes.items():

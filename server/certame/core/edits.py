@@ -52,6 +52,18 @@ def create_edit_model(model: type[RequestModel]) -> type[EditRequest]:
 
 def resolve_changes(edit: EditRequest, current: BaseModel) -> dict[str, Any]:
     """Return the values to store, or raise. `current` is the response for the locked row."""
+    changes, conflicts = find_changes(edit, current)
+    if conflicts:
+        names = ", ".join(conflict.field for conflict in conflicts)
+        detail = f"Another request changed {names}."
+        raise ConflictError("edit_conflict", detail, conflicts=conflicts, current=current)
+    return changes
+
+
+def find_changes(
+    edit: EditRequest, current: BaseModel
+) -> tuple[dict[str, Any], list[FieldConflict]]:
+    """Return the values to store, and the fields that another request has changed."""
     changes = edit.model_dump(exclude_unset=True, exclude={"previous"})
     previous_values = edit.previous.model_dump(exclude_unset=True) if edit.previous else {}
     current_values = current.model_dump()
@@ -68,11 +80,7 @@ def resolve_changes(edit: EditRequest, current: BaseModel) -> dict[str, Any]:
                     field=name, current_value=current_value, requested_value=changes[name]
                 )
             )
-    if conflicts:
-        names = ", ".join(conflict.field for conflict in conflicts)
-        detail = f"Another request changed {names}."
-        raise ConflictError("edit_conflict", detail, conflicts=conflicts, current=current)
-    return changes
+    return changes, conflicts
 
 
 def merge_edit(edit: EditRequest, current: BaseModel, model: type[ModelT]) -> ModelT:

@@ -25,6 +25,7 @@ from certame.notices.models import (
     SourceStatus,
 )
 from certame.notices.statuses import derive_status
+from certame.price_sheets.card_values import refresh_bid_values
 
 RULING_PATTERN = re.compile("resp|julga|decis|parecer|analise|despacho")
 
@@ -64,6 +65,7 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
     change_set.save()
     session.add_all(file_events)
     replace_items(session, changed_items)
+    refresh_bid_values(session, [notices[notice_id].tender_id for notice_id in changed_items])
     mark_result_changes(
         session,
         [

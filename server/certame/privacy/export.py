@@ -19,6 +19,7 @@ from certame.chat.models import ChatMessage
 from certame.matching.models import MatchView
 from certame.notices.models import Notice
 from certame.organizations.models import Member, Organization
+from certame.price_sheets.models import SheetChange
 from certame.shares.models import Share
 from certame.vault.models import Document, DocumentVersion
 
@@ -49,6 +50,18 @@ def export_account(session: Session, user: User) -> bytes:
         .join(Opportunity.notice)
         .join(FieldChange, FieldChange.opportunity_id == Opportunity.id)
         .where(FieldChange.by_user == user.id),
+        "sheet_changes": select(
+            Opportunity.org_id,
+            notice_id,
+            SheetChange.item_number,
+            SheetChange.lot,
+            SheetChange.new_values,
+            SheetChange.at,
+        )
+        .join(Opportunity.notice)
+        .join(SheetChange, SheetChange.opportunity_id == Opportunity.id)
+        .where(SheetChange.by_user == user.id)
+        .order_by(SheetChange.revision),
         "move_conflicts": select(
             Opportunity.org_id,
             notice_id,

@@ -21,7 +21,7 @@ def create_rows(client, session, settings):
     """Return a function that gives an Owner one row of each kind, and returns ids by field name."""
     url = f"{settings.pncp_base_url}/edital"
     attachment = {"id": "1", "title": "Edital", "type": None, "url": url, "published_at": None}
-    notice_id = create_notice(session, attachments=[attachment]).id
+    notice_id = create_notice(session, ["Papel toalha"], attachments=[attachment]).id
 
     def create_rows(actor):
         def post_row(path, **body):
@@ -50,11 +50,13 @@ def create_rows(client, session, settings):
             "annotation_id": annotation_id,
             "assignee_id": teammate_id,
             "card_id": post_row("/manual-cards", title="Cotação de pneus", agency="SESC"),
+            "catalog_item_id": item_id,
             "catalog_item_ids": [item_id],
             "conflict_id": str(save_row(session, conflict).id),
             "document_id": document_id,
             "document_ids": [document_id],
             "item_id": item_id,
+            "item_number": 1,
             "line_id": next(line["id"] for line in checklist["lines"] if line["name"]),
             "match_id": match_id,
             "member_id": post_row("/members", email="convite@example.com", role="viewer"),

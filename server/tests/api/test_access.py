@@ -28,6 +28,7 @@ VIEWER_WRITE_PATHS = ("/organization/membership", "/matches/views", "/matches/vi
 UNSCOPED_FIELDS = {
     "notice_id",
     "attachment_id",
+    "item_number",
     "kind",
     "id",
     "upload_id",

@@ -9,6 +9,7 @@ from certame.core.database import Base
 from certame.ingestion.tender_merging import MODELS_WITHOUT_UNIQUE_KEY
 from certame.matching.models import Match, MatchState
 from certame.notices.models import Notice, Tender
+from certame.price_sheets.models import PriceSheet
 from tests.board_requests import (
     get_card,
     get_logged_stages,
@@ -27,6 +28,7 @@ from tests.portal_payloads import (
 from tests.responses import get_error
 
 FIRST_ID, SECOND_ID = build_control_number(1), build_control_number(2)
+MODELS_WITH_CARD_MERGER = (PriceSheet,)
 
 
 @pytest.fixture(autouse=True)
@@ -58,7 +60,9 @@ def list_referring_tables(model):
 
 
 def test_merge_handles_every_table_that_refers_to_a_card():
-    handled_tables = {model.__table__ for model in MODELS_WITH_OPPORTUNITY_KEY}
+    handled_tables = {
+        model.__table__ for model in (*MODELS_WITH_OPPORTUNITY_KEY, *MODELS_WITH_CARD_MERGER)
+    }
 
     assert list_referring_tables(Opportunity) == handled_tables
 

@@ -1,0 +1,60 @@
+"""Finds the catalog product that a tender's item asks for."""
+
+import re
+from collections import defaultdict
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from certame.catalog.models import CatalogItem
+from certame.classification.item_names import extract_item_name, remove_item_prefix
+from certame.core.text import normalize_tokens
+
+# Separates "5L" and "500mg", which are also written with a space.
+DIGIT_BOUNDARY_PATTERN = re.compile(r"(?<=\d)(?=[^\W\d])|(?<=[^\W\d])(?=\d)")
+# "Papel higiênico" is not "Papel", but "Luva nitrílica azul" can be "Luva nitrílica".
+DEFINING_WORD_COUNT = 2
+UNIT_SPELLINGS = {"litro": "l", "lt": "l", "lts": "l", "grama": "g", "gr": "g", "quilo": "kg"}
+
+
+def match_products(
+    session: Session, org_id: UUID, descriptions: Mapping[int, str]
+) -> dict[int, UUID]:
+    """Return a product for each description that has every word of exactly one longest name.
+
+    A wrong product brings a wrong cost, so an item with any doubt gets none.
+    """
+    products_by_head = defaultdict(list)
+    if descriptions:
+        statement = select(CatalogItem.id, CatalogItem.name).filter_by(org_id=org_id)
+        for product_id, name in session.execute(statement):
+            if words := _split_words(name):
+                products_by_head[words[0]].append((product_id, frozenset(words)))
+    if not products_by_head:
+        return {}
+    matches = {}
+    for number, description in descriptions.items():
+        name_words = _split_words(extract_item_name(description))[:DEFINING_WORD_COUNT]
+        products = products_by_head.get(name_words[0], []) if name_words else []
+        if products and (product_id := _choose_product(products, name_words, description)):
+            matches[number] = product_id
+    return matches
+
+
+def _choose_product(
+    products: list[tuple[UUID, frozenset[str]]], name_words: list[str], description: str
+) -> UUID | None:
+    item_words = set(_split_words(remove_item_prefix(description)))
+    ids_by_length = defaultdict(list)
+    for product_id, words in products:
+        if words <= item_words and words.issuperset(name_words):
+            ids_by_length[len(words)].append(product_id)
+    best_ids = ids_by_length[max(ids_by_length, default=0)]
+    return best_ids[0] if len(best_ids) == 1 else None
+
+
+def _split_words(text: str) -> list[str]:
+    words = normalize_tokens(DIGIT_BOUNDARY_PATTERN.sub(" ", text))
+    return [UNIT_SPELLINGS.get(word, word) for word in words]

@@ -1,0 +1,87 @@
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Path, status
+
+from certame.board.dependencies import OpportunityId
+from certame.board.service import get_opportunity
+from certame.core.dependencies import DatabaseSession
+from certame.core.edits import EDIT_RESPONSES
+from certame.core.errors import NotFoundError
+from certame.organizations.access import Editor, Reader
+from certame.price_sheets import defaults, editing, reading
+from certame.price_sheets.schemas import (
+    MAX_ITEM_NUMBER,
+    LineResponse,
+    LineUpdate,
+    NumberedLineEdit,
+    PricingDefaultsEdit,
+    PricingDefaultsResponse,
+    SheetConflictResponse,
+    SheetEdit,
+    SheetResponse,
+    SheetUpdate,
+)
+
+SHEET_PATH = "/opportunities/{opportunity_id}/sheet"
+LINE_PATH = "/opportunities/{opportunity_id}/items/{item_number}"
+CONFLICT_RESPONSES: dict[int | str, dict[str, Any]] = {409: {"model": SheetConflictResponse}}
+
+ItemNumberPath = Annotated[int, Path(ge=0, le=MAX_ITEM_NUMBER)]
+
+router = APIRouter(tags=["price sheets"])
+
+
+@router.get("/pricing-defaults")
+def get_pricing_defaults(reader: Reader, session: DatabaseSession) -> PricingDefaultsResponse:
+    return defaults.load_defaults(session, reader.org_id)
+
+
+@router.patch("/pricing-defaults", responses=EDIT_RESPONSES)
+def update_pricing_defaults(
+    body: PricingDefaultsEdit, editor: Editor, session: DatabaseSession
+) -> PricingDefaultsResponse:
+    defaults.edit_defaults(session, editor.org_id, body)
+    return defaults.load_defaults(session, editor.org_id)
+
+
+@router.get(SHEET_PATH)
+def get_sheet(
+    opportunity_id: OpportunityId, reader: Reader, session: DatabaseSession
+) -> SheetResponse:
+    return reading.load_sheet(session, get_opportunity(session, reader.org_id, opportunity_id))
+
+
+@router.post(f"{SHEET_PATH}/edits", responses=CONFLICT_RESPONSES)
+def edit_sheet(
+    opportunity_id: OpportunityId, body: SheetEdit, editor: Editor, session: DatabaseSession
+) -> SheetUpdate:
+    return editing.edit_sheet(session, editor.org_id, editor.user_id, opportunity_id, body)
+
+
+@router.put(LINE_PATH, responses=CONFLICT_RESPONSES)
+def put_sheet_line(
+    opportunity_id: OpportunityId,
+    item_number: ItemNumberPath,
+    body: LineUpdate,
+    editor: Editor,
+    session: DatabaseSession,
+) -> LineResponse:
+    line_edit = NumberedLineEdit(item_number=item_number, **body.model_dump(exclude_unset=True))
+    edit = SheetEdit(id=body.id, lines=[line_edit])
+    sheet = editing.edit_sheet(session, editor.org_id, editor.user_id, opportunity_id, edit)
+    for line in sheet.lines:
+        if line.item_number == item_number:
+            return LineResponse(**dict(line), sheet=sheet)
+    # Only an `id` that was first sent for another line gets here.
+    raise NotFoundError("item", item_number)
+
+
+@router.delete(LINE_PATH, status_code=status.HTTP_204_NO_CONTENT)
+def delete_sheet_line(
+    opportunity_id: OpportunityId,
+    item_number: ItemNumberPath,
+    editor: Editor,
+    session: DatabaseSession,
+) -> None:
+    edit = SheetEdit(lines=[NumberedLineEdit(item_number=item_number, is_removed=True)])
+    editing.edit_sheet(session, editor.org_id, editor.user_id, opportunity_id, edit)
