@@ -3,9 +3,15 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from certame.board.schemas import PositiveMoneyInput
 from certame.core.edits import create_edit_model
-from certame.core.schemas import InstantInput, Money, RequestModel, ResponseModel, ShortText
+from certame.core.schemas import (
+    InstantInput,
+    Money,
+    MoneyInput,
+    RequestModel,
+    ResponseModel,
+    ShortText,
+)
 from certame.notices.modalities import MODALITY_LABELS
 from certame.reference.municipalities import MunicipalityCode
 
@@ -17,7 +23,7 @@ class ManualCardRequest(RequestModel):
     modality_code: int | None = Field(default=None, description="PNCP's. Null for a quotation.")
     municipality_code: MunicipalityCode | None = None
     proposal_deadline: InstantInput | None = None
-    estimated_value: PositiveMoneyInput | None = None
+    estimated_value: MoneyInput | None = Field(default=None, description="0 means unknown.")
     is_price_registration: bool = False
 
     @field_validator("modality_code")

@@ -91,6 +91,7 @@ def _apply_fields(notice: Notice, request: ManualCardRequest) -> None:
     municipality = get_municipality(code) if code else None
     notice.municipality = municipality.name if municipality else None
     notice.uf = municipality.uf if municipality else None
+    notice.estimated_value = request.estimated_value or None
     notice.object = request.title
     notice.fetched_at = get_now()
     has_ended = request.proposal_deadline and request.proposal_deadline <= get_now()

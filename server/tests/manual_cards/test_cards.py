@@ -39,6 +39,10 @@ def test_column_total_counts_the_estimate(client, owner, create_card):
     assert column["total_value"] == "1500.50"
 
 
+def test_estimate_of_zero_is_unknown(create_card):
+    assert create_card(estimated_value="0.00")["notice"]["estimated_value"] is None
+
+
 def test_municipality_gives_the_state(create_card):
     notice = create_card(municipality_code="3507506")["notice"]
 

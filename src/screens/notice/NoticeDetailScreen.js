@@ -9,6 +9,7 @@ import {
 import {useAnnotationThreads} from '../../hooks/useAnnotations';
 import {useMarkNoticeSeen} from '../../hooks/useMatches';
 import {useNotice, useNoticeItems} from '../../hooks/useNotices';
+import ManualNoticeRedirect from '../board/manual/ManualNoticeRedirect';
 import FilesTab from './FilesTab';
 import ItemsTab from './ItemsTab';
 import NotesTab from './NotesTab';
@@ -71,16 +72,22 @@ export default function NoticeDetailScreen({navigation, route}) {
   const query = useNotice(noticeId);
   return (
     <Screen>
-      {!query.data && <Header hasBack title={t('title')} />}
+      {(!query.data || query.data.is_manual) && (
+        <Header hasBack title={t('title')} />
+      )}
       <QueryView query={query}>
-        {() => (
-          <NoticeDetail
-            key={noticeId}
-            query={query}
-            tab={tab}
-            onSelectTab={key => navigation.setParams({tab: key})}
-          />
-        )}
+        {notice =>
+          notice.is_manual ? (
+            <ManualNoticeRedirect noticeId={noticeId} tab={tab} />
+          ) : (
+            <NoticeDetail
+              key={noticeId}
+              query={query}
+              tab={tab}
+              onSelectTab={key => navigation.setParams({tab: key})}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -33,6 +33,13 @@ export default function OpportunityHeader({card, ...headerProps}) {
           ) : (
             notice.status === 'revoked' && <StatusBadge status="revoked" />
           )}
+          {card.is_manual && (
+            <Badge
+              icon="lock-closed-outline"
+              tone="neutral"
+              label={t('manual.badge')}
+            />
+          )}
           {isPending && (
             <Badge
               icon="sync-outline"

@@ -13,9 +13,29 @@ import MergedCardsSection from './MergedCardsSection';
 import NoticeSection from './NoticeSection';
 import RemoveCardButton from './RemoveCardButton';
 
-export default function OverviewTab({card}) {
+function NoticeButton({card}) {
   const {t} = useTranslation('board');
   const navigation = useNavigation();
+  const openNotice = () =>
+    navigation.navigate(
+      'NoticeDetail',
+      {noticeId: card.notice_id},
+      {pop: true},
+    );
+  const editNotice = () =>
+    navigation.navigate('EditManualCard', {opportunityId: card.id});
+  return (
+    <Button
+      isExpanded
+      variant="secondary"
+      label={t(card.is_manual ? 'manual.edit' : 'detail.openNotice')}
+      onPress={card.is_manual ? editNotice : openNotice}
+    />
+  );
+}
+
+export default function OverviewTab({card}) {
+  const {t} = useTranslation('board');
   const {canEdit, isOwner} = useRole();
   const refreshBoard = useRefreshBoard();
   const move = useCardMove();
@@ -42,37 +62,28 @@ export default function OverviewTab({card}) {
         <HistorySection card={card} />
         {canEdit && isRemovable && <RemoveCardButton card={card} />}
       </ScreenScroll>
-      <ActionBar>
-        <Button
-          isExpanded
-          variant="secondary"
-          label={t('detail.openNotice')}
-          onPress={() =>
-            navigation.navigate(
-              'NoticeDetail',
-              {noticeId: card.notice_id},
-              {pop: true},
-            )
-          }
-        />
-        {canEdit && !lockCode && (
-          <Button
-            isExpanded
-            icon="swap-horizontal"
-            label={t('move.action')}
-            onPress={() => move.chooseStage(card)}
-          />
-        )}
-        {canReopen && (
-          <Button
-            isExpanded
-            icon="lock-open-outline"
-            label={t('detail.reopen')}
-            disabled={card.isPending}
-            onPress={() => move.confirmReopen(card)}
-          />
-        )}
-      </ActionBar>
+      {(canEdit || !card.is_manual) && (
+        <ActionBar>
+          <NoticeButton card={card} />
+          {canEdit && !lockCode && (
+            <Button
+              isExpanded
+              icon="swap-horizontal"
+              label={t('move.action')}
+              onPress={() => move.chooseStage(card)}
+            />
+          )}
+          {canReopen && (
+            <Button
+              isExpanded
+              icon="lock-open-outline"
+              label={t('detail.reopen')}
+              disabled={card.isPending}
+              onPress={() => move.confirmReopen(card)}
+            />
+          )}
+        </ActionBar>
+      )}
       <MoveSheets move={move} />
     </>
   );

@@ -20,7 +20,7 @@ export default function EditManualCardScreen({route}) {
   return (
     <Screen>
       <Header hasBack title={t('manual.editTitle')} />
-      <QueryView query={query} errorNamespace="board" />
+      <QueryView query={query} />
     </Screen>
   );
 }

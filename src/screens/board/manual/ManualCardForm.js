@@ -98,7 +98,7 @@ export default function ManualCardForm({card, mutation}) {
         />
       }>
       {!card && (
-        <IconText icon="lock-closed-outline" numberOfLines={0}>
+        <IconText icon="lock-closed-outline">
           {t('manual.explanation')}
         </IconText>
       )}
@@ -133,7 +133,6 @@ export default function ManualCardForm({card, mutation}) {
         />
       )}
       <MoneyField
-        isPositive
         control={control}
         name="estimated_value"
         label={t('fields.estimated_value')}
