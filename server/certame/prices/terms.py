@@ -1,0 +1,55 @@
+"""Turns a description into the terms by which awards are indexed and compared."""
+
+import re
+from decimal import Decimal
+
+from certame.core.text import STOP_WORDS, fold_accents, normalize_word
+
+MAX_TERM_COUNT = 40
+MAX_DESCRIPTION_LENGTH = 600
+NUMBER_PATTERN = r"[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?(?!\d)|\d+(?:[.,]\d+)?"
+# A letter keeps the digits that follow it (a4, b12), and a number drops its unit (500mg).
+TERM_PATTERN = re.compile(rf"(?P<number>{NUMBER_PATTERN})|[a-wyz]\d{{1,3}}\b|[a-z]+")
+THOUSANDS_PATTERN = re.compile(r"[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?")
+# The agency's own numbering: "Lote 1 - ", "(ID140715) ", "0012345 - ".
+PREFIX_PATTERN = re.compile(
+    r"^(?:\W*(?:(?:lote|item|id|cod|codigo|br|catmat)\W*\d[\d.]*|\d[\d.]*\s*[-:)]|\d{4,}))+"
+)
+# The catalog's attribute names, and words that say nothing about the product.
+FILLER_WORDS = frozenset(
+    map(
+        normalize_word,
+        (
+            *("adicional", "anexo", "aplicacao", "apresentacao", "aquisicao", "caracteristica"),
+            *("composicao", "concentracao", "conforme", "descricao", "detalhada", "dosagem"),
+            *("edital", "especificacao", "farmaceutica", "forma", "item", "lote", "material"),
+            *("referencia", "termo", "tipo", "uso", "x"),
+        ),
+    )
+)
+
+
+def extract_terms(description: str) -> list[str]:
+    """Return the distinct words and numbers of `description`, in order."""
+    text = PREFIX_PATTERN.sub("", fold_accents(description[:MAX_DESCRIPTION_LENGTH]))
+    terms = [term for term in split_terms(text) if term not in FILLER_WORDS]
+    return list(dict.fromkeys(terms))[:MAX_TERM_COUNT]
+
+
+def split_terms(folded_text: str) -> list[str]:
+    return [
+        f"{parse_number(match[0]):f}" if match["number"] else normalize_word(match[0])
+        for match in TERM_PATTERN.finditer(folded_text)
+        if match[0] not in STOP_WORDS
+    ]
+
+
+def parse_number(text: str) -> Decimal:
+    """Read "1.000,50", "2,5" or "2.5"."""
+    if THOUSANDS_PATTERN.fullmatch(text):
+        text = text.replace(".", "")
+    return Decimal(text.replace(",", ".")).normalize()
+
+
+def is_number(term: str) -> bool:
+    return term[0].isdigit()
