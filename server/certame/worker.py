@@ -20,6 +20,7 @@ from certame.ingestion import jobs as ingestion_jobs
 from certame.manual_cards import jobs as manual_cards_jobs
 from certame.matching import jobs as matching_jobs
 from certame.organizations import jobs as organizations_jobs
+from certame.prices import jobs as prices_jobs
 from certame.reminders import jobs as reminders_jobs
 from certame.summaries import jobs as summaries_jobs
 from certame.vault import jobs as vault_jobs
@@ -33,6 +34,7 @@ JOB_FACTORIES = (
     matching_jobs.create_jobs,
     reminders_jobs.create_jobs,
     alerts_jobs.create_jobs,
+    prices_jobs.create_jobs,
     summaries_jobs.create_jobs,
     vault_jobs.create_jobs,
     accounts_jobs.create_jobs,

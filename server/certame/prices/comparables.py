@@ -77,8 +77,15 @@ def _weigh(
     if not weight or similarity < MIN_SIMILARITY:
         return None
     weight *= similarity**SIMILARITY_EXPONENT
-    numbers, other_numbers = set(filter(is_number, term_weights)), set(filter(is_number, other_weights))
-    share = len(numbers & other_numbers) / len(numbers | other_numbers) if numbers and other_numbers else UNSTATED_NUMBERS_SHARE
+    numbers, other_numbers = (
+        set(filter(is_number, term_weights)),
+        set(filter(is_number, other_weights)),
+    )
+    share = (
+        len(numbers & other_numbers) / len(numbers | other_numbers)
+        if numbers and other_numbers
+        else UNSTATED_NUMBERS_SHARE
+    )
     weight *= exp(SHARED_NUMBERS_RATE * share)
     if candidate.buyer_key == product.buyer_key:
         weight *= SAME_BUYER_FACTOR
@@ -93,7 +100,11 @@ def _weigh(
     if product.estimate:
         gap = log(price / product.estimate)
         weight *= exp(-ABOVE_RATE * max(gap - 0.2, 0) - BELOW_RATE * max(-gap - 0.7, 0))
-        gap = min(abs(log(candidate.estimate * size_factor / product.estimate)), 2) if candidate.estimate else 0.5
+        gap = (
+            min(abs(log(candidate.estimate * size_factor / product.estimate)), 2)
+            if candidate.estimate
+            else 0.5
+        )
         weight *= exp(-ESTIMATE_RATE * gap)
     return WeightedComparable(candidate, weight, price)
 

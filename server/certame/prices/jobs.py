@@ -6,4 +6,6 @@ from certame.prices.indexing import index_awards
 
 
 def create_jobs(services: Services) -> list[Job]:
-    return [Job("index_awards", 5, partial(process_batches, services.session_factory, index_awards))]
+    return [
+        Job("index_awards", 5, partial(process_batches, services.session_factory, index_awards))
+    ]

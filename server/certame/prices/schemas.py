@@ -6,6 +6,7 @@ from pydantic import Field
 
 from certame.core.pagination import MAX_PAGE_SIZE, Cursor
 from certame.core.schemas import DateInput, Money, RequestModel, ResponseModel
+from certame.reference.municipalities import Uf
 
 MAX_QUERY_LENGTH = 500
 

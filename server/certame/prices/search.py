@@ -41,7 +41,9 @@ class FoundPrice(NamedTuple):
     unit: str
 
 
-def search_prices(session: Session, org_id: UUID, request: PriceSearchRequest) -> Page[AwardedPrice]:
+def search_prices(
+    session: Session, org_id: UUID, request: PriceSearchRequest
+) -> Page[AwardedPrice]:
     require_premium(session, org_id)
     found = _find_prices(session, request)
     if request.unit:

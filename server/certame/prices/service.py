@@ -51,7 +51,9 @@ def list_item_prices(
         is_descending=False,
         limit=len(item_numbers) or DEFAULT_PAGE_SIZE,
     )
-    return Page(items=price_items(session, org_id, notice, page.items), next_cursor=page.next_cursor)
+    return Page(
+        items=price_items(session, org_id, notice, page.items), next_cursor=page.next_cursor
+    )
 
 
 def price_items(
@@ -110,7 +112,9 @@ def exclude_comparable(
 ) -> ItemPriceDetail:
     require_premium(session, org_id)
     notice, item = _get_item(session, notice_id, item_number)
-    locked_award = select(Award.id).filter_by(id=award_id).with_for_update(read=True, key_share=True)
+    locked_award = (
+        select(Award.id).filter_by(id=award_id).with_for_update(read=True, key_share=True)
+    )
     if session.scalar(locked_award) is None:
         raise NotFoundError("award", award_id)
     session.execute(
