@@ -56,6 +56,9 @@ class DiscountGroups(NamedTuple):
     modality: list[Discount]
 
 
+NO_DISCOUNTS = DiscountGroups([], [], [])
+
+
 def _limit_to_newest(
     statement: Select[*tuple[Any, ...]], model: type[PriceObservation | DiscountSample], count: int
 ) -> Select[*tuple[Any, ...]]:

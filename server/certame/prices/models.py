@@ -67,6 +67,7 @@ class DiscountSample(Base):
 
     __tablename__ = "discount_samples"
     __table_args__ = (
+        Index("ix_discount_samples_newest", "known_on"),
         Index("ix_discount_samples_buyer", "buyer_key", "is_service", "known_on"),
         Index("ix_discount_samples_state", "uf", "modality_code", "is_service", "known_on"),
         Index("ix_discount_samples_modality", "modality_code", "is_service", "known_on"),

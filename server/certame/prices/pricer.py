@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from certame.notices.models import Notice, NoticeItem
 from certame.prices.amounts import round_price
 from certame.prices.comparables import WeightedComparable, choose_comparables
-from certame.prices.evidence import DiscountGroups, fetch_candidates, fetch_discounts
+from certame.prices.evidence import NO_DISCOUNTS, DiscountGroups, fetch_candidates, fetch_discounts
 from certame.prices.prediction import Calibration, Forecast, find_usual_discount, forecast_price
 from certame.prices.products import Product, Scope, describe_item
 from certame.prices.schemas import ItemPrice, NoPredictionReason, PricePrediction
@@ -44,7 +44,7 @@ class NoticePricer:
 
     def _load_discounts(self, product: Product) -> DiscountGroups:
         if not product.estimate:
-            return DiscountGroups([], [], [])
+            return NO_DISCOUNTS
         if product.is_service not in self._discounts:
             self._discounts[product.is_service] = fetch_discounts(self.session, product, self.scope)
         return self._discounts[product.is_service]

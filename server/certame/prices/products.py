@@ -9,6 +9,7 @@ from zlib import crc32
 from certame.awards.models import Award
 from certame.core.text import fold_words
 from certame.notices.models import Notice, NoticeItem
+from certame.prices.models import LOOKUP_KEY_NAMES
 from certame.prices.terms import extract_terms, is_number
 from certame.prices.units import Unit, parse_unit
 
@@ -81,16 +82,17 @@ def build_lookup_keys(product: Product) -> dict[str, int | None]:
     The newest awards under each key are the candidates, so the work is the same for any history.
     """
     words = [term for term in product.terms if not is_number(term)]
+    if not words:
+        return dict.fromkeys(LOOKUP_KEY_NAMES) | {"catalog_key": product.catalog_key}
     first_number = next(filter(is_number, product.terms), None)
-    first_word = words[0] if words else None
     return {
         "catalog_key": product.catalog_key,
-        "description_key": first_word and hash_values(*product.terms[:DESCRIPTION_KEY_TERM_COUNT]),
-        "name_key": first_word and hash_values(*sorted(words[:2])),
-        "size_key": first_word and first_number and hash_values(first_word, first_number),
-        "unit_key": first_word and hash_values(first_word, product.unit.label),
-        "local_key": first_word and product.uf and hash_values(*words[:2], product.uf),
-    }  # type: ignore[return-value]
+        "description_key": hash_values(*product.terms[:DESCRIPTION_KEY_TERM_COUNT]),
+        "name_key": hash_values(*sorted(words[:2])),
+        "size_key": hash_values(words[0], first_number) if first_number else None,
+        "unit_key": hash_values(words[0], product.unit.label),
+        "local_key": hash_values(*words[:2], product.uf),
+    }
 
 
 def build_catalog_key(code: str | None, is_service: bool | None) -> int | None:

@@ -4,12 +4,11 @@ from collections.abc import Sequence
 from datetime import timedelta
 from typing import NamedTuple
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import and_, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_brasilia_date, get_now, get_today
-from certame.core.database import NOW
 from certame.notices.models import Notice, NoticeItem
 from certame.prices.history import HistoryState, load_history_state
 from certame.prices.models import StoredPrediction
@@ -29,6 +28,10 @@ REQUEST_FRESHNESS = Freshness(timedelta(days=7), 0.1)
 # Stricter, so that the worker renews a price before a request has to.
 WORKER_FRESHNESS = Freshness(timedelta(days=3), 0.05)
 
+IS_FRESH = and_(
+    StoredPrediction.history_revision >= bindparam("min_revision"),
+    StoredPrediction.computed_at > bindparam("min_computed_at"),
+)
 SELECT_FRESH = select(
     StoredPrediction.item_number,
     StoredPrediction.item_hash,
@@ -37,8 +40,7 @@ SELECT_FRESH = select(
 ).where(
     StoredPrediction.notice_id == bindparam("notice_id"),
     StoredPrediction.item_number == any_(bindparam("item_numbers")),
-    StoredPrediction.history_revision >= bindparam("min_revision"),
-    StoredPrediction.computed_at > bindparam("min_computed_at", type_=NOW.type),
+    IS_FRESH,
 )
 
 
