@@ -99,6 +99,11 @@ export async function publishNotices(records) {
   await createApiClient().post('/dev/notices', {records});
 }
 
+/** PNCP-shaped results, which replace those of the items in their `numeroItem`. */
+export async function publishResults(noticeId, records) {
+  await createApiClient().post('/dev/results', {notice_id: noticeId, records});
+}
+
 /** Runs each of the worker's jobs once. No worker runs otherwise. */
 export async function runJobs() {
   await createApiClient().post('/dev/run-jobs');

@@ -23,6 +23,7 @@ from certame.health.router import router as health_router
 from certame.idempotency.routing import add_idempotency_keys
 from certame.ingestion.router import router as ingestion_router
 from certame.manual_cards.router import router as manual_cards_router
+from certame.market.router import router as market_router
 from certame.matching.feed_router import router as feed_router
 from certame.matching.router import router as matching_router
 from certame.notice_details.router import router as notice_details_router
@@ -62,6 +63,7 @@ ROUTERS = (
     agenda_router,
     summaries_router,
     chat_router,
+    market_router,
     privacy_router,
 )
 

@@ -18,6 +18,7 @@ from certame.core.services import Services
 from certame.idempotency import jobs as idempotency_jobs
 from certame.ingestion import jobs as ingestion_jobs
 from certame.manual_cards import jobs as manual_cards_jobs
+from certame.market import jobs as market_jobs
 from certame.matching import jobs as matching_jobs
 from certame.organizations import jobs as organizations_jobs
 from certame.prices import jobs as prices_jobs
@@ -36,6 +37,7 @@ JOB_FACTORIES = (
     alerts_jobs.create_jobs,
     prices_jobs.create_jobs,
     summaries_jobs.create_jobs,
+    market_jobs.create_jobs,
     vault_jobs.create_jobs,
     accounts_jobs.create_jobs,
     organizations_jobs.create_jobs,

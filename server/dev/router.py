@@ -13,6 +13,7 @@ from certame.core.services import Services
 from certame.organizations.service import request_rescore
 from certame.worker import create_all_jobs
 from dev.fixtures.loader import publish_records
+from dev.fixtures.results import publish_results
 
 router = APIRouter(prefix="/dev")
 # With two runs at once, one could return while the other still held its rows.
@@ -30,6 +31,15 @@ def publish_notices(
     records: Annotated[list[dict[str, Any]], Body(embed=True)], services: AppServices
 ) -> None:
     publish_records(services, records)
+
+
+@router.post("/results")
+def replace_results(
+    notice_id: Annotated[str, Body()],
+    records: Annotated[list[dict[str, Any]], Body()],
+    session: DatabaseSession,
+) -> None:
+    publish_results(session, notice_id, records)
 
 
 @router.post("/run-jobs")

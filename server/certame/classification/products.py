@@ -69,7 +69,7 @@ def index_notice(notice: NoticeText) -> ProductIndex:
         object_keys = {(None, text) for text in (*words, *map(" ".join, pairwise(words)))}
     item_numbers_by_key = defaultdict(list)
     for number, description in notice.items:
-        for key in _build_product_keys(description):
+        for key in build_product_keys(description):
             item_numbers_by_key[key].append(number)
     return ProductIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(notice.items))
 
@@ -83,7 +83,7 @@ def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
     min_count = min(MIN_SECTOR_SHARE * len(entries), SUFFICIENT_SECTOR_ITEM_COUNT)
     index = CatalogIndex({}, {})
     for entry, subjects, sectors in zip(entries, entry_subjects, entry_sectors, strict=True):
-        for key in _build_product_keys(entry.name) + subjects.mentions:
+        for key in build_product_keys(entry.name) + subjects.mentions:
             index.name_by_key.setdefault(key, entry.name)
         for sector in sectors:
             if counts[sector] >= min_count:
@@ -107,7 +107,7 @@ def _classify_entry(entry: CatalogEntry) -> Subjects:
 
 
 @lru_cache(maxsize=20_000)
-def _build_product_keys(description: str) -> tuple[ProductKey, ...]:
+def build_product_keys(description: str) -> tuple[ProductKey, ...]:
     meaning = read_item(description)
     if meaning.phrase and meaning.sectors:
         return tuple((sector, meaning.phrase) for sector in meaning.sectors)

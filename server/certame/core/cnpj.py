@@ -5,10 +5,16 @@ import re
 CNPJ_PATTERN = re.compile(r"[0-9A-Z]{12}[0-9]{2}")
 MASK_PATTERN = re.compile(r"[\s./-]")
 CHECK_DIGIT_WEIGHTS = (6, 5, 4, 3, 2, 9, 8, 7, 6, 5, 4, 3, 2)
+CNPJ_ROOT_LENGTH = 8
 
 
 def normalize_cnpj(text: str) -> str:
     return MASK_PATTERN.sub("", text).upper()
+
+
+def get_cnpj_root(cnpj: str) -> str:
+    """Return the part that a company's head office and its branches share."""
+    return cnpj[:CNPJ_ROOT_LENGTH]
 
 
 def is_valid_cnpj(cnpj: str) -> bool:

@@ -113,6 +113,19 @@ def index_notice(notice: Notice, item_descriptions: Sequence[str]) -> None:
     notice.search_parts = None if is_whole else list(_iterate_parts(heading, items))
 
 
+def build_object_vector(object_text: str) -> str:
+    """Return the document of an object alone, for a record that is not a notice."""
+    tokens = split_tokens(object_text)
+    positions: PositionsByLexeme = defaultdict(set, {token: set() for token in tokens})
+    _add_pair_positions(positions, OBJECT_PREFIX, tokens)
+    return _format_document(positions, [])[0]
+
+
+def _add_pair_positions(positions: PositionsByLexeme, prefix: str, tokens: list[str]) -> None:
+    for position, pair in enumerate(pairwise(tokens), start=1):
+        positions[prefix + build_pair_lexeme(*pair)].add(position)
+
+
 def _collect_heading_lexemes(notice: Notice, items: list[list[str]]) -> PositionsByLexeme:
     """Return the lexemes of everything but the items."""
     buyer_names = list_buyer_names(notice)
@@ -146,8 +159,7 @@ def _collect_heading_lexemes(notice: Notice, items: list[list[str]]) -> Position
     positions: PositionsByLexeme = defaultdict(set, {lexeme: set() for lexeme in lexemes})
     fields = [(OBJECT_PREFIX, object_tokens), *((NAME_PREFIX, tokens) for tokens in name_tokens)]
     for prefix, tokens in fields:
-        for position, pair in enumerate(pairwise(tokens), start=1):
-            positions[prefix + build_pair_lexeme(*pair)].add(position)
+        _add_pair_positions(positions, prefix, tokens)
     return positions
 
 

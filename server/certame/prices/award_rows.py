@@ -14,10 +14,10 @@ from certame.prices.schemas import AwardedPrice
 
 def load_awarded_prices(session: Session, award_ids: Collection[int]) -> dict[int, AwardedPrice]:
     awards = session.scalars(select(Award).where(build_any_condition(Award.id, award_ids)))
-    return {award.id: _build_awarded_price(award) for award in awards}
+    return {award.id: build_awarded_price(award) for award in awards}
 
 
-def _build_awarded_price(award: Award) -> AwardedPrice:
+def build_awarded_price(award: Award) -> AwardedPrice:
     return AwardedPrice(
         award_id=award.id,
         description=award.description,

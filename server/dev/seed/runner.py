@@ -8,8 +8,10 @@ from dev.seed.annotations import seed_annotations
 from dev.seed.billing import seed_billing
 from dev.seed.board import seed_board
 from dev.seed.catalog import seed_catalog
+from dev.seed.history import seed_history
 from dev.seed.matching import seed_matching
 from dev.seed.notices import seed_notices
+from dev.seed.results import seed_results
 from dev.seed.vault import seed_vault
 
 
@@ -27,5 +29,7 @@ def seed_once(services: Services) -> None:
     seed_vault(services, accounts)
     run_jobs_once(services)
     seed_board(services, accounts)
+    seed_history(services)
+    seed_results(services, accounts)
     seed_annotations(services, accounts)
     run_jobs_once(services)

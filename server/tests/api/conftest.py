@@ -2,8 +2,10 @@ import pytest
 
 from certame.board.models import MoveConflict, Stage
 from certame.chat.consent import set_consent
+from certame.market.jobs import update_parties
 from certame.organizations.models import Role
 from tests.alerts.factories import store_alerts
+from tests.award_factories import create_award
 from tests.factories import (
     create_actor,
     create_catalog_item,
@@ -17,11 +19,13 @@ from tests.vault.uploads import upload_document
 
 
 @pytest.fixture
-def create_rows(client, session, settings):
+def create_rows(client, session, settings, services):
     """Return a function that gives an Owner one row of each kind, and returns ids by field name."""
     url = f"{settings.pncp_base_url}/edital"
     attachment = {"id": "1", "title": "Edital", "type": None, "url": url, "published_at": None}
     notice_id = create_notice(session, ["Papel toalha"], attachments=[attachment]).id
+    create_award(session)
+    update_parties(services.session_factory)
 
     def create_rows(actor):
         def post_row(path, **body):

@@ -11,11 +11,13 @@ OPENAPI = create_api().openapi()
 PDF_FILE = ("certidao.pdf", build_pdf(["Certidão"]))
 # Valid values for the fields whose schema does not imply one.
 EXAMPLE_VALUES = {
+    "buyer_cnpj": "46634101000115",
     "cnpj": "11222333000181",
     "email": "bia@example.com",
     "issued_at": "2026-01-05",
     "keywords": ["limpeza"],
     "match_ids": [],
+    "supplier_cnpj": "11444777000161",
     "to_stage": "analysis",
 }
 
