@@ -29,7 +29,7 @@ export async function setComparableExclusion(item, {awardId, isExcluded}) {
   return data;
 }
 
-/** @returns {Promise<import('./schema').AwardedPricePage>} */
+/** @returns {Promise<import('./schema').PageAwardedPrice>} */
 export async function fetchAwardedPrices(params, signal) {
   const {data} = await apiClient.get('/prices', {params, signal});
   return data;

@@ -168,6 +168,7 @@ const ILLUSTRATIONS = {
   chat: {Scene: BubblesScene, icon: 'sparkles'},
   notes: {Scene: BubblesScene, icon: 'pencil'},
   chart: {Scene: ChartScene, icon: 'trophy'},
+  prices: {Scene: ChartScene, icon: 'pricetag'},
   premium: {Scene: ChartScene, icon: 'diamond'},
   calendar: {Scene: CalendarScene, icon: 'checkmark'},
   mail: {Scene: EnvelopeScene, icon: 'link'},

@@ -12,7 +12,13 @@ const FEATURE_ILLUSTRATIONS = {
   matchmaking: 'feed',
   vault: 'vault',
   rules: 'rules',
+  prices: 'prices',
+  market: 'people',
+  expiring: 'calendar',
 };
+
+// The benefit that the plans' screen lists first, where it has another name.
+const BENEFITS_BY_FEATURE = {expiring: 'market'};
 
 function Gate({feature}) {
   const {t} = useTranslation();
@@ -26,7 +32,11 @@ function Gate({feature}) {
         message={t(`premium.${feature}.message`)}
         actionLabel={t('premium.seePlans')}
         actionIcon="diamond-outline"
-        onAction={() => navigation.navigate('Subscription', {feature})}>
+        onAction={() =>
+          navigation.navigate('Subscription', {
+            feature: BENEFITS_BY_FEATURE[feature] ?? feature,
+          })
+        }>
         {!isOwner && (
           <Text variant="caption" color="textSecondary" align="center">
             {t('premium.askOwner')}

@@ -18,7 +18,7 @@ import {replacePagedItem, usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
-const CATALOG_KEY = ['catalog'];
+export const CATALOG_KEY = ['catalog'];
 
 export function useCatalogItems(q) {
   const isOnline = useIsOnline();

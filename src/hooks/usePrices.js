@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useMutation,
   useQueries,
   useQuery,
@@ -25,7 +26,7 @@ const SEARCH_GC_TIME_MS = 5 * 60_000;
 
 /** Batches are fixed runs of item numbers, so every list of a notice shares their cache. */
 function getBatchIndex(itemNumber) {
-  return Math.floor(Math.max(itemNumber - 1, 0) / BATCH_SIZE);
+  return Math.floor(itemNumber / BATCH_SIZE);
 }
 
 function getBatchKey(noticeId, batchIndex) {
@@ -39,7 +40,7 @@ function getDetailKey({noticeId, itemNumber}) {
 function buildBatchQuery(noticeId, batchIndex) {
   const itemNumbers = Array.from(
     {length: BATCH_SIZE},
-    (_, offset) => batchIndex * BATCH_SIZE + offset + 1,
+    (_, offset) => batchIndex * BATCH_SIZE + offset,
   );
   return {
     queryKey: getBatchKey(noticeId, batchIndex),
@@ -112,6 +113,7 @@ export function usePriceSearch(params) {
   const summaryQuery = useQuery({
     queryKey: [...PRICES_KEY, 'summary', params],
     queryFn: ({signal}) => fetchPriceSummary(params, signal),
+    placeholderData: keepPreviousData,
     gcTime: SEARCH_GC_TIME_MS,
   });
   const awardParams = {...params, unit: summaryQuery.data?.unit};

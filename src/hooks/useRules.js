@@ -18,7 +18,7 @@ import {replacePagedItem, usePagedQuery} from './usePagedQuery';
 import {usePushPermission} from './usePushPermission';
 import {useSubmit} from './useSubmit';
 
-const RULES_KEY = ['rules'];
+export const RULES_KEY = ['rules'];
 
 export function useRules() {
   return usePagedQuery({

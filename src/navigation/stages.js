@@ -7,10 +7,12 @@ import boardRoutes from '../screens/board/routes';
 import catalogRoutes from '../screens/catalog/routes';
 import chatRoutes from '../screens/chat/routes';
 import dashboardRoutes from '../screens/dashboard/routes';
+import marketRoutes from '../screens/market/routes';
 import memberRoutes from '../screens/members/routes';
 import noticeRoutes from '../screens/notice/routes';
 import OrganizationSetupScreen from '../screens/organization/OrganizationSetupScreen';
 import organizationRoutes from '../screens/organization/routes';
+import priceRoutes from '../screens/prices/routes';
 import ruleRoutes from '../screens/rules/routes';
 import AccountScreen from '../screens/settings/AccountScreen';
 import settingsRoutes from '../screens/settings/routes';
@@ -37,9 +39,11 @@ export const ROUTES_BY_STAGE = {
     ...chatRoutes,
     ...dashboardRoutes,
     ...linkRoutes,
+    ...marketRoutes,
     ...memberRoutes,
     ...noticeRoutes,
     ...organizationRoutes,
+    ...priceRoutes,
     ...ruleRoutes,
     ...settingsRoutes,
     ...subscriptionRoutes,

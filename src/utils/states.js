@@ -4,3 +4,7 @@ export const STATE_OPTIONS = getStates().map(({code, name}) => ({
   value: code,
   label: `${name} (${code})`,
 }));
+
+export function getStateName(uf) {
+  return getStates().find(({code}) => code === uf)?.name ?? uf;
+}

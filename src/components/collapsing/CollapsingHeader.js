@@ -128,6 +128,6 @@ export default function CollapsingHeader({
 const styles = StyleSheet.create({
   panel: {zIndex: 1},
   header: {gap: 0, paddingBottom: spacing.xs},
-  clip: {overflow: 'hidden', pointerEvents: 'none'},
+  clip: {overflow: 'hidden', pointerEvents: 'box-none'},
   details: {gap: spacing.sm, paddingBottom: spacing.sm},
 });

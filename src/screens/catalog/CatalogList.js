@@ -16,6 +16,7 @@ import {useCatalogItems} from '../../hooks/useCatalog';
 import {useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
 import {formatCount} from '../../utils/numbers';
+import PastAwardsBanner from '../market/PastAwardsBanner';
 import CatalogItemCard from './CatalogItemCard';
 
 function CatalogList({searchText}) {
@@ -60,6 +61,7 @@ function CatalogList({searchText}) {
         actionIcon="add"
         onAction={() => openForm()}>
         <View>{importLink}</View>
+        <PastAwardsBanner target="catalog" />
       </EmptyState>
     );
 

@@ -23,6 +23,14 @@ export default function CitationChip({citation}) {
       />
     );
   }
+  const {item_number: itemNumber, price_query: q} = citation;
+  if (Number.isInteger(itemNumber) || q) {
+    const openPrice = () =>
+      q
+        ? navigation.navigate('PriceSearch', {q, isUnfiltered: true})
+        : navigation.navigate('ItemPrice', {noticeId, itemNumber});
+    return <Chip icon="pricetags-outline" label={title} onPress={openPrice} />;
+  }
   if (documentId) {
     return (
       <Chip

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components';
 import {useRules} from '../../hooks/useRules';
 import {useRole} from '../../hooks/useSession';
+import PastAwardsBanner from '../market/PastAwardsBanner';
 import FeedSkeleton from './FeedSkeleton';
 
 function findEmptyCause(rules, canEdit) {
@@ -37,8 +38,9 @@ function NoMatchesState() {
       actionIcon="options-outline"
       onAction={() =>
         navigation.navigate(cause === 'noRule' ? 'RuleForm' : 'Rules')
-      }
-    />
+      }>
+      {cause === 'noRule' && <PastAwardsBanner target="rule" />}
+    </EmptyState>
   );
 }
 

@@ -29,6 +29,11 @@ const MENU_SECTIONS = {
     {route: 'Alerts', icon: 'notifications-outline'},
     {route: 'SharedNotices', icon: 'share-social-outline'},
   ],
+  market: [
+    {route: 'PriceSearch', icon: 'pricetags-outline'},
+    {route: 'Expiring', icon: 'hourglass-outline'},
+    {route: 'PartySearch', icon: 'podium-outline'},
+  ],
   profile: [
     {route: 'Rules', icon: 'options-outline'},
     {route: 'Catalog', icon: 'cube-outline'},

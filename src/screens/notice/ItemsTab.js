@@ -3,11 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, EmptyState, PagedList, SearchInput, Text} from '../../components';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useEntitlement} from '../../hooks/useEntitlement';
 import {useFilteredNoticeItems, useNoticeMatch} from '../../hooks/useMatches';
 import {spacing} from '../../styles';
 import {describeMatchedItems} from '../feed/matchedItems';
+import LikelyPriceRow from '../prices/LikelyPriceRow';
+import PriceInvitation from '../prices/PriceInvitation';
 import ItemCard from './ItemCard';
 import MissingDetailsState from './MissingDetailsState';
+import {isUndecided} from './noticeText';
 
 const MAX_QUERY_LENGTH = 100;
 // A shorter list is read faster than it is searched.
@@ -43,16 +47,23 @@ function ItemList({notice, allItemsQuery}) {
     () => new Set(match?.notice_item_numbers),
     [match],
   );
+  const hasLikelyPrices = isUndecided(notice);
   const renderItem = useCallback(
     ({item}) => (
-      <ItemCard item={item} isMatched={matchedNumbers.has(item.number)} />
+      <ItemCard item={item} isMatched={matchedNumbers.has(item.number)}>
+        {hasLikelyPrices && !item.is_cancelled && (
+          <LikelyPriceRow noticeId={notice.id} itemNumber={item.number} />
+        )}
+      </ItemCard>
     ),
-    [matchedNumbers],
+    [hasLikelyPrices, matchedNumbers, notice.id],
   );
+  const {entitlement, isPremium} = useEntitlement();
+  const hasInvitation = hasLikelyPrices && Boolean(entitlement) && !isPremium;
   const isSearchable = notice.item_count >= MIN_SEARCHABLE_ITEM_COUNT;
   const hasMatchedItems = matchedNumbers.size > 0;
 
-  const header = (isSearchable || hasMatchedItems) && (
+  const header = (isSearchable || hasMatchedItems || hasInvitation) && (
     <>
       {isSearchable && (
         <SearchInput
@@ -70,6 +81,7 @@ function ItemList({notice, allItemsQuery}) {
           onChange={setIsMatchedOnly}
         />
       )}
+      {hasInvitation && text === '' && <PriceInvitation />}
     </>
   );
   return (

@@ -1,10 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CollapsingHeader, StatusBadge, Text} from '../../components';
+import {
+  CollapsingHeader,
+  Icon,
+  StatusBadge,
+  Text,
+  Touchable,
+} from '../../components';
 import {spacing} from '../../styles';
 import {joinParts} from '../../utils/text';
 import DismissButton from '../feed/DismissButton';
+import {createPartyOpener} from '../prices/PartyLinkRow';
 import {formatBuyer, formatModality} from './noticeText';
 import ShareButton from './ShareButton';
+
+function BuyerLink({notice}) {
+  const {t} = useTranslation('market');
+  const openBuyer = createPartyOpener(useNavigation(), 'buyer', {
+    cnpj: notice.agency_cnpj,
+    name: notice.agency,
+  });
+  const Container = openBuyer ? Touchable : View;
+  return (
+    <Container
+      role={openBuyer && 'link'}
+      accessibilityHint={openBuyer && t('buyer.open')}
+      hitSlop={spacing.md}
+      onPress={openBuyer}
+      style={styles.buyer}>
+      <Text
+        variant="caption"
+        color="onHeaderMuted"
+        numberOfLines={2}
+        style={styles.buyerName}>
+        {joinParts(formatBuyer(notice), notice.uf)}
+      </Text>
+      {openBuyer && (
+        <Icon name="chevron-forward" size={14} color="onHeaderMuted" />
+      )}
+    </Container>
+  );
+}
 
 export default function NoticeHeader({notice, ...headerProps}) {
   return (
@@ -14,13 +51,7 @@ export default function NoticeHeader({notice, ...headerProps}) {
       details={
         <View style={styles.row}>
           <StatusBadge status={notice.status} />
-          <Text
-            variant="caption"
-            color="onHeaderMuted"
-            numberOfLines={2}
-            style={styles.buyer}>
-            {joinParts(formatBuyer(notice), notice.uf)}
-          </Text>
+          <BuyerLink notice={notice} />
         </View>
       }
       actions={
@@ -36,5 +67,6 @@ export default function NoticeHeader({notice, ...headerProps}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  buyer: {flex: 1},
+  buyer: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2},
+  buyerName: {flexShrink: 1},
 });

@@ -11,11 +11,13 @@ import {
 import {spacing} from '../../styles';
 import {formatRelativeTime} from '../../utils/dates';
 import ScoreBreakdown from '../feed/ScoreBreakdown';
+import CompetitorsCard from '../market/CompetitorsCard';
 import BuyerActions from '../search/BuyerActions';
 import TenderSummaryCard from '../summary/TenderSummaryCard';
 import ExpandableText from './ExpandableText';
 import KeyFiguresCard from './KeyFiguresCard';
 import NoticeFactsCard from './NoticeFactsCard';
+import {isUndecided} from './noticeText';
 import SourceLinks from './SourceLinks';
 import {buildTimelineEntries} from './timelineEntries';
 
@@ -38,6 +40,7 @@ export default function OverviewTab({notice, onRefresh}) {
         <SectionTitle title={t('object')} />
         <ExpandableText text={notice.object} collapsedLineCount={8} />
       </Card>
+      {isUndecided(notice) && <CompetitorsCard noticeId={notice.id} />}
       <ScoreBreakdown noticeId={notice.id} />
       <NoticeFactsCard notice={notice} />
       <BuyerActions notice={notice} />

@@ -18,6 +18,11 @@ export function getUpcomingStart({proposal_start: start, status}) {
   return isRunning && Date.parse(start) > Date.now() ? start : null;
 }
 
+/** Whether the tender has yet to get a winner. */
+export function isUndecided({status}) {
+  return status !== 'awarded' && status !== 'revoked';
+}
+
 export function formatFullDateTime(instant) {
   return `${formatDate(instant)}, ${formatTime(instant)}`;
 }

@@ -24,6 +24,7 @@ import {
 } from '../../hooks/useRules';
 import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
+import PastAwardsBanner from '../market/PastAwardsBanner';
 import CompletionBanner from './CompletionBanner';
 import {buildConflictFields} from './conflictFields';
 import FilterFields from './FilterFields';
@@ -133,6 +134,7 @@ export default function RuleForm({rule = {}, isFirstRun}) {
           />
         </>
       }>
+      {!rule.id && <PastAwardsBanner target="rule" />}
       {isFirstRun && <Text color="textSecondary">{t('firstRun.message')}</Text>}
       {rule.is_incomplete && (
         <CompletionBanner completion={tradeDraft.completion} />

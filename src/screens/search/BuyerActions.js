@@ -9,7 +9,7 @@ import {buildBuyerFilters, buildQuery} from './searchFilters';
 
 const NO_TEXT = buildQuery('');
 
-/** Leads from a notice to the other tenders of its buyer. */
+/** Leads from a notice to its buyer's page and other tenders. */
 export default function BuyerActions({notice}) {
   const {t} = useTranslation('search');
   const navigation = useNavigation();
@@ -23,6 +23,17 @@ export default function BuyerActions({notice}) {
   return (
     <>
       <ListCard>
+        <ListRow
+          icon="podium-outline"
+          title={t('market:buyer.open')}
+          subtitle={t('market:buyer.openHint')}
+          onPress={() =>
+            navigation.navigate('Buyer', {
+              cnpj: notice.agency_cnpj,
+              name: notice.agency,
+            })
+          }
+        />
         <ListRow
           icon="business-outline"
           title={t('buyer.showTenders')}

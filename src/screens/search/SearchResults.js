@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, OfflineBanner, PagedList} from '../../components';
 import {useNoticeSearch} from '../../hooks/useSearch';
 import NoticeCard from '../notice/NoticeCard';
+import PriceSearchLink from '../prices/PriceSearchLink';
 import QueryNotes from './QueryNotes';
 import ResultsToolbar from './ResultsToolbar';
 
@@ -74,6 +75,9 @@ export default function SearchResults({
                 saveAction={!isReference && saveAction}
                 onOrderChange={onOrderChange}
               />
+              {Boolean(params.q) && !isReference && (
+                <PriceSearchLink q={params.q} />
+              )}
               {explanation && (
                 <QueryNotes
                   query={params}

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow, SectionTitle} from '../../components';
 
 const FEATURE_ICONS = {
+  prices: 'pricetags-outline',
+  market: 'podium-outline',
   matchmaking: 'sparkles-outline',
   chat: 'chatbubble-ellipses-outline',
   rules: 'notifications-outline',

@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {ListCard, ListRow} from '../../components';
+
+/** One row that tells the free tier what the items' cards would show. */
+export default function PriceInvitation() {
+  const {t} = useTranslation('prices');
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="diamond-outline"
+        title={t('invitation.title')}
+        subtitle={t('invitation.message')}
+        onPress={() => navigation.navigate('Subscription', {feature: 'prices'})}
+      />
+    </ListCard>
+  );
+}

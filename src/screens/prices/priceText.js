@@ -1,0 +1,61 @@
+import i18n from '../../locales';
+import {formatCnpj} from '../../utils/cnpj';
+import {formatMonth, toBrasiliaTime} from '../../utils/dates';
+import {formatMoney, formatUnitPrice} from '../../utils/money';
+import {formatPercent, formatQuantity} from '../../utils/numbers';
+
+const SIGNIFICANT_DIGIT_COUNT = 3;
+
+/** A statistic has cents, or three significant digits when it is under R$ 1. */
+export function formatRoundedPrice(price) {
+  return Number(price) >= 1
+    ? formatMoney(price)
+    : formatUnitPrice(Number(price).toPrecision(SIGNIFICANT_DIGIT_COUNT));
+}
+
+export function formatPriceRange({lower_price: lower, upper_price: upper}) {
+  return i18n.t('prices:range', {
+    lower: formatRoundedPrice(lower),
+    upper: formatRoundedPrice(upper),
+  });
+}
+
+export function formatQuantityAndUnit({quantity, unit}) {
+  return [quantity && formatQuantity(quantity), unit].filter(Boolean).join(' ');
+}
+
+export function formatMonthAndYear(date) {
+  return `${formatMonth(date)} ${toBrasiliaTime(date).year()}`;
+}
+
+/** Falls back to the CNPJ, since the name of a sole trader is not stored. */
+export function formatPartyName({name, cnpj}) {
+  return name ?? (cnpj ? `CNPJ ${formatCnpj(cnpj)}` : null);
+}
+
+/** Returns null without an estimate. */
+export function describeEstimateGap(price, estimate) {
+  if (!Number(estimate)) {
+    return null;
+  }
+  const gap = price / estimate - 1;
+  if (Math.round(Math.abs(gap) * 100) === 0) {
+    return i18n.t('prices:gap.none');
+  }
+  return i18n.t(gap < 0 ? 'prices:gap.below' : 'prices:gap.above', {
+    percent: formatPercent(Math.abs(gap)),
+  });
+}
+
+/** Portals' descriptions have line breaks, which would waste the lines of a preview. */
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function getSupplier(award) {
+  return {name: award.supplier_name, cnpj: award.supplier_cnpj};
+}
+
+export function getBuyer(award) {
+  return {name: award.buyer_name, cnpj: award.buyer_cnpj};
+}
