@@ -8,7 +8,7 @@ from openpyxl.utils import get_column_letter
 
 from certame.catalog.headers import ColumnKind, classify_label, has_letters
 from certame.catalog.schemas import ImportOptions
-from certame.catalog.tables import Row
+from certame.spreadsheets.tables import Row
 
 SAMPLE_ROW_COUNT = 300
 MAX_TYPICAL_NAME_LENGTH = 120

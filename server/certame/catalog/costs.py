@@ -4,34 +4,25 @@ import re
 from collections.abc import Iterable
 from decimal import Decimal
 
+from certame.spreadsheets.amounts import find_evident_separators, parse_amount
+
 MAX_COST = 999_999_999_999
 CENT = Decimal("0.01")
 COST_PRECISION = Decimal("0.0001")
 # An amount, which can have a currency before it and a unit after it: "R$ 12,50/kg".
 CELL_PATTERN = re.compile(r"'?(?:R\$|BRL)? ?([\d.,][\d., ]{0,30}?) ?(?:R\$|BRL|/? ?[^\W\d]+\.?)?")
-AMOUNT_PATTERNS = {
-    ",": re.compile(r"([1-9]\d{0,2}(\.\d{3})+|\d*)(,\d+)?"),
-    ".": re.compile(r"([1-9]\d{0,2}(,\d{3})+|\d*)(\.\d+)?"),
-}
 
 
 def find_decimal_separator(cells: Iterable[str]) -> str:
     """Return the separator that reads 1.234 and 1,234: the comma, unless only a point fits."""
-    fitting_separators = {tuple(_list_fitting_separators(_extract_digits(cell))) for cell in cells}
-    return "." if (".",) in fitting_separators and (",",) not in fitting_separators else ","
+    return "." if find_evident_separators(map(_extract_digits, cells)) == {"."} else ","
 
 
 def parse_cost(cell: str, decimal_separator: str) -> Decimal | None:
     """Return None for zero and for text such as "sob consulta". Raise ValueError if malformed."""
     if not any(map(str.isdigit, cell)):
         return None
-    digits = _extract_digits(cell)
-    separators = _list_fitting_separators(digits)
-    if not separators:
-        raise ValueError(f"cost {cell!r} is not an amount")
-    separator = decimal_separator if decimal_separator in separators else separators[0]
-    integer, _, fraction = digits.partition(separator)
-    cost = Decimal(f"0{re.sub('[.,]', '', integer)}.{fraction}")
+    cost = parse_amount(_extract_digits(cell), decimal_separator)
     if cost > MAX_COST:
         raise ValueError(f"cost {cell!r} exceeds {MAX_COST}")
     has_whole_cents = cost.quantize(COST_PRECISION) % CENT == 0
@@ -41,11 +32,3 @@ def parse_cost(cell: str, decimal_separator: str) -> Decimal | None:
 def _extract_digits(cell: str) -> str:
     match = CELL_PATTERN.fullmatch(cell)
     return match[1].replace(" ", "") if match else ""
-
-
-def _list_fitting_separators(digits: str) -> list[str]:
-    return [
-        separator
-        for separator, pattern in AMOUNT_PATTERNS.items()
-        if digits and pattern.fullmatch(digits)
-    ]

@@ -4,10 +4,9 @@ import re
 from enum import Enum, auto
 from functools import lru_cache
 
-from certame.catalog.tables import Row
 from certame.core.text import STOP_WORDS, fold_words
+from certame.spreadsheets.tables import MAX_HEADER_ROW_COUNT, Row
 
-MAX_HEADER_ROW_COUNT = 50
 MAX_LABEL_LENGTH = 60
 # A row with fewer kinds of column can also be a product, as in "Serviço;UN".
 MIN_CERTAIN_RATING = 3

@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 from pydantic import ValidationError
 
 from certame.catalog.costs import find_decimal_separator, parse_cost
+from certame.catalog.files import CATALOG_FILE
 from certame.catalog.headers import has_letters
 from certame.catalog.models import MAX_DESCRIPTION_LENGTH, MAX_ITEM_COUNT, MAX_NAME_LENGTH
 from certame.catalog.product_lists import ProductList, find_product_list
@@ -20,11 +21,11 @@ from certame.catalog.schemas import (
     ImportRowError,
     ImportSheet,
 )
-from certame.catalog.spreadsheets import build_row_count_error, read_tables
-from certame.catalog.tables import Row
 from certame.core.errors import InvalidInputError
 from certame.core.formatting import shorten_text
 from certame.reference.cnae import get_cnae_name
+from certame.spreadsheets.reading import build_row_count_error, read_tables
+from certame.spreadsheets.tables import Row
 
 MAX_REPORTED_VALUE_LENGTH = 60
 SAMPLE_VALUE_COUNT = 3
@@ -49,7 +50,7 @@ class ParsedFile:
 
 
 def parse_catalog_file(content: bytes, options: ImportOptions) -> ParsedFile:
-    tables = [table for table in read_tables(content) if table.rows]
+    tables = [table for table in read_tables(content, CATALOG_FILE) if table.rows]
     product_lists = [find_product_list(table, options) for table in tables]
     if not any(product_lists):
         raise InvalidInputError("catalog_header_missing", "No column of the file holds names.")
@@ -65,7 +66,7 @@ def parse_catalog_file(content: bytes, options: ImportOptions) -> ParsedFile:
         if is_included:
             _add_sheet(parsed_file, sheet)
     if len(parsed_file.items) > MAX_ITEM_COUNT:
-        raise build_row_count_error()
+        raise build_row_count_error(CATALOG_FILE)
     return parsed_file
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from certame.catalog.columns import Column, choose_columns, list_columns
 from certame.catalog.headers import NAME_KINDS, ColumnKind, classify_label, find_header, is_number
 from certame.catalog.schemas import ImportOptions
-from certame.catalog.tables import Row, Table
+from certame.spreadsheets.tables import Row, Table
 
 PRODUCT_KINDS = {ColumnKind.UNIT, ColumnKind.COST, ColumnKind.PRICE, ColumnKind.DESCRIPTION}
 

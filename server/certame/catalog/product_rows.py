@@ -11,8 +11,8 @@ from certame.catalog.headers import (
     is_number,
     rate_header,
 )
-from certame.catalog.tables import Row
 from certame.core.text import fold_accents
+from certame.spreadsheets.tables import Row
 
 TOTAL_WORD = r"(d[aeo]s?|geral|global|estimado|final|r\$|lote|grupo|itens|produtos|registros)"
 # Whole cells, without accents. "Total Flex 5W30" and "Grupo gerador" are products.

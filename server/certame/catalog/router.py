@@ -12,12 +12,12 @@ from certame.catalog.schemas import (
     CatalogPage,
     ImportOptions,
 )
-from certame.catalog.spreadsheets import MAX_FILE_BYTES
 from certame.core.dependencies import DatabaseSession
 from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from certame.organizations.access import Editor, Reader
 from certame.reference.lookup import LookupQuery
+from certame.spreadsheets.reading import MAX_FILE_BYTES
 
 router = APIRouter(prefix="/catalog", tags=["catalog"])
 

@@ -24,7 +24,7 @@ def set_values(
 ) -> dict[str, Any]:
     """Return the values that differed. The caller holds the lock on the card."""
     new_values = {
-        name: _normalize_value(name, value)
+        name: normalize_value(name, value)
         for name, value in values.items()
         if value != getattr(row, name)
     }
@@ -48,7 +48,7 @@ def set_values(
     return new_values
 
 
-def _normalize_value(name: str, value: object) -> object:
+def normalize_value(name: str, value: object) -> object:
     if not isinstance(value, Decimal):
         return value
     is_money = not name.endswith(("quantity", "percent"))

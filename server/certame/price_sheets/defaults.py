@@ -14,7 +14,6 @@ from certame.board.models import Opportunity
 from certame.catalog.models import CatalogItem
 from certame.core.edits import merge_edit
 from certame.core.errors import InvalidInputError
-from certame.core.text import normalize_text
 from certame.price_sheets.models import IS_BID_LINE, PriceLine, PricingDefaults
 from certame.price_sheets.pricing import HUNDRED, normalize_number
 from certame.price_sheets.schemas import (
@@ -22,6 +21,7 @@ from certame.price_sheets.schemas import (
     PricingDefaultsFields,
     PricingDefaultsResponse,
 )
+from certame.prices.units import parse_unit
 
 
 @dataclass(frozen=True)
@@ -109,4 +109,4 @@ def build_default_values(
 
 def _is_same_unit(first: str, second: str) -> bool:
     """The cost of a box is not the cost of a piece. An unstated unit fits any."""
-    return not first or not second or normalize_text(first) == normalize_text(second)
+    return not first or not second or parse_unit(first) == parse_unit(second)

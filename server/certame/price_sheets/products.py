@@ -38,8 +38,8 @@ def match_products(
     for number, description in descriptions.items():
         name_words = _split_words(extract_item_name(description))[:DEFINING_WORD_COUNT]
         products = products_by_head.get(name_words[0], []) if name_words else []
-        if products and (product_id := _choose_product(products, name_words, description)):
-            matches[number] = product_id
+        if products and (match := _choose_product(products, name_words, description)):
+            matches[number] = match
     return matches
 
 

@@ -46,6 +46,7 @@ def describe_sheet(
         settings=settings,
         defaults=sheet.defaults,
         has_final_bid=has_line_bid or has_lot_bid,
+        next_item_number=max([0, *sheet.lines, *sheet.items]) + 1,
         totals=totals,
         lots=lots,
         lines=lines,

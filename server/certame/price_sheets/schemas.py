@@ -235,6 +235,7 @@ class SheetResponse(ResponseModel):
     settings: SheetSettings
     defaults: PricingDefaultsResponse
     has_final_bid: bool
+    next_item_number: int = Field(description="Above every line and every item of the notice.")
     totals: Totals
     lots: list[SheetLot]
     lines: list[SheetLine] = Field(description="By item number.")

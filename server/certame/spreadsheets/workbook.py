@@ -17,6 +17,7 @@ BOOLEAN_LABELS = {
     Language.PORTUGUESE: {True: "Sim", False: "Não"},
     Language.ENGLISH: {True: "Yes", False: "No"},
 }
+HEADING_STYLE = {"bold": True, "font_color": "white", "bg_color": "#1A508C"}
 MONEY_FORMAT = '"R$" #,##0.00'
 INSTANT_FORMAT = "dd/mm/yyyy hh:mm"
 # A cell in this format stays text even after the user edits it.
@@ -42,9 +43,7 @@ def write_workbook(
     output = BytesIO()
     with Workbook(output, {"in_memory": True, "remove_timezone": True}) as workbook:
         sheet = workbook.add_worksheet(sheet_name)
-        heading_format = workbook.add_format(
-            {"bold": True, "font_color": "white", "bg_color": "#1A508C"}
-        )
+        heading_format = workbook.add_format(HEADING_STYLE)
         for column_index, column in enumerate(columns):
             cell_format = workbook.add_format({"num_format": column.number_format})
             sheet.set_column(column_index, column_index, column.width, cell_format)
@@ -62,6 +61,11 @@ def write_workbook(
     return output.getvalue()
 
 
+def escape_text(text: str) -> str:
+    """XlsxWriter takes a string inside <r> and </r> for markup, and writes it unescaped."""
+    return f"{text} " if text.startswith("<r>") and text.endswith("</r>") else text
+
+
 def _convert_value(value: object, column: ExportColumn, language: Language) -> object:
     match value:
         case StrEnum() if column.labels:
@@ -70,8 +74,7 @@ def _convert_value(value: object, column: ExportColumn, language: Language) -> o
             return BOOLEAN_LABELS[language][value]
         case datetime():
             return value.astimezone(BRASILIA_TIMEZONE)
-        case str() if value.startswith("<r>") and value.endswith("</r>"):
-            # XlsxWriter takes such a string for rich-text markup and writes it unescaped.
-            return f"{value} "
+        case str():
+            return escape_text(value)
         case _:
             return value

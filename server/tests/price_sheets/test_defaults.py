@@ -17,7 +17,7 @@ def product(session, owner):
         name="Detergente neutro 5L",
         brand="Ypê",
         cost=Decimal(18),
-        unit="unidade",
+        unit="UN",
     )
 
 

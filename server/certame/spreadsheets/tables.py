@@ -6,6 +6,8 @@ from dataclasses import dataclass
 from itertools import islice
 
 MAX_COLUMN_COUNT = 80
+# A header is among this many first rows that are not blank.
+MAX_HEADER_ROW_COUNT = 50
 BLANK_PATTERN = re.compile(r"[\s\x00-\x1f\x7f\u200b\ufeff]+")
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/[AD]|REF!|DIV/0!|VALUE!|VALOR!|NAME\?|NOME\?)|NULL")
 
@@ -35,21 +37,24 @@ class Table:
     delimiter: str | None = None
 
 
-def iterate_rows(records: Iterable[Iterable[object]]) -> Iterator[Row]:
+def iterate_rows(
+    records: Iterable[Iterable[object]], *, keeps_errors: bool = False
+) -> Iterator[Row]:
     """Yield the records that are not blank."""
     for number, record in enumerate(records, start=1):
-        cells = [_convert_cell(value) for value in islice(record, MAX_COLUMN_COUNT)]
+        cells = [convert_cell(value) for value in islice(record, MAX_COLUMN_COUNT)]
+        if not keeps_errors:
+            cells = ["" if FORMULA_ERROR_PATTERN.fullmatch(cell) else cell for cell in cells]
         while cells and not cells[-1]:
             cells.pop()
         if cells:
             yield Row(number, cells)
 
 
-def _convert_cell(value: object) -> str:
+def convert_cell(value: object) -> str:
     if value is None:
         return ""
     if isinstance(value, float):
         # As a Brazilian spreadsheet shows it: 1,234 is then never a thousand, nor 12.0 a code.
         return f"{value:.6f}".rstrip("0").removesuffix(".").replace(".", ",")
-    text = BLANK_PATTERN.sub(" ", str(value)).strip()
-    return "" if FORMULA_ERROR_PATTERN.fullmatch(text) else text
+    return BLANK_PATTERN.sub(" ", str(value)).strip()

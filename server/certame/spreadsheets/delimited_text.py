@@ -6,7 +6,7 @@ import re
 from collections.abc import Iterator
 from itertools import islice
 
-from certame.catalog.tables import MAX_COLUMN_COUNT
+from certame.spreadsheets.tables import MAX_COLUMN_COUNT
 
 
 def iterate_records(text: str, delimiter: str) -> Iterator[list[str]]:
