@@ -53,6 +53,7 @@ test('a push tapped on a cold start switches organization and opens the card', a
   await app.setDevice({launchMessage: {...push, isOpened: true}});
   await app.restart();
 
+  await page.getByRole('tab', {name: 'Documentos'}).click();
   await expect(getButton(page, /Certidão federal/)).toContainText(
     'Vence em breve',
   );

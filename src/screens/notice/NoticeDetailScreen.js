@@ -41,7 +41,6 @@ function NoticeDetail({query, tab, onSelectTab}) {
       notice={notice}
       pinned={
         <>
-          {' '}
           <TabStrip tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
           <OfflineBanner query={tab === 'notes' ? threadsQuery : query} />
         </>
