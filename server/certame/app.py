@@ -34,6 +34,7 @@ from certame.reference.router import router as reference_router
 from certame.search.router import router as search_router
 from certame.shares.router import router as shares_router
 from certame.summaries.router import router as summaries_router
+from certame.tasks.router import router as tasks_router
 from certame.vault.router import router as vault_router
 
 MAX_EXTERNAL_CALL_COUNT = 64
@@ -55,6 +56,7 @@ ROUTERS = (
     board_router,
     manual_cards_router,
     checklists_router,
+    tasks_router,
     price_sheets_router,
     annotations_router,
     shares_router,

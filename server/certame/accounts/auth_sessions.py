@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, or_, select
 from sqlalchemy.orm import Session
 
-from certame.accounts.models import AuthSession, User
+from certame.accounts.models import AuthSession, CalendarToken, User
 from certame.accounts.schemas import TokenPair
 from certame.accounts.tokens import create_access_token, generate_token, hash_token
 from certame.core.clock import get_now
@@ -39,6 +39,8 @@ def end_auth_session(session: Session, refresh_token: str) -> None:
 
 
 def end_user_auth_sessions(session: Session, user: User, kept_id: UUID | None = None) -> None:
+    """Also revoke the calendar address, which any of those sign-ins could have created."""
+    session.execute(delete(CalendarToken).filter_by(user_id=user.id))
     session.execute(
         delete(AuthSession).where(
             AuthSession.user_id == user.id, AuthSession.id.is_distinct_from(kept_id)

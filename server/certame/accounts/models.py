@@ -59,6 +59,17 @@ class AuthSession(Base):
     created_at: Mapped[CreatedAt]
 
 
+class CalendarToken(Base):
+    """The secret of the address from which a calendar app reads the user's agenda."""
+
+    __tablename__ = "calendar_tokens"
+
+    user_id: Mapped[UserKey] = mapped_column(primary_key=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    created_at: Mapped[CreatedAt]
+    last_read_at: Mapped[datetime | None]
+
+
 class EmailToken(Base):
     __tablename__ = "email_tokens"
 

@@ -1,158 +1,117 @@
-"""The coming deadlines and expiring documents of all the organizations of a user."""
+"""The deadlines, tasks and end dates of all the organizations of a user."""
 
 from datetime import UTC, datetime, timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    DateTime,
-    Row,
-    Select,
-    Text,
-    bindparam,
-    cast,
-    column,
-    func,
-    literal,
-    null,
-    select,
-    tuple_,
-    union_all,
-    values,
-)
+from sqlalchemy import Row, Select, bindparam, case, func, select, tuple_, union_all
 from sqlalchemy.orm import Session
 
+from certame.accounts.models import User
+from certame.agenda import entries
 from certame.agenda.schemas import AgendaEntry, AgendaKind
-from certame.board.challenge_deadlines import CHALLENGE_DEADLINE, IS_CHALLENGE_DEADLINE_ESTIMATED
-from certame.board.models import HAS_OPEN_STATUS, STAGES_BEFORE_SUBMISSION, Opportunity
-from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_today
-from certame.core.database import NOW, build_row_filter
+from certame.board.challenge_deadlines import IS_CHALLENGE_DEADLINE_ESTIMATED
+from certame.board.models import Opportunity
+from certame.board.task_models import Task
+from certame.core.clock import get_brasilia_date, get_start_of_day, get_today
 from certame.core.pagination import Page, decode_cursor, encode_cursor
 from certame.notices.models import Notice
-from certame.notices.service import build_proposal_period_condition
 from certame.organizations.models import Member, MemberStatus, Organization
 from certame.vault.models import Document
-from certame.vault.queries import build_superseded_condition
 
 PAGE_SIZE = 40
-DOCUMENT_HORIZON = timedelta(days=30)
-FIRST_SORT_KEY = (datetime(1900, 1, 1, tzinfo=UTC), "", UUID(int=0))
+# How long an expired document or an overdue task stays, and how early a document appears.
+HORIZON = timedelta(days=30)
+FIRST_SORT_KEY = {
+    "due_at": datetime(1900, 1, 1, tzinfo=UTC),
+    "kind": "",
+    "sequence": 0,
+    "target_id": UUID(int=0),
+}
+TIMED_KINDS = (AgendaKind.PROPOSAL_DEADLINE.value, AgendaKind.TASK.value)
 
 
-def list_agenda(session: Session, user_id: UUID, cursor: str | None) -> Page[AgendaEntry]:
+def list_agenda(
+    session: Session, user_id: UUID, cursor: str | None, limit: int = PAGE_SIZE
+) -> Page[AgendaEntry]:
     organizations = session.execute(
         select(Organization.id, Organization.legal_name)
         .join(Member)
         .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
     )
     names_by_org_id = {org_id: legal_name for org_id, legal_name in organizations}  # noqa: C416
-    last_due_at, last_kind, last_target_id = (
-        decode_cursor(cursor, (datetime, str, UUID)) if cursor else FIRST_SORT_KEY
-    )
+    last_key = tuple(FIRST_SORT_KEY.values())
+    if cursor:
+        last_key = decode_cursor(cursor, tuple(map(type, last_key)))
+    today = get_today()
     parameters = {
         "org_ids": list(names_by_org_id),
-        "first_expiry_date": get_today() - DOCUMENT_HORIZON,
-        "last_expiry_date": get_today() + DOCUMENT_HORIZON,
-        "last_due_at": last_due_at,
-        "last_kind": last_kind,
-        "last_target_id": last_target_id,
+        "today": today,
+        "start_of_today": get_start_of_day(today),
+        "first_due_at": get_start_of_day(today - HORIZON),
+        "first_expiry_date": today - HORIZON,
+        "last_expiry_date": today + HORIZON,
+        **{f"last_{name}": value for name, value in zip(FIRST_SORT_KEY, last_key, strict=True)},
     }
-    rows = session.execute(_select_page(), parameters).all()
+    rows = session.execute(_select_page(limit), parameters).all()
     next_cursor = None
-    if len(rows) > PAGE_SIZE:
-        last_row = rows[PAGE_SIZE - 1]
-        next_cursor = encode_cursor([last_row.due_at, last_row.kind, last_row.target_id])
-    items = [_build_entry(row, names_by_org_id[row.org_id]) for row in rows[:PAGE_SIZE]]
+    if len(rows) > limit:
+        next_cursor = encode_cursor([getattr(rows[limit - 1], name) for name in FIRST_SORT_KEY])
+    items = [_build_entry(row, names_by_org_id[row.org_id]) for row in rows[:limit]]
     return Page(items=items, next_cursor=next_cursor)
 
 
 @cache
-def _select_page() -> Select[*tuple[Any, ...]]:
-    """Sort the entries by their indexed columns, and read the notices of one page only."""
-    entries = union_all(_select_deadlines(), _select_expiries()).subquery()
-    sort_columns = (entries.c.due_at, entries.c.kind, entries.c.target_id)
+def _select_page(limit: int) -> Select[*tuple[Any, ...]]:
+    """Sort the entries by their indexed columns, and read the texts of one page only."""
+    all_entries = union_all(
+        entries.select_deadlines(),
+        entries.select_started_sessions(),
+        entries.select_contract_ends(),
+        entries.select_tasks(),
+        entries.select_expiries(),
+    ).subquery()
+    sort_columns = [all_entries.c[name] for name in FIRST_SORT_KEY]
     last_key = (bindparam(f"last_{column.name}", type_=column.type) for column in sort_columns)
     page = (
-        select(entries)
+        select(all_entries)
         .where(tuple_(*sort_columns) > tuple_(*last_key))
         .order_by(*sort_columns)
-        .limit(PAGE_SIZE + 1)
+        .limit(limit + 1)
         .subquery()
     )
-    is_proposal = page.c.kind == AgendaKind.PROPOSAL_DEADLINE.value
+    has_time = case(
+        (page.c.kind == AgendaKind.CHALLENGE_DEADLINE.value, ~IS_CHALLENGE_DEADLINE_ESTIMATED),
+        else_=page.c.kind.in_(TIMED_KINDS),
+    )
     return (
         select(
             page,
-            func.coalesce(Notice.title, page.c.document_title).label("title"),
+            func.coalesce(Notice.title, Document.title).label("title"),
             Notice.agency,
             Notice.unit_name,
-            (is_proposal | ~IS_CHALLENGE_DEADLINE_ESTIMATED).label("has_time"),
+            Opportunity.stage,
+            Document.id.label("document_id"),
+            Task.id.label("task_id"),
+            Task.title.label("task_title"),
+            User.name.label("assignee_name"),
+            has_time.label("has_time"),
         )
-        .outerjoin_from(page, Notice, Notice.id == page.c.notice_id)
-        .outerjoin_from(page, Opportunity, Opportunity.id == page.c.target_id)
-        .order_by(page.c.due_at, page.c.kind, page.c.target_id)
-    )
-
-
-def _select_deadlines() -> Select[*tuple[Any, ...]]:
-    deadlines = (
-        values(column("kind", Text), column("due_at", DateTime(timezone=True)), name="deadlines")
-        .data(
-            [
-                (AgendaKind.PROPOSAL_DEADLINE.value, Notice.proposal_deadline),
-                (AgendaKind.CHALLENGE_DEADLINE.value, CHALLENGE_DEADLINE),
-            ]
-        )
-        .lateral()
-    )
-    return (
-        select(
-            deadlines.c.kind,
-            deadlines.c.due_at,
-            Opportunity.id.label("target_id"),
-            Opportunity.org_id,
-            Notice.id.label("notice_id"),
-            cast(null(), Text).label("document_title"),
-        )
-        .join_from(Opportunity, Opportunity.notice)
-        .join(deadlines, deadlines.c.due_at > NOW)
-        .where(
-            Opportunity.org_id.in_(bindparam("org_ids")),
-            Opportunity.stage.in_(STAGES_BEFORE_SUBMISSION),
-            HAS_OPEN_STATUS,
-            build_row_filter(build_proposal_period_condition()),
-        )
-    )
-
-
-def _select_expiries() -> Select[*tuple[Any, ...]]:
-    return select(
-        literal(AgendaKind.DOCUMENT_EXPIRY.value),
-        func.timezone(BRASILIA_TIMEZONE.key, cast(Document.expires_at, DateTime)),
-        Document.id,
-        Document.org_id,
-        null(),
-        Document.title,
-    ).where(
-        Document.org_id.in_(bindparam("org_ids")),
-        Document.sort_date.between(bindparam("first_expiry_date"), bindparam("last_expiry_date")),
-        ~build_superseded_condition(),
+        .outerjoin_from(page, Opportunity, Opportunity.id == page.c.opportunity_id)
+        .outerjoin(Opportunity.notice)
+        .outerjoin(Document, Document.id == page.c.target_id)
+        .outerjoin(Task, Task.id == page.c.target_id)
+        .outerjoin(User, User.id == Task.assignee_id)
+        .order_by(*(page.c[name] for name in FIRST_SORT_KEY))
     )
 
 
 def _build_entry(row: Row[*tuple[Any, ...]], legal_name: str) -> AgendaEntry:
-    is_document = row.kind == AgendaKind.DOCUMENT_EXPIRY
-    return AgendaEntry(
-        id=f"{row.kind}:{row.target_id}",
-        kind=row.kind,
-        org_id=row.org_id,
-        legal_name=legal_name,
-        title=row.title,
-        agency=row.agency,
-        unit_name=row.unit_name,
-        due_date=get_brasilia_date(row.due_at),
-        due_at=row.due_at if row.has_time else None,
-        opportunity_id=None if is_document else row.target_id,
-        document_id=row.target_id if is_document else None,
-    )
+    derived_fields = {
+        "id": f"{row.kind}:{row.target_id}",
+        "legal_name": legal_name,
+        "due_date": get_brasilia_date(row.due_at),
+        "due_at": row.due_at if row.has_time else None,
+    }
+    return AgendaEntry.model_validate(row._asdict() | derived_fields)

@@ -21,6 +21,7 @@ class AlertKind(StrEnum):
     DOC_EXPIRY = "doc_expiry"
     SHARE = "share"
     NEW_FILE = "new_file"
+    TASK = "task"
 
 
 class Alert(Base):

@@ -1,7 +1,7 @@
 """The only function that changes a card's values, reason, assignee or deadline, and records it."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
@@ -12,7 +12,7 @@ from certame.board.models import CardField, FieldChange, Opportunity
 from certame.core.clock import get_now
 from certame.organizations.models import Member
 
-FieldValue = Decimal | UUID | datetime | str | None
+FieldValue = Decimal | UUID | date | datetime | str | None
 
 
 @dataclass(frozen=True)
@@ -62,6 +62,8 @@ def parse_value(field: CardField, text: str | None) -> FieldValue:
         return text
     if field == CardField.CHALLENGE_DEADLINE:
         return datetime.fromisoformat(text)
+    if field == CardField.CONTRACT_END_DATE:
+        return date.fromisoformat(text)
     return UUID(text) if field == CardField.ASSIGNEE_ID else Decimal(text)
 
 

@@ -18,6 +18,7 @@ from certame.board.models import (
     Stage,
     StageLog,
 )
+from certame.board.task_models import Task
 
 # The card in the later of these stages is kept. In the same stage, the one that moved last is.
 STAGES_BY_PRECEDENCE = (
@@ -29,7 +30,14 @@ STAGES_BY_PRECEDENCE = (
     Stage.LOST,
     Stage.AWARDED,
 )
-MODELS_WITH_OPPORTUNITY_KEY = (StageLog, FieldChange, MoveConflict, MergedOpportunity, Alert)
+# The kept card takes each of these that it lacks.
+INHERITED_FIELDS = (
+    CardField.ASSIGNEE_ID,
+    CardField.BID_VALUE,
+    CardField.CHALLENGE_DEADLINE,
+    CardField.CONTRACT_END_DATE,
+)
+MODELS_WITH_OPPORTUNITY_KEY = (StageLog, FieldChange, MoveConflict, MergedOpportunity, Task, Alert)
 
 # Moves the rows of a package above this one from the first card to the second, which is kept.
 CardMerger = Callable[[Session, Opportunity, Opportunity], None]
@@ -96,7 +104,7 @@ def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> 
             update(model).filter_by(opportunity_id=card.id).values(opportunity_id=kept_card.id)
         )
     action = create_action(None)
-    for field in (CardField.ASSIGNEE_ID, CardField.BID_VALUE, CardField.CHALLENGE_DEADLINE):
+    for field in INHERITED_FIELDS:
         value = getattr(kept_card, field) or getattr(card, field)
         set_field(session, kept_card, field, value, action)
     session.execute(delete(Opportunity).filter_by(id=card.id))

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated
@@ -71,6 +71,7 @@ class CardField(StrEnum):
     AWARDED_VALUE = "awarded_value"
     REASON = "reason"
     CHALLENGE_DEADLINE = "challenge_deadline"
+    CONTRACT_END_DATE = "contract_end_date"
 
 
 class Opportunity(Base):
@@ -92,6 +93,12 @@ class Opportunity(Base):
             "id",
             postgresql_include=["tender_id", "awarded_value", "challenge_deadline"],
         ),
+        Index(
+            "ix_opportunities_contract_end",
+            "contract_end_date",
+            "org_id",
+            postgresql_where=text("contract_end_date IS NOT NULL"),
+        ),
     )
 
     id: Mapped[UuidKey]
@@ -107,6 +114,8 @@ class Opportunity(Base):
     reason: Mapped[str | None]
     # Set by a member. It overrides the notice's, for this organization only.
     challenge_deadline: Mapped[datetime | None]
+    # The last day of the won contract or price register. It counts only in Stage.AWARDED.
+    contract_end_date: Mapped[date | None]
     # Each entry is a DocumentType or a DocumentSubtype value.
     required_doc_types: Mapped[list[str]] = mapped_column(default=list)
     # The checklist also has what the tender demands, except for these, which a user removed.
@@ -168,7 +177,7 @@ class FieldChange(Base):
     # Shared by the changes of one edit or move, and by that move's stage log entry.
     action_id: Mapped[UUID]
     field: Mapped[CardField]
-    # An amount, a reason, an instant or a user id, as text.
+    # An amount, a reason, an instant, a date or a user id, as text.
     old_value: Mapped[str | None]
     new_value: Mapped[str | None]
     by_user: Mapped[OptionalUserKey]

@@ -41,6 +41,7 @@ from certame.board.schemas import (
     CountedCard,
     OpportunityResponse,
 )
+from certame.board.task_models import Task, select_task_rows
 from certame.core.database import build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
@@ -119,6 +120,7 @@ MERGED_CARD_STATEMENT = (
     .where(MergedOpportunity.opportunity_id == ANY_OPPORTUNITY_ID)
     .order_by(MergedOpportunity.merged_at)
 )
+TASK_STATEMENT = select_task_rows().where(Task.opportunity_id == ANY_OPPORTUNITY_ID)
 
 
 def summarize_board(
@@ -209,6 +211,7 @@ def load_cards(
     stage_logs = _group_by_card(session.execute(STAGE_LOG_STATEMENT, parameters))
     field_changes = _group_by_card(session.execute(FIELD_CHANGE_STATEMENT, parameters))
     merged_cards = _group_by_card(session.execute(MERGED_CARD_STATEMENT, parameters))
+    tasks = _group_by_card(session.execute(TASK_STATEMENT, parameters))
     builder = LineBuilder(session, org_id, rows)
     return [
         OpportunityResponse(
@@ -219,6 +222,7 @@ def load_cards(
             },
             notice_id=row.notice.id,
             merged_cards=merged_cards[row.id],
+            tasks=tasks[row.id],
             stage_log=stage_logs[row.id][-MAX_HISTORY_LENGTH:],
             field_changes=field_changes[row.id][-MAX_HISTORY_LENGTH:],
             pending_document_count=count_pending_lines(

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
@@ -9,6 +9,7 @@ from certame.board.models import CardField, Stage, StageLogKind
 from certame.core.edits import create_edit_model
 from certame.core.queued_requests import QueuedRequest
 from certame.core.schemas import (
+    DateInput,
     InstantInput,
     Money,
     MoneyInput,
@@ -37,6 +38,7 @@ class OpportunityFields(RequestModel):
     awarded_value: PositiveMoneyInput | None = None
     reason: Reason | None = None
     challenge_deadline: InstantInput | None = None
+    contract_end_date: DateInput | None = None
 
 
 class OpportunityUpdate(create_edit_model(OpportunityFields)):  # type: ignore[misc]
@@ -96,6 +98,20 @@ class MergedCardResponse(ResponseModel):
     merged_at: datetime
 
 
+class TaskResponse(ResponseModel):
+    id: UUID
+    opportunity_id: UUID
+    title: str
+    assignee_id: UUID | None
+    assignee_name: str | None
+    due_at: datetime | None
+    reminder_minutes: int | None
+    is_done: bool
+    completed_at: datetime | None
+    completed_by_name: str | None
+    created_by: UUID | None
+
+
 class OpportunityResponse(ResponseModel):
     """A card with all of its detail, so that a cached column can open it offline."""
 
@@ -114,6 +130,7 @@ class OpportunityResponse(ResponseModel):
     challenge_deadline: datetime | None = Field(
         description="The date that a member set. `notice` has the one that applies."
     )
+    contract_end_date: date | None
     score: int | None
     required_doc_types: list[str]
     pending_document_count: int
@@ -122,6 +139,7 @@ class OpportunityResponse(ResponseModel):
     stage_log: list[StageLogResponse] = Field(description="Oldest entry first.")
     field_changes: list[FieldChangeResponse] = Field(description="Oldest change first.")
     merged_cards: list[MergedCardResponse]
+    tasks: list[TaskResponse] = Field(description="By due time, with undated tasks last.")
     stage_changed_at: datetime
     updated_at: datetime
 

@@ -25,6 +25,7 @@ from certame.board.queries import load_card
 from certame.board.revocations import is_tender_revoked
 from certame.board.schemas import OpportunityUpdate
 from certame.board.stages import NoticeRevokedError, change_stage, check_required_values
+from certame.board.task_models import Task
 from certame.core.edits import resolve_changes
 from certame.core.errors import ConflictError, InvalidInputError, NotFoundError
 from certame.notices.models import Notice
@@ -85,7 +86,7 @@ def add_opportunity(
 
 
 def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID) -> None:
-    """Undo `add_opportunity`. A card with a move, a sheet or a teammate's edit is kept."""
+    """Undo `add_opportunity`. A card with a move, a sheet or a teammate's work is kept."""
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
     has_moved = exists().where(
         StageLog.opportunity_id == opportunity_id, StageLog.kind != StageLogKind.CREATED
@@ -94,8 +95,13 @@ def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunit
         FieldChange.opportunity_id == opportunity_id, FieldChange.by_user.is_distinct_from(user_id)
     )
     has_sheet_edit = exists().where(SHEETS.c.opportunity_id == opportunity_id)
+    has_teammate_task = exists().where(
+        Task.opportunity_id == opportunity_id, Task.created_by.is_distinct_from(user_id)
+    )
     was_merged = exists().where(MergedOpportunity.opportunity_id == opportunity_id)
-    if session.scalar(select(has_moved | has_teammate_edit | has_sheet_edit | was_merged)):
+    if session.scalar(
+        select(has_moved | has_teammate_edit | has_teammate_task | has_sheet_edit | was_merged)
+    ):
         raise ConflictError(
             "opportunity_has_moves",
             f"Opportunity {opportunity_id} has a history and cannot be deleted.",
@@ -111,7 +117,7 @@ def edit_opportunity(
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
     changes = resolve_changes(edit, load_card(session, org_id, opportunity_id))
     if changes.get("assignee_id"):
-        _check_active_member(session, org_id, changes["assignee_id"])
+        lock_assignee(session, org_id, changes["assignee_id"])
     if changes.get("reason") and opportunity.stage not in STAGES_WITH_REASON:
         raise InvalidInputError("reason_not_allowed", f"Stage {opportunity.stage} takes no reason.")
     if changes.get("challenge_deadline"):
@@ -119,6 +125,9 @@ def edit_opportunity(
     bid_value = changes.get("bid_value", opportunity.bid_value)
     if opportunity.is_bid_from_sheet and bid_value != opportunity.bid_value:
         raise ConflictError("bid_value_from_sheet", "bid_value is the total of the price sheet.")
+    if changes.get("contract_end_date") and opportunity.stage != Stage.AWARDED:
+        detail = f"Stage {opportunity.stage} takes no contract_end_date."
+        raise InvalidInputError("contract_end_not_allowed", detail)
     had_bid_value = opportunity.bid_value is not None
     action = create_action(user_id)
     for field_name, value in changes.items():
@@ -143,9 +152,8 @@ def _remove_manual_notice(session: Session, notice: Notice) -> None:
     delete_private_notice(session, notice)
 
 
-def _check_active_member(session: Session, org_id: UUID, user_id: UUID) -> None:
-    is_member = exists().where(
-        Member.org_id == org_id, Member.user_id == user_id, Member.status == MemberStatus.ACTIVE
-    )
-    if not session.scalar(select(is_member)):
+def lock_assignee(session: Session, org_id: UUID, user_id: UUID) -> None:
+    """Raise unless `user_id` is an active member, and delay the member's removal until commit."""
+    member = select(Member.id).filter_by(org_id=org_id, user_id=user_id, status=MemberStatus.ACTIVE)
+    if not session.scalar(member.with_for_update(read=True, key_share=True)):
         raise NotFoundError("assignee", user_id)

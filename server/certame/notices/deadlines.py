@@ -20,11 +20,17 @@ END_OF_DAY = time(23, 59)
 SATURDAY = 5
 
 
-def is_business_day(day: date, uf: str | None = None, municipality_code: str | None = None) -> bool:
-    """Optional closures, such as Carnival, and state and municipal holidays count as closed."""
+def is_business_day(
+    day: date,
+    uf: str | None = None,
+    municipality_code: str | None = None,
+    *,
+    has_optional_closures: bool = True,
+) -> bool:
+    """National, state and municipal holidays are closed. Carnival is an optional closure."""
     return (
         day.weekday() < SATURDAY
-        and day not in _get_closed_days(day.year, uf)
+        and day not in _get_closed_days(day.year, uf, has_optional_closures)
         and not is_municipal_holiday(day, municipality_code)
     )
 
@@ -83,6 +89,7 @@ def _get_document_deadline(notice: Notice) -> datetime | None:
 
 
 @cache
-def _get_closed_days(year: int, uf: str | None) -> frozenset[date]:
+def _get_closed_days(year: int, uf: str | None, has_optional_closures: bool) -> frozenset[date]:
     subdivision = uf if uf in Brazil.subdivisions else None
-    return frozenset(Brazil(years=year, subdiv=subdivision, categories=(PUBLIC, OPTIONAL)))
+    categories = (PUBLIC, OPTIONAL) if has_optional_closures else (PUBLIC,)
+    return frozenset(Brazil(years=year, subdiv=subdivision, categories=categories))

@@ -4,10 +4,10 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Executable, Select, select
+from sqlalchemy import Executable, Select, or_, select
 from sqlalchemy.orm import Session
 
-from certame.accounts.models import User
+from certame.accounts.models import CalendarToken, User
 from certame.accounts.schemas import UserResponse
 from certame.alerts.inbox import describe_alert
 from certame.alerts.models import Alert
@@ -15,6 +15,7 @@ from certame.alerts.preferences import list_disabled_kinds
 from certame.annotations.models import Annotation
 from certame.billing.models import PurchaseIntent, Subscription
 from certame.board.models import FieldChange, MoveConflict, Opportunity, StageLog
+from certame.board.task_models import Task
 from certame.chat.models import ChatMessage
 from certame.matching.models import MatchView
 from certame.notices.models import Notice
@@ -22,6 +23,8 @@ from certame.organizations.models import Member, Organization
 from certame.price_sheets.models import SheetChange
 from certame.shares.models import Share
 from certame.vault.models import Document, DocumentVersion
+
+TASK_USER_COLUMNS = (Task.created_by, Task.assignee_id, Task.completed_by)
 
 
 def export_account(session: Session, user: User) -> bytes:
@@ -74,6 +77,16 @@ def export_account(session: Session, user: User) -> bytes:
         .join(Opportunity.notice)
         .join(MoveConflict, MoveConflict.opportunity_id == Opportunity.id)
         .where(MoveConflict.user_id == user.id),
+        "tasks": select(
+            Task.org_id, notice_id, Task.title, Task.due_at, Task.completed_at, Task.created_at
+        )
+        .join_from(Task, Opportunity)
+        .join(Opportunity.notice)
+        .where(or_(*(column == user.id for column in TASK_USER_COLUMNS)))
+        .order_by(Task.sequence),
+        "calendar_subscriptions": select(
+            CalendarToken.created_at, CalendarToken.last_read_at
+        ).where(CalendarToken.user_id == user.id),
         "document_uploads": _select_uploads(Document, user.id).union_all(
             _select_uploads(DocumentVersion, user.id).join_from(DocumentVersion, Document)
         ),

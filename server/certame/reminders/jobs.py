@@ -3,15 +3,19 @@ from functools import partial
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
 from certame.reminders.claims import remove_past_reminders
+from certame.reminders.contracts import send_contract_reminders
 from certame.reminders.deadlines import send_challenge_reminders, send_proposal_reminders
 from certame.reminders.documents import send_expiry_reminders
 from certame.reminders.events import process_notice_events
+from certame.reminders.tasks import send_task_reminders
 
 INTERVAL_SECONDS_BY_FUNCTION = {
     process_notice_events: 2,
+    send_task_reminders: 10,
     send_proposal_reminders: 30,
     send_challenge_reminders: 60,
     send_expiry_reminders: 60,
+    send_contract_reminders: 60,
     remove_past_reminders: 3600,
 }
 

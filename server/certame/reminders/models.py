@@ -15,6 +15,8 @@ class ReminderType(StrEnum):
     EXPIRY_DAY = "expiry_day"
     # Replaces an EXPIRY_DAY reminder that was not sent on its day.
     EXPIRED = "expired"
+    CONTRACT_60_DAYS = "contract_60_days"
+    CONTRACT_7_DAYS = "contract_7_days"
 
 
 class SentReminder(Base):
@@ -25,7 +27,7 @@ class SentReminder(Base):
     # The id of an opportunity or of a document.
     subject_id: Mapped[UUID] = mapped_column(primary_key=True)
     type: Mapped[ReminderType] = mapped_column(primary_key=True)
-    # A document's expiry date is stored as midnight UTC.
+    # An expiry or end date is stored as midnight UTC.
     deadline: Mapped[datetime] = mapped_column(primary_key=True, index=True)
 
     @property

@@ -12,6 +12,7 @@ from dev.seed.history import seed_history
 from dev.seed.matching import seed_matching
 from dev.seed.notices import seed_notices
 from dev.seed.results import seed_results
+from dev.seed.tasks import seed_tasks
 from dev.seed.vault import seed_vault
 
 
@@ -31,5 +32,6 @@ def seed_once(services: Services) -> None:
     seed_board(services, accounts)
     seed_history(services)
     seed_results(services, accounts)
+    seed_tasks(services, accounts)
     seed_annotations(services, accounts)
     run_jobs_once(services)

@@ -41,9 +41,9 @@ def test_agenda_omits_organizations_of_other_users(client, session, owner, other
     assert get_agenda(client, owner)["items"] == []
 
 
-def test_agenda_omits_a_submitted_card(client, session, owner):
+def test_agenda_omits_a_dropped_card(client, session, owner):
     notice = create_notice(session)
-    create_opportunity(session, owner.org_id, notice.id, stage=Stage.SUBMITTED, bid_value=1)
+    create_opportunity(session, owner.org_id, notice.id, stage=Stage.DROPPED)
 
     assert get_agenda(client, owner)["items"] == []
 

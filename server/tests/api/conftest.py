@@ -69,6 +69,7 @@ def create_rows(client, session, settings, services):
             "org_ids": [str(org_id)],
             "parent_id": annotation_id,
             "rule_id": str(create_rule(session, org_id).id),
+            "task_id": post_row(f"/opportunities/{opportunity_id}/tasks", title="Cotar"),
             "to_users": [teammate_id],
             "version_id": document["version_id"],
         }

@@ -16,7 +16,9 @@ EXAMPLE_VALUES = {
     "email": "bia@example.com",
     "issued_at": "2026-01-05",
     "keywords": ["limpeza"],
+    "length": 3,
     "match_ids": [],
+    "starts_at": "2027-01-14T10:00:00-03:00",
     "supplier_cnpj": "11444777000161",
     "to_stage": "analysis",
 }

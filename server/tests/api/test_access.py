@@ -12,6 +12,7 @@ from tests.responses import get_error
 PUBLIC_PATHS = (
     "/auth/",
     "/billing/notifications/",
+    "/calendars/",
     "/health",
     "/invitations/preview",
     "/links/",
