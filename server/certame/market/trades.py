@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from certame.matching.models import MonitoringRule
 from certame.matching.rule_terms import get_rule_terms
-from certame.matching.service import load_running_rules
+from certame.matching.running_rules import load_running_rules
 from certame.reference.municipalities import get_municipality
 
 

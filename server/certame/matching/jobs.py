@@ -5,7 +5,9 @@ from sqlalchemy import select
 
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
-from certame.matching.service import match_pending_notices, run_requested_rescore
+from certame.matching.rescore import run_requested_rescore
+from certame.matching.rule_keys import index_outdated_rules
+from certame.matching.service import match_pending_notices
 from certame.matching.store import expire_matches
 from certame.matching.views import expire_views
 from certame.organizations.models import Organization
@@ -14,9 +16,11 @@ logger = structlog.get_logger()
 
 
 def create_jobs(services: Services) -> list[Job]:
+    index_rules = partial(process_batches, services.session_factory, index_outdated_rules)
     return [
+        Job("index_rules", 60, index_rules),
         Job("match_notices", 1, partial(match_notices, services)),
-        Job("rescore_organizations", 5, partial(rescore_organizations, services)),
+        Job("rescore_organizations", 2, partial(rescore_organizations, services)),
         Job("expire_matches", 24 * 3600, partial(expire_all_matches, services)),
     ]
 

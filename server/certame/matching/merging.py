@@ -3,14 +3,15 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.matching.locks import lock_all_matches
 from certame.matching.models import Match, MatchState
+from certame.matching.store import copy_notice_data
 
 
 def merge_matches(session: Session, merged_tender_id: str, kept_tender_id: str) -> None:
-    """Leave each organization one match of the two tenders. A dismissal of either one holds."""
-    # A running rescore could otherwise insert a match of the tender that is about to be deleted.
-    lock_all_matches(session)
+    """Leave each organization one match of the two tenders. A dismissal of either one holds.
+
+    The caller has locked the notices of both, which keeps out every other writer of their matches.
+    """
     matches = session.scalars(
         select(Match)
         .where(Match.tender_id.in_([merged_tender_id, kept_tender_id]))
@@ -27,3 +28,4 @@ def merge_matches(session: Session, merged_tender_id: str, kept_tender_id: str) 
         if match is not kept_match:
             session.delete(match)
     session.flush()
+    copy_notice_data(session, [kept_tender_id])

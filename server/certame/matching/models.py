@@ -58,6 +58,8 @@ class MonitoringRule(Base):
     # A SavedSearch, which alone decides what the rule matches. The fields above then describe it.
     search: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     active: Mapped[bool] = mapped_column(default=True)
+    # The classification version of its RuleKey rows.
+    key_version: Mapped[str | None]
     created_at: Mapped[CreatedAt]
 
     def list_regions(self) -> list[str]:
@@ -66,6 +68,17 @@ class MonitoringRule(Base):
         if self.origin_municipality and self.radius_km:
             regions += find_codes_within(self.origin_municipality, self.radius_km)
         return regions
+
+
+class RuleKey(Base):
+    """Something of a notice that can make it match the rule. See rule_keys.py."""
+
+    __tablename__ = "rule_keys"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    rule_id: Mapped[UUID] = mapped_column(
+        ForeignKey("monitoring_rules.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
 
 
 class Match(Base):

@@ -37,7 +37,7 @@ MAX_SELECTIVE_RULE_COUNT = 100
 
 
 class NoticeLoader:
-    """`notice_ids` are the notices of `scope` with a code, a keyword or a trade of any rule."""
+    """`notice_ids` are the notices of `scope` that a rule can match, newest first."""
 
     def __init__(
         self, session: Session, rules: Sequence[MonitoringRule], scope: NoticeScope
@@ -61,7 +61,11 @@ class NoticeLoader:
             if not self._lookups.needs_every_notice:
                 is_hit = Notice.id == any_(literal(list(self._hit_ids)))
                 statement = statement.where(is_hit | _build_code_condition(rules, self._lookups))
-        self.notice_ids = session.scalars(statement).all()
+        self.notice_ids = session.scalars(statement.order_by(Notice.published_at.desc())).all()
+
+    def load_indexes(self, notice_ids: Sequence[str]) -> Iterator[NoticeIndex]:
+        for start in range(0, len(notice_ids), MAX_INDEX_SIZE):
+            yield self.load_index(notice_ids[start : start + MAX_INDEX_SIZE])
 
     def load_index(self, notice_ids: Sequence[str]) -> NoticeIndex:
         ids = set(notice_ids)
@@ -87,14 +91,6 @@ class NoticeLoader:
             *(self._ids_by_tsquery.get(tsquery, ()) for tsquery in lookups.candidate_tsqueries),
             *self._ids_by_search_rule.values(),
         )
-
-
-def load_indexes(
-    session: Session, rules: Sequence[MonitoringRule], scope: NoticeScope
-) -> Iterator[NoticeIndex]:
-    loader = NoticeLoader(session, rules, scope)
-    for start in range(0, len(loader.notice_ids), MAX_INDEX_SIZE):
-        yield loader.load_index(loader.notice_ids[start : start + MAX_INDEX_SIZE])
 
 
 def _find_tsquery_hits(

@@ -12,11 +12,13 @@ from certame.core.ports.ai import AiService
 from certame.matching.drafts import is_incomplete, list_rule_trades
 from certame.matching.locks import lock_organization_matches
 from certame.matching.models import Match, MatchState, MonitoringRule
+from certame.matching.rescore import rescore_changed_rule
+from certame.matching.rule_keys import store_rule_keys
 from certame.matching.rule_names import derive_name, has_automatic_name
 from certame.matching.rule_terms import get_rule_terms
+from certame.matching.running_rules import build_running_condition
 from certame.matching.saved_searches import build_rule_values, get_saved_search, has_own_terms
 from certame.matching.schemas import RuleEdit, RuleRequest, RuleResponse
-from certame.matching.service import build_running_condition, rescore_organization
 
 MAX_RULE_COUNT = 50
 # A replacement that omits both of these keeps their values.
@@ -80,6 +82,8 @@ def delete_rule(session: Session, ai: AiService, org_id: UUID, rule_id: UUID) ->
     # The other rules first take over the matches that they also make.
     rule.active = False
     _apply_rule(session, ai, rule)
+    # Waits for a batch that is storing matches of the rule.
+    session.refresh(rule, with_for_update=True)
     session.execute(delete(Match).where(Match.rule_id == rule_id, Match.state == MatchState.NEW))
     session.delete(rule)
 
@@ -96,7 +100,8 @@ def _lock_rule(session: Session, org_id: UUID, rule_id: UUID) -> MonitoringRule:
 
 def _apply_rule(session: Session, ai: AiService, rule: MonitoringRule) -> RuleResponse:
     session.flush()
-    rescore_organization(session, ai, rule.org_id, changed_rule=rule)
+    store_rule_keys(session, [rule])
+    rescore_changed_rule(session, ai, rule)
     return _describe_rule(session, rule)
 
 

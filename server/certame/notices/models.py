@@ -4,7 +4,17 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import CHAR, BigInteger, CheckConstraint, Computed, ForeignKey, Index, false, text
+from sqlalchemy import (
+    CHAR,
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    Sequence,
+    false,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
 
@@ -78,6 +88,10 @@ class ItemOutcome(StrEnum):
     DESERTED = "deserted"
     # No bid was accepted.
     FAILED = "failed"
+
+
+# Orders batches and rescores, which run on hosts whose clocks can differ.
+MATCH_SEQUENCE = Sequence("match_sequence", metadata=Base.metadata)
 
 
 class Tender(Base):
@@ -237,6 +251,8 @@ class Notice(Base):
     # Null while the notice awaits classification.
     classification_version: Mapped[str | None] = mapped_column(index=True)
     is_match_pending: Mapped[bool] = mapped_column(default=True)
+    # The value of MATCH_SEQUENCE when a batch last matched the notice.
+    match_sequence: Mapped[int | None] = mapped_column(BigInteger)
 
     @property
     def is_manual(self) -> bool:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CHAR, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CHAR, BigInteger, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from certame.accounts.models import User
@@ -39,6 +39,8 @@ class Organization(Base):
     cnpj: Mapped[str] = mapped_column(CHAR(14))
     size: Mapped[OrganizationSize]
     is_rescore_pending: Mapped[bool] = mapped_column(default=False)
+    # The value of MATCH_SEQUENCE at the first change of rule that awaits that rescore.
+    rule_change_sequence: Mapped[int | None] = mapped_column(BigInteger)
     created_at: Mapped[CreatedAt]
 
 

@@ -21,7 +21,7 @@ from certame.vault.removals import commit_and_remove_organization_files
 def delete_organization(
     session: Session, settings: Settings, org_id: UUID, typed_name: str
 ) -> None:
-    # A batch that has read the rules would otherwise insert matches of a deleted organization.
+    # A rescore would otherwise insert matches of the deleted organization.
     lock_organization_matches(session, org_id)
     organization = lock_organization(session, org_id)
     if fold_accents(typed_name).split() != fold_accents(organization.legal_name).split():

@@ -1,0 +1,161 @@
+"""Scores one organization's rules against the open notices, without waiting for a batch.
+
+A change of rule rescores in its request, and leaves out the notices that a batch has locked or has
+matched meanwhile. It also requests a rescore from the worker, which starts once the batches that
+could have read the old rules have ended, and so corrects what either of the two missed.
+"""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Text, cast, column, exists, func, select, update
+from sqlalchemy.orm import Session
+
+from certame.billing.gates import has_premium
+from certame.core.database import build_any_condition
+from certame.core.ports.ai import AiService
+from certame.matching.candidates import Candidate
+from certame.matching.locks import lock_organization_matches, wait_for_running_batches
+from certame.matching.match_alerts import create_match_alerts
+from certame.matching.models import Match, MonitoringRule
+from certame.matching.notice_loader import NoticeLoader
+from certame.matching.running_rules import load_running_rules
+from certame.matching.scopes import NoticeScope, build_open_scope
+from certame.matching.scorer import score_rules, select_best_candidates
+from certame.matching.store import replace_matches
+from certame.notices.models import MATCH_SEQUENCE, Notice
+from certame.notices.service import build_open_condition
+from certame.organizations.models import Organization
+
+# A request scores the newest of the notices that its rule can match, and the worker the others.
+MAX_REQUEST_NOTICE_COUNT = 5000
+# Locking an organization's row would block catalog edits during the rescore. Instead, a request
+# made meanwhile changes the row's version.
+ROW_VERSION = cast(column("xmin"), Text)
+
+
+class Rescore:
+    """Call `score` for each set of rules, then `store` once."""
+
+    def __init__(
+        self, session: Session, ai: AiService, org_id: UUID, max_notice_count: int | None = None
+    ) -> None:
+        self.start_sequence = session.scalars(select(MATCH_SEQUENCE.next_value())).one()
+        self.rules = load_running_rules(session, MonitoringRule.org_id == org_id)
+        # Whether `store` left out a notice that no batch is going to match.
+        self.has_skipped_notice = False
+        self._session = session
+        self._ai = ai
+        self._org_id = org_id
+        self._max_notice_count = max_notice_count
+        self._unscored_ids: set[str] = set()
+
+    def score(self, rules: Sequence[MonitoringRule], scope: NoticeScope) -> list[Candidate]:
+        if not rules:
+            return []
+        loader = NoticeLoader(self._session, rules, scope)
+        notice_ids = loader.notice_ids[: self._max_notice_count]
+        self._unscored_ids.update(loader.notice_ids[len(notice_ids) :])
+        return list(score_rules(self._session, self._ai, rules, loader.load_indexes(notice_ids)))
+
+    def store(
+        self, candidates: list[Candidate], *conditions: ColumnElement[bool]
+    ) -> list[Candidate]:
+        """Replace the open matches that meet `conditions`. Return the new ones at alert level."""
+        is_own = Match.org_id == self._org_id
+        matched_ids = self._session.scalars(
+            select(Notice.id)
+            .join_from(Match, Match.notice)
+            .where(is_own, Match.is_open, build_open_condition(), *conditions)
+        )
+        notice_ids = {candidate.notice_id for candidate in candidates}.union(matched_ids)
+        locked_ids = self._lock_notices(notice_ids - self._unscored_ids)
+        best = select_best_candidates(
+            entry for entry in candidates if entry.notice_id in locked_ids
+        )
+        return replace_matches(
+            self._session, best, is_own & build_any_condition(Notice.id, locked_ids)
+        )
+
+    def _lock_notices(self, notice_ids: set[str]) -> set[str]:
+        """Return those that no writer holds, and that no batch has matched since the start."""
+        is_unchanged = func.coalesce(Notice.match_sequence, 0) < self.start_sequence
+        statement = select(Notice.id).where(
+            build_any_condition(Notice.id, notice_ids), is_unchanged
+        )
+        locked_ids = set(
+            self._session.scalars(statement.with_for_update(read=True, skip_locked=True))
+        )
+        is_skipped = build_any_condition(Notice.id, notice_ids - locked_ids)
+        is_missed = exists().where(is_skipped, is_unchanged, ~Notice.is_match_pending)
+        self.has_skipped_notice = self._session.scalars(select(is_missed)).one()
+        return locked_ids
+
+
+def rescore_changed_rule(session: Session, ai: AiService, rule: MonitoringRule) -> None:
+    """Update the Feed for `rule`, with no alert. The caller holds `lock_organization_matches`."""
+    rescore = Rescore(session, ai, rule.org_id, MAX_REQUEST_NOTICE_COUNT)
+    scope = build_open_scope()
+    other_rules = [other for other in rescore.rules if other is not rule]
+    # On the free tier, a change to one rule can make another the only running one.
+    if other_rules and has_premium(session, rule.org_id):
+        candidates = rescore.score([rule] if rule in rescore.rules else [], scope)
+        is_affected = _build_affected_condition(session, rule, candidates)
+        scope = replace(scope, condition=is_affected & build_open_condition())
+        candidates += rescore.score(other_rules, scope)
+        # The older rule wins a tie.
+        candidates.sort(key=lambda candidate: rescore.rules.index(candidate.rule))
+        rescore.store(candidates, is_affected)
+    else:
+        rescore.store(rescore.score(rescore.rules, scope))
+    earliest_sequence = func.least(Organization.rule_change_sequence, rescore.start_sequence)
+    session.execute(
+        update(Organization)
+        .filter_by(id=rule.org_id)
+        .values(is_rescore_pending=True, rule_change_sequence=earliest_sequence)
+    )
+
+
+def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None:
+    """Rescore the organization and clear its request, unless another request is made meanwhile."""
+    is_requested = (Organization.id == org_id) & Organization.is_rescore_pending
+    statement = select(ROW_VERSION, Organization.rule_change_sequence).where(is_requested)
+    request = session.execute(statement).first()
+    if request is None:
+        return
+    row_version, rule_change_sequence = request
+    wait_for_running_batches(session)
+    rescore = Rescore(session, ai, org_id)
+    candidates = rescore.score(rescore.rules, build_open_scope())
+    lock_organization_matches(session, org_id)
+    if session.execute(statement).first() != request:
+        return
+    new_candidates = rescore.store(candidates)
+    if rule_change_sequence:
+        _alert_missed_notices(session, new_candidates, rule_change_sequence)
+    if not rescore.has_skipped_notice:
+        session.execute(
+            update(Organization)
+            .where(is_requested, row_version == ROW_VERSION)
+            .values(is_rescore_pending=False, rule_change_sequence=None)
+        )
+
+
+def _alert_missed_notices(session: Session, candidates: list[Candidate], sequence: int) -> None:
+    """Alert the notices that arrived after a change of rule began, and met the earlier rules."""
+    is_candidate = build_any_condition(Notice.id, {entry.notice_id for entry in candidates})
+    statement = select(Notice.id).where(is_candidate, Notice.match_sequence > sequence)
+    missed_ids = set(session.scalars(statement))
+    create_match_alerts(session, [entry for entry in candidates if entry.notice_id in missed_ids])
+
+
+def _build_affected_condition(
+    session: Session, rule: MonitoringRule, candidates: list[Candidate]
+) -> ColumnElement[bool]:
+    """Return the condition for the notices that `rule` has matched, or matches now."""
+    matched_ids = session.scalars(
+        select(Notice.id).join_from(Match, Match.notice).where(Match.rule_id == rule.id)
+    )
+    notice_ids = {candidate.notice_id for candidate in candidates}.union(matched_ids)
+    return build_any_condition(Notice.id, notice_ids)
