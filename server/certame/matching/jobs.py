@@ -1,7 +1,7 @@
 from functools import partial
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
@@ -11,6 +11,8 @@ from certame.matching.service import match_pending_notices
 from certame.matching.store import expire_matches
 from certame.matching.views import expire_views
 from certame.organizations.models import Organization
+
+RESCORE_BATCH_SIZE = 20
 
 logger = structlog.get_logger()
 
@@ -32,7 +34,11 @@ def match_notices(services: Services) -> None:
 def rescore_organizations(services: Services) -> None:
     with services.session_factory() as session:
         org_ids = session.scalars(
-            select(Organization.id).where(Organization.is_rescore_pending)
+            select(Organization.id)
+            .where(Organization.is_rescore_pending)
+            # A user who changed a rule is waiting. The random order keeps workers apart.
+            .order_by(Organization.rule_change_sequence.is_(None), func.random())
+            .limit(RESCORE_BATCH_SIZE)
         ).all()
     for org_id in org_ids:
         try:

@@ -137,7 +137,7 @@ def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None
     if not rescore.has_skipped_notice:
         session.execute(
             update(Organization)
-            .where(is_requested, row_version == ROW_VERSION)
+            .where(is_requested, ROW_VERSION.is_not_distinct_from(row_version))
             .values(is_rescore_pending=False, rule_change_sequence=None)
         )
 

@@ -1,0 +1,186 @@
+"""Batches, changes of rule and rescores overlap, without waiting and without a missed match."""
+
+from contextlib import contextmanager
+from functools import partial
+
+import pytest
+from sqlalchemy import select, update
+
+from certame.matching import rescore, rules, service
+from certame.matching.jobs import match_notices, rescore_organizations
+from certame.matching.schemas import RuleRequest
+from certame.notices.models import Notice
+from certame.organizations.models import Organization
+from certame.organizations.service import request_rescore
+from tests.factories import create_rule, list_matched_notice_ids
+from tests.faults.synchronization import run_across_commit
+
+
+@pytest.fixture
+def run_open_batch(services):
+    """Return a context manager that runs a batch, and commits it on exit."""
+
+    @contextmanager
+    def run_open_batch():
+        with services.session_factory.begin() as batch_session:
+            service.match_pending_notices(batch_session, services.ai)
+            yield batch_session
+
+    return run_open_batch
+
+
+@pytest.fixture
+def run_after_scoring(monkeypatch):
+    """Return a function that makes the next scoring in `module` call `action` before it returns."""
+
+    def run_after_scoring(module, action):
+        score_rules = module.score_rules
+
+        def score_then_act(*arguments):
+            candidates = list(score_rules(*arguments))
+            monkeypatch.setattr(module, "score_rules", score_rules)
+            action()
+            return candidates
+
+        monkeypatch.setattr(module, "score_rules", score_then_act)
+
+    return run_after_scoring
+
+
+def test_rule_is_saved_while_a_batch_runs(session, add_notice, post_rule, run_open_batch):
+    add_notice(id="matched", is_match_pending=False)
+    add_notice(id="in-batch")
+
+    with run_open_batch():
+        post_rule(keywords=["limpeza"])
+
+    assert list_matched_notice_ids(session) == ["matched"]
+
+
+def test_worker_adds_the_notices_of_that_batch(
+    services, session, add_notice, post_rule, run_open_batch
+):
+    add_notice(id="in-batch")
+    batch_session = services.session_factory()
+    service.match_pending_notices(batch_session, services.ai)
+    post_rule(keywords=["limpeza"])
+
+    run_across_commit(batch_session, partial(rescore_organizations, services))
+
+    assert list_matched_notice_ids(session) == ["in-batch"]
+
+
+def test_notice_stored_while_a_rule_is_being_saved_alerts(
+    services, owner, add_notice, list_alerted_ids
+):
+    with services.session_factory.begin() as rule_session:
+        rules.create_rule(
+            rule_session, services.ai, owner.org_id, RuleRequest(keywords=["limpeza"])
+        )
+        add_notice(id="a")
+        match_notices(services)
+
+    rescore_organizations(services)
+
+    assert list_alerted_ids() == ["a"]
+
+
+def test_worker_removes_what_a_batch_matched_with_the_earlier_rule(
+    client, session, owner, add_notice, run_matching, run_after_scoring
+):
+    path = f"/rules/{create_rule(session, owner.org_id, keywords=['limpeza']).id}"
+    add_notice(id="a")
+    edit = {"keywords": ["pneu"]}
+    run_after_scoring(service, lambda: client.patch(path, json=edit, headers=owner.headers))
+
+    run_matching()
+
+    assert list_matched_notice_ids(session) == []
+
+
+@pytest.mark.parametrize("model_name", ["rule", "organization"])
+def test_batch_survives_a_deletion(
+    services,
+    session,
+    owner,
+    other_owner,
+    add_notice,
+    list_alerted_ids,
+    run_after_scoring,
+    model_name,
+):
+    rule = create_rule(session, owner.org_id, keywords=["limpeza"])
+    create_rule(session, other_owner.org_id, keywords=["limpeza"])
+    add_notice(id="a")
+
+    def delete_row():
+        session.delete(rule if model_name == "rule" else session.get(Organization, owner.org_id))
+        session.commit()
+
+    run_after_scoring(service, delete_row)
+    match_notices(services)
+
+    assert list_alerted_ids() == ["a"]
+
+
+def test_rescore_keeps_a_match_that_a_batch_made_meanwhile(
+    services, session, owner, add_notice, run_after_scoring
+):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    request_rescore(session, owner.org_id)
+    session.commit()
+    run_after_scoring(rescore, lambda: (add_notice(id="new"), match_notices(services)))
+
+    rescore_organizations(services)
+
+    assert list_matched_notice_ids(session) == ["new"]
+
+
+def test_rescore_stays_requested_if_ingestion_held_a_notice(services, session, owner, add_notice):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    add_notice(id="a", is_match_pending=False)
+    request_rescore(session, owner.org_id)
+    session.commit()
+
+    with services.session_factory.begin() as ingestion_session:
+        ingestion_session.execute(update(Notice).values(number="2/2027"))
+        rescore_organizations(services)
+
+    assert session.scalar(select(Organization.is_rescore_pending)) is True
+
+
+def test_second_batch_does_not_wait_for_the_first(
+    services, session, owner, add_notice, list_alerted_ids, run_open_batch
+):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    add_notice(id="first")
+
+    with run_open_batch():
+        add_notice(id="second")
+        match_notices(services)
+        assert list_alerted_ids() == ["second"]
+
+
+def test_request_scores_only_the_newest_notices_of_a_broad_rule(
+    session, add_notice, post_rule, monkeypatch
+):
+    monkeypatch.setattr(rescore, "MAX_REQUEST_NOTICE_COUNT", 1)
+    add_notice(id="older", published_at="2026-01-01T00:00Z", is_match_pending=False)
+    add_notice(id="newer", is_match_pending=False)
+
+    post_rule()
+
+    assert list_matched_notice_ids(session) == ["newer"]
+
+
+def test_worker_completes_a_broad_rule_without_an_alert(
+    session, add_notice, post_rule, run_matching, list_alerted_ids, monkeypatch
+):
+    monkeypatch.setattr(rescore, "MAX_REQUEST_NOTICE_COUNT", 1)
+    for notice_id in "ab":
+        add_notice(id=notice_id, is_match_pending=False)
+    post_rule(keywords=["limpeza"])
+
+    run_matching()
+
+    assert (list_matched_notice_ids(session), list_alerted_ids()) == (["a", "b"], [])
