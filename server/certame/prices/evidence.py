@@ -38,7 +38,6 @@ class Candidate(NamedTuple):
     uf: str | None
     buyer_key: int | None
     catalog_key: int | None
-    # Joined by spaces, which the driver reads much faster than an array.
     terms: str
 
 
@@ -75,10 +74,9 @@ def _limit_to_newest(
 
 def _select_candidates(key_name: str) -> Select[*tuple[Any, ...]]:
     columns = PriceObservation.__table__.c
-    statement = select(
-        *(columns[name] for name in Candidate._fields[:-1]),
-        func.array_to_string(columns.terms, " "),
-    ).where(columns[key_name] == bindparam(key_name))
+    statement = select(*(columns[name] for name in Candidate._fields)).where(
+        columns[key_name] == bindparam(key_name)
+    )
     return _limit_to_newest(statement, PriceObservation, CANDIDATE_COUNT_PER_KEY)
 
 

@@ -15,6 +15,7 @@ from certame.core.database import build_any_condition
 from certame.prices.history import increase_revision
 from certame.prices.models import DiscountSample, PriceObservation, PriceTerm
 from certame.prices.products import Product, build_lookup_keys, describe_award
+from certame.prices.terms import list_search_terms
 
 BATCH_SIZE = 2000
 SAMPLE_COUNT_PER_PURCHASE = 4
@@ -61,7 +62,9 @@ def _build_observation(award: Award, product: Product) -> dict[str, Any]:
         "price": float(award.unit_price),
         "estimate": product.estimate,
         "quantity": float(award.quantity),
-        "terms": product.terms,
+        "terms": " ".join(product.terms),
+        "search_terms": list_search_terms(product.terms, product.unit.label),
+        "unit_label": product.unit.label,
         "unit_name": product.unit.name,
         "unit_measure": product.unit.measure,
         "unit_size": product.unit.size,

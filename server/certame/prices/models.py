@@ -35,8 +35,7 @@ class PriceObservation(Base):
             )
             for name in LOOKUP_KEY_NAMES
         ),
-        Index("ix_price_observations_terms", "terms", postgresql_using="gin"),
-        Index("ix_price_observations_newest", "awarded_on", "award_id"),
+        Index("ix_price_observations_search_terms", "search_terms", postgresql_using="gin"),
     )
 
     award_id: Mapped[AwardKey] = mapped_column(primary_key=True)
@@ -47,7 +46,11 @@ class PriceObservation(Base):
     price: Mapped[float]
     estimate: Mapped[float | None]
     quantity: Mapped[float]
-    terms: Mapped[list[str]]
+    # The description's, joined by spaces, which the driver reads much faster than an array.
+    terms: Mapped[str]
+    # Also the unit's, and the first word with a mark.
+    search_terms: Mapped[list[str]]
+    unit_label: Mapped[str]
     unit_name: Mapped[str]
     unit_measure: Mapped[str | None]
     unit_size: Mapped[float | None]

@@ -36,6 +36,19 @@ def extract_terms(description: str) -> list[str]:
     return list(dict.fromkeys(terms))[:MAX_TERM_COUNT]
 
 
+def list_search_terms(description_terms: list[str], unit_label: str) -> list[str]:
+    first_words = [term for term in description_terms if not is_number(term)][:1]
+    unit_terms = split_terms(fold_accents(unit_label))
+    return list(
+        dict.fromkeys([*map(mark_first_word, first_words), *description_terms, *unit_terms])
+    )
+
+
+def mark_first_word(term: str) -> str:
+    """The first word names the product: rice, unlike a biscuit with rice flour."""
+    return f"^{term}"
+
+
 def split_terms(folded_text: str) -> list[str]:
     return [
         f"{parse_number(match[0]):f}" if match["number"] else normalize_word(match[0])

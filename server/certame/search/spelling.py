@@ -159,8 +159,7 @@ def _iterate_replacements(
 
 
 def _find_corrections(connection: Connection, word: str) -> list[Replacement]:
-    homophones = _list_homophones(word)
-    edits = _list_edits(word).union(homophones, *map(_list_homophones, homophones))
+    edits = list_misspellings(word)
     # The cache of `normalize_word` is for real words.
     tokens = set(map(normalize_word.__wrapped__, edits)) - {normalize_word(word)}
     usages = list(fetch_usages(connection, tokens).values())[:MAX_CORRECTION_COUNT]
@@ -168,6 +167,12 @@ def _find_corrections(connection: Connection, word: str) -> list[Replacement]:
         Replacement([_choose_spelling(usage, edits)], usage.notice_count, is_completion=False)
         for usage in usages
     ]
+
+
+def list_misspellings(word: str) -> set[str]:
+    """Return the strings that are one typing error, or two homophones, away from `word`."""
+    homophones = _list_homophones(word)
+    return _list_edits(word).union(homophones, *map(_list_homophones, homophones))
 
 
 def _choose_spelling(usage: WordUsage, edits: set[str]) -> str:
