@@ -1,13 +1,11 @@
 """How much of the market the history covers."""
 
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award
-from certame.billing.gates import require_premium
 from certame.core.clock import get_now
 from certame.notices.models import Notice, NoticeStatus
 from certame.prices.models import PriceHistory
@@ -17,9 +15,8 @@ COVERAGE_PERIOD = timedelta(days=365)
 ENDED_STATUSES = (NoticeStatus.CLOSED, NoticeStatus.AWARDED)
 
 
-def load_coverage(session: Session, org_id: UUID) -> PriceCoverage:
+def load_coverage(session: Session) -> PriceCoverage:
     """Return the worker's last measurement, or measure now if it has made none."""
-    require_premium(session, org_id)
     stored_values = session.scalar(select(PriceHistory.coverage))
     return PriceCoverage(**stored_values) if stored_values else measure_coverage(session)
 

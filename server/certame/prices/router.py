@@ -2,11 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
+from certame.billing.dependencies import PremiumEditor, PremiumReader
 from certame.core.dependencies import DatabaseSession
 from certame.core.pagination import Page
 from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
-from certame.organizations.access import Editor, Reader
 from certame.prices import coverage, search, service
 from certame.prices.schemas import (
     AwardedPrice,
@@ -32,7 +32,7 @@ AwardId = Annotated[int, Path(ge=1, lt=10**18)]
 def list_item_prices(
     notice_id: NoticeId,
     request: Annotated[ItemPricesRequest, Query()],
-    member: Reader,
+    member: PremiumReader,
     session: DatabaseSession,
 ) -> Page[ItemPrice]:
     """The likely prices of `item_numbers`, or of every item in pages of 20."""
@@ -43,7 +43,7 @@ def list_item_prices(
 
 @router.get(f"{ITEM_PATH}/price")
 def get_item_price(
-    notice_id: NoticeId, item_number: ItemNumber, member: Reader, session: DatabaseSession
+    notice_id: NoticeId, item_number: ItemNumber, member: PremiumReader, session: DatabaseSession
 ) -> ItemPriceDetail:
     return service.load_item_price(session, member.org_id, notice_id, item_number)
 
@@ -53,7 +53,7 @@ def exclude_comparable(
     notice_id: NoticeId,
     item_number: ItemNumber,
     award_id: AwardId,
-    member: Editor,
+    member: PremiumEditor,
     session: DatabaseSession,
 ) -> ItemPriceDetail:
     return service.exclude_comparable(session, member.org_id, notice_id, item_number, award_id)
@@ -64,7 +64,7 @@ def restore_comparable(
     notice_id: NoticeId,
     item_number: ItemNumber,
     award_id: AwardId,
-    member: Editor,
+    member: PremiumEditor,
     session: DatabaseSession,
 ) -> ItemPriceDetail:
     return service.restore_comparable(session, member.org_id, notice_id, item_number, award_id)
@@ -72,19 +72,21 @@ def restore_comparable(
 
 @router.get("/prices")
 def search_prices(
-    request: Annotated[PriceSearchRequest, Query()], member: Reader, session: DatabaseSession
+    request: Annotated[PriceSearchRequest, Query()],
+    _member: PremiumReader,
+    session: DatabaseSession,
 ) -> Page[AwardedPrice]:
     """The awards with the words or the catalog code `q`, newest first."""
-    return search.search_prices(session, member.org_id, request)
+    return search.search_prices(session, request)
 
 
 @router.get("/prices/summary")
 def get_price_summary(
-    filters: Annotated[PriceFilters, Query()], member: Reader, session: DatabaseSession
+    filters: Annotated[PriceFilters, Query()], _member: PremiumReader, session: DatabaseSession
 ) -> PriceSummary:
-    return search.summarize_search(session, member.org_id, filters)
+    return search.summarize_search(session, filters)
 
 
 @router.get("/prices/coverage")
-def get_price_coverage(member: Reader, session: DatabaseSession) -> PriceCoverage:
-    return coverage.load_coverage(session, member.org_id)
+def get_price_coverage(_member: PremiumReader, session: DatabaseSession) -> PriceCoverage:
+    return coverage.load_coverage(session)

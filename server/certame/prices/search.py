@@ -3,13 +3,11 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, Date, Row, and_, cast, func, select, text, tuple_
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
-from certame.billing.gates import require_premium
 from certame.core.pagination import Page, fetch_page
 from certame.prices.amounts import round_price
 from certame.prices.award_rows import load_awarded_prices
@@ -31,10 +29,7 @@ PRICE_PERCENTILES = {"lower_price": 0.1, "median_price": 0.5, "upper_price": 0.9
 NEWEST_COLUMNS = (PriceObservation.awarded_on, PriceObservation.award_id)
 
 
-def search_prices(
-    session: Session, org_id: UUID, request: PriceSearchRequest
-) -> Page[AwardedPrice]:
-    require_premium(session, org_id)
+def search_prices(session: Session, request: PriceSearchRequest) -> Page[AwardedPrice]:
     with _use_term_index(session):
         condition = _build_condition(resolve_query(session, request.q), request)
         if request.unit:
@@ -51,8 +46,7 @@ def search_prices(
     return Page(items=items, next_cursor=page.next_cursor)
 
 
-def summarize_search(session: Session, org_id: UUID, filters: PriceFilters) -> PriceSummary:
-    require_premium(session, org_id)
+def summarize_search(session: Session, filters: PriceFilters) -> PriceSummary:
     with _use_term_index(session):
         query = resolve_query(session, filters.q)
         rows = _aggregate_prices(session, _build_condition(query, filters))

@@ -9,7 +9,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award
-from certame.billing.gates import require_premium
 from certame.core.database import build_any_condition
 from certame.core.errors import NotFoundError
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
@@ -37,7 +36,6 @@ def list_item_prices(
     session: Session, org_id: UUID, notice_id: str, item_numbers: list[int], cursor: str | None
 ) -> Page[ItemPrice]:
     """Return the prices of those of `item_numbers` that exist, or else of a page of the items."""
-    require_premium(session, org_id)
     notice = get_listed_notice(session, notice_id)
     statement = select(NoticeItem).filter_by(notice_id=notice.id)
     if item_numbers:
@@ -83,7 +81,6 @@ def list_comparable_award_ids(
 def load_item_price(
     session: Session, org_id: UUID, notice_id: str, item_number: int
 ) -> ItemPriceDetail:
-    require_premium(session, org_id)
     return build_item_detail(session, org_id, *_get_item(session, notice_id, item_number))
 
 
@@ -110,7 +107,6 @@ def build_item_detail(
 def exclude_comparable(
     session: Session, org_id: UUID, notice_id: str, item_number: int, award_id: int
 ) -> ItemPriceDetail:
-    require_premium(session, org_id)
     notice, item = _get_item(session, notice_id, item_number)
     locked_award = (
         select(Award.id).filter_by(id=award_id).with_for_update(read=True, key_share=True)
@@ -128,7 +124,6 @@ def exclude_comparable(
 def restore_comparable(
     session: Session, org_id: UUID, notice_id: str, item_number: int, award_id: int
 ) -> ItemPriceDetail:
-    require_premium(session, org_id)
     notice, item = _get_item(session, notice_id, item_number)
     session.connection().execute(
         delete(ExcludedComparable)
