@@ -8,13 +8,20 @@ from sqlalchemy.orm import Session
 
 from certame.chat import retrieval
 from certame.chat.notice_context import retrieve_notice_sources
+from certame.chat.price_questions import (
+    is_price_question,
+    retrieve_item_prices,
+    retrieve_product_prices,
+)
 from certame.chat.ranking import extract_subject_words
 from certame.chat.sources import (
     Source,
     SourceKind,
     build_catalog_source,
     build_document_source,
+    build_item_price_source,
     build_notice_source,
+    build_product_price_source,
 )
 from certame.core.clock import get_today
 from certame.vault.models import Document
@@ -31,6 +38,8 @@ def retrieve_sources(
         *map(build_catalog_source, references.catalog_items),
         *map(build_document_source, references.documents),
     ]
+    if is_price_question(question, references):
+        sources += _retrieve_prices(session, org_id, question, references)
     if references.notice:
         sources += retrieve_notice_sources(session, org_id, references.notice, question)
 
@@ -52,6 +61,16 @@ def retrieve_sources(
     )
     # Interleaved, so that a short prompt still has the best source of each kind.
     return sources + [source for row in zip_longest(*source_lists) for source in row if source]
+
+
+def _retrieve_prices(
+    session: Session, org_id: UUID, question: str, references: retrieval.References
+) -> list[Source]:
+    if references.notice:
+        item_prices = retrieve_item_prices(session, org_id, references.notice, question)
+        return list(map(build_item_price_source, item_prices))
+    product_prices = retrieve_product_prices(session, question, references)
+    return list(map(build_product_price_source, product_prices))
 
 
 def _retrieve_documents(session: Session, org_id: UUID, excluded_ids: list[UUID]) -> list[Source]:

@@ -22,12 +22,16 @@ class QuestionRequest(RequestModel):
 
 
 class Citation(ResponseModel):
-    """Something that the app can open: a notice, a page of its documents or a vault document."""
+    """Something that the app can open: a notice, a page of its documents, a document or prices."""
 
     title: str
     notice_id: str | None = None
     page: PageReference | None = None
     document_id: UUID | None = None
+    # The likely price of this item of `notice_id`.
+    item_number: int | None = None
+    # The price search for this text.
+    price_query: str | None = None
 
 
 @dataclass(frozen=True)

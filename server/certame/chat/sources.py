@@ -6,6 +6,7 @@ from enum import StrEnum
 
 from certame.catalog.models import CatalogItem
 from certame.chat.passages import Passage
+from certame.chat.price_questions import PricedNoticeItem, ProductPrice
 from certame.chat.retrieval import cite_document, cite_notice
 from certame.chat.schemas import Citation
 from certame.core.clock import BRASILIA_TIMEZONE, get_today
@@ -20,6 +21,8 @@ from certame.vault.models import Document
 class SourceKind(StrEnum):
     NOTICE = "notice"
     NOTICE_ITEM = "notice_item"
+    LIKELY_WINNING_PRICE = "likely_winning_price"
+    AWARDED_PRICES = "awarded_prices"
     TENDER_FACT = "tender_fact"
     TENDER_PASSAGE = "tender_passage"
     REQUIRED_DOCUMENTS = "required_documents"
@@ -52,7 +55,11 @@ def build_notice_source(
 
 
 def build_item_source(notice: Notice, item: NoticeItem) -> Source:
-    fields = {
+    return Source(SourceKind.NOTICE_ITEM, _build_item_fields(item), cite_notice(notice))
+
+
+def _build_item_fields(item: NoticeItem) -> dict[str, object]:
+    return {
         "number": item.number,
         "description": shorten_text(item.description, 160),
         "quantity": item.quantity,
@@ -60,7 +67,35 @@ def build_item_source(notice: Notice, item: NoticeItem) -> Source:
         "unit_value_brl": item.unit_value,
         "cancelled": item.is_cancelled or None,
     }
-    return Source(SourceKind.NOTICE_ITEM, fields, cite_notice(notice))
+
+
+def build_item_price_source(entry: PricedNoticeItem) -> Source:
+    fields = _build_item_fields(entry.item) | {
+        "comparable_count": entry.price.comparable_count,
+        "no_prediction_reason": entry.price.no_prediction_reason,
+    }
+    if prediction := entry.price.prediction:
+        fields |= {
+            "predicted_price_brl": prediction.price,
+            "range_80_percent_brl": [prediction.lower_price, prediction.upper_price],
+            "usual_discount": prediction.usual_discount,
+        }
+    return Source(SourceKind.LIKELY_WINNING_PRICE, fields, entry.citation)
+
+
+def build_product_price_source(entry: ProductPrice) -> Source:
+    summary = entry.summary
+    fields: dict[str, object] = {
+        "product": entry.query,
+        "ufs": entry.ufs or None,
+        "unit": summary.unit,
+        "award_count": summary.units[0].award_count if summary.units else 0,
+        "median_price_brl": summary.median_price,
+        "percentile_10_brl": summary.lower_price,
+        "percentile_90_brl": summary.upper_price,
+        "usual_discount": summary.usual_discount,
+    }
+    return Source(SourceKind.AWARDED_PRICES, fields, entry.citation)
 
 
 def build_fact_source(notice: Notice, fact: TenderFact) -> Source:

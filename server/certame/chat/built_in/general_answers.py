@@ -1,6 +1,5 @@
 """Answers a question that has no tender attached: the board, the Feed, the vault or a search."""
 
-import re
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -16,26 +15,19 @@ from certame.chat.built_in.topics import (
 )
 from certame.chat.built_in.vault_answers import write_vault
 from certame.chat.built_in.writer import AnswerWriter, Markdown
+from certame.chat.mentions import split_states
 from certame.core.clock import get_now
 from certame.core.formatting import shorten_text
 from certame.core.text import fold_words
 from certame.notices.models import Notice
-from certame.reference.states import STATE_NAMES
 from certame.search.schemas import SearchOrder
 
 MAX_AGENCY_LENGTH = 50
-UFS_BY_NAME = {fold_words(name): uf for uf, name in STATE_NAMES.items()} | {
-    uf.lower(): uf for uf in STATE_NAMES
-}
-STATE_PATTERN = re.compile(
-    rf"\b(?:em|no|na|in|estado d[eoa]) ({'|'.join(sorted(UFS_BY_NAME, key=len, reverse=True))})\b"
-)
 
 
 def write_general_answer(session: Session, writer: AnswerWriter, org_id: UUID, text: str) -> None:
-    words = fold_words(text)
-    ufs = sorted({UFS_BY_NAME[name] for name in STATE_PATTERN.findall(words)})
-    question = parse_general_question(STATE_PATTERN.sub("", words))
+    ufs, words = split_states(fold_words(text))
+    question = parse_general_question(words)
     if Topic.DOCUMENTS in question.topics and not is_search(text):
         write_vault(session, writer, org_id, text)
     elif is_about_one_tender(text):

@@ -1,12 +1,12 @@
 """Answers about a tender's items."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from certame.chat.built_in.topics import Question
 from certame.chat.built_in.writer import AnswerWriter
+from certame.chat.mentions import parse_item_numbers
 from certame.chat.ranking import rank_texts
 from certame.chat.retrieval import cite_notice, list_notice_items
 from certame.core.formatting import shorten_text
@@ -15,17 +15,13 @@ from certame.notices.models import Notice, NoticeItem
 
 ITEM_COUNT = 8
 MAX_DESCRIPTION_LENGTH = 140
-ITEM_NUMBERS_PATTERN = re.compile(
-    r"\bite[mn]s?\W*(?:n\w*\W*)?(\d+(?:\s*(?:,|e|and)\s*\d+)*)", re.IGNORECASE
-)
 
 
 def write_items(session: Session, writer: AnswerWriter, notice: Notice, question: Question) -> None:
     items = list_notice_items(session, notice)
     if not items:
         writer.add_text("items.unknown", cite_notice(notice))
-    elif numbers_match := ITEM_NUMBERS_PATTERN.search(question.text):
-        numbers = set(map(int, re.findall(r"\d+", numbers_match[1])))
+    elif numbers := parse_item_numbers(question.text):
         _write_entries(writer, notice, [item for item in items if item.number in numbers])
         for number in sorted(numbers - {item.number for item in items})[:ITEM_COUNT]:
             writer.add_text("items.absent", number=number)

@@ -34,6 +34,12 @@ class AnswerWriter:
     def format_money(self, amount: Decimal) -> str:
         return f"R$ {self._localize_number(f'{amount:,.2f}')}"
 
+    def format_unit_price(self, amount: Decimal) -> str:
+        """Keep the fractions of a centavo that bids for cheap units have."""
+        if amount >= 1 or amount == round(amount, 2):
+            return self.format_money(amount)
+        return f"R$ {self._format_value(amount)}"
+
     def add_text(self, key: str, citation: Citation | None = None, **values: object) -> None:
         self._paragraphs.append(self.format_text(key, **values))
         self.add_citation(citation)
