@@ -46,14 +46,15 @@ class Forecast(NamedTuple):
     # The comparables' mean distance from the price. Null when the votes rely on the estimate.
     spread: float | None
 
-    def find_range(self, calibration: Calibration) -> tuple[float, float]:
+    def find_range(self, calibration: Calibration) -> tuple[float, float, float]:
+        """Return the lower, the likely and the upper price."""
         if self.spread is None:
             lower = self.votes.find_quantile(calibration.tail_share)
             upper = self.votes.find_quantile(1 - calibration.tail_share)
         else:
             lower = self.log_price - calibration.spread_multiple * self.spread
             upper = self.log_price + calibration.spread_multiple * self.spread
-        return exp(min(lower, self.log_price)), exp(max(upper, self.log_price))
+        return exp(min(lower, self.log_price)), exp(self.log_price), exp(max(upper, self.log_price))
 
 
 def forecast_price(

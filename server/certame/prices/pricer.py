@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from decimal import Decimal
-from math import exp, isclose
+from math import isclose
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -14,7 +14,7 @@ from certame.prices.comparables import WeightedComparable, choose_comparables
 from certame.prices.evidence import NO_DISCOUNTS, DiscountGroups, fetch_candidates, fetch_discounts
 from certame.prices.prediction import Calibration, Forecast, find_usual_discount, forecast_price
 from certame.prices.products import Product, Scope, describe_item
-from certame.prices.schemas import ItemPrice, NoPredictionReason, PricePrediction
+from certame.prices.schemas import ItemPrice, NoPredictionReason, PredictionBasis, PricePrediction
 
 
 class PricedItem(NamedTuple):
@@ -72,8 +72,11 @@ class NoticePricer:
     def _build_prediction(
         self, forecast: Forecast, estimate: Decimal | None, comparables: list[WeightedComparable]
     ) -> PricePrediction:
-        lower_price, upper_price = forecast.find_range(self.calibration)
-        price = exp(forecast.log_price)
+        lower_price, price, upper_price = forecast.find_range(self.calibration)
+        if estimate and forecast.basis is PredictionBasis.COMPARABLES:
+            lower_price, price, upper_price = (
+                min(value, float(estimate)) for value in (lower_price, price, upper_price)
+            )
         discount = 1 - price / float(estimate) if estimate else find_usual_discount(comparables)
         lower, likely, upper = sorted(
             _round_near_estimate(value, estimate) for value in (lower_price, price, upper_price)
