@@ -29,6 +29,7 @@ from certame.matching.router import router as matching_router
 from certame.notice_details.router import router as notice_details_router
 from certame.organizations.router import router as organizations_router
 from certame.price_sheets.router import router as price_sheets_router
+from certame.prices.router import router as prices_router
 from certame.privacy.router import router as privacy_router
 from certame.reference.router import router as reference_router
 from certame.search.router import router as search_router
@@ -64,6 +65,7 @@ ROUTERS = (
     dashboard_router,
     agenda_router,
     summaries_router,
+    prices_router,
     chat_router,
     market_router,
     privacy_router,

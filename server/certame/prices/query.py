@@ -73,7 +73,7 @@ def _list_options(session: Session, term: str, award_count: int) -> list[str]:
     if not term.isalpha() or len(term) < MIN_PREFIX_LENGTH or award_count >= MIN_COMMON_AWARD_COUNT:
         return [term]
     # "{" follows every letter.
-    condition: ColumnElement[bool] = PriceTerm.term.between(term, term + "{")
+    condition = (PriceTerm.term >= term) & (PriceTerm.term < term + "{")
     if MIN_CORRECTED_LENGTH <= len(term) <= MAX_WORD_LENGTH:
         neighbors = set(map(normalize_word.__wrapped__, list_misspellings(term)))
         condition |= build_any_condition(PriceTerm.term, neighbors)

@@ -11,10 +11,12 @@ OPENAPI = create_api().openapi()
 PDF_FILE = ("certidao.pdf", build_pdf(["Certidão"]))
 # Valid values for the fields whose schema does not imply one.
 EXAMPLE_VALUES = {
+    "award_id": 1,
     "buyer_cnpj": "46634101000115",
     "cnpj": "11222333000181",
     "email": "bia@example.com",
     "issued_at": "2026-01-05",
+    "item_number": 1,
     "keywords": ["limpeza"],
     "length": 3,
     "match_ids": [],

@@ -31,6 +31,7 @@ UNSCOPED_FIELDS = {
     "notice_id",
     "attachment_id",
     "item_number",
+    "award_id",
     "supplier_cnpj",
     "buyer_cnpj",
     "kind",
