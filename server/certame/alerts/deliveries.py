@@ -30,10 +30,11 @@ from certame.alerts.push_messages import DueAlert, build_push_message, group_ale
 from certame.core.clock import get_now
 from certame.core.ports.push import PushOutcome, PushService
 from certame.notices.models import Notice
+from certame.notices.service import build_recently_stored_condition
 
 DEVICE_BATCH_SIZE = 100
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
-# While notices are still being matched, a new match waits this long for others to share its push.
+# While new notices are being matched, a new match waits this long for others to share its push.
 MAX_GROUPING_DELAY = timedelta(seconds=5)
 
 
@@ -67,7 +68,9 @@ def remove_expired_deliveries(session: Session) -> None:
 def _lock_due_devices(session: Session, now: datetime) -> Sequence[UUID]:
     """Lock whole devices, so that two workers never split the alerts of one shared push."""
     due_device_ids = select(PushDelivery.device_id).where(PushDelivery.next_attempt_at <= now)
-    if session.scalar(select(exists().where(Notice.is_match_pending))):
+    if session.scalar(
+        select(exists().where(Notice.is_match_pending, build_recently_stored_condition()))
+    ):
         due_device_ids = due_device_ids.join(Alert).where(
             (Alert.kind != AlertKind.NEW_MATCH) | (Alert.created_at <= now - MAX_GROUPING_DELAY)
         )

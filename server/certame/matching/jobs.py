@@ -7,7 +7,7 @@ from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
 from certame.matching.rescore import run_requested_rescore
 from certame.matching.rule_keys import index_outdated_rules
-from certame.matching.service import match_pending_notices
+from certame.matching.service import match_backlog, match_recent_notices
 from certame.matching.store import expire_matches
 from certame.matching.views import expire_views
 from certame.organizations.models import Organization
@@ -18,17 +18,18 @@ logger = structlog.get_logger()
 
 
 def create_jobs(services: Services) -> list[Job]:
-    index_rules = partial(process_batches, services.session_factory, index_outdated_rules)
+    sessions, match_batch = services.session_factory, partial(match_backlog, ai=services.ai)
     return [
-        Job("index_rules", 60, index_rules),
+        Job("index_rules", 60, partial(process_batches, sessions, index_outdated_rules)),
         Job("match_notices", 1, partial(match_notices, services)),
+        Job("match_backlog", 1, partial(process_batches, sessions, match_batch)),
         Job("rescore_organizations", 2, partial(rescore_organizations, services)),
         Job("expire_matches", 24 * 3600, partial(expire_all_matches, services)),
     ]
 
 
 def match_notices(services: Services) -> None:
-    process_batches(services.session_factory, partial(match_pending_notices, ai=services.ai))
+    process_batches(services.session_factory, partial(match_recent_notices, ai=services.ai))
 
 
 def rescore_organizations(services: Services) -> None:

@@ -7,7 +7,7 @@ that each change requests corrects that: see rescore.py.
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, select, true, update
+from sqlalchemy import ColumnElement, exists, select, true, update
 from sqlalchemy.orm import Session
 
 from certame.core.database import build_any_condition
@@ -23,18 +23,33 @@ from certame.matching.scopes import NoticeScope, create_batch_scope
 from certame.matching.scorer import score_rules, select_best_candidates
 from certame.matching.store import copy_notice_data, replace_matches
 from certame.notices.models import MATCH_SEQUENCE, Notice
-from certame.notices.service import build_open_condition
+from certame.notices.service import build_open_condition, build_recently_stored_condition
 from certame.organizations.models import Organization
 
-# A larger batch clears a backlog sooner, but a notice that arrives meanwhile waits for it.
-BATCH_SIZE = 250
+# A large batch shares the cost of reading every rule, and a small one raises its alerts sooner.
+BATCH_SIZE = 1000
+RECENT_BATCH_SIZE = 100
 # More notices than this have a key of nearly every rule.
 MAX_KEYED_NOTICE_COUNT = 20
 
 
 def match_pending_notices(session: Session, ai: AiService) -> int:
     """Match one batch of new or changed notices, raise its alerts, and return its size."""
-    is_pending = Notice.is_match_pending & Notice.classification_version.is_not(None)
+    return _match_batch(session, ai, true(), BATCH_SIZE)
+
+
+def match_recent_notices(session: Session, ai: AiService) -> int:
+    return _match_batch(session, ai, build_recently_stored_condition(), RECENT_BATCH_SIZE)
+
+
+def match_backlog(session: Session, ai: AiService) -> int:
+    return _match_batch(session, ai, ~build_recently_stored_condition(), BATCH_SIZE)
+
+
+def _match_batch(
+    session: Session, ai: AiService, condition: ColumnElement[bool], batch_size: int
+) -> int:
+    is_pending = Notice.is_match_pending & Notice.classification_version.is_not(None) & condition
     if not session.scalar(select(exists().where(is_pending))):
         return 0
     register_batch(session)
@@ -43,9 +58,8 @@ def match_pending_notices(session: Session, ai: AiService) -> int:
             Notice.id, Notice.tender_id, Notice.is_listed, build_open_condition().label("is_open")
         )
         .where(is_pending)
-        # A backlog of old notices does not delay today's alerts.
         .order_by(Notice.published_at.desc())
-        .limit(BATCH_SIZE)
+        .limit(batch_size)
         .with_for_update(key_share=True, skip_locked=True)
     ).all()
     session.execute(

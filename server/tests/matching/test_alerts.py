@@ -123,7 +123,7 @@ def test_interrupted_batch_is_matched_again(
 def test_two_workers_alert_each_notice_once(
     services, rule, add_notice, list_alerted_ids, monkeypatch
 ):
-    monkeypatch.setattr(service, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "RECENT_BATCH_SIZE", 2)
     for notice_id in "abcde":
         add_notice(id=notice_id, object="Vassouras")
 

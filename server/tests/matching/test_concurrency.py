@@ -184,3 +184,16 @@ def test_worker_completes_a_broad_rule_without_an_alert(
     run_matching()
 
     assert (list_matched_notice_ids(session), list_alerted_ids()) == (["a", "b"], [])
+
+
+def test_new_notice_is_matched_apart_from_the_backlog(
+    services, session, owner, add_notice, list_alerted_ids
+):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    add_notice(id="backlog", fetched_at="2026-01-01T00:00Z")
+
+    with services.session_factory.begin() as backlog_session:
+        add_notice(id="new")
+        service.match_backlog(backlog_session, services.ai)
+        match_notices(services)
+        assert list_alerted_ids() == ["new"]
