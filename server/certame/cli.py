@@ -23,6 +23,7 @@ from certame.core.programs import report_missing_programs
 from certame.core.services import Services
 from certame.core.settings import Settings
 from certame.ingestion import commands as ingestion_commands
+from certame.ingestion.history import command as history_command
 from certame.production import create_services
 from certame.vault.key_check import WrongKeyError, verify_vault_key
 from certame.worker import create_all_jobs, run_scheduler
@@ -30,6 +31,8 @@ from certame.worker import create_all_jobs, run_scheduler
 DATE_FORMATS = ["%Y-%m-%d"]
 GC_ALLOCATION_THRESHOLD = 20_000
 
+StartDate = Annotated[datetime, typer.Option("--from", formats=DATE_FORMATS)]
+EndDate = Annotated[datetime, typer.Option("--to", formats=DATE_FORMATS)]
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 ItemFile = Annotated[
     Path | None,
@@ -139,14 +142,17 @@ def import_results(
 
 
 @cli.command()
-def sync_portal(
-    portal: str,
-    start: Annotated[datetime, typer.Option("--from", formats=DATE_FORMATS)],
-    end: Annotated[datetime, typer.Option("--to", formats=DATE_FORMATS)],
-) -> None:
+def sync_portal(portal: str, start: StartDate, end: EndDate) -> None:
     """Store and match the notices that a portal published between two dates, inclusive."""
     services = create_services(load_settings())
     ingestion_commands.sync_portal(services, portal, start.date(), end.date())
+
+
+@cli.command()
+def sync_results(portal: str, start: StartDate, end: EndDate) -> None:
+    """Store the results that compras_gov has between two dates, inclusive. It can be resumed."""
+    services = create_services(load_settings())
+    history_command.sync_results(services, portal, start.date(), end.date())
 
 
 @cli.command()

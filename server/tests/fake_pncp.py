@@ -20,10 +20,28 @@ def get_page(request, entries):
     return entries[start : start + page_size]
 
 
+def build_list_response(request, entries):
+    if not (page := get_page(request, entries)):
+        return Response(204)
+    page_count = ceil(len(entries) / int(request.url.params["tamanhoPagina"]))
+    return Response(
+        200, json={"data": page, "totalRegistros": len(entries), "totalPaginas": page_count}
+    )
+
+
 class FakePncp:
     def __init__(self, router, host):
         self.notices = []
         self.subresources = {"itens": [], "arquivos": []}
+        # By the notice's sequence number and the item's number.
+        self.results = {}
+        self.contracts = {"contratos": [], "atas": []}
+        self.result_route = router.get(
+            host=host, path__regex=rf"^/api/pncp{NOTICE_PATH}/itens/(?P<number>\d+)/resultados$"
+        ).mock(side_effect=self.list_results)
+        self.contract_route = router.get(
+            host=host, path__regex=r"^/api/consulta/v1/(?P<name>contratos|atas)/atualizacao$"
+        ).mock(side_effect=self.list_contracts)
         self.modality_route = router.get(host=host, path="/api/pncp/v1/modalidades").respond(
             json=[]
         )
@@ -49,12 +67,29 @@ class FakePncp:
             <= notice[field][:10].replace("-", "")
             <= query["dataFinal"]
         ]
-        if not (page := get_page(request, notices)):
-            return Response(204)
-        page_count = ceil(len(notices) / int(query["tamanhoPagina"]))
-        return Response(
-            200, json={"data": page, "totalRegistros": len(notices), "totalPaginas": page_count}
-        )
+        return build_list_response(request, notices)
+
+    def list_contracts(self, request, name):
+        query = request.url.params
+        if not 10 <= int(query["tamanhoPagina"]) <= 500:
+            return Response(400)
+        records = [
+            record
+            for record in self.contracts[name]
+            if query["dataInicial"]
+            <= record["dataAtualizacao"][:10].replace("-", "")
+            <= query["dataFinal"]
+        ]
+        return build_list_response(request, records)
+
+    def list_results(self, request, sequence, number):
+        results = self.results.get((int(sequence), int(number)))
+        return Response(200, json=results) if results else Response(204)
+
+    def list_requested_results(self):
+        """Return the notice's sequence number and the item's number of each request."""
+        paths = [call.request.url.path.split("/") for call in self.result_route.calls]
+        return [(int(parts[-4]), int(parts[-2])) for parts in paths]
 
     def get_notice(self, request, sequence):
         notice_id = build_control_number(int(sequence))

@@ -4,7 +4,8 @@ from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 
 from sqlalchemy import select, update
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import InstrumentedAttribute, Session, sessionmaker
 
 from certame.awards.models import Award, Contract
 from certame.awards.records import ContractRecord
@@ -21,7 +22,10 @@ LOCATE_BATCH_SIZE = 1000
 
 
 def store_contracts(session: Session, records: Iterable[ContractRecord]) -> int:
-    """Insert or update the contracts of `records`, and return how many were new or changed."""
+    """Insert or update the contracts of `records`, and return how many were new or changed.
+
+    One that has already ended is not inserted.
+    """
     new_rows = [_build_row(record) for record in records]
     acquire_advisory_lock(session, "contract_writes")
     is_stored = build_any_condition(Contract.id, [row["id"] for row in new_rows])
@@ -32,7 +36,7 @@ def store_contracts(session: Session, records: Iterable[ContractRecord]) -> int:
     changed_rows: dict[str, ContractRow] = {}
     for row in new_rows:
         previous = changed_rows.get(row["id"]) or stored_rows.get(row["id"])
-        if previous is None or _is_newer_version(row, previous):
+        if _is_newer_version(row, previous) if previous else row["end_date"] >= get_today():
             changed_rows[row["id"]] = row | {"is_index_pending": True}
     if updated_rows := [row for key, row in changed_rows.items() if key in stored_rows]:
         session.execute(update(Contract), updated_rows)
@@ -42,8 +46,16 @@ def store_contracts(session: Session, records: Iterable[ContractRecord]) -> int:
     return len(changed_rows)
 
 
-def locate_price_registers(session: Session, after_id: str = "") -> str | None:
-    """Locate one batch of registers whose buying unit was unknown. Return its last id, if any."""
+def locate_all_registers(session_factory: sessionmaker[Session]) -> None:
+    """Locate the registers in force whose buying unit was unknown when they were stored."""
+    last_id: str | None = ""
+    while last_id is not None:
+        with session_factory.begin() as session:
+            last_id = _locate_registers(session, after_id=last_id)
+
+
+def _locate_registers(session: Session, after_id: str) -> str | None:
+    """Locate one batch, and return its last id, or None if it is empty."""
     columns = (Contract.id, Contract.purchase_id, Contract.buyer_cnpj, Contract.buyer_unit_code)
     statement = (
         select(*columns)
@@ -96,7 +108,7 @@ def _load_locations(
     rows = session.execute(
         select(*key_columns, model.uf, model.municipality, model.municipality_code)
         .where(build_any_condition(key_columns[0], first_key_values), model.uf.is_not(None))
-        .distinct(*key_columns)
+        .ext(distinct_on(*key_columns))
         .order_by(*key_columns, model.id)
     )
     key_length = len(key_columns)

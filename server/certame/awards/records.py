@@ -6,6 +6,9 @@ from decimal import Decimal
 
 from certame.awards.models import ContractKind
 
+# The purchase's control number and the item's number.
+ItemKey = tuple[str, int]
+
 
 @dataclass(frozen=True, kw_only=True)
 class Buyer:

@@ -16,12 +16,9 @@ from certame.awards.duplicates import (
     load_candidates,
 )
 from certame.awards.models import Award, AwardSource
-from certame.awards.records import ItemResults, PriceRecord
+from certame.awards.records import ItemKey, ItemResults, PriceRecord
 from certame.awards.rows import AwardRow, RowChanges, build_row, load_rows, lock_award_writes
 from certame.awards.winners import select_winners
-
-# The purchase's control number and the item's number.
-ItemKey = tuple[str, int]
 
 # A leilão sells the agency's goods to the highest bidder.
 SALE_MODALITY_CODES = frozenset({1, 13})

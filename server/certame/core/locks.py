@@ -1,4 +1,7 @@
-from sqlalchemy import Connection, func, select
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import Connection, Engine, func, select
 from sqlalchemy.orm import Session
 
 
@@ -8,3 +11,16 @@ def acquire_advisory_lock(
     """Block until the lock `name` is available, and hold it until the transaction ends."""
     lock_function = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
     session.execute(select(lock_function(func.hashtextextended(name, 0))))
+
+
+@contextmanager
+def try_advisory_lock(engine: Engine, name: str) -> Iterator[Connection | None]:
+    """Yield the connection that holds the lock, or None if another one does."""
+    key = func.hashtext(name)
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        is_locked = bool(connection.scalar(select(func.pg_try_advisory_lock(key))))
+        try:
+            yield connection if is_locked else None
+        finally:
+            if is_locked and not connection.invalidated:
+                connection.execute(select(func.pg_advisory_unlock(key)))

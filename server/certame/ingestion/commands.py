@@ -1,4 +1,4 @@
-"""The import-notices and sync-portal commands."""
+"""The import-notices, import-results and sync-portal commands."""
 
 from collections.abc import Iterator
 from datetime import date, timedelta
@@ -111,13 +111,7 @@ def sync_portal(services: Services, portal: str, start_date: date, end_date: dat
         raise typer.BadParameter(
             f"Portal {portal!r} is not one of {', '.join(CONNECTOR_FACTORIES)}."
         )
-    if start_date > end_date:
-        raise typer.BadParameter(f"--from {start_date} is after --to {end_date}.")
-    if start_date < EARLIEST_SYNC_DATE or end_date > get_today() + MAX_SYNC_LOOKAHEAD:
-        raise typer.BadParameter(
-            f"--from {start_date} and --to {end_date} must be between {EARLIEST_SYNC_DATE} and "
-            f"{get_today() + MAX_SYNC_LOOKAHEAD}."
-        )
+    check_date_range(start_date, end_date)
 
     connector = create_connector(services)
     progress = Progress()
@@ -135,6 +129,16 @@ def sync_portal(services: Services, portal: str, start_date: date, end_date: dat
             lock_portal_state(session, connector.name).last_read_at = get_now()
     progress.report_counts()
     _finish_command(services, progress.changed_count, errors)
+
+
+def check_date_range(start_date: date, end_date: date) -> None:
+    if start_date > end_date:
+        raise typer.BadParameter(f"--from {start_date} is after --to {end_date}.")
+    if start_date < EARLIEST_SYNC_DATE or end_date > get_today() + MAX_SYNC_LOOKAHEAD:
+        raise typer.BadParameter(
+            f"--from {start_date} and --to {end_date} must be between {EARLIEST_SYNC_DATE} and "
+            f"{get_today() + MAX_SYNC_LOOKAHEAD}."
+        )
 
 
 def _iterate_queries(connector: Connector, start_date: date, end_date: date) -> Iterator[ListQuery]:

@@ -13,6 +13,8 @@ from certame.ingestion.detail_queue import (
 from certame.ingestion.detail_store import store_details
 from certame.ingestion.errors import InvalidRecordError, PortalError, PortalUnavailableError
 from certame.ingestion.models import DetailFetch, FetchKind
+from certame.ingestion.result_queue import enqueue_result_fetches
+from certame.ingestion.result_store import store_copied_results
 from certame.notices.models import Notice, SourceStatus
 
 # A fetch that the portal refuses this many times waits for the notice's next update or recheck.
@@ -58,6 +60,8 @@ def _run_fetch(
     with session_factory.begin() as session:
         if details:
             store_details(session, {notice.id: details})
+            enqueue_result_fetches(session, notice, details.item_states or {})
+            store_copied_results(session, details.results or [])
         if details is None or details.is_not_found:
             is_withdrawn = notice.source_status is SourceStatus.WITHDRAWN
             if is_withdrawn or fetch.attempt_count >= MAX_REFUSED_ATTEMPT_COUNT:

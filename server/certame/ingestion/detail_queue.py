@@ -11,7 +11,7 @@ from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
 from certame.ingestion.change_set import lock_notice_writes
-from certame.ingestion.models import DetailFetch, FetchKind
+from certame.ingestion.models import DetailFetch, FetchKind, ResultFetch
 from certame.matching.models import Match
 from certame.notices.models import LIVE_STATUSES, DetailRequest, Notice, NoticeStatus
 
@@ -19,6 +19,8 @@ CLAIM_BATCH_SIZE = 10
 # A claim is a lease. It doubles with each attempt, and so is also the backoff after a failure.
 LEASE_DURATION = timedelta(minutes=5)
 MAX_LEASE_DOUBLING_COUNT = 8
+# A fetch that is still leased after this long has probably failed.
+MAX_BATCH_DURATION = timedelta(minutes=1)
 BOARDED_RECHECK_INTERVAL = timedelta(hours=1)
 MATCHED_RECHECK_INTERVAL = timedelta(days=1)
 # A deleted notice never gets items, and is requested each time that it is opened.
@@ -38,7 +40,7 @@ def schedule_rechecks(
     lock_notice_writes(session)
     for condition, interval in (
         (
-            _build_boarded_condition() & (Notice.status != NoticeStatus.REVOKED),
+            build_boarded_condition() & (Notice.status != NoticeStatus.REVOKED),
             BOARDED_RECHECK_INTERVAL,
         ),
         (_build_matched_condition(), MATCHED_RECHECK_INTERVAL),
@@ -63,9 +65,10 @@ def claim_fetches(
     # The first three take half of a batch at most, so they cannot starve the newest notices.
     priorities = (
         (is_requested, longest_due, CLAIM_BATCH_SIZE // 2),
-        (_build_boarded_condition(), longest_due, CLAIM_BATCH_SIZE // 2),
+        (build_boarded_condition(), longest_due, CLAIM_BATCH_SIZE // 2),
         (_build_matched_condition() & ~DetailFetch.is_recheck, newest, CLAIM_BATCH_SIZE // 2),
         (Notice.status.in_(LIVE_STATUSES) & ~DetailFetch.is_recheck, newest, CLAIM_BATCH_SIZE),
+        (build_ever_matched_condition(), longest_due, CLAIM_BATCH_SIZE),
         (true(), longest_due, CLAIM_BATCH_SIZE),
     )
     claims: list[tuple[DetailFetch, Notice]] = []
@@ -83,11 +86,32 @@ def claim_fetches(
             .with_for_update(of=DetailFetch, skip_locked=True)
         )
         for fetch, notice in rows.all():
-            doubling_count = min(fetch.attempt_count, MAX_LEASE_DOUBLING_COUNT)
-            fetch.due_at = now + LEASE_DURATION * 2**doubling_count
-            fetch.attempt_count += 1
+            lease_fetch(fetch)
             claims.append((fetch, notice))
     return claims
+
+
+def lease_fetch(fetch: DetailFetch | ResultFetch) -> None:
+    doubling_count = min(fetch.attempt_count, MAX_LEASE_DOUBLING_COUNT)
+    fetch.due_at = get_now() + LEASE_DURATION * 2**doubling_count
+    fetch.attempt_count += 1
+
+
+def has_urgent_fetches(session: Session, portal: str) -> bool:
+    """Return whether the items of a new or changed open notice are waiting or being read."""
+    now = get_now()
+    is_being_read = (DetailFetch.attempt_count == 1) & DetailFetch.due_at.between(
+        now + LEASE_DURATION - MAX_BATCH_DURATION, now + LEASE_DURATION
+    )
+    is_urgent = exists().where(
+        DetailFetch.notice_id == Notice.id,
+        DetailFetch.portal == portal,
+        DetailFetch.kind == FetchKind.DETAILS,
+        ~DetailFetch.is_recheck,
+        (DetailFetch.due_at <= now) | is_being_read,
+        Notice.status.in_(LIVE_STATUSES),
+    )
+    return bool(session.scalar(select(is_urgent)))
 
 
 def complete_fetch(session: Session, fetch: DetailFetch) -> None:
@@ -132,11 +156,14 @@ def _build_current_condition(
     )
 
 
-def _build_boarded_condition() -> ColumnElement[bool]:
+def build_boarded_condition() -> ColumnElement[bool]:
     is_open = Opportunity.stage.in_(OPEN_STAGES)
     return Notice.tender_id.in_(select(Opportunity.tender_id).where(is_open))
 
 
 def _build_matched_condition() -> ColumnElement[bool]:
-    is_matched = Notice.tender_id.in_(select(Match.tender_id))
-    return Notice.is_listed & Notice.status.in_(LIVE_STATUSES) & is_matched
+    return Notice.is_listed & Notice.status.in_(LIVE_STATUSES) & build_ever_matched_condition()
+
+
+def build_ever_matched_condition() -> ColumnElement[bool]:
+    return Notice.tender_id.in_(select(Match.tender_id))

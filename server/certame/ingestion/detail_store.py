@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping
+from dataclasses import replace
 from datetime import datetime
 from itertools import chain
 
@@ -38,14 +39,18 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
     notices = change_set.load_notices(build_any_condition(Notice.id, details_by_notice))
     tenders = change_set.load_tenders()
     stored_items = load_items(session, notices)
-    changed_items = {}
+    changed_items, rewritten_items = {}, {}
     file_events = []
     for notice in notices.values():
         details = details_by_notice[notice.id]
-        items = _sort_distinct_items(details.items or [])
+        items = _keep_lot_numbers(
+            _sort_distinct_items(details.items or []), stored_items[notice.id]
+        )
         if items and items != stored_items[notice.id]:
             changed_items[notice.id] = items
-            _apply_items(notice, items)
+            if _drop_outcomes(items) != _drop_outcomes(stored_items[notice.id]):
+                rewritten_items[notice] = items
+                _apply_items(notice, items)
         elif details.items is not None and notice.item_count is None:
             notice.item_count = 0
         if details.is_withdrawn:
@@ -56,7 +61,7 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
             events = replace_files(notice, details.attachments, members, change_set.now)
             # A new challenge has its own event.
             file_events += [event for event in events if event.detail != challenge_title]
-    reindex_notices(session, {notices[key]: items for key, items in changed_items.items()})
+    reindex_notices(session, rewritten_items)
 
     for notice in filter(session.is_modified, chain.from_iterable(tenders.values())):
         notice.fetched_at = change_set.now
@@ -78,6 +83,22 @@ def store_details(session: Session, details_by_notice: Mapping[str, NoticeDetail
 
 def _collect_outcomes(items: list[ItemRecord]) -> set[tuple[int, ItemOutcome | None]]:
     return {(item.number, item.outcome) for item in items if item.outcome or item.is_cancelled}
+
+
+def _drop_outcomes(items: list[ItemRecord]) -> list[ItemRecord]:
+    """An outcome changes neither the classification nor the matches."""
+    return [replace(item, outcome=None) if item.outcome else item for item in items]
+
+
+def _keep_lot_numbers(items: list[ItemRecord], stored_items: list[ItemRecord]) -> list[ItemRecord]:
+    """PNCP's item lacks the lot that Compras.gov.br stated for it."""
+    lot_numbers = {item.number: item.lot_number for item in stored_items if item.lot_number}
+    return [
+        replace(item, lot_number=item.lot_number or lot_numbers[item.number])
+        if item.number in lot_numbers
+        else item
+        for item in items
+    ]
 
 
 def _sort_distinct_items(items: list[ItemRecord]) -> list[ItemRecord]:

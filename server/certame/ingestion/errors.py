@@ -22,5 +22,9 @@ class PortalRequestError(PortalError):
         self.status_code = status_code
 
 
+class RequestDeferredError(Exception):
+    """A background request was not sent, because a poll or a new notice needs the API."""
+
+
 class IncompleteListError(PortalError):
-    """The pages of a list hold fewer distinct notices than the portal announces."""
+    """The pages of a list hold fewer distinct records than the portal announces."""

@@ -9,9 +9,10 @@ from datetime import datetime
 
 from certame.core.clock import get_now
 from certame.ingestion.connectors.interface import Connector, ListQuery
-from certame.ingestion.connectors.pages import RecordPage
+from certame.ingestion.connectors.pages import EntryPage, RecordPage
 from certame.ingestion.errors import IncompleteListError
 from certame.ingestion.models import SyncWindow
+from certame.ingestion.records import NoticeRecord
 
 MAX_PASS_COUNT = 3
 
@@ -35,7 +36,7 @@ def fetch_next_page(connector: Connector, window: SyncWindow) -> RecordPage:
 
 
 def advance_window(
-    window: SyncWindow, page: RecordPage, updated_after: datetime | None = None
+    window: SyncWindow, page: RecordPage | EntryPage, updated_after: datetime | None = None
 ) -> bool:
     """Record that `page` is stored, and return whether the list is now complete.
 
@@ -45,7 +46,8 @@ def advance_window(
         return _begin_pass(window, page)
     _add_entries(window, page)
     # The first record decides, so that one entry out of order does not end the pass early.
-    is_old = updated_after and page.records and page.records[0].get_version_time() < updated_after
+    records = _get_notice_records(page)
+    is_old = updated_after and records and records[0].get_version_time() < updated_after
     if window.next_page > 1 and not is_old:
         window.next_page -= 1
         return False
@@ -65,7 +67,7 @@ def iterate_pages(
             return
 
 
-def _begin_pass(window: SyncWindow, first_page: RecordPage) -> bool:
+def _begin_pass(window: SyncWindow, first_page: RecordPage | EntryPage) -> bool:
     was_empty = window.expected_count == 0
     window.pass_started_at = get_now()
     window.expected_count = first_page.total_count
@@ -79,12 +81,18 @@ def _begin_pass(window: SyncWindow, first_page: RecordPage) -> bool:
     return False
 
 
-def _add_entries(window: SyncWindow, page: RecordPage) -> None:
+def _get_notice_records(page: RecordPage | EntryPage) -> list[NoticeRecord]:
+    return page.records if isinstance(page, RecordPage) else []
+
+
+def _add_entries(window: SyncWindow, page: RecordPage | EntryPage) -> None:
     seen_ids = set(window.seen_ids)
     now = get_now()
     # The announced total lacks these. Each can have pushed an older one onto a page already read.
     arrived_ids = {
-        record.id for record in page.records if window.pass_started_at < record.published_at <= now
+        record.id
+        for record in _get_notice_records(page)
+        if window.pass_started_at < record.published_at <= now
     }
     window.expected_count = (window.expected_count or 0) + len(arrived_ids - seen_ids)
     window.seen_ids = sorted(seen_ids.union(page.list_entry_ids()))
@@ -97,9 +105,11 @@ def _end_pass(window: SyncWindow, unread_count: int) -> bool:
     window.next_page = None
     window.incomplete_pass_count += 1
     if window.incomplete_pass_count % MAX_PASS_COUNT == 0:
+        code = window.modality_code
         raise IncompleteListError(
-            f"{window.portal} announced {expected_count} notices of modality "
-            f"{window.modality_code} from {window.start_date} to {window.end_date}, "
+            f"{window.portal} announced {expected_count} "
+            f"{f'notices of modality {code}' if code else window.kind} "
+            f"from {window.start_date} to {window.end_date}, "
             f"but listed {len(window.seen_ids)} in {window.incomplete_pass_count} passes."
         )
     return False

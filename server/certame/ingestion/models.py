@@ -1,18 +1,25 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, SmallInteger, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.database import Base, NoticeKey
 
 
 class ListKind(StrEnum):
-    """The date by which a portal's list selects notices."""
+    """The date by which a portal's list selects notices, or what else it lists."""
 
     PUBLISHED = "published"
     UPDATED = "updated"
     DEADLINE = "deadline"
+    # By the date of their last update.
+    CONTRACTS = "contracts"
+    PRICE_REGISTERS = "price_registers"
+    # By the date of their publication.
+    AWARDED_ITEMS = "awarded_items"
+    # By the date of the result.
+    RESULTS = "results"
 
 
 class FetchKind(StrEnum):
@@ -34,6 +41,8 @@ class PortalState(Base):
     newest_record_at: Mapped[datetime | None]
     # The last day for which the first load or the nightly re-read was scheduled.
     windows_scheduled_on: Mapped[date | None]
+    # The same, for the lists of results and contracts.
+    history_scheduled_on: Mapped[date | None]
 
 
 class PollCursor(Base):
@@ -67,6 +76,8 @@ class SyncWindow(Base):
     # How many times the list was read to its end without yielding the announced number of notices.
     incomplete_pass_count: Mapped[int]
     due_at: Mapped[datetime]
+    # sync-results keeps its complete windows until it ends, so that it can resume.
+    is_complete: Mapped[bool] = mapped_column(default=False, server_default=false())
 
 
 class DetailFetch(Base):
@@ -88,6 +99,46 @@ class DetailFetch(Base):
     is_recheck: Mapped[bool] = mapped_column(default=False)
     attempt_count: Mapped[int] = mapped_column(default=0)
     completed_at: Mapped[datetime | None]
+
+
+class ResultFetch(Base):
+    """The state of reading the results of one item from PNCP, which takes one request."""
+
+    __tablename__ = "result_fetches"
+    __table_args__ = (
+        Index(
+            "ix_result_fetches_due",
+            "priority",
+            "due_at",
+            postgresql_where=text("due_at IS NOT NULL"),
+        ),
+    )
+
+    notice_id: Mapped[NoticeKey] = mapped_column(primary_key=True)
+    item_number: Mapped[int] = mapped_column(primary_key=True)
+    # The versions for which the fetch was last queued.
+    item_version: Mapped[str]
+    notice_version: Mapped[datetime | None]
+    # The item says that it has a result, so an empty answer can be a fault.
+    is_result_expected: Mapped[bool]
+    # The lowest is read first, after the items of boarded tenders.
+    priority: Mapped[int] = mapped_column(SmallInteger)
+    # Null when no fetch is pending. A worker leases the row by moving this into the future.
+    due_at: Mapped[datetime | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    completed_at: Mapped[datetime | None]
+    # Whether PNCP has ever listed a result of the item, even a cancelled one.
+    has_answer: Mapped[bool] = mapped_column(default=False)
+
+
+class PriceResearchFetch(Base):
+    """When the prices of a catalog code can next be read from Compras.gov.br."""
+
+    __tablename__ = "price_research_fetches"
+
+    catalog_code: Mapped[str] = mapped_column(primary_key=True)
+    is_service: Mapped[bool] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime]
 
 
 class RequestSlot(Base):

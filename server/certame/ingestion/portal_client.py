@@ -2,7 +2,7 @@
 
 import json
 import re
-from collections.abc import Collection
+from collections.abc import Callable, Collection
 from decimal import Decimal
 from http import HTTPStatus
 
@@ -35,7 +35,10 @@ class PortalClient:
         request_interval_seconds: float,
         retry_delay_seconds: float,
         transient_statuses: Collection[int] = (),
+        check_request: Callable[[], None] | None = None,
     ) -> None:
+        """`check_request` is called before each request, and raises to prevent it."""
+        self._check_request = check_request
         self._limiter = RateLimiter(services.session_factory, api_name, request_interval_seconds)
         self._retry_delay_seconds = retry_delay_seconds
         self._transient_statuses = {HTTPStatus.REQUEST_TIMEOUT, *transient_statuses}
@@ -55,6 +58,8 @@ class PortalClient:
         return retrying(lambda: self._decode_response(self._send_request(path, parameters)))
 
     def _send_request(self, path: str, parameters: dict[str, str | int]) -> httpx.Response:
+        if self._check_request:
+            self._check_request()
         self._limiter.acquire_slot()
         url = httpx.URL(self._base_url + path, params=parameters)
         try:

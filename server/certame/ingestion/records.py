@@ -5,6 +5,7 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
+from certame.awards.records import ItemKey, ResultRecord
 from certame.core.settings import PortalName
 from certame.notices.models import ItemOutcome, SmallBusinessBenefit, SourceStatus
 from certame.notices.schemas import Attachment
@@ -85,6 +86,15 @@ class ItemRecord:
     outcome: ItemOutcome | None = None
 
 
+@dataclass(frozen=True)
+class ItemState:
+    """What tells whether PNCP is to be asked for an item's results."""
+
+    # Changes with the item.
+    version: str
+    has_result: bool | None
+
+
 @dataclass(frozen=True, kw_only=True)
 class NoticeDetails:
     """What the per-notice endpoints of a portal add to its lists."""
@@ -96,6 +106,10 @@ class NoticeDetails:
     # The portal failed after the first part, so the fetch is to be repeated.
     is_partial: bool = False
     items: list[ItemRecord] | None = None
+    # By item number, from a portal that takes one more request for each item's results.
+    item_states: dict[int, ItemState] | None = None
+    # From a portal that lists the results of the whole notice.
+    results: list[tuple[ItemKey, ResultRecord]] | None = None
     attachments: list[Attachment] | None = None
     # The titles of the documents that are a challenge or a ruling on one.
     challenge_titles: list[str] | None = None

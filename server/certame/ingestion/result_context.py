@@ -4,11 +4,12 @@ from collections.abc import Collection
 from dataclasses import fields
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award, PriceCaveat
-from certame.awards.records import AwardedItem, Buyer, Purchase
-from certame.awards.store import ItemKey, build_item_condition, load_item_rows
+from certame.awards.records import AwardedItem, Buyer, ItemKey, Purchase
+from certame.awards.store import build_item_condition, load_item_rows
 from certame.core.clock import get_brasilia_date
 from certame.core.database import build_any_condition
 from certame.ingestion.connectors.pncp_results import find_compras_gov_id
@@ -54,7 +55,9 @@ def load_purchases(session: Session, purchase_ids: Collection[str]) -> dict[str,
     notices = session.scalars(select(Notice).where(build_any_condition(Notice.id, purchase_ids)))
     purchases = {notice.id: build_purchase(notice) for notice in notices}
     is_missing = build_any_condition(Award.purchase_id, set(purchase_ids) - purchases.keys())
-    for award in session.scalars(select(Award).where(is_missing).distinct(Award.purchase_id)):
+    for award in session.scalars(
+        select(Award).where(is_missing).ext(distinct_on(Award.purchase_id))
+    ):
         purchases[str(award.purchase_id)] = Purchase(
             id=award.purchase_id,
             buyer=Buyer(**{field.name: getattr(award, field.name) for field in fields(Buyer)}),

@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from certame.awards.contract_store import store_contracts
 from certame.awards.models import AwardSource
-from certame.awards.records import ContractRecord, ItemResults, PriceRecord, ResultRecord
+from certame.awards.records import ContractRecord, ItemKey, ItemResults, PriceRecord, ResultRecord
 from certame.awards.rows import find_result_date
-from certame.awards.store import ItemKey, store_prices, store_results
+from certame.awards.store import store_prices, store_results
 from certame.ingestion.connectors.compras_gov_results import parse_price
 from certame.ingestion.connectors.pncp_contracts import parse_contract, parse_price_register
 from certame.ingestion.connectors.pncp_results import parse_item_result, parse_purchase

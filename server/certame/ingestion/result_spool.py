@@ -6,8 +6,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from itertools import groupby
 
-from certame.awards.records import AwardedItem, Purchase, ResultRecord
-from certame.awards.store import ItemKey
+from certame.awards.records import AwardedItem, ItemKey, Purchase, ResultRecord
 
 SCHEMA = """
 CREATE TABLE results (purchase_id TEXT, number INTEGER, record BLOB);

@@ -28,7 +28,7 @@ from certame.notices.statuses import build_expired_condition, derive_status
 from certame.search.vocabulary import record_words
 
 CLOSE_BATCH_SIZE = 500
-# The portals' rate limits do not allow reading the items of every notice of the past.
+# The portals' rate limits do not allow reading the items of every past notice with no result.
 MAX_DETAIL_FETCH_AGE = timedelta(days=7)
 
 
@@ -121,7 +121,9 @@ def _enqueue_details(
     ids_by_queue = defaultdict(list)
     for record, notice in versions:
         is_recent = now - notice.published_at < MAX_DETAIL_FETCH_AGE
-        if notice.status in LIVE_STATUSES or notice.item_count is not None or is_recent:
+        is_followed = notice.status in LIVE_STATUSES or notice.item_count is not None
+        # The items tell which results there are to read.
+        if is_followed or is_recent or notice.has_result:
             ids_by_queue[record.source, FetchKind.DETAILS].append(notice.id)
             if record.original_source:
                 for kind in FetchKind:

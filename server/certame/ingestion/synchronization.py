@@ -1,14 +1,13 @@
 """Keeps one portal's notices current: polls first, and the longer reads between polls."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import timedelta
+from datetime import date, timedelta
 
 import structlog
-from sqlalchemy import Connection, Engine, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 from certame.core.clock import get_brasilia_date, get_now, get_today
+from certame.core.locks import try_advisory_lock
 from certame.core.services import Services
 from certame.ingestion.connectors.interface import Connector
 from certame.ingestion.errors import PortalError
@@ -28,7 +27,7 @@ logger = structlog.get_logger()
 
 def synchronize_portal(services: Services, connector: Connector) -> None:
     """Do all the work that is due. Return at once if another worker is reading this portal."""
-    with _try_advisory_lock(services.engine, f"synchronize_{connector.name}") as lock_connection:
+    with try_advisory_lock(services.engine, f"synchronize_{connector.name}") as lock_connection:
         while lock_connection:
             # The lock ends with its connection. This then raises, since another worker can have it.
             lock_connection.execute(select(1))
@@ -41,22 +40,36 @@ def synchronize_portal(services: Services, connector: Connector) -> None:
                 return
 
 
-@contextmanager
-def _try_advisory_lock(engine: Engine, name: str) -> Iterator[Connection | None]:
-    """Yield the connection that holds the lock, or None if another one does."""
-    key = func.hashtext(name)
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        is_locked = bool(connection.scalar(select(func.pg_try_advisory_lock(key))))
-        try:
-            yield connection if is_locked else None
-        finally:
-            if is_locked and not connection.invalidated:
-                connection.execute(select(func.pg_advisory_unlock(key)))
+def get_night_date() -> date:
+    """Return the day of the latest nightly read that is due."""
+    return get_brasilia_date(get_now() - NIGHTLY_READ_TIME)
+
+
+def find_due_window(session: Session, portal: str) -> SyncWindow | None:
+    return session.scalar(
+        select(SyncWindow)
+        .where(SyncWindow.portal == portal, SyncWindow.due_at <= get_now())
+        .order_by(SyncWindow.due_at, SyncWindow.kind.desc(), SyncWindow.modality_code)
+        .order_by(SyncWindow.start_date.desc())
+        .limit(1)
+    )
+
+
+def postpone_window(session: Session, window: SyncWindow, error: Exception) -> None:
+    """The window would otherwise stay first in the queue, and no other would be read."""
+    if isinstance(error, PortalError):
+        logger.error("window_read_failed", portal=window.portal, reason=str(error))
+    else:
+        session.rollback()
+        logger.error("window_read_failed", portal=window.portal, exc_info=error)
+    window.due_at = get_now() + WINDOW_RETRY_INTERVAL * 2**window.incomplete_pass_count
+    if window.incomplete_pass_count >= MAX_INCOMPLETE_PASS_COUNT:
+        session.delete(window)
 
 
 def _schedule_windows(session_factory: sessionmaker[Session], connector: Connector) -> None:
     """Schedule the first load once, and after it one re-read a night."""
-    day = get_brasilia_date(get_now() - NIGHTLY_READ_TIME)
+    day = get_night_date()
     modality_codes = connector.list_modality_codes()
     with session_factory.begin() as session:
         state = lock_portal_state(session, connector.name)
@@ -73,12 +86,7 @@ def _schedule_windows(session_factory: sessionmaker[Session], connector: Connect
 def _read_window_page(session_factory: sessionmaker[Session], connector: Connector) -> bool:
     """Read one page of the window that has been due the longest. Return False if none is due."""
     with session_factory() as session:
-        window = session.scalar(
-            select(SyncWindow)
-            .where(SyncWindow.portal == connector.name, SyncWindow.due_at <= get_now())
-            .order_by(SyncWindow.due_at, SyncWindow.kind.desc(), SyncWindow.modality_code)
-            .limit(1)
-        )
+        window = find_due_window(session, connector.name)
         if window is None:
             return False
         # No transaction stays open while the portal answers.
@@ -88,15 +96,7 @@ def _read_window_page(session_factory: sessionmaker[Session], connector: Connect
             store_records(session, page.records)
             if advance_window(window, page):
                 session.delete(window)
-        except PortalError as error:
-            logger.error("window_read_failed", portal=connector.name, reason=str(error))
-            window.due_at = get_now() + WINDOW_RETRY_INTERVAL * 2**window.incomplete_pass_count
-            if window.incomplete_pass_count >= MAX_INCOMPLETE_PASS_COUNT:
-                session.delete(window)
-        # The window would otherwise stay first in the queue, and no other would be read.
-        except Exception:
-            logger.exception("window_read_failed", portal=connector.name)
-            session.rollback()
-            window.due_at = get_now() + WINDOW_RETRY_INTERVAL
+        except Exception as error:
+            postpone_window(session, window, error)
         session.commit()
     return True

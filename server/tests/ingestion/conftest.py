@@ -6,6 +6,7 @@ import pytest
 from certame.ingestion.connectors.pncp import PncpConnector
 from certame.ingestion.detail_fetcher import fetch_queued_details, queue_due_rechecks
 from certame.ingestion.models import FetchKind
+from tests.fake_compras_gov import FakeComprasGov
 from tests.fake_pncp import FakePncp
 from tests.portal_payloads import NOW
 
@@ -24,6 +25,11 @@ def simulated_sleep(clock, monkeypatch):
 @pytest.fixture
 def pncp(respx_mock, settings):
     return FakePncp(respx_mock, urlsplit(settings.pncp_base_url).hostname)
+
+
+@pytest.fixture
+def compras_gov(respx_mock, settings):
+    return FakeComprasGov(respx_mock, urlsplit(settings.compras_gov_base_url).hostname)
 
 
 @pytest.fixture

@@ -2,7 +2,8 @@ from datetime import date
 
 import pytest
 
-from certame.ingestion.connectors.compras_gov import ComprasGovConnector, parse_notice
+from certame.ingestion.connectors.compras_gov import ComprasGovConnector
+from certame.ingestion.connectors.compras_gov_records import parse_notice
 from certame.ingestion.connectors.interface import ListQuery
 from certame.ingestion.detail_fetcher import fetch_queued_details
 from certame.ingestion.errors import PortalRequestError, PortalUnavailableError

@@ -7,7 +7,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from certame.ingestion.connectors import compras_gov, pcp_records, pncp_records
+from certame.ingestion.connectors import compras_gov_records, pcp_records, pncp_records
 from certame.ingestion.detail_store import store_details
 from certame.ingestion.errors import InvalidRecordError
 from certame.ingestion.store import store_records
@@ -51,7 +51,7 @@ def corrupt_payload(draw, payload):
     ("parse_record", "payload"),
     [
         (pncp_records.parse_notice, build_pncp_notice(linkSistemaOrigem="", usuarioNome="")),
-        (compras_gov.parse_notice, build_compras_gov_notice()),
+        (compras_gov_records.parse_notice, build_compras_gov_notice()),
         (pcp_records.parse_notice, build_pcp_notice()),
     ],
     ids=["pncp", "compras_gov", "pcp"],

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 
-from certame.ingestion.connectors import compras_gov, pcp_records
+from certame.ingestion.connectors import compras_gov_records, pcp_records
 from tests.portal_payloads import (
     NOW,
     build_compras_gov_notice,
@@ -63,7 +63,7 @@ def test_absent_deadline_of_a_renamed_field_overwrites_nothing(session):
     del partial_copy["dataEncerramentoPropostaPncp"]
 
     for payload in (build_compras_gov_notice(), partial_copy):
-        store_payloads(session, payload, parse_record=compras_gov.parse_notice)
+        store_payloads(session, payload, parse_record=compras_gov_records.parse_notice)
 
     assert load_notice(session).proposal_deadline.day == 27
 

@@ -3,10 +3,9 @@
 from dataclasses import dataclass, replace
 
 from certame.awards.models import SUMMARY_RESULT_NUMBER
-from certame.awards.records import AwardedItem, PriceRecord, Purchase, ResultRecord
-from certame.awards.store import ItemKey
+from certame.awards.records import AwardedItem, ItemKey, PriceRecord, Purchase, ResultRecord
 from certame.awards.suppliers import identify_supplier
-from certame.ingestion.connectors import compras_gov, pncp_results
+from certame.ingestion.connectors import compras_gov_records, pncp_results
 from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader
 from certame.ingestion.connectors.pncp_records import parse_buyer, parse_control_number
 from certame.ingestion.result_context import build_awarded_item
@@ -43,13 +42,13 @@ class ItemSummary:
 
 def parse_purchase(payload: object) -> Purchase:
     fields = FieldReader(payload)
-    purchase = pncp_results.parse_purchase(compras_gov.convert_notice(fields))
+    purchase = pncp_results.parse_purchase(compras_gov_records.convert_notice(fields))
     return replace(purchase, compras_gov_id=_read_padded(fields, "idCompra", COMPRAS_GOV_ID_LENGTH))
 
 
 def parse_item_summary(payload: object) -> ItemSummary:
     fields = FieldReader(payload)
-    version, item = compras_gov.parse_item_version(payload)
+    version, item = compras_gov_records.parse_item_version(payload)
     result = ResultRecord(
         number=SUMMARY_RESULT_NUMBER,
         supplier=identify_supplier(

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
+from hashlib import blake2b
 
 from certame.ingestion.connectors.fields import FieldReader
 from certame.ingestion.connectors.parsing import parse_valid_records
@@ -22,6 +23,20 @@ class RecordPage:
 
     def list_entry_ids(self) -> list[str]:
         return [record.id for record in self.records] + self.invalid_ids
+
+
+@dataclass(frozen=True)
+class EntryPage:
+    """A page of a list of anything but notices, not yet parsed."""
+
+    entries: list[object]
+    total_count: int
+    page_count: int
+    page_size: int
+
+    def list_entry_ids(self) -> list[str]:
+        """Return a digest of each entry, since a list can hold several versions under one id."""
+        return [blake2b(ascii(entry).encode(), digest_size=8).hexdigest() for entry in self.entries]
 
 
 @dataclass(frozen=True)
@@ -47,6 +62,9 @@ class PageFormat:
             return entries, total_count, fields.require_integer(self.page_count)
         except InvalidRecordError as error:
             raise PortalUnavailableError(f"The list response is malformed: {error}") from error
+
+    def read_page(self, payload: object) -> EntryPage:
+        return EntryPage(*self.read_entries(payload), self.page_size)
 
     def parse_page(
         self, payload: object, parse_record: Callable[[object], NoticeRecord]

@@ -1,5 +1,6 @@
 """Portal Nacional de Contratações Públicas, to which every agency must publish."""
 
+from collections.abc import Callable
 from dataclasses import replace
 from datetime import date, timedelta
 from http import HTTPStatus
@@ -47,6 +48,20 @@ CONTROL_NUMBER_SOURCES = ("pncp", "compras_gov")
 logger = structlog.get_logger()
 
 
+def create_query_client(
+    services: Services, check_request: Callable[[], None] | None = None
+) -> PortalClient:
+    settings = services.settings
+    return PortalClient(
+        services,
+        api_name="pncp_query",
+        base_url=f"{settings.pncp_base_url}/api/consulta/v1",
+        request_interval_seconds=settings.pncp_request_interval_seconds,
+        retry_delay_seconds=settings.pncp_retry_delay_seconds,
+        check_request=check_request,
+    )
+
+
 class PncpConnector:
     name = "pncp"
     schedule = SyncSchedule(
@@ -63,13 +78,7 @@ class PncpConnector:
     def __init__(self, services: Services) -> None:
         settings = services.settings
         interval_seconds = settings.pncp_request_interval_seconds
-        self._query_client = PortalClient(
-            services,
-            api_name="pncp_query",
-            base_url=f"{settings.pncp_base_url}/api/consulta/v1",
-            request_interval_seconds=interval_seconds,
-            retry_delay_seconds=settings.pncp_retry_delay_seconds,
-        )
+        self._query_client = create_query_client(services)
         self._integration_client = PortalClient(
             services,
             api_name="pncp_integration",
@@ -140,6 +149,10 @@ class PncpConnector:
             if error.status_code == HTTPStatus.GONE:
                 return NoticeDetails(is_withdrawn=True)
             raise
+
+    def fetch_results(self, notice: Notice, item_number: int) -> list[object]:
+        path = f"{_build_notice_path(notice)}/itens/{item_number}/resultados"
+        return require_array(self._integration_client.fetch_json(path))
 
     def _fetch_array(self, path: str, page_size: int) -> list[object] | None:
         """Return the entries of every page, or None after a 404."""

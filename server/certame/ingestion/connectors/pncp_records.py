@@ -12,7 +12,7 @@ from certame.ingestion.connectors.parsing import (
     parse_valid_records,
 )
 from certame.ingestion.errors import InvalidRecordError
-from certame.ingestion.records import ItemRecord, NoticeDetails, NoticeRecord
+from certame.ingestion.records import ItemRecord, ItemState, NoticeDetails, NoticeRecord
 from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
@@ -166,6 +166,15 @@ def parse_item(payload: object) -> ItemRecord:
     )
 
 
+def parse_stated_item(payload: object) -> tuple[ItemRecord, ItemState]:
+    item, fields = parse_item(payload), FieldReader(payload)
+    has_result = fields.read_boolean("temResultado")
+    if has_result is None and fields.read_integer("situacaoCompraItem"):
+        has_result = item.outcome is ItemOutcome.AWARDED
+    version = f"{fields.read_text('dataAtualizacao')} {item.outcome} {has_result}"
+    return item, ItemState(version, has_result)
+
+
 def parse_file(payload: object) -> Attachment | None:
     """Return None for a file that the agency removed."""
     fields = FieldReader(payload)
@@ -188,8 +197,10 @@ def parse_details(
     item_payloads: list[object] | None, file_payloads: list[object] | None
 ) -> NoticeDetails:
     attachments = [file for file in parse_valid_records(file_payloads or [], parse_file) if file]
+    stated_items = parse_valid_records(item_payloads or [], parse_stated_item)
     return NoticeDetails(
-        items=None if item_payloads is None else parse_valid_records(item_payloads, parse_item),
+        items=None if item_payloads is None else [item for item, _ in stated_items],
+        item_states={item.number: state for item, state in stated_items},
         attachments=None if file_payloads is None else attachments,
         challenge_titles=[file.title for file in attachments if is_challenge_title(file.title)],
     )

@@ -2,8 +2,7 @@
 
 import re
 
-from certame.awards.records import Purchase, ResultRecord, Supplier
-from certame.awards.store import ItemKey
+from certame.awards.records import ItemKey, Purchase, ResultRecord, Supplier
 from certame.awards.suppliers import identify_supplier
 from certame.ingestion.connectors.fields import FieldReader
 from certame.ingestion.connectors.pncp_records import (
