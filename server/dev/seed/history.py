@@ -30,7 +30,7 @@ FIRST_SEQUENCE = 10_000
 HOME_REGION_AGENCY_COUNT = 17
 YEARLY_INFLATION = 0.06
 CONTRACT_TERM = timedelta(days=365)
-BRANDS = ("Marca Alfa", "Marca Beta", "Marca Gama", None)
+BRANDS = ("Alfa", "Beta", "Gama", None)
 # A company that can sign up, to be offered its past awards.
 NEW_COMPANY = SUPPLIERS_BY_SECTOR["cleaning"][-1]
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  CollapsingHeader,
   EmptyState,
   OfflineBanner,
   PremiumGate,
@@ -10,13 +11,15 @@ import {
   TabStrip,
   Text,
 } from '../../components';
+import {useEntitlement} from '../../hooks/useEntitlement';
 import {usePartyAwards, usePartyProfile} from '../../hooks/useMarket';
+import {formatCnpj} from '../../utils/cnpj';
 import {getErrorStatus} from '../../utils/errors';
+import {joinParts} from '../../utils/text';
 import AwardList from '../prices/AwardList';
 import CoverageNote from '../prices/CoverageNote';
 import PriceSkeleton from '../prices/PriceSkeleton';
 import OpenTenders from './OpenTenders';
-import PartyHeader from './PartyHeader';
 import ProfileFigures from './ProfileFigures';
 import ProfileRankings from './ProfileRankings';
 
@@ -55,15 +58,28 @@ function Awards({kind, cnpj}) {
   return (
     <AwardList
       query={usePartyAwards(kind, cnpj)}
+      omittedParty={kind}
       empty={<NoHistory kind={kind} />}
     />
   );
 }
 
-function Profile({kind, cnpj, query}) {
-  const {t} = useTranslation('market');
-  const [tab, setTab] = useState('overview');
-  const profile = query.data;
+function ProfileTab({tab, kind, cnpj, query}) {
+  // The holder of a contract may have no stored award.
+  if (getErrorStatus(query.error) === 404) {
+    return <NoHistory kind={kind} onRefresh={query.refetch} />;
+  }
+  if (!query.data) {
+    return <QueryView query={query} skeleton={<PriceSkeleton />} />;
+  }
+  if (tab === 'awards') {
+    return <Awards kind={kind} cnpj={cnpj} />;
+  }
+  const Tab = tab === 'tenders' ? OpenTenders : Overview;
+  return <Tab kind={kind} profile={query.data} onRefresh={query.refetch} />;
+}
+
+function buildTabs(kind, profile, t) {
   const tabs = [
     {key: 'overview', label: t('profile.overview')},
     {key: 'awards', label: t(`${kind}.awards`)},
@@ -75,49 +91,55 @@ function Profile({kind, cnpj, query}) {
       count: profile.open_tender_count,
     });
   }
-  return (
-    <>
-      <TabStrip tabs={tabs} selectedKey={tab} onSelect={setTab} />
-      <OfflineBanner query={query} />
-      {tab === 'overview' && (
-        <Overview kind={kind} profile={profile} onRefresh={query.refetch} />
-      )}
-      {tab === 'awards' && <Awards kind={kind} cnpj={cnpj} />}
-      {tab === 'tenders' && (
-        <OpenTenders profile={profile} onRefresh={query.refetch} />
-      )}
-    </>
-  );
+  return tabs;
 }
 
 /** `name` fills the header until the profile has loaded. */
 function PartyScreen({kind, cnpj, name}) {
+  const {t} = useTranslation('market');
+  const {isPremium} = useEntitlement();
+  const [tab, setTab] = useState('overview');
   const query = usePartyProfile(kind, cnpj);
-  // The holder of a contract may have no stored award.
-  const isUnknown = getErrorStatus(query.error) === 404;
+  const profile = isPremium ? query.data : undefined;
+  const location = [profile?.municipality, profile?.uf]
+    .filter(Boolean)
+    .join('/');
   return (
     <Screen>
-      <PartyHeader
-        kind={kind}
-        party={{...query.data, cnpj, name: query.data?.name ?? name}}
-      />
-      <PremiumGate feature="market">
-        {isUnknown ? (
-          <NoHistory kind={kind} onRefresh={query.refetch} />
-        ) : (
-          <QueryView query={query} skeleton={<PriceSkeleton />}>
-            {() => <Profile key={cnpj} kind={kind} cnpj={cnpj} query={query} />}
-          </QueryView>
-        )}
-      </PremiumGate>
+      <CollapsingHeader
+        eyebrow={t(profile?.is_own ? 'supplier.own' : `${kind}.title`)}
+        title={profile?.name ?? name ?? t('profile.noName')}
+        details={
+          <Text selectable variant="caption" color="onHeaderMuted">
+            {joinParts(`CNPJ ${formatCnpj(cnpj)}`, location)}
+          </Text>
+        }
+        pinned={
+          profile && (
+            <>
+              <TabStrip
+                tabs={buildTabs(kind, profile, t)}
+                selectedKey={tab}
+                onSelect={setTab}
+              />
+              <OfflineBanner query={query} />
+            </>
+          )
+        }>
+        <PremiumGate feature="market">
+          <ProfileTab tab={tab} kind={kind} cnpj={cnpj} query={query} />
+        </PremiumGate>
+      </CollapsingHeader>
     </Screen>
   );
 }
 
 export function SupplierScreen({route}) {
-  return <PartyScreen kind="supplier" {...route.params} />;
+  return (
+    <PartyScreen key={route.params.cnpj} kind="supplier" {...route.params} />
+  );
 }
 
 export function BuyerScreen({route}) {
-  return <PartyScreen kind="buyer" {...route.params} />;
+  return <PartyScreen key={route.params.cnpj} kind="buyer" {...route.params} />;
 }

@@ -25,22 +25,24 @@ import {joinParts} from '../../utils/text';
 import {createPartyOpener, PARTY_ICONS} from '../prices/PartyLinkRow';
 import {formatPartyName} from '../prices/priceText';
 import {formatCountOf} from './marketText';
+import RankTile from './RankTile';
 
 const KINDS = ['supplier', 'buyer'];
 const MAX_QUERY_LENGTH = 100;
 
-function PartyCard({kind, party}) {
+function PartyCard({kind, party, rank}) {
   return (
     <Card isPadded={false}>
       <ListRow
-        icon={PARTY_ICONS[kind]}
+        icon={rank ? undefined : PARTY_ICONS[kind]}
+        leading={<RankTile rank={rank} />}
         title={formatPartyName(party)}
         subtitle={joinParts(party.uf, party.trade_name)}
         onPress={createPartyOpener(useNavigation(), kind, party)}>
         <Text variant="captionStrong" color="primary">
           {joinParts(
-            formatCompactMoney(party.total_value),
             formatCountOf('purchases', party.purchase_count),
+            formatCompactMoney(party.total_value),
           )}
         </Text>
       </ListRow>
@@ -60,7 +62,9 @@ function PartyList({kind, q}) {
         gap={spacing.sm}
         keyExtractor={party => party.cnpj ?? party.name}
         keyboardDismissMode="on-drag"
-        renderItem={({item}) => <PartyCard kind={kind} party={item} />}
+        renderItem={({item, index}) => (
+          <PartyCard kind={kind} party={item} rank={!q && index + 1} />
+        )}
         skeleton={<ListSkeleton variant="row" count={6} />}
         header={
           !q &&

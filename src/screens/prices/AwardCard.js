@@ -16,6 +16,7 @@ import {formatQuantity} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import {
   collapseWhitespace,
+  describeEstimateGap,
   formatPartyName,
   formatRoundedPrice,
   getBuyer,
@@ -25,11 +26,12 @@ import {
 const MIN_SHOWN_ADJUSTMENT = 0.02;
 
 /**
- * A past winning price. `action` goes beside the link to the source.
+ * A past winning price. `action` goes beside the link to the source. On the page of a
+ * `supplier` or a `buyer`, that `omittedParty` is not repeated.
  *
  * @param {{award: import('../../api/schema').AwardedPrice | import('../../api/schema').Comparable}} props
  */
-export default function AwardCard({award, action, onPress}) {
+export default function AwardCard({award, omittedParty, action, onPress}) {
   const {t} = useTranslation('prices');
   const styles = useStyles();
   const {is_excluded: isExcluded, adjusted_price: adjustedPrice = award.price} =
@@ -82,15 +84,19 @@ export default function AwardCard({award, action, onPress}) {
             {amounts}
           </IconText>
         )}
-        <IconText icon="trophy-outline" numberOfLines={1}>
-          {formatPartyName(getSupplier(award)) ?? t('award.unknownSupplier')}
-        </IconText>
-        <IconText icon="business-outline" numberOfLines={1}>
-          {joinParts(
-            award.uf,
-            formatPartyName(getBuyer(award)) ?? t('award.unknownBuyer'),
-          )}
-        </IconText>
+        {omittedParty !== 'supplier' && (
+          <IconText icon="trophy-outline" numberOfLines={1}>
+            {formatPartyName(getSupplier(award)) ?? t('award.unknownSupplier')}
+          </IconText>
+        )}
+        {omittedParty !== 'buyer' && (
+          <IconText icon="business-outline" numberOfLines={1}>
+            {joinParts(
+              award.uf,
+              formatPartyName(getBuyer(award)) ?? t('award.unknownBuyer'),
+            )}
+          </IconText>
+        )}
       </Touchable>
       {Boolean(award.source_url || action) && (
         <View style={styles.footer}>
@@ -102,7 +108,11 @@ export default function AwardCard({award, action, onPress}) {
               onPress={() => openWebPage(award.source_url)}
             />
           )}
-          {action}
+          {action || (
+            <Text variant="caption" color="textSecondary">
+              {describeEstimateGap(award.price, award.estimate)}
+            </Text>
+          )}
         </View>
       )}
     </Card>
@@ -121,6 +131,7 @@ const useStyles = createStyles(({colors, spacing}) => ({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,
     borderTopWidth: 1,

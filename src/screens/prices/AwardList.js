@@ -8,11 +8,17 @@ function getAwardKey(award) {
 }
 
 /** A `PagedList` of awards, each of which opens in a sheet. */
-export default function AwardList(listProps) {
+export default function AwardList({omittedParty, ...listProps}) {
   const [openAward, setOpenAward] = useState(null);
   const renderItem = useCallback(
-    ({item}) => <AwardCard award={item} onPress={setOpenAward} />,
-    [],
+    ({item}) => (
+      <AwardCard
+        award={item}
+        omittedParty={omittedParty}
+        onPress={setOpenAward}
+      />
+    ),
+    [omittedParty],
   );
   return (
     <>
