@@ -41,7 +41,7 @@ function Drawing({series, ticks, xValues, width, selectedIndex}) {
   )(series);
   const selectedX = xValues[selectedIndex];
   return (
-    <Canvas style={[styles.canvas, {width}]}>
+    <Canvas style={{width, height: HEIGHT}}>
       {ticks.map(tick => (
         <Line
           key={tick}
@@ -109,13 +109,15 @@ export default function PricePlot({series, selectedIndex, onSelect}) {
           onResponderMove={selectNearest}
           style={styles.touchArea}>
           {width > 0 && (
-            <Drawing
-              series={series}
-              ticks={ticks}
-              xValues={xValues}
-              width={width}
-              selectedIndex={selectedIndex}
-            />
+            <View style={styles.drawing}>
+              <Drawing
+                series={series}
+                ticks={ticks}
+                xValues={xValues}
+                width={width}
+                selectedIndex={selectedIndex}
+              />
+            </View>
           )}
         </View>
         <View style={styles.monthAxis}>
@@ -139,6 +141,7 @@ const styles = StyleSheet.create({
   },
   plot: {flex: 1},
   touchArea: {height: HEIGHT},
-  canvas: {height: HEIGHT, pointerEvents: 'none'},
+  // The touch area must be the target, since `locationX` is relative to it.
+  drawing: {pointerEvents: 'none'},
   monthAxis: {flexDirection: 'row', justifyContent: 'space-between'},
 });
