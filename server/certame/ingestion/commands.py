@@ -30,6 +30,7 @@ from certame.ingestion.records import ItemRecord, NoticeRecord
 from certame.ingestion.result_import import import_result_file
 from certame.ingestion.service import lock_portal_state
 from certame.ingestion.store import store_records
+from certame.matching.locks import wait_for_running_batches
 from certame.matching.service import match_pending_notices
 
 MIN_ANALYZED_CHANGE_COUNT = 1000
@@ -181,6 +182,9 @@ def _finish_command(services: Services, changed_count: int, errors: list[str]) -
     process_batches(services.session_factory, classify_pending_notices)
     match_batch = partial(match_pending_notices, ai=services.ai)
     notice_count = process_batches(services.session_factory, match_batch)
+    with services.session_factory.begin() as session:
+        # A worker can have claimed some of the notices.
+        wait_for_running_batches(session)
     typer.echo(f"{notice_count} notices compared with the monitoring rules")
     exit_on_errors(errors)
 
