@@ -26,7 +26,12 @@ USER_DEADLINE = "2027-01-14T20:00:00Z"
 
 
 @pytest.fixture(autouse=True)
-def card(session, owner):
+def clock(time_machine):
+    time_machine.move_to(parse_time("2027-01-11T10:00"))
+
+
+@pytest.fixture(autouse=True)
+def card(clock, session, owner):
     store_payloads(session, build_pncp_notice(dataEncerramentoProposta="2027-01-25T09:00:00"))
     return create_opportunity(session, owner.org_id, NOTICE_ID)
 
