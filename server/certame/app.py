@@ -28,6 +28,7 @@ from certame.matching.feed_router import router as feed_router
 from certame.matching.router import router as matching_router
 from certame.notice_details.router import router as notice_details_router
 from certame.organizations.router import router as organizations_router
+from certame.outcomes.router import router as outcomes_router
 from certame.price_sheets.router import router as price_sheets_router
 from certame.prices.router import router as prices_router
 from certame.privacy.router import router as privacy_router
@@ -68,6 +69,7 @@ ROUTERS = (
     prices_router,
     chat_router,
     market_router,
+    outcomes_router,
     privacy_router,
 )
 

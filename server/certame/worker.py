@@ -21,6 +21,7 @@ from certame.manual_cards import jobs as manual_cards_jobs
 from certame.market import jobs as market_jobs
 from certame.matching import jobs as matching_jobs
 from certame.organizations import jobs as organizations_jobs
+from certame.outcomes import jobs as outcomes_jobs
 from certame.prices import jobs as prices_jobs
 from certame.reminders import jobs as reminders_jobs
 from certame.summaries import jobs as summaries_jobs
@@ -34,6 +35,7 @@ JOB_FACTORIES = (
     billing_jobs.create_jobs,
     matching_jobs.create_jobs,
     reminders_jobs.create_jobs,
+    outcomes_jobs.create_jobs,
     alerts_jobs.create_jobs,
     prices_jobs.create_jobs,
     summaries_jobs.create_jobs,

@@ -3,6 +3,7 @@ import {isValidCnpj as checkCnpj} from '@brazilian-utils/brazilian-utils/is-vali
 
 // Version 2 covers both the numeric and the alphanumeric form.
 const CNPJ_OPTIONS = {version: 2};
+const ROOT_LENGTH = 8;
 
 export const CNPJ_LENGTH = 14;
 
@@ -12,6 +13,11 @@ export function normalizeCnpj(text) {
 
 export function formatCnpj(text) {
   return applyCnpjMask(normalizeCnpj(text), CNPJ_OPTIONS);
+}
+
+/** The branches of a company share the root of their CNPJ. */
+export function isSameCompany(cnpj, otherCnpj) {
+  return Boolean(cnpj?.startsWith(otherCnpj.slice(0, ROOT_LENGTH)));
 }
 
 export function isValidCnpj(text) {

@@ -12,6 +12,7 @@ from certame.notices.casing import capitalize_first, format_sentence
 # Marks the key of a party whose source states no CNPJ.
 NAME_KEY_PREFIX = "~"
 MAX_KEY_LENGTH = 150
+MAX_ACRONYM_LENGTH = 4
 
 
 class Product(NamedTuple):
@@ -41,8 +42,12 @@ def format_item_name(name: str) -> str:
     """Return "Carne suína" for "CARNE SUÍNA" and for "Carne Suína"."""
     words = format_sentence(name).split()
     return capitalize_first(
-        " ".join(word.lower() if word.isalpha() and word.istitle() else word for word in words)
+        " ".join(word.lower() if _is_plain_word(word) else word for word in words)
     )
+
+
+def _is_plain_word(word: str) -> bool:
+    return word.isalpha() and (word.istitle() or len(word) > MAX_ACRONYM_LENGTH)
 
 
 @lru_cache(maxsize=50_000)

@@ -53,7 +53,11 @@ def search_parties(session: Session, kind: PartyKind, query: str, limit: int) ->
     if PARTIAL_CNPJ_PATTERN.fullmatch(cnpj := normalize_cnpj(query)):
         prefix = get_cnpj_root(cnpj) if kind is PartyKind.SUPPLIER else cnpj
         conditions.append(f"{CNPJ_PREFIX}{prefix}:*")
-    return _find_parties(session, kind, join_any(conditions), limit)
+    parties = _find_parties(session, kind, join_any(conditions), limit)
+    *first_words, last_word = query.split()
+    if not parties and len(last_word) < MIN_PREFIX_LENGTH:
+        return search_parties(session, kind, " ".join(first_words), limit)
+    return parties
 
 
 def list_leading_parties(

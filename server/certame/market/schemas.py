@@ -30,7 +30,7 @@ class PartyName(ResponseModel):
 class PartySummary(PartyName):
     """A row of a search for suppliers or buyers."""
 
-    uf: str | None = Field(description="The state with most of its awards.")
+    uf: str | None = Field(description="Where a supplier wins most, or a buyer's only state.")
     municipality: str | None = Field(description="Only for a buyer that is named after it.")
     trade_name: str | None
     award_count: int

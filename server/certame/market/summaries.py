@@ -184,6 +184,7 @@ def _build_party(kind: PartyKind, key: str, summary: Summary, award: Award) -> d
         # A state's or a federal agency buys in many municipalities.
         is_local = award.municipality and award.municipality in (name or "")
         municipality = award.municipality if is_local else None
+        ufs = ufs if len(summary.states) == 1 else []
     row = {
         "kind": kind,
         "key": key,

@@ -1,7 +1,6 @@
 """What the portal states about a tender's items, lots and results."""
 
 import re
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
@@ -11,8 +10,9 @@ from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award
+from certame.awards.tender_awards import is_won_by, load_tender_awards
 from certame.board.models import Opportunity
-from certame.notices.models import ItemOutcome, Notice, NoticeItem
+from certame.notices.models import ItemOutcome, NoticeItem
 from certame.organizations.models import Organization
 from certame.price_sheets.models import LineResult
 from certame.price_sheets.pricing import compute_total, normalize_number
@@ -29,8 +29,6 @@ LOT_PATTERN = re.compile(
     r"0*(\d{1,9}|[uú]nico)\b",
     re.IGNORECASE,
 )
-# The branches of a company share these first characters.
-CNPJ_ROOT_LENGTH = 8
 MAX_NUMBER = Decimal(10) ** 12
 
 
@@ -92,34 +90,23 @@ def _get_void_result(outcome: ItemOutcome | None) -> PortalResult | None:
 
 
 def _load_results(session: Session, card: Opportunity) -> dict[int, PortalResult]:
-    awards = session.execute(
-        select(Award.purchase_id, Award.item_number, Award.supplier_cnpj)
-        .add_columns(Award.quantity, Award.unit_price)
-        .where(Award.purchase_id.in_(select(Notice.id).filter_by(tender_id=card.tender_id)))
-        .order_by(Award.purchase_id != card.notice.id, Award.purchase_id, Award.result_number)
-    ).all()
-    if not awards:
+    awards_by_number = load_tender_awards(session, card.notice)
+    if not awards_by_number:
         return {}
-    awards_by_number = defaultdict(list)
-    for award in awards:
-        # The tender's other records repeat the same awards.
-        if award.purchase_id == awards[0].purchase_id:
-            awards_by_number[award.item_number].append(award)
     cnpj = session.scalars(select(Organization.cnpj).filter_by(id=card.org_id)).one()
-    return {
-        number: _build_result(item_awards, cnpj[:CNPJ_ROOT_LENGTH])
-        for number, item_awards in awards_by_number.items()
-    }
+    return {number: _build_result(awards, cnpj) for number, awards in awards_by_number.items()}
 
 
-def _build_result(awards: Sequence[Row[*tuple[Any, ...]]], cnpj_root: str) -> PortalResult:
-    own_awards = [award for award in awards if (award.supplier_cnpj or "").startswith(cnpj_root)]
+def _build_result(awards: list[Award], cnpj: str) -> PortalResult:
+    own_awards = [award for award in awards if is_won_by(award, cnpj)]
     winning_price = normalize_number((own_awards or awards)[0].unit_price)
     if not own_awards:
         return PortalResult(result=LineResult.LOST, winning_unit_price=winning_price)
     return PortalResult(
         result=LineResult.WON,
-        awarded_quantity=normalize_number(sum(award.quantity for award in own_awards), 0),
+        awarded_quantity=normalize_number(
+            sum((award.quantity for award in own_awards), Decimal(0)), 0
+        ),
         awarded_unit_price=winning_price,
         awarded_total=sum(compute_total(award.quantity, award.unit_price) for award in own_awards),
         winning_unit_price=winning_price,

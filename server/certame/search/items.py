@@ -6,11 +6,12 @@ from collections.abc import Collection
 from sqlalchemy import ARRAY, ColumnElement, Integer, and_, any_, literal, select, true
 from sqlalchemy.orm import Session
 
+from certame.awards.tender_awards import load_tender_awards
 from certame.core.pagination import Page, fetch_page
 from certame.notices.models import NoticeItem
 from certame.notices.tenders import get_listed_notice
 from certame.reference.lookup import build_lookup_terms
-from certame.search.schemas import NoticeItemResponse
+from certame.search.schemas import ItemWinner, NoticeItemResponse
 
 ITEM_NUMBER_PATTERN = re.compile(r"\s*(?:item\s*)?([0-9]{1,9})\s*", re.IGNORECASE)
 # Both cases are listed because the database's locale may not fold accented letters.
@@ -33,7 +34,7 @@ def list_items(
     conditions = [NoticeItem.notice_id == notice.id, _build_query_condition(query)]
     if numbers is not None:
         conditions.append(NoticeItem.number == any_(literal(list(numbers), ARRAY(Integer))))
-    return fetch_page(
+    page = fetch_page(
         session,
         select(NoticeItem).where(*conditions),
         sort_columns=[NoticeItem.number],
@@ -42,6 +43,10 @@ def list_items(
         limit=limit,
         create_item=NoticeItemResponse.model_validate,
     )
+    awards = load_tender_awards(session, notice, [item.number for item in page.items])
+    for item in page.items:
+        item.winners = list(map(ItemWinner.model_validate, awards.get(item.number, [])))
+    return page
 
 
 def _build_query_condition(query: str) -> ColumnElement[bool]:

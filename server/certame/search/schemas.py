@@ -14,7 +14,7 @@ from certame.core.schemas import (
     ResponseModel,
     ShortText,
 )
-from certame.notices.models import NoticeStatus, SmallBusinessBenefit
+from certame.notices.models import ItemOutcome, NoticeStatus, SmallBusinessBenefit
 from certame.notices.schemas import Attachment, ModalityCode, NoticeSummary
 from certame.reference.distances import RadiusKm
 from certame.reference.municipalities import MunicipalityCode, Uf
@@ -167,6 +167,17 @@ class SearchFilterOptions(ResponseModel):
     portals: list[str]
 
 
+class ItemWinner(ResponseModel):
+    """Both `supplier_cnpj` and `supplier_name` are null for a natural person."""
+
+    supplier_cnpj: str | None
+    supplier_name: str | None
+    quantity: Money
+    unit_price: Money
+    discount_rate: float | None = Field(description="From the estimate, as a fraction.")
+    brand: str | None
+
+
 class NoticeItemResponse(ResponseModel):
     number: int
     description: str
@@ -176,3 +187,5 @@ class NoticeItemResponse(ResponseModel):
     total_value: Money | None
     small_business_benefit: SmallBusinessBenefit | None
     is_cancelled: bool
+    outcome: ItemOutcome | None
+    winners: list[ItemWinner] = []

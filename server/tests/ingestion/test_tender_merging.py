@@ -9,6 +9,7 @@ from certame.core.database import Base
 from certame.ingestion.tender_merging import MODELS_WITHOUT_UNIQUE_KEY
 from certame.matching.models import Match, MatchState
 from certame.notices.models import Notice, Tender
+from certame.outcomes.models import SeenOutcome
 from certame.price_sheets.models import PriceSheet
 from tests.board_requests import (
     get_card,
@@ -28,6 +29,8 @@ from tests.portal_payloads import (
 from tests.responses import get_error
 
 FIRST_ID, SECOND_ID = build_control_number(1), build_control_number(2)
+# A merge discards these rows, which the worker derives again.
+DERIVED_CARD_TABLES = {SeenOutcome.__table__}
 MODELS_WITH_CARD_MERGER = (PriceSheet,)
 
 
@@ -64,7 +67,7 @@ def test_merge_handles_every_table_that_refers_to_a_card():
         model.__table__ for model in (*MODELS_WITH_OPPORTUNITY_KEY, *MODELS_WITH_CARD_MERGER)
     }
 
-    assert list_referring_tables(Opportunity) == handled_tables
+    assert list_referring_tables(Opportunity) == handled_tables | DERIVED_CARD_TABLES
 
 
 def test_merge_handles_every_table_that_must_outlive_a_tender():

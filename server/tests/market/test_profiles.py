@@ -190,7 +190,9 @@ def test_supplier_is_found_as_typed(session, fetch_json, query):
     assert list_names(fetch_json("/suppliers", q=query)) == ["Limpa Bem Comércio Ltda"]
 
 
-@pytest.mark.parametrize("query", ["prefeitura de uberl", "Uberlandia MG", "18.431.312/0001-15"])
+@pytest.mark.parametrize(
+    "query", ["prefeitura de uberl", "uberlandia m", "Uberlandia MG", "18.431.312/0001-15"]
+)
 def test_buyer_is_found_as_typed(session, fetch_json, query):
     create_award(session)
     create_award(session, **UBERLANDIA)

@@ -12,6 +12,7 @@ export {default as members} from './members.json';
 export {default as more} from './more.json';
 export {default as notice} from './notice.json';
 export {default as organization} from './organization.json';
+export {default as outcome} from './outcome.json';
 export {default as prices} from './prices.json';
 export {default as rules} from './rules.json';
 export {default as search} from './search.json';

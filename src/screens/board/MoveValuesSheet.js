@@ -1,6 +1,7 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FormSheet, IconText, Text} from '../../components';
+import {useOutcome} from '../../hooks/useOutcome';
 import {
   FINAL_STAGES,
   findMissingField,
@@ -12,12 +13,16 @@ import CardField, {formatFieldText, parseFieldText} from './CardField';
 export default function MoveValuesSheet({card, toStage, move}) {
   const {t} = useTranslation('board');
   const name = REQUIRED_FIELDS[toStage] ?? 'reason';
-  const initialValue =
-    name === 'awarded_value'
-      ? (card.awarded_value ?? card.bid_value)
-      : card[name];
+  const isAward = name === 'awarded_value';
+  const outcome = useOutcome(card, {isEnabled: isAward}).data;
+  const portalValue = isAward ? outcome?.awarded_value : null;
+  const initialValue = isAward
+    ? (portalValue ?? card.awarded_value ?? card.bid_value)
+    : card[name];
+  // The portal's value can arrive after the sheet opens, and then replaces no typed text.
   const form = useForm({
-    defaultValues: {[name]: formatFieldText(name, initialValue)},
+    values: {[name]: formatFieldText(name, initialValue)},
+    resetOptions: {keepDirtyValues: true},
   });
   const submitForm = form.handleSubmit(texts =>
     move.storeMove(card, toStage, {[name]: parseFieldText(name, texts[name])}),
@@ -30,8 +35,12 @@ export default function MoveValuesSheet({card, toStage, move}) {
       submitLabel={t('move.submit')}
       onSubmit={submitForm}
       onClose={move.closeStep}>
-      {findMissingField(card, toStage) && (
-        <Text color="textSecondary">{t(`errors.${name}_required`)}</Text>
+      {Boolean(portalValue || findMissingField(card, toStage)) && (
+        <Text color="textSecondary">
+          {t(
+            portalValue ? 'outcome:portalValueHint' : `errors.${name}_required`,
+          )}
+        </Text>
       )}
       <CardField
         isRequired

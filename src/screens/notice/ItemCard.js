@@ -4,6 +4,7 @@ import {Badge, Card, Text} from '../../components';
 import {createStyles} from '../../styles';
 import {formatMoney, formatUnitPrice} from '../../utils/money';
 import {formatQuantity} from '../../utils/numbers';
+import ItemWinners from '../outcome/ItemWinners';
 import ExpandableText from './ExpandableText';
 
 function formatAmounts({quantity, unit, unit_value: unitValue}) {
@@ -52,6 +53,7 @@ export default function ItemCard({item, isMatched, children}) {
           </Text>
         )}
       </View>
+      <ItemWinners item={item} />
       {children}
     </Card>
   );

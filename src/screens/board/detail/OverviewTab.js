@@ -4,6 +4,7 @@ import {ActionBar, Banner, Button, ScreenScroll} from '../../../components';
 import {useRefreshBoard} from '../../../hooks/useBoard';
 import {useCurrentUser, useRole} from '../../../hooks/useSession';
 import {FINAL_STAGES, getLockCode} from '../../../utils/stages';
+import OutcomeSection from '../../outcome/OutcomeSection';
 import MoveSheets from '../MoveSheets';
 import {useCardMove} from '../useCardMove';
 import BidSection from './BidSection';
@@ -55,6 +56,7 @@ export default function OverviewTab({card}) {
             message={t(`errors.${lockCode}`)}
           />
         )}
+        <OutcomeSection card={card} move={move} />
         <NoticeSection card={card} />
         <BidSection card={card} />
         <DeadlineSection card={card} />

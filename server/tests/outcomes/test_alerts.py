@@ -1,0 +1,106 @@
+from decimal import Decimal
+
+import pytest
+
+from certame.board.models import Stage
+from certame.organizations.models import Organization
+from certame.outcomes.jobs import create_jobs
+from tests.factories import create_opportunity
+from tests.outcomes.results import ALL_LOST, CANCELLED, OWN_CNPJ, build_result
+
+WON = "Sua empresa venceu: confirme"
+LOST = "Outro fornecedor venceu: confirme"
+CHANGED = "O resultado mudou"
+NEW_VALUE = "Valor homologado diferente do cartão"
+
+
+@pytest.fixture
+def announce(client, services, owner, card, publish):
+    """Return a function that publishes results, runs the job and returns the new headlines."""
+    seen_ids = set()
+
+    def announce(*results):
+        publish(*results)
+        for job in create_jobs(services):
+            job.run()
+        alerts = client.get("/alerts", headers=owner.headers).json()["items"]
+        headlines = [alert["headline"] for alert in alerts if alert["id"] not in seen_ids]
+        seen_ids.update(alert["id"] for alert in alerts)
+        return headlines
+
+    return announce
+
+
+def confirm_award(card, value):
+    card.stage, card.awarded_value = Stage.AWARDED, Decimal(value)
+
+
+def test_win_alerts_the_team_and_leaves_the_card(client, analyst, card, announce):
+    assert announce(build_result(1, OWN_CNPJ)) == [WON]
+
+    [alert] = client.get("/alerts", headers=analyst.headers).json()["items"]
+    assert (alert["opportunity_id"], card.stage) == (str(card.id), Stage.SUBMITTED)
+
+
+def test_later_items_of_a_win_raise_no_second_alert(announce):
+    announce(build_result(1, OWN_CNPJ))
+
+    assert announce(build_result(2, OWN_CNPJ), build_result(3)) == []
+
+
+def test_loss_alerts_when_the_last_item_is_decided(announce):
+    assert announce(build_result(1), build_result(2)) == []
+    assert announce(build_result(3)) == [LOST]
+
+
+def test_card_that_made_no_bid_gets_no_loss_alert(card, announce):
+    card.stage = Stage.MONITORING
+
+    assert announce(*ALL_LOST) == []
+
+
+def test_card_that_already_agrees_gets_no_alert(card, announce):
+    confirm_award(card, 900)
+
+    assert announce(build_result(1, OWN_CNPJ), build_result(2), build_result(3)) == []
+
+
+def test_lost_card_that_wins_after_all_is_alerted(card, announce):
+    announce(*ALL_LOST)
+    card.stage = Stage.LOST
+
+    assert announce(build_result(1, **CANCELLED), build_result(1, OWN_CNPJ)) == [WON]
+
+
+def test_win_that_goes_to_another_supplier_is_alerted(card, announce):
+    announce(build_result(1, OWN_CNPJ), build_result(2), build_result(3))
+    confirm_award(card, 900)
+
+    assert announce(build_result(1)) == [CHANGED]
+
+
+def test_cancelled_win_is_alerted_and_shown(client, owner, card, announce):
+    announce(build_result(1, OWN_CNPJ))
+
+    assert announce(build_result(1, OWN_CNPJ, **CANCELLED)) == [CHANGED]
+    outcome = client.get(f"/opportunities/{card.id}/outcome", headers=owner.headers).json()
+    assert outcome["is_withdrawn"] is True
+
+
+def test_confirmed_card_learns_its_final_value_once(card, announce):
+    announce(build_result(1, OWN_CNPJ))
+    confirm_award(card, 900)
+
+    assert announce(build_result(2, OWN_CNPJ)) == []
+    assert announce(build_result(3)) == [NEW_VALUE]
+    assert announce(build_result(3, price="8.00")) == []
+
+
+def test_each_organization_hears_its_own_outcome(client, session, other_owner, notice, announce):
+    session.get_one(Organization, other_owner.org_id).cnpj = "45723174000110"
+    create_opportunity(session, other_owner.org_id, notice.id, stage=Stage.SUBMITTED)
+
+    announce(build_result(1, OWN_CNPJ), build_result(2), build_result(3))
+
+    [alert] = client.get("/alerts", headers=other_owner.headers).json()["items"]
+    assert alert["headline"] == LOST
