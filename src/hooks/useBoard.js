@@ -15,7 +15,8 @@ import {
   projectColumn,
   projectTotals,
 } from '../offline/boardProjection';
-import {useQueuedMutations} from '../offline/mutationQueue';
+import {usePendingMutations} from '../offline/mutationQueue';
+import {applySheetValues} from '../offline/sheetProjection';
 import {OPEN_STAGES, STAGES} from '../utils/stages';
 import {usePagedQuery} from './usePagedQuery';
 
@@ -23,8 +24,7 @@ const OFFLINE_PAGE_COUNT = 5;
 const MAX_COUNTED_CARD_COUNT = 100;
 
 export function usePendingMoves() {
-  const moves = useQueuedMutations('move');
-  return useMemo(() => moves.filter(move => !move.error), [moves]);
+  return usePendingMutations('move');
 }
 
 function getColumnKey(stage, assignee) {
@@ -79,10 +79,11 @@ export function useBoardTotals(assignee = null) {
   return {...query, columns};
 }
 
-/** Queries the cards of `stage`. `items` includes the pending moves. */
+/** Queries the cards of `stage`. `items` includes the pending moves and sheet totals. */
 export function useBoardColumn(stage, assignee = null) {
   const queryClient = useQueryClient();
   const moves = usePendingMoves();
+  const sheetEdits = usePendingMutations('priceSheet');
   const query = usePagedQuery({
     queryKey: getColumnKey(stage, assignee),
     fetchPage: ({cursor, signal}) =>
@@ -95,8 +96,8 @@ export function useBoardColumn(stage, assignee = null) {
       projectColumn(query.items, [...indexMovedCards(moves).values()], {
         stage,
         assignee,
-      }),
-    [assignee, moves, query.items, stage],
+      }).map(card => applySheetValues(card, sheetEdits)),
+    [assignee, moves, query.items, sheetEdits, stage],
   );
   return {...query, items};
 }

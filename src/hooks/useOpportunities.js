@@ -16,15 +16,18 @@ import {
   storeCard,
 } from '../offline/boardCache';
 import {indexMovedCards} from '../offline/boardProjection';
+import {usePendingMutations} from '../offline/mutationQueue';
+import {applySheetValues} from '../offline/sheetProjection';
 import {MATCHES_KEY} from './matchesKey';
 import {usePendingMoves} from './useBoard';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
-/** Queries one card, starting from its copy in a cached list, with its pending moves applied. */
+/** Queries one card, starting from its copy in a cached list, with its queued changes applied. */
 function useCardQuery(isRequestedCard, queryOptions) {
   const queryClient = useQueryClient();
   const moves = usePendingMoves();
+  const sheetEdits = usePendingMutations('priceSheet');
   const query = useScreenQuery({
     ...queryOptions,
     initialData: () => findCachedCard(queryClient, isRequestedCard)?.card,
@@ -35,8 +38,12 @@ function useCardQuery(isRequestedCard, queryOptions) {
     gcTime: 0,
   });
   const data = useMemo(
-    () => indexMovedCards(moves).get(query.data?.id) ?? query.data,
-    [moves, query.data],
+    () =>
+      applySheetValues(
+        indexMovedCards(moves).get(query.data?.id) ?? query.data,
+        sheetEdits,
+      ),
+    [moves, query.data, sheetEdits],
   );
   return {...query, data};
 }

@@ -13,6 +13,7 @@ import noticeRoutes from '../screens/notice/routes';
 import OrganizationSetupScreen from '../screens/organization/OrganizationSetupScreen';
 import organizationRoutes from '../screens/organization/routes';
 import priceRoutes from '../screens/prices/routes';
+import priceSheetRoutes from '../screens/priceSheet/routes';
 import ruleRoutes from '../screens/rules/routes';
 import AccountScreen from '../screens/settings/AccountScreen';
 import settingsRoutes from '../screens/settings/routes';
@@ -44,6 +45,7 @@ export const ROUTES_BY_STAGE = {
     ...noticeRoutes,
     ...organizationRoutes,
     ...priceRoutes,
+    ...priceSheetRoutes,
     ...ruleRoutes,
     ...settingsRoutes,
     ...subscriptionRoutes,

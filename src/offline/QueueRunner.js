@@ -4,13 +4,12 @@ import i18n from '../locales';
 import {openRoute} from '../navigation/openRoute';
 import {isActiveScope} from '../stores/sessionStore';
 import {showToast} from '../stores/toastStore';
-import {getErrorMessage} from '../utils/errors';
-import {MUTATION_HANDLERS} from './mutationHandlers';
+import {describeRefusal, MUTATION_HANDLERS} from './mutationHandlers';
 import {startQueueSender} from './queueSender';
 
 function showRefusalToast(entry, error) {
   showToast({
-    message: `${i18n.t(`board:unsent.refused.${entry.kind}`)} ${getErrorMessage(error, 'board')}`,
+    message: `${i18n.t(`board:unsent.refused.${entry.kind}`)} ${describeRefusal(entry, error)}`,
     actionLabel: i18n.t('board:unsent.review'),
     onAction: () => openRoute({name: 'UnsentChanges'}),
   });

@@ -9,7 +9,7 @@ import {getDatabase} from './database';
  * @property {string} id Sent to the server, which ignores a repeated id.
  * @property {string} userId
  * @property {string} organizationId
- * @property {'move' | 'annotation'} kind
+ * @property {'move' | 'annotation' | 'priceSheet'} kind
  * @property {object} payload
  * @property {string} createdAt ISO 8601, by the phone's clock.
  * @property {{response: {status: number, data: object}} | null} error The
@@ -142,6 +142,12 @@ export function useQueuedMutations(kind) {
       ),
     [entries, kind, organizationId],
   );
+}
+
+/** Like `useQueuedMutations`, without the refused entries. */
+export function usePendingMutations(kind) {
+  const entries = useQueuedMutations(kind);
+  return useMemo(() => entries.filter(entry => !entry.error), [entries]);
 }
 
 export function useUnsentCount() {

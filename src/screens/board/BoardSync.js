@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {Fragment, useEffect, useRef} from 'react';
 import {
   useBoardColumn,
   useBoardTotals,
@@ -9,6 +9,7 @@ import {
   useMarkConflictsRead,
   useUnreadConflicts,
 } from '../../hooks/useMoveConflicts';
+import {usePriceSheetPrefetch} from '../../hooks/usePriceSheet';
 import i18n from '../../locales';
 import {showToast} from '../../stores/toastStore';
 import {openRoute} from '../../navigation/openRoute';
@@ -18,7 +19,8 @@ import {
   TYPED_FIELDS,
 } from '../../utils/stages';
 
-const OFFLINE_CHECKLISTS_PER_COLUMN = 10;
+const OFFLINE_DETAILS_PER_COLUMN = 10;
+const STAGES_WITH_OFFLINE_SHEETS = ['preparing', 'submitted'];
 
 function describeConflicts(conflicts, t) {
   if (conflicts.length > 1) {
@@ -48,15 +50,24 @@ function ChecklistPrefetch({card}) {
   return null;
 }
 
+function PriceSheetPrefetch({card}) {
+  usePriceSheetPrefetch(card);
+  return null;
+}
+
 function ColumnPrefetch({stage}) {
   const {items: cards} = useBoardColumn(stage);
   useColumnPrefetch(stage);
-  return (
-    STAGES_BEFORE_SUBMISSION.includes(stage) &&
-    cards
-      .slice(0, OFFLINE_CHECKLISTS_PER_COLUMN)
-      .map(card => <ChecklistPrefetch key={card.id} card={card} />)
-  );
+  return cards.slice(0, OFFLINE_DETAILS_PER_COLUMN).map(card => (
+    <Fragment key={card.id}>
+      {STAGES_BEFORE_SUBMISSION.includes(stage) && (
+        <ChecklistPrefetch card={card} />
+      )}
+      {STAGES_WITH_OFFLINE_SHEETS.includes(stage) && (
+        <PriceSheetPrefetch card={card} />
+      )}
+    </Fragment>
+  ));
 }
 
 /** On every screen, keeps the board's offline copy current and reports lost conflicts. */

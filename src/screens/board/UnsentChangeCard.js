@@ -3,11 +3,13 @@ import {Banner, IconText, Text} from '../../components';
 import {useOrganizations} from '../../hooks/useSession';
 import {useSubmit} from '../../hooks/useSubmit';
 import {openRoute} from '../../navigation/openRoute';
-import {MUTATION_HANDLERS} from '../../offline/mutationHandlers';
+import {
+  describeRefusal,
+  MUTATION_HANDLERS,
+} from '../../offline/mutationHandlers';
 import {findOrganization} from '../../stores/sessionStore';
 import {showErrorToast} from '../../stores/toastStore';
 import {formatRelativeTime} from '../../utils/dates';
-import {getErrorMessage} from '../../utils/errors';
 import {joinParts} from '../../utils/text';
 import UnsentCardFrame from './UnsentCardFrame';
 
@@ -37,7 +39,7 @@ export default function UnsentChangeCard({entry, onDiscard, onEnterValue}) {
       onDiscard={onDiscard}>
       <Text selectable>{text}</Text>
       {error ? (
-        <Banner tone="error" message={getErrorMessage(error, 'board')} />
+        <Banner tone="error" message={describeRefusal(entry, error)} />
       ) : (
         <IconText icon="sync-outline">{t('card.pending')}</IconText>
       )}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -5,6 +6,7 @@ import {
   EditConflictSheet,
   Icon,
   ListCard,
+  ListRow,
   OptionSheet,
   Text,
   Touchable,
@@ -54,6 +56,7 @@ function ValueRow({label, value, emptyText, actionText, onPress}) {
 
 export default function BidSection({card}) {
   const {t} = useTranslation('board');
+  const navigation = useNavigation();
   const {canEdit} = useRole();
   const {assignCard, conflict} = useAssignment(card);
   const assignees = useAssigneeOptions();
@@ -62,6 +65,19 @@ export default function BidSection({card}) {
 
   const formatAssignee = id =>
     assignees.options.find(option => option.value === id)?.label;
+
+  const openSheet = () => navigation.setParams({tab: 'items'});
+  const offersSheet =
+    canEdit &&
+    !card.is_bid_from_sheet &&
+    STAGES_BEFORE_SUBMISSION.includes(card.stage);
+
+  function getFieldAction(name) {
+    if (name === 'bid_value' && card.is_bid_from_sheet) {
+      return openSheet;
+    }
+    return canEdit ? () => setEditedField(name) : undefined;
+  }
 
   return (
     <>
@@ -84,9 +100,17 @@ export default function BidSection({card}) {
             }
             emptyText={t('common:notInformed')}
             actionText={t('fields.enter')}
-            onPress={canEdit ? () => setEditedField(name) : undefined}
+            onPress={getFieldAction(name)}
           />
         ))}
+        {offersSheet && (
+          <ListRow
+            icon="calculator-outline"
+            title={t('priceSheet:overview.build')}
+            subtitle={t('priceSheet:overview.buildHint')}
+            onPress={openSheet}
+          />
+        )}
       </ListCard>
       <OptionSheet
         isOpen={assigneeSheet.isOpen}

@@ -8,9 +8,11 @@ import {
 } from '../../../components';
 import {useAnnotationThreads} from '../../../hooks/useAnnotations';
 import {useOpportunity} from '../../../hooks/useOpportunities';
+import {usePriceSheetPrefetch} from '../../../hooks/usePriceSheet';
 import {useClientName} from '../../../hooks/useSession';
 import {openTab} from '../../../navigation/openRoute';
 import {getErrorCode} from '../../../utils/errors';
+import PriceSheetTab from '../../priceSheet/PriceSheetTab';
 import SyncBanners from '../SyncBanners';
 import DocumentsTab from './DocumentsTab';
 import NotesTab from './NotesTab';
@@ -21,6 +23,7 @@ import TasksTab from './TasksTab';
 // A tab takes `card`, and renders one `ScreenScroll` or `PagedList`, then its `ActionBar`.
 const TAB_COMPONENTS = {
   overview: OverviewTab,
+  items: PriceSheetTab,
   documents: DocumentsTab,
   tasks: TasksTab,
   notes: NotesTab,
@@ -29,6 +32,7 @@ const TAB_COMPONENTS = {
 function OpportunityDetail({query, tab, onSelectTab}) {
   const {t} = useTranslation('board');
   const card = query.data;
+  usePriceSheetPrefetch(card);
   const countsByTab = {
     notes: useAnnotationThreads(card.notice_id).annotationCount,
   };
@@ -43,7 +47,6 @@ function OpportunityDetail({query, tab, onSelectTab}) {
       card={card}
       pinned={
         <>
-          {' '}
           <TabStrip tabs={tabs} selectedKey={tab} onSelect={onSelectTab} />
           <SyncBanners query={query} />
         </>

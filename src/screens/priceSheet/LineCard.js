@@ -1,0 +1,139 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge, Card, Icon, Text} from '../../components';
+import {useItemPriceSummary} from '../../hooks/usePrices';
+import {createStyles} from '../../styles';
+import {formatMoney, formatUnitPrice} from '../../utils/money';
+import {getResult} from '../../utils/pricing/lineCalculation';
+import {formatRate} from '../../utils/pricing/valueText';
+import {joinParts} from '../../utils/text';
+import {collapseWhitespace, formatPriceRange} from '../prices/priceText';
+import {describeLineName, describeMargin, getProfitColor} from './sheetText';
+import {WarningLabels} from './Warnings';
+
+const RESULT_TONES = {won: 'success', lost: 'error', void: 'neutral'};
+
+function References({line, noticeId}) {
+  const {t} = useTranslation('priceSheet');
+  const number = line.is_typed ? null : line.item_number;
+  const prediction = useItemPriceSummary(noticeId, number)?.prediction;
+  const describe = (name, price) =>
+    price && `${t(`references.${name}`)} ${formatUnitPrice(price)}`;
+  const text = joinParts(
+    describe('minimum', line.minimum_price),
+    describe('estimate', line.estimated_unit_price),
+  );
+  return (
+    <View>
+      {Boolean(text) && (
+        <Text variant="caption" color="textSecondary">
+          {text}
+        </Text>
+      )}
+      {Boolean(prediction) && (
+        <Text variant="caption" color="primary">
+          {t('references.likely', {range: formatPriceRange(prediction)})}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Amounts({line}) {
+  const {t} = useTranslation('priceSheet');
+  const styles = useStyles();
+  const discount = line.final_discount_percent ?? line.discount_percent;
+  return (
+    <View style={[styles.row, styles.amounts]}>
+      <Text variant="bodyStrong">
+        {joinParts(
+          formatUnitPrice(line.price),
+          discount && `−${formatRate(discount)}`,
+        )}
+      </Text>
+      <Text
+        variant="captionStrong"
+        color={getProfitColor(line.profit)}
+        style={styles.expanded}>
+        {describeMargin(line)}
+      </Text>
+      {Boolean(line.total) && (
+        <Text variant="caption" color="textSecondary">
+          {t('totalOf', {value: formatMoney(line.total)})}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A line of the sheet. `isSelected` is undefined unless the list is selecting. */
+function LineCard({line, noticeId, isSelected, onPress, onLongPress}) {
+  const {t} = useTranslation('priceSheet');
+  const styles = useStyles();
+  const isSelecting = isSelected !== undefined;
+  const result = getResult(line);
+  return (
+    <Card
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={() => onPress(line)}
+      onLongPress={onLongPress && (() => onLongPress(line))}
+      style={[styles.card, isSelected && styles.selected]}>
+      <View style={styles.titleRow}>
+        {isSelecting && (
+          <Icon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            color={isSelected ? 'primary' : 'textSecondary'}
+          />
+        )}
+        <Text
+          variant="label"
+          color="primary"
+          numberOfLines={1}
+          style={styles.title}>
+          {joinParts(describeLineName(line), line.brand)}
+        </Text>
+        {line.isPending && (
+          <View accessible aria-label={t('board:card.pending')}>
+            <Icon name="sync-outline" size={15} />
+          </View>
+        )}
+        {result ? (
+          <Badge
+            tone={RESULT_TONES[result]}
+            label={t(`choices.result.${result}`)}
+          />
+        ) : (
+          !line.price && <Badge tone="neutral" label={t('unpriced')} />
+        )}
+      </View>
+      <Text numberOfLines={2}>{collapseWhitespace(line.description)}</Text>
+      <References line={line} noticeId={noticeId} />
+      {Boolean(line.price) && <Amounts line={line} />}
+      <WarningLabels warnings={line.warnings} />
+    </Card>
+  );
+}
+
+export default memo(LineCard);
+
+const useStyles = createStyles(({colors, spacing}) => ({
+  card: {gap: spacing.xs, paddingVertical: spacing.md},
+  selected: {borderColor: colors.primary},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  expanded: {flexGrow: 1},
+  amounts: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,13 @@
+import AddItemsScreen from './AddItemsScreen';
+import AdjustedLotScreen from './AdjustedLotScreen';
+import LineScreen from './LineScreen';
+import ResultsScreen from './ResultsScreen';
+import SessionScreen from './SessionScreen';
+
+export default [
+  {name: 'PriceSheetLine', component: LineScreen},
+  {name: 'PriceSheetAddItems', component: AddItemsScreen},
+  {name: 'BidSession', component: SessionScreen},
+  {name: 'AdjustedLot', component: AdjustedLotScreen},
+  {name: 'ItemResults', component: ResultsScreen},
+];

@@ -1,0 +1,36 @@
+import i18n from '../../locales';
+import {formatQuantity} from '../../utils/numbers';
+import {formatRate} from '../../utils/pricing/valueText';
+import {joinParts} from '../../utils/text';
+
+const ERROR_WARNINGS = ['below_cost', 'item_cancelled'];
+
+export function isDiscountSheet(sheet) {
+  return sheet.settings.criterion === 'highest_discount';
+}
+
+export function getWarningTone(warning) {
+  return ERROR_WARNINGS.includes(warning) ? 'error' : 'warning';
+}
+
+export function getProfitColor(profit) {
+  return profit?.startsWith('-') ? 'error' : 'success';
+}
+
+export function describeQuantity({quantity, unit}) {
+  return [quantity && formatQuantity(quantity), unit].filter(Boolean).join(' ');
+}
+
+/** Takes a line or totals. Returns null without a cost. */
+export function describeMargin({profit_percent: percent}) {
+  return percent
+    ? i18n.t('priceSheet:marginOf', {percent: formatRate(percent)})
+    : null;
+}
+
+export function describeLineName(line) {
+  return joinParts(
+    i18n.t('priceSheet:item', {number: line.item_number}),
+    describeQuantity(line),
+  );
+}

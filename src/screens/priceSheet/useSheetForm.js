@@ -1,0 +1,50 @@
+import {useRef} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useEditForm} from '../../hooks/useEditForm';
+import {useEditPriceSheet} from '../../hooks/usePriceSheet';
+import {parseTexts, toTexts} from '../../utils/pricing/valueText';
+
+/**
+ * A form for the fields `names` of `record`, which is a line or a lot of `sheet`.
+ * `values` follows the typing. `save(onSaved)` queues what changed, with `addedValues`.
+ */
+export function useSheetForm({card, sheet, record, names, addedValues}) {
+  const editing = useEditPriceSheet(card, sheet);
+  const onSavedRef = useRef(null);
+  const toValues = source => toTexts(source, names);
+  const toRequest = texts => parseTexts(texts, names);
+  const form = useForm({defaultValues: toValues(record)});
+
+  function queueEdit(changes) {
+    const onSuccess = onSavedRef.current;
+    if (Object.keys(changes.previous).length === 0) {
+      onSuccess();
+      return;
+    }
+    const edit =
+      'item_number' in record
+        ? {
+            lines: [
+              {item_number: record.item_number, ...addedValues, ...changes},
+            ],
+          }
+        : {lots: [{name: record.name, ...changes}]};
+    editing.mutate({edit}, {onSuccess});
+  }
+
+  const {submit} = useEditForm({
+    form,
+    record,
+    toValues,
+    toRequest,
+    mutation: {mutate: queueEdit},
+  });
+  const values = toRequest(useWatch({control: form.control}));
+
+  function save(onSaved) {
+    onSavedRef.current = onSaved;
+    return form.handleSubmit(submit)();
+  }
+
+  return {form, values, editing, save};
+}
