@@ -1,22 +1,17 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {ISO_DATE_FORMAT, toBrasiliaTime} from '../../src/utils/dates';
 import {apiMock, buildPage, ORGANIZATION} from '../support';
 import {renderApp} from '../support/renderApp';
+import {buildTask, stubCard} from '../tasks/fixtures';
+import {buildEntry, CLIENT} from './fixtures';
 
-const CLIENT = {...ORGANIZATION, id: 'client', legal_name: 'Boa Vista Ltda'};
-
-function buildEntry(title, {dayOffset = 0, organization = ORGANIZATION} = {}) {
-  return {
-    id: title,
-    kind: 'document_expiry',
-    org_id: organization.id,
-    legal_name: organization.legal_name,
-    title,
-    due_date: toBrasiliaTime().add(dayOffset, 'days').format(ISO_DATE_FORMAT),
-    document_id: 'document',
-  };
-}
+const CARD_ENTRY = {
+  ...buildEntry('Uniformes'),
+  due_date: '2099-01-18',
+  due_at: '2099-01-18T12:00:00Z',
+  document_id: null,
+  opportunity_id: 'card-1',
+};
 
 function renderAgenda(entries, organizations = [ORGANIZATION, CLIENT]) {
   apiMock.onGet('/agenda').reply(200, buildPage(entries));
@@ -64,4 +59,26 @@ test('entries of an organization that the user has left are hidden', async () =>
   );
 
   expect(await screen.findByText('Nenhum prazo à vista')).toBeOnTheScreen();
+});
+
+test.each([
+  [{kind: 'proposal_deadline', stage: 'preparing'}, 'Propostas até 09:00'],
+  [{kind: 'proposal_deadline', stage: 'submitted'}, 'Sessão às 09:00'],
+  [{kind: 'task', assignee_name: 'Bia'}, 'Tarefa até 09:00 · Bia'],
+  [{kind: 'register_end', due_at: null}, 'Último dia da ata'],
+])('the entry %j reads "%s"', async (fields, expectedText) => {
+  await renderAgenda([{...CARD_ENTRY, ...fields}]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByText('Horários de Brasília')).toBeOnTheScreen();
+});
+
+test('a task opens the Tasks tab of its card', async () => {
+  stubCard({tasks: [buildTask({title: 'Cotar'})]});
+  const task = {kind: 'task', task_id: 'task-1', task_title: 'Cotar'};
+  await renderAgenda([{...CARD_ENTRY, ...task}]);
+
+  fireEvent.press(await screen.findByText('Tarefa até 09:00'));
+
+  expect(await screen.findByRole('checkbox', {name: 'Cotar'})).toBeOnTheScreen();
 });

@@ -50,3 +50,20 @@ test('one organization', async ({app, page, server, capture}) => {
   await expect(page.getByText('Propostas até').first()).toBeVisible();
   await capture('list');
 });
+
+test('calendar address', async ({app, page, server, capture}) => {
+  await app.open(await server.createAccount());
+  await app.navigate('CalendarSubscription');
+  const createButton = page.getByRole('button', {name: 'Criar endereço'});
+  await expect(createButton).toBeVisible();
+  await capture('calendar-intro');
+
+  await createButton.click();
+  await expect(page.getByText('Seu endereço secreto')).toBeVisible();
+  await capture('calendar-address');
+
+  await app.restart();
+  await app.navigate('CalendarSubscription');
+  await expect(page.getByText('Endereço ativo')).toBeVisible();
+  await capture('calendar-active');
+});

@@ -11,3 +11,25 @@ export async function fetchAgenda({cursor, signal}) {
   });
   return data;
 }
+
+/** @returns {Promise<import('./schema').CalendarSubscription>} */
+export async function fetchCalendarSubscription(signal) {
+  const {data} = await apiClient.get('/agenda/subscription', {
+    ...NO_ORGANIZATION,
+    signal,
+  });
+  return data;
+}
+
+/** @returns {Promise<import('./schema').CalendarAddress>} */
+export async function createCalendarAddress(idempotencyKey) {
+  const {data} = await apiClient.post('/agenda/subscription', undefined, {
+    ...NO_ORGANIZATION,
+    idempotencyKey,
+  });
+  return data;
+}
+
+export async function revokeCalendarAddress() {
+  await apiClient.delete('/agenda/subscription', NO_ORGANIZATION);
+}

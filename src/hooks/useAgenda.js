@@ -1,18 +1,32 @@
-import {useMemo} from 'react';
-import {fetchAgenda} from '../api/agendaApi';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useMemo} from 'react';
+import {
+  createCalendarAddress,
+  fetchAgenda,
+  fetchCalendarSubscription,
+  revokeCalendarAddress,
+} from '../api/agendaApi';
+import {getCachedAgenda, saveAgenda} from '../offline/agendaCache';
+import {BOARD_KEY} from '../offline/boardCache';
+import {logStorageError} from '../offline/database';
 import {findOrganization} from '../stores/sessionStore';
-import {usePagedQuery} from './usePagedQuery';
-import {useOrganizations} from './useSession';
+import {usePagedQuery, usePagePrefetch} from './usePagedQuery';
+import {useScreenQuery} from './useScreenQuery';
+import {useCurrentUser, useOrganizations} from './useSession';
+import {useSubmit} from './useSubmit';
 
-/**
- * Not persisted: the entries span organizations, so a stored copy would outlive
- * a membership.
- */
+// Under the board's key, so that a change to a card also refreshes the offline copy.
+const AGENDA_KEY = [...BOARD_KEY, 'agenda'];
+const SUBSCRIPTION_KEY = ['calendarSubscription'];
+const OFFLINE_PAGE_COUNT = 3;
+
 export function useAgenda() {
   const organizations = useOrganizations();
   const query = usePagedQuery({
-    queryKey: ['agenda'],
+    queryKey: AGENDA_KEY,
     fetchPage: fetchAgenda,
+    initialData: () => getCachedAgenda()?.data,
+    initialDataUpdatedAt: () => getCachedAgenda()?.updatedAt,
     staleTime: 0,
   });
   const items = useMemo(
@@ -23,4 +37,45 @@ export function useAgenda() {
     [organizations, query.items],
   );
   return {...query, items};
+}
+
+/** Keeps the phone's copy of the agenda current, even if its screen is never opened. */
+export function useAgendaSync() {
+  const userId = useCurrentUser()?.id;
+  const query = useAgenda();
+  const {data, dataUpdatedAt: updatedAt} = query;
+  usePagePrefetch(query, OFFLINE_PAGE_COUNT);
+  useEffect(() => {
+    if (data) {
+      saveAgenda({userId, data, updatedAt}).catch(logStorageError);
+    }
+  }, [userId, data, updatedAt]);
+}
+
+export function useCalendarSubscription() {
+  return useScreenQuery({
+    queryKey: SUBSCRIPTION_KEY,
+    queryFn: ({signal}) => fetchCalendarSubscription(signal),
+    gcTime: 0,
+  });
+}
+
+function useRefreshSubscription() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({queryKey: SUBSCRIPTION_KEY});
+}
+
+export function useCreateCalendarAddress() {
+  return useSubmit({
+    mutationFn: (_variables, idempotencyKey) =>
+      createCalendarAddress(idempotencyKey),
+    onSuccess: useRefreshSubscription(),
+  });
+}
+
+export function useRevokeCalendarAddress() {
+  return useMutation({
+    mutationFn: () => revokeCalendarAddress(),
+    onSuccess: useRefreshSubscription(),
+  });
 }

@@ -1,5 +1,5 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {useCallback, useEffect, useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {fetchBoard, fetchOpportunities} from '../api/boardApi';
 import {
   COLUMN_KEY,
@@ -18,7 +18,7 @@ import {
 import {usePendingMutations} from '../offline/mutationQueue';
 import {applySheetValues} from '../offline/sheetProjection';
 import {OPEN_STAGES, STAGES} from '../utils/stages';
-import {usePagedQuery} from './usePagedQuery';
+import {usePagedQuery, usePagePrefetch} from './usePagedQuery';
 
 const OFFLINE_PAGE_COUNT = 5;
 const MAX_COUNTED_CARD_COUNT = 100;
@@ -102,21 +102,9 @@ export function useBoardColumn(stage, assignee = null) {
   return {...query, items};
 }
 
-/** Loads a column before the user scrolls to it, so that it can be read offline. */
 export function useColumnPrefetch(stage) {
-  const {data, hasNextPage, fetchStatus, isError, fetchNextPage} =
-    useBoardColumn(stage);
-  const pageCount = data?.pages.length;
-  const canFetch =
-    OPEN_STAGES.includes(stage) &&
-    hasNextPage &&
-    fetchStatus === 'idle' &&
-    !isError;
-  useEffect(() => {
-    if (canFetch && pageCount < OFFLINE_PAGE_COUNT) {
-      fetchNextPage({cancelRefetch: false});
-    }
-  }, [canFetch, fetchNextPage, pageCount]);
+  const pageCount = OPEN_STAGES.includes(stage) ? OFFLINE_PAGE_COUNT : 1;
+  usePagePrefetch(useBoardColumn(stage), pageCount);
 }
 
 export function useRefreshBoard() {

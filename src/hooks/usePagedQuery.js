@@ -1,5 +1,5 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useRefetchOnFocus} from './useRefetchOnFocus';
 
 /** Queries a list of `{items, next_cursor}` pages and adds the joined `items`. */
@@ -17,6 +17,18 @@ export function usePagedQuery({fetchPage, ...queryOptions}) {
     [pages],
   );
   return {...query, items};
+}
+
+/** Loads up to `maxPageCount` pages before the user scrolls, so that they can be read offline. */
+export function usePagePrefetch(query, maxPageCount) {
+  const {data, hasNextPage, fetchStatus, isError, fetchNextPage} = query;
+  const pageCount = data?.pages.length;
+  const canFetch = hasNextPage && fetchStatus === 'idle' && !isError;
+  useEffect(() => {
+    if (canFetch && pageCount < maxPageCount) {
+      fetchNextPage({cancelRefetch: false});
+    }
+  }, [canFetch, fetchNextPage, maxPageCount, pageCount]);
 }
 
 /** Shows a saved `item` in the lists under `queryKey` before they are refetched. */

@@ -23,10 +23,11 @@ function createInitialState(baseName, route) {
   if (!route) {
     return undefined;
   }
-  const {name, params, originName} = route;
-  const previousRoutes = [baseName, originName]
-    .filter(previousName => previousName && previousName !== name)
-    .map(previousName => ({name: previousName}));
+  const {name, params, originName, originParams} = route;
+  const previousRoutes = [
+    {name: baseName},
+    {name: originName, params: originParams},
+  ].filter(previous => previous.name && previous.name !== name);
   return {routes: [...previousRoutes, {name, params}]};
 }
 

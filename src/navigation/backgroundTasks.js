@@ -1,5 +1,6 @@
 import {useLayoutEffect} from 'react';
 import {useAccountSync, useAccountSyncOnNavigation} from '../hooks/useAccount';
+import {useAgendaSync} from '../hooks/useAgenda';
 import {useEntitlement} from '../hooks/useEntitlement';
 import {useCurrentUser} from '../hooks/useSession';
 import i18n from '../locales';
@@ -28,6 +29,7 @@ export function AccountTasks() {
 export function OrganizationTasks() {
   // Cached in advance, so that the premium gates also work offline.
   useEntitlement();
+  useAgendaSync();
   useAccountSyncOnNavigation();
   return (
     <>

@@ -29,9 +29,9 @@ async function openAfterAccountSync(route, onOpen) {
 /**
  * Opens a route as soon as a navigator that has it is mounted, after switching
  * to `organizationId` if one is given. A switch clears the history, except for
- * the route named `originName`.
+ * the route named `originName`, which gets `originParams`.
  *
- * @param {{organizationId?: string, name: string, params?: object, originName?: string}} route
+ * @param {{organizationId?: string, name: string, params?: object, originName?: string, originParams?: object}} route
  * @param {() => void} [onOpen] Not called if the switch is impossible or declined.
  */
 export function openRoute(route, onOpen) {

@@ -10,7 +10,7 @@ const IN_SCOPE = 'user_id = ? AND organization_id = ?';
 export const MAX_CACHE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 /** Bounds the row's size, and the number of requests that refetch the list. */
-function limitPages(data) {
+export function limitPages(data) {
   if (!data?.pageParams) {
     return data;
   }

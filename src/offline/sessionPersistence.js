@@ -4,6 +4,7 @@ import {
   setAccount,
   useSessionStore,
 } from '../stores/sessionStore';
+import {pruneAgenda, restoreAgenda} from './agendaCache';
 import {logStorageError} from './database';
 import {queueSignOut, sendPendingSignOuts} from './pendingSignOuts';
 import {deletePreference, readPreference, writePreference} from './preferences';
@@ -53,6 +54,7 @@ export async function restoreSession(secureStorage) {
   if (account?.user.id === useSessionStore.getState().userId) {
     setAccount(account);
   }
+  await restoreAgenda().catch(logStorageError);
 }
 
 function saveTokens(secureStorage, tokens) {
@@ -86,6 +88,7 @@ export function persistSessionChanges({secureStorage, files}) {
     }
     if (hasChanged('organizations')) {
       writes.push(retainCachedQueries(state.userId, organizationIds));
+      writes.push(pruneAgenda());
     }
     if (
       hasChanged('userId') ||

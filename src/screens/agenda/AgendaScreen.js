@@ -1,8 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
+  Chip,
   EmptyState,
   Header,
+  IconText,
   ListSkeleton,
   OfflineBanner,
   PagedList,
@@ -11,9 +14,11 @@ import {
 } from '../../components';
 import {useAgenda} from '../../hooks/useAgenda';
 import {useOrganizations} from '../../hooks/useSession';
-import {openTab} from '../../navigation/openRoute';
+import {openRoute, openTab} from '../../navigation/openRoute';
+import {spacing} from '../../styles';
 import {formatDay, getDaysUntil, toBrasiliaTime} from '../../utils/dates';
 import AgendaEntryCard from './AgendaEntryCard';
+import {useListPosition} from './useListPosition';
 
 function formatHeading(date, t) {
   const dayCount = getDaysUntil(date);
@@ -40,12 +45,28 @@ function getRowType(row) {
   return row.heading ? 'heading' : 'entry';
 }
 
-export default function AgendaScreen({navigation}) {
+function getTargetRoute({document_id, opportunity_id, task_id}) {
+  if (document_id) {
+    return {name: 'DocumentDetail', params: {documentId: document_id}};
+  }
+  const tab = task_id ? 'tasks' : undefined;
+  return {name: 'OpportunityDetail', params: {opportunityId: opportunity_id, tab}};
+}
+
+export default function AgendaScreen({navigation, route}) {
   const {t} = useTranslation('agenda');
   const organizations = useOrganizations();
   const isConsultancy = organizations.length > 1;
   const query = useAgenda();
   const rows = useMemo(() => insertHeadings(query.items, t), [query.items, t]);
+  const {getPosition, listProps} = useListPosition(route.params?.position);
+  const openEntry = entry =>
+    openRoute({
+      ...getTargetRoute(entry),
+      organizationId: entry.org_id,
+      originName: 'Agenda',
+      originParams: {position: getPosition()},
+    });
 
   return (
     <Screen>
@@ -56,10 +77,22 @@ export default function AgendaScreen({navigation}) {
             ? t('organizationCount', {count: organizations.length})
             : organizations[0].legal_name
         }
-        title={t('title')}
-      />
+        title={t('title')}>
+        <View style={styles.toolbar}>
+          <IconText icon="time-outline" color="onHeaderMuted">
+            {t('timeZone')}
+          </IconText>
+          <Chip
+            isOnHeader
+            icon="sync-outline"
+            label={t('calendar.title')}
+            onPress={() => navigation.navigate('CalendarSubscription')}
+          />
+        </View>
+      </Header>
       <OfflineBanner query={query} />
       <PagedList
+        {...listProps}
         query={query}
         items={rows}
         getItemType={getRowType}
@@ -68,7 +101,7 @@ export default function AgendaScreen({navigation}) {
           item.heading ? (
             <SectionTitle title={item.heading} />
           ) : (
-            <AgendaEntryCard entry={item} hasOrganizationName={isConsultancy} />
+            <AgendaEntryCard entry={item} hasOrganizationName={isConsultancy} onOpen={openEntry} />
           )
         }
         empty={
@@ -84,3 +117,13 @@ export default function AgendaScreen({navigation}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.sm,
+  },
+});

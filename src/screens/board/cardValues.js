@@ -1,4 +1,4 @@
-import {formatDateTime} from '../../utils/dates';
+import {formatDate, formatDateTime} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -7,6 +7,9 @@ const NO_BREAK_SPACE = '\u00a0';
 export function formatCardValue(name, value) {
   if (name === 'challenge_deadline') {
     return formatDateTime(value);
+  }
+  if (name === 'contract_end_date') {
+    return formatDate(value);
   }
   return name === 'reason'
     ? `“${value}”`

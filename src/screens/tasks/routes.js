@@ -1,0 +1,3 @@
+import TaskFormScreen from './TaskFormScreen';
+
+export default [{name: 'TaskForm', component: TaskFormScreen}];
