@@ -134,7 +134,10 @@ test('offline after a restart, the Agenda opens a task', async ({
 }) => {
   const owner = await server.createAccount();
   const card = await createCard(owner, TITLE, SUBMISSION);
-  await addTask(owner, card, {title: 'Cotar', due_at: formatInstant({days: 2})});
+  await addTask(owner, card, {
+    title: 'Cotar',
+    due_at: formatInstant({days: 2}),
+  });
   const entry = page.getByRole('button', {name: /Tarefa até/});
   await app.open(owner);
   await app.navigate('Home', {screen: 'Board', params: {stage: 'submitted'}});

@@ -80,5 +80,7 @@ test('a task opens the Tasks tab of its card', async () => {
 
   fireEvent.press(await screen.findByText('Tarefa até 09:00'));
 
-  expect(await screen.findByRole('checkbox', {name: 'Cotar'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('checkbox', {name: 'Cotar'}),
+  ).toBeOnTheScreen();
 });

@@ -1,9 +1,16 @@
 import {ISO_DATE_FORMAT, toBrasiliaTime} from '../../src/utils/dates';
 import {ORGANIZATION} from '../support';
 
-export const CLIENT = {...ORGANIZATION, id: 'client', legal_name: 'Boa Vista Ltda'};
+export const CLIENT = {
+  ...ORGANIZATION,
+  id: 'client',
+  legal_name: 'Boa Vista Ltda',
+};
 
-export function buildEntry(title, {dayOffset = 0, organization = ORGANIZATION} = {}) {
+export function buildEntry(
+  title,
+  {dayOffset = 0, organization = ORGANIZATION} = {},
+) {
   return {
     id: title,
     kind: 'document_expiry',
@@ -14,4 +21,3 @@ export function buildEntry(title, {dayOffset = 0, organization = ORGANIZATION} =
     document_id: 'document',
   };
 }
-

@@ -18,7 +18,10 @@ async function readStoredTitles() {
 
 /** The server answers once, and cannot be reached afterwards. */
 async function storeAgenda() {
-  const entries = [buildEntry('FGTS'), buildEntry('CNDT', {organization: CLIENT})];
+  const entries = [
+    buildEntry('FGTS'),
+    buildEntry('CNDT', {organization: CLIENT}),
+  ];
   apiMock.onGet('/agenda').reply(200, buildPage(entries));
   await renderApp({organizations: [ORGANIZATION, CLIENT]});
   await waitFor(async () =>

@@ -16,7 +16,11 @@ const CONTRACT = {
 fixClock();
 
 function renderRow(overrides, options) {
-  const card = stubCard({stage: 'awarded', contract_end_date: null, ...overrides});
+  const card = stubCard({
+    stage: 'awarded',
+    contract_end_date: null,
+    ...overrides,
+  });
   apiMock.onGet(`${CARD_PATH}/contracts`).reply(200, buildPage([CONTRACT]));
   apiMock.onPatch(CARD_PATH).reply(200, card);
   return renderScreen(<ContractEndRow card={card} />, options);

@@ -51,7 +51,10 @@ test('new tasks', async ({app, page, server, capture}) => {
   await capture('form-hours');
 
   await getButton(page, 'Voltar').click();
-  await app.navigate('TaskForm', {opportunityId: card.id, presetName: 'appeal'});
+  await app.navigate('TaskForm', {
+    opportunityId: card.id,
+    presetName: 'appeal',
+  });
   await getButton(page, 'Intimação ou lavratura da ata').click();
   await app.pickDate('2027-04-19');
   await expect(page.getByText(/o feriado de 21 abr/)).toBeVisible();
@@ -102,7 +105,10 @@ test('a form in English', async ({app, page, server, capture}) => {
   const card = await createCard(owner, TITLE);
   await owner.api.patch('/me', {language: 'en'});
   await app.open(owner);
-  await app.navigate('TaskForm', {opportunityId: card.id, presetName: 'signing'});
+  await app.navigate('TaskForm', {
+    opportunityId: card.id,
+    presetName: 'signing',
+  });
   await expect(getButton(page, 'Reminder')).toBeVisible();
   await capture('form-en');
 });

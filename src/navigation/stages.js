@@ -18,6 +18,7 @@ import ruleRoutes from '../screens/rules/routes';
 import AccountScreen from '../screens/settings/AccountScreen';
 import settingsRoutes from '../screens/settings/routes';
 import subscriptionRoutes from '../screens/subscription/routes';
+import taskRoutes from '../screens/tasks/routes';
 import vaultRoutes from '../screens/vault/routes';
 import HomeTabs from './HomeTabs';
 
@@ -49,6 +50,7 @@ export const ROUTES_BY_STAGE = {
     ...ruleRoutes,
     ...settingsRoutes,
     ...subscriptionRoutes,
+    ...taskRoutes,
     ...vaultRoutes,
   ],
 };

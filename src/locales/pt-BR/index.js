@@ -20,4 +20,5 @@ export {default as search} from './search.json';
 export {default as settings} from './settings.json';
 export {default as subscription} from './subscription.json';
 export {default as summary} from './summary.json';
+export {default as tasks} from './tasks.json';
 export {default as vault} from './vault.json';

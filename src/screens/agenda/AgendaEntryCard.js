@@ -52,7 +52,11 @@ export default function AgendaEntryCard({entry, hasOrganizationName, onOpen}) {
 
   return (
     <Card isPadded={false} onPress={() => onOpen(entry)}>
-      <ListRow hasChevron icon={icon} tone={tone} title={entry.task_title ?? entry.title}>
+      <ListRow
+        hasChevron
+        icon={icon}
+        tone={tone}
+        title={entry.task_title ?? entry.title}>
         {Boolean(context) && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {context}

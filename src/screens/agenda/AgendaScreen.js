@@ -50,7 +50,10 @@ function getTargetRoute({document_id, opportunity_id, task_id}) {
     return {name: 'DocumentDetail', params: {documentId: document_id}};
   }
   const tab = task_id ? 'tasks' : undefined;
-  return {name: 'OpportunityDetail', params: {opportunityId: opportunity_id, tab}};
+  return {
+    name: 'OpportunityDetail',
+    params: {opportunityId: opportunity_id, tab},
+  };
 }
 
 export default function AgendaScreen({navigation, route}) {
@@ -101,7 +104,11 @@ export default function AgendaScreen({navigation, route}) {
           item.heading ? (
             <SectionTitle title={item.heading} />
           ) : (
-            <AgendaEntryCard entry={item} hasOrganizationName={isConsultancy} onOpen={openEntry} />
+            <AgendaEntryCard
+              entry={item}
+              hasOrganizationName={isConsultancy}
+              onOpen={openEntry}
+            />
           )
         }
         empty={

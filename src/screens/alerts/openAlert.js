@@ -5,7 +5,10 @@ import {addReadAlert} from '../../offline/readAlerts';
 function getTargetRoute({kind, target_id, opportunity_id, attachment_id}) {
   if (opportunity_id) {
     const tab = kind === 'task' ? 'tasks' : undefined;
-    return {name: 'OpportunityDetail', params: {opportunityId: opportunity_id, tab}};
+    return {
+      name: 'OpportunityDetail',
+      params: {opportunityId: opportunity_id, tab},
+    };
   }
   // A push that stands for several alerts has no single target.
   if (!target_id) {

@@ -15,6 +15,7 @@ import {formatDate} from '../../utils/dates';
 import {formatWholeMoney} from '../../utils/money';
 import {getCardValue, OPEN_STAGES} from '../../utils/stages';
 import {joinParts} from '../../utils/text';
+import NextTaskLine from '../tasks/NextTaskLine';
 import {STAGE_APPEARANCES} from './stageAppearance';
 
 const AVATAR_SIZE = 28;
@@ -114,6 +115,7 @@ export default function OpportunityCard({card, label, onOpen, onMove, style}) {
           </Text>
           <CardBadge card={card} />
         </View>
+        <NextTaskLine card={card} />
         <View style={styles.footer}>
           <IconText
             icon={icon}

@@ -19,7 +19,9 @@ export default function ContractEndRow({card}) {
 
   function describeState() {
     // The portal's date is news until it is taken, and again after an extension.
-    const isPublishedDate = contracts.some(({end_date}) => end_date === endDate);
+    const isPublishedDate = contracts.some(
+      ({end_date}) => end_date === endDate,
+    );
     if (contracts.length > 0 && !isPublishedDate) {
       return t('contract.published', {
         count: contracts.length,

@@ -83,4 +83,6 @@ export default function TermFields({control, unit, startLabel, query}) {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: spacing.md, padding: spacing.md}});
+const styles = StyleSheet.create({
+  card: {gap: spacing.md, padding: spacing.md},
+});

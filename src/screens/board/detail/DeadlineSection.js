@@ -4,6 +4,7 @@ import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useRole} from '../../../hooks/useSession';
 import {formatDateTime, formatDay, toBrasiliaTime} from '../../../utils/dates';
 import {OPEN_STAGES} from '../../../utils/stages';
+import ContractEndRow from '../../tasks/ContractEndRow';
 import ChallengeDeadlineSheet from './ChallengeDeadlineSheet';
 
 function getTone(deadline, upcomingTone) {
@@ -52,6 +53,7 @@ export default function DeadlineSection({card}) {
     <>
       <SectionTitle title={t('detail.deadlines')} />
       <ListCard>
+        {card.stage === 'awarded' && <ContractEndRow card={card} />}
         {Boolean(notice.challenge_deadline || canSetDeadline) && (
           <ChallengeRow
             notice={notice}

@@ -12,13 +12,14 @@ import {usePriceSheetPrefetch} from '../../../hooks/usePriceSheet';
 import {useClientName} from '../../../hooks/useSession';
 import {openTab} from '../../../navigation/openRoute';
 import {getErrorCode} from '../../../utils/errors';
+import {listOpenTasks} from '../../../utils/tasks';
 import PriceSheetTab from '../../priceSheet/PriceSheetTab';
+import TasksTab from '../../tasks/TasksTab';
 import SyncBanners from '../SyncBanners';
 import DocumentsTab from './DocumentsTab';
 import NotesTab from './NotesTab';
 import OpportunityHeader from './OpportunityHeader';
 import OverviewTab from './OverviewTab';
-import TasksTab from './TasksTab';
 
 // A tab takes `card`, and renders one `ScreenScroll` or `PagedList`, then its `ActionBar`.
 const TAB_COMPONENTS = {
@@ -34,6 +35,7 @@ function OpportunityDetail({query, tab, onSelectTab}) {
   const card = query.data;
   usePriceSheetPrefetch(card);
   const countsByTab = {
+    tasks: listOpenTasks(card).length,
     notes: useAnnotationThreads(card.notice_id).annotationCount,
   };
   const tabs = Object.keys(TAB_COMPONENTS).map(key => ({

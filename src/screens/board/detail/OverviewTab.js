@@ -44,7 +44,8 @@ export default function OverviewTab({card}) {
   const user = useCurrentUser();
   const isRemovable =
     card.stage_log.length === 1 &&
-    card.field_changes.every(change => change.by_user === user.id);
+    card.field_changes.every(change => change.by_user === user.id) &&
+    (card.tasks ?? []).every(task => task.created_by === user.id);
   const canReopen = isOwner && FINAL_STAGES.includes(card.stage);
 
   return (
