@@ -40,6 +40,11 @@ class Candidate(NamedTuple):
     catalog_key: int | None
     terms: str
 
+    @property
+    def purchase_key(self) -> object:
+        """Price research names no purchase, so one buyer's prices of one day stand for it."""
+        return self.purchase_id or (self.buyer_key, self.awarded_on)
+
 
 class Discount(NamedTuple):
     price_ratio: float

@@ -5,26 +5,26 @@ from math import exp, log
 from statistics import median
 from typing import NamedTuple
 
-from certame.prices.comparables import WeightedComparable
+from certame.prices.comparables import MIN_COMPARABLE_COUNT, WeightedComparable, measure_closeness
 from certame.prices.evidence import Discount, DiscountGroups
 from certame.prices.products import Product
 from certame.prices.schemas import NoPredictionReason, PredictionBasis
 from certame.prices.votes import Vote, Votes
 
-MIN_COMPARABLE_COUNT = 3
 MIN_DISCOUNT_COUNT = 30
-OWN_DISCOUNT_WEIGHT = 0.6
-OWN_RATE = 1.0
-BUYER_WEIGHT = 0.3
-STATE_WEIGHT = 1.0
-MODALITY_WEIGHT = 1.0
-GROUP_PRIOR = 3.0
-BUYER_PRIOR = 5.0
+# Weights, on the scale of the comparables'. A group has its own once it has many discounts.
+BUYER_WEIGHT = 4.0
+STATE_WEIGHT = 2.0
+MODALITY_WEIGHT = 2.0
+HALF_WEIGHT_DISCOUNT_COUNT = 4
 OTHER_MODALITY_FACTOR = 0.25
-VALUE_RATE = 0.35
-PRIOR_WEIGHT = 1.0
+TOTAL_VALUE_EXPONENT = 0.35
+# The weight of a comparable's discount, as a share of that of its price.
+OWN_DISCOUNT_SHARE = 0.25
+# Light comparables that agree may do so by chance, so their spread starts from this one.
 PRIOR_SPREAD = 0.8
-MAX_SPREAD = 0.45
+PRIOR_WEIGHT = 1.5
+MAX_SPREAD = 0.42
 
 
 @dataclass(frozen=True)
@@ -32,9 +32,9 @@ class Calibration:
     """What makes a range hold 80% of the prices. The defaults stand until there are backtests."""
 
     # With an estimate: the share of the votes that is cut from each end.
-    tail_share: float = 0.1
+    tail_share: float = 0.11
     # Without one: the range's half-width, in spreads of the comparables.
-    spread_multiple: float = 1.5
+    spread_multiple: float = 1.7
 
 
 class Forecast(NamedTuple):
@@ -43,7 +43,7 @@ class Forecast(NamedTuple):
     basis: PredictionBasis
     log_price: float
     votes: Votes
-    # The comparables' mean distance from the price. Null when the votes rely on the estimate.
+    # The comparables' mean distance from the price. None when the votes rely on the estimate.
     spread: float | None
 
     def find_range(self, calibration: Calibration) -> tuple[float, float, float]:
@@ -62,7 +62,8 @@ def forecast_price(
 ) -> Forecast | NoPredictionReason:
     if product.estimate and len(discounts.modality) >= MIN_DISCOUNT_COUNT:
         return _forecast_with_estimate(product, product.estimate, comparables, discounts)
-    if len(comparables) < MIN_COMPARABLE_COUNT or not product.unit.label:
+    purchases = {comparable.candidate.purchase_key for comparable in comparables}
+    if len(purchases) < MIN_COMPARABLE_COUNT or not product.unit.label:
         return NoPredictionReason.TOO_LITTLE_EVIDENCE
     votes = Votes([(log(each.adjusted_price), each.weight) for each in comparables])
     log_price = votes.find_mode()
@@ -88,32 +89,32 @@ def _forecast_with_estimate(
     discounts: DiscountGroups,
 ) -> Forecast:
     vote_list = [
-        *_list_discount_votes(product, estimate, discounts.buyer, BUYER_WEIGHT * 5, BUYER_PRIOR),
-        *_list_discount_votes(product, estimate, discounts.state, STATE_WEIGHT, GROUP_PRIOR),
-        *_list_discount_votes(product, estimate, discounts.modality, MODALITY_WEIGHT, GROUP_PRIOR),
+        *_list_discount_votes(product, estimate, discounts.buyer, BUYER_WEIGHT),
+        *_list_discount_votes(product, estimate, discounts.state, STATE_WEIGHT),
+        *_list_discount_votes(product, estimate, discounts.modality, MODALITY_WEIGHT),
     ]
     for candidate, weight, adjusted_price in comparables:
         # A bid above the estimate is rejected.
         vote_list.append((log(min(adjusted_price, estimate)), weight))
         if candidate.estimate:
-            discounted_price = estimate * candidate.price / candidate.estimate
-            vote_list.append((log(discounted_price), weight * OWN_DISCOUNT_WEIGHT))
+            discounted_price = estimate * (candidate.price / candidate.estimate)
+            vote_list.append((log(discounted_price), weight * OWN_DISCOUNT_SHARE))
     votes = Votes(vote_list)
     basis = PredictionBasis.COMPARABLES_AND_ESTIMATE if comparables else PredictionBasis.ESTIMATE
     return Forecast(basis, min(votes.find_mode(), log(estimate)), votes, spread=None)
 
 
 def _list_discount_votes(
-    product: Product, estimate: float, discounts: list[Discount], group_weight: float, prior: float
+    product: Product, estimate: float, discounts: list[Discount], group_weight: float
 ) -> list[Vote]:
     """Apply each discount to `estimate`. Items of a similar total value weigh more."""
     total_estimate = estimate * (product.quantity or 1)
     weights = [
-        exp(-VALUE_RATE * abs(log(discount.total_estimate / total_estimate)))
+        measure_closeness(discount.total_estimate / total_estimate, TOTAL_VALUE_EXPONENT)
         * (1 if discount.modality_code == product.modality_code else OTHER_MODALITY_FACTOR)
         for discount in discounts
     ]
-    scale = group_weight / (sum(weights) + prior)
+    scale = group_weight / (sum(weights) + HALF_WEIGHT_DISCOUNT_COUNT)
     return [
         (log(estimate * discount.price_ratio), weight * scale)
         for discount, weight in zip(discounts, weights, strict=True)

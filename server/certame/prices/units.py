@@ -68,13 +68,12 @@ MAX_UNIT_LENGTH = 80
 MAX_NAME_LENGTH = 20
 # Twice the content costs 74% more.
 SIZE_ELASTICITY = 0.8
-SAME_SIZE_WEIGHT = 2.5
-SAME_NAME_WEIGHT = 1.0
-UNSTATED_SIZE_WEIGHT = 1.0
-CONVERTED_WEIGHT = 0.8
-COUNTED_WEIGHT = 0.3
-PIECE_WEIGHT = 0.3
-UNKNOWN_UNIT_WEIGHT = 0.3
+# The weight of a comparable by its unit. "Unidade" is also written for boxes and kits.
+SAME_SIZE_WEIGHT = 7.0
+SAME_NAME_WEIGHT = 3.5
+BOTH_PIECES_WEIGHT = 1.0
+CONVERTED_WEIGHT = 1.0
+UNCERTAIN_WEIGHT = 0.5
 
 
 class Unit(NamedTuple):
@@ -137,9 +136,9 @@ def _find_content(pattern: re.Pattern[str], text: str) -> tuple[str, float] | No
 
 
 def compare_units(unit: Unit, other: Unit) -> tuple[float, float]:
-    """Return how surely a price per `other` converts to one per `unit` (0 to 1), and the factor."""
-    if not unit.label or not other.label:
-        return UNKNOWN_UNIT_WEIGHT, 1
+    """Return the weight of a price per `other`, 0 if it is useless, and its factor per `unit`."""
+    if Unit() in (unit, other):
+        return UNCERTAIN_WEIGHT, 1
     if unit.size and other.size:
         if unit.measure != other.measure:
             return 0, 1
@@ -148,9 +147,9 @@ def compare_units(unit: Unit, other: Unit) -> tuple[float, float]:
             return SAME_SIZE_WEIGHT, 1
         return CONVERTED_WEIGHT * min(ratio, 1 / ratio), ratio**SIZE_ELASTICITY
     if unit.name == other.name:
-        return (UNSTATED_SIZE_WEIGHT if unit.name in CONTAINERS else SAME_NAME_WEIGHT), 1
+        return (BOTH_PIECES_WEIGHT if unit.name == PIECE else SAME_NAME_WEIGHT), 1
     if PIECE in (unit.name, other.name):
         if "un" in (unit.measure, other.measure) and (unit.size or other.size):
-            return COUNTED_WEIGHT, (unit.size or 1) / (other.size or 1)
-        return PIECE_WEIGHT, 1
-    return (PIECE_WEIGHT if unit.measure and unit.measure == other.measure else 0), 1
+            return CONVERTED_WEIGHT, (unit.size or 1) / (other.size or 1)
+        return UNCERTAIN_WEIGHT, 1
+    return (UNCERTAIN_WEIGHT if unit.measure and unit.measure == other.measure else 0), 1

@@ -8,7 +8,7 @@ from math import exp
 Vote = tuple[float, float]
 
 # Votes within about 25% of a price support it.
-BANDWIDTH = 0.22
+BANDWIDTH = 0.25
 START_QUANTILES = (0.15, 0.3, 0.5, 0.7, 0.85)
 SHIFT_COUNT = 3
 
