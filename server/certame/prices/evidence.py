@@ -19,7 +19,7 @@ from sqlalchemy.orm import Session
 from certame.prices.models import LOOKUP_KEY_NAMES, DiscountSample, PriceObservation
 from certame.prices.products import Product, Scope, build_lookup_keys
 
-CANDIDATE_COUNT_PER_KEY = 25
+CANDIDATE_COUNT_PER_KEY = 30
 SAMPLE_COUNT_PER_GROUP = 120
 
 

@@ -127,8 +127,6 @@ class StoredPrediction(Base):
     item_hash: Mapped[int]
     # An ItemPrice.
     price: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    # Closest first.
-    comparable_ids: Mapped[list[int]] = mapped_column(JSONB)
     history_revision: Mapped[int] = mapped_column(BigInteger)
     computed_at: Mapped[datetime] = mapped_column(index=True)
 

@@ -23,8 +23,8 @@ TOTAL_VALUE_EXPONENT = 0.35
 OWN_DISCOUNT_SHARE = 0.25
 # Light comparables that agree may do so by chance, so their spread starts from this one.
 PRIOR_SPREAD = 0.8
-PRIOR_WEIGHT = 1.5
-MAX_SPREAD = 0.42
+PRIOR_WEIGHT = 3.0
+MAX_SPREAD = 0.4
 
 
 @dataclass(frozen=True)
@@ -32,9 +32,9 @@ class Calibration:
     """What makes a range hold 80% of the prices. The defaults stand until there are backtests."""
 
     # With an estimate: the share of the votes that is cut from each end.
-    tail_share: float = 0.11
+    tail_share: float = 0.115
     # Without one: the range's half-width, in spreads of the comparables.
-    spread_multiple: float = 1.7
+    spread_multiple: float = 1.75
 
 
 class Forecast(NamedTuple):

@@ -6,7 +6,7 @@ from functools import lru_cache
 from typing import NamedTuple
 from zlib import crc32
 
-from certame.awards.models import Award
+from certame.awards.models import Award, AwardSource
 from certame.core.text import fold_words
 from certame.notices.models import Notice, NoticeItem
 from certame.prices.models import LOOKUP_KEY_NAMES
@@ -14,6 +14,8 @@ from certame.prices.terms import extract_terms, is_number
 from certame.prices.units import Unit, parse_unit
 
 DESCRIPTION_KEY_TERM_COUNT = 6
+# Price research spells out a unit of supply, and abbreviates only the measure of a pack's content.
+CONTENT_SYMBOLS = frozenset({"G", "KG", "ML", "L", "M", "FL", "UN"})
 
 
 class Product(NamedTuple):
@@ -69,6 +71,9 @@ def describe_award(award: Award) -> Product:
 
 def format_award_unit(award: Award) -> str | None:
     """Return the unit with the pack size that the source states apart: "Frasco 500 ML"."""
+    is_researched_material = award.source == AwardSource.PRICE_RESEARCH and not award.is_service
+    if is_researched_material and not award.pack_size and award.unit in CONTENT_SYMBOLS:
+        return f"Embalagem {award.unit}"
     if not (award.pack_size and award.pack_unit) or any(map(str.isdigit, award.unit or "")):
         return award.unit
     size = f"{award.pack_size.normalize():f}".replace(".", ",")
@@ -91,7 +96,7 @@ def build_lookup_keys(product: Product) -> dict[str, int | None]:
         "name_key": hash_values(*sorted(words[:2])),
         "size_key": hash_values(words[0], first_number) if first_number else None,
         "unit_key": hash_values(words[0], product.unit.label),
-        "local_key": hash_values(*words[:2], product.uf),
+        "local_key": hash_values(product.catalog_key or words[:2], product.uf),
     }
 
 

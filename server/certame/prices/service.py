@@ -59,23 +59,12 @@ def price_items(
 ) -> list[ItemPrice]:
     exclusions = _load_exclusions(session, org_id, notice)
     shared_items = [item for item in items if item.number not in exclusions]
-    prices = {
-        number: stored.price
-        for number, stored in load_prices(session, notice, shared_items).items()
-    }
+    prices = load_prices(session, notice, shared_items)
     if own_items := [item for item in items if item.number in exclusions]:
         pricer = create_pricer(session, notice, load_history_state(session))
         for item in own_items:
             prices[item.number] = pricer.price_item(item, exclusions[item.number]).price
     return [prices[item.number] for item in items]
-
-
-def list_comparable_award_ids(
-    session: Session, notice: Notice, items: Sequence[NoticeItem]
-) -> dict[int, list[int]]:
-    """Return the comparables of each item by its number, closest first."""
-    prices = load_prices(session, notice, items)
-    return {number: stored.comparable_ids for number, stored in prices.items()}
 
 
 def load_item_price(
@@ -92,7 +81,7 @@ def build_item_detail(
     history = load_history_state(session)
     priced = create_pricer(session, notice, history).price_item(item, excluded_ids)
     if not excluded_ids:
-        store_prices(session, notice, history, [(item, priced)])
+        store_prices(session, notice, history, [(item, priced.price)])
     included = [each for each in priced.comparables if each.candidate.award_id not in excluded_ids]
     return ItemPriceDetail(
         **dict(priced.price),

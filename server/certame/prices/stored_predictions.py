@@ -12,7 +12,7 @@ from certame.core.clock import get_brasilia_date, get_now, get_today
 from certame.notices.models import Notice, NoticeItem
 from certame.prices.history import HistoryState, load_history_state
 from certame.prices.models import StoredPrediction
-from certame.prices.pricer import NoticePricer, PricedItem
+from certame.prices.pricer import NoticePricer
 from certame.prices.products import Scope, hash_values
 from certame.prices.schemas import ItemPrice
 
@@ -35,8 +35,7 @@ IS_FRESH = and_(
 SELECT_FRESH = select(
     StoredPrediction.item_number,
     StoredPrediction.item_hash,
-    StoredPrediction.price,
-    StoredPrediction.comparable_ids,
+    StoredPrediction.price
 ).where(
     StoredPrediction.notice_id == bindparam("notice_id"),
     StoredPrediction.item_number == any_(bindparam("item_numbers")),
@@ -44,17 +43,12 @@ SELECT_FRESH = select(
 )
 
 
-class StoredPrice(NamedTuple):
-    price: ItemPrice
-    comparable_ids: list[int]
-
-
 def load_prices(
     session: Session,
     notice: Notice,
     items: Sequence[NoticeItem],
     freshness: Freshness = REQUEST_FRESHNESS,
-) -> dict[int, StoredPrice]:
+) -> dict[int, ItemPrice]:
     """Return the price of each item by its number, computing and storing those not fresh."""
     history = load_history_state(session)
     hashes = {item.number: _hash_item(notice, item) for item in items}
@@ -63,17 +57,15 @@ def load_prices(
         "item_numbers": list(hashes),
     }
     prices = {
-        number: StoredPrice(ItemPrice.model_validate(price), comparable_ids)
-        for number, item_hash, price, comparable_ids in session.execute(SELECT_FRESH, parameters)
+        number: ItemPrice.model_validate(price)
+        for number, item_hash, price in session.execute(SELECT_FRESH, parameters)
         if item_hash == hashes[number]
     }
     if stale_items := [item for item in items if item.number not in prices]:
         pricer = create_pricer(session, notice, history)
-        pairs = [(item, pricer.price_item(item)) for item in stale_items]
+        pairs = [(item, pricer.price_item(item).price) for item in stale_items]
         store_prices(session, notice, history, pairs)
-        prices |= {
-            item.number: StoredPrice(priced.price, _list_ids(priced)) for item, priced in pairs
-        }
+        prices |= {item.number: price for item, price in pairs}
     return prices
 
 
@@ -98,20 +90,19 @@ def store_prices(
     session: Session,
     notice: Notice,
     history: HistoryState,
-    pairs: list[tuple[NoticeItem, PricedItem]],
+    pairs: list[tuple[NoticeItem, ItemPrice]],
 ) -> None:
     rows = [
         {
             "notice_id": notice.id,
             "item_number": item.number,
             "item_hash": _hash_item(notice, item),
-            "price": priced.price.model_dump(mode="json"),
-            "comparable_ids": _list_ids(priced),
+            "price": price.model_dump(mode="json"),
             "history_revision": history.revision,
             "computed_at": get_now(),
         }
         # One order of locks, so that two writers cannot deadlock.
-        for item, priced in sorted(pairs, key=lambda pair: pair[0].number)
+        for item, price in sorted(pairs, key=lambda pair: pair[0].number)
     ]
     statement = insert(StoredPrediction)
     session.connection().execute(
@@ -121,10 +112,6 @@ def store_prices(
         ),
         rows,
     )
-
-
-def _list_ids(priced: PricedItem) -> list[int]:
-    return [comparable.candidate.award_id for comparable in priced.comparables]
 
 
 def _hash_item(notice: Notice, item: NoticeItem) -> int:

@@ -2,8 +2,9 @@
 
 import re
 from decimal import Decimal
+from itertools import dropwhile
 
-from certame.core.text import STOP_WORDS, fold_accents, normalize_word
+from certame.core.text import STOP_WORDS, fold_accents, normalize_tokens, normalize_word
 
 MAX_TERM_COUNT = 40
 MAX_DESCRIPTION_LENGTH = 600
@@ -17,14 +18,17 @@ PREFIX_PATTERN = re.compile(
 )
 # The catalog's attribute names, and words that say nothing about the product.
 FILLER_WORDS = frozenset(
-    map(
-        normalize_word,
-        (
-            *("adicional", "anexo", "aplicacao", "apresentacao", "aquisicao", "caracteristica"),
-            *("composicao", "concentracao", "conforme", "descricao", "detalhada", "dosagem"),
-            *("edital", "especificacao", "farmaceutica", "forma", "item", "lote", "material"),
-            *("referencia", "termo", "tipo", "uso", "x"),
-        ),
+    normalize_tokens(
+        "adicional anexo aplicação apresentação aquisição característica composição concentração "
+        "conforme descrição detalhada dosagem edital especificação farmacêutica forma item lote "
+        "material referência termo tipo uso x"
+    )
+)
+# What comes before a product's name: "Contratação de empresa especializada em dedetização".
+OPENING_WORDS = frozenset(
+    normalize_tokens(
+        "ampla concorrência contratação cota empresa especializada exclusiva fornecimento "
+        "medicamento prestação principal produto reservada serviço"
     )
 )
 
@@ -33,6 +37,7 @@ def extract_terms(description: str) -> list[str]:
     """Return the distinct words and numbers of `description`, in order."""
     text = PREFIX_PATTERN.sub("", fold_accents(description[:MAX_DESCRIPTION_LENGTH]))
     terms = [term for term in split_terms(text) if term not in FILLER_WORDS]
+    terms = list(dropwhile(OPENING_WORDS.__contains__, terms)) or terms
     return list(dict.fromkeys(terms))[:MAX_TERM_COUNT]
 
 

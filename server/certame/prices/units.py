@@ -14,15 +14,18 @@ SPELLINGS_BY_NAME = {
     "comprimido": "cp com comp cpr compr cmp co cm comprimi comprim cprs capsula cap caps cps "
     "dragea drg",
     "ampola": "amp am ap ampo",
-    "frasco": "fr frs frc fra fras fco fsc fa fam",
+    "frasco": "fr frs frc fra fras fco fsc fa fam frasc vd vidro",
     "bisnaga": "bis bg bisn bng tubo tb tub",
     "caixa": "cx cxa cxs",
     "pacote": "pct pcte pac pt embalagem emb saco sc",
     "sachê": "sache sach envelope env",
     "galão": "galao gl gal bombona",
-    "rolo": "rl rol",
+    "rolo": "rl rol ro",
     "fardo": "fd",
     "lata": "lta",
+    "botijão": "btj bot",
+    "garrafão": "grf",
+    "dose": "dos ds",
     "par": "pr",
     "resma": "rm rsm",
     "conjunto": "cj conj kit jogo jg",
@@ -45,7 +48,7 @@ MEASURE_ROWS = (
     ("un", 1, "un und unid unidade fl fls folha comprimido comp capsula ampola"),
     ("un", 12, "duzia dz"),
     ("un", 100, "cento centena"),
-    ("un", 1000, "milheiro"),
+    ("un", 1000, "milheiro mileiro"),
 )
 MEASURES_BY_SPELLING = {
     normalize_word(spelling): (measure, factor)
@@ -152,4 +155,7 @@ def compare_units(unit: Unit, other: Unit) -> tuple[float, float]:
         if "un" in (unit.measure, other.measure) and (unit.size or other.size):
             return CONVERTED_WEIGHT, (unit.size or 1) / (other.size or 1)
         return UNCERTAIN_WEIGHT, 1
-    return (UNCERTAIN_WEIGHT if unit.measure and unit.measure == other.measure else 0), 1
+    if unit.measure and unit.measure == other.measure:
+        # Two containers of which one states no size, or such a container and a bare measure.
+        return (SAME_NAME_WEIGHT if unit.name and other.name else UNCERTAIN_WEIGHT), 1
+    return 0, 1

@@ -51,6 +51,7 @@ def test_container_without_a_size_takes_the_described_one(text, description, exp
         ("Carvedilol dosagem: 12.50 mg", ["carvedilol", "12.5", "mg"]),
         ("Lote 1 - Heparina 5.000 UI", ["heparina", "5000", "ui"]),
         ("(ID140715) Luvas de látex", ["luva", "latex"]),
+        ("Contratação de empresa para o serviço de poda", ["poda"]),
         ("Papel A4 210x297", ["papel", "a4", "210", "297"]),
     ],
 )
