@@ -59,9 +59,13 @@ def choose_comparables(
     description = parse_description(" ".join(product.terms))
     matches = [_match_product(product, description, candidate) for candidate in candidates]
     min_likeness = _find_cutoff((match.likeness for match in matches), MIN_LIKENESS_SHARE)
-    weighed = [_weigh_match(product, each, today) for each in matches if each.likeness > min_likeness]
+    weighed = [
+        _weigh_match(product, each, today) for each in matches if each.likeness > min_likeness
+    ]
     comparables = _lighten_repeated_purchases(weighed)
-    min_weight = max(_find_cutoff((each.weight for each in comparables), MIN_WEIGHT_SHARE), MIN_WEIGHT)
+    min_weight = max(
+        _find_cutoff((each.weight for each in comparables), MIN_WEIGHT_SHARE), MIN_WEIGHT
+    )
     comparables = [each for each in comparables if each.weight >= min_weight]
     return sorted(comparables, key=_get_sort_key)[:MAX_COMPARABLE_COUNT]
 

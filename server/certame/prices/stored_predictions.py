@@ -33,9 +33,7 @@ IS_FRESH = and_(
     StoredPrediction.computed_at > bindparam("min_computed_at"),
 )
 SELECT_FRESH = select(
-    StoredPrediction.item_number,
-    StoredPrediction.item_hash,
-    StoredPrediction.price
+    StoredPrediction.item_number, StoredPrediction.item_hash, StoredPrediction.price
 ).where(
     StoredPrediction.notice_id == bindparam("notice_id"),
     StoredPrediction.item_number == any_(bindparam("item_numbers")),

@@ -11,7 +11,9 @@ def list_comparables(session, get_price):
     """Return a function that gives one field of each comparable of a new item."""
 
     def list_comparables(field, **item_values):
-        return [each[field] for each in get_price(create_item(session, **item_values))["comparables"]]
+        return [
+            each[field] for each in get_price(create_item(session, **item_values))["comparables"]
+        ]
 
     return list_comparables
 
@@ -24,7 +26,9 @@ def list_comparables(session, get_price):
         ("Papel toalha interfolhado branco", "Papel fotográfico brilhante"),
     ],
 )
-def test_another_product_is_no_comparable(session, list_comparables, description, other_description):
+def test_another_product_is_no_comparable(
+    session, list_comparables, description, other_description
+):
     store_awards(session, ["2.00"], description=other_description)
 
     assert list_comparables("price", description=description) == []
@@ -87,6 +91,8 @@ def test_reserved_quota_at_the_same_price_counts_once(session, list_comparables)
 
 def test_one_purchase_alone_gives_no_number(session, get_price):
     for item_number in range(1, 6):
-        store_awards(session, [f"2.0{item_number}"], purchase_id="purchase", item_number=item_number)
+        store_awards(
+            session, [f"2.0{item_number}"], purchase_id="purchase", item_number=item_number
+        )
 
     assert get_price(create_item(session))["prediction"] is None

@@ -1,0 +1,10 @@
+"""Store a prediction without the ids of its comparables."""
+
+from alembic import op
+
+revision = "0030"
+down_revision = "0029"
+
+
+def upgrade() -> None:
+    op.drop_column("stored_predictions", "comparable_ids")
