@@ -53,6 +53,9 @@ def measure_likeness(first: Description, second: Description, is_same_code: bool
         similarity = max(similarity, SAME_CODE_SIMILARITY)
     elif similarity < MIN_SIMILARITY or _has_other_rating(first, second):
         return 0
+    elif len(shared_terms) == 1 and min(len(first.term_weights), len(second.term_weights)) > 2:
+        # "Papel toalha branco" and "papel fotográfico brilhante".
+        return 0
     shared_share = UNSTATED_NUMBERS_SHARE
     if first.numbers and second.numbers:
         shared_share = len(first.numbers & second.numbers) / len(first.numbers | second.numbers)
