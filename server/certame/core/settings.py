@@ -42,13 +42,18 @@ def validate_database_url(url: str) -> str:
     return url
 
 
+def decode_key(key: SecretStr) -> bytes:
+    return base64.urlsafe_b64decode(key.get_secret_value() + "==")
+
+
 def validate_encryption_key(key: SecretStr) -> SecretStr:
-    byte_count = len(base64.urlsafe_b64decode(key.get_secret_value() + "=="))
+    byte_count = len(decode_key(key))
     if byte_count != ENCRYPTION_KEY_BYTE_COUNT:
         raise ValueError(f"expected 32 bytes in URL-safe base64, got {byte_count}")
     return key
 
 
+EncryptionKey = Annotated[SecretStr, AfterValidator(validate_encryption_key)]
 BaseUrl = Annotated[
     str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
 ]
@@ -59,12 +64,21 @@ class Settings(BaseSettings):
 
     database_url: Annotated[str, AfterValidator(validate_database_url)]
     jwt_secret: SecretStr = Field(min_length=32)
-    vault_encryption_key: Annotated[SecretStr, AfterValidator(validate_encryption_key)]
-    storage_directory: Path
+    vault_encryption_key: EncryptionKey
+    # Required unless there is a bucket.
+    storage_directory: Path | None
     public_url: BaseUrl
     smtp_url: Annotated[
         AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
     ]
+
+    # Decrypts only. See `rotate-vault-key`.
+    vault_secondary_key: EncryptionKey | None = None
+    s3_endpoint_url: BaseUrl | None = None
+    s3_bucket: str | None = None
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: SecretStr | None = None
+    s3_region: str = "us-east-1"
 
     mail_sender: str | None = None
     database_pool_size: int = Field(default=15, ge=1, le=30)
@@ -104,16 +118,21 @@ class Settings(BaseSettings):
     @classmethod
     def drop_empty_values(cls, values: dict[str, object]) -> dict[str, object]:
         """Treat an empty setting as unset, except that an empty ENABLED_PORTALS enables none."""
-        return {
+        defaults = {"storage_directory": None} if values.get("s3_bucket") else {}
+        return defaults | {
             name: value
             for name, value in values.items()
             if value != "" or name == "enabled_portals"
         }
 
     @model_validator(mode="after")
-    def require_complete_store_settings(self) -> Self:
-        for prefix in ("app_store_", "google_play_"):
-            values = {name: value for name, value in self if name.startswith(prefix)}
+    def require_complete_groups(self) -> Self:
+        for prefix in ("app_store_", "google_play_", "s3_"):
+            values = {
+                name: value
+                for name, value in self
+                if name.startswith(prefix) and name != "s3_region"
+            }
             missing_names = [name for name, value in values.items() if value is None]
             if 0 < len(missing_names) < len(values):
                 raise ValidationError.from_exception_data(
@@ -123,4 +142,8 @@ class Settings(BaseSettings):
         return self
 
     def get_vault_key(self) -> bytes:
-        return base64.urlsafe_b64decode(self.vault_encryption_key.get_secret_value() + "==")
+        return decode_key(self.vault_encryption_key)
+
+    def list_vault_keys(self) -> list[bytes]:
+        keys = (self.vault_encryption_key, self.vault_secondary_key)
+        return [decode_key(key) for key in keys if key]

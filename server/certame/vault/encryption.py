@@ -1,7 +1,8 @@
 """The format of a stored file: a header, then AES-256-GCM chunks. docs/vault.md specifies it."""
 
 import os
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from contextlib import suppress
 from itertools import count
 from typing import BinaryIO
 
@@ -34,18 +35,25 @@ def encrypt_stream(source: BinaryIO, master_key: bytes, file_key: str) -> Iterat
         yield cipher.encrypt(nonce, chunk, SIGNATURE)
 
 
-def decrypt_stream(source: BinaryIO, master_key: bytes, file_key: str) -> Iterator[bytes]:
+def decrypt_stream(
+    source: BinaryIO, master_keys: Sequence[bytes], file_key: str
+) -> Iterator[bytes]:
     signature = source.read(len(SIGNATURE))
     if signature != SIGNATURE:
         raise DecryptionError(f"File {file_key} starts with {signature!r}, expected {SIGNATURE!r}.")
-    cipher = _create_cipher(master_key, source.read(SALT_BYTES), file_key)
+    salt = source.read(SALT_BYTES)
+    ciphers = [_create_cipher(master_key, salt, file_key) for master_key in master_keys]
     for nonce, chunk in _read_chunks(source, CHUNK_BYTES + TAG_BYTES):
-        try:
-            yield cipher.decrypt(nonce, chunk, SIGNATURE)
-        except InvalidTag as error:
-            raise AuthenticationError(
-                f"File {file_key} is damaged or was written with another VAULT_ENCRYPTION_KEY."
-            ) from error
+        yield _decrypt_chunk(ciphers, nonce, chunk, file_key)
+
+
+def _decrypt_chunk(ciphers: list[AESGCM], nonce: bytes, chunk: bytes, file_key: str) -> bytes:
+    for cipher in ciphers:
+        with suppress(InvalidTag):
+            return cipher.decrypt(nonce, chunk, SIGNATURE)
+    raise AuthenticationError(
+        f"File {file_key} is damaged or was written with another VAULT_ENCRYPTION_KEY."
+    )
 
 
 def _create_cipher(master_key: bytes, salt: bytes, file_key: str) -> AESGCM:

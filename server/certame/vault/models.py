@@ -111,11 +111,13 @@ class DocumentVersion(VersionColumns, Base):
 
 
 class VaultKeyFingerprint(Base):
-    """Its one row identifies the VAULT_ENCRYPTION_KEY of the stored files."""
+    """Identifies a key that stored files can have. There are two during a rotation."""
 
     __tablename__ = "vault_key_fingerprints"
 
     fingerprint: Mapped[str] = mapped_column(primary_key=True)
+    # When it last encrypted a file.
+    used_at: Mapped[datetime | None]
 
 
 class FileRemoval(Base):

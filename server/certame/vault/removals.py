@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
 from certame.core.settings import Settings
-from certame.vault.key_check import verify_vault_key
+from certame.vault.key_check import record_key_use
 from certame.vault.models import FileRemoval
 from certame.vault.storage import create_file_key, remove_path
 
@@ -30,7 +30,7 @@ def reserve_file_key(session: Session, settings: Settings, org_id: UUID) -> str:
     This commits `session`, so call it before any other write.
     """
     # The server also starts while the database is down, and then has not verified its key.
-    verify_vault_key(session, settings)
+    record_key_use(session, settings)
     removal = FileRemoval(file_key=create_file_key(org_id), due_at=get_now() + REMOVAL_DELAY)
     session.add(removal)
     session.commit()
@@ -68,7 +68,7 @@ def _remove_files(session: Session, settings: Settings, condition: ColumnElement
         try:
             remove_path(settings, removal.file_key)
         except OSError as error:
-            logger.error("file_removal_failed", file_key=removal.file_key, reason=error.strerror)
+            logger.error("file_removal_failed", file_key=removal.file_key, reason=str(error))
             removal.due_at = get_now() + REMOVAL_DELAY
         else:
             session.delete(removal)

@@ -104,7 +104,7 @@ def store_file(
     try:
         write_file(settings, file_key, file.source)
     except OSError as error:
-        logger.error("file_write_failed", file_key=file_key, reason=error.strerror)
+        logger.error("file_write_failed", file_key=file_key, reason=str(error))
         raise UnavailableError("storage_unavailable", "The file could not be stored.") from error
 
 

@@ -15,7 +15,7 @@ def encrypt_bytes(content):
 
 
 def decrypt_bytes(stored_content, key=KEY, file_key="org/file"):
-    return b"".join(decrypt_stream(BytesIO(stored_content), key, file_key))
+    return b"".join(decrypt_stream(BytesIO(stored_content), [key], file_key))
 
 
 @pytest.mark.parametrize("size", [0, 1, CHUNK_BYTES, CHUNK_BYTES + 1, 2 * CHUNK_BYTES])
