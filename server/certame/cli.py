@@ -25,6 +25,7 @@ from certame.core.settings import Settings
 from certame.ingestion import commands as ingestion_commands
 from certame.ingestion.history import command as history_command
 from certame.production import create_services
+from certame.vault import commands as vault_commands
 from certame.vault.key_check import WrongKeyError, verify_vault_key
 from certame.worker import create_all_jobs, run_scheduler
 
@@ -156,6 +157,18 @@ def sync_results(portal: str, start: StartDate, end: EndDate) -> None:
 
 
 @cli.command()
+def move_files() -> None:
+    """Move the vault's files from STORAGE_DIRECTORY to the bucket. It can be run again."""
+    vault_commands.move_files(create_services(load_settings()))
+
+
+@cli.command()
+def rotate_vault_key() -> None:
+    """Encrypt every file with VAULT_ENCRYPTION_KEY instead of VAULT_SECONDARY_KEY."""
+    vault_commands.rotate_key(create_services(load_settings()))
+
+
+@cli.command()
 def print_openapi() -> None:
     """Print the OpenAPI document."""
     from certame.app import create_api
@@ -166,6 +179,8 @@ def print_openapi() -> None:
 def run_cli() -> None:
     try:
         cli(prog_name="python -m certame")
+    except (vault_commands.RewriteError, WrongKeyError) as error:
+        sys.exit(f"Error: {error}")
     except OperationalError as error:
         sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")
     except ProgrammingError as error:

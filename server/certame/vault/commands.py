@@ -64,7 +64,9 @@ def _rewrite_files(services: Services, needs_rewrite: Callable[[str], bool]) -> 
         if index % PROGRESS_INTERVAL == 0 or index == len(file_keys):
             typer.echo(f"{index} of {len(file_keys)} files checked")
     if failure_count:
-        raise RewriteError(f"{failure_count} files failed. Restore them, or delete their documents.")
+        raise RewriteError(
+            f"{failure_count} files failed. Restore them, or delete their documents."
+        )
 
 
 def _rewrite_file(session: Session, services: Services, file_key: str) -> bool:

@@ -58,7 +58,9 @@ class TestBucketAlone:
 
         assert len(s3.objects) == 1
 
-    def test_deleting_an_organization_deletes_only_its_objects(self, client, owner, other_owner, s3):
+    def test_deleting_an_organization_deletes_only_its_objects(
+        self, client, owner, other_owner, s3
+    ):
         for actor in (owner, owner, owner, other_owner):
             upload_document(client, actor)
 
