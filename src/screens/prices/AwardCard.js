@@ -17,13 +17,11 @@ import {joinParts} from '../../utils/text';
 import {
   collapseWhitespace,
   describeEstimateGap,
+  formatAdjustedPrice,
   formatPartyName,
-  formatRoundedPrice,
   getBuyer,
   getSupplier,
 } from './priceText';
-
-const MIN_SHOWN_ADJUSTMENT = 0.02;
 
 /**
  * A past winning price. `action` goes beside the link to the source. On the page of a
@@ -34,10 +32,8 @@ const MIN_SHOWN_ADJUSTMENT = 0.02;
 export default function AwardCard({award, omittedParty, action, onPress}) {
   const {t} = useTranslation('prices');
   const styles = useStyles();
-  const {is_excluded: isExcluded, adjusted_price: adjustedPrice = award.price} =
-    award;
-  const isAdjusted =
-    Math.abs(adjustedPrice / award.price - 1) >= MIN_SHOWN_ADJUSTMENT;
+  const isExcluded = award.is_excluded;
+  const adjustedPrice = formatAdjustedPrice(award);
   const amounts = joinParts(
     award.quantity &&
       t('award.quantityShort', {quantity: formatQuantity(award.quantity)}),
@@ -68,12 +64,12 @@ export default function AwardCard({award, omittedParty, action, onPress}) {
           </Text>
         </View>
         {isExcluded && <Badge tone="neutral" label={t('award.excluded')} />}
-        {isAdjusted && !isExcluded && (
+        {adjustedPrice && !isExcluded && (
           <IconText
             icon="swap-horizontal"
             color="primary"
             variant="captionStrong">
-            {t('award.adjusted', {price: formatRoundedPrice(adjustedPrice)})}
+            {t('award.adjusted', {price: adjustedPrice})}
           </IconText>
         )}
         <Text color={isExcluded ? 'textSecondary' : 'text'} numberOfLines={2}>

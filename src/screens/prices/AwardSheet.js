@@ -15,11 +15,17 @@ import {formatQuantity} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import ExpandableText from '../notice/ExpandableText';
 import PartyLinkRow from './PartyLinkRow';
-import {describeEstimateGap, getBuyer, getSupplier} from './priceText';
+import {
+  describeEstimateGap,
+  formatAdjustedPrice,
+  getBuyer,
+  getSupplier,
+} from './priceText';
 
 /** Everything about one award, with links to its winner, its buyer and its source. */
 export default function AwardSheet({award, onClose}) {
   const {t} = useTranslation('prices');
+  const adjustedPrice = formatAdjustedPrice(award);
   const sourceButton = award.source_url && (
     <Button
       isExpanded
@@ -55,6 +61,11 @@ export default function AwardSheet({award, onClose}) {
           />
         </FigureGrid>
       </Card>
+      {adjustedPrice && (
+        <Text variant="caption" color="textSecondary">
+          {t('award.adjustment', {price: adjustedPrice})}
+        </Text>
+      )}
       <ListCard>
         <PartyLinkRow
           kind="supplier"

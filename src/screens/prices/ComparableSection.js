@@ -6,7 +6,6 @@ import {useSetComparableExclusion} from '../../hooks/usePrices';
 import {useRole} from '../../hooks/useSession';
 import {showErrorToast, showToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
-import {joinParts} from '../../utils/text';
 import AwardCard from './AwardCard';
 import AwardSheet from './AwardSheet';
 import {formatRoundedPrice} from './priceText';
@@ -66,11 +65,9 @@ export default function ComparableSection({item, comparables}) {
       <View style={styles.heading}>
         <SectionTitle title={t('comparables.title')} />
         <Text variant="caption" color="textSecondary">
-          {joinParts(
-            t(canEdit ? 'comparables.hint' : 'comparables.readOnlyHint'),
-            excludedCount > 0 &&
-              t('comparables.excludedCount', {count: excludedCount}),
-          )}
+          {excludedCount > 0
+            ? t('comparables.excludedCount', {count: excludedCount})
+            : t(canEdit ? 'comparables.hint' : 'comparables.readOnlyHint')}
         </Text>
       </View>
       {shownComparables.map(comparable => (

@@ -62,6 +62,11 @@ export default function PredictionCard({detail}) {
     return <NoPredictionCard detail={detail} />;
   }
   const {price, usual_discount: discount} = prediction;
+  const hasDiscount = discount !== null && discount >= 0;
+  // With an estimate, the usual discount is already the price's distance from it.
+  const remark = estimate
+    ? !hasDiscount && describeEstimateGap(price, estimate)
+    : t('item.noEstimate');
   return (
     <Card isPadded={false}>
       <View style={styles.prediction}>
@@ -69,9 +74,7 @@ export default function PredictionCard({detail}) {
           label={t('item.likelyPrice')}
           price={price}
           unit={detail.unit}>
-          <Text variant="label">
-            {describeEstimateGap(price, estimate) ?? t('item.noEstimate')}
-          </Text>
+          {Boolean(remark) && <Text variant="label">{remark}</Text>}
         </PriceHeadline>
         <RangeBar price={price} range={prediction} estimate={estimate} />
         <Text variant="caption" color="textSecondary">
@@ -82,7 +85,7 @@ export default function PredictionCard({detail}) {
         </Text>
       </View>
       <FigureGrid>
-        {discount !== null && (
+        {hasDiscount && (
           <Figure
             label={t('usualDiscount')}
             value={formatPercent(discount)}

@@ -10,7 +10,7 @@ import {
 import {useCatalogItems} from '../../hooks/useCatalog';
 import CoverageNote from './CoverageNote';
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 4;
 
 /** Suggests the organization's own products, or examples while its catalog is empty. */
 export default function PriceSearchStart({onSelect}) {

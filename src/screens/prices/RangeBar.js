@@ -26,11 +26,12 @@ function toPercent(position) {
 /** Shifts `children` towards a part of the track without letting them overflow it. */
 function LabelRow({start, end = start, children}) {
   const styles = useStyles();
+  // Flex factors that sum to under 1 would leave part of the free space unused.
   return (
     <View style={styles.labelRow}>
-      <View style={{flex: start}} />
+      <View style={{flex: start * 100}} />
       {children}
-      <View style={{flex: 1 - end}} />
+      <View style={{flex: (1 - end) * 100}} />
     </View>
   );
 }

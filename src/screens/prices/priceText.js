@@ -5,6 +5,7 @@ import {formatMoney, formatUnitPrice} from '../../utils/money';
 import {formatPercent, formatQuantity} from '../../utils/numbers';
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
+const MIN_SHOWN_ADJUSTMENT = 0.02;
 
 /** A statistic has cents, or three significant digits when it is under R$ 1. */
 export function formatRoundedPrice(price) {
@@ -18,6 +19,13 @@ export function formatPriceRange({lower_price: lower, upper_price: upper}) {
     lower: formatRoundedPrice(lower),
     upper: formatRoundedPrice(upper),
   });
+}
+
+/** Returns null unless `award` is a comparable whose price was noticeably adjusted. */
+export function formatAdjustedPrice({price, adjusted_price: adjusted = price}) {
+  return Math.abs(adjusted / price - 1) >= MIN_SHOWN_ADJUSTMENT
+    ? formatRoundedPrice(adjusted)
+    : null;
 }
 
 export function formatQuantityAndUnit({quantity, unit}) {
