@@ -1,8 +1,9 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import ItemPriceScreen from '../../src/screens/prices/ItemPriceScreen';
+import LikelyPriceRow from '../../src/screens/prices/LikelyPriceRow';
 import {NOTICE_ID, NOTICE_PATH} from '../notice/factories';
-import {apiMock, renderScreen} from '../support';
+import {apiMock, buildPage, renderScreen} from '../support';
 import {pressButton, pressControl} from '../support/pressControl';
 import {
   buildComparable,
@@ -142,6 +143,30 @@ test('excluding a comparable shows the new price', async () => {
 
   expect(await screen.findByText('R$ 13,00')).toBeOnTheScreen();
   expect(screen.getByText('Desconsiderada')).toBeOnTheScreen();
+});
+
+test("an exclusion also changes the price on the item's card", async () => {
+  const params = {noticeId: NOTICE_ID, itemNumber: 1};
+  apiMock
+    .onGet(`${NOTICE_PATH}/prices`)
+    .reply(200, buildPage([buildItemPrice()]));
+  apiMock.onGet(`${NOTICE_PATH}/items/1/price`).reply(200, buildDetail());
+  apiMock
+    .onPut(EXCLUSION_PATH)
+    .reply(200, buildDetail({prediction: buildPrediction({price: '13.0000'})}));
+  await renderScreen(
+    <>
+      <LikelyPriceRow {...params} />
+      <ItemPriceScreen route={{params}} />
+    </>,
+  );
+  await screen.findByRole('button', {name: 'R$ 12,00'});
+
+  await pressButton('Desconsiderar');
+
+  expect(
+    await screen.findByRole('button', {name: 'R$ 13,00'}),
+  ).toBeOnTheScreen();
 });
 
 test('an excluded comparable can be restored', async () => {

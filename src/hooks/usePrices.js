@@ -19,8 +19,8 @@ import {useScreenQuery} from './useScreenQuery';
 
 const PRICES_KEY = ['prices'];
 const BATCH_SIZE = 20;
-// The history changes slowly, and a scrolling list mounts its batches repeatedly.
-const HISTORY_STALE_TIME_MS = 10 * 60_000;
+// The server measures the coverage about once a day.
+const COVERAGE_STALE_TIME_MS = 10 * 60_000;
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const SEARCH_GC_TIME_MS = 5 * 60_000;
 
@@ -45,7 +45,6 @@ function buildBatchQuery(noticeId, batchIndex) {
   return {
     queryKey: getBatchKey(noticeId, batchIndex),
     queryFn: ({signal}) => fetchItemPrices(noticeId, itemNumbers, signal),
-    staleTime: HISTORY_STALE_TIME_MS,
     meta: {persist: true},
   };
 }
@@ -75,11 +74,27 @@ export function useItemPriceSummary(noticeId, itemNumber) {
   return useItemPrices(noticeId, itemNumbers).get(itemNumber);
 }
 
+/** Keeps the item's card equal to its price screen. */
+function copyToBatch(queryClient, {noticeId, itemNumber}, detail) {
+  const {comparables, series, ...summary} = detail;
+  const replaceItem = price =>
+    price.item_number === itemNumber ? summary : price;
+  queryClient.setQueryData(
+    getBatchKey(noticeId, getBatchIndex(itemNumber)),
+    batch => batch && {...batch, items: batch.items.map(replaceItem)},
+  );
+}
+
 /** @param {{noticeId: string, itemNumber: number}} item */
 export function useItemPriceDetail(item) {
+  const queryClient = useQueryClient();
   return useScreenQuery({
     queryKey: getDetailKey(item),
-    queryFn: ({signal}) => fetchItemPriceDetail(item, signal),
+    async queryFn({signal}) {
+      const detail = await fetchItemPriceDetail(item, signal);
+      copyToBatch(queryClient, item, detail);
+      return detail;
+    },
     meta: {persist: true},
   });
 }
@@ -95,15 +110,11 @@ export function useSetComparableExclusion(item) {
     async onSuccess(detail) {
       await queryClient.cancelQueries({queryKey: detailKey});
       queryClient.setQueryData(detailKey, detail);
+      copyToBatch(queryClient, item, detail);
     },
     onError() {
       // A request whose response was lost may still have been stored.
       queryClient.invalidateQueries({queryKey: detailKey});
-    },
-    onSettled() {
-      queryClient.invalidateQueries({
-        queryKey: getBatchKey(item.noticeId, getBatchIndex(item.itemNumber)),
-      });
     },
   });
 }
@@ -131,7 +142,7 @@ export function usePriceCoverage() {
   return useQuery({
     queryKey: [...PRICES_KEY, 'coverage'],
     queryFn: ({signal}) => fetchPriceCoverage(signal),
-    staleTime: HISTORY_STALE_TIME_MS,
+    staleTime: COVERAGE_STALE_TIME_MS,
     meta: {persist: true},
   });
 }
