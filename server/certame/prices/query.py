@@ -25,6 +25,7 @@ MIN_CORRECTED_LENGTH = 4
 MIN_COMMON_AWARD_COUNT = 50
 # A word that awards use is replaced only by one that is this many times as frequent.
 MIN_FREQUENCY_RATIO = 30
+MIN_PRODUCT_AWARD_COUNT = 3
 CATALOG_CODE_PATTERN = re.compile(r"(?:catmat|catser|br|cod[a-z]*)?\W*(\d{3,9})")
 SPELLING_PATTERN = re.compile(r"\d+(?:[.,]\d+)*|\w+")
 
@@ -85,11 +86,12 @@ def _list_options(session: Session, term: str, award_count: int) -> list[str]:
     ).all()
     if not award_count:
         return list(replacements)
+    # Awards have typing errors and abbreviations too, but few start with one.
     is_product = PriceObservation.search_terms.contains([mark_first_word(term)])
-    is_product_name = len(term) > MIN_PREFIX_LENGTH and session.scalar(
-        select(exists().where(is_product))
-    )
-    return [term, *replacements] if is_product_name else [*replacements, term]
+    products = select(PriceObservation.award_id).where(is_product).limit(MIN_PRODUCT_AWARD_COUNT)
+    if replacements and len(session.scalars(products).all()) < MIN_PRODUCT_AWARD_COUNT:
+        return [*replacements, term]
+    return [term, *replacements]
 
 
 def _spell(session: Session, terms: list[str], typed_text: str) -> str:

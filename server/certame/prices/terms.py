@@ -2,7 +2,7 @@
 
 import re
 from decimal import Decimal
-from itertools import dropwhile
+from itertools import dropwhile, takewhile
 
 from certame.core.text import STOP_WORDS, fold_accents, normalize_tokens, normalize_word
 
@@ -31,6 +31,13 @@ OPENING_WORDS = frozenset(
         "medicamento prestação principal produto reservada serviço"
     )
 )
+# The catalog names many products after their category: "Fruta, tipo: banana".
+CATEGORY_WORDS = frozenset(
+    normalize_tokens(
+        "aparelho bebida cloridrato condimento conjunto equipamento forno fruta in jogo kit legume "
+        "leguminosa máquina natura natural reagente solução sulfato variedade verdura"
+    )
+)
 
 
 def extract_terms(description: str) -> list[str]:
@@ -42,7 +49,9 @@ def extract_terms(description: str) -> list[str]:
 
 
 def list_search_terms(description_terms: list[str], unit_label: str) -> list[str]:
-    first_words = [term for term in description_terms if not is_number(term)][:1]
+    words = [term for term in description_terms if not is_number(term)]
+    category_count = len(list(takewhile(CATEGORY_WORDS.__contains__, words)))
+    first_words = words[: category_count + 1]
     unit_terms = split_terms(fold_accents(unit_label))
     return list(
         dict.fromkeys([*map(mark_first_word, first_words), *description_terms, *unit_terms])

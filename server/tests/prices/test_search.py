@@ -66,6 +66,20 @@ def test_product_hides_the_products_that_only_mention_it(session, search_prices)
     assert search_prices("integral") == ["9.00"]
 
 
+def test_product_is_found_after_its_category(session, search_prices):
+    store_awards(session, ["4.00"], description="Banana prata")
+    store_awards(session, ["5.00"], description="Fruta, tipo: banana nanica")
+
+    assert search_prices("banana") == ["5.00", "4.00"]
+
+
+def test_typing_error_that_one_award_has_is_still_corrected(session, get_json):
+    store_awards(session, ["2.00"] * 31)
+    store_awards(session, ["2.00"], description="Deterjente neutro")
+
+    assert get_json("/prices/summary", q="deterjente")["corrected_query"] == "detergente"
+
+
 def test_search_filters_by_state_and_period(session, search_prices):
     store_awards(session, ["1.00"], uf="MG", result_date=date(2025, 3, 10))
     store_awards(session, ["2.00"], uf="SP", result_date=date(2025, 3, 10))
