@@ -154,7 +154,8 @@ def compare_units(unit: Unit, other: Unit) -> tuple[float, float]:
     if PIECE in (unit.name, other.name):
         if "un" in (unit.measure, other.measure) and (unit.size or other.size):
             return CONVERTED_WEIGHT, (unit.size or 1) / (other.size or 1)
-        return UNCERTAIN_WEIGHT, 1
+        # A bottle can be called a piece, but a kilogram cannot.
+        return (UNCERTAIN_WEIGHT if unit.name and other.name else 0), 1
     if unit.measure and unit.measure == other.measure:
         # Two containers of which one states no size, or such a container and a bare measure.
         return (SAME_NAME_WEIGHT if unit.name and other.name else UNCERTAIN_WEIGHT), 1

@@ -61,10 +61,11 @@ def test_price_of_a_box_is_divided_among_its_pieces(session, list_comparables):
     assert list_comparables("adjusted_price", description="Caneta", unit="UN") == ["1.00"]
 
 
-def test_unit_of_another_measure_is_no_comparable(session, list_comparables):
+@pytest.mark.parametrize("unit", ["Frasco 500 ML", "Unidade"])
+def test_unit_of_another_measure_is_no_comparable(session, list_comparables, unit):
     store_awards(session, ["2.00"], unit="Quilograma")
 
-    assert list_comparables("price") == []
+    assert list_comparables("price", unit=unit) == []
 
 
 def test_researched_pack_of_unknown_size_is_not_priced_by_the_millilitre(session, list_comparables):
