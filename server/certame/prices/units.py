@@ -27,7 +27,6 @@ SPELLINGS_BY_NAME = {
     "garrafão": "grf",
     "dose": "dos ds",
     "par": "pr",
-    "resma": "rm rsm",
     "conjunto": "cj conj kit jogo jg",
     "serviço": "servico sv serv",
     "mês": "mes meses mensal",
@@ -48,6 +47,7 @@ MEASURE_ROWS = (
     ("un", 1, "un und unid unidade fl fls folha comprimido comp capsula ampola"),
     ("un", 12, "duzia dz"),
     ("un", 100, "cento centena"),
+    ("un", 500, "resma rm rsm"),
     ("un", 1000, "milheiro mileiro"),
 )
 MEASURES_BY_SPELLING = {

@@ -19,6 +19,7 @@ from certame.prices.units import parse_unit
         ("Frasco ML", "frasco"),
         ("Quilograma", "kg"),
         ("LT", "L"),
+        ("RESMA", "500 un"),
         ("Metro Cúbico", "m³"),
         ("M2", "m²"),
         ("Frasco 0 ML", "frasco"),
