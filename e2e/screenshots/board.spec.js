@@ -35,8 +35,8 @@ test('columns', async ({app, capture, page, server}) => {
 });
 
 test('detail', async ({app, capture, page, server}) => {
-  await openBoard(app, await server.signIn('owner@example.com'), 'preparing');
-  await getCard(page, 'Preparando').click();
+  await openBoard(app, await server.signIn('owner@example.com'), 'analysis');
+  await getCard(page, 'Análise').click();
   await capture('detail');
   await page.getByText('Adicionada ao quadro').scrollIntoViewIfNeeded();
   await capture('detail-history');

@@ -14,6 +14,7 @@ from certame.board.models import Opportunity
 from certame.catalog.models import CatalogItem
 from certame.core.edits import merge_edit
 from certame.core.errors import InvalidInputError
+from certame.price_sheets.changes import normalize_value
 from certame.price_sheets.models import IS_BID_LINE, PriceLine, PricingDefaults
 from certame.price_sheets.pricing import HUNDRED, normalize_number
 from certame.price_sheets.schemas import (
@@ -41,7 +42,8 @@ def edit_defaults(session: Session, org_id: UUID, edit: PricingDefaultsEdit) -> 
     row = session.get_one(PricingDefaults, org_id, with_for_update=True)
     fields = merge_edit(edit, PricingDefaultsResponse.model_validate(row), PricingDefaultsFields)
     check_rates(fields.tax_percent, fields.margin_percent)
-    row.tax_percent, row.margin_percent = fields.tax_percent, fields.margin_percent
+    for name, value in fields:
+        setattr(row, name, normalize_value(name, value))
 
 
 def are_rates_valid(tax_percent: Decimal | None, margin_percent: Decimal | None) -> bool:

@@ -12,11 +12,12 @@ from certame.catalog.models import CatalogItem
 from certame.classification.item_names import extract_item_name, remove_item_prefix
 from certame.core.text import normalize_tokens
 
-# Separates "5L" and "500mg", which are also written with a space.
-DIGIT_BOUNDARY_PATTERN = re.compile(r"(?<=\d)(?=[^\W\d])|(?<=[^\W\d])(?=\d)")
+MEASURE_PATTERN = re.compile(
+    r"(\d+(?:[.,]\d+)?) ?(litros?|lts?|l|ml|mg|gramas?|gr?|quilos?|kg|mm|cm|m)\b", re.IGNORECASE
+)
+MEASURES_BY_SPELLING = {"litro": "l", "lt": "l", "grama": "g", "gr": "g", "quilo": "kg"}
 # "Papel higiênico" is not "Papel", but "Luva nitrílica azul" can be "Luva nitrílica".
 DEFINING_WORD_COUNT = 2
-UNIT_SPELLINGS = {"litro": "l", "lt": "l", "lts": "l", "grama": "g", "gr": "g", "quilo": "kg"}
 
 
 def match_products(
@@ -56,5 +57,10 @@ def _choose_product(
 
 
 def _split_words(text: str) -> list[str]:
-    words = normalize_tokens(DIGIT_BOUNDARY_PATTERN.sub(" ", text))
-    return [UNIT_SPELLINGS.get(word, word) for word in words]
+    return normalize_tokens(MEASURE_PATTERN.sub(_join_measure, text))
+
+
+def _join_measure(match: re.Match[str]) -> str:
+    """Return one word, so that "100 L" is not found in "50 litros, com 100 unidades"."""
+    spelling = match[2].lower().removesuffix("s")
+    return f" {re.sub('[.,]', 'p', match[1])}{MEASURES_BY_SPELLING.get(spelling, spelling)} "

@@ -11,6 +11,7 @@ from dev.seed.catalog import seed_catalog
 from dev.seed.history import seed_history
 from dev.seed.matching import seed_matching
 from dev.seed.notices import seed_notices
+from dev.seed.price_sheets import seed_price_sheets
 from dev.seed.results import seed_results
 from dev.seed.tasks import seed_tasks
 from dev.seed.vault import seed_vault
@@ -30,6 +31,7 @@ def seed_once(services: Services) -> None:
     seed_vault(services, accounts)
     run_jobs_once(services)
     seed_board(services, accounts)
+    seed_price_sheets(services, accounts)
     seed_history(services)
     seed_results(services, accounts)
     seed_tasks(services, accounts)

@@ -105,6 +105,8 @@ def test_line_outlives_its_product(client, owner, card, product):
         (["Água sanitária 1L", "Água sanitária 5L"], "Água sanitária", None),
         (["Luva nitrílica", "Luva nitrílica M"], "Lote 2 - Luvas nitrílicas M", "Luva nitrílica M"),
         (["Luva nitrílica azul", "Luva nitrílica M"], "Luva nitrílica azul M", None),
+        (["Saco de lixo 100 L"], "SACO DE LIXO 50 LITROS (C/100UNI)", None),
+        (["Água mineral 5 L"], "Água mineral 1,5 L", None),
         (["Detergente"], "Dispenser para detergente", None),
     ],
 )

@@ -89,7 +89,12 @@ class Header:
         if len(indexes) > 1:
             headings = [self.row.cells[index] for index in indexes]
             detail = f"Columns {headings} can each hold {field}."
-            raise InvalidInputError("sheet_ambiguous_columns", detail, headings=headings)
+            raise InvalidInputError(
+                "sheet_ambiguous_columns",
+                detail,
+                first_heading=headings[0],
+                second_heading=headings[1],
+            )
         return indexes[0] if indexes else None
 
     def list_ignored_headings(self) -> list[str]:
