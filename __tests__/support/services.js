@@ -2,6 +2,7 @@ import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
 
 import {createDeviceStore} from '../../dev/fakes/deviceStore';
+import {createFakeSaveDialog} from '../../dev/fakes/fakeSaveDialog';
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {createTestDatabase} from './database';
 
@@ -44,7 +45,7 @@ function createSecureStorage() {
   };
 }
 
-function createMockFiles() {
+function createMockFiles(device) {
   return {
     pick: jest.fn(async () => buildLocalFile()),
     upload: jest.fn(async () => ({status: 201, body: '{}'})),
@@ -53,6 +54,7 @@ function createMockFiles() {
       file: buildLocalFile({name: fileName}),
     })),
     open: jest.fn(async () => {}),
+    save: createFakeSaveDialog(device),
     delete: jest.fn(async () => {}),
     retainUploads: jest.fn(async () => {}),
     clearDownloads: jest.fn(async () => {}),
@@ -71,7 +73,7 @@ export function createTestServices(deviceState) {
     openDatabase: () => database,
     loadFonts: async () => {},
     hideSplash: async () => {},
-    files: createMockFiles(),
+    files: createMockFiles(device),
     CameraView,
     PdfView,
     DatePicker,

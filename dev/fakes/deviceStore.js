@@ -22,6 +22,9 @@ export function createDeviceStore(initialState) {
     pendingReceipt: null,
     sharedItems: [],
     openedFiles: [],
+    /** @type {'success' | 'cancel' | 'failure'} */
+    saveOutcome: 'success',
+    savedFiles: [],
     settingsOpenCount: 0,
     ...initialState,
   }));

@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import {createFakeSaveDialog} from '../fakes/fakeSaveDialog';
 import {
   createLocalFile,
   deleteLocalFile,
@@ -59,6 +60,7 @@ export function createBrowserFiles(device) {
       link.download = file.name;
       link.click();
     },
+    save: createFakeSaveDialog(device),
     delete: deleteLocalFile,
     // A leftover file costs the preview nothing.
     retainUploads: async () => {},

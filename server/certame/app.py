@@ -32,6 +32,8 @@ from certame.outcomes.router import router as outcomes_router
 from certame.price_sheets.router import router as price_sheets_router
 from certame.prices.router import router as prices_router
 from certame.privacy.router import router as privacy_router
+from certame.proposals.profile_router import router as profile_router
+from certame.proposals.router import router as proposals_router
 from certame.reference.router import router as reference_router
 from certame.search.router import router as search_router
 from certame.shares.router import router as shares_router
@@ -58,6 +60,8 @@ ROUTERS = (
     board_router,
     manual_cards_router,
     checklists_router,
+    profile_router,
+    proposals_router,
     tasks_router,
     price_sheets_router,
     annotations_router,

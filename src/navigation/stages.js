@@ -7,6 +7,7 @@ import boardRoutes from '../screens/board/routes';
 import catalogRoutes from '../screens/catalog/routes';
 import chatRoutes from '../screens/chat/routes';
 import dashboardRoutes from '../screens/dashboard/routes';
+import documentRoutes from '../screens/documents/routes';
 import marketRoutes from '../screens/market/routes';
 import memberRoutes from '../screens/members/routes';
 import noticeRoutes from '../screens/notice/routes';
@@ -40,6 +41,7 @@ export const ROUTES_BY_STAGE = {
     ...catalogRoutes,
     ...chatRoutes,
     ...dashboardRoutes,
+    ...documentRoutes,
     ...linkRoutes,
     ...marketRoutes,
     ...memberRoutes,

@@ -114,6 +114,8 @@ import {createContext, useContext} from 'react';
  *   => Promise<TransferResponse>} download
  * @property {(file: LocalFile) => Promise<void>} open Opens the file in another
  *   app, or in the share sheet if none supports it.
+ * @property {(file: LocalFile) => Promise<boolean>} save Offers a copy in the
+ *   system's save dialog. Resolves to false on cancel.
  * @property {(file: LocalFile) => Promise<void>} delete Ignores a missing file.
  * @property {(files: LocalFile[]) => Promise<void>} retainUploads Deletes every
  *   other picked file and photo. Call only while no form is open.

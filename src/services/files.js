@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import {pickFile} from './filePicker';
+import {saveFile} from './fileSaver';
 import {
   createFilePath,
   deleteDirectory,
@@ -103,6 +104,7 @@ export const files = {
   upload: uploadFile,
   download: downloadFile,
   open: openFile,
+  save: saveFile,
   delete: file => deleteStoredFile(resolveFilePath(file)),
   retainUploads,
   clearDownloads: () => deleteDirectory(getAreaDirectory('downloads')),

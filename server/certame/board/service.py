@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import column, exists, select, table
+from sqlalchemy import column, exists, or_, select, table
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
@@ -35,8 +35,11 @@ from certame.organizations.models import Member, MemberStatus
 from certame.shares.models import Share
 from certame.vault.requirements import USUAL_REQUIREMENTS
 
-# That package imports this one, so its table is named here instead of imported.
-SHEETS = table("price_sheets", column("opportunity_id"))
+# Their packages import this one, so these tables are named here instead of imported.
+WORK_TABLES = [
+    table(name, column("opportunity_id"))
+    for name in ("price_sheets", "proposal_terms", "declaration_confirmations", "bundle_downloads")
+]
 
 
 def get_opportunity(
@@ -86,7 +89,7 @@ def add_opportunity(
 
 
 def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunity_id: UUID) -> None:
-    """Undo `add_opportunity`. A card with a move, a sheet or a teammate's work is kept."""
+    """Undo `add_opportunity`. A card with a move, bid work or a teammate's work is kept."""
     opportunity = get_opportunity(session, org_id, opportunity_id, for_update=True)
     has_moved = exists().where(
         StageLog.opportunity_id == opportunity_id, StageLog.kind != StageLogKind.CREATED
@@ -94,13 +97,15 @@ def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunit
     has_teammate_edit = exists().where(
         FieldChange.opportunity_id == opportunity_id, FieldChange.by_user.is_distinct_from(user_id)
     )
-    has_sheet_edit = exists().where(SHEETS.c.opportunity_id == opportunity_id)
+    has_work = or_(
+        *(exists().where(rows.c.opportunity_id == opportunity_id) for rows in WORK_TABLES)
+    )
     has_teammate_task = exists().where(
         Task.opportunity_id == opportunity_id, Task.created_by.is_distinct_from(user_id)
     )
     was_merged = exists().where(MergedOpportunity.opportunity_id == opportunity_id)
     if session.scalar(
-        select(has_moved | has_teammate_edit | has_teammate_task | has_sheet_edit | was_merged)
+        select(has_moved | has_teammate_edit | has_teammate_task | has_work | was_merged)
     ):
         raise ConflictError(
             "opportunity_has_moves",

@@ -17,13 +17,13 @@ from certame.board.models import Opportunity
 from certame.core.bulk_insert import copy_rows
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
-from certame.core.locks import acquire_advisory_lock
 from certame.ingestion.duplicate_lookup import build_duplicate_condition
 from certame.ingestion.grouping import group_by_tender, join_tenders, split_tender
 from certame.ingestion.tender_merging import merge_tenders
 from certame.matching.models import Match
 from certame.notices.duplicates import select_listed_notice
 from certame.notices.events import NoticeState, capture_state, derive_events
+from certame.notices.locks import lock_notice_writes
 from certame.notices.models import (
     LIVE_STATUSES,
     Notice,
@@ -59,11 +59,6 @@ IDENTITY_COLUMNS = (
     "duplicate_key",
     "pcp_id",
 )
-
-
-def lock_notice_writes(session: Session) -> None:
-    """Wait for other writers, because two could each insert and list a record of one tender."""
-    acquire_advisory_lock(session, "notice_writes")
 
 
 class NoticeChangeSet:

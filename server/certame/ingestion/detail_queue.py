@@ -10,9 +10,9 @@ from sqlalchemy.orm import Session, undefer
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
-from certame.ingestion.change_set import lock_notice_writes
 from certame.ingestion.models import DetailFetch, FetchKind, ResultFetch
 from certame.matching.models import Match
+from certame.notices.locks import lock_notice_writes
 from certame.notices.models import LIVE_STATUSES, DetailRequest, Notice, NoticeStatus
 
 CLAIM_BATCH_SIZE = 10

@@ -10,10 +10,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.core.database import build_any_condition
-from certame.ingestion.change_set import lock_notice_writes
 from certame.ingestion.detail_store import store_details
 from certame.ingestion.items import load_items
 from certame.ingestion.records import ItemRecord, NoticeDetails
+from certame.notices.locks import lock_notice_writes
 from certame.notices.models import Notice
 
 BATCH_ITEM_COUNT = 5000

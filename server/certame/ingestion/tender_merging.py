@@ -9,10 +9,14 @@ from certame.matching.merging import merge_matches
 from certame.notices.models import Tender
 from certame.price_sheets.card_values import refresh_bid_values
 from certame.price_sheets.merging import merge_sheets
+from certame.proposals.merging import merge_proposals
 from certame.shares.models import Share
 
 MODELS_WITHOUT_UNIQUE_KEY = (Annotation, Share)
-CARD_MERGERS = (merge_sheets,)
+CARD_MERGERS = (
+    merge_sheets,
+    merge_proposals,
+)
 
 
 def merge_tenders(session: Session, merged_id: str, kept_id: str) -> None:

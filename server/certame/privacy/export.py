@@ -19,8 +19,10 @@ from certame.board.task_models import Task
 from certame.chat.models import ChatMessage
 from certame.matching.models import MatchView
 from certame.notices.models import Notice
-from certame.organizations.models import Member, Organization
+from certame.organizations.models import Member, Organization, Role
 from certame.price_sheets.models import SheetChange
+from certame.proposals.models import BundleDownload, CompanyProfile, DeclarationConfirmation
+from certame.proposals.profiles import describe_profile
 from certame.shares.models import Share
 from certame.vault.models import Document, DocumentVersion
 
@@ -87,6 +89,23 @@ def export_account(session: Session, user: User) -> bytes:
         "calendar_subscriptions": select(
             CalendarToken.created_at, CalendarToken.last_read_at
         ).where(CalendarToken.user_id == user.id),
+        "declarations": select(
+            Opportunity.org_id,
+            notice_id,
+            DeclarationConfirmation.kind,
+            DeclarationConfirmation.text,
+            DeclarationConfirmation.confirmed_at,
+        )
+        .join(Opportunity.notice)
+        .join(DeclarationConfirmation, DeclarationConfirmation.opportunity_id == Opportunity.id)
+        .where(DeclarationConfirmation.confirmed_by == user.id),
+        "bundle_downloads": select(
+            Opportunity.org_id, notice_id, BundleDownload.file_names, BundleDownload.downloaded_at
+        )
+        .join(Opportunity.notice)
+        .join(BundleDownload, BundleDownload.opportunity_id == Opportunity.id)
+        .where(BundleDownload.user_id == user.id)
+        .order_by(BundleDownload.id),
         "document_uploads": _select_uploads(Document, user.id).union_all(
             _select_uploads(DocumentVersion, user.id).join_from(DocumentVersion, Document)
         ),
@@ -111,9 +130,17 @@ def export_account(session: Session, user: User) -> bytes:
         for name, statement in statements.items()
     }
     alerts = session.scalars(select(Alert).filter_by(user_id=user.id).order_by(Alert.created_at))
+    profiles = session.scalars(
+        select(CompanyProfile)
+        .join(Member, Member.org_id == CompanyProfile.org_id)
+        .where(Member.user_id == user.id, Member.role == Role.OWNER)
+    )
     document = {
         "account": UserResponse.model_validate(user),
         **sections,
+        "company_profiles": [
+            {"org_id": profile.org_id, **dict(describe_profile(profile))} for profile in profiles
+        ],
         "alerts": [describe_alert(alert) for alert in alerts],
         "alert_preferences": {"disabled_kinds": list_disabled_kinds(session, user.id)},
     }

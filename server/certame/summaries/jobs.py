@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from certame.core.clock import get_now
 from certame.core.jobs import Job, process_batches
 from certame.core.services import Services
-from certame.ingestion.change_set import lock_notice_writes
+from certame.notices.locks import lock_notice_writes
 from certame.summaries import coverage
 from certame.summaries.amendments import extract_current_facts
 from certame.summaries.challenge_terms import store_challenge_terms

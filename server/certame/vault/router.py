@@ -2,7 +2,6 @@ import mimetypes
 from datetime import timedelta
 from functools import partial
 from typing import Annotated
-from urllib.parse import quote
 from uuid import UUID
 
 import structlog
@@ -12,6 +11,7 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import Session
 
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
+from certame.core.downloads import build_download_headers
 from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.rate_limits import RateLimit, count_attempt
@@ -220,14 +220,6 @@ def _stream_file(
         version_id=str(version.version_id),
         user_id=str(user_id),
     )
-    file_name = quote(f"{version.title}{mimetypes.guess_extension(version.mime)}", safe="")
-    return StreamingResponse(
-        chunks,
-        media_type=version.mime,
-        headers={
-            "Content-Length": str(version.size_bytes),
-            "Content-Disposition": f"attachment; filename*=UTF-8''{file_name}",
-            "Cache-Control": "no-store",
-            "X-Content-Type-Options": "nosniff",
-        },
-    )
+    file_name = f"{version.title}{mimetypes.guess_extension(version.mime)}"
+    headers = build_download_headers(file_name) | {"Content-Length": str(version.size_bytes)}
+    return StreamingResponse(chunks, media_type=version.mime, headers=headers)

@@ -12,6 +12,7 @@ from dev.seed.history import seed_history
 from dev.seed.matching import seed_matching
 from dev.seed.notices import seed_notices
 from dev.seed.price_sheets import seed_price_sheets
+from dev.seed.profile import seed_profile
 from dev.seed.results import seed_results
 from dev.seed.tasks import seed_tasks
 from dev.seed.vault import seed_vault
@@ -24,6 +25,7 @@ def seed_once(services: Services) -> None:
             return
         accounts = seed_accounts(session)
     seed_billing(services, accounts)
+    seed_profile(services, accounts)
     seed_catalog(services, accounts)
     # The rules exist before the notices, so that the first matches raise alerts.
     seed_matching(services, accounts)

@@ -15,6 +15,7 @@ from tests.factories import (
     save_row,
 )
 from tests.notice_factories import create_notice
+from tests.proposals.api_calls import prepare_bid_files
 from tests.vault.uploads import upload_document
 
 
@@ -44,6 +45,7 @@ def create_rows(client, session, settings, services):
         opportunity_id = post_row("/opportunities", notice_id=notice_id)
         lines_path = f"/opportunities/{opportunity_id}/checklist/lines"
         checklist = client.post(lines_path, json={"name": "Carta"}, headers=actor.headers).json()
+        prepare_bid_files(client, actor, opportunity_id, document_id)
         conflict = MoveConflict(
             opportunity_id=opportunity_id, user_id=actor.user_id, winning_stage=Stage.MONITORING
         )

@@ -25,6 +25,7 @@ ACCOUNT_PATH_PATTERN = re.compile(
     r"/(agenda|alerts|alert-preferences|chat/consent|devices|invitations|me|organizations|portals)\b"
 )
 OWNER_PATH_PATTERN = re.compile(r"/(billing|members(?!/active)|organization\b|.*/reopen)")
+EDITOR_READ_PATHS = ("/chat/messages", "/opportunities/{opportunity_id}/bundle/file")
 VIEWER_WRITE_PATHS = ("/organization/membership", "/matches/views", "/matches/views/all")
 # Fields that do not name a row of an organization: public rows, and ids that the client generates.
 UNSCOPED_FIELDS = {
@@ -53,12 +54,14 @@ RESTRICTED_OPERATIONS = [
     entry for entry in MEMBER_OPERATIONS if entry.path not in VIEWER_WRITE_PATHS
 ]
 OWNER_OPERATIONS = [
-    entry for entry in RESTRICTED_OPERATIONS if OWNER_PATH_PATTERN.match(entry.path)
+    entry
+    for entry in RESTRICTED_OPERATIONS
+    if OWNER_PATH_PATTERN.match(entry.path) and str(entry) != "GET /organization/profile"
 ]
 EDITOR_OPERATIONS = [
     entry
     for entry in RESTRICTED_OPERATIONS
-    if (entry.method != "GET" or entry.path == "/chat/messages") and entry not in OWNER_OPERATIONS
+    if (entry.method != "GET" or entry.path in EDITOR_READ_PATHS) and entry not in OWNER_OPERATIONS
 ]
 READER_OPERATIONS = [
     entry for entry in MEMBER_OPERATIONS if entry not in OWNER_OPERATIONS + EDITOR_OPERATIONS

@@ -6,6 +6,7 @@ export {default as catalog} from './catalog.json';
 export {default as chat} from './chat.json';
 export {default as common} from './common.json';
 export {default as dashboard} from './dashboard.json';
+export {default as documents} from './documents.json';
 export {default as feed} from './feed.json';
 export {default as market} from './market.json';
 export {default as members} from './members.json';

@@ -123,6 +123,12 @@ export default function OrganizationScreen({navigation}) {
             />
           )}
           <ListRow
+            icon="document-text-outline"
+            title={t('documents:profile.title')}
+            subtitle={t('documents:profile.summary')}
+            onPress={() => navigation.navigate('CompanyProfile')}
+          />
+          <ListRow
             icon="exit-outline"
             tone="warning"
             title={t('leave.action')}

@@ -2,7 +2,7 @@
 {% block title %}Política de privacidade{% endblock %}
 {% block content %}
 <h2>O que guardamos</h2>
-<p>Seu nome, e-mail e idioma; os dados, o catálogo e os monitoramentos da sua empresa; o quadro, as tarefas, as notas, os alertas e as conversas com o assistente; os documentos do cofre; o identificador do aparelho para notificações; e o estado da assinatura. Usamos esses dados apenas para prestar o serviço. O aplicativo não tem publicidade e não usa a sua localização.</p>
+<p>Seu nome, e-mail e idioma; os dados, o catálogo e os monitoramentos da sua empresa; o quadro, as tarefas, as notas, os alertas e as conversas com o assistente; as propostas e declarações, com o nome, o CPF e a identidade do representante e a conta bancária da empresa; os documentos do cofre e o registro de quem os baixou; o identificador do aparelho para notificações; e o estado da assinatura. Usamos esses dados apenas para prestar o serviço. O aplicativo não tem publicidade e não usa a sua localização.</p>
 <h2>Quem vê</h2>
 <p>Os dados de uma empresa só aparecem para os membros dela. As conversas com o assistente só aparecem para você. Os arquivos do cofre são guardados com criptografia, e a senha nunca é guardada de forma legível.</p>
 <h2>O que enviamos a terceiros</h2>

@@ -1,0 +1,45 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {
+  deleteLogo,
+  editCompanyProfile,
+  fetchCompanyProfile,
+  uploadLogo,
+} from '../api/companyProfileApi';
+import {useServices} from '../services/ServicesContext';
+import {useScreenQuery} from './useScreenQuery';
+import {useSubmit} from './useSubmit';
+
+const PROFILE_KEY = ['companyProfile'];
+
+export function useCompanyProfile() {
+  return useScreenQuery({
+    queryKey: PROFILE_KEY,
+    queryFn: fetchCompanyProfile,
+    staleTime: 0,
+    meta: {persist: true},
+  });
+}
+
+function useStoreProfile() {
+  const queryClient = useQueryClient();
+  return profile => queryClient.setQueryData(PROFILE_KEY, profile);
+}
+
+export function useEditCompanyProfile() {
+  return useSubmit({
+    mutationFn: edit => editCompanyProfile(edit),
+    onSuccess: useStoreProfile(),
+  });
+}
+
+/** Takes a picked file, which it deletes afterwards, or null to remove the logo. */
+export function useSetLogo() {
+  const {files} = useServices();
+  return useMutation({
+    mutationFn: file =>
+      file
+        ? uploadLogo(files, file).finally(() => files.delete(file))
+        : deleteLogo(),
+    onSuccess: useStoreProfile(),
+  });
+}
