@@ -1,8 +1,16 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import {fetchPriceSheet, updatePricingDefaults} from '../api/priceSheetApi';
-import {enqueueMutation, usePendingMutations} from '../offline/mutationQueue';
-import {getCardValues, projectSheet} from '../offline/sheetProjection';
+import {
+  enqueueMutation,
+  usePendingMutations,
+  useQueueStore,
+} from '../offline/mutationQueue';
+import {
+  applySheetValues,
+  getCardValues,
+  projectSheet,
+} from '../offline/sheetProjection';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
@@ -56,6 +64,13 @@ export function useEditPriceSheet(card, sheet) {
   return useSubmit({
     mutationFn({edit, previews}) {
       const {totals} = projectSheet(sheet, [{edit, previews}]);
+      // A toast's undo calls this with the card as it was before the undone edit.
+      const currentCard = applySheetValues(
+        card,
+        useQueueStore
+          .getState()
+          .entries.filter(entry => entry.kind === 'priceSheet' && !entry.error),
+      );
       return enqueueMutation({
         kind: 'priceSheet',
         payload: {
@@ -63,7 +78,7 @@ export function useEditPriceSheet(card, sheet) {
           noticeTitle: card.notice.title,
           edit,
           previews,
-          cardValues: getCardValues(card, edit, sheet.totals, totals),
+          cardValues: getCardValues(currentCard, edit, sheet.totals, totals),
         },
       });
     },

@@ -102,7 +102,6 @@ export default function CollapsingHeader({
             <Animated.View style={[raisedStyle, fadingStyle]}>
               <View
                 aria-hidden={isCollapsed}
-                testID="header-details"
                 onLayout={event => setDistance(event.nativeEvent.layout.height)}
                 style={styles.details}>
                 <Text

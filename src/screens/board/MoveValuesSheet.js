@@ -1,25 +1,26 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormSheet, IconText, Text} from '../../components';
-import {useOutcome} from '../../hooks/useOutcome';
+import {FormSheet, IconText, Text, TextLink} from '../../components';
 import {
   FINAL_STAGES,
   findMissingField,
   REQUIRED_FIELDS,
 } from '../../utils/stages';
 import CardField, {formatFieldText, parseFieldText} from './CardField';
+import {useAwardSuggestion} from './useAwardSuggestion';
 
-/** Asks for the value that `toStage` requires, or for the reason of a loss or a drop. */
-export default function MoveValuesSheet({card, toStage, move}) {
+function ValuesSheet({
+  card,
+  toStage,
+  move,
+  name,
+  initialValue,
+  hintKey,
+  children,
+}) {
   const {t} = useTranslation('board');
-  const name = REQUIRED_FIELDS[toStage] ?? 'reason';
-  const isAward = name === 'awarded_value';
-  const outcome = useOutcome(card, {isEnabled: isAward}).data;
-  const portalValue = isAward ? outcome?.awarded_value : null;
-  const initialValue = isAward
-    ? (portalValue ?? card.awarded_value ?? card.bid_value)
-    : card[name];
-  // The portal's value can arrive after the sheet opens, and then replaces no typed text.
+  // A suggested value can arrive after the sheet opens, and then replaces no typed text.
   const form = useForm({
     values: {[name]: formatFieldText(name, initialValue)},
     resetOptions: {keepDirtyValues: true},
@@ -35,11 +36,9 @@ export default function MoveValuesSheet({card, toStage, move}) {
       submitLabel={t('move.submit')}
       onSubmit={submitForm}
       onClose={move.closeStep}>
-      {Boolean(portalValue || findMissingField(card, toStage)) && (
+      {Boolean(hintKey || findMissingField(card, toStage)) && (
         <Text color="textSecondary">
-          {t(
-            portalValue ? 'outcome:portalValueHint' : `errors.${name}_required`,
-          )}
+          {t(hintKey ?? `errors.${name}_required`)}
         </Text>
       )}
       <CardField
@@ -50,9 +49,49 @@ export default function MoveValuesSheet({card, toStage, move}) {
         stage={toStage}
         onSubmit={submitForm}
       />
+      {children}
       {FINAL_STAGES.includes(toStage) && (
         <IconText icon="lock-closed-outline">{t('move.finalWarning')}</IconText>
       )}
     </FormSheet>
+  );
+}
+
+function AwardedValueSheet(sheetProps) {
+  const {card, move} = sheetProps;
+  const {t} = useTranslation('priceSheet');
+  const navigation = useNavigation();
+  const isOnResults = useRoute().name === 'ItemResults';
+  const {value, hintKey, canRecordByItem} = useAwardSuggestion(card);
+
+  function openResults() {
+    move.closeStep();
+    navigation.navigate('ItemResults', {opportunityId: card.id});
+  }
+
+  return (
+    <ValuesSheet
+      {...sheetProps}
+      name="awarded_value"
+      initialValue={value}
+      hintKey={hintKey}>
+      {canRecordByItem && !isOnResults && (
+        <TextLink label={t('results.byItem')} onPress={openResults} />
+      )}
+    </ValuesSheet>
+  );
+}
+
+/** Asks for the value that `toStage` requires, or for the reason of a loss or a drop. */
+export default function MoveValuesSheet(sheetProps) {
+  const name = REQUIRED_FIELDS[sheetProps.toStage] ?? 'reason';
+  return name === 'awarded_value' ? (
+    <AwardedValueSheet {...sheetProps} />
+  ) : (
+    <ValuesSheet
+      {...sheetProps}
+      name={name}
+      initialValue={sheetProps.card[name]}
+    />
   );
 }

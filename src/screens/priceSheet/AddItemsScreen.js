@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   ActionBar,
   Button,
@@ -12,6 +13,7 @@ import {
   PagedList,
   QueryView,
   SearchInput,
+  TextLink,
 } from '../../components';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
@@ -57,7 +59,7 @@ function ItemRow({line, note, isChecked, onPress}) {
   );
 }
 
-function ItemList({notice, q, sheet, chosenLines, onToggle}) {
+function ItemList({notice, q, sheet, chosenLines, onToggle, onChooseAll}) {
   const {t} = useTranslation('priceSheet');
   const allItemsQuery = useNoticeItems(notice);
   const filteredQuery = useFilteredNoticeItems(notice.id, {
@@ -65,6 +67,11 @@ function ItemList({notice, q, sheet, chosenLines, onToggle}) {
     isMatchedOnly: false,
   });
   const sheetNumbers = new Set(sheet.lines.map(line => line.item_number));
+
+  const query = filteredQuery.isEnabled ? filteredQuery : allItemsQuery;
+  const availableLines = query.items
+    .filter(item => !item.is_cancelled && !sheetNumbers.has(item.number))
+    .map(item => previewItemLine(item, sheet));
 
   function renderItem({item}) {
     const line = previewItemLine(item, sheet);
@@ -91,7 +98,18 @@ function ItemList({notice, q, sheet, chosenLines, onToggle}) {
   }
   return (
     <PagedList
-      query={filteredQuery.isEnabled ? filteredQuery : allItemsQuery}
+      query={query}
+      header={
+        !query.hasNextPage &&
+        availableLines.length > 1 && (
+          <TextLink
+            icon="checkmark-done"
+            label={t('add.all')}
+            onPress={() => onChooseAll(availableLines)}
+            style={styles.allLink}
+          />
+        )
+      }
       renderItem={renderItem}
       keyExtractor={item => String(item.number)}
       gap={spacing.sm}
@@ -118,6 +136,11 @@ function AddItems({card, sheet}) {
       next.set(line.item_number, line);
     }
     setChosenLines(next);
+  }
+
+  function chooseLines(lines) {
+    const entries = lines.map(line => [line.item_number, line]);
+    setChosenLines(new Map([...chosenLines, ...entries]));
   }
 
   async function addLines() {
@@ -149,6 +172,7 @@ function AddItems({card, sheet}) {
             sheet={sheet}
             chosenLines={chosenLines}
             onToggle={toggleLine}
+            onChooseAll={chooseLines}
           />
         )}
       </QueryView>
@@ -192,3 +216,7 @@ export default function AddItemsScreen({route}) {
     </SheetLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  allLink: {alignSelf: 'flex-end', marginVertical: -spacing.md},
+});

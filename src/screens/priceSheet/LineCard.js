@@ -43,7 +43,9 @@ function References({line, noticeId}) {
 function Amounts({line}) {
   const {t} = useTranslation('priceSheet');
   const styles = useStyles();
-  const discount = line.final_discount_percent ?? line.discount_percent;
+  const discount =
+    line.final_discount_percent ??
+    (line.price === line.initial_price && line.discount_percent);
   return (
     <View style={[styles.row, styles.amounts]}>
       <Text variant="bodyStrong">
@@ -51,12 +53,6 @@ function Amounts({line}) {
           formatUnitPrice(line.price),
           discount && `−${formatRate(discount)}`,
         )}
-      </Text>
-      <Text
-        variant="captionStrong"
-        color={getProfitColor(line.profit)}
-        style={styles.expanded}>
-        {describeMargin(line)}
       </Text>
       {Boolean(line.total) && (
         <Text variant="caption" color="textSecondary">
@@ -67,12 +63,32 @@ function Amounts({line}) {
   );
 }
 
+/** The result, or before one the margin. */
+function LineState({line}) {
+  const {t} = useTranslation('priceSheet');
+  const result = getResult(line);
+  if (result) {
+    return (
+      <Badge
+        tone={RESULT_TONES[result]}
+        label={t(`choices.result.${result}`)}
+      />
+    );
+  }
+  return line.price ? (
+    <Text variant="captionStrong" color={getProfitColor(line.profit)}>
+      {describeMargin(line)}
+    </Text>
+  ) : (
+    <Badge tone="neutral" label={t('unpriced')} />
+  );
+}
+
 /** A line of the sheet. `isSelected` is undefined unless the list is selecting. */
 function LineCard({line, noticeId, isSelected, onPress, onLongPress}) {
   const {t} = useTranslation('priceSheet');
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
-  const result = getResult(line);
   return (
     <Card
       role={isSelecting ? 'checkbox' : 'button'}
@@ -92,21 +108,14 @@ function LineCard({line, noticeId, isSelected, onPress, onLongPress}) {
           color="primary"
           numberOfLines={1}
           style={styles.title}>
-          {joinParts(describeLineName(line), line.brand)}
+          {describeLineName(line)}
         </Text>
         {line.isPending && (
           <View accessible aria-label={t('board:card.pending')}>
             <Icon name="sync-outline" size={15} />
           </View>
         )}
-        {result ? (
-          <Badge
-            tone={RESULT_TONES[result]}
-            label={t(`choices.result.${result}`)}
-          />
-        ) : (
-          !line.price && <Badge tone="neutral" label={t('unpriced')} />
-        )}
+        <LineState line={line} />
       </View>
       <Text numberOfLines={2}>{collapseWhitespace(line.description)}</Text>
       <References line={line} noticeId={noticeId} />
@@ -127,9 +136,9 @@ const useStyles = createStyles(({colors, spacing}) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  expanded: {flexGrow: 1},
   amounts: {
     marginTop: spacing.xs,
     paddingTop: spacing.sm,

@@ -15,7 +15,7 @@ import {applyEdit} from '../../offline/sheetProjection';
 import {spacing} from '../../styles';
 import {formatUnitPrice} from '../../utils/money';
 import {calculateLine} from '../../utils/pricing/lineCalculation';
-import {formatValueInput} from '../../utils/pricing/valueText';
+import {formatValueInput, toTexts} from '../../utils/pricing/valueText';
 import {joinParts} from '../../utils/text';
 import ExpandableText from '../notice/ExpandableText';
 import {collapseWhitespace} from '../prices/priceText';
@@ -35,6 +35,8 @@ const FIELD_ROWS = [
   ['unit_cost', 'unit_freight'],
   ['tax_percent', 'margin_percent'],
 ];
+// A description of up to this length fits in the header.
+const HEADER_CHARACTER_COUNT = 20;
 // The editor shows the initial proposal, whatever the session made of it.
 const NO_FINAL_BID = {final_unit_price: null, final_discount_percent: null};
 
@@ -49,28 +51,27 @@ function describePriceHistory(line, t) {
 
 function EditorFooter({position, canEdit, onOpen, onClose}) {
   const {t} = useTranslation('priceSheet');
-  const {previousNumber, nextNumber} = position;
-  const hasNext = nextNumber !== undefined;
+  const {previousLine, nextLine} = position;
   return (
     <>
       <IconButton
         icon="chevron-back"
         variant="tinted"
         label={t('editor.previous')}
-        disabled={previousNumber === undefined}
-        onPress={() => onOpen(previousNumber)}
+        disabled={!previousLine}
+        onPress={() => onOpen(previousLine)}
       />
       <Button
         isExpanded
-        variant={hasNext ? 'secondary' : 'primary'}
+        variant={nextLine ? 'secondary' : 'primary'}
         label={t(canEdit ? 'editor.finish' : 'common:actions.close')}
         onPress={onClose}
       />
-      {hasNext && (
+      {nextLine && (
         <Button
           isExpanded
           label={t('editor.next')}
-          onPress={() => onOpen(nextNumber)}
+          onPress={() => onOpen(nextLine)}
         />
       )}
     </>
@@ -78,15 +79,14 @@ function EditorFooter({position, canEdit, onOpen, onClose}) {
 }
 
 /**
- * Prices one line, and saves it on the way to another. `focus` is a ref with the name of
- * the focused field, so that the next line opens on the same one, like a spreadsheet's column.
+ * Prices one line, and saves it on the way to another. The inputs stay mounted, so the
+ * keyboard stays on the same field, like the cursor in a spreadsheet's column.
  */
 export default function LineEditor({
   card,
   sheet,
   line,
   position,
-  focus,
   banners,
   onOpen,
 }) {
@@ -103,10 +103,13 @@ export default function LineEditor({
     names,
   });
   const {applyChange, removeLines} = useQuickEdit(card, sheet);
-  const [firstFocusedName] = useState(focus.current);
   const [isClosing, setIsClosing] = useState(false);
+  const description = collapseWhitespace(line.description);
+  // On the way to 0,50 the price is zero, which deserves no warning.
+  const typedValues =
+    values.unit_price === '0.00' ? {...values, unit_price: null} : values;
   const preview = calculateLine(
-    applyEdit(line, {...values, ...NO_FINAL_BID}),
+    applyEdit(line, {...typedValues, ...NO_FINAL_BID}),
     sheet.settings,
   );
 
@@ -118,15 +121,19 @@ export default function LineEditor({
   }, [closeScreen, isClosing]);
 
   const saveAndClose = () => save(() => setIsClosing(true));
-  const saveAndOpen = number => save(() => onOpen(number));
+  const saveAndOpen = otherLine =>
+    save(() => {
+      form.reset(toTexts(otherLine, names));
+      onOpen(otherLine);
+    });
 
   function submitField(name) {
     if (name !== bidName) {
       form.setFocus(names[names.indexOf(name) + 1]);
-    } else if (position.nextNumber === undefined) {
+    } else if (!position.nextLine) {
       saveAndClose();
     } else {
-      saveAndOpen(position.nextNumber);
+      saveAndOpen(position.nextLine);
     }
   }
 
@@ -134,10 +141,8 @@ export default function LineEditor({
     control: form.control,
     name,
     editable: canEdit,
-    autoFocus: name === firstFocusedName,
     enterKeyHint: 'next',
     submitBehavior: 'submit',
-    onFocus: () => (focus.current = name),
     onSubmitEditing: () => submitField(name),
   });
   const setBid = value =>
@@ -152,10 +157,10 @@ export default function LineEditor({
         <>
           <SheetHeader
             eyebrow={joinParts(
+              describeLineName(line),
               t('editor.position', position),
-              line.lot && t('lot', {name: line.lot}),
             )}
-            title={describeLineName(line)}
+            subject={description}
             actions={
               canEdit && (
                 <LineMenu
@@ -180,10 +185,9 @@ export default function LineEditor({
       }
       contentContainerStyle={styles.content}>
       <ErrorBanner error={editing.error} />
-      <ExpandableText
-        text={collapseWhitespace(line.description)}
-        collapsedLineCount={2}
-      />
+      {description.length > HEADER_CHARACTER_COUNT && (
+        <ExpandableText text={description} collapsedLineCount={2} />
+      )}
       <ProductField line={line} disabled={!canEdit} onChange={applyChange} />
       {FIELD_ROWS.map(row => (
         <FieldRow key={row[0]}>

@@ -1,19 +1,18 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {Screen} from '../../components';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
 import SyncBanners from '../board/SyncBanners';
 import LineEditor from './LineEditor';
 import SheetLoader from './SheetLoader';
 
-function getPosition(numbers, itemNumber) {
-  const index = numbers.indexOf(itemNumber);
+function getPosition(lines, line) {
+  const index = lines.indexOf(line);
   return {
     number: index + 1,
-    total: numbers.length,
-    previousNumber: numbers[index - 1],
-    nextNumber: numbers[index + 1],
+    total: lines.length,
+    previousLine: lines[index - 1],
+    nextLine: lines[index + 1],
   };
 }
 
@@ -21,11 +20,10 @@ function LinePager({card, query, firstNumber, itemNumbers}) {
   const sheet = query.data;
   const closeScreen = useCloseScreen();
   const [itemNumber, setItemNumber] = useState(firstNumber);
-  const focus = useRef(null);
   const lines = new Map(sheet.lines.map(line => [line.item_number, line]));
-  const numbers = (itemNumbers ?? [...lines.keys()]).filter(number =>
-    lines.has(number),
-  );
+  const listedLines =
+    itemNumbers?.map(number => lines.get(number)).filter(Boolean) ??
+    sheet.lines;
   const isRemoved = !lines.has(itemNumber);
 
   useEffect(() => {
@@ -33,26 +31,17 @@ function LinePager({card, query, firstNumber, itemNumbers}) {
       closeScreen();
     }
   }, [closeScreen, isRemoved]);
-  // Someone who closed the keyboard is reading, so the next line does not open it.
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidHide', () => {
-      focus.current = null;
-    });
-    return () => listener.remove();
-  }, []);
 
   return isRemoved ? (
     <Screen />
   ) : (
     <LineEditor
-      key={itemNumber}
       card={card}
       sheet={sheet}
       line={lines.get(itemNumber)}
-      position={getPosition(numbers, itemNumber)}
-      focus={focus}
+      position={getPosition(listedLines, lines.get(itemNumber))}
       banners={<SyncBanners query={query} />}
-      onOpen={setItemNumber}
+      onOpen={line => setItemNumber(line.item_number)}
     />
   );
 }

@@ -9,7 +9,6 @@ import {
   PagedList,
   QueryView,
   SearchInput,
-  Text,
 } from '../../components';
 import {usePriceSheet} from '../../hooks/usePriceSheet';
 import {useRole} from '../../hooks/useSession';
@@ -17,6 +16,7 @@ import {spacing} from '../../styles';
 import {formatCount} from '../../utils/numbers';
 import LineCard from './LineCard';
 import LotHeading from './LotHeading';
+import RatesBanner from './RatesBanner';
 import SelectionBar from './SelectionBar';
 import SheetActionBar from './SheetActionBar';
 import {
@@ -109,11 +109,7 @@ function PriceSheet({card, query}) {
   const header = hasLines && (
     <>
       <TotalsCard sheet={sheet} />
-      {canEdit && !sheet.is_started && query.pendingCount === 0 && (
-        <Text variant="caption" color="textSecondary">
-          {t('draftHint')}
-        </Text>
-      )}
+      {canEdit && <RatesBanner card={card} sheet={sheet} />}
       {(sheet.lines.length >= MIN_SEARCHABLE_COUNT || text !== '') && (
         <SearchInput
           value={text}
@@ -157,7 +153,13 @@ function PriceSheet({card, query}) {
         <SheetActionBar
           card={card}
           sheet={sheet}
-          onStartPricing={() => openLine(listedLines[0] ?? sheet.lines[0])}
+          onStartPricing={() =>
+            openLine(
+              listedLines.find(FILTERS.unpriced) ??
+                listedLines[0] ??
+                sheet.lines[0],
+            )
+          }
           onStartSelecting={() => selection.selectLines([])}
         />
       )}

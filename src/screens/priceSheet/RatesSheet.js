@@ -4,17 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {FormSheet, SwitchRow, Text} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useUpdatePricingDefaults} from '../../hooks/usePriceSheet';
+import {pickValues} from '../../utils/edits';
 import {parseTexts, toTexts} from '../../utils/pricing/valueText';
 import {useQuickEdit} from './useQuickEdit';
 import ValueField, {FieldRow, validateRates} from './ValueField';
 
 const NAMES = ['tax_percent', 'margin_percent'];
 
-/** The rates that all of `lines` have, or else the company's. */
+/** Each rate on which `lines` agree, or else the company's. */
 function getInitialRates(lines, defaults) {
   const getRate = name => {
-    const rates = new Set(lines.map(line => line[name]));
-    return (rates.size === 1 && [...rates][0]) || defaults[name];
+    const rates = new Set(lines.map(line => line[name]).filter(Boolean));
+    return rates.size === 1 ? [...rates][0] : defaults[name];
   };
   return Object.fromEntries(NAMES.map(name => [name, getRate(name)]));
 }
@@ -34,7 +35,10 @@ export default function RatesSheet({card, sheet, lines, onSaved, onClose}) {
   const savesDefaults = isOnline && (isDefault || lines.length === 0);
 
   async function applyRates(rates) {
-    if (lines.length === 0 || (await editLines(lines, () => rates))) {
+    // A blank field keeps each line's own rate.
+    const names = NAMES.filter(name => rates[name]);
+    const isEmpty = lines.length === 0 || names.length === 0;
+    if (isEmpty || (await editLines(lines, () => pickValues(rates, names)))) {
       onSaved();
     }
   }

@@ -6,7 +6,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useRole} from '../../hooks/useSession';
 import {getResult} from '../../utils/pricing/lineCalculation';
 import {listActiveLines} from '../../utils/pricing/sheetCalculation';
-import {FINAL_STAGES} from '../../utils/stages';
+import {FINAL_STAGES, STAGES_BEFORE_SUBMISSION} from '../../utils/stages';
 import FillPricesSheet from './FillPricesSheet';
 import RatesSheet from './RatesSheet';
 import RulesSheet from './RulesSheet';
@@ -40,14 +40,23 @@ const READER_ACTIONS = ['session', 'results', 'file'];
 const ACTIONS_WITHOUT_LINES = ['rates', 'rules', 'file'];
 
 /** The next step of the bid. */
-function getMainAction(card, {lines, totals}, canEdit) {
+function getMainAction(
+  card,
+  {lines, totals, has_final_bid: hasFinalBid},
+  canEdit,
+) {
   if (lines.length === 0) {
     return canEdit ? 'add' : null;
   }
   if (FINAL_STAGES.includes(card.stage) || lines.some(getResult)) {
     return 'results';
   }
-  return canEdit && totals.priced_line_count === 0 ? 'price' : 'session';
+  const pricedCount = totals.priced_line_count;
+  const isPreparing =
+    STAGES_BEFORE_SUBMISSION.includes(card.stage) && !hasFinalBid;
+  const isPricing =
+    pricedCount === 0 || (isPreparing && pricedCount < totals.line_count);
+  return canEdit && isPricing ? 'price' : 'session';
 }
 
 export default function SheetActionBar({

@@ -26,8 +26,8 @@ export default function TotalsCard({sheet: {totals, has_final_bid: isFinal}}) {
             isFinal
               ? t('totals.initial', {value: formatMoney(totals.initial_total)})
               : t('totals.pricedCount', {
-                  pricedCount: totals.priced_line_count,
-                  count: totals.line_count,
+                  number: totals.priced_line_count,
+                  total: totals.line_count,
                 })
           }
         />

@@ -17,18 +17,28 @@ export function useSheetForm({card, sheet, record, names, addedValues}) {
 
   function queueEdit(changes) {
     const onSuccess = onSavedRef.current;
-    if (Object.keys(changes.previous).length === 0) {
+    const changedNames = Object.keys(changes.previous);
+    if (changedNames.length === 0) {
       onSuccess();
       return;
     }
+    // A line that was added offline lacks its blank fields.
+    const previous = Object.fromEntries(
+      changedNames.map(name => [name, changes.previous[name] ?? null]),
+    );
     const edit =
       'item_number' in record
         ? {
             lines: [
-              {item_number: record.item_number, ...addedValues, ...changes},
+              {
+                item_number: record.item_number,
+                ...addedValues,
+                ...changes,
+                previous,
+              },
             ],
           }
-        : {lots: [{name: record.name, ...changes}]};
+        : {lots: [{name: record.name, ...changes, previous}]};
     editing.mutate({edit}, {onSuccess});
   }
 
