@@ -6,13 +6,13 @@ import {formatMoney} from '../../utils/money';
 import {describeMargin, getProfitColor} from './sheetText';
 
 /** The total and the margin of `totals`, which is a line or the totals of a lot. */
-export default function BidOutcome({totals, style}) {
+export default function BidOutcome({totals}) {
   const {t} = useTranslation('priceSheet');
   if (!totals.total) {
     return null;
   }
   return (
-    <View accessible style={[styles.row, style]}>
+    <View accessible style={styles.row}>
       <Text variant="bodyStrong">
         {t('totalOf', {value: formatMoney(totals.total)})}
       </Text>

@@ -53,7 +53,7 @@ function EditorFooter({position, canEdit, onOpen, onClose}) {
   const {t} = useTranslation('priceSheet');
   const {previousLine, nextLine} = position;
   return (
-    <>
+    <View style={styles.buttons}>
       <IconButton
         icon="chevron-back"
         variant="tinted"
@@ -74,7 +74,7 @@ function EditorFooter({position, canEdit, onOpen, onClose}) {
           onPress={() => onOpen(nextLine)}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -176,12 +176,15 @@ export default function LineEditor({
         </>
       }
       footer={
-        <EditorFooter
-          position={position}
-          canEdit={canEdit}
-          onOpen={saveAndOpen}
-          onClose={saveAndClose}
-        />
+        <View style={styles.footer}>
+          <BidOutcome totals={preview} />
+          <EditorFooter
+            position={position}
+            canEdit={canEdit}
+            onOpen={saveAndOpen}
+            onClose={saveAndClose}
+          />
+        </View>
       }
       contentContainerStyle={styles.content}>
       <ErrorBanner error={editing.error} />
@@ -220,7 +223,6 @@ export default function LineEditor({
             })}
           </Text>
         )}
-        <BidOutcome totals={preview} />
       </View>
       <WarningBanners
         line={preview}
@@ -234,4 +236,6 @@ export default function LineEditor({
 const styles = StyleSheet.create({
   content: {gap: spacing.md},
   bid: {gap: spacing.sm},
+  footer: {flex: 1, gap: spacing.sm},
+  buttons: {flexDirection: 'row', gap: spacing.sm},
 });
