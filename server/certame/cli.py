@@ -3,7 +3,6 @@
 Loading the routes takes a third of the start-up, so only the commands that need them import them.
 """
 
-import gc
 import json
 import sys
 from contextlib import suppress
@@ -12,11 +11,11 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
+from certame.core.errors import DomainError
 from certame.core.logs import configure_logging
 from certame.core.migrations import migrate_database
 from certame.core.programs import report_missing_programs
@@ -24,13 +23,19 @@ from certame.core.services import Services
 from certame.core.settings import Settings
 from certame.ingestion import commands as ingestion_commands
 from certame.ingestion.history import command as history_command
+from certame.operations import commands as operator_commands
 from certame.production import create_services
+from certame.serving import (
+    configure_garbage_collector,
+    parse_metrics_address,
+    run_api,
+    start_metrics_server,
+)
 from certame.vault import commands as vault_commands
 from certame.vault.key_check import WrongKeyError, verify_vault_key
 from certame.worker import create_all_jobs, run_scheduler
 
 DATE_FORMATS = ["%Y-%m-%d"]
-GC_ALLOCATION_THRESHOLD = 20_000
 
 StartDate = Annotated[datetime, typer.Option("--from", formats=DATE_FORMATS)]
 EndDate = Annotated[datetime, typer.Option("--to", formats=DATE_FORMATS)]
@@ -38,6 +43,13 @@ InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 ItemFile = Annotated[
     Path | None,
     typer.Option(exists=True, dir_okay=False, help="PNCP items, each with numeroControlePNCP."),
+]
+OrganizationReference = Annotated[str, typer.Argument(help="The organization's id or CNPJ.")]
+MetricsAddress = Annotated[
+    str | None,
+    typer.Option(
+        metavar="[HOST:]PORT", help="Serve Prometheus metrics there.", parser=parse_metrics_address
+    ),
 ]
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -69,12 +81,6 @@ def require_vault_key(services: Services) -> None:
         raise typer.Exit(2) from error
 
 
-def configure_garbage_collector() -> None:
-    # By default the collector scans every loaded module many times during a large batch.
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-
-
 @cli.callback()
 def initialize_process() -> None:
     """The Certame server."""
@@ -89,29 +95,26 @@ def apply_migrations() -> None:
 
 
 @cli.command("serve")
-def serve_api(port: int = 8000, host: str = "127.0.0.1") -> None:
+def serve_api(
+    port: int = 8000,
+    host: str = "127.0.0.1",
+    workers: Annotated[int, typer.Option(min=1, help="Processes, each using one core.")] = 1,
+    metrics: MetricsAddress = None,
+) -> None:
     """Serve the HTTP API."""
-    from certame.app import create_app
-    from certame.matching.drafts import load_vocabulary
-    from certame.search.planning import load_search_tables
-
     services = create_services(load_settings())
     require_vault_key(services)
     report_missing_programs()
-    app = create_app(services)
-    # Otherwise the first rule preview and the first search would wait for them.
-    load_vocabulary()
-    load_search_tables()
-    gc.freeze()
-    uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
+    run_api(services, host, port, workers, metrics)
 
 
 @cli.command()
-def run_worker() -> None:
+def run_worker(metrics: MetricsAddress = None) -> None:
     """Poll the portals, match notices and send alerts."""
     services = create_services(load_settings())
     require_vault_key(services)
     report_missing_programs()
+    start_metrics_server(services, metrics)
     run_scheduler(create_all_jobs(services))
 
 
@@ -157,6 +160,41 @@ def sync_results(portal: str, start: StartDate, end: EndDate) -> None:
 
 
 @cli.command()
+def grant_plan(
+    organization: OrganizationReference,
+    until: Annotated[datetime, typer.Option(formats=DATE_FORMATS, help="The plan's last day.")],
+) -> None:
+    """Make an organization premium without a store."""
+    operator_commands.grant_plan(create_services(load_settings()), organization, until.date())
+
+
+@cli.command()
+def revoke_plan(organization: OrganizationReference) -> None:
+    """End a granted plan now."""
+    operator_commands.revoke_plan(create_services(load_settings()), organization)
+
+
+@cli.command()
+def suspend_organization(organization: OrganizationReference) -> None:
+    """Refuse an organization's requests, and stop its rules and alerts. Nothing is deleted."""
+    services = create_services(load_settings())
+    operator_commands.set_suspension(services, organization, is_suspended=True)
+
+
+@cli.command()
+def resume_organization(organization: OrganizationReference) -> None:
+    """End an organization's suspension."""
+    services = create_services(load_settings())
+    operator_commands.set_suspension(services, organization, is_suspended=False)
+
+
+@cli.command()
+def retry_failed() -> None:
+    """Make failed and postponed fetches, summaries, pushes and e-mails due now."""
+    operator_commands.retry_failed(create_services(load_settings()))
+
+
+@cli.command()
 def move_files() -> None:
     """Move the vault's files from STORAGE_DIRECTORY to the bucket. It can be run again."""
     vault_commands.move_files(create_services(load_settings()))
@@ -179,7 +217,7 @@ def print_openapi() -> None:
 def run_cli() -> None:
     try:
         cli(prog_name="python -m certame")
-    except (vault_commands.RewriteError, WrongKeyError) as error:
+    except (vault_commands.RewriteError, DomainError) as error:
         sys.exit(f"Error: {error}")
     except OperationalError as error:
         sys.exit(f"Cannot use the database at DATABASE_URL: {error.orig}")

@@ -14,12 +14,14 @@ from certame.billing import jobs as billing_jobs
 from certame.classification import jobs as classification_jobs
 from certame.core.clock import get_now
 from certame.core.jobs import Job
+from certame.core.metrics import JOB_FAILURES
 from certame.core.services import Services
 from certame.idempotency import jobs as idempotency_jobs
 from certame.ingestion import jobs as ingestion_jobs
 from certame.manual_cards import jobs as manual_cards_jobs
 from certame.market import jobs as market_jobs
 from certame.matching import jobs as matching_jobs
+from certame.operations import jobs as operations_jobs
 from certame.organizations import jobs as organizations_jobs
 from certame.outcomes import jobs as outcomes_jobs
 from certame.prices import jobs as prices_jobs
@@ -44,6 +46,7 @@ JOB_FACTORIES = (
     accounts_jobs.create_jobs,
     organizations_jobs.create_jobs,
     idempotency_jobs.create_jobs,
+    operations_jobs.create_jobs,
 )
 
 logger = structlog.get_logger()
@@ -56,7 +59,8 @@ def create_all_jobs(services: Services) -> list[Job]:
 def run_job(job: Job) -> None:
     with structlog.contextvars.bound_contextvars(job=job.name):
         try:
-            job.run()
+            with JOB_FAILURES.labels(job.name).count_exceptions():
+                job.run()
         except OperationalError as error:
             # During an outage every job fails at every interval, so tracebacks would flood the log.
             logger.error("job_failed", reason=str(error.orig).partition("\n")[0])

@@ -22,7 +22,7 @@ def count_client_request(request: Request, services: AppServices, session: Datab
 def _is_proxy_address(request: Request, address: str | None, public_url: str) -> bool:
     """Whether a proxy is not in FORWARDED_ALLOW_IPS, or does not send X-Forwarded-For."""
     if forwarded_addresses := ",".join(request.headers.getlist("X-Forwarded-For")):
-        return address not in map(str.strip, forwarded_addresses.split(","))
+        return address not in [entry.strip() for entry in forwarded_addresses.split(",")]
     # `serve` has no TLS, so an HTTPS address is that of a proxy.
     return public_url.startswith("https://")
 

@@ -39,6 +39,7 @@ def list_agenda(
         select(Organization.id, Organization.legal_name)
         .join(Member)
         .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
+        .where(~Organization.is_suspended)
     )
     names_by_org_id = {org_id: legal_name for org_id, legal_name in organizations}  # noqa: C416
     last_key = tuple(FIRST_SORT_KEY.values())

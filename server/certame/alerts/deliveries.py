@@ -28,6 +28,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from certame.alerts.models import Alert, AlertKind, Device, PushDelivery
 from certame.alerts.push_messages import DueAlert, build_push_message, group_alerts
 from certame.core.clock import get_now
+from certame.core.metrics import PUSHES
 from certame.core.ports.push import PushOutcome, PushService
 from certame.notices.models import Notice
 from certame.notices.service import build_recently_stored_condition
@@ -55,7 +56,7 @@ def send_due_pushes(session_factory: sessionmaker[Session], push: PushService) -
 
 
 def remove_expired_deliveries(session: Session) -> None:
-    """Delete the deliveries that used up their attempts or became moot."""
+    """Delete the deliveries that used up their attempts or are no longer relevant."""
     session.execute(
         delete(PushDelivery).where(
             PushDelivery.next_attempt_at.is_(None),
@@ -124,6 +125,7 @@ def _record_outcomes(
     sent_alerts: list[DueAlert] = []
     invalid_tokens = set()
     for group, outcome in zip(groups, outcomes, strict=True):
+        PUSHES.labels(outcome).inc()
         if outcome is PushOutcome.ACCEPTED:
             sent_alerts += group
         elif outcome is PushOutcome.INVALID_TOKEN:

@@ -17,7 +17,7 @@ from certame.accounts.models import AuthSession
 from certame.alerts.drafts import AlertDraft
 from certame.alerts.models import Alert, Device, DisabledAlertKind, PushDelivery
 from certame.core.clock import get_now
-from certame.organizations.models import Member, MemberStatus
+from certame.organizations.models import Member, MemberStatus, Organization
 
 MAX_PUSH_AGE = timedelta(hours=24)
 
@@ -62,7 +62,9 @@ def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Re
     )
     rows = session.execute(
         select(Member.org_id, Member.user_id, disabled_kinds)
+        .join(Organization, Organization.id == Member.org_id)
         .where(
+            ~Organization.is_suspended,
             Member.org_id == any_(literal(list(org_ids), ARRAY(Uuid))),
             Member.status == MemberStatus.ACTIVE,
         )

@@ -16,6 +16,7 @@ from structlog.stdlib import ProcessorFormatter
 from structlog.typing import ExcInfo, Processor
 
 from certame.core.error_handlers import create_error_response
+from certame.core.metrics import REQUEST_SECONDS
 
 logger = structlog.get_logger()
 
@@ -89,10 +90,16 @@ class RequestLogMiddleware:
                     await response(scope, receive, send_with_request_id)
                 raise
             finally:
-                logger.info(
-                    "request_finished",
-                    method=scope["method"],
-                    route=getattr(scope.get("route"), "path", None),
-                    status_code=status_code,
-                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-                )
+                _record_request(scope, status_code, time.perf_counter() - start_time)
+
+
+def _record_request(scope: Scope, status_code: int | None, seconds: float) -> None:
+    method, route = scope["method"], getattr(scope.get("route"), "path", None)
+    REQUEST_SECONDS.labels(method, route or "", status_code).observe(seconds)
+    logger.info(
+        "request_finished",
+        method=method,
+        route=route,
+        status_code=status_code,
+        duration_ms=round(seconds * 1000, 1),
+    )

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session, aliased
 from certame.billing.gates import select_premium_org_ids
 from certame.billing.models import Entitlement
 from certame.matching.models import MonitoringRule
+from certame.organizations.models import Organization
 
 
 def load_running_rules(
@@ -32,4 +33,7 @@ def build_running_condition() -> ColumnElement[bool]:
     is_premium = (
         select_premium_org_ids().where(Entitlement.org_id == MonitoringRule.org_id).exists()
     )
-    return MonitoringRule.active & (is_premium | ~has_older_rule)
+    is_suspended = exists().where(
+        Organization.id == MonitoringRule.org_id, Organization.is_suspended
+    )
+    return MonitoringRule.active & ~is_suspended & (is_premium | ~has_older_rule)

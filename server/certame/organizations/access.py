@@ -16,7 +16,7 @@ from certame.accounts.models import AuthSession, Language, User
 from certame.core.dependencies import DatabaseSession
 from certame.core.errors import ForbiddenError, NotFoundError
 from certame.notices.private import check_notice_access
-from certame.organizations.models import Member, MemberStatus, Role
+from certame.organizations.models import Member, MemberStatus, Organization, Role
 
 IS_ACTIVE_MEMBER = and_(
     Member.user_id == User.id,
@@ -24,9 +24,10 @@ IS_ACTIVE_MEMBER = and_(
     Member.status == MemberStatus.ACTIVE,
 )
 MEMBERSHIP_STATEMENT = (
-    select(User.id, User.language, Member.role)
+    select(User.id, User.language, Member.role, Organization.is_suspended)
     .join(AuthSession, AuthSession.user_id == User.id)
     .outerjoin(Member, IS_ACTIVE_MEMBER)
+    .outerjoin(Organization, Organization.id == Member.org_id)
     .where(AuthSession.id == bindparam("auth_session_id"))
 )
 
@@ -46,6 +47,8 @@ def load_membership(session: Session, auth_session_id: UUID, org_id: UUID) -> Me
         raise SignedOutError
     if row.role is None:
         raise NotFoundError("organization", org_id)
+    if row.is_suspended:
+        raise ForbiddenError("organization_suspended", f"Organization {org_id} is suspended.")
     return Membership(org_id, row.id, row.role, row.language)
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CHAR, BigInteger, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CHAR, BigInteger, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from certame.accounts.models import User
@@ -38,6 +38,8 @@ class Organization(Base):
     # Not unique: a company and its consultancy can each have an organization for the same CNPJ.
     cnpj: Mapped[str] = mapped_column(CHAR(14))
     size: Mapped[OrganizationSize]
+    # Set by the operator.
+    is_suspended: Mapped[bool] = mapped_column(default=False, server_default=false())
     is_rescore_pending: Mapped[bool] = mapped_column(default=False)
     # The value of MATCH_SEQUENCE at the first change of rule that awaits that rescore.
     rule_change_sequence: Mapped[int | None] = mapped_column(BigInteger)

@@ -34,7 +34,7 @@ def run_command(command, settings):
     with (
         patch("certame.cli.load_settings", return_value=settings),
         patch("certame.cli.configure_logging"),
-        patch("certame.cli.gc"),
+        patch("certame.serving.gc"),
         patch("certame.cli.run_scheduler"),
         patch("uvicorn.run"),
     ):

@@ -1,0 +1,87 @@
+"""Runs the API in one or more processes, and the metrics server beside it."""
+
+import gc
+import os
+from tempfile import TemporaryDirectory
+
+import uvicorn
+from fastapi import FastAPI
+from prometheus_client import REGISTRY, CollectorRegistry, start_http_server
+from prometheus_client.multiprocess import MultiProcessCollector
+
+from certame.core.logs import configure_logging
+from certame.core.services import Services
+from certame.core.settings import Settings
+from certame.operations.metrics import DatabaseCollector
+from certame.production import create_services
+
+GC_ALLOCATION_THRESHOLD = 20_000
+# A process imports the routes and loads its tables before it answers the supervisor.
+WORKER_TIMEOUT_SECONDS = 60
+
+
+def configure_garbage_collector() -> None:
+    # By default the collector scans every loaded module many times during a large batch.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+def parse_metrics_address(text: str) -> str:
+    """Return `host:port`. Without a host in `text`, only this machine can connect."""
+    host, _, port = text.rpartition(":")
+    return f"{host or '127.0.0.1'}:{int(port)}"
+
+
+def start_metrics_server(
+    services: Services, address: str | None, registry: CollectorRegistry = REGISTRY
+) -> None:
+    if address:
+        host, _, port = address.rpartition(":")
+        registry.register(DatabaseCollector(services))
+        start_http_server(int(port), host, registry)
+
+
+def run_api(
+    services: Services, host: str, port: int, process_count: int, metrics_address: str | None
+) -> None:
+    if process_count == 1:
+        start_metrics_server(services, metrics_address)
+        app = _load_app(services)
+        uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
+        return
+    with TemporaryDirectory(prefix="certame-metrics-") as directory:
+        # Each child process writes its metrics to a file there.
+        os.environ["PROMETHEUS_MULTIPROC_DIR"] = directory
+        registry = CollectorRegistry()
+        MultiProcessCollector(registry)  # type: ignore[no-untyped-call]
+        start_metrics_server(services, metrics_address, registry)
+        uvicorn.run(
+            f"{__name__}:create_child_app",
+            factory=True,
+            workers=process_count,
+            timeout_worker_healthcheck=WORKER_TIMEOUT_SECONDS,
+            host=host,
+            port=port,
+            access_log=False,
+            log_config=None,
+            log_level="info",
+        )
+
+
+def create_child_app() -> FastAPI:
+    configure_logging()
+    return _load_app(create_services(Settings()))
+
+
+def _load_app(services: Services) -> FastAPI:
+    # Loading the routes takes a third of the start-up, which the other commands do not spend.
+    from certame.app import create_app
+    from certame.matching.drafts import load_vocabulary
+    from certame.search.planning import load_search_tables
+
+    app = create_app(services)
+    # Otherwise the first rule preview and the first search would wait for them.
+    load_vocabulary()
+    load_search_tables()
+    configure_garbage_collector()
+    return app
