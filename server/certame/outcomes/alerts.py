@@ -1,5 +1,7 @@
 """Alerts a team when the portal's results decide its bid, or change what they had decided."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session, selectinload
 
@@ -16,34 +18,40 @@ from certame.outcomes.schemas import Outcome
 from certame.outcomes.service import describe_outcome, has_bid
 from certame.reminders.contents import build_notice_content
 
-BATCH_SIZE = 200
+BATCH_SIZE = 50
 DECISIVE_STATUSES = (OutcomeStatus.WON, OutcomeStatus.LOST)
 
 
 def process_result_changes(session: Session) -> int:
     """Compare the cards of one batch of notices with their results, and return its size."""
     batch = select(ResultChange.notice_id).order_by(ResultChange.notice_id).limit(BATCH_SIZE)
-    notice_ids = session.scalars(batch.with_for_update(skip_locked=True)).all()
+    notice_ids = session.scalars(batch).all()
     if not notice_ids:
         return 0
-    session.execute(
-        delete(ResultChange).where(build_any_condition(ResultChange.notice_id, notice_ids))
-    )
+    # Ingestion locks cards and then changes, so the changes are claimed last and without waiting.
+    cards = _lock_cards(session, notice_ids)
+    is_in_batch = build_any_condition(ResultChange.notice_id, notice_ids)
+    claim = select(ResultChange.notice_id).where(is_in_batch).with_for_update(skip_locked=True)
+    removal = delete(ResultChange).where(ResultChange.notice_id.in_(claim))
+    claimed_ids = session.scalars(removal.returning(ResultChange.notice_id)).all()
+    create_alerts(session, [draft for card in cards if (draft := _record_outcome(session, card))])
+    return len(claimed_ids)
+
+
+def _lock_cards(session: Session, notice_ids: Sequence[str]) -> Sequence[Opportunity]:
     tender_ids = select(Notice.tender_id).where(build_any_condition(Notice.id, notice_ids))
     is_affected = Opportunity.tender_id.in_(tender_ids)
     # Removing a member locks the organization, the member and then the cards.
     org_ids = select(Opportunity.org_id).where(is_affected)
     organizations = select(Organization.id).where(Organization.id.in_(org_ids))
     session.execute(organizations.order_by(Organization.id).with_for_update(key_share=True))
-    cards = session.scalars(
+    return session.scalars(
         select(Opportunity)
         .where(is_affected)
         .options(selectinload(Opportunity.notice))
         .order_by(Opportunity.id)
         .with_for_update(key_share=True)
     ).all()
-    create_alerts(session, [draft for card in cards if (draft := _record_outcome(session, card))])
-    return len(notice_ids)
 
 
 def _record_outcome(session: Session, card: Opportunity) -> AlertDraft | None:

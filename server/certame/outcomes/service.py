@@ -55,7 +55,7 @@ def describe_outcome(session: Session, card: Opportunity) -> Outcome:
         pending_count=counts[None],
         result_date=max((award.result_date for award in line_awards), default=None),
         branch_cnpj=None if cnpj in own_cnpjs else next(iter(own_cnpjs), None),
-        is_withdrawn=status is OutcomeStatus.PENDING and seen is not None,
+        is_withdrawn=seen is not None and seen.status is status is OutcomeStatus.PENDING,
         winner_count=len(winners),
         winners=winners[:MAX_WINNER_COUNT],
         gap=gap,
