@@ -47,8 +47,10 @@ function overrideConflicts(edit, conflicts) {
 }
 
 function describeConflict({item_number, lot, field, current_value}) {
-  const values = describeValues({[field]: current_value});
-  return `${describeTarget({item_number, name: lot})}: ${values}`;
+  return i18n.t('priceSheet:currentValue', {
+    target: describeTarget({item_number, name: lot}),
+    value: describeValues({[field]: current_value}),
+  });
 }
 
 /** @type {import('./mutationHandlers').MutationHandler} */
@@ -87,13 +89,14 @@ export default {
     });
   },
 
-  describe({payload: {opportunityId, noticeTitle, edit}}) {
+  describe({payload: {opportunityId, noticeTitle, edit}, error}) {
     const {settings, lines = [], lots = []} = edit;
     return {
       title: noticeTitle,
       text: [settings, ...lines, ...lots]
         .filter(Boolean)
         .map(part => `${describeTarget(part)}: ${describeValues(part)}`)
+        .concat(getConflicts(error).map(describeConflict))
         .join('\n'),
       route: {
         name: 'OpportunityDetail',
@@ -104,9 +107,7 @@ export default {
 
   describeError(error) {
     return getErrorCode(error) === 'edit_conflict'
-      ? i18n.t('priceSheet:conflict', {
-          values: getConflicts(error).map(describeConflict).join('; '),
-        })
+      ? i18n.t('priceSheet:conflict')
       : getErrorMessage(error, 'priceSheet');
   },
 };

@@ -1,6 +1,7 @@
 // Builds the `SheetChange`s that the screens queue.
 import {getClearedValues} from '../../offline/sheetProjection';
 import {pickValues} from '../../utils/edits';
+import {isPositive} from '../../utils/pricing/formulas';
 
 // What a user can type on a line. A reused number must not bring back a removed line's values.
 const BLANK_VALUES = Object.fromEntries(
@@ -63,6 +64,11 @@ export function buildAddition(lines) {
   };
 }
 
+/** Portals write zero for a value that they hide. */
+function readNumber(value) {
+  return isPositive(value) ? value : null;
+}
+
 /** @param {import('../../api/schema').NoticeItemResponse} item */
 export function previewItemLine(item, sheet) {
   return {
@@ -70,9 +76,8 @@ export function previewItemLine(item, sheet) {
     item_number: item.number,
     description: item.description,
     unit: item.unit,
-    quantity: item.quantity,
-    // Portals write zero for a hidden estimate.
-    estimated_unit_price: Number(item.unit_value) ? item.unit_value : null,
+    quantity: readNumber(item.quantity),
+    estimated_unit_price: readNumber(item.unit_value),
   };
 }
 
