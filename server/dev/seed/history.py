@@ -21,7 +21,7 @@ from certame.core.clock import get_now
 from certame.core.services import Services
 from certame.ingestion.connectors.pncp_results import parse_purchase
 from dev.fixtures.records import AGENCIES, SECTORS, Record, build_record
-from dev.seed.suppliers import SUPPLIERS_BY_SECTOR, SeedSupplier, choose_supplier
+from dev.seed.suppliers import SeedSupplier, choose_supplier
 
 HISTORY_DAY_COUNT = 730
 PURCHASE_COUNTS = {"cleaning": 72, "computers": 30, "food": 30, "construction": 14, "office": 24}
@@ -31,8 +31,6 @@ HOME_REGION_AGENCY_COUNT = 17
 YEARLY_INFLATION = 0.06
 CONTRACT_TERM = timedelta(days=365)
 BRANDS = ("Alfa", "Beta", "Gama", None)
-# A company that can sign up, to be offered its past awards.
-NEW_COMPANY = SUPPLIERS_BY_SECTOR["cleaning"][-1]
 
 
 def seed_history(services: Services) -> None:
