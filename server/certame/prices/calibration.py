@@ -21,7 +21,7 @@ PUBLICATION_LEAD = timedelta(days=21)
 
 
 def calibrate_ranges(session: Session, known_before: date) -> Calibration:
-    """Return the calibration under which 80% of the latest awards were inside their range."""
+    """Move the default calibration toward the one that held 80% of the latest awards."""
     sample_ids = (
         select(DiscountSample.award_id)
         .where(DiscountSample.known_on < known_before)
@@ -36,12 +36,15 @@ def calibrate_ranges(session: Session, known_before: date) -> Calibration:
                 tail_shares.append(forecast.votes.measure_tail_share(log_price))
             else:
                 spread_multiples.append(abs(log_price - forecast.log_price) / forecast.spread)
-    values = {}
+    # The latest awards favor quick, easy purchases, so they narrow a range only halfway.
+    tail_share, spread_multiple = Calibration.tail_share, Calibration.spread_multiple
     if len(tail_shares) >= MIN_BACKTEST_COUNT:
-        values["tail_share"] = quantiles(tail_shares, n=5)[0]
+        measured_share = quantiles(tail_shares, n=5)[0]
+        tail_share = min(measured_share, (measured_share + tail_share) / 2)
     if len(spread_multiples) >= MIN_BACKTEST_COUNT:
-        values["spread_multiple"] = quantiles(spread_multiples, n=5)[-1]
-    return Calibration(**values)
+        measured_multiple = quantiles(spread_multiples, n=5)[-1]
+        spread_multiple = max(measured_multiple, (measured_multiple + spread_multiple) / 2)
+    return Calibration(tail_share, spread_multiple)
 
 
 def _backtest_award(session: Session, award: Award) -> list[Forecast]:

@@ -24,17 +24,17 @@ OWN_DISCOUNT_SHARE = 0.25
 # Light comparables that agree may do so by chance, so their spread starts from this one.
 PRIOR_SPREAD = 0.8
 PRIOR_WEIGHT = 3.0
-MAX_SPREAD = 0.4
+MAX_SPREAD = 0.43
 
 
 @dataclass(frozen=True)
 class Calibration:
-    """What makes a range hold 80% of the prices. The defaults stand until there are backtests."""
+    """What makes a range hold 80% of the prices. The defaults, for little history, are wide."""
 
     # With an estimate: the share of the votes that is cut from each end.
-    tail_share: float = 0.115
+    tail_share: float = 0.08
     # Without one: the range's half-width, in spreads of the comparables.
-    spread_multiple: float = 1.75
+    spread_multiple: float = 2.1
 
 
 class Forecast(NamedTuple):
