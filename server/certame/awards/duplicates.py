@@ -63,5 +63,7 @@ def _is_same_award(row: AwardRow, other: AwardRow) -> bool:
             return False
     if row["purchase_id"] is None and other["purchase_id"] is None:
         return all(row[name] == other[name] for name in ("result_date", "buyer_unit_name", "unit"))
+    if "compras_gov_id" in stated_names:
+        return True
     is_identified = "catalog_code" in stated_names or "supplier_cnpj" in stated_names
     return is_identified and abs(row["result_date"] - other["result_date"]) <= MAX_DATE_DIFFERENCE

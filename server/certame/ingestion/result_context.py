@@ -55,6 +55,8 @@ def load_purchases(session: Session, purchase_ids: Collection[str]) -> dict[str,
     notices = session.scalars(select(Notice).where(build_any_condition(Notice.id, purchase_ids)))
     purchases = {notice.id: build_purchase(notice) for notice in notices}
     is_missing = build_any_condition(Award.purchase_id, set(purchase_ids) - purchases.keys())
+    # An award stored while its purchase was not published describes nothing.
+    is_missing &= Award.buyer_name.is_not(None)
     for award in session.scalars(
         select(Award).where(is_missing).ext(distinct_on(Award.purchase_id))
     ):

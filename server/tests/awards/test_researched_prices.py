@@ -55,6 +55,15 @@ def test_price_completes_the_same_award_of_a_purchase(session):
     assert (award.source, award.brand, award.pack_size) == ("pncp", "Espuma", 500)
 
 
+def test_id_of_the_purchase_identifies_an_award_whatever_its_date(session):
+    origin_url = "https://cnetmobile.estaleiro.serpro.gov.br/compras?compra=09862490500012027"
+    store_result_payloads(session, build_pncp_result(), notice={"linkSistemaOrigem": origin_url})
+
+    store_price_payloads(session, build_researched_price(dataResultado="2026-01-08"))
+
+    assert len(list_awards(session)) == 1
+
+
 def test_result_replaces_the_same_researched_price_and_keeps_its_id(session):
     store_price_payloads(session, build_researched_price())
     award_id = list_awards(session)[0].id

@@ -66,6 +66,18 @@ def test_result_of_an_earlier_purchase_is_described_by_two_requests(session, com
     ]
 
 
+def test_buyer_that_is_published_late_is_added_by_the_next_sync(session, compras_gov, run_sync):
+    notices, compras_gov.notices = compras_gov.notices, []
+    run_sync()
+    first_buyers = [(award.buyer_cnpj, award.uf) for award in list_awards(session)]
+
+    compras_gov.notices = notices
+    run_sync()
+
+    assert first_buyers == [("11222333000181", None)]
+    assert [award.uf for award in list_awards(session)] == ["SP"]
+
+
 def test_item_supplies_the_winner_that_the_result_list_lacks(session, compras_gov, run_sync):
     compras_gov.results = []
 

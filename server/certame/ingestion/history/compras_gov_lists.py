@@ -114,7 +114,11 @@ class ComprasGovResultLists:
         entries = (
             entry for each in queries for entry in iterate_entries(partial(fetch_entries, each))
         )
-        return {str(each.id): each for each in parse_valid_records(entries, parse_purchase)}
+        try:
+            return {str(each.id): each for each in parse_valid_records(entries, parse_purchase)}
+        except PortalRequestError as error:
+            logger.warning("purchases_not_listed", day=str(day), reason=str(error))
+            return {}
 
     def _fetch_purchase(self, purchase_id: str) -> Purchase:
         """If the portal lacks the purchase, its control number still has the buyer's CNPJ."""
