@@ -52,7 +52,10 @@ def schedule_rechecks(
 def claim_fetches(
     session: Session, portal: str, kind: FetchKind = FetchKind.DETAILS
 ) -> list[tuple[DetailFetch, Notice]]:
-    """Lease a batch: opened notices first, then boarded, matched, other live ones and the rest."""
+    """Lease a batch: opened notices first, then boarded, matched and other live ones.
+
+    Rechecks and ended notices come last, those with a match first.
+    """
     requested_ids = session.scalars(select(DetailRequest.notice_id)).all()
     is_requested = build_any_condition(Notice.id, requested_ids)
     if kind is FetchKind.DETAILS:

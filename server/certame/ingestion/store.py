@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Iterable
-from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
 
@@ -22,14 +21,12 @@ from certame.ingestion.merging import (
 )
 from certame.ingestion.models import FetchKind
 from certame.ingestion.records import NoticeRecord
-from certame.notices.models import LIVE_STATUSES, ChallengeSource, Notice
+from certame.notices.models import ChallengeSource, Notice
 from certame.notices.search_vector import INDEXED_COLUMNS
 from certame.notices.statuses import build_expired_condition, derive_status
 from certame.search.vocabulary import record_words
 
 CLOSE_BATCH_SIZE = 500
-# The portals' rate limits do not allow reading the items of every past notice with no result.
-MAX_DETAIL_FETCH_AGE = timedelta(days=7)
 
 
 def store_records(
@@ -67,7 +64,7 @@ def store_records(
         session, {notice: () for notice in changed_notices if notice.id not in stored_notices}
     )
     change_set.save()
-    _enqueue_details(session, new_versions, change_set.now)
+    _enqueue_details(session, new_versions)
     return len(changed_notices)
 
 
@@ -115,18 +112,13 @@ def _update_notice(change_set: NoticeChangeSet, notice: Notice, changes: dict[st
     change_set.add_derived_events(notice, min(notice.source_updated_at or now, now))
 
 
-def _enqueue_details(
-    session: Session, versions: list[tuple[NoticeRecord, Notice]], now: datetime
-) -> None:
+def _enqueue_details(session: Session, versions: list[tuple[NoticeRecord, Notice]]) -> None:
+    """Queue ended notices too, last in the order: their items tell which results there are."""
     ids_by_queue = defaultdict(list)
     for record, notice in versions:
-        is_recent = now - notice.published_at < MAX_DETAIL_FETCH_AGE
-        is_followed = notice.status in LIVE_STATUSES or notice.item_count is not None
-        # The items tell which results there are to read.
-        if is_followed or is_recent or notice.has_result:
-            ids_by_queue[record.source, FetchKind.DETAILS].append(notice.id)
-            if record.original_source:
-                for kind in FetchKind:
-                    ids_by_queue[record.original_source, kind].append(notice.id)
+        ids_by_queue[record.source, FetchKind.DETAILS].append(notice.id)
+        if record.original_source:
+            for kind in FetchKind:
+                ids_by_queue[record.original_source, kind].append(notice.id)
     for (portal, kind), notice_ids in ids_by_queue.items():
         enqueue_fetches(session, portal, kind, notice_ids)

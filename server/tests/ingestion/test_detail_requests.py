@@ -1,11 +1,12 @@
 """Opening a notice whose items and files were never read."""
 
 import pytest
+from sqlalchemy import delete
 
 from certame.ingestion.detail_fetcher import fetch_queued_details
 from certame.ingestion.detail_queue import claim_fetches
-from certame.ingestion.models import FetchKind
-from tests.factories import create_opportunity
+from certame.ingestion.models import DetailFetch, FetchKind
+from tests.factories import create_match, create_opportunity
 from tests.portal_payloads import (
     build_control_number,
     build_pncp_item,
@@ -38,10 +39,22 @@ def test_opened_notice_is_fetched_before_a_boarded_one(session, owner, open_noti
     assert [notice.number for _, notice in claims[:2]] == ["30/2027", "20/2027"]
 
 
+def test_ended_notices_come_after_open_ones_and_a_matched_one_first(session, owner):
+    store_payloads(session, *(build_pncp_notice(number, **OLD_DATES) for number in (1, 2)))
+    store_payloads(session, build_pncp_notice(3))
+    create_match(session, owner.org_id, build_control_number(2))
+
+    claims = claim_fetches(session, "pncp")
+
+    assert [notice.number for _, notice in claims] == ["3/2027", "2/2027", "1/2027"]
+
+
 def test_old_notice_is_fetched_once_when_opened(
     services, session, pncp, pncp_connector, open_notice
 ):
     store_payloads(session, build_pncp_notice(**OLD_DATES))
+    # Release 1.0.0 did not queue such a notice.
+    session.execute(delete(DetailFetch))
     pncp.subresources["itens"] = [build_pncp_item()]
 
     for _ in range(2):
