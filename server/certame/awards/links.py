@@ -1,11 +1,8 @@
 """The public page on which a user can check an award."""
 
-import re
-
 from certame.awards.models import Award
-from certame.notices.portals import PNCP_DOMAIN
+from certame.notices.portals import build_pncp_url
 
-CONTROL_NUMBER_PATTERN = re.compile(r"(\w{14})-1-0*(\d+)/(\d{4})")
 COMPRAS_GOV_PURCHASE_URL = (
     "https://cnetmobile.estaleiro.serpro.gov.br/comprasnet-web/public/compras/acompanhamento-compra"
 )
@@ -13,8 +10,8 @@ PRICE_RESEARCH_URL = "https://dadosabertos.compras.gov.br/modulo-pesquisa-preco"
 
 
 def build_source_url(award: Award) -> str:
-    if match := CONTROL_NUMBER_PATTERN.fullmatch(award.purchase_id or ""):
-        return f"https://www.{PNCP_DOMAIN}/app/editais/{match[1]}/{match[3]}/{match[2]}"
+    if url := build_pncp_url(award.purchase_id or ""):
+        return url
     if award.compras_gov_id:
         return f"{COMPRAS_GOV_PURCHASE_URL}?compra={award.compras_gov_id}"
     if award.is_service:

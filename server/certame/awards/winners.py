@@ -1,6 +1,7 @@
 """Applies the results of one item to its stored awards."""
 
 from dataclasses import replace
+from datetime import UTC, datetime
 
 import structlog
 
@@ -8,6 +9,8 @@ from certame.awards.duplicates import add_duplicate_key, add_research_values
 from certame.awards.models import SUMMARY_RESULT_NUMBER, AwardSource
 from certame.awards.records import ItemResults, ResultRecord
 from certame.awards.rows import AwardRow, build_row
+
+UNKNOWN_TIME = datetime.min.replace(tzinfo=UTC)
 
 logger = structlog.get_logger()
 
@@ -25,7 +28,8 @@ def select_winners(
         results = [replace(result, number=index) for index, result in enumerate(results, start=1)]
     rows = {} if entry.is_complete or is_unnumbered else dict(stored_by_number)
 
-    for result in results:
+    # A file or a response can hold several versions of a result.
+    for result in sorted(results, key=lambda result: result.updated_at or UNKNOWN_TIME):
         previous = rows.get(result.number)
         if previous and _is_older(result, previous):
             continue

@@ -191,5 +191,5 @@ def _finish_command(services: Services, changed_count: int, errors: list[str]) -
 
 def exit_on_errors(errors: list[str]) -> None:
     if errors:
-        typer.echo("\n".join(f"Error: {error}" for error in errors), err=True)
+        typer.echo("\n".join(f"Error: {error}" for error in dict.fromkeys(errors)), err=True)
         raise typer.Exit(1)

@@ -55,6 +55,6 @@ def _create_result_jobs(services: Services) -> list[Job]:
         client = compras_gov.create_client(services, check_request)
         jobs += [
             Job("read_compras_gov_results", 10, partial(read_history, services, results)),
-            Job("research_compras_gov_prices", 60, partial(research_prices, sessions, client)),
+            Job("research_compras_gov_prices", 300, partial(research_prices, sessions, client)),
         ]
     return jobs

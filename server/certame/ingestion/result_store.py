@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
-from datetime import UTC, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -13,8 +12,6 @@ from certame.awards.store import build_item_condition, store_results
 from certame.ingestion.models import ResultFetch
 from certame.ingestion.result_context import load_awarded_items, load_purchases
 
-UNKNOWN_TIME = datetime.min.replace(tzinfo=UTC)
-
 
 def store_copied_results(
     session: Session,
@@ -24,8 +21,7 @@ def store_copied_results(
 ) -> int:
     """Store the results whose purchase and item are given or stored. Return the changed count."""
     results_by_item = defaultdict(list)
-    # A response can hold several versions of a result.
-    for key, result in sorted(results, key=lambda pair: pair[1].updated_at or UNKNOWN_TIME):
+    for key, result in results:
         results_by_item[key].append(result)
     if not results_by_item:
         return 0

@@ -1,5 +1,6 @@
 """The publishing systems, under the names that bidders know."""
 
+import re
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -7,6 +8,9 @@ from certame.core.text import fold_accents
 
 PNCP_NAME = "PNCP"
 PNCP_DOMAIN = "pncp.gov.br"
+# PNCP's certificate does not cover its bare host.
+PNCP_SITE_URL = f"https://www.{PNCP_DOMAIN}/app"
+CONTROL_NUMBER_PATTERN = re.compile(r"([0-9A-Z]{14})-1-([0-9]{1,9})/([0-9]{4})")
 COMPRAS_GOV_NAME = "Compras.gov.br"
 PCP_NAME = "Portal de Compras Públicas"
 PCP_DOMAIN = "portaldecompraspublicas.com.br"
@@ -46,6 +50,12 @@ PUBLISHING_SYSTEMS = (
     PublishingSystem("e-Compras AM", ("e-compras.am.gov.br",)),
 )
 PORTAL_NAMES = (PNCP_NAME, *(system.name for system in PUBLISHING_SYSTEMS))
+
+
+def build_pncp_url(control_number: str) -> str | None:
+    """Return the purchase's page, or None if `control_number` is not one."""
+    match = CONTROL_NUMBER_PATTERN.fullmatch(control_number)
+    return f"{PNCP_SITE_URL}/editais/{match[1]}/{match[3]}/{int(match[2])}" if match else None
 
 
 @lru_cache(maxsize=10_000)

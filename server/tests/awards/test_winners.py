@@ -156,6 +156,14 @@ def test_part_of_the_results_keeps_the_other_winners(session):
     assert list_winner_cnpjs(session) == [SUPPLIER_CNPJ, OTHER_CNPJ]
 
 
+def test_cancellation_prevails_over_an_older_version_listed_after_it(session):
+    cancelled = build_pncp_result(situacaoCompraItemResultadoId=2, dataAtualizacao=LATER_TIME)
+
+    store_result_payloads(session, cancelled, build_pncp_result())
+
+    assert list_awards(session) == []
+
+
 def test_older_version_of_a_result_is_ignored(session):
     store_result_payloads(session, build_pncp_result(dataAtualizacao=LATER_TIME))
 

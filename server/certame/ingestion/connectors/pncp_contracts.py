@@ -9,17 +9,15 @@ from certame.awards.suppliers import redact_personal_data
 from certame.ingestion.connectors.fields import MAX_TEXT_LENGTH, FieldReader
 from certame.ingestion.connectors.parsing import format_number
 from certame.ingestion.connectors.pncp_records import (
-    CONTROL_NUMBER_PATTERN,
     PORTAL_PREFIX_PATTERN,
     parse_buyer,
 )
 from certame.ingestion.connectors.pncp_results import parse_supplier
-from certame.notices.portals import PNCP_DOMAIN
+from certame.notices.portals import CONTROL_NUMBER_PATTERN, PNCP_SITE_URL
 
 CONTRACT_NUMBER_PATTERN = re.compile(r"([0-9A-Z]{14})-2-0*([0-9]{1,9})/([0-9]{4})")
 REGISTER_NUMBER_PATTERN = re.compile(rf"{CONTROL_NUMBER_PATTERN.pattern}-0*([0-9]{{1,9}})")
 COMMITMENT_TYPE_CODE = 7
-SITE_URL = f"https://www.{PNCP_DOMAIN}/app"
 
 
 def parse_contract(payload: object) -> ContractRecord | None:
@@ -46,7 +44,7 @@ def parse_contract(payload: object) -> ContractRecord | None:
         end_date=end_date,
         buyer=parse_buyer(fields, cnpj),
         supplier=supplier,
-        source_url=f"{SITE_URL}/contratos/{cnpj}/{year}/{sequence}",
+        source_url=f"{PNCP_SITE_URL}/contratos/{cnpj}/{year}/{sequence}",
         source_updated_at=_read_update_time(fields),
     )
 
@@ -77,7 +75,7 @@ def parse_price_register(payload: object) -> ContractRecord | None:
         is_cancelled=bool(fields.read_boolean("cancelado")),
         buyer=parse_buyer(FieldReader(buyer_payload), cnpj),
         supplier=Supplier(),
-        source_url=f"{SITE_URL}/atas/{cnpj}/{year}/{int(purchase_sequence)}/{sequence}",
+        source_url=f"{PNCP_SITE_URL}/atas/{cnpj}/{year}/{int(purchase_sequence)}/{sequence}",
         source_updated_at=_read_update_time(fields),
     )
 

@@ -17,10 +17,14 @@ from certame.notices.agencies import format_agency_name, format_unit_name
 from certame.notices.casing import format_name
 from certame.notices.modalities import MODALITY_LABELS
 from certame.notices.models import ItemOutcome, SmallBusinessBenefit, SourceStatus
-from certame.notices.portals import PCP_DOMAIN, PNCP_DOMAIN, find_portal_name
+from certame.notices.portals import (
+    CONTROL_NUMBER_PATTERN,
+    PCP_DOMAIN,
+    build_pncp_url,
+    find_portal_name,
+)
 from certame.notices.schemas import Attachment
 
-CONTROL_NUMBER_PATTERN = re.compile(r"([0-9A-Z]{14})-1-([0-9]{1,9})/([0-9]{4})")
 PCP_URL_PATTERN = re.compile(rf"{re.escape(PCP_DOMAIN)}/processos/.*-([0-9]{{5,9}})/?$", re.I)
 # Some publishing systems put their name before the object: "[LICITANET] - ".
 PORTAL_PREFIX_PATTERN = re.compile(r"^\[[^\]]{1,40}\] ?- ?")
@@ -92,7 +96,7 @@ def parse_buyer(fields: FieldReader, cnpj: str | None) -> Buyer:
 def parse_notice(payload: object) -> NoticeRecord:
     fields = FieldReader(payload)
     control_number = parse_control_number(fields)
-    cnpj, year, sequence = split_control_number(control_number)
+    cnpj, year, _ = split_control_number(control_number)
     published_at = fields.require_instant("dataPublicacaoPncp")
     object_text = fields.read_text("objetoCompra", MAX_TEXT_LENGTH) or ""
     buyer = parse_buyer(fields, cnpj)
@@ -110,8 +114,7 @@ def parse_notice(payload: object) -> NoticeRecord:
         or fields.read_instant("dataAtualizacao")
         or published_at,
         source_status=STATUSES.get(fields.read_integer("situacaoCompraId") or 0),
-        # PNCP's certificate does not cover its bare host.
-        source_url=f"https://www.{PNCP_DOMAIN}/app/editais/{cnpj}/{year}/{sequence}",
+        source_url=build_pncp_url(control_number),
         origin_url=origin_url or None,
         portal=find_portal_name(urlsplit(origin_url).hostname, fields.read_text("usuarioNome")),
         pcp_id=int(pcp_match[1]) if pcp_match else None,

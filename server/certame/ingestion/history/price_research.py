@@ -67,22 +67,34 @@ def _list_due_codes(session: Session) -> list[tuple[str, bool]]:
 def _research_code(
     session_factory: sessionmaker[Session], client: PortalClient, code: str, is_service: bool
 ) -> bool:
-    """Store the prices of `code`, and return False if the portal failed."""
+    """Store the prices of `code`, and return False after a failure."""
     try:
         entries = _fetch_entries(client, code, is_service)
-    except PortalError as error:
-        logger.warning("price_research_failed", catalog_code=code, reason=str(error))
-        entries = None
-    records = parse_valid_records(entries or [], partial(parse_price, is_service=is_service))
-    values = {"due_at": get_now() + (RETRY_INTERVAL if entries is None else REFRESH_INTERVAL)}
-    with session_factory.begin() as session:
-        store_prices(session, records)
-        session.execute(
-            insert(PriceResearchFetch)
-            .values(catalog_code=code, is_service=is_service, **values)
-            .on_conflict_do_update(index_elements=["catalog_code", "is_service"], set_=values)
+        records = parse_valid_records(entries, partial(parse_price, is_service=is_service))
+        with session_factory.begin() as session:
+            store_prices(session, records)
+            _postpone_code(session, code, is_service, REFRESH_INTERVAL)
+    except RequestDeferredError:
+        raise
+    # The code would otherwise stay first in the order, and no other would be read.
+    except Exception as error:
+        is_unexpected = not isinstance(error, PortalError)
+        logger.warning(
+            "price_research_failed", catalog_code=code, reason=str(error), exc_info=is_unexpected
         )
-    return entries is not None
+        with session_factory.begin() as session:
+            _postpone_code(session, code, is_service, RETRY_INTERVAL)
+        return False
+    return True
+
+
+def _postpone_code(session: Session, code: str, is_service: bool, interval: timedelta) -> None:
+    values = {"due_at": get_now() + interval}
+    session.execute(
+        insert(PriceResearchFetch)
+        .values(catalog_code=code, is_service=is_service, **values)
+        .on_conflict_do_update(index_elements=["catalog_code", "is_service"], set_=values)
+    )
 
 
 def _fetch_entries(client: PortalClient, code: str, is_service: bool) -> list[object]:

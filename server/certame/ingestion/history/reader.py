@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from datetime import date, timedelta
 from typing import Protocol
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session, sessionmaker
 
 from certame.core.clock import get_now
@@ -74,11 +74,13 @@ def _schedule_windows(
         if state.history_scheduled_on:
             recent_date = state.history_scheduled_on - timedelta(days=lists.nightly_day_count)
             start_date = max(start_date, recent_date)
+        is_repeated = (SyncWindow.portal == queue_name) & (SyncWindow.start_date >= start_date)
+        session.execute(delete(SyncWindow).where(is_repeated))
         now = get_now()
         for window in build_day_windows(queue_name, lists.kinds, start_date, today):
             # Of the windows that are due at one time, the newest is read first.
             window.due_at = now
-            session.merge(window)
+            session.add(window)
         state.history_scheduled_on = today
 
 
