@@ -64,7 +64,7 @@ test('entries of an organization that the user has left are hidden', async () =>
 test.each([
   [{kind: 'proposal_deadline', stage: 'preparing'}, 'Propostas até 09:00'],
   [{kind: 'proposal_deadline', stage: 'submitted'}, 'Sessão às 09:00'],
-  [{kind: 'task', assignee_name: 'Bia'}, 'Tarefa até 09:00 · Bia'],
+  [{kind: 'task'}, 'Tarefa até 09:00'],
   [{kind: 'register_end', due_at: null}, 'Último dia da ata'],
 ])('the entry %j reads "%s"', async (fields, expectedText) => {
   await renderAgenda([{...CARD_ENTRY, ...fields}]);

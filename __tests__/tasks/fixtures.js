@@ -2,12 +2,17 @@ import {buildCard, stubBoard} from '../board/fixtures';
 
 const NOW = '2027-01-14T10:00:00-03:00';
 
-/** Fixes the date on a Thursday, and leaves the timers running. */
+/** Starts each test on a Thursday morning. The timers stay real. */
 export function fixClock() {
-  beforeEach(() =>
-    jest.useFakeTimers({now: new Date(NOW), advanceTimers: true}),
-  );
-  afterEach(() => jest.useRealTimers());
+  const readRealTime = Date.now;
+  let clock;
+  beforeEach(() => {
+    const offset = Date.parse(NOW) - readRealTime();
+    clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => readRealTime() + offset);
+  });
+  afterEach(() => clock.mockRestore());
 }
 
 export function buildTask(overrides) {

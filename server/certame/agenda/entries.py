@@ -5,10 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     BindParameter,
     ColumnElement,
     DateTime,
+    FromClause,
     Select,
     SQLColumnExpression,
     Text,
@@ -18,10 +20,13 @@ from sqlalchemy import (
     column,
     func,
     literal,
+    literal_column,
     null,
     select,
-    values,
+    true,
 )
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import InstrumentedAttribute
 
 from certame.agenda.schemas import AgendaKind
 from certame.board.challenge_deadlines import CHALLENGE_DEADLINE
@@ -29,7 +34,7 @@ from certame.board.models import HAS_OPEN_STATUS, OPEN_STAGES, Opportunity, Stag
 from certame.board.task_models import IS_TASK_ACTIVE, Task
 from certame.core.clock import BRASILIA_TIMEZONE
 from certame.core.database import NOW, build_row_filter
-from certame.notices.models import OPEN_STATUSES, Notice, NoticeStatus
+from certame.notices.models import IS_CURRENT_NOTICE, OPEN_STATUSES, Notice, NoticeStatus
 from certame.notices.service import build_proposal_period_condition
 from certame.vault.models import Document
 from certame.vault.queries import build_superseded_condition
@@ -41,18 +46,16 @@ NO_SEQUENCE = literal(0, BigInteger)
 
 
 def select_deadlines() -> Entries:
+    kinds = array([AgendaKind.PROPOSAL_DEADLINE.value, AgendaKind.CHALLENGE_DEADLINE.value])
+    # SQLAlchemy would compile a statement with a VALUES list again for each request.
     deadlines = (
-        values(column("kind", Text), column("due_at", DateTime(timezone=True)), name="deadlines")
-        .data(
-            [
-                (AgendaKind.PROPOSAL_DEADLINE.value, Notice.proposal_deadline),
-                (AgendaKind.CHALLENGE_DEADLINE.value, CHALLENGE_DEADLINE),
-            ]
-        )
-        .lateral()
+        func.unnest(cast(kinds, ARRAY(Text)), array([Notice.proposal_deadline, CHALLENGE_DEADLINE]))
+        .table_valued(column("kind", Text), column("due_at", DateTime(timezone=True)))
+        .render_derived()
     )
     return (
         _select_card_entries(deadlines.c.kind, deadlines.c.due_at)
+        .join(Opportunity.notice)
         .join(deadlines, deadlines.c.due_at > NOW)
         .where(
             Opportunity.stage.in_(OPEN_STAGES),
@@ -64,21 +67,30 @@ def select_deadlines() -> Entries:
 
 def select_started_sessions() -> Entries:
     """The session starts at the proposal deadline, and stays listed for the rest of that day."""
+    notice = _select_card_notice(Notice.proposal_deadline, Notice.status)
     kind = literal(AgendaKind.PROPOSAL_DEADLINE.value)
-    return _select_card_entries(kind, Notice.proposal_deadline).where(
-        Opportunity.stage == Stage.SUBMITTED,
-        Notice.status.in_((*OPEN_STATUSES, NoticeStatus.CLOSED)),
-        build_row_filter(Notice.proposal_deadline.between(bindparam("start_of_today"), NOW)),
+    return (
+        _select_card_entries(kind, notice.c.proposal_deadline)
+        .join(notice, notice.c.status.in_((*OPEN_STATUSES, NoticeStatus.CLOSED)))
+        .where(
+            Opportunity.stage == Stage.SUBMITTED,
+            notice.c.proposal_deadline.between(bindparam("start_of_today"), NOW),
+        )
     )
 
 
 def select_contract_ends() -> Entries:
+    notice = _select_card_notice(Notice.is_price_registration)
     kind = case(
-        (Notice.is_price_registration, AgendaKind.REGISTER_END.value),
+        (notice.c.is_price_registration, AgendaKind.REGISTER_END.value),
         else_=AgendaKind.CONTRACT_END.value,
     )
-    return _select_card_entries(kind, _get_start_of_day(Opportunity.contract_end_date)).where(
-        Opportunity.stage == Stage.AWARDED, Opportunity.contract_end_date >= bindparam("today")
+    return (
+        _select_card_entries(kind, _get_start_of_day(Opportunity.contract_end_date))
+        .join(notice, true())
+        .where(
+            Opportunity.stage == Stage.AWARDED, Opportunity.contract_end_date >= bindparam("today")
+        )
     )
 
 
@@ -122,8 +134,18 @@ def _select_card_entries(kind: ColumnElement[str], due_at: SQLColumnExpression[A
             Opportunity.org_id,
             Opportunity.id.label("opportunity_id"),
         )
-        .join_from(Opportunity, Opportunity.notice)
+        .select_from(Opportunity)
         .where(Opportunity.org_id.in_(ORG_IDS))
+    )
+
+
+def _select_card_notice(*columns: InstrumentedAttribute[Any]) -> FromClause:
+    """The limit makes PostgreSQL look up each card's notice, where a join can read every notice."""
+    return (
+        select(*columns)
+        .where(Notice.tender_id == Opportunity.tender_id, IS_CURRENT_NOTICE)
+        .limit(literal_column("1"))
+        .lateral()
     )
 
 

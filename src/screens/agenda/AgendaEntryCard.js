@@ -63,8 +63,13 @@ export default function AgendaEntryCard({entry, hasOrganizationName, onOpen}) {
           </Text>
         )}
         <Text variant="captionStrong" color={tone} style={styles.description}>
-          {joinParts(describeEntry(entry, t), entry.assignee_name)}
+          {describeEntry(entry, t)}
         </Text>
+        {Boolean(entry.assignee_name) && (
+          <IconText icon="person-outline" numberOfLines={1}>
+            {entry.assignee_name}
+          </IconText>
+        )}
       </ListRow>
       {hasOrganizationName && (
         <IconText

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Banner,
   Card,
@@ -7,14 +7,23 @@ import {
   IconText,
   MaskedField,
   SelectField,
+  Text,
 } from '../../components';
 import TimeField from '../../components/form/TimeField';
 import {spacing} from '../../styles';
-import {formatDay} from '../../utils/dates';
+import {formatDateTime, formatDay, toBrasiliaTime} from '../../utils/dates';
 import FieldRow from './FieldRow';
 import {isValidTermLength, MAX_TERM_LENGTH} from './taskValues';
 
 const UNITS = ['hours', 'business_days'];
+
+function describeEnd({data: termEnd, isFetching}, t) {
+  if (!termEnd) {
+    return t(isFetching ? 'term.counting' : 'term.incomplete');
+  }
+  const weekday = t(`agenda:weekdays.${toBrasiliaTime(termEnd.due_at).day()}`);
+  return `${weekday}, ${formatDateTime(termEnd.due_at)}`;
+}
 
 function describeCount(unit, termEnd, t) {
   if (unit === 'hours') {
@@ -75,9 +84,17 @@ export default function TermFields({control, unit, startLabel, query}) {
           onAction={() => query.refetch()}
         />
       ) : (
-        <IconText icon="information-circle-outline">
-          {describeCount(unit, query.data, t)}
-        </IconText>
+        <View style={styles.result}>
+          <IconText
+            icon="hourglass-outline"
+            variant="bodyStrong"
+            color="primary">
+            {describeEnd(query, t)}
+          </IconText>
+          <Text variant="caption" color="textSecondary">
+            {describeCount(unit, query.data, t)}
+          </Text>
+        </View>
       )}
     </Card>
   );
@@ -85,4 +102,5 @@ export default function TermFields({control, unit, startLabel, query}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md, padding: spacing.md},
+  result: {gap: spacing.xs},
 });
