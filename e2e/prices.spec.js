@@ -89,3 +89,20 @@ test('a price search is narrowed to a state', async ({app, page, server}) => {
 
   await expect(page.getByText('Nenhum preço encontrado')).toBeVisible();
 });
+
+test("the assistant's answer about a price opens the item's price screen", async ({
+  app,
+  page,
+  server,
+}) => {
+  await openItems(app, server, await server.createAccount());
+  await getButton(page, 'Perguntar').click();
+
+  await page
+    .getByLabel('Pergunte algo')
+    .fill('Qual o preço provável do item 1?');
+  await getButton(page, 'Enviar pergunta').click();
+  await page.getByRole('button', {name: /^Item 1 · Papel toalha/}).click();
+
+  await expect(page.getByText('Preço provável do vencedor')).toBeVisible();
+});

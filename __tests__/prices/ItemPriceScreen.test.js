@@ -84,6 +84,18 @@ test('with too little evidence, a price search replaces the number', async () =>
   expect(navigate).toHaveBeenCalledWith('PriceSearch', {q: 'papel toalha'});
 });
 
+test("the suggested search omits a catalog description's attributes", async () => {
+  const {navigate} = await renderPrice({
+    description: 'Biscoito apresentação: redondo, sabor: coco',
+    prediction: null,
+    no_prediction_reason: 'comparables_disagree',
+  });
+
+  await pressButton('Pesquisar preços');
+
+  expect(navigate).toHaveBeenCalledWith('PriceSearch', {q: 'biscoito'});
+});
+
 test.each([
   'Papel toalha interfolhado',
   'R$ 11,90',

@@ -62,6 +62,7 @@ export default function CompetitorsCard({noticeId, itemNumber}) {
     <ExpandableRows
       title={t('competitors.title')}
       subtitle={t(`competitors.basis.${basisKey}`)}
+      footnote={t('competitors.order')}
       collapsedCount={COLLAPSED_COUNT}
       rows={competitors.items.map((competitor, index) => (
         <CompetitorRow key={index} competitor={competitor} rank={index + 1} />

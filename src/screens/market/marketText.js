@@ -7,7 +7,10 @@ export function formatCountOf(key, count) {
 }
 
 export function describeDiscount({usual_discount: discount}) {
-  return discount === null
-    ? null
-    : i18n.t('market:discount', {percent: formatPercent(discount)});
+  if (discount === null) {
+    return null;
+  }
+  return Math.round(discount * 100) > 0
+    ? i18n.t('market:discount', {percent: formatPercent(discount)})
+    : i18n.t('market:noDiscount');
 }

@@ -72,7 +72,7 @@ export default function AwardCard({award, omittedParty, action, onPress}) {
             {t('award.adjusted', {price: adjustedPrice})}
           </IconText>
         )}
-        <Text color={isExcluded ? 'textSecondary' : 'text'} numberOfLines={2}>
+        <Text color={isExcluded ? 'textSecondary' : 'text'} numberOfLines={3}>
           {collapseWhitespace(award.description)}
         </Text>
         {amounts !== '' && (

@@ -20,7 +20,9 @@ const SEARCH_WORD_COUNT = 2;
 
 /** A description starts with the product's name, and a longer query finds less. */
 function suggestQuery(description) {
-  const words = description.toLowerCase().match(/[a-zà-ú]{3,}/g) ?? [];
+  // The federal catalog follows the name with attributes, as in "Biscoito sabor: coco".
+  const name = description.replace(/\s\S+:[\s\S]*/, '');
+  const words = name.toLowerCase().match(/[a-zà-ú]{3,}/g) ?? [];
   return words.slice(0, SEARCH_WORD_COUNT).join(' ');
 }
 

@@ -89,6 +89,8 @@ function AxisLabel({children}) {
 export default function PricePlot({series, selectedIndex, onSelect}) {
   const [width, setWidth] = useState(0);
   const ticks = getPriceTicks(series);
+  const maxTick = ticks[ticks.length - 1];
+  const isClipped = series.some(point => point.upper_price > maxTick);
   const xValues = getMonthPositions(series).map(
     position => PADDING + position * (width - 2 * PADDING),
   );
@@ -98,7 +100,10 @@ export default function PricePlot({series, selectedIndex, onSelect}) {
     <View style={styles.chart}>
       <View style={styles.priceAxis}>
         {ticks.map(tick => (
-          <AxisLabel key={tick}>{formatTick(tick, ticks)}</AxisLabel>
+          <AxisLabel key={tick}>
+            {formatTick(tick, ticks)}
+            {isClipped && tick === maxTick && '+'}
+          </AxisLabel>
         ))}
       </View>
       <View style={styles.plot}>

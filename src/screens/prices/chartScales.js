@@ -2,8 +2,8 @@ import {toBrasiliaTime} from '../../utils/dates';
 
 const ROUND_STEP_FACTORS = [1, 2, 5, 10];
 const MAX_STEP_COUNT = 3;
-// One extreme price must not flatten the line of medians.
-const MAX_BAND_RATIO = 2;
+// One extreme price must not flatten the other months.
+const MAX_RATIO_TO_TYPICAL_PRICE = 3;
 
 function findRoundStep(minStep) {
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
@@ -12,13 +12,16 @@ function findRoundStep(minStep) {
   );
 }
 
-/** Returns ascending round prices whose first and last enclose every median of `series`. */
+/** Returns ascending round prices for the axis. An extreme price can exceed the last. */
 export function getPriceTicks(series) {
-  const maxMedian = Math.max(...series.map(point => point.median_price));
+  const medians = series
+    .map(point => Number(point.median_price))
+    .sort((a, b) => a - b);
+  const typicalPrice = medians[Math.floor(medians.length / 2)];
   const min = Math.min(...series.map(point => point.lower_price));
   const max = Math.min(
     Math.max(...series.map(point => point.upper_price)),
-    maxMedian * MAX_BAND_RATIO,
+    typicalPrice * MAX_RATIO_TO_TYPICAL_PRICE,
   );
   const step = findRoundStep((max - min || max) / MAX_STEP_COUNT);
   const firstIndex = Math.floor(min / step);

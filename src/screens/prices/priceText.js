@@ -1,15 +1,25 @@
 import i18n from '../../locales';
 import {formatCnpj} from '../../utils/cnpj';
 import {formatMonth, toBrasiliaTime} from '../../utils/dates';
-import {formatMoney, formatUnitPrice} from '../../utils/money';
+import {
+  formatMoney,
+  formatUnitPrice,
+  formatWholeMoney,
+} from '../../utils/money';
 import {formatPercent, formatQuantity} from '../../utils/numbers';
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
+const MIN_WHOLE_PRICE = 1000;
 const MIN_SHOWN_ADJUSTMENT = 0.02;
+// Further apart, the estimate is a placeholder or belongs to another pack size.
+const MAX_ESTIMATE_RATIO = 10;
 
-/** A statistic has cents, or three significant digits when it is under R$ 1. */
+/** A statistic has no cents from R$ 1.000, and three significant digits under R$ 1. */
 export function formatRoundedPrice(price) {
-  return Number(price) >= 1
+  if (price >= MIN_WHOLE_PRICE) {
+    return formatWholeMoney(price);
+  }
+  return price >= 1
     ? formatMoney(price)
     : formatUnitPrice(Number(price).toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
@@ -41,12 +51,13 @@ export function formatPartyName({name, cnpj}) {
   return name ?? (cnpj ? `CNPJ ${formatCnpj(cnpj)}` : null);
 }
 
-/** Returns null without an estimate. */
+/** Returns null without a plausible estimate. */
 export function describeEstimateGap(price, estimate) {
-  if (!Number(estimate)) {
+  const ratio = price / estimate;
+  if (!estimate || Math.max(ratio, 1 / ratio) > MAX_ESTIMATE_RATIO) {
     return null;
   }
-  const gap = price / estimate - 1;
+  const gap = ratio - 1;
   if (Math.round(Math.abs(gap) * 100) === 0) {
     return i18n.t('prices:gap.none');
   }
