@@ -42,6 +42,8 @@ from certame.tasks.router import router as tasks_router
 from certame.vault.router import router as vault_router
 
 MAX_EXTERNAL_CALL_COUNT = 64
+# Python runs one thread at a time, so more would only slow the other requests.
+MAX_EXPENSIVE_REQUEST_COUNT = 2
 MAX_MAIL_CALL_COUNT = 64
 ROUTERS = (
     health_router,
@@ -106,4 +108,5 @@ def attach_services(app: FastAPI, services: Services) -> None:
     app.state.services = services
     app.state.database_semaphore = anyio.Semaphore(services.settings.database_pool_size)
     app.state.external_call_limiter = anyio.CapacityLimiter(MAX_EXTERNAL_CALL_COUNT)
+    app.state.expensive_request_semaphore = anyio.Semaphore(MAX_EXPENSIVE_REQUEST_COUNT)
     app.state.mail_limiter = anyio.CapacityLimiter(MAX_MAIL_CALL_COUNT)

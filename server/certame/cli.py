@@ -26,7 +26,9 @@ from certame.ingestion.history import command as history_command
 from certame.operations import commands as operator_commands
 from certame.production import create_services
 from certame.serving import (
-    configure_garbage_collector,
+    API_STATEMENT_TIMEOUT_SECONDS,
+    WORKER_STATEMENT_TIMEOUT_SECONDS,
+    configure_interpreter,
     parse_metrics_address,
     run_api,
     start_metrics_server,
@@ -85,7 +87,7 @@ def require_vault_key(services: Services) -> None:
 def initialize_process() -> None:
     """The Certame server."""
     configure_logging()
-    configure_garbage_collector()
+    configure_interpreter()
 
 
 @cli.command("migrate")
@@ -102,7 +104,7 @@ def serve_api(
     metrics: MetricsAddress = None,
 ) -> None:
     """Serve the HTTP API."""
-    services = create_services(load_settings())
+    services = create_services(load_settings(), API_STATEMENT_TIMEOUT_SECONDS)
     require_vault_key(services)
     report_missing_programs()
     run_api(services, host, port, workers, metrics)
@@ -111,7 +113,7 @@ def serve_api(
 @cli.command()
 def run_worker(metrics: MetricsAddress = None) -> None:
     """Poll the portals, match notices and send alerts."""
-    services = create_services(load_settings())
+    services = create_services(load_settings(), WORKER_STATEMENT_TIMEOUT_SECONDS)
     require_vault_key(services)
     report_missing_programs()
     start_metrics_server(services, metrics)

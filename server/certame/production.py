@@ -10,8 +10,10 @@ from certame.core.settings import Settings
 from certame.core.smtp import SmtpMailer
 
 
-def create_services(settings: Settings) -> Services:
-    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+def create_services(settings: Settings, statement_timeout_seconds: int = 0) -> Services:
+    engine = create_database_engine(
+        settings.database_url, settings.database_pool_size, statement_timeout_seconds
+    )
     return Services(
         settings=settings,
         engine=engine,

@@ -2,6 +2,7 @@
 
 import gc
 import os
+import sys
 from tempfile import TemporaryDirectory
 
 import uvicorn
@@ -15,15 +16,20 @@ from certame.core.settings import Settings
 from certame.operations.metrics import DatabaseCollector
 from certame.production import create_services
 
+API_STATEMENT_TIMEOUT_SECONDS = 30
+WORKER_STATEMENT_TIMEOUT_SECONDS = 600
+# After each query a thread waits this long for one that computes. Python's default is 5 ms.
+THREAD_SWITCH_SECONDS = 0.0005
 GC_ALLOCATION_THRESHOLD = 20_000
 # A process imports the routes and loads its tables before it answers the supervisor.
 WORKER_TIMEOUT_SECONDS = 60
 
 
-def configure_garbage_collector() -> None:
+def configure_interpreter() -> None:
     # By default the collector scans every loaded module many times during a large batch.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    sys.setswitchinterval(THREAD_SWITCH_SECONDS)
 
 
 def parse_metrics_address(text: str) -> str:
@@ -70,7 +76,7 @@ def run_api(
 
 def create_child_app() -> FastAPI:
     configure_logging()
-    return _load_app(create_services(Settings()))
+    return _load_app(create_services(Settings(), API_STATEMENT_TIMEOUT_SECONDS))
 
 
 def _load_app(services: Services) -> FastAPI:
@@ -83,5 +89,5 @@ def _load_app(services: Services) -> FastAPI:
     # Otherwise the first rule preview and the first search would wait for them.
     load_vocabulary()
     load_search_tables()
-    configure_garbage_collector()
+    configure_interpreter()
     return app

@@ -3,6 +3,7 @@
 import time
 from contextlib import closing
 from functools import lru_cache
+from tempfile import TemporaryFile
 from threading import BoundedSemaphore
 
 import httpx
@@ -18,9 +19,9 @@ MAX_ATTACHMENT_BYTES = 32 * 1024 * 1024
 READ_TIMEOUT_SECONDS = 20
 TOTAL_TIMEOUT_SECONDS = 50
 MAX_REDIRECT_COUNT = 3
-MAX_CONCURRENT_DOWNLOAD_COUNT = 8
+MAX_CONCURRENT_DOWNLOAD_COUNT = 4
 # The app first asks what an attachment holds, then for the file or one of its entries.
-CACHED_DOWNLOAD_COUNT = 4
+CACHED_DOWNLOAD_COUNT = 2
 
 
 class PortalAttachmentDownloader:
@@ -74,12 +75,14 @@ def _read_body(response: httpx.Response, deadline: float) -> bytes:
         detail = f"The portal sent no file (status {response.status_code})."
         raise AttachmentUnavailableError(detail)
     _check_size(int(response.headers.get("Content-Length", 0)))
-    content = bytearray()
-    for chunk in response.iter_bytes():
-        content += chunk
-        _check_size(len(content))
-        _check_deadline(deadline)
-    return bytes(content)
+    # A slow download then takes no memory until it is complete.
+    with TemporaryFile() as file:
+        for chunk in response.iter_bytes():
+            file.write(chunk)
+            _check_size(file.tell())
+            _check_deadline(deadline)
+        file.seek(0)
+        return file.read()
 
 
 def _is_maintenance_page(response: httpx.Response) -> bool:

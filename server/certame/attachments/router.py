@@ -1,17 +1,22 @@
 from typing import Annotated
-from urllib.parse import quote
 
 from fastapi import APIRouter, Depends, Request, Response
 
+from certame.accounts.expensive_requests import SEQUENTIAL
 from certame.attachments import service
 from certame.attachments.schemas import AttachmentContents, AttachmentId, EntryName
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
+from certame.core.downloads import stream_from_disk
 from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
 from certame.notices.schemas import Attachment
 from certame.organizations.access import Reader
 
-router = APIRouter(prefix=f"{NOTICE_PATH}/attachments/{{attachment_id}}", tags=["attachments"])
+router = APIRouter(
+    prefix=f"{NOTICE_PATH}/attachments/{{attachment_id}}",
+    tags=["attachments"],
+    dependencies=SEQUENTIAL,
+)
 
 
 def get_requested_attachment(
@@ -45,12 +50,9 @@ async def download_attachment(
     entry_name: EntryName | None = None,
     as_pdf: bool = False,
 ) -> Response:
-    downloader = services.attachment_downloader
-    file, content = await run_without_connection(
-        request, session, lambda: service.read_file(downloader, attachment, entry_name, as_pdf)
-    )
-    headers = {
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.file_name)}",
-        "X-Content-Type-Options": "nosniff",
-    }
-    return Response(content, media_type=file.media_type, headers=headers)
+    def build_response() -> Response:
+        downloader = services.attachment_downloader
+        file, content = service.read_file(downloader, attachment, entry_name, as_pdf)
+        return stream_from_disk(content, file.media_type, file.file_name)
+
+    return await run_without_connection(request, session, build_response)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, UploadFile
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.catalog import imports, service
 from certame.catalog.schemas import (
     CatalogImportResponse,
@@ -51,7 +52,7 @@ def create_catalog_item(
     return CatalogItemResponse.model_validate(item)
 
 
-@router.post("/import")
+@router.post("/import", dependencies=EXPENSIVE)
 def import_catalog_items(
     file: UploadFile,
     membership: Editor,

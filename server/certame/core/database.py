@@ -99,7 +99,10 @@ def build_row_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return condition.is_(True)
 
 
-def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
+def create_database_engine(
+    database_url: str, pool_size: int = 5, statement_timeout_seconds: int = 0
+) -> Engine:
+    """A `statement_timeout_seconds` of 0 sets no limit."""
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
@@ -109,6 +112,7 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
         connect_args={
             # The keepalives detect a host that vanished, whose locks would be held for two hours.
             "options": "-c timezone=UTC -c jit=off "
+            f"-c statement_timeout={statement_timeout_seconds}s "
             "-c tcp_keepalives_idle=60 -c tcp_keepalives_interval=10",
             "keepalives_idle": 60,
             "keepalives_interval": 10,

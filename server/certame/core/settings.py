@@ -83,6 +83,7 @@ class Settings(BaseSettings):
     mail_sender: str | None = None
     database_pool_size: int = Field(default=15, ge=1, le=30)
     item_retention_days: int = Field(default=365, ge=90, le=36_500)
+    hourly_expensive_requests_per_user: int = Field(default=1200, ge=1)
     hourly_auth_requests_per_client: int = Field(default=120, ge=1)
 
     enabled_portals: Annotated[list[PortalName], NoDecode, BeforeValidator(split_names)] = ["pncp"]

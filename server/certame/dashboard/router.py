@@ -1,5 +1,6 @@
 from fastapi import APIRouter, Response
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.board.models import Stage
 from certame.board.schemas import OpportunityResponse
 from certame.core.dependencies import DatabaseSession
@@ -34,7 +35,12 @@ def list_figure_opportunities(
     return service.fetch_figure_cards(session, reader.org_id, period, figure, cursor)
 
 
-@router.get("/export", response_class=Response, responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}})
+@router.get(
+    "/export",
+    response_class=Response,
+    responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}},
+    dependencies=EXPENSIVE,
+)
 def export_dashboard(
     reader: Reader, session: DatabaseSession, period: DashboardPeriod = DEFAULT_PERIOD
 ) -> Response:

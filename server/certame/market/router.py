@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.billing.dependencies import PremiumReader
 from certame.core.dependencies import AppServices, DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
@@ -109,7 +110,7 @@ def get_past_awards_offer(reader: Reader, session: DatabaseSession) -> Offer:
     return offers.describe_offer(session, reader.org_id, reader.language)
 
 
-@router.post("/past-awards/offer/accept")
+@router.post("/past-awards/offer/accept", dependencies=EXPENSIVE)
 def accept_past_awards_offer(
     request: OfferAcceptance, editor: Editor, session: DatabaseSession, services: AppServices
 ) -> OfferResult:

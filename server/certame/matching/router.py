@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import AppServices, DatabaseSession
 from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import Page
@@ -27,7 +28,7 @@ def list_rules(membership: Reader, session: DatabaseSession) -> Page[RuleRespons
     return Page(items=rules.list_rules(session, membership.org_id), next_cursor=None)
 
 
-@router.post("/rules", status_code=201)
+@router.post("/rules", status_code=201, dependencies=EXPENSIVE)
 def create_rule(
     request: RuleRequest, membership: Editor, session: DatabaseSession, services: AppServices
 ) -> RuleResponse:
@@ -44,7 +45,7 @@ def list_trades(membership: Reader) -> Page[Trade]:
     return Page(items=drafts.describe_trades(membership.language), next_cursor=None)
 
 
-@router.post("/rules/preview")
+@router.post("/rules/preview", dependencies=EXPENSIVE)
 def preview_rule(
     request: RuleRequest, membership: Editor, session: DatabaseSession, services: AppServices
 ) -> RulePreview:
@@ -56,7 +57,7 @@ def suggest_rule_terms(request: RuleTermsRequest, _membership: Editor) -> RuleSu
     return preview.suggest_terms(request)
 
 
-@router.put("/rules/{rule_id}")
+@router.put("/rules/{rule_id}", dependencies=EXPENSIVE)
 def update_rule(
     rule_id: UUID,
     request: RuleRequest,
@@ -67,7 +68,7 @@ def update_rule(
     return rules.update_rule(session, services.ai, membership.org_id, rule_id, request)
 
 
-@router.patch("/rules/{rule_id}", responses=EDIT_RESPONSES)
+@router.patch("/rules/{rule_id}", responses=EDIT_RESPONSES, dependencies=EXPENSIVE)
 def edit_rule(
     rule_id: UUID,
     request: RuleEdit,
@@ -78,7 +79,7 @@ def edit_rule(
     return rules.edit_rule(session, services.ai, membership.org_id, rule_id, request)
 
 
-@router.delete("/rules/{rule_id}", status_code=204)
+@router.delete("/rules/{rule_id}", status_code=204, dependencies=EXPENSIVE)
 def delete_rule(
     rule_id: UUID, membership: Editor, session: DatabaseSession, services: AppServices
 ) -> None:

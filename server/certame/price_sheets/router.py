@@ -2,6 +2,7 @@ from typing import Annotated, Any
 
 from fastapi import APIRouter, Form, Path, Response, UploadFile, status
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.board.dependencies import OpportunityId
 from certame.board.service import get_opportunity
 from certame.core.dependencies import DatabaseSession
@@ -72,6 +73,7 @@ def edit_sheet(
     f"{SHEET_PATH}/export",
     response_class=Response,
     responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}},
+    dependencies=EXPENSIVE,
 )
 def export_sheet(
     opportunity_id: OpportunityId, reader: Reader, session: DatabaseSession
@@ -84,7 +86,7 @@ def export_sheet(
     )
 
 
-@router.post(f"{SHEET_PATH}/import")
+@router.post(f"{SHEET_PATH}/import", dependencies=EXPENSIVE)
 def import_sheet(
     opportunity_id: OpportunityId,
     file: UploadFile,

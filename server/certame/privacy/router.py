@@ -3,6 +3,7 @@ from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader
 
 from certame.accounts.authentication import CurrentUser
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import AppServices, DatabaseSession
 from certame.organizations.access import Owner
 from certame.privacy import deletion, export
@@ -29,7 +30,7 @@ def delete_account(
     deletion.delete_account(session, services.settings, user, body.password)
 
 
-@router.get("/me/export")
+@router.get("/me/export", dependencies=EXPENSIVE)
 def export_account(user: CurrentUser, session: DatabaseSession) -> Response:
     return Response(
         export.export_account(session, user),

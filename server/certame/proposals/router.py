@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import StreamingResponse
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.board.dependencies import OpportunityId
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
 from certame.core.downloads import build_download_headers
@@ -35,7 +36,7 @@ WRITERS = {
 router = APIRouter(prefix="/opportunities/{opportunity_id}", tags=["proposals"])
 
 
-@router.get("/proposal", response_class=Response)
+@router.get("/proposal", response_class=Response, dependencies=EXPENSIVE)
 async def download_proposal(
     opportunity_id: OpportunityId,
     request: Request,
@@ -81,7 +82,7 @@ def list_declarations(
     return declarations.list_declarations(session, member.org_id, opportunity_id)
 
 
-@router.get("/declarations/file", response_class=Response)
+@router.get("/declarations/file", response_class=Response, dependencies=EXPENSIVE)
 def download_declarations(
     opportunity_id: OpportunityId, member: Reader, session: DatabaseSession
 ) -> Response:

@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
@@ -55,7 +56,10 @@ def list_buyers(_member: Reader, session: DatabaseSession, q: TypedText = "") ->
 
 
 @router.get(
-    "/notices/export", response_class=Response, responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}}
+    "/notices/export",
+    response_class=Response,
+    responses={200: {"content": {XLSX_MEDIA_TYPE: {}}}},
+    dependencies=EXPENSIVE,
 )
 def export_notices(
     request: Annotated[OrderedSearchRequest, Query()], reader: Reader, session: DatabaseSession

@@ -15,6 +15,7 @@ def run_command(services, session):
             patch("certame.cli.create_services", return_value=services),
             patch("certame.cli.configure_logging"),
             patch("certame.serving.gc"),
+            patch("certame.serving.sys"),
         ):
             result = CliRunner().invoke(cli, list(map(str, arguments)), catch_exceptions=False)
         session.expire_all()

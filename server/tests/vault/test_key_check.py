@@ -35,6 +35,7 @@ def run_command(command, settings):
         patch("certame.cli.load_settings", return_value=settings),
         patch("certame.cli.configure_logging"),
         patch("certame.serving.gc"),
+        patch("certame.serving.sys"),
         patch("certame.cli.run_scheduler"),
         patch("uvicorn.run"),
     ):

@@ -1,0 +1,52 @@
+"""Keeps one user's previews, rule saves, imports and exports from slowing other users.
+
+A route lists one of these dependencies. It then waits on the event loop, holding no thread or
+database connection.
+"""
+
+import asyncio
+from collections.abc import AsyncIterator
+from datetime import timedelta
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+
+from certame.accounts.authentication import AuthSessionId, get_current_user
+from certame.core.dependencies import AppServices
+from certame.core.errors import InvalidInputError
+from certame.core.rate_limits import RateLimit, count_attempt
+from certame.core.services import Services
+
+# An entry lasts while a request holds or awaits its lock.
+locks_by_auth_session_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
+
+async def lock_auth_session(auth_session_id: AuthSessionId) -> AsyncIterator[None]:
+    async with locks_by_auth_session_id.setdefault(auth_session_id, asyncio.Lock()):
+        yield
+
+
+async def acquire_expensive_permit(
+    request: Request, auth_session_id: AuthSessionId, services: AppServices
+) -> AsyncIterator[None]:
+    async with request.app.state.expensive_request_semaphore:
+        # The app abandons a preview at each keystroke.
+        if await request.is_disconnected():
+            raise InvalidInputError("client_disconnected", "The client left while it was waiting.")
+        await run_in_threadpool(_count_request, services, auth_session_id)
+        yield
+
+
+def _count_request(services: Services, auth_session_id: UUID) -> None:
+    max_count = services.settings.hourly_expensive_requests_per_user
+    limit = RateLimit("expensive_request", max_count, timedelta(hours=1))
+    with services.session_factory() as session:
+        count_attempt(session, limit, get_current_user(auth_session_id, session).id)
+
+
+# One request of a sign-in at a time, so that a queue never holds many of the same user.
+SEQUENTIAL = [Depends(lock_auth_session, scope="function")]
+# Also one of the few that a process computes at once, within the user's hourly limit.
+EXPENSIVE = [*SEQUENTIAL, Depends(acquire_expensive_permit, scope="function")]
