@@ -11,6 +11,7 @@ from certame.matching.models import Match, MatchState
 from certame.notices.models import Notice, Tender
 from certame.outcomes.models import SeenOutcome
 from certame.price_sheets.models import PriceSheet
+from certame.proposals.models import BundleDownload, DeclarationConfirmation, ProposalTerms
 from tests.board_requests import (
     get_card,
     get_logged_stages,
@@ -31,7 +32,7 @@ from tests.responses import get_error
 FIRST_ID, SECOND_ID = build_control_number(1), build_control_number(2)
 # A merge discards these rows, which the worker derives again.
 DERIVED_CARD_TABLES = {SeenOutcome.__table__}
-MODELS_WITH_CARD_MERGER = (PriceSheet,)
+MODELS_WITH_CARD_MERGER = (PriceSheet, ProposalTerms, DeclarationConfirmation, BundleDownload)
 
 
 @pytest.fixture(autouse=True)
