@@ -3,7 +3,7 @@
 from functools import lru_cache
 from typing import NamedTuple
 
-from certame.classification.item_names import extract_item_name
+from certame.classification.item_names import MAX_READ_LENGTH, extract_item_name
 from certame.classification.products import build_product_keys
 from certame.core.cnpj import get_cnpj_root
 from certame.core.text import fold_words, normalize_tokens
@@ -32,6 +32,8 @@ def build_buyer_key(cnpj: str | None, name: str | None = None) -> str | None:
 
 def identify_product(description: str) -> Product | None:
     """Return the product of an item without its specification: "Pneu" for "PNEU 175/70 R13"."""
+    # The rest is never read, and would be kept in the keys of the classifier's caches.
+    description = description[:MAX_READ_LENGTH]
     if not (product_keys := build_product_keys(description)):
         return None
     sector, phrase = product_keys[0]
@@ -50,7 +52,7 @@ def _is_plain_word(word: str) -> bool:
     return word.isalpha() and (word.istitle() or len(word) > MAX_ACRONYM_LENGTH)
 
 
-@lru_cache(maxsize=50_000)
+@lru_cache(maxsize=10_000)
 def _build_product(item_name: str, phrase: str, sector_id: str | None) -> Product:
     words, tokens = item_name.split(), phrase.split()
     word_count = next(
@@ -66,7 +68,7 @@ def _build_product(item_name: str, phrase: str, sector_id: str | None) -> Produc
     return Product(key, format_item_name(" ".join(words[:word_count])) or phrase, sector_id)
 
 
-@lru_cache(maxsize=50_000)
+@lru_cache(maxsize=10_000)
 def _build_name_key(name: str | None) -> str | None:
     words = fold_words(name or "")
     return NAME_KEY_PREFIX + words[:MAX_KEY_LENGTH] if words else None

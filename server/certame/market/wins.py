@@ -13,7 +13,7 @@ from certame.core.locks import acquire_advisory_lock
 from certame.market.keys import build_buyer_key, build_supplier_key, identify_product
 from certame.market.models import PartyKind, PendingParty, PendingWin, Win
 
-BATCH_SIZE = 5000
+BATCH_SIZE = 2000
 # Held while wins or summaries are written, so that a summary never misses a win.
 MARKET_LOCK_NAME = "market"
 AWARD_COLUMNS = (
