@@ -1,38 +1,26 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  Card,
   CardSkeleton,
   ErrorBanner,
   FormScreen,
   Header,
-  ListRow,
   QueryView,
-  TextLink,
 } from '../../components';
+import PickedFileCard from '../../components/spreadsheet/PickedFileCard';
 import {
   useCatalogImportPreview,
   useImportCatalog,
 } from '../../hooks/useCatalog';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
-import {useServices} from '../../services/ServicesContext';
-import {showErrorToast, showToast} from '../../stores/toastStore';
-import {formatCount, formatFileSize} from '../../utils/numbers';
+import {useSpreadsheetPicker} from '../../hooks/useSpreadsheetPicker';
+import {showErrorToast} from '../../stores/toastStore';
+import {formatCount} from '../../utils/numbers';
 import {isRefusal} from '../../utils/refusals';
 import ImportInstructions from './ImportInstructions';
 import ImportLayout from './ImportLayout';
 import ImportReport from './ImportReport';
-
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
-// Android's file providers disagree on the type of a CSV file.
-const MIME_TYPES = [
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  'application/vnd.ms-excel',
-  'text/comma-separated-values',
-  'text/csv',
-  'text/plain',
-];
 
 function ImportPreview({header, file, onPickFile}) {
   const {t} = useTranslation('catalog');
@@ -64,24 +52,16 @@ function ImportPreview({header, file, onPickFile}) {
           <Button
             isExpanded
             variant="secondary"
-            label={t('import.pickAnother')}
+            label={t('spreadsheet:pickAnother')}
             onPress={onPickFile}
           />
         )
       }>
-      <Card isPadded={false}>
-        <ListRow
-          icon="document-text-outline"
-          title={file.name}
-          subtitle={formatFileSize(file.sizeBytes)}
-          trailing={
-            count > 0 &&
-            !importCatalog.isPending && (
-              <TextLink label={t('import.replace')} onPress={onPickFile} />
-            )
-          }
-        />
-      </Card>
+      <PickedFileCard
+        file={file}
+        canReplace={count > 0 && !importCatalog.isPending}
+        onReplace={onPickFile}
+      />
       {preview.isError && isRefusal(preview.error) ? (
         <>
           <ErrorBanner error={preview.error} namespace="catalog" />
@@ -113,26 +93,8 @@ function ImportPreview({header, file, onPickFile}) {
 
 export default function CatalogImportScreen() {
   const {t} = useTranslation('catalog');
-  const {files} = useServices();
-  const [file, setFile] = useState(null);
+  const {file, pickFile} = useSpreadsheetPicker();
   const header = <Header hasBack title={t('import.title')} />;
-
-  // The picker returns a copy, which stays on the device until it is deleted.
-  useEffect(() => (file ? () => files.delete(file) : undefined), [file, files]);
-
-  async function pickFile() {
-    try {
-      const pickedFile = await files.pick({mimeTypes: MIME_TYPES});
-      if (pickedFile?.sizeBytes > MAX_FILE_BYTES) {
-        showToast({message: t('errors.catalog_file_too_large')});
-        await files.delete(pickedFile);
-      } else if (pickedFile) {
-        setFile(pickedFile);
-      }
-    } catch {
-      showToast({message: t('import.pickFailed')});
-    }
-  }
 
   if (file) {
     return (

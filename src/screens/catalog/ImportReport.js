@@ -1,46 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Banner, ListCard, ListRow, SectionTitle, Text} from '../../components';
-import {spacing} from '../../styles';
+import {Banner} from '../../components';
+import {
+  ReportSection,
+  RowSection,
+} from '../../components/spreadsheet/reportSections';
 import {formatCount} from '../../utils/numbers';
-import {joinParts} from '../../utils/text';
 import CatalogItemCard from './CatalogItemCard';
-
-function ReportSection({title, omittedCount, children}) {
-  const {t} = useTranslation('catalog');
-  return (
-    <View style={styles.section}>
-      <SectionTitle title={title} />
-      {children}
-      {omittedCount > 0 && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('import.omitted', {total: formatCount(omittedCount)})}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-function RowSection({title, rows, rowCount, describeRow, ...rowProps}) {
-  const {t} = useTranslation('catalog');
-  return rowCount > 0 ? (
-    <ReportSection title={title} omittedCount={rowCount - rows.length}>
-      <ListCard>
-        {rows.map((row, index) => (
-          <ListRow
-            key={index}
-            title={joinParts(
-              t('import.row', {number: row.row_number}),
-              row.sheet_name,
-            )}
-            subtitle={describeRow(row)}
-            {...rowProps}
-          />
-        ))}
-      </ListCard>
-    </ReportSection>
-  ) : null;
-}
 
 /** Shows `children` between the summary and the rows. */
 export default function ImportReport({report, children}) {
@@ -66,7 +31,7 @@ export default function ImportReport({report, children}) {
       />
       {children}
       <RowSection
-        title={t('import.errorsTitle')}
+        title={t('spreadsheet:errorsTitle')}
         rows={report.first_errors}
         rowCount={report.error_count}
         icon="alert-circle-outline"
@@ -93,5 +58,3 @@ export default function ImportReport({report, children}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({section: {gap: spacing.sm}});
