@@ -134,7 +134,7 @@ test('a sheet that changed after the preview is previewed again', async () => {
   await screen.findByText(/Nada foi importado/);
   stubUpload(files, {...CONFLICT_REPORT, new_total: '2500.00'});
 
-  await pressControl('Conferir de novo', 'link');
+  await pressButton('Conferir de novo');
 
   expect(await screen.findByText('R$ 2.500,00')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).not.toBeChecked();

@@ -28,6 +28,7 @@ export default function ImportReport({
   const hasChanges = report.changed_row_count > 0;
   const sentences = [
     describeCount('errorCount', report.error_count),
+    describeCount('conflictCount', report.conflict_count),
     describeCount('warningCount', report.warning_row_count),
     describeCount('outdatedCount', report.outdated_row_count),
   ];
