@@ -104,6 +104,18 @@ class Award(Base):
     is_index_pending: Mapped[bool] = mapped_column(default=True)
 
 
+class WithdrawnResult(Base):
+    """A result that was cancelled, lost its price or quantity, or left the portal."""
+
+    __tablename__ = "withdrawn_results"
+
+    purchase_id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True)
+    item_number: Mapped[int] = mapped_column(primary_key=True)
+    result_number: Mapped[int] = mapped_column(primary_key=True)
+    # Only a later version of the result can be a winner.
+    source_updated_at: Mapped[datetime]
+
+
 class ResultChange(Base):
     """The awards or the item outcomes of a stored notice changed. Its reader deletes the row."""
 

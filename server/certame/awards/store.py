@@ -15,10 +15,16 @@ from certame.awards.duplicates import (
     find_duplicate,
     load_candidates,
 )
-from certame.awards.models import Award, AwardSource
+from certame.awards.models import Award, AwardSource, WithdrawnResult
 from certame.awards.records import ItemKey, ItemResults, PriceRecord
 from certame.awards.rows import AwardRow, RowChanges, build_row, load_rows, lock_award_writes
 from certame.awards.winners import select_winners
+from certame.awards.withdrawals import (
+    drop_withdrawn_versions,
+    find_withdrawals,
+    load_withdrawals,
+    store_withdrawals,
+)
 
 # A leilão sells the agency's goods to the highest bidder.
 SALE_MODALITY_CODES = frozenset({1, 13})
@@ -37,10 +43,16 @@ def store_results(session: Session, source: AwardSource, entries: Sequence[ItemR
         return 0
     lock_award_writes(session)
     stored_rows = load_item_rows(session, entries_by_key)
+    key_columns = (WithdrawnResult.purchase_id, WithdrawnResult.item_number)
+    withdrawals = load_withdrawals(session, build_item_condition(*key_columns, entries_by_key))
+    new_withdrawals = {}
     changes = RowChanges()
     for key, entry in entries_by_key.items():
+        entry = drop_withdrawn_versions(entry, withdrawals.get(key, {}))
+        winners = select_winners(source, entry, stored_rows[key])
+        new_withdrawals[key] = find_withdrawals(entry, stored_rows[key], winners)
         stored_by_id = {row["id"]: row for row in stored_rows[key]}
-        for row in select_winners(source, entry, stored_rows[key]):
+        for row in winners:
             if "id" not in row:
                 changes.inserted.append(row)
             elif row != stored_by_id.pop(row["id"]):
@@ -49,6 +61,7 @@ def store_results(session: Session, source: AwardSource, entries: Sequence[ItemR
     changed_rows = changes.list_rows()
     _absorb_researched_prices(session, changes)
     changes.save(session)
+    store_withdrawals(session, new_withdrawals)
     mark_result_changes(session, {row["purchase_id"] for row in changed_rows})
     return len(changed_rows)
 

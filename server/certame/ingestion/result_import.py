@@ -136,7 +136,7 @@ class ResultImport:
         if self.progress.changed_count > max(2 * self._analyzed_count, BATCH_SIZE):
             self._analyzed_count = self.progress.changed_count
             with self._session_factory.begin() as session:
-                session.execute(text("ANALYZE awards, contracts"))
+                session.execute(text("ANALYZE awards, contracts, withdrawn_results"))
 
 
 def _parse_line(line: bytes) -> FileRecord:

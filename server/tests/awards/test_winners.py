@@ -164,6 +164,38 @@ def test_cancellation_prevails_over_an_older_version_listed_after_it(session):
     assert list_awards(session) == []
 
 
+@pytest.mark.parametrize("is_complete", [True, False])
+def test_older_file_does_not_restore_a_cancelled_result(session, is_complete):
+    cancelled = build_pncp_result(situacaoCompraItemResultadoId=2, dataAtualizacao=LATER_TIME)
+    store_result_payloads(session, cancelled, build_second_result(), is_complete=is_complete)
+
+    store_result_payloads(session, build_pncp_result(), is_complete=False)
+
+    assert list_winner_cnpjs(session) == [OTHER_CNPJ]
+
+
+def test_older_file_does_not_restore_a_result_that_left_the_portal(session):
+    store_result_payloads(session, build_pncp_result())
+    store_result_payloads(session, build_second_result())
+
+    store_result_payloads(session, build_pncp_result(), is_complete=False)
+
+    assert list_winner_cnpjs(session) == [OTHER_CNPJ]
+
+
+@pytest.mark.parametrize(
+    ("fields", "is_complete"),
+    [({"dataAtualizacao": LATER_TIME}, False), ({}, True)],
+    ids=["later version", "portal's current answer"],
+)
+def test_cancelled_result_can_be_reinstated(session, fields, is_complete):
+    store_result_payloads(session, build_pncp_result(situacaoCompraItemResultadoId=2))
+
+    store_result_payloads(session, build_pncp_result(**fields), is_complete=is_complete)
+
+    assert list_winner_cnpjs(session) == [SUPPLIER_CNPJ]
+
+
 def test_older_version_of_a_result_is_ignored(session):
     store_result_payloads(session, build_pncp_result(dataAtualizacao=LATER_TIME))
 
