@@ -4,8 +4,8 @@ import {Button, ErrorBanner, Text} from '../../components';
 import {useUpdateOpportunity} from '../../hooks/useOpportunities';
 import {useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
-import {formatMoney} from '../../utils/money';
 import {FINAL_STAGES} from '../../utils/stages';
+import {formatCardValue} from '../board/cardValues';
 
 /** Returns what would make `card` agree with the portal, or null if it does. */
 export function getActionName(outcome, card) {
@@ -71,7 +71,9 @@ function ValueUpdate({card, outcome}) {
   return (
     <>
       <Text color="textSecondary">
-        {t('otherValue', {value: formatMoney(card.awarded_value)})}
+        {t('otherValue', {
+          value: formatCardValue('awarded_value', card.awarded_value),
+        })}
       </Text>
       <ErrorBanner error={update.error} namespace="board" />
       {canEdit && (
