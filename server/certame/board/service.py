@@ -101,7 +101,10 @@ def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunit
         *(exists().where(rows.c.opportunity_id == opportunity_id) for rows in WORK_TABLES)
     )
     has_teammate_task = exists().where(
-        Task.opportunity_id == opportunity_id, Task.created_by.is_distinct_from(user_id)
+        Task.opportunity_id == opportunity_id,
+        Task.created_by.is_distinct_from(user_id)
+        | (Task.assignee_id != user_id)
+        | (Task.completed_by != user_id),
     )
     was_merged = exists().where(MergedOpportunity.opportunity_id == opportunity_id)
     if session.scalar(

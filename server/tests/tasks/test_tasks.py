@@ -135,6 +135,28 @@ def test_card_with_the_task_of_a_teammate_cannot_be_deleted(client, owner, analy
     assert get_error(response) == (409, "opportunity_has_moves")
 
 
+def test_card_with_a_task_assigned_to_a_teammate_cannot_be_deleted(client, owner, analyst, card):
+    add_task(client, owner, card["id"], assignee_id=str(analyst.user_id))
+
+    response = client.delete(f"/opportunities/{card['id']}", headers=owner.headers)
+
+    assert get_error(response) == (409, "opportunity_has_moves")
+
+
+def test_card_with_a_task_done_by_a_teammate_cannot_be_deleted(client, owner, analyst, card, task):
+    patch_task(client, analyst, task, is_done=True)
+
+    response = client.delete(f"/opportunities/{card['id']}", headers=owner.headers)
+
+    assert get_error(response) == (409, "opportunity_has_moves")
+
+
+def test_card_with_only_an_own_task_can_be_deleted(client, owner, card, task):
+    response = client.delete(f"/opportunities/{card['id']}", headers=owner.headers)
+
+    assert response.status_code == 204
+
+
 def test_merged_card_has_the_tasks_of_both(client, session, owner, card):
     other_card = add_card(client, session, owner)
     add_task(client, owner, card["id"], title="Primeira")
