@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {apiMock} from '../support';
 import {pressControl} from '../support/pressControl';
 import {COSTED_LINE, openSheet, typeValue, waitForEdits} from './fixtures';
 
@@ -26,6 +27,7 @@ const PORTAL_LINES = [
     portal_result: {result: 'lost', winning_unit_price: '41.00'},
   },
 ];
+const CONTRADICTED_LINES = PORTAL_LINES.map(line => ({...line, result: 'won'}));
 
 test("the session shows an item's floor and takes its final bid", async () => {
   await openSheet(
@@ -75,6 +77,46 @@ test("a typed quantity replaces the portal's", async () => {
 
   expect(await screen.findByText('Valor ganho: R$ 36,00')).toBeOnTheScreen();
 });
+
+test("a typed win that the portal contradicts can take the portal's result", async () => {
+  await openSheet({lines: CONTRADICTED_LINES}, {route: 'ItemResults'});
+  expect(screen.getByText('No portal: Perdido')).toBeOnTheScreen();
+
+  await pressControl('Usar o do portal');
+
+  await waitForEdits([{lines: [{item_number: 2, result: null}]}]);
+  expect(screen.queryByText('No portal: Perdido')).toBeNull();
+});
+
+test.each([
+  ['ItemResults', 'Mover para Ganha', '590,00', /No portal, .*90,00/],
+  ['OpportunityDetail', 'Confirmar como Ganha', '90,00', /somam .*590,00/],
+])(
+  'with a contradicted win, a move from %s offers its own value and names the other',
+  async (route, label, expectedValue, expectedHint) => {
+    apiMock.onGet('/opportunities/card-1/outcome').reply(200, {
+      status: 'won',
+      suggested_stage: 'awarded',
+      awarded_value: '90.00',
+      result_date: '2027-01-04',
+      winners: [],
+    });
+    await openSheet(
+      {lines: CONTRADICTED_LINES},
+      {
+        route,
+        params: {tab: 'overview'},
+        card: {stage: 'submitted', bid_value: '600.00'},
+        readyText: label,
+      },
+    );
+
+    await pressControl(label);
+
+    expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(expectedValue)).toBeOnTheScreen();
+  },
+);
 
 test("a lot's result applies to each of its items", async () => {
   await openSheet({lines: LOT_LINES}, {route: 'ItemResults'});

@@ -16,7 +16,7 @@ function ValuesSheet({
   move,
   name,
   initialValue,
-  hintKey,
+  hint,
   children,
 }) {
   const {t} = useTranslation('board');
@@ -36,9 +36,9 @@ function ValuesSheet({
       submitLabel={t('move.submit')}
       onSubmit={submitForm}
       onClose={move.closeStep}>
-      {Boolean(hintKey || findMissingField(card, toStage)) && (
+      {Boolean(hint || findMissingField(card, toStage)) && (
         <Text color="textSecondary">
-          {t(hintKey ?? `errors.${name}_required`)}
+          {hint ?? t(`errors.${name}_required`)}
         </Text>
       )}
       <CardField
@@ -62,7 +62,9 @@ function AwardedValueSheet(sheetProps) {
   const {t} = useTranslation('priceSheet');
   const navigation = useNavigation();
   const isOnResults = useRoute().name === 'ItemResults';
-  const {value, hintKey, canRecordByItem} = useAwardSuggestion(card);
+  const {value, hint, canRecordByItem} = useAwardSuggestion(card, {
+    prefersSheet: isOnResults,
+  });
 
   function openResults() {
     move.closeStep();
@@ -74,7 +76,7 @@ function AwardedValueSheet(sheetProps) {
       {...sheetProps}
       name="awarded_value"
       initialValue={value}
-      hintKey={hintKey}>
+      hint={hint}>
       {canRecordByItem && !isOnResults && (
         <TextLink label={t('results.byItem')} onPress={openResults} />
       )}

@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionBar,
-  Badge,
   Button,
   Card,
   EmptyState,
@@ -12,31 +11,30 @@ import {
   PagedList,
   Screen,
   SectionTitle,
-  Text,
-  TextLink,
 } from '../../components';
 import {useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
-import {formatMoney, formatUnitPrice} from '../../utils/money';
+import {formatMoney} from '../../utils/money';
 import {isPositive} from '../../utils/pricing/formulas';
 import {getResult} from '../../utils/pricing/lineCalculation';
 import {listActiveLines} from '../../utils/pricing/sheetCalculation';
 import {getLockCode} from '../../utils/stages';
-import {joinParts} from '../../utils/text';
 import MoveSheets from '../board/MoveSheets';
 import SyncBanners from '../board/SyncBanners';
 import {useCardMove} from '../board/useCardMove';
-import {collapseWhitespace} from '../prices/priceText';
 import AwardSheet from './AwardSheet';
-import ChoiceChips from './ChoiceChips';
+import LineResult, {ResultChips} from './LineResult';
 import {buildLinesChange} from './sheetChanges';
 import SheetHeader from './SheetHeader';
 import SheetLoader from './SheetLoader';
 import {buildRows, getRowType} from './sheetRows';
-import {describeLineName} from './sheetText';
 import {useQuickEdit} from './useQuickEdit';
 
-const RESULTS = ['won', 'lost', 'void'];
+const NO_RESULT = {
+  result: null,
+  awarded_quantity: null,
+  awarded_unit_price: null,
+};
 
 /** The lines that were bid on or won. Without any price, every line can have a result. */
 function listResultLines({lines, totals}) {
@@ -58,79 +56,12 @@ function getFinalStage(lines, {awarded_total: awardedTotal}) {
   return lines.length > 0 && lines.every(isOver) ? 'lost' : null;
 }
 
-/** Sets the result of all of `lines`. Choosing the recorded one again clears it. */
-function ResultChips({lines, onChange}) {
-  const {t} = useTranslation('priceSheet');
-  const {canEdit} = useRole();
-  const isRecorded = result => lines.every(line => line.result === result);
-  return (
-    <ChoiceChips
-      values={RESULTS}
-      value={RESULTS.find(result =>
-        lines.every(line => getResult(line) === result),
-      )}
-      getLabel={result => t(`choices.result.${result}`)}
-      disabled={!canEdit}
-      onChange={result => onChange(lines, isRecorded(result) ? null : result)}
-    />
-  );
-}
-
 function GroupResult({title, ...chipProps}) {
   return (
     <View style={styles.group}>
       <SectionTitle title={title} />
       <ResultChips {...chipProps} />
     </View>
-  );
-}
-
-function LineResult({line, onChange, onEditAward}) {
-  const {t} = useTranslation('priceSheet');
-  const {canEdit} = useRole();
-  const describe = (key, price) =>
-    price && t(`results.${key}`, {value: formatUnitPrice(price)});
-  const prices = joinParts(
-    describe('yourPrice', line.price),
-    describe('winningPrice', line.portal_result?.winning_unit_price),
-  );
-  return (
-    <Card style={styles.card}>
-      <View>
-        <View style={styles.row}>
-          <Text variant="label" color="primary" style={styles.expanded}>
-            {describeLineName(line)}
-          </Text>
-          {line.portal_result && !line.result && (
-            <Badge tone="neutral" label={t('results.fromPortal')} />
-          )}
-        </View>
-        <Text numberOfLines={2}>{collapseWhitespace(line.description)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {prices}
-        </Text>
-      </View>
-      <ResultChips lines={[line]} onChange={onChange} />
-      {getResult(line) === 'won' && (
-        <View style={styles.row}>
-          <Text
-            variant="bodyStrong"
-            color={line.awarded_total ? 'success' : 'warning'}
-            style={styles.expanded}>
-            {line.awarded_total
-              ? t('results.awarded', {value: formatMoney(line.awarded_total)})
-              : t('results.needsValues')}
-          </Text>
-          {canEdit && (
-            <TextLink
-              label={t('results.adjust')}
-              onPress={onEditAward}
-              style={styles.link}
-            />
-          )}
-        </View>
-      )}
-    </Card>
   );
 }
 
@@ -184,6 +115,7 @@ function Results({card, query}) {
         line={line}
         onChange={setLineResult}
         onEditAward={() => setEditedNumber(line.item_number)}
+        onAcceptPortal={() => editLines([line], () => NO_RESULT)}
       />
     );
   const header = lines.length > 0 && (
@@ -249,8 +181,4 @@ export default function ResultsScreen({route}) {
 
 const styles = StyleSheet.create({
   group: {gap: spacing.xs, paddingTop: spacing.sm},
-  card: {gap: spacing.sm, paddingVertical: spacing.md},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  expanded: {flex: 1},
-  link: {marginVertical: -spacing.md},
 });

@@ -90,6 +90,20 @@ export function getResult(line) {
   return line.result ?? line.portal_result?.result ?? null;
 }
 
+/** True if a member recorded another result or awarded total than the portal published. */
+export function contradictsPortal({
+  result,
+  awarded_total,
+  portal_result: portal,
+}) {
+  return Boolean(
+    result &&
+    portal &&
+    (result !== portal.result ||
+      Number(awarded_total ?? 0) !== Number(portal.awarded_total ?? 0)),
+  );
+}
+
 /** The quantity and price that count for a won line until a member types others. */
 export function getDefaultAward({portal_result: portal, quantity, price}) {
   return portal?.result === 'won'
