@@ -107,6 +107,9 @@ test('an analyst saves the ZIP, and the download is logged', async ({
   await createCertificates(account);
   await openDocumentsTab(app, account, await createPricedCard(account));
 
+  // The sections above move the ZIP's row when they load.
+  await expect(getRow(page, 'Dados para propostas')).toBeVisible();
+  await expect(getButton(page, /CNDT/)).toBeVisible();
   await getRow(page, 'Documentos em ZIP').click();
   await expect(page.getByRole('heading', {name: '6 pendências'})).toBeVisible();
   const file = await saveFile({app, page}, 'Salvar ZIP com pendências');

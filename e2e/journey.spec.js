@@ -79,6 +79,8 @@ test('an analyst goes from sign-up to an award by tapping alone', async ({
     await page.getByRole('tab', {name: 'Quadro'}).click();
     await getCard(page, 'Monitorando', TITLE).click();
     await page.getByRole('tab', {name: 'Documentos'}).click();
+    // The proposal's rows move the checklist when they load.
+    await expect(getButton(page, /Dados para propostas/)).toBeVisible();
     await getButton(page, /CNDT/).click();
     await app.pickFile(
       getButton(page, 'Escolher arquivo'),

@@ -117,7 +117,10 @@ test("a notice leads to its agency's tenders, which can be followed", async ({
   await server.publishNotices([record]);
   const owner = await server.createAccount();
   await app.open(owner);
+  // The likely competitors move the agency's rows when they load.
+  const competitors = page.waitForResponse(/\/competitors/);
   await app.navigate('NoticeDetail', {noticeId: record.numeroControlePNCP});
+  await competitors;
 
   await page.getByText('Ver licitações deste órgão').click();
   await expect(page.getByText('1 licitação', {exact: true})).toBeVisible();

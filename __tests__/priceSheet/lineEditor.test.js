@@ -60,6 +60,20 @@ test('an untouched line sends nothing', async () => {
   expect(getRequestBodies('post', EDITS_PATH)).toEqual([]);
 });
 
+test('a stored price with too many decimals does not block the next line', async () => {
+  await openEditor(
+    {
+      lines: [{...COSTED_LINE, unit_price: '1.125'}, {item_number: 2}],
+      settings: {price_decimals: 2},
+    },
+    {role: 'viewer'},
+  );
+
+  await pressControl('Próximo');
+
+  expect(await screen.findByText('Produto 2')).toBeOnTheScreen();
+});
+
 test('a price under cost warns, and is saved', async () => {
   await openEditor(TWO_LINES);
 

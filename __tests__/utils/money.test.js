@@ -29,6 +29,15 @@ test.each(['1,234', '1,234.56', '12.34.56', '1234.567', '0.500'])(
   },
 );
 
+test.each([
+  ['0.1275', '0.1275'],
+  ['0.125', '0.125'],
+  ['1.275', '1275.00'],
+  ['1.2000', undefined],
+])('the unit price %j, typed with a point, is read as %j', (text, expected) => {
+  expect(parseMoney(text, {isUnitPrice: true}).value).toBe(expected);
+});
+
 test.each(['-10', '10 mil', '1e5'])('parseMoney rejects %j', text => {
   expect(parseMoney(text)).toEqual({
     error: 'Digite apenas o valor, como 1.234,56.',

@@ -65,8 +65,12 @@ export default {
       queryKey,
       sheet => sheet && mergeSheetUpdate(sheet, update),
     );
-    // A read that started before the edit would bring the old values back.
-    queryClient.invalidateQueries({queryKey, fetchStatus: 'fetching'});
+    // A read that started before the edit, also a prefetch, would restore the old values.
+    queryClient.invalidateQueries({
+      queryKey,
+      fetchStatus: 'fetching',
+      refetchType: 'all',
+    });
     storeCardValues(queryClient, opportunityId, update);
   },
 

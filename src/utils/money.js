@@ -4,9 +4,10 @@ import {formatCount, formatDecimal, formatShortDecimal} from './numbers';
 const MAX_INTEGER_DIGITS = 12;
 const MAX_UNIT_PRICE_FRACTION_DIGITS = 4;
 const BRAZILIAN_AMOUNT = /^([1-9]\d{0,2}(?:\.\d{3})+|\d+)(?:,(\d*))?$/;
-// Some keypads offer only a point. Before one or two digits it cannot be a
-// thousands separator.
+// Some keypads offer only a point. Before one or two digits, or after a lone zero,
+// it cannot be a thousands separator.
 const POINT_DECIMAL_AMOUNT = /^(\d+)\.(\d{1,2})$/;
+const POINT_DECIMAL_FRACTION = /^(0)\.(\d+)$/;
 
 function formatAmount(amount, formatNumber) {
   if (amount === null || amount === undefined) {
@@ -73,7 +74,9 @@ export function parseMoney(text, {isUnitPrice} = {}) {
     return {value: null};
   }
   const match =
-    BRAZILIAN_AMOUNT.exec(amountText) ?? POINT_DECIMAL_AMOUNT.exec(amountText);
+    BRAZILIAN_AMOUNT.exec(amountText) ??
+    POINT_DECIMAL_AMOUNT.exec(amountText) ??
+    POINT_DECIMAL_FRACTION.exec(amountText);
   const maxFractionDigits = isUnitPrice ? MAX_UNIT_PRICE_FRACTION_DIGITS : 2;
   if (!match || match[2]?.length > maxFractionDigits) {
     const isAmbiguous = /^\d[\d.,]*$/.test(amountText);

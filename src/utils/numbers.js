@@ -28,6 +28,10 @@ export function formatQuantity(quantity) {
   );
 }
 
+export function formatQuantityAndUnit({quantity, unit}) {
+  return [quantity && formatQuantity(quantity), unit].filter(Boolean).join(' ');
+}
+
 /** Formats 0.254 as 25%. */
 export function formatPercent(fraction) {
   return `${formatCount(Math.round(fraction * 100))}%`;

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   clamp,
   useAnimatedScrollHandler,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import {CollapseContext} from './CollapseContext';
@@ -16,9 +17,17 @@ export function useCollapseDistance() {
 
 function DrivingScroll({component: ScrollComponent, collapse, ...scrollProps}) {
   const {distance, offset} = collapse;
+  const scrollY = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(event => {
+    scrollY.value = event.contentOffset.y;
     offset.value = clamp(event.contentOffset.y, 0, distance);
   });
+  // The header's height can change without a scroll, as when a badge wraps.
+  useEffect(() => {
+    if (scrollY.get() > 0) {
+      offset.set(Math.min(scrollY.get(), distance));
+    }
+  }, [distance, offset, scrollY]);
   // The next tab starts at its top.
   useEffect(() => () => offset.set(withTiming(0)), [offset]);
   return (

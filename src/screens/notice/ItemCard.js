@@ -3,16 +3,13 @@ import {View} from 'react-native';
 import {Badge, Card, Text} from '../../components';
 import {createStyles} from '../../styles';
 import {formatMoney, formatUnitPrice} from '../../utils/money';
-import {formatQuantity} from '../../utils/numbers';
+import {formatQuantityAndUnit} from '../../utils/numbers';
 import ItemWinners from '../outcome/ItemWinners';
 import ExpandableText from './ExpandableText';
 
-function formatAmounts({quantity, unit, unit_value: unitValue}) {
-  const quantityText = quantity && formatQuantity(quantity);
-  const unitPrice = unitValue && formatUnitPrice(unitValue);
-  return [[quantityText, unit].filter(Boolean).join(' '), unitPrice]
-    .filter(Boolean)
-    .join(' × ');
+function formatAmounts(item) {
+  const unitPrice = item.unit_value && formatUnitPrice(item.unit_value);
+  return [formatQuantityAndUnit(item), unitPrice].filter(Boolean).join(' × ');
 }
 
 /** @param {{item: import('../../api/schema').NoticeItemResponse}} props */

@@ -1,5 +1,5 @@
 import i18n from '../../locales';
-import {formatQuantity} from '../../utils/numbers';
+import {formatQuantityAndUnit} from '../../utils/numbers';
 import {formatRate} from '../../utils/pricing/valueText';
 import {joinParts} from '../../utils/text';
 
@@ -17,10 +17,6 @@ export function getProfitColor(profit) {
   return profit?.startsWith('-') ? 'error' : 'success';
 }
 
-export function describeQuantity({quantity, unit}) {
-  return [quantity && formatQuantity(quantity), unit].filter(Boolean).join(' ');
-}
-
 /** Takes a line or totals. Returns null without a cost. */
 export function describeMargin({profit_percent: percent}) {
   return percent
@@ -31,6 +27,6 @@ export function describeMargin({profit_percent: percent}) {
 export function describeLineName(line) {
   return joinParts(
     i18n.t('priceSheet:item', {number: line.item_number}),
-    describeQuantity(line),
+    formatQuantityAndUnit(line),
   );
 }

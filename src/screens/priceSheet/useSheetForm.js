@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useEditForm} from '../../hooks/useEditForm';
 import {useEditPriceSheet} from '../../hooks/usePriceSheet';
+import {listChangedNames} from '../../utils/edits';
 import {parseTexts, toTexts} from '../../utils/pricing/valueText';
 
 /**
@@ -52,8 +53,14 @@ export function useSheetForm({card, sheet, record, names, addedValues}) {
   const values = toRequest(useWatch({control: form.control}));
 
   function save(onSaved) {
+    const {defaultValues} = form.formState;
+    // A stored value can break a later rule, such as a decimal limit, and must not block.
+    if (listChangedNames(defaultValues, form.getValues()).length === 0) {
+      onSaved();
+      return;
+    }
     onSavedRef.current = onSaved;
-    return form.handleSubmit(submit)();
+    form.handleSubmit(submit)();
   }
 
   return {form, values, editing, save};

@@ -12,6 +12,7 @@ import {
 import {useItemPriceDetail} from '../../hooks/usePrices';
 import {useClientName} from '../../hooks/useSession';
 import {spacing} from '../../styles';
+import {formatQuantityAndUnit} from '../../utils/numbers';
 import {joinParts} from '../../utils/text';
 import CompetitorsCard from '../market/CompetitorsCard';
 import ExpandableText from '../notice/ExpandableText';
@@ -20,7 +21,7 @@ import CoverageNote from './CoverageNote';
 import PredictionCard from './PredictionCard';
 import PriceChartCard from './PriceChartCard';
 import PriceSkeleton from './PriceSkeleton';
-import {collapseWhitespace, formatQuantityAndUnit} from './priceText';
+import {collapseWhitespace} from './priceText';
 
 function ItemPrice({item}) {
   const {t} = useTranslation('notice');

@@ -6,7 +6,7 @@ import {
   formatUnitPrice,
   formatWholeMoney,
 } from '../../utils/money';
-import {formatPercent, formatQuantity} from '../../utils/numbers';
+import {formatPercent} from '../../utils/numbers';
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
 const MIN_WHOLE_PRICE = 1000;
@@ -36,10 +36,6 @@ export function formatAdjustedPrice({price, adjusted_price: adjusted = price}) {
   return Math.abs(adjusted / price - 1) >= MIN_SHOWN_ADJUSTMENT
     ? formatRoundedPrice(adjusted)
     : null;
-}
-
-export function formatQuantityAndUnit({quantity, unit}) {
-  return [quantity && formatQuantity(quantity), unit].filter(Boolean).join(' ');
 }
 
 export function formatMonthAndYear(date) {

@@ -87,9 +87,11 @@ export function computeMaximumDiscount(referencePrice, minimumPrice) {
   if (!isPositive(referencePrice) || !minimumPrice) {
     return null;
   }
-  const room = new Big(referencePrice).minus(minimumPrice);
+  const difference = new Big(referencePrice).minus(minimumPrice);
   return toAmount(
-    room.gt(0) ? divide(room.times(100), referencePrice, MIN_DECIMALS) : ZERO,
+    difference.gt(0)
+      ? divide(difference.times(100), referencePrice, MIN_DECIMALS)
+      : ZERO,
   );
 }
 
