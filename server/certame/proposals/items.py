@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import ROUND_DOWN, Decimal
 
 from certame.price_sheets.models import BidCriterion, LineResult
-from certame.price_sheets.schemas import SheetLine, SheetResponse
+from certame.price_sheets.schemas import SheetLine, SheetLot, SheetResponse
 from certame.proposals.schemas import PriceRound
 
 DERIVED_DISCOUNT_STEP = Decimal("0.01")
@@ -41,10 +41,10 @@ class ItemSelection:
 def select_items(sheet: SheetResponse, prices: PriceRound) -> ItemSelection:
     live_lines = [line for line in sheet.lines if not line.is_removed and not line.is_cancelled]
     lines = [line for line in live_lines if prices is PriceRound.INITIAL or not _is_lost(line)]
-    lot_discounts = {lot.name: lot.final_discount_percent for lot in sheet.lots}
+    lots = {lot.name: lot for lot in sheet.lots}
     is_discount = sheet.settings.criterion is BidCriterion.HIGHEST_DISCOUNT
     items = [
-        _build_item(line, prices, lot_discounts.get(line.lot or ""), is_discount=is_discount)
+        _build_item(line, prices, lots.get(line.lot or ""), is_discount=is_discount)
         for line in lines
     ]
     return ItemSelection(
@@ -65,12 +65,12 @@ def _is_lost(line: SheetLine) -> bool:
 
 
 def _build_item(
-    line: SheetLine, prices: PriceRound, lot_discount: Decimal | None, *, is_discount: bool
+    line: SheetLine, prices: PriceRound, lot: SheetLot | None, *, is_discount: bool
 ) -> ProposalItem:
     if prices is PriceRound.INITIAL:
         price, total, discount = line.initial_price, line.initial_total, line.discount_percent
     else:
-        price, total, discount = line.price, line.total, _get_final_discount(line, lot_discount)
+        price, total, discount = line.price, line.total, _get_final_discount(line, lot)
     if discount is None and price is not None and line.estimated_unit_price:
         exact_discount = (1 - price / line.estimated_unit_price) * 100
         discount = exact_discount.quantize(DERIVED_DISCOUNT_STEP, ROUND_DOWN)
@@ -89,9 +89,11 @@ def _build_item(
     )
 
 
-def _get_final_discount(line: SheetLine, lot_discount: Decimal | None) -> Decimal | None:
-    """Return the discount that the user bid last, or None if the last bid was a price."""
-    for discount in (line.final_discount_percent, lot_discount):
+def _get_final_discount(line: SheetLine, lot: SheetLot | None) -> Decimal | None:
+    """Return the discount that sets `line.price`, or None if a price or a lot's total does."""
+    if lot and lot.final_total and line.price is not None:
+        return None
+    for discount in (lot.final_discount_percent if lot else None, line.final_discount_percent):
         if discount is not None:
             return discount
     return line.discount_percent if line.price == line.initial_price else None

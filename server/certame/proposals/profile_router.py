@@ -1,5 +1,6 @@
 from fastapi import APIRouter, UploadFile
 
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import DatabaseSession
 from certame.core.edits import EDIT_RESPONSES
 from certame.organizations.access import Owner, Reader
@@ -22,7 +23,7 @@ def edit_company_profile(
     return profiles.edit_profile(session, member.org_id, body)
 
 
-@router.post("/logo")
+@router.post("/logo", dependencies=EXPENSIVE)
 def set_company_logo(
     file: UploadFile, member: Owner, session: DatabaseSession
 ) -> CompanyProfileResponse:

@@ -132,6 +132,13 @@ def test_picture_with_too_many_pixels_is_refused(client, owner):
     assert get_error(response) == (413, "logo_too_large")
 
 
+def test_upload_counts_as_an_expensive_request(client, settings, owner):
+    settings.hourly_expensive_requests_per_user = 1
+    upload_logo(client, owner)
+
+    assert get_error(upload_logo(client, owner)) == (429, "rate_limited")
+
+
 def test_late_repeat_of_an_upload_does_not_restore_a_deleted_logo(client, owner):
     key_header = {"Idempotency-Key": "first-logo"}
     upload_logo(client, owner, headers=key_header)

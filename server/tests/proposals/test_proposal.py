@@ -166,6 +166,16 @@ def test_highest_discount_is_stated(client, session, owner, card, values, expect
     assert expected in read_proposal(client, owner, card)
 
 
+@pytest.mark.parametrize("bid", [{"final_discount_percent": 25}, {"final_total": 1500}], ids=str)
+def test_bid_for_a_lot_replaces_the_discount_of_its_line(client, session, owner, card, bid):
+    create_sheet(session, card.id, criterion=BidCriterion.HIGHEST_DISCOUNT)
+    values = {"estimated_unit_price": 20, "unit_price": None, "final_discount_percent": 10}
+    create_line(session, card.id, 1, lot="1", **values)
+    save_row(session, LotBid(opportunity_id=card.id, name="1", **bid))
+
+    assert "20,00 25,00 15,00 1.500,00" in read_proposal(client, owner, card)
+
+
 def test_long_proposal_has_every_item_and_a_heading_on_each_page(client, session, owner, card):
     for number in range(1, 101):
         create_line(session, card.id, number, description=f"Produto {number}.")
