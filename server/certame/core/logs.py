@@ -4,6 +4,7 @@ import logging
 import sys
 import time
 import traceback
+from http import HTTPMethod
 from uuid import uuid4
 
 import psycopg
@@ -95,7 +96,9 @@ class RequestLogMiddleware:
 
 def _record_request(scope: Scope, status_code: int | None, seconds: float) -> None:
     method, route = scope["method"], getattr(scope.get("route"), "path", None)
-    REQUEST_SECONDS.labels(method, route or "", status_code).observe(seconds)
+    # Each distinct label is kept until the process ends, and a client can send any method.
+    method_label = method if method in HTTPMethod.__members__ else "OTHER"
+    REQUEST_SECONDS.labels(method_label, route or "", status_code).observe(seconds)
     logger.info(
         "request_finished",
         method=method,

@@ -38,6 +38,16 @@ def test_request_is_counted_by_its_route(client, owner):
     assert REGISTRY.get_sample_value("certame_request_seconds_count", labels) == initial_count + 1
 
 
+def test_unknown_methods_share_one_label(client):
+    labels = {"method": "OTHER", "route": "", "status_code": "404"}
+    initial_count = REGISTRY.get_sample_value("certame_request_seconds_count", labels) or 0
+
+    for method in ("PROPFIND", "PURGE"):
+        client.request(method, "/unknown")
+
+    assert REGISTRY.get_sample_value("certame_request_seconds_count", labels) == initial_count + 2
+
+
 def test_failed_job_is_counted():
     run_job(Job("divide_by_zero", 1, lambda: 1 / 0))
 
