@@ -41,11 +41,14 @@ const HEADER_CHARACTER_COUNT = 20;
 const NO_FINAL_BID = {final_unit_price: null, final_discount_percent: null};
 
 function describePriceHistory(line, t) {
-  const describe = (key, price) =>
+  const describePrice = (key, price) =>
     price && t(`editor.${key}`, {value: formatUnitPrice(price)});
   return joinParts(
-    describe('finalPrice', line.price !== line.initial_price && line.price),
-    describe('lastPrice', line.last_unit_price),
+    describePrice(
+      'finalPrice',
+      line.price !== line.initial_price && line.price,
+    ),
+    describePrice('lastPrice', line.last_unit_price),
   );
 }
 
