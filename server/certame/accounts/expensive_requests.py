@@ -19,13 +19,17 @@ from certame.core.errors import InvalidInputError
 from certame.core.rate_limits import RateLimit, count_attempt
 from certame.core.services import Services
 
-# An entry lasts while a request holds or awaits its lock.
-locks_by_auth_session_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
+class SignInLock:
+    """Admits one request of a sign-in at a time, so that no queue holds many of the same user."""
 
-async def lock_auth_session(auth_session_id: AuthSessionId) -> AsyncIterator[None]:
-    async with locks_by_auth_session_id.setdefault(auth_session_id, asyncio.Lock()):
-        yield
+    def __init__(self) -> None:
+        # An entry lasts while a request holds or awaits its lock.
+        self._locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
+    async def __call__(self, auth_session_id: AuthSessionId) -> AsyncIterator[None]:
+        async with self._locks.setdefault(auth_session_id, asyncio.Lock()):
+            yield
 
 
 async def acquire_expensive_permit(
@@ -46,7 +50,10 @@ def _count_request(services: Services, auth_session_id: UUID) -> None:
         count_attempt(session, limit, get_current_user(auth_session_id, session).id)
 
 
-# One request of a sign-in at a time, so that a queue never holds many of the same user.
-SEQUENTIAL = [Depends(lock_auth_session, scope="function")]
-# Also one of the few that a process computes at once, within the user's hourly limit.
-EXPENSIVE = [*SEQUENTIAL, Depends(acquire_expensive_permit, scope="function")]
+# For a route that waits for a portal.
+SEQUENTIAL = [Depends(SignInLock(), scope="function")]
+# For a route that computes. A process runs few of them at once, within each user's hourly limit.
+EXPENSIVE = [
+    Depends(SignInLock(), scope="function"),
+    Depends(acquire_expensive_permit, scope="function"),
+]
