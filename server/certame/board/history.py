@@ -1,8 +1,10 @@
-"""What happened to one card, as conflict resolution reads it."""
+"""What happened to one card, as conflict resolution and its timeline read it."""
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import groupby
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -55,3 +57,30 @@ def load_history(session: Session, opportunity_id: UUID) -> History:
         entries=session.scalars(entries.order_by(StageLog.sequence)).all(),
         changes=session.scalars(changes.order_by(FieldChange.sequence)).all(),
     )
+
+
+def collapse_sheet_changes(
+    changes: Sequence[dict[str, Any]], entries: Sequence[dict[str, Any]]
+) -> list[dict[str, Any]]:
+    """Join the consecutive totals that one user's sheet edits gave a field within one stage.
+
+    Each priced item changes the total. A joined change is the last one of its sequence, whose
+    `action_id` a later move must know, with the first one's `old_value`.
+    """
+
+    def get_group_key(change: dict[str, Any]) -> object:
+        if not change["is_from_sheet"]:
+            return change["id"]
+        earlier_entry_count = sum(entry["at"] <= change["at"] for entry in entries)
+        return change["field"], change["by_user"], earlier_entry_count
+
+    groups = [list(group) for _, group in groupby(changes, get_group_key)]
+    return [change for group in groups for change in _join_changes(group)]
+
+
+def _join_changes(changes: list[dict[str, Any]]) -> list[dict[str, Any]]:
+    """Changes that end at their initial value give two, because one would show no difference."""
+    first, last = changes[0], changes[-1]
+    if len(changes) > 1 and first["old_value"] == last["new_value"]:
+        return [changes[-2] | {"old_value": first["old_value"]}, last]
+    return [last | {"old_value": first["old_value"]}]

@@ -15,8 +15,11 @@ from sqlalchemy import (
     bindparam,
     case,
     cast,
+    column,
+    exists,
     func,
     select,
+    table,
     true,
 )
 from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
@@ -24,6 +27,7 @@ from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
 from certame.accounts.models import User
 from certame.board.challenge_deadlines import build_user_fields
 from certame.board.checklist_lines import LineBuilder, count_pending_lines
+from certame.board.history import collapse_sheet_changes
 from certame.board.models import (
     OPEN_STAGES,
     STAGES_BEFORE_SUBMISSION,
@@ -103,9 +107,16 @@ def _select_assignee_name(value: InstrumentedAttribute[str | None]) -> ColumnEle
     return select(assignee.name).where(assignee.id == assignee_id).scalar_subquery()
 
 
+# Its package imports this one, so the table is named here instead of imported.
+SHEET_ACTIONS = table("sheet_actions", column("opportunity_id"), column("id"))
+IS_SHEET_CHANGE = exists().where(
+    SHEET_ACTIONS.c.opportunity_id == FieldChange.opportunity_id,
+    SHEET_ACTIONS.c.id == FieldChange.action_id,
+)
 FIELD_CHANGE_STATEMENT = (
     select(
         *FieldChange.__table__.columns,
+        IS_SHEET_CHANGE.label("is_from_sheet"),
         User.name.label("by_user_name"),
         _select_assignee_name(FieldChange.old_value).label("old_assignee_name"),
         _select_assignee_name(FieldChange.new_value).label("new_assignee_name"),
@@ -224,7 +235,9 @@ def load_cards(
             merged_cards=merged_cards[row.id],
             tasks=tasks[row.id],
             stage_log=stage_logs[row.id][-MAX_HISTORY_LENGTH:],
-            field_changes=field_changes[row.id][-MAX_HISTORY_LENGTH:],
+            field_changes=collapse_sheet_changes(field_changes[row.id], stage_logs[row.id])[
+                -MAX_HISTORY_LENGTH:
+            ],
             pending_document_count=count_pending_lines(
                 builder.build_lines(row, row.notice.proposal_deadline)
                 if row.stage in OPEN_STAGES

@@ -1,5 +1,6 @@
 from decimal import Decimal
 
+from certame.core.clock import get_now
 from certame.organizations.models import Organization
 from tests.award_factories import create_award
 from tests.board_requests import get_card, patch_card, post_move
@@ -46,6 +47,47 @@ def test_total_replaces_a_typed_bid_value_and_is_in_the_history(client, owner, c
     change = card["field_changes"][-1]
     assert (card["bid_value"], card["is_bid_from_sheet"]) == ("2100.00", True)
     assert (change["old_value"], change["by_user"]) == ("5000.00", str(owner.user_id))
+
+
+def list_bid_changes(client, actor, card):
+    changes = get_card(client, actor, card)["field_changes"]
+    return [(change["old_value"], change["new_value"]) for change in changes]
+
+
+def test_consecutive_totals_are_one_change_in_the_history(client, owner, card):
+    patch_card(client, owner, card, bid_value="5000.00")
+
+    for price in ("10.00", "11.00", "12.00"):
+        put_line(client, owner, card, 1, unit_price=price)
+
+    assert list_bid_changes(client, owner, card) == [(None, "5000.00"), ("5000.00", "1200.00")]
+
+
+def test_total_that_returns_to_its_initial_value_is_two_changes(client, owner, card):
+    for price in ("10.00", "11.00", None):
+        put_line(client, owner, card, 1, unit_price=price)
+
+    assert list_bid_changes(client, owner, card) == [(None, "1100.00"), ("1100.00", None)]
+
+
+def test_history_keeps_the_total_of_each_member(client, owner, analyst, card):
+    put_line(client, owner, card, 1, unit_price="10.00")
+
+    put_line(client, analyst, card, 1, unit_price="11.00")
+
+    assert list_bid_changes(client, owner, card) == [(None, "1000.00"), ("1000.00", "1100.00")]
+
+
+def test_history_keeps_the_submitted_total(client, owner, card, time_machine):
+    time_machine.move_to(get_now(), tick=False)
+    put_line(client, owner, card, 1, unit_price="10.00")
+    time_machine.shift(1)
+    post_move(client, owner, get_card(client, owner, card), "submitted")
+    time_machine.shift(1)
+
+    put_line(client, owner, card, 1, final_unit_price="9.00")
+
+    assert list_bid_changes(client, owner, card) == [(None, "1000.00"), ("1000.00", "900.00")]
 
 
 def test_sheet_without_prices_leaves_a_typed_value(client, owner, card):
