@@ -42,6 +42,21 @@ test("the session shows an item's floor and takes its final bid", async () => {
   await waitForEdits([{lines: [{final_unit_price: '112.00'}]}]);
 });
 
+test("a submitted card's overview opens the session", async () => {
+  await openSheet(
+    {lines: [{...COSTED_LINE, unit_price: '125.00'}]},
+    {
+      params: {tab: 'overview'},
+      card: {stage: 'submitted', bid_value: '1250.00', is_bid_from_sheet: true},
+      readyText: 'Disputa',
+    },
+  );
+
+  await pressControl(/^Disputa/);
+
+  expect(await screen.findByText('Piso unitário')).toBeOnTheScreen();
+});
+
 test("a lot's final total is spread offline", async () => {
   const {setOnline} = await openSheet(
     {lines: LOT_LINES},

@@ -154,3 +154,26 @@ test('a viewer is offered no edit', async () => {
     screen.queryByRole('button', {name: /Adicionar|Preencher|Regras/}),
   ).toBeNull();
 });
+
+test('an item that was not bid on is not shown as lost', async () => {
+  await openSheet({
+    lines: [{...COSTED_LINE, portal_result: {result: 'lost'}}, PRICED_LINE],
+  });
+
+  expect(screen.queryByText('Perdido')).toBeNull();
+});
+
+test("a recorded win shows the portal's other result", async () => {
+  await openSheet({
+    lines: [
+      {
+        ...PRICED_LINE,
+        item_number: 1,
+        result: 'won',
+        portal_result: {result: 'lost'},
+      },
+    ],
+  });
+
+  expect(screen.getByText('No portal: Perdido')).toBeOnTheScreen();
+});

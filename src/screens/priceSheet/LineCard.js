@@ -5,11 +5,19 @@ import {Badge, Card, Icon, Text} from '../../components';
 import {useItemPriceSummary} from '../../hooks/usePrices';
 import {createStyles} from '../../styles';
 import {formatMoney, formatUnitPrice} from '../../utils/money';
-import {getResult} from '../../utils/pricing/lineCalculation';
+import {
+  contradictsPortal,
+  getResult,
+} from '../../utils/pricing/lineCalculation';
 import {formatRate} from '../../utils/pricing/valueText';
 import {joinParts} from '../../utils/text';
 import {collapseWhitespace, formatPriceRange} from '../prices/priceText';
-import {describeLineName, describeMargin, getProfitColor} from './sheetText';
+import {
+  describeLineName,
+  describeMargin,
+  describePortalResult,
+  getProfitColor,
+} from './sheetText';
 import {WarningLabels} from './Warnings';
 
 const RESULT_TONES = {won: 'success', lost: 'error', void: 'neutral'};
@@ -67,7 +75,8 @@ function Amounts({line}) {
 function LineState({line}) {
   const {t} = useTranslation('priceSheet');
   const result = getResult(line);
-  if (result) {
+  // An item without a price was not bid on, so another supplier's win is no loss.
+  if (result && (line.price || line.result || result !== 'lost')) {
     return (
       <Badge
         tone={RESULT_TONES[result]}
@@ -120,6 +129,11 @@ function LineCard({line, noticeId, isSelected, onPress, onLongPress}) {
       <Text numberOfLines={2}>{collapseWhitespace(line.description)}</Text>
       <References line={line} noticeId={noticeId} />
       {Boolean(line.price) && <Amounts line={line} />}
+      {contradictsPortal(line) && (
+        <Text variant="captionStrong" color="warning">
+          {describePortalResult(line)}
+        </Text>
+      )}
       <WarningLabels warnings={line.warnings} />
     </Card>
   );

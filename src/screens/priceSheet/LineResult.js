@@ -11,7 +11,7 @@ import {
 import {joinParts} from '../../utils/text';
 import {collapseWhitespace} from '../prices/priceText';
 import ChoiceChips from './ChoiceChips';
-import {describeLineName} from './sheetText';
+import {describeLineName, describePortalResult} from './sheetText';
 
 const RESULTS = ['won', 'lost', 'void'];
 
@@ -33,19 +33,13 @@ export function ResultChips({lines, onChange}) {
   );
 }
 
-function PortalDifference({portalResult, onAccept}) {
+function PortalDifference({line, onAccept}) {
   const {t} = useTranslation('priceSheet');
   const {canEdit} = useRole();
-  const {result, awarded_total: total} = portalResult;
   return (
     <View style={styles.row}>
       <Text variant="bodyStrong" color="warning" style={styles.expanded}>
-        {t('results.portalDiffers', {
-          result: joinParts(
-            t(`choices.result.${result}`),
-            total && formatMoney(total),
-          ),
-        })}
+        {describePortalResult(line)}
       </Text>
       {canEdit && (
         <TextLink
@@ -109,10 +103,7 @@ export default function LineResult({
         </View>
       )}
       {contradictsPortal(line) && (
-        <PortalDifference
-          portalResult={line.portal_result}
-          onAccept={onAcceptPortal}
-        />
+        <PortalDifference line={line} onAccept={onAcceptPortal} />
       )}
     </Card>
   );

@@ -30,3 +30,12 @@ export function describeLineName(line) {
     formatQuantityAndUnit(line),
   );
 }
+
+export function describePortalResult({portal_result: {result, awarded_total}}) {
+  return i18n.t('priceSheet:results.portalDiffers', {
+    result: joinParts(
+      i18n.t(`priceSheet:choices.result.${result}`),
+      awarded_total && formatMoney(awarded_total),
+    ),
+  });
+}

@@ -71,6 +71,10 @@ export default function BidSection({card}) {
     canEdit &&
     !card.is_bid_from_sheet &&
     STAGES_BEFORE_SUBMISSION.includes(card.stage);
+  const offersSession =
+    card.is_bid_from_sheet &&
+    card.stage === 'submitted' &&
+    card.notice.status !== 'awarded';
 
   function getFieldAction(name) {
     if (name === 'bid_value' && card.is_bid_from_sheet) {
@@ -109,6 +113,16 @@ export default function BidSection({card}) {
             title={t('priceSheet:overview.build')}
             subtitle={t('priceSheet:overview.buildHint')}
             onPress={openSheet}
+          />
+        )}
+        {offersSession && (
+          <ListRow
+            icon="hammer-outline"
+            title={t('priceSheet:menu.session')}
+            subtitle={t('priceSheet:menuHints.session')}
+            onPress={() =>
+              navigation.navigate('BidSession', {opportunityId: card.id})
+            }
           />
         )}
       </ListCard>
