@@ -195,3 +195,17 @@ test('a merged card shows the bid of the other card', async () => {
 
   expect(screen.getByText('Valor da proposta: R$ 975,00')).toBeOnTheScreen();
 });
+
+test('a new card offers its removal', async () => {
+  await renderDetail(buildCard({field_changes: []}));
+
+  expect(screen.getByText('Remover do quadro')).toBeOnTheScreen();
+});
+
+test('a card with a priced sheet does not offer its removal', async () => {
+  await renderDetail(
+    buildCard({field_changes: [], bid_value: '10.00', is_bid_from_sheet: true}),
+  );
+
+  expect(screen.queryByText('Remover do quadro')).toBeNull();
+});

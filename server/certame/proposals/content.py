@@ -21,6 +21,7 @@ from certame.proposals.parties import (
     build_file_stem,
     format_place_and_date,
     format_tender_name,
+    is_quotation,
     list_tender_fields,
     select_filled_fields,
 )
@@ -32,10 +33,12 @@ TITLES = {
     PriceRound.ADJUSTED: "Proposta de preços readequada",
 }
 FILE_KINDS = {PriceRound.INITIAL: "proposta", PriceRound.ADJUSTED: "proposta-readequada"}
-STATEMENT = (
+COST_STATEMENT = (
     "Os preços incluem todos os custos diretos e indiretos, como tributos, encargos sociais e "
-    "trabalhistas, frete e seguro. O proponente conhece e aceita as condições do edital e de seus "
-    "anexos."
+    "trabalhistas, frete e seguro."
+)
+TENDER_STATEMENT = (
+    f"{COST_STATEMENT} O proponente conhece e aceita as condições do edital e de seus anexos."
 )
 OWN_BRAND = "Marca própria"
 OWN_MODEL = "Modelo próprio"
@@ -59,6 +62,7 @@ class Proposal:
     groups: list[ItemGroup]
     totals: list[Field]
     terms: list[Field]
+    statement: str
     place_and_date: str
 
     @property
@@ -96,6 +100,7 @@ def compose_proposal(
             Field("Pagamento", terms.payment_term),
             Field("Observações", terms.remarks),
         ),
+        statement=COST_STATEMENT if is_quotation(notice) else TENDER_STATEMENT,
         place_and_date=format_place_and_date(named_bidder),
     )
 

@@ -124,6 +124,11 @@ def list_tender_fields(notice: Notice) -> list[Field]:
     )
 
 
+def is_quotation(notice: Notice) -> bool:
+    """A manual card without a modality is a request for a quotation, and has no edital."""
+    return notice.is_manual and notice.modality_code is None
+
+
 def select_filled_fields(*fields: Field) -> list[Field]:
     return [field for field in fields if field.text]
 

@@ -7,7 +7,7 @@ from certame.pdf.document import CONTENT_WIDTH, render_pdf
 from certame.pdf.styles import create_paragraph
 from certame.pdf.table import Column, Row, RowKind, create_table
 from certame.proposals.columns import ItemColumn, select_columns
-from certame.proposals.content import STATEMENT, Proposal
+from certame.proposals.content import Proposal
 from certame.proposals.formatting import format_number, join_present
 from certame.proposals.items import ProposalItem
 from certame.proposals.parties import list_bidder_fields
@@ -35,7 +35,7 @@ def write_proposal_pdf(proposal: Proposal) -> bytes:
         *build_fields(proposal.terms),
         Spacer(0, 6),
         build_closing(
-            create_paragraph(STATEMENT, styles.JUSTIFIED),
+            create_paragraph(proposal.statement, styles.JUSTIFIED),
             proposal.place_and_date,
             bidder.signature_lines if bidder else [],
         ),

@@ -11,7 +11,7 @@ from xlsxwriter import Workbook
 
 from certame.pdf.typeface import REGULAR_FONT, wrap_text
 from certame.proposals.columns import ItemColumn, select_columns
-from certame.proposals.content import STATEMENT, ItemGroup, Proposal
+from certame.proposals.content import ItemGroup, Proposal
 from certame.proposals.formatting import join_present
 from certame.proposals.items import ProposalItem, sum_totals
 from certame.proposals.parties import Field, list_bidder_fields
@@ -46,7 +46,7 @@ def write_proposal_xlsx(proposal: Proposal) -> bytes:
         writer.write_table(proposal.groups)
         writer.write_totals(proposal.totals, sum_totals(proposal.items))
         writer.write_section("Condições", proposal.terms)
-        writer.write_line(STATEMENT)
+        writer.write_line(proposal.statement)
         writer.write_line(f"\n{proposal.place_and_date}", align="right")
         if bidder:
             writer.write_line("\n".join(["\n", "_" * 45, *bidder.signature_lines]), align="center")

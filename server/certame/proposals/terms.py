@@ -9,6 +9,7 @@ from certame.board.service import get_opportunity
 from certame.core.edits import resolve_changes
 from certame.proposals.formatting import format_days
 from certame.proposals.models import ProposalTerms
+from certame.proposals.parties import is_quotation
 from certame.proposals.schemas import TenderTerms, TermsEdit, TermsResponse, TermValues
 from certame.summaries.findings import FactField
 from certame.summaries.schemas import TenderFact
@@ -20,11 +21,14 @@ USUAL_TERMS = TermValues(
     payment_term="Conforme o edital",
     remarks="",
 )
+QUOTATION_TERMS = dict.fromkeys(["delivery_term", "payment_term"], "Conforme o pedido de cotação")
 
 
 def load_terms(session: Session, card: Opportunity) -> TermsResponse:
     tender_terms = _read_tender_terms(session, card)
     values = get_default_terms(tender_terms).model_dump()
+    if is_quotation(card.notice):
+        values |= QUOTATION_TERMS
     if stored := session.get(ProposalTerms, card.id):
         values |= {name: value for name in values if (value := getattr(stored, name)) is not None}
     return TermsResponse(**values, tender=tender_terms)

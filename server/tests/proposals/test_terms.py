@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from certame.board.models import Opportunity
 from certame.summaries.models import SummaryStatus, TenderSummary
 from certame.summaries.service import ATTACHMENTS_DIGEST
 from tests.factories import save_row
@@ -90,3 +91,15 @@ def test_stale_edit_is_refused(client, owner, analyst, card):
     response = edit_terms(client, analyst, card, validity_days=90, previous={"validity_days": 60})
 
     assert get_error(response) == (409, "edit_conflict")
+
+
+def test_proposal_for_a_quotation_names_no_edital(client, session, owner):
+    fields = {"title": "Soro fisiológico", "agency": "Santa Casa"}
+    card_id = client.post("/manual-cards", json=fields, headers=owner.headers).json()["id"]
+    card = session.get_one(Opportunity, card_id)
+    create_line(session, card.id, 1, quantity=10, unit_price=4)
+
+    text = read_proposal(client, owner, card)
+
+    assert "Conforme o pedido de cotação" in text
+    assert "edital" not in text

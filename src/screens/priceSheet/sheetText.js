@@ -1,4 +1,5 @@
 import i18n from '../../locales';
+import {formatMoney} from '../../utils/money';
 import {formatQuantityAndUnit} from '../../utils/numbers';
 import {formatRate} from '../../utils/pricing/valueText';
 import {joinParts} from '../../utils/text';

@@ -44,6 +44,7 @@ export default function OverviewTab({card}) {
   const user = useCurrentUser();
   const isRemovable =
     card.stage_log.length === 1 &&
+    !card.is_bid_from_sheet &&
     card.field_changes.every(change => change.by_user === user.id) &&
     (card.tasks ?? []).every(task => task.created_by === user.id);
   const canReopen = isOwner && FINAL_STAGES.includes(card.stage);
