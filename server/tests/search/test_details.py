@@ -96,5 +96,7 @@ def test_item_has_values_and_small_business_benefit(session, client, viewer):
             "total_value": "2500.00",
             "small_business_benefit": "exclusive",
             "is_cancelled": False,
+            "outcome": None,
+            "winners": [],
         }
     ]
