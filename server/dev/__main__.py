@@ -65,7 +65,8 @@ def serve_api(port: int = 8000, host: str = "127.0.0.1", live: bool = False) -> 
         allow_headers=["*"],
         expose_headers=["*"],
     )
-    uvicorn.run(app, host=host, port=port, log_level="warning")
+    # Node reuses an idle connection for as long as the default, and fails if it has just closed.
+    uvicorn.run(app, host=host, port=port, log_level="warning", timeout_keep_alive=3600)
 
 
 @cli.command()
