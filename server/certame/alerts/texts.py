@@ -1,12 +1,11 @@
 """Words a stored alert in the current language of its recipient."""
 
 from dataclasses import dataclass
-from datetime import date
 
+from certame.accounts.dates import format_date, format_instant
 from certame.accounts.models import Language
 from certame.alerts.drafts import AlertContent
 from certame.alerts.models import Alert
-from certame.core.clock import BRASILIA_TIMEZONE, get_today
 
 # Each template is a headline and a date line. Alerts stay in the inbox, so they state dates and
 # never say "tomorrow". Stored alerts name these keys, so none can be renamed or removed.
@@ -84,10 +83,6 @@ TEMPLATES = {
         "expired": ("Document expired", "Expired on {date}. Renew it in the vault."),
     },
 }
-MONTH_ABBREVIATIONS = {
-    Language.PORTUGUESE: "jan fev mar abr mai jun jul ago set out nov dez",
-    Language.ENGLISH: "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec",
-}
 DELETED_ACTOR_NAMES = {Language.PORTUGUESE: "Um ex-membro", Language.ENGLISH: "A former member"}
 
 
@@ -131,11 +126,5 @@ def _join_lines(*lines: str) -> str:
 
 def _format_due(content: AlertContent, language: Language) -> str:
     if content.due_at:
-        local_time = content.due_at.astimezone(BRASILIA_TIMEZONE)
-        return f"{_format_date(local_time.date(), language)}, {local_time:%H:%M} (Brasília)"
-    return _format_date(content.due_date, language) if content.due_date else ""
-
-
-def _format_date(day: date, language: Language) -> str:
-    text = f"{day.day} {MONTH_ABBREVIATIONS[language].split()[day.month - 1]}"
-    return text if day.year == get_today().year else f"{text} {day.year}"
+        return f"{format_instant(content.due_at, language)} (Brasília)"
+    return format_date(content.due_date, language) if content.due_date else ""

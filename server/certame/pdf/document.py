@@ -9,6 +9,7 @@ from reportlab.lib.units import mm
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
+from certame.accounts.models import Language
 from certame.pdf.styles import MUTED_COLOR
 from certame.pdf.typeface import REGULAR_FONT, register_fonts, wrap_text
 
@@ -19,6 +20,7 @@ CONTENT_HEIGHT = A4[1] - 2 * MARGIN
 FOOTER_BASELINE = 10 * mm
 FOOTER_FONT_SIZE = 7
 PAGE_NUMBER_WIDTH = 20 * mm
+PAGE_LABELS = {Language.PORTUGUESE: "Página {} de {}", Language.ENGLISH: "Page {} of {}"}
 # ReportLab keeps the read position of a font's file in the font, which all threads share.
 FONT_SUBSET_LOCK = Lock()
 
@@ -26,12 +28,19 @@ FONT_SUBSET_LOCK = Lock()
 rl_config.useA85 = False
 
 
-def render_pdf(content: list[Flowable], *, title: str, author: str, footer: str) -> bytes:
+def render_pdf(
+    content: list[Flowable],
+    *,
+    title: str,
+    author: str,
+    footer: str,
+    language: Language = Language.PORTUGUESE,
+) -> bytes:
     """Return a PDF whose metadata has only `title`, `author` and the time."""
     register_fonts()
     output = BytesIO()
     document = BaseDocTemplate(
-        output, pagesize=A4, title=title, author=author, subject="", creator="", lang="pt-BR"
+        output, pagesize=A4, title=title, author=author, subject="", creator="", lang=language.value
     )
     document.initialFontName = REGULAR_FONT
     frame = Frame(MARGIN, MARGIN, CONTENT_WIDTH, CONTENT_HEIGHT, 0, 0, 0, 0)
@@ -39,7 +48,7 @@ def render_pdf(content: list[Flowable], *, title: str, author: str, footer: str)
 
     class FooterCanvas(Canvas):  # type: ignore[misc]
         def save(self) -> None:
-            _define_footers(self, footer, page_count=document.page)
+            _define_footers(self, footer, language, page_count=document.page)
             with FONT_SUBSET_LOCK:
                 super().save()
 
@@ -52,7 +61,7 @@ def _refer_to_footer(canvas: Canvas, document: BaseDocTemplate) -> None:
     canvas.doForm(f"footer{document.page}")
 
 
-def _define_footers(canvas: Canvas, footer: str, page_count: int) -> None:
+def _define_footers(canvas: Canvas, footer: str, language: Language, page_count: int) -> None:
     lines = wrap_text(footer, REGULAR_FONT, FOOTER_FONT_SIZE, CONTENT_WIDTH - PAGE_NUMBER_WIDTH * 2)
     first_line = "".join(lines[:1]) + ("…" if len(lines) > 1 else "")
     for page in range(1, page_count + 1):
@@ -60,6 +69,6 @@ def _define_footers(canvas: Canvas, footer: str, page_count: int) -> None:
         canvas.setFont(REGULAR_FONT, FOOTER_FONT_SIZE)
         canvas.setFillColor(MUTED_COLOR)
         canvas.drawString(MARGIN, FOOTER_BASELINE, first_line)
-        page_label = f"Página {page} de {page_count}"
+        page_label = PAGE_LABELS[language].format(page, page_count)
         canvas.drawRightString(MARGIN + CONTENT_WIDTH, FOOTER_BASELINE, page_label)
         canvas.endForm()

@@ -13,10 +13,11 @@ from certame.board.checklist_lines import Line, LineBuilder
 from certame.board.models import Opportunity
 from certame.board.service import get_opportunity
 from certame.core.errors import ConflictError
+from certame.core.formatting import join_present
 from certame.core.settings import Settings
 from certame.core.text import fold_words
 from certame.organizations.access import Membership
-from certame.proposals.formatting import create_slug, join_present
+from certame.proposals.formatting import create_slug
 from certame.proposals.models import BundleDownload
 from certame.proposals.parties import build_file_stem
 from certame.proposals.schemas import BundleDownloadResponse, BundleLine, BundleResponse

@@ -1,11 +1,12 @@
 from reportlab.platypus import Flowable, PageBreak, Spacer
 
+from certame.core.formatting import join_present
 from certame.notices.models import Notice
 from certame.pdf import styles
 from certame.pdf.document import render_pdf
 from certame.pdf.styles import create_paragraph
 from certame.proposals.declaration_texts import DeclarationText
-from certame.proposals.formatting import add_prefix, join_present
+from certame.proposals.formatting import add_prefix
 from certame.proposals.models import DeclarationKind
 from certame.proposals.parties import (
     Bidder,

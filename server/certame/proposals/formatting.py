@@ -4,25 +4,21 @@ import re
 from datetime import date
 from decimal import Decimal
 
+from certame.core.formatting import format_money
 from certame.proposals.number_words import spell_integer, spell_money
 
 MONTH_NAMES = (
     *("janeiro", "fevereiro", "março", "abril", "maio", "junho"),
     *("julho", "agosto", "setembro", "outubro", "novembro", "dezembro"),
 )
-BRAZILIAN_SEPARATORS = str.maketrans(",.", ".,")
 
 
 def count_decimals(value: Decimal) -> int:
     return len(f"{value:f}".partition(".")[2].rstrip("0"))
 
 
-def format_number(value: Decimal, decimal_count: int) -> str:
-    return f"{value:,.{decimal_count}f}".translate(BRAZILIAN_SEPARATORS)
-
-
 def format_money_with_words(amount: Decimal) -> str:
-    return f"R$ {format_number(amount, 2)} ({spell_money(amount)})"
+    return f"{format_money(amount)} ({spell_money(amount)})"
 
 
 def format_days(day_count: int, *, is_business_days: bool = False) -> str:
@@ -33,10 +29,6 @@ def format_days(day_count: int, *, is_business_days: bool = False) -> str:
 def format_long_date(day: date) -> str:
     day_of_month = "1º" if day.day == 1 else day.day
     return f"{day_of_month} de {MONTH_NAMES[day.month - 1]} de {day.year}"
-
-
-def format_cnpj(cnpj: str) -> str:
-    return f"{cnpj[:2]}.{cnpj[2:5]}.{cnpj[5:8]}/{cnpj[8:12]}-{cnpj[12:]}"
 
 
 def format_cpf(cpf: str) -> str:
@@ -51,10 +43,6 @@ def format_phone(phone: str) -> str:
 
 def format_postal_code(postal_code: str) -> str:
     return f"{postal_code[:5]}-{postal_code[5:]}"
-
-
-def join_present(separator: str, *parts: str | None) -> str:
-    return separator.join(filter(None, parts))
 
 
 def add_prefix(prefix: str, text: str | None) -> str:

@@ -7,18 +7,17 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_today
+from certame.core.formatting import format_cnpj, join_present
 from certame.notices.modalities import UNKNOWN_MODALITY_LABEL
 from certame.notices.models import Notice
 from certame.organizations.models import Organization
 from certame.proposals.formatting import (
     add_prefix,
     create_slug,
-    format_cnpj,
     format_cpf,
     format_long_date,
     format_phone,
     format_postal_code,
-    join_present,
 )
 from certame.proposals.models import CompanyProfile, TaxRegime
 from certame.proposals.profiles import get_profile

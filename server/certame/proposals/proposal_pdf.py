@@ -2,13 +2,13 @@ from decimal import Decimal
 
 from reportlab.platypus import CondPageBreak, Flowable, Spacer
 
+from certame.core.formatting import format_number, join_present
 from certame.pdf import styles
 from certame.pdf.document import CONTENT_WIDTH, render_pdf
 from certame.pdf.styles import create_paragraph
 from certame.pdf.table import Column, Row, RowKind, create_table
 from certame.proposals.columns import ItemColumn, select_columns
 from certame.proposals.content import Proposal
-from certame.proposals.formatting import format_number, join_present
 from certame.proposals.items import ProposalItem
 from certame.proposals.parties import list_bidder_fields
 from certame.proposals.pdf_parts import build_closing, build_fields, build_letterhead

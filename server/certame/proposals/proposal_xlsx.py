@@ -9,10 +9,10 @@ from typing import Any
 from PIL import Image
 from xlsxwriter import Workbook
 
+from certame.core.formatting import join_present
 from certame.pdf.typeface import REGULAR_FONT, wrap_text
 from certame.proposals.columns import ItemColumn, select_columns
 from certame.proposals.content import ItemGroup, Proposal
-from certame.proposals.formatting import join_present
 from certame.proposals.items import ProposalItem, sum_totals
 from certame.proposals.parties import Field, list_bidder_fields
 from certame.spreadsheets.workbook import TEXT_FORMAT, escape_text
