@@ -29,6 +29,7 @@ from certame.matching.router import router as matching_router
 from certame.notice_details.router import router as notice_details_router
 from certame.organizations.router import router as organizations_router
 from certame.outcomes.router import router as outcomes_router
+from certame.overview.router import router as overview_router
 from certame.price_sheets.router import router as price_sheets_router
 from certame.prices.router import router as prices_router
 from certame.privacy.router import router as privacy_router
@@ -71,6 +72,7 @@ ROUTERS = (
     ingestion_router,
     dashboard_router,
     agenda_router,
+    overview_router,
     summaries_router,
     prices_router,
     chat_router,

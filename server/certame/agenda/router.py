@@ -20,6 +20,14 @@ def list_agenda(
     return service.list_agenda(session, user.id, cursor)
 
 
+@router.get("/agenda/today")
+def list_today_agenda(
+    user: CurrentUser, session: DatabaseSession, cursor: Cursor = None
+) -> Page[AgendaEntry]:
+    """What is due today or overdue, and the documents that expire within a week."""
+    return service.list_today(session, user.id, cursor)
+
+
 @router.get("/agenda/subscription")
 def get_calendar_subscription(user: CurrentUser, session: DatabaseSession) -> CalendarSubscription:
     return subscriptions.describe_subscription(session, user.id)

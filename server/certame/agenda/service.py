@@ -15,14 +15,16 @@ from certame.board.challenge_deadlines import IS_CHALLENGE_DEADLINE_ESTIMATED
 from certame.board.models import Opportunity
 from certame.board.task_models import Task
 from certame.core.clock import get_brasilia_date, get_start_of_day, get_today
-from certame.core.pagination import Page, decode_cursor, encode_cursor
+from certame.core.pagination import MAX_PAGE_SIZE, Page, decode_cursor, encode_cursor
 from certame.notices.models import Notice
-from certame.organizations.models import Member, MemberStatus, Organization
+from certame.organizations.access import load_organization_names
 from certame.vault.models import Document
 
 PAGE_SIZE = 40
 # How long an expired document or an overdue task stays, and how early a document appears.
 HORIZON = timedelta(days=30)
+TODAY_EXPIRY_HORIZON = timedelta(days=7)
+NO_END = datetime.max.replace(tzinfo=UTC)
 FIRST_SORT_KEY = {
     "due_at": datetime(1900, 1, 1, tzinfo=UTC),
     "kind": "",
@@ -35,13 +37,27 @@ TIMED_KINDS = (AgendaKind.PROPOSAL_DEADLINE.value, AgendaKind.TASK.value)
 def list_agenda(
     session: Session, user_id: UUID, cursor: str | None, limit: int = PAGE_SIZE
 ) -> Page[AgendaEntry]:
-    organizations = session.execute(
-        select(Organization.id, Organization.legal_name)
-        .join(Member)
-        .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
-        .where(~Organization.is_suspended)
-    )
-    names_by_org_id = {org_id: legal_name for org_id, legal_name in organizations}  # noqa: C416
+    return _list_entries(session, user_id, cursor, limit, NO_END, HORIZON)
+
+
+def list_today(
+    session: Session, user_id: UUID, cursor: str | None, limit: int = MAX_PAGE_SIZE
+) -> Page[AgendaEntry]:
+    """List what is due today or overdue, and the documents that expire within a week."""
+    end_of_today = get_start_of_day(get_today() + timedelta(days=1))
+    return _list_entries(session, user_id, cursor, limit, end_of_today, TODAY_EXPIRY_HORIZON)
+
+
+def _list_entries(
+    session: Session,
+    user_id: UUID,
+    cursor: str | None,
+    limit: int,
+    due_before: datetime,
+    expiry_horizon: timedelta,
+) -> Page[AgendaEntry]:
+    """`expiry_horizon` bounds the documents, and `due_before` the other entries."""
+    names_by_org_id = load_organization_names(session, user_id)
     last_key = tuple(FIRST_SORT_KEY.values())
     if cursor:
         last_key = decode_cursor(cursor, tuple(map(type, last_key)))
@@ -52,7 +68,8 @@ def list_agenda(
         "start_of_today": get_start_of_day(today),
         "first_due_at": get_start_of_day(today - HORIZON),
         "first_expiry_date": today - HORIZON,
-        "last_expiry_date": today + HORIZON,
+        "last_expiry_date": today + expiry_horizon,
+        "due_before": due_before,
         **{f"last_{name}": value for name, value in zip(FIRST_SORT_KEY, last_key, strict=True)},
     }
     rows = session.execute(_select_page(limit), parameters).all()
@@ -75,9 +92,11 @@ def _select_page(limit: int) -> Select[*tuple[Any, ...]]:
     ).subquery()
     sort_columns = [all_entries.c[name] for name in FIRST_SORT_KEY]
     last_key = (bindparam(f"last_{column.name}", type_=column.type) for column in sort_columns)
+    is_expiry = all_entries.c.kind == AgendaKind.DOCUMENT_EXPIRY.value
     page = (
         select(all_entries)
         .where(tuple_(*sort_columns) > tuple_(*last_key))
+        .where(is_expiry | (all_entries.c.due_at < bindparam("due_before")))
         .order_by(*sort_columns)
         .limit(limit + 1)
         .subquery()

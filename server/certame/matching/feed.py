@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session, joinedload, selectinload
 
 from certame.accounts.models import Language
 from certame.core.clock import get_now
-from certame.core.database import build_row_filter
+from certame.core.database import NOW, build_row_filter
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.matching.feed_orders import Origins, build_sort_key, load_origins
@@ -31,6 +31,7 @@ from certame.search.items import list_items
 from certame.search.schemas import NoticeItemResponse
 
 CLOSING_SOON_PERIOD = timedelta(hours=72)
+IS_BEFORE_DEADLINE = Match.is_open & (Match.closes_at > NOW)
 
 
 def list_matches(
@@ -56,7 +57,7 @@ def list_matches(
         sort_columns=sort_columns,
         is_descending=is_descending,
         cursor=cursor,
-        create_item=lambda match: _build_response(match, membership.language, origins),
+        create_item=lambda match: build_match_fields(match, membership.language, origins),
         limit=limit,
     )
     is_on_page = Match.id.in_([match.id for match in page.items])
@@ -91,7 +92,9 @@ def find_notice_match(
         return None
     match, rule_name, is_pursued = row
     evidence = match.get_evidence()
-    response = _build_response(match, membership.language, load_origins(session, membership.org_id))
+    response = build_match_fields(
+        match, membership.language, load_origins(session, membership.org_id)
+    )
     if is_pursued:
         response.state = MatchState.PURSUED
     return MatchDetail(
@@ -126,16 +129,10 @@ def set_match_state(session: Session, org_id: UUID, match_id: UUID, state: Match
 
 
 def build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnElement[bool]]:
-    now = get_now()
     state = MatchState.DISMISSED if feed_filter == FeedFilter.DISMISSED else MatchState.NEW
-    conditions = [
-        Match.org_id == org_id,
-        Match.state == state,
-        ~IS_PURSUED,
-        Match.is_open & (Match.closes_at > now),
-    ]
+    conditions = [Match.org_id == org_id, Match.state == state, ~IS_PURSUED, IS_BEFORE_DEADLINE]
     if feed_filter == FeedFilter.CLOSING_SOON:
-        conditions.append(Match.closes_at <= now + CLOSING_SOON_PERIOD)
+        conditions.append(Match.closes_at <= get_now() + CLOSING_SOON_PERIOD)
     if feed_filter == FeedFilter.SMALL_BUSINESS:
         conditions.append(Match.has_small_business_benefit.expression)
     return conditions
@@ -147,7 +144,7 @@ def _build_notice_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]
     )
 
 
-def _build_response(match: Match, language: Language, origins: Origins) -> MatchFields:
+def build_match_fields(match: Match, language: Language, origins: Origins) -> MatchFields:
     evidence = match.get_evidence()
     return MatchFields(
         id=match.id,

@@ -1,5 +1,6 @@
 """The sort keys of the Feed, and the origins from which its distances are measured."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -32,12 +33,20 @@ class Origins:
 
 
 def load_origins(session: Session, org_id: UUID) -> Origins:
+    return load_origins_by_org_id(session, [org_id])[org_id]
+
+
+def load_origins_by_org_id(session: Session, org_ids: Collection[UUID]) -> dict[UUID, Origins]:
     rows = session.execute(
-        select(MonitoringRule.id, MonitoringRule.origin_municipality)
-        .where(MonitoringRule.org_id == org_id, MonitoringRule.active)
+        select(MonitoringRule.org_id, MonitoringRule.id, MonitoringRule.origin_municipality)
+        .where(MonitoringRule.org_id.in_(org_ids), MonitoringRule.active)
         .order_by(MonitoringRule.created_at, MonitoringRule.id)
     )
-    return Origins({rule_id: code for rule_id, code in rows if code})
+    origins_by_org_id = {org_id: Origins({}) for org_id in org_ids}
+    for org_id, rule_id, code in rows:
+        if code:
+            origins_by_org_id[org_id].codes_by_rule_id[rule_id] = code
+    return origins_by_org_id
 
 
 def build_sort_key(order: FeedOrder, origins: Origins) -> tuple[tuple[SortColumn, ...], bool]:

@@ -49,7 +49,8 @@ def mark_matches_seen(
 def mark_all_matches_seen(
     request: AllMatchViewsRequest, membership: Reader, session: DatabaseSession
 ) -> None:
-    views.mark_all_seen(session, membership, request.listed_at or get_now())
+    listed_at = request.listed_at or get_now()
+    views.mark_all_seen(session, membership.user_id, [membership.org_id], listed_at)
 
 
 @router.patch("/matches/{match_id}", status_code=204)

@@ -1,5 +1,6 @@
 """Records which tenders of the Feed each user has seen."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
@@ -32,12 +33,16 @@ def mark_seen(
     session: Session, membership: Membership, match_ids: list[UUID], visit_id: UUID | None
 ) -> None:
     """Ignore an id that the organization does not have, since a rescore can have deleted it."""
-    _insert_views(session, membership, Match.id.in_(match_ids), visit_id)
+    condition = (Match.org_id == membership.org_id) & Match.id.in_(match_ids)
+    _insert_views(session, membership.user_id, condition, visit_id)
 
 
-def mark_all_seen(session: Session, membership: Membership, listed_at: datetime) -> None:
+def mark_all_seen(
+    session: Session, user_id: UUID, org_ids: Collection[UUID], listed_at: datetime
+) -> None:
     """Leave unseen the matches that arrived after the user's list was read."""
-    _insert_views(session, membership, Match.is_open & (Match.created_at <= listed_at), None)
+    condition = Match.org_id.in_(org_ids) & Match.is_open & (Match.created_at <= listed_at)
+    _insert_views(session, user_id, condition, None)
 
 
 def expire_views(session: Session) -> None:
@@ -53,20 +58,20 @@ def expire_views(session: Session) -> None:
 
 
 def _insert_views(
-    session: Session, membership: Membership, condition: ColumnElement[bool], visit_id: UUID | None
+    session: Session, user_id: UUID, condition: ColumnElement[bool], visit_id: UUID | None
 ) -> None:
     values = {
         "org_id": Match.org_id,
-        "user_id": literal(membership.user_id, Uuid),
+        "user_id": literal(user_id, Uuid),
         "tender_id": Match.tender_id,
         "visit_id": literal(visit_id, Uuid),
     }
     rows = (
         select(*values.values())
         .join_from(Match, Tender)
-        .where(Match.org_id == membership.org_id, condition)
+        .where(condition)
         # The order keeps two requests of one user from deadlocking.
-        .order_by(Match.tender_id)
+        .order_by(Match.org_id, Match.tender_id)
         # A tender that is being merged into another is left unseen.
         .with_for_update(of=Tender, read=True, key_share=True, skip_locked=True)
     )

@@ -52,6 +52,18 @@ def load_membership(session: Session, auth_session_id: UUID, org_id: UUID) -> Me
     return Membership(org_id, row.id, row.role, row.language)
 
 
+def load_organization_names(session: Session, user_id: UUID) -> dict[UUID, str]:
+    """Return the legal names, by id, of the organizations whose data the user can read."""
+    rows = session.execute(
+        select(Organization.id, Organization.legal_name)
+        .join(Member)
+        .where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
+        .where(~Organization.is_suspended)
+        .order_by(Organization.legal_name, Organization.id)
+    )
+    return {row.id: row.legal_name for row in rows}
+
+
 @dataclass(frozen=True)
 class RoleRequirement:
     allowed_roles: frozenset[Role]

@@ -11,6 +11,7 @@ OPENAPI = create_api().openapi()
 PDF_FILE = ("certidao.pdf", build_pdf(["Certidão"]))
 # Valid values for the fields whose schema does not imply one.
 EXAMPLE_VALUES = {
+    "as_of": "2027-01-11T08:00:00-03:00",
     "award_id": 1,
     "buyer_cnpj": "46634101000115",
     "cnpj": "11222333000181",

@@ -22,7 +22,8 @@ PUBLIC_PATHS = (
 )
 # These act on the user's own account, in no particular organization.
 ACCOUNT_PATH_PATTERN = re.compile(
-    r"/(agenda|alerts|alert-preferences|chat/consent|devices|invitations|me|organizations|portals)\b"
+    r"/(agenda|alerts|alert-preferences|chat/consent|devices|invitations|me|organizations|overview"
+    r"|portals)\b"
 )
 OWNER_PATH_PATTERN = re.compile(r"/(billing|members(?!/active)|organization\b|.*/reopen)")
 EDITOR_READ_PATHS = ("/chat/messages", "/opportunities/{opportunity_id}/bundle/file")
