@@ -34,6 +34,28 @@ const UNSUPPORTED_PROPERTIES = [
 ];
 const UNSUPPORTED_MESSAGE = 'Hermes on a phone may not provide it.';
 
+const RESTRICTED_IMPORTS = {
+  paths: [
+    '@brazilian-utils/brazilian-utils',
+    '@expo-google-fonts/inter',
+    '@expo-google-fonts/montserrat',
+    '@expo-google-fonts/oswald',
+  ].map(name => ({
+    name,
+    message: 'Import a subpath: Metro bundles the whole package root.',
+  })),
+  patterns: [
+    {
+      group: ['**/dev/**', 'react-dom', 'react-native-web'],
+      message: 'Only a dev entry point may import this.',
+    },
+  ],
+};
+const UPPER_LAYER_IMPORTS = {
+  group: ['**/hooks/**', '**/navigation/**', '**/screens/**'],
+  message: 'This layer imports src/api and src/offline, never the reverse.',
+};
+
 module.exports = [
   {
     ignores: [
@@ -65,24 +87,17 @@ module.exports = [
           message: UNSUPPORTED_MESSAGE,
         })),
       ],
+      'no-restricted-imports': ['error', RESTRICTED_IMPORTS],
+    },
+  },
+  {
+    files: ['src/api/**/*.js', 'src/offline/**/*.js'],
+    rules: {
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            '@brazilian-utils/brazilian-utils',
-            '@expo-google-fonts/inter',
-            '@expo-google-fonts/montserrat',
-            '@expo-google-fonts/oswald',
-          ].map(name => ({
-            name,
-            message: 'Import a subpath: Metro bundles the whole package root.',
-          })),
-          patterns: [
-            {
-              group: ['**/dev/**', 'react-dom', 'react-native-web'],
-              message: 'Only a dev entry point may import this.',
-            },
-          ],
+          ...RESTRICTED_IMPORTS,
+          patterns: [...RESTRICTED_IMPORTS.patterns, UPPER_LAYER_IMPORTS],
         },
       ],
     },

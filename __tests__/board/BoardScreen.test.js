@@ -10,8 +10,8 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {PagedList} from '../../src/components';
+import QueueRunner from '../../src/navigation/QueueRunner';
 import {getDatabase} from '../../src/offline/database';
-import QueueRunner from '../../src/offline/QueueRunner';
 import BoardScreen from '../../src/screens/board/BoardScreen';
 import BoardSync from '../../src/screens/board/BoardSync';
 import {lightTheme} from '../../src/styles/theme';

@@ -5,11 +5,11 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import QueueRunner from '../../src/navigation/QueueRunner';
 import {
   enqueueMutation,
   markMutationRefused,
 } from '../../src/offline/mutationQueue';
-import QueueRunner from '../../src/offline/QueueRunner';
 import UnsentChangesScreen from '../../src/screens/board/UnsentChangesScreen';
 import {apiMock, buildPage, getRequestBodies, renderScreen} from '../support';
 import {pressControl} from '../support/pressControl';

@@ -1,9 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import QueueRunner from '../../src/navigation/QueueRunner';
 import {
   discardUserMutations,
   enqueueMutation,
 } from '../../src/offline/mutationQueue';
-import QueueRunner from '../../src/offline/QueueRunner';
 import UnsentChangesScreen from '../../src/screens/board/UnsentChangesScreen';
 import {
   selectOrganization,

@@ -1,5 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import QueueRunner from '../../src/offline/QueueRunner';
+import QueueRunner from '../../src/navigation/QueueRunner';
 import OpportunityDetailScreen from '../../src/screens/board/detail/OpportunityDetailScreen';
 import {buildCard, MOVES_PATH, stubBoard} from '../board/fixtures';
 import {

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 import {QueryClient} from '@tanstack/react-query';
-import {PRICE_SHEETS_KEY} from '../../src/hooks/usePriceSheet';
+import {PRICE_SHEETS_KEY} from '../../src/api/queryKeys';
 import sheetHandler from '../../src/offline/sheetHandler';
 import {buildSheet, COSTED_LINE} from './fixtures';
 

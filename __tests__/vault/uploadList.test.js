@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import UploadRunner from '../../src/navigation/UploadRunner';
 import {addUpload, useUploadStore} from '../../src/offline/uploadList';
-import UploadRunner from '../../src/offline/UploadRunner';
 import VaultScreen from '../../src/screens/vault/VaultScreen';
 import {setTokens} from '../../src/stores/sessionStore';
 import {

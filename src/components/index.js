@@ -62,6 +62,7 @@ export {default as FormSheet} from './form/FormSheet';
 export {default as Input} from './form/Input';
 export {default as SearchInput} from './form/SearchInput';
 export {default as SelectInput} from './form/SelectInput';
+export {default as TimeField, isValidTime} from './form/TimeField';
 export {DateField, SelectField, SwitchField} from './form/choiceFields';
 export {
   EmailField,
@@ -70,3 +71,5 @@ export {
   PasswordField,
   TextField,
 } from './form/textFields';
+export {default as PickedFileCard} from './spreadsheet/PickedFileCard';
+export {ReportSection, RowSection} from './spreadsheet/reportSections';

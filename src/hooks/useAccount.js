@@ -11,6 +11,7 @@ import {
   verifyEmail,
 } from '../api/accountApi';
 import {fetchOrganizations} from '../api/organizationsApi';
+import {ACCOUNT_KEY} from '../api/queryKeys';
 import i18n from '../locales';
 import {deleteUserPreferences} from '../offline/preferences';
 import {discardUnsentWork} from '../offline/unsentWork';
@@ -23,8 +24,6 @@ import {
 } from '../stores/sessionStore';
 import {showToast} from '../stores/toastStore';
 import {useSubmit} from './useSubmit';
-
-export const ACCOUNT_KEY = ['account'];
 
 /** Explains the switch when the user has lost the active organization. */
 function applyAccount(account) {

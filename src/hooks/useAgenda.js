@@ -6,8 +6,8 @@ import {
   fetchCalendarSubscription,
   revokeCalendarAddress,
 } from '../api/agendaApi';
+import {AGENDA_KEY, CALENDAR_SUBSCRIPTION_KEY} from '../api/queryKeys';
 import {getCachedAgenda, saveAgenda} from '../offline/agendaCache';
-import {BOARD_KEY} from '../offline/boardCache';
 import {logStorageError} from '../offline/database';
 import {findOrganization} from '../stores/sessionStore';
 import {usePagedQuery, usePagePrefetch} from './usePagedQuery';
@@ -15,9 +15,6 @@ import {useScreenQuery} from './useScreenQuery';
 import {useCurrentUser, useOrganizations} from './useSession';
 import {useSubmit} from './useSubmit';
 
-// Under the board's key, so that a change to a card also refreshes the offline copy.
-const AGENDA_KEY = [...BOARD_KEY, 'agenda'];
-const SUBSCRIPTION_KEY = ['calendarSubscription'];
 const OFFLINE_PAGE_COUNT = 3;
 
 export function useAgenda() {
@@ -54,7 +51,7 @@ export function useAgendaSync() {
 
 export function useCalendarSubscription() {
   return useScreenQuery({
-    queryKey: SUBSCRIPTION_KEY,
+    queryKey: CALENDAR_SUBSCRIPTION_KEY,
     queryFn: ({signal}) => fetchCalendarSubscription(signal),
     gcTime: 0,
   });
@@ -62,7 +59,8 @@ export function useCalendarSubscription() {
 
 function useRefreshSubscription() {
   const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({queryKey: SUBSCRIPTION_KEY});
+  return () =>
+    queryClient.invalidateQueries({queryKey: CALENDAR_SUBSCRIPTION_KEY});
 }
 
 export function useCreateCalendarAddress() {

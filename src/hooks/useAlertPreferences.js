@@ -1,11 +1,10 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {fetchAlertPreferences, setAlertPreference} from '../api/alertsApi';
-
-const PREFERENCES_KEY = ['alertPreferences'];
+import {ALERT_PREFERENCES_KEY} from '../api/queryKeys';
 
 export function useAlertPreferences() {
   return useQuery({
-    queryKey: PREFERENCES_KEY,
+    queryKey: ALERT_PREFERENCES_KEY,
     queryFn: fetchAlertPreferences,
     // The preferences can have changed under another organization's cache.
     refetchOnMount: 'always',
@@ -20,6 +19,7 @@ export function useSetAlertPreference() {
     mutationFn: setAlertPreference,
     // Sends quick taps in order.
     scope: {id: 'alertPreferences'},
-    onSuccess: () => queryClient.invalidateQueries({queryKey: PREFERENCES_KEY}),
+    onSuccess: () =>
+      queryClient.invalidateQueries({queryKey: ALERT_PREFERENCES_KEY}),
   });
 }

@@ -5,13 +5,13 @@ import {
   fetchUnreadCount,
   markAllAlertsRead,
 } from '../api/alertsApi';
+import {ALERTS_KEY} from '../api/queryKeys';
 import {startReadSender, useReadAlertsStore} from '../offline/readAlerts';
 import {findOrganization} from '../stores/sessionStore';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 import {useOrganizations} from './useSession';
 
-const ALERTS_KEY = ['alerts'];
 // Keeps the badge current on a phone that gets no push.
 const UNREAD_POLL_INTERVAL_MS = 60_000;
 

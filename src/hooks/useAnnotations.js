@@ -5,6 +5,7 @@ import {
   fetchAnnotationThreads,
   updateAnnotation,
 } from '../api/annotationsApi';
+import {ANNOTATIONS_KEY} from '../api/queryKeys';
 import {
   discardMutation,
   enqueueMutation,
@@ -20,8 +21,6 @@ import {useNotice} from './useNotices';
 import {usePagedQuery} from './usePagedQuery';
 import {useCurrentUser} from './useSession';
 import {useSubmit} from './useSubmit';
-
-export const ANNOTATIONS_KEY = ['annotations'];
 
 function buildUnsentAnnotation({id, payload, createdAt, error}, user) {
   return {

@@ -4,6 +4,7 @@ import {
   downloadAttachmentFile,
   fetchAttachmentContents,
 } from '../api/attachmentsApi';
+import {ATTACHMENTS_KEY} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
 
 /** @typedef {{noticeId: string, attachmentId: string}} AttachmentSource */
@@ -11,7 +12,7 @@ import {useServices} from '../services/ServicesContext';
 /** @param {AttachmentSource} source */
 export function useAttachmentContents(source) {
   return useQuery({
-    queryKey: ['attachments', source],
+    queryKey: [...ATTACHMENTS_KEY, source],
     queryFn: ({signal}) => fetchAttachmentContents(source, signal),
     staleTime: Infinity,
   });
@@ -22,7 +23,7 @@ export function useLocalAttachmentFile(source, file) {
   const {files} = useServices();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
-    queryKey: ['attachments', source, file],
+    queryKey: [...ATTACHMENTS_KEY, source, file],
     queryFn: () =>
       downloadAttachmentFile(files, source, file, {
         asPdf: file.is_convertible,

@@ -8,6 +8,7 @@ import {
   signIn,
   signUp,
 } from '../api/authApi';
+import {ACCOUNT_KEY, LINK_PREVIEW_KEY} from '../api/queryKeys';
 import {openRoute} from '../navigation/openRoute';
 import {logStorageError} from '../offline/database';
 import {consumeNextRoute, saveNextRoute} from '../offline/nextRoute';
@@ -15,7 +16,6 @@ import {queueSignOut, sendPendingSignOuts} from '../offline/pendingSignOuts';
 import {discardUnsentWork} from '../offline/unsentWork';
 import {useServices} from '../services/ServicesContext';
 import {clearSession, setTokens, useSessionStore} from '../stores/sessionStore';
-import {ACCOUNT_KEY} from './useAccount';
 import {useCurrentUser} from './useSession';
 import {useSubmit} from './useSubmit';
 
@@ -70,7 +70,7 @@ export function useSignUp(nextRoute) {
 export function useLinkPreview(token) {
   const isSignedIn = Boolean(useCurrentUser());
   return useQuery({
-    queryKey: ['linkPreview', token],
+    queryKey: [...LINK_PREVIEW_KEY, token],
     queryFn: ({signal}) => fetchLinkPreview({token, isSignedIn}, signal),
     staleTime: Infinity,
     gcTime: 0,

@@ -7,12 +7,9 @@ import {
   savePurchaseIntent,
   submitPurchase,
 } from '../api/billingApi';
+import {BILLING_KEY, ENTITLEMENT_KEY, PLANS_KEY} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
-import {ENTITLEMENT_KEY} from './useEntitlement';
 import {useCurrentUser, useOrganization, useOrganizations} from './useSession';
-
-const BILLING_KEY = ['billing'];
-const PLANS_KEY = ['plans'];
 
 export function useBilling({isEnabled = true} = {}) {
   return useQuery({

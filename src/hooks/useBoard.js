@@ -1,12 +1,8 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 import {fetchBoard, fetchOpportunities} from '../api/boardApi';
-import {
-  COLUMN_KEY,
-  getPageItems,
-  invalidateBoard,
-  TOTALS_KEY,
-} from '../offline/boardCache';
+import {COLUMN_KEY, TOTALS_KEY} from '../api/queryKeys';
+import {getPageItems, invalidateBoard} from '../offline/boardCache';
 import {
   addToTotals,
   countCard,

@@ -11,14 +11,17 @@ import {
   importCatalogFile,
   updateCatalogItem,
 } from '../api/catalogApi';
+import {
+  CATALOG_IMPORT_PREVIEW_KEY,
+  CATALOG_ITEM_KEY,
+  CATALOG_KEY,
+  MATCHES_KEY,
+} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
-import {MATCHES_KEY} from './matchesKey';
 import {useIsOnline} from './useIsOnline';
 import {replacePagedItem, usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
-
-export const CATALOG_KEY = ['catalog'];
 
 export function useCatalogItems(q) {
   const isOnline = useIsOnline();
@@ -35,7 +38,7 @@ export function useCatalogItems(q) {
 export function useCurrentCatalogItem(item) {
   return (
     useScreenQuery({
-      queryKey: ['catalogItem', item?.id],
+      queryKey: [...CATALOG_ITEM_KEY, item?.id],
       queryFn: ({signal}) => fetchCatalogItem(item.id, signal),
       enabled: Boolean(item),
       gcTime: 0,
@@ -81,7 +84,7 @@ export function useDeleteCatalogItem(itemId) {
 export function useCatalogImportPreview(file, options) {
   const {files} = useServices();
   return useQuery({
-    queryKey: ['catalogImportPreview', file.uri, options],
+    queryKey: [...CATALOG_IMPORT_PREVIEW_KEY, file.uri, options],
     queryFn: () => importCatalogFile(files, file, {isPreview: true, options}),
     placeholderData: keepPreviousData,
     staleTime: Infinity,

@@ -13,18 +13,19 @@ import {
   fetchChatMessages,
   saveChatConsent,
 } from '../api/chatApi';
+import {
+  ASK_QUESTION_KEY,
+  CHAT_CONSENT_KEY,
+  CHAT_MESSAGES_KEY,
+  UNANSWERED_QUESTIONS_KEY,
+} from '../api/queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 import {useSubmit} from './useSubmit';
-
-const MESSAGES_KEY = ['chat', 'messages'];
-const CONSENT_KEY = ['chat', 'consent'];
-const QUESTION_KEY = ['chat', 'question'];
-const UNANSWERED_KEY = ['chat', 'unanswered'];
 
 /** The conversation, newest message first. */
 export function useChatMessages() {
   return usePagedQuery({
-    queryKey: MESSAGES_KEY,
+    queryKey: CHAT_MESSAGES_KEY,
     fetchPage: ({cursor, signal}) => fetchChatMessages(cursor, signal),
   });
 }
@@ -40,7 +41,7 @@ export function useDiscardQuestion() {
   const queryClient = useQueryClient();
   return useCallback(
     questionId =>
-      queryClient.setQueryData(UNANSWERED_KEY, (entries = []) =>
+      queryClient.setQueryData(UNANSWERED_QUESTIONS_KEY, (entries = []) =>
         entries.filter(({question}) => question.id !== questionId),
       ),
     [queryClient],
@@ -59,24 +60,24 @@ export function useAskQuestion() {
   const queryClient = useQueryClient();
   const discardQuestion = useDiscardQuestion();
   return useSubmit({
-    mutationKey: QUESTION_KEY,
+    mutationKey: ASK_QUESTION_KEY,
     mutationFn: ({question}) => askQuestion(question),
     // The failure stays available after the user leaves the screen.
     gcTime: Infinity,
     onMutate({question, reference}) {
       const entry = {question, reference};
-      queryClient.setQueryData(UNANSWERED_KEY, (entries = []) => [
+      queryClient.setQueryData(UNANSWERED_QUESTIONS_KEY, (entries = []) => [
         entry,
         ...entries.filter(other => !isSameQuestion(entry, other)),
       ]);
     },
     async onSuccess(_exchange, {question}) {
-      await queryClient.invalidateQueries({queryKey: MESSAGES_KEY});
+      await queryClient.invalidateQueries({queryKey: CHAT_MESSAGES_KEY});
       discardQuestion(question.id);
     },
     // Consent may have been withdrawn on another device.
     onError: () => {
-      queryClient.invalidateQueries({queryKey: CONSENT_KEY});
+      queryClient.invalidateQueries({queryKey: CHAT_CONSENT_KEY});
     },
   });
 }
@@ -84,11 +85,11 @@ export function useAskQuestion() {
 /** The unanswered entries, newest first, with `isWaiting` and the last `error`. */
 export function useUnansweredQuestions() {
   const {data: entries = []} = useQuery({
-    queryKey: UNANSWERED_KEY,
+    queryKey: UNANSWERED_QUESTIONS_KEY,
     queryFn: skipToken,
     meta: {persist: true},
   });
-  const attempts = useMutationState({filters: {mutationKey: QUESTION_KEY}});
+  const attempts = useMutationState({filters: {mutationKey: ASK_QUESTION_KEY}});
   return entries.map(entry => {
     const attempt = attempts.findLast(
       ({variables}) => variables?.question.id === entry.question.id,
@@ -103,15 +104,15 @@ export function useClearConversation() {
   return useMutation({
     mutationFn: clearConversation,
     onSuccess: () => {
-      queryClient.setQueryData(UNANSWERED_KEY, []);
-      return queryClient.resetQueries({queryKey: MESSAGES_KEY});
+      queryClient.setQueryData(UNANSWERED_QUESTIONS_KEY, []);
+      return queryClient.resetQueries({queryKey: CHAT_MESSAGES_KEY});
     },
   });
 }
 
 export function useChatConsent() {
   return useQuery({
-    queryKey: CONSENT_KEY,
+    queryKey: CHAT_CONSENT_KEY,
     queryFn: ({signal}) => fetchChatConsent(signal),
   });
 }
@@ -120,6 +121,6 @@ export function useSaveChatConsent() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: saveChatConsent,
-    onSuccess: consent => queryClient.setQueryData(CONSENT_KEY, consent),
+    onSuccess: consent => queryClient.setQueryData(CHAT_CONSENT_KEY, consent),
   });
 }

@@ -9,10 +9,8 @@ import {
   fetchExpiryImpact,
   removeLine,
 } from '../api/checklistsApi';
-import {BOARD_KEY} from '../offline/boardCache';
+import {BOARD_KEY, CHECKLISTS_KEY} from '../api/queryKeys';
 import {useScreenQuery} from './useScreenQuery';
-
-export const CHECKLISTS_KEY = ['checklists'];
 
 function buildChecklistQuery(opportunityId) {
   return {

@@ -5,15 +5,14 @@ import {
   fetchCompanyProfile,
   uploadLogo,
 } from '../api/companyProfileApi';
+import {COMPANY_PROFILE_KEY} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
-const PROFILE_KEY = ['companyProfile'];
-
 export function useCompanyProfile() {
   return useScreenQuery({
-    queryKey: PROFILE_KEY,
+    queryKey: COMPANY_PROFILE_KEY,
     queryFn: fetchCompanyProfile,
     staleTime: 0,
     meta: {persist: true},
@@ -22,7 +21,7 @@ export function useCompanyProfile() {
 
 function useStoreProfile() {
   const queryClient = useQueryClient();
-  return profile => queryClient.setQueryData(PROFILE_KEY, profile);
+  return profile => queryClient.setQueryData(COMPANY_PROFILE_KEY, profile);
 }
 
 export function useEditCompanyProfile() {

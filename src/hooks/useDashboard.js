@@ -4,13 +4,10 @@ import {
   fetchDashboard,
   fetchFigureOpportunities,
 } from '../api/dashboardApi';
-import {BOARD_KEY} from '../offline/boardCache';
+import {DASHBOARD_KEY} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
-
-// Under the board's key, so that every change to a card refreshes the figures.
-const DASHBOARD_KEY = [...BOARD_KEY, 'dashboard'];
 
 export function useDashboard(period) {
   return useScreenQuery({

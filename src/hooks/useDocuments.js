@@ -1,5 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {
   deleteDocument,
   deleteVersion,
@@ -12,30 +12,26 @@ import {
   restoreVersion,
   updateDocument,
 } from '../api/documentsApi';
-import {BOARD_KEY} from '../offline/boardCache';
+import {
+  DOCUMENTS_KEY,
+  DOCUMENT_FILE_KEY,
+  DOCUMENT_LIST_KEY,
+} from '../api/queryKeys';
+import {invalidateVault} from '../offline/invalidation';
 import {useServices} from '../services/ServicesContext';
-import {CHECKLISTS_KEY} from './useChecklist';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
-const DOCUMENTS_KEY = ['documents'];
-const LIST_KEY = [...DOCUMENTS_KEY, 'list'];
-
-/** Returns a function that refetches everything that depends on documents. */
-export function useInvalidateVault() {
+function useInvalidateVault() {
   const queryClient = useQueryClient();
-  return useCallback(() => {
-    [DOCUMENTS_KEY, CHECKLISTS_KEY, BOARD_KEY].forEach(queryKey =>
-      queryClient.invalidateQueries({queryKey}),
-    );
-  }, [queryClient]);
+  return () => invalidateVault(queryClient);
 }
 
 /** Loads every page, so that the vault can be searched and filtered offline. */
 export function useDocuments() {
   const query = usePagedQuery({
-    queryKey: LIST_KEY,
+    queryKey: DOCUMENT_LIST_KEY,
     fetchPage: ({cursor, signal}) => fetchDocuments(cursor, signal),
     meta: {persist: true},
   });
@@ -64,7 +60,7 @@ export function useVaultSummary() {
 }
 
 export function useDocument(documentId) {
-  const listState = useQueryClient().getQueryState(LIST_KEY);
+  const listState = useQueryClient().getQueryState(DOCUMENT_LIST_KEY);
   return useScreenQuery({
     queryKey: [...DOCUMENTS_KEY, 'detail', documentId],
     queryFn: ({signal}) => fetchDocument(documentId, signal),
@@ -90,7 +86,7 @@ export function useDocumentFile(storedFile) {
   const {files} = useServices();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
-    queryKey: ['documentFile', storedFile.file_key],
+    queryKey: [...DOCUMENT_FILE_KEY, storedFile.file_key],
     queryFn: () => downloadDocument(files, storedFile, setProgress),
     // The content under a file key never changes.
     staleTime: Infinity,

@@ -1,7 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {fetchEntitlement} from '../api/entitlementApi';
-
-export const ENTITLEMENT_KEY = ['entitlement'];
+import {ENTITLEMENT_KEY} from '../api/queryKeys';
 
 export function useEntitlement() {
   const query = useQuery({

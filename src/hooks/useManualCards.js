@@ -4,7 +4,7 @@ import {
   fetchManualCard,
   updateManualCard,
 } from '../api/manualCardsApi';
-import {BOARD_KEY} from '../offline/boardCache';
+import {BOARD_KEY, MANUAL_CARD_KEY} from '../api/queryKeys';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
@@ -17,7 +17,7 @@ function useBoardInvalidation() {
 
 export function useManualCard(cardId) {
   return useScreenQuery({
-    queryKey: ['manualCard', cardId],
+    queryKey: [...MANUAL_CARD_KEY, cardId],
     queryFn: ({signal}) => fetchManualCard(cardId, signal),
     // The form starts from fresh data.
     gcTime: 0,

@@ -8,18 +8,20 @@ import {
   fetchPartyProfile,
   fetchPastAwardsOffer,
 } from '../api/marketApi';
-import {MATCHES_KEY} from './matchesKey';
-import {CATALOG_KEY} from './useCatalog';
+import {
+  CATALOG_KEY,
+  MARKET_KEY,
+  MATCHES_KEY,
+  PAST_AWARDS_OFFER_KEY,
+  RULES_KEY,
+} from '../api/queryKeys';
 import {useEntitlement} from './useEntitlement';
 import {usePagedQuery} from './usePagedQuery';
 import {usePushPermission} from './usePushPermission';
-import {RULES_KEY} from './useRules';
 import {useScreenQuery} from './useScreenQuery';
 import {useRole} from './useSession';
 import {useSubmit} from './useSubmit';
 
-const MARKET_KEY = ['market'];
-const OFFER_KEY = [...MARKET_KEY, 'offer'];
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const SEARCH_GC_TIME_MS = 60_000;
 
@@ -75,7 +77,7 @@ export function useExpiringContracts(kind) {
 /** Disabled for a Viewer, who cannot accept it. */
 export function usePastAwardsOffer() {
   return useScreenQuery({
-    queryKey: OFFER_KEY,
+    queryKey: PAST_AWARDS_OFFER_KEY,
     queryFn: ({signal}) => fetchPastAwardsOffer(signal),
     enabled: useRole().canEdit,
     // The offer shrinks as soon as the organization has a rule or a catalog.

@@ -12,14 +12,12 @@ import {
   searchNoticeItems,
   setMatchState,
 } from '../api/matchesApi';
-import {MATCHES_KEY} from './matchesKey';
+import {FEED_KEY, MATCHES_KEY, SET_MATCH_STATE_KEY} from '../api/queryKeys';
 import {useIsOnline} from './useIsOnline';
 import {useCreateOpportunity} from './useOpportunities';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 
-const FEED_KEY = [...MATCHES_KEY, 'feed'];
-const STATE_CHANGE_KEY = ['setMatchState'];
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const ITEM_SEARCH_GC_TIME_MS = 60_000;
 
@@ -38,7 +36,7 @@ export function useMatches({filter, order, visit}) {
     meta: {persist: true},
   });
   const pendingIds = useMutationState({
-    filters: {mutationKey: STATE_CHANGE_KEY, status: 'pending'},
+    filters: {mutationKey: SET_MATCH_STATE_KEY, status: 'pending'},
     select: mutation => mutation.state.variables.match.id,
   });
   const items = useMemo(
@@ -122,7 +120,7 @@ export function useSetMatchState() {
   const queryClient = useQueryClient();
   const createOpportunity = useCreateOpportunity();
   return useMutation({
-    mutationKey: STATE_CHANGE_KEY,
+    mutationKey: SET_MATCH_STATE_KEY,
     mutationFn: ({match, state}) =>
       state === 'pursued'
         ? createOpportunity.mutateAsync(match.notice_id)

@@ -8,11 +8,9 @@ import {
   removeMember,
   resendInvitation,
 } from '../api/membersApi';
-import {ACCOUNT_KEY} from './useAccount';
+import {ACCOUNT_KEY, INVITATION_KEY, MEMBERS_KEY} from '../api/queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 import {useSubmit} from './useSubmit';
-
-const MEMBERS_KEY = ['members'];
 
 /** Includes invitations; only an owner can read it. */
 export function useMembers() {
@@ -73,7 +71,7 @@ export function useRemoveMember() {
 
 export function useInvitation(token) {
   return useQuery({
-    queryKey: ['invitation', token],
+    queryKey: [...INVITATION_KEY, token],
     queryFn: ({signal}) => fetchInvitation(token, signal),
     gcTime: 0,
   });

@@ -5,7 +5,8 @@ import {
   fetchMoveConflicts,
   markMoveConflictRead,
 } from '../api/boardApi';
-import {CONFLICTS_KEY, invalidateBoard} from '../offline/boardCache';
+import {CONFLICTS_KEY} from '../api/queryKeys';
+import {invalidateBoard} from '../offline/boardCache';
 import {indexMovedCards} from '../offline/boardProjection';
 import {hasLoss} from '../utils/conflicts';
 import {usePendingMoves} from './useBoard';

@@ -1,4 +1,5 @@
 import {fetchNotice, fetchNoticeItems} from '../api/noticesApi';
+import {NOTICES_KEY} from '../api/queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 
@@ -7,7 +8,7 @@ const DETAILS_POLL_INTERVAL_MS = 10_000;
 
 export function useNotice(noticeId) {
   return useScreenQuery({
-    queryKey: ['notices', noticeId],
+    queryKey: [...NOTICES_KEY, noticeId],
     queryFn: ({signal}) => fetchNotice(noticeId, signal),
     enabled: Boolean(noticeId),
     refetchInterval: ({state}) =>
@@ -19,7 +20,7 @@ export function useNotice(noticeId) {
 /** @param {import('../api/schema').NoticeDetail} notice */
 export function useNoticeItems({id, item_count: itemCount}) {
   return usePagedQuery({
-    queryKey: ['notices', id, 'items'],
+    queryKey: [...NOTICES_KEY, id, 'items'],
     fetchPage: ({cursor, signal}) => fetchNoticeItems(id, cursor, signal),
     enabled: itemCount > 0,
     meta: {persist: true},

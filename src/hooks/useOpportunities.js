@@ -9,16 +9,15 @@ import {
   updateOpportunity,
 } from '../api/boardApi';
 import {
-  findCachedCard,
+  BOARD_KEY,
+  MATCHES_KEY,
   NOTICE_OPPORTUNITY_KEY,
   OPPORTUNITY_KEY,
-  BOARD_KEY,
-  storeCard,
-} from '../offline/boardCache';
+} from '../api/queryKeys';
+import {findCachedCard, storeCard} from '../offline/boardCache';
 import {indexMovedCards} from '../offline/boardProjection';
 import {usePendingMutations} from '../offline/mutationQueue';
 import {applySheetValues} from '../offline/sheetProjection';
-import {MATCHES_KEY} from './matchesKey';
 import {usePendingMoves} from './useBoard';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';

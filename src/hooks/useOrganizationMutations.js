@@ -6,7 +6,8 @@ import {
   leaveOrganization,
   updateOrganization,
 } from '../api/organizationsApi';
-import {ACCOUNT_KEY, useAccountUpdate} from './useAccount';
+import {ACCOUNT_KEY} from '../api/queryKeys';
+import {useAccountUpdate} from './useAccount';
 import {useOrganization} from './useSession';
 import {useSubmit} from './useSubmit';
 

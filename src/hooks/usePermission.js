@@ -1,9 +1,10 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {PERMISSION_KEY} from '../api/queryKeys';
 
 /** Tracks a permission, which the user can also change in the system settings. */
 export function usePermission({name, getState, request}) {
   const queryClient = useQueryClient();
-  const queryKey = ['permission', name];
+  const queryKey = [...PERMISSION_KEY, name];
   const query = useQuery({
     queryKey,
     queryFn: () => getState(),

@@ -1,6 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import {fetchPriceSheet, updatePricingDefaults} from '../api/priceSheetApi';
+import {PRICE_SHEETS_KEY} from '../api/queryKeys';
 import {
   enqueueMutation,
   usePendingMutations,
@@ -13,8 +14,6 @@ import {
 } from '../offline/sheetProjection';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
-
-export const PRICE_SHEETS_KEY = ['priceSheets'];
 
 function buildSheetQuery(opportunityId) {
   return {

@@ -8,9 +8,12 @@ import {
   downloadPriceSheetFile,
   importPriceSheetFile,
 } from '../api/priceSheetFileApi';
-import {BOARD_KEY} from '../offline/boardCache';
+import {
+  BOARD_KEY,
+  PRICE_SHEETS_KEY,
+  PRICE_SHEET_IMPORT_PREVIEW_KEY,
+} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
-import {PRICE_SHEETS_KEY} from './usePriceSheet';
 import {useSubmit} from './useSubmit';
 
 /** `mutate(fileName)` downloads the sheet and opens the share sheet with it. */
@@ -28,7 +31,7 @@ export function useExportPriceSheet(opportunityId) {
 export function usePriceSheetImportPreview(request) {
   const {files} = useServices();
   return useQuery({
-    queryKey: ['priceSheetImportPreview', request],
+    queryKey: [...PRICE_SHEET_IMPORT_PREVIEW_KEY, request],
     queryFn: () => importPriceSheetFile(files, request, {isPreview: true}),
     placeholderData: keepPreviousData,
     staleTime: Infinity,

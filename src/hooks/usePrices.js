@@ -13,11 +13,11 @@ import {
   fetchPriceSummary,
   setComparableExclusion,
 } from '../api/pricesApi';
+import {PRICES_KEY} from '../api/queryKeys';
 import {useEntitlement} from './useEntitlement';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 
-const PRICES_KEY = ['prices'];
 const BATCH_SIZE = 20;
 // The server measures the coverage about once a day.
 const COVERAGE_STALE_TIME_MS = 10 * 60_000;

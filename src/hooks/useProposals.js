@@ -13,20 +13,23 @@ import {
   fetchProposalOverview,
   setConfirmation,
 } from '../api/proposalsApi';
-import {BOARD_KEY} from '../offline/boardCache';
+import {
+  BUNDLE_KEY,
+  DECLARATIONS_KEY,
+  GENERATED_FILE_KEY,
+  PROPOSAL_KEY,
+} from '../api/queryKeys';
 import {usePendingMutations} from '../offline/mutationQueue';
 import {useServices} from '../services/ServicesContext';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
-// Under the board's key, so that a change to the card refreshes it.
-const getOverviewKey = opportunityId => [
-  ...BOARD_KEY,
-  'proposal',
+const getOverviewKey = opportunityId => [...PROPOSAL_KEY, opportunityId];
+const getDeclarationsKey = opportunityId => [
+  ...DECLARATIONS_KEY,
   opportunityId,
 ];
-const getDeclarationsKey = opportunityId => ['declarations', opportunityId];
-const getBundleKey = opportunityId => ['bundle', opportunityId];
+const getBundleKey = opportunityId => [...BUNDLE_KEY, opportunityId];
 
 /** The server's proposal lacks an edit of the price sheet until it is sent. */
 export function useHasUnsentSheetEdits(opportunityId) {
@@ -107,7 +110,7 @@ export function useIsConfirming(opportunityId) {
 export function useGeneratedFile(screenKey, request) {
   const {files} = useServices();
   return useQuery({
-    queryKey: ['generatedFile', screenKey, request],
+    queryKey: [...GENERATED_FILE_KEY, screenKey, request],
     queryFn: () => downloadBidFile(files, request),
     staleTime: Infinity,
     gcTime: 0,

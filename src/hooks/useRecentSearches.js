@@ -1,7 +1,7 @@
 import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {RECENT_SEARCHES_KEY} from '../api/queryKeys';
 
-const RECENT_SEARCHES_KEY = ['recentSearches'];
 const MAX_RECENT_SEARCH_COUNT = 8;
 
 /**

@@ -1,4 +1,5 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
+import {REFERENCE_KEY} from '../api/queryKeys';
 import {fetchCnaes, fetchMunicipalities} from '../api/referenceApi';
 import {fetchRuleSuggestions} from '../api/rulesApi';
 import {fetchBuyers} from '../api/searchApi';
@@ -17,7 +18,7 @@ async function searchCnaes(text, signal) {
 function useLookup(tableName, searchTable, text) {
   const debouncedText = useDebouncedValue(text.trim());
   return useQuery({
-    queryKey: ['reference', tableName, debouncedText],
+    queryKey: [...REFERENCE_KEY, tableName, debouncedText],
     queryFn: ({signal}) => searchTable(debouncedText, signal),
     placeholderData: keepPreviousData,
     enabled: debouncedText !== '',

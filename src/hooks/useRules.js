@@ -4,6 +4,13 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {
+  MATCHES_KEY,
+  RULES_KEY,
+  RULE_DRAFT_KEY,
+  RULE_PREVIEW_KEY,
+  TRADES_KEY,
+} from '../api/queryKeys';
+import {
   createRule,
   deleteRule,
   fetchRuleDraft,
@@ -13,12 +20,9 @@ import {
   updateRule,
 } from '../api/rulesApi';
 import i18n from '../locales';
-import {MATCHES_KEY} from './matchesKey';
 import {replacePagedItem, usePagedQuery} from './usePagedQuery';
 import {usePushPermission} from './usePushPermission';
 import {useSubmit} from './useSubmit';
-
-export const RULES_KEY = ['rules'];
 
 export function useRules() {
   return usePagedQuery({
@@ -66,7 +70,7 @@ export function useDeleteRule(ruleId) {
 
 export function useRulePreview(rule, {enabled}) {
   return useQuery({
-    queryKey: ['rulePreview', rule],
+    queryKey: [...RULE_PREVIEW_KEY, rule],
     queryFn: ({signal}) => fetchRulePreview(rule, signal),
     placeholderData: enabled ? keepPreviousData : undefined,
     enabled,
@@ -75,7 +79,7 @@ export function useRulePreview(rule, {enabled}) {
 
 function buildDraftOptions(offer) {
   return {
-    queryKey: ['ruleDraft', i18n.language, offer],
+    queryKey: [...RULE_DRAFT_KEY, i18n.language, offer],
     queryFn: () => fetchRuleDraft(offer),
     // Offline, a save that waits for a draft fails at once instead of hanging.
     networkMode: 'always',
@@ -96,7 +100,7 @@ export function useFetchRuleDraft() {
 
 export function useTrades(select) {
   return useQuery({
-    queryKey: ['trades', i18n.language],
+    queryKey: [...TRADES_KEY, i18n.language],
     queryFn: ({signal}) => fetchTrades(signal),
     select,
   });

@@ -1,5 +1,6 @@
 import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {SEARCH_KEY} from '../api/queryKeys';
 import {
   countNotices,
   downloadSearchExport,
@@ -20,7 +21,7 @@ const HALF_TYPED_WORD_PATTERN = /[a-zà-ÿ]{3}$/i;
 
 export function useNoticeCount(params) {
   return useScreenQuery({
-    queryKey: ['search', 'count', params],
+    queryKey: [...SEARCH_KEY, 'count', params],
     queryFn: ({signal}) => countNotices(params, signal),
     gcTime: SEARCH_GC_TIME_MS,
   });
@@ -28,7 +29,7 @@ export function useNoticeCount(params) {
 
 export function useNoticeSearch(params, order) {
   const query = usePagedQuery({
-    queryKey: ['search', 'results', params, order],
+    queryKey: [...SEARCH_KEY, 'results', params, order],
     fetchPage: ({cursor, signal}) =>
       searchNotices({...params, order, cursor}, signal),
     gcTime: SEARCH_GC_TIME_MS,
@@ -51,7 +52,7 @@ export function useNoticeSearch(params, order) {
 export function useCompletions(text) {
   const debouncedText = useDebouncedValue(text, COMPLETION_DEBOUNCE_MS);
   const {data = []} = useQuery({
-    queryKey: ['search', 'completions', debouncedText],
+    queryKey: [...SEARCH_KEY, 'completions', debouncedText],
     queryFn: ({signal}) => fetchCompletions(debouncedText, signal),
     enabled: HALF_TYPED_WORD_PATTERN.test(debouncedText),
     placeholderData: keepPreviousData,
@@ -66,7 +67,7 @@ export function useCompletions(text) {
 
 export function useSearchFilterOptions() {
   return useQuery({
-    queryKey: ['search', 'filterOptions'],
+    queryKey: [...SEARCH_KEY, 'filterOptions'],
     queryFn: ({signal}) => fetchFilterOptions(signal),
     staleTime: Infinity,
     meta: {persist: true},

@@ -1,16 +1,17 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {
+  OPPORTUNITY_KEY,
+  PUBLISHED_CONTRACTS_KEY,
+  TERM_END_KEY,
+} from '../api/queryKeys';
+import {
   createTask,
   deleteTask,
   fetchPublishedContracts,
   fetchTermEnd,
   updateTask,
 } from '../api/tasksApi';
-import {
-  invalidateBoard,
-  OPPORTUNITY_KEY,
-  storeCard,
-} from '../offline/boardCache';
+import {invalidateBoard, storeCard} from '../offline/boardCache';
 import {getErrorCode} from '../utils/errors';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
@@ -74,7 +75,7 @@ export function useDeleteTask(opportunityId, taskId) {
 /** Counts `term`, which is null while it is incomplete. */
 export function useTermEnd(opportunityId, term) {
   return useQuery({
-    queryKey: ['termEnd', opportunityId, term],
+    queryKey: [...TERM_END_KEY, opportunityId, term],
     queryFn: ({signal}) => fetchTermEnd(opportunityId, term, signal),
     enabled: Boolean(term),
     networkMode: 'always',
@@ -86,7 +87,7 @@ export function useTermEnd(opportunityId, term) {
 export function usePublishedContracts(opportunityId) {
   return (
     useScreenQuery({
-      queryKey: ['publishedContracts', opportunityId],
+      queryKey: [...PUBLISHED_CONTRACTS_KEY, opportunityId],
       queryFn: ({signal}) => fetchPublishedContracts(opportunityId, signal),
     }).data ?? []
   );

@@ -1,4 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {NOTICES_KEY, TENDER_SUMMARY_KEY} from '../api/queryKeys';
 import {
   fetchTenderSummary,
   requestTenderSummary,
@@ -24,7 +25,7 @@ function getPollInterval(summary) {
 }
 
 function buildSummaryKey(noticeId) {
-  return ['tenderSummary', noticeId];
+  return [...TENDER_SUMMARY_KEY, noticeId];
 }
 
 export function useTenderSummary(noticeId) {
@@ -35,7 +36,7 @@ export function useTenderSummary(noticeId) {
     const summary = await fetchTenderSummary(noticeId, signal);
     // A reading that has just ended can have changed the notice's challenge deadline.
     if (previous && !previous.files && summary.files) {
-      queryClient.invalidateQueries({queryKey: ['notices']});
+      queryClient.invalidateQueries({queryKey: NOTICES_KEY});
     }
     return summary;
   }

@@ -5,11 +5,11 @@ import {useEntitlement} from '../hooks/useEntitlement';
 import {useCurrentUser} from '../hooks/useSession';
 import i18n from '../locales';
 import {setLanguage} from '../offline/languagePreference';
-import QueueRunner from '../offline/QueueRunner';
-import UploadRunner from '../offline/UploadRunner';
 import PushListener from '../screens/alerts/PushListener';
 import BoardSync from '../screens/board/BoardSync';
 import PurchaseListener from '../screens/subscription/PurchaseListener';
+import QueueRunner from './QueueRunner';
+import UploadRunner from './UploadRunner';
 
 /** Mounted while a user is signed in. */
 export function AccountTasks() {

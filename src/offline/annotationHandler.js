@@ -1,6 +1,6 @@
 import {createAnnotation} from '../api/annotationsApi';
+import {ANNOTATIONS_KEY} from '../api/queryKeys';
 import {getQueueTimes} from '../api/queueTimes';
-import {ANNOTATIONS_KEY} from '../hooks/useAnnotations';
 import {
   appendReply,
   hasAnnotation,

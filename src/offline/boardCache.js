@@ -1,11 +1,11 @@
+import {
+  BOARD_KEY,
+  COLUMN_KEY,
+  CONFLICTS_KEY,
+  OPPORTUNITY_KEY,
+  TOTALS_KEY,
+} from '../api/queryKeys';
 import {projectColumn, replaceInTotals} from './boardProjection';
-
-export const BOARD_KEY = ['board'];
-export const TOTALS_KEY = [...BOARD_KEY, 'totals'];
-export const COLUMN_KEY = [...BOARD_KEY, 'column'];
-export const OPPORTUNITY_KEY = [...BOARD_KEY, 'opportunity'];
-export const NOTICE_OPPORTUNITY_KEY = [...BOARD_KEY, 'notice'];
-export const CONFLICTS_KEY = [...BOARD_KEY, 'conflicts'];
 
 export function getPageItems(data) {
   return data?.pages.flatMap(page => page.items) ?? [];

@@ -1,10 +1,10 @@
 import {editPriceSheet} from '../api/priceSheetApi';
-import {PRICE_SHEETS_KEY} from '../hooks/usePriceSheet';
+import {OPPORTUNITY_KEY, PRICE_SHEETS_KEY} from '../api/queryKeys';
 import i18n from '../locales';
 import {getErrorCode, getErrorMessage} from '../utils/errors';
 import {isPositive} from '../utils/pricing/formulas';
 import {describeTarget, describeValues} from '../utils/pricing/valueText';
-import {findCachedCard, OPPORTUNITY_KEY, storeCard} from './boardCache';
+import {findCachedCard, storeCard} from './boardCache';
 import {requeueMutation} from './mutationQueue';
 import {mergeSheetUpdate} from './sheetProjection';
 

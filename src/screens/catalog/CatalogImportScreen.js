@@ -6,9 +6,9 @@ import {
   ErrorBanner,
   FormScreen,
   Header,
+  PickedFileCard,
   QueryView,
 } from '../../components';
-import PickedFileCard from '../../components/spreadsheet/PickedFileCard';
 import {
   useCatalogImportPreview,
   useImportCatalog,

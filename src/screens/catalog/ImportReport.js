@@ -1,9 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components';
-import {
-  ReportSection,
-  RowSection,
-} from '../../components/spreadsheet/reportSections';
+import {Banner, ReportSection, RowSection} from '../../components';
 import {formatCount} from '../../utils/numbers';
 import CatalogItemCard from './CatalogItemCard';
 

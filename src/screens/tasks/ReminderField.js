@@ -1,7 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {SelectField} from '../../components';
-import {isValidTime} from '../../components/form/TimeField';
+import {isValidTime, SelectField} from '../../components';
 import {NO_ASSIGNEE} from '../../offline/boardProjection';
 import {formatDateTime, toBrasiliaTime, toInstant} from '../../utils/dates';
 import {formatReminder} from './taskValues';

@@ -14,8 +14,8 @@ import {
   Screen,
   SelectField,
   TextField,
+  TimeField,
 } from '../../components';
-import TimeField from '../../components/form/TimeField';
 import {useEditForm} from '../../hooks/useEditForm';
 import {useLeaveOnSuccess} from '../../hooks/useLeaveOnSuccess';
 import {useOpportunity} from '../../hooks/useOpportunities';

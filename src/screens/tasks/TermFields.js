@@ -8,8 +8,8 @@ import {
   MaskedField,
   SelectField,
   Text,
+  TimeField,
 } from '../../components';
-import TimeField from '../../components/form/TimeField';
 import {spacing} from '../../styles';
 import {formatDateTime, formatDay, toBrasiliaTime} from '../../utils/dates';
 import FieldRow from './FieldRow';

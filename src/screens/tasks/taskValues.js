@@ -1,4 +1,4 @@
-import {isValidTime} from '../../components/form/TimeField';
+import {isValidTime} from '../../components';
 import {NO_ASSIGNEE} from '../../offline/boardProjection';
 import {
   formatDay,

@@ -5,8 +5,8 @@ import {
   EditConflictSheet,
   FormSheet,
   Text,
+  TimeField,
 } from '../../../components';
-import TimeField from '../../../components/form/TimeField';
 import {useEditForm} from '../../../hooks/useEditForm';
 import {useUpdateOpportunity} from '../../../hooks/useOpportunities';
 import {formatDay, formatTime, toDay, toInstant} from '../../../utils/dates';

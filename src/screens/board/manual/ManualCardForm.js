@@ -13,8 +13,8 @@ import {
   SelectInput,
   SwitchField,
   TextField,
+  TimeField,
 } from '../../../components';
-import TimeField from '../../../components/form/TimeField';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useEditForm} from '../../../hooks/useEditForm';
 import {useSearchFilterOptions} from '../../../hooks/useSearch';

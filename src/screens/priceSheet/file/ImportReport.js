@@ -5,13 +5,11 @@ import {
   Figure,
   FigureGrid,
   ListCard,
+  ReportSection,
+  RowSection,
   SwitchRow,
   Text,
 } from '../../../components';
-import {
-  ReportSection,
-  RowSection,
-} from '../../../components/spreadsheet/reportSections';
 import {formatMoney} from '../../../utils/money';
 import {formatCount} from '../../../utils/numbers';
 import ChangeRow from './ChangeRow';

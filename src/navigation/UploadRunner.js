@@ -1,12 +1,20 @@
-import {focusManager, onlineManager} from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {useInvalidateVault} from '../hooks/useDocuments';
 import i18n from '../locales';
-import {openRoute} from '../navigation/openRoute';
+import {logStorageError} from '../offline/database';
+import {invalidateVault} from '../offline/invalidation';
+import {
+  loadRetryableUploads,
+  retryUpload,
+  useUploadStore,
+} from '../offline/uploadList';
 import {useServices} from '../services/ServicesContext';
 import {showToast} from '../stores/toastStore';
-import {logStorageError} from './database';
-import {loadRetryableUploads, retryUpload, useUploadStore} from './uploadList';
+import {openRoute} from './openRoute';
 
 // Long, because each attempt can send 20 MB over mobile data.
 const RETRY_INTERVAL_MS = 5 * 60_000;
@@ -33,7 +41,7 @@ function showEarlierVersionToast({organizationId, documentId, fields}) {
 /** Retries failed uploads while mounted, and refreshes the vault after each. */
 export default function UploadRunner() {
   const {files} = useServices();
-  const invalidateVault = useInvalidateVault();
+  const queryClient = useQueryClient();
 
   useEffect(() => {
     const retryUploads = () =>
@@ -45,7 +53,7 @@ export default function UploadRunner() {
       focusManager.subscribe(isFocused => isFocused && retryUploads()),
       useUploadStore.subscribe(({lastSentUpload}, previousState) => {
         if (lastSentUpload !== previousState.lastSentUpload) {
-          invalidateVault();
+          invalidateVault(queryClient);
           if (lastSentUpload?.isEarlierVersion) {
             showEarlierVersionToast(lastSentUpload);
           }
@@ -54,7 +62,7 @@ export default function UploadRunner() {
     ];
     retryUploads();
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-  }, [files, invalidateVault]);
+  }, [files, queryClient]);
 
   return null;
 }

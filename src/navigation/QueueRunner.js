@@ -1,11 +1,11 @@
 import {useIsRestoring, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import i18n from '../locales';
-import {openRoute} from '../navigation/openRoute';
+import {describeRefusal, MUTATION_HANDLERS} from '../offline/mutationHandlers';
+import {startQueueSender} from '../offline/queueSender';
 import {isActiveScope} from '../stores/sessionStore';
 import {showToast} from '../stores/toastStore';
-import {describeRefusal, MUTATION_HANDLERS} from './mutationHandlers';
-import {startQueueSender} from './queueSender';
+import {openRoute} from './openRoute';
 
 function showRefusalToast(entry, error) {
   showToast({
