@@ -43,6 +43,9 @@ class SeedAccounts:
     # Sells office supplies.
     free_company: Organization
 
+    def list_clients(self) -> list[Organization]:
+        return [self.computer_client, self.food_client, self.construction_client]
+
 
 def seed_accounts(session: Session) -> SeedAccounts:
     password_hash = hash_password(PASSWORD)

@@ -1,7 +1,13 @@
 from decimal import Decimal
 
+from sqlalchemy import false, select, update
+
 from certame.core.services import Services
-from certame.matching.models import MonitoringRule
+from certame.matching.models import Match, MonitoringRule
+from certame.matching.service import score_batch
+from certame.matching.store import replace_matches
+from certame.notices.models import Notice
+from certame.notices.service import build_proposal_period_condition
 from dev.seed.accounts import SeedAccounts
 
 
@@ -62,3 +68,12 @@ def seed_matching(services: Services, accounts: SeedAccounts) -> None:
     ]
     with services.session_factory.begin() as session:
         session.add_all(rules)
+
+
+def seed_past_matches(services: Services) -> None:
+    """Match the closed notices, which the worker skips, and date each match at its publication."""
+    with services.session_factory.begin() as session:
+        closed_ids = session.scalars(select(Notice.id).where(~build_proposal_period_condition()))
+        candidates = score_batch(session, services.ai, closed_ids.all())
+        replace_matches(session, candidates, scored_condition=false())
+        session.execute(update(Match).values(created_at=Match.published_at))

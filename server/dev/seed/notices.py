@@ -1,10 +1,10 @@
 """Invented notices, dated relative to today: open, past, amended and unusual ones."""
 
 from collections.abc import Iterator
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from itertools import count, cycle, islice
 
-from certame.core.clock import get_now
+from certame.core.clock import BRASILIA_TIMEZONE, get_brasilia_date, get_now
 from certame.core.services import Services
 from dev.fixtures.loader import publish_records
 from dev.fixtures.records import SECTORS, Record, build_deadline, build_file, build_record
@@ -14,6 +14,13 @@ LONG_AGENCY_NAME = (
     "CONSORCIO PUBLICO INTERMUNICIPAL DE SAUDE, ASSISTENCIA SOCIAL E DESENVOLVIMENTO SUSTENTAVEL "
     "DOS MUNICIPIOS DA MICRORREGIAO DO ALTO E MEDIO VALE DO RIO PARDO"
 )
+# The first open notice of each closes today.
+DUE_TODAY_SECTORS = ("computers", "food")
+BOARD_SECTORS = ("cleaning", "computers", "food", "construction")
+# With these, the previous calendar month has matches, wins and losses on any date.
+RECENT_PAST_NOTICE_COUNT = 14
+PAST_INTERVAL_DAYS = 5
+UNPURSUED_AGES_DAYS = range(15, 65, 2)
 
 
 def seed_notices(services: Services) -> None:
@@ -25,6 +32,7 @@ def seed_notices(services: Services) -> None:
     ]
     publish_records(services, [record for records in open_records.values() for record in records])
     publish_records(services, past_records + _build_unusual_records(sequences, now))
+    publish_records(services, _build_unpursued_records(sequences, now))
     publish_records(
         services, [_build_award(record) for index, record in enumerate(past_records) if index % 4]
     )
@@ -41,19 +49,31 @@ def _build_open_records(sector: str, sequences: Iterator[int], now: datetime) ->
         records.append(
             record | {"dataEncerramentoProposta": build_deadline(now, remaining_day_count)}
         )
+    if sector in DUE_TODAY_SECTORS:
+        deadline = datetime.combine(get_brasilia_date(now), time(23, 59), BRASILIA_TIMEZONE)
+        records[0]["dataEncerramentoProposta"] = deadline.isoformat()
     return records
 
 
 def _build_past_records(sector: str, sequences: Iterator[int], now: datetime) -> list[Record]:
-    object_texts = SECTORS[sector]["past"]
     records = []
-    for index, object_text in enumerate(object_texts):
-        # The square puts more of them in the recent months, which the dashboard shows first.
-        published_at = now - timedelta(
-            days=21 + int(345 * (index / len(object_texts)) ** 2) + index
-        )
+    for index, object_text in enumerate(SECTORS[sector]["past"]):
+        # The square spreads the older ones over the rest of a year.
+        extra_day_count = max(0, index - RECENT_PAST_NOTICE_COUNT) ** 2
+        published_at = now - timedelta(days=21 + index * PAST_INTERVAL_DAYS + extra_day_count)
         record = build_record(next(sequences), sector, object_text, index, published_at)
         records.append(record | {"dataEncerramentoProposta": build_deadline(published_at, 12)})
+    return records
+
+
+def _build_unpursued_records(sequences: Iterator[int], now: datetime) -> list[Record]:
+    """Return closed notices that match a rule and get no card, for the dashboard's funnel."""
+    records = []
+    for sector in BOARD_SECTORS:
+        for age_days, object_text in zip(UNPURSUED_AGES_DAYS, cycle(SECTORS[sector]["open"])):
+            published_at = now - timedelta(days=age_days)
+            record = build_record(next(sequences), sector, object_text, age_days, published_at)
+            records.append(record | {"dataEncerramentoProposta": build_deadline(published_at, 8)})
     return records
 
 

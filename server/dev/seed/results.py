@@ -12,16 +12,18 @@ from certame.core.clock import get_brasilia_date, get_today
 from certame.core.services import Services
 from certame.notices.models import Notice, NoticeItem, NoticeStatus
 from certame.organizations.models import Organization
+from certame.price_sheets.models import PriceLine
 from dev.fixtures.records import SECTORS
 from dev.fixtures.results import publish_results
 from dev.seed.accounts import SeedAccounts
+from dev.seed.price_sheets import is_won_item
 from dev.seed.suppliers import SUPPLIERS_BY_SECTOR, SeedSupplier, choose_supplier
 
 SECTOR_BY_OBJECT = {
     object_text: sector for sector in SUPPLIERS_BY_SECTOR for object_text in SECTORS[sector]["past"]
 }
-# In the tender that awaits the company's confirmation, others win one item in this many.
-LOST_ITEM_STEP = 4
+# Of the estimate, for an item that no seeded card priced.
+USUAL_PRICE_SHARE = Decimal("0.9")
 
 
 def seed_results(services: Services, accounts: SeedAccounts) -> None:
@@ -54,22 +56,20 @@ def _award_items(
     items = session.scalars(
         select(NoticeItem).filter_by(notice_id=notice.id).order_by(NoticeItem.number)
     ).all()
-    value = card and (card.awarded_value or card.bid_value)
-    bid_discount = float(1 - value / notice.estimated_value) if value else 0.1
+    lines = session.scalars(select(PriceLine).filter_by(opportunity_id=card.id)) if card else []
+    bid_prices = {line.item_number: line.unit_price for line in lines}
     rivals = [choose_supplier(random, SECTOR_BY_OBJECT[notice.object]) for _ in range(2)]
     result_date = min(get_brasilia_date(notice.proposal_deadline) + timedelta(days=2), get_today())
-    records, won_total = [], Decimal(0)
+    records = []
     for item in items:
-        is_own = is_won and (card.stage is Stage.AWARDED or item.number % LOST_ITEM_STEP > 0)
-        winner = _build_own_supplier(session, card) if is_own else random.choice(rivals)
-        discount = bid_discount + (0 if is_own else random.uniform(0.02, 0.12))
-        price = Decimal(f"{float(item.unit_value) * (1 - discount):.2f}")
-        won_total += round(item.quantity * price, 2) if is_own else 0
-        fields = {"valorUnitarioHomologado": str(price), "dataResultado": str(result_date)}
+        price = bid_prices.get(item.number) or item.unit_value * USUAL_PRICE_SHARE
+        if is_won and is_won_item(item.number):
+            winner = _build_own_supplier(session, card)
+        else:
+            winner, price = random.choice(rivals), price * random.randint(90, 98) / 100
+        fields = {"valorUnitarioHomologado": f"{price:.2f}", "dataResultado": str(result_date)}
         records.append({"numeroItem": item.number} | winner.build_fields() | fields)
     publish_results(session, notice.id, records)
-    if card and card.awarded_value:
-        card.awarded_value = won_total
 
 
 def _build_own_supplier(session: Session, card: Opportunity) -> SeedSupplier:

@@ -9,9 +9,9 @@ from dev.seed.billing import seed_billing
 from dev.seed.board import seed_board
 from dev.seed.catalog import seed_catalog
 from dev.seed.history import seed_history
-from dev.seed.matching import seed_matching
+from dev.seed.matching import seed_matching, seed_past_matches
 from dev.seed.notices import seed_notices
-from dev.seed.price_sheets import seed_price_sheets
+from dev.seed.price_sheets import seed_pricing_defaults
 from dev.seed.profile import seed_profile
 from dev.seed.results import seed_results
 from dev.seed.tasks import seed_tasks
@@ -32,8 +32,9 @@ def seed_once(services: Services) -> None:
     seed_notices(services)
     seed_vault(services, accounts)
     run_jobs_once(services)
+    seed_past_matches(services)
+    seed_pricing_defaults(services, accounts)
     seed_board(services, accounts)
-    seed_price_sheets(services, accounts)
     seed_history(services)
     seed_results(services, accounts)
     seed_tasks(services, accounts)

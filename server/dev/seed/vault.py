@@ -43,7 +43,15 @@ def seed_vault(services: Services, accounts: SeedAccounts) -> None:
             SampleDocument("attestation", "Fornecimento de saneantes", 210),
             SampleDocument("attestation", "Fornecimento de descartáveis", 400),
         ],
-        accounts.computer_client: [FEDERAL, STATE, MUNICIPAL, FGTS, CNDT, BANKRUPTCY, ARTICLES],
+        accounts.computer_client: [
+            FEDERAL,
+            STATE,
+            MUNICIPAL,
+            FGTS._replace(age_days=29),
+            CNDT,
+            BANKRUPTCY,
+            ARTICLES,
+        ],
         accounts.food_client: [FEDERAL._replace(age_days=168), STATE, FGTS, CNDT, ARTICLES],
         accounts.construction_client: [
             FEDERAL,
