@@ -17,6 +17,7 @@ from sqlalchemy.orm import Session
 
 from certame.accounts.models import LinkKind, QueuedEmail
 from certame.core.clock import get_now
+from certame.core.leases import Lease
 from certame.core.ports.mail import Email, MailDeliveryError
 from certame.core.services import Services
 from certame.core.settings import Settings
@@ -26,8 +27,7 @@ RETRY_DELAYS = tuple(
 )
 # The worker makes the first attempt if the API has not started it by then.
 FIRST_ATTEMPT_TIMEOUT = timedelta(seconds=10)
-# After this, the attempt of a killed process is repeated.
-ATTEMPT_LEASE = timedelta(minutes=2)
+LEASE = Lease(QueuedEmail.next_attempt_at, [timedelta(minutes=2)], QueuedEmail.attempt_count)
 
 logger = structlog.get_logger()
 
@@ -89,17 +89,8 @@ def _send_next_email(
 
 
 def _claim_email(session: Session, condition: ColumnElement[bool]) -> QueuedEmail | None:
-    email: QueuedEmail | None = session.scalar(
-        select(QueuedEmail)
-        .where(condition)
-        .order_by(QueuedEmail.next_attempt_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    if email:
-        email.attempt_count += 1
-        email.next_attempt_at = get_now() + ATTEMPT_LEASE
-    return email
+    oldest = select(QueuedEmail).where(condition).order_by(QueuedEmail.next_attempt_at).limit(1)
+    return next((email for (email,) in LEASE.acquire(session, oldest)), None)
 
 
 def _record_failure(session: Session, email: QueuedEmail, error: MailDeliveryError) -> None:

@@ -10,17 +10,11 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Uuid,
     and_,
-    case,
     delete,
     exists,
-    func,
-    literal,
     select,
-    tuple_,
     update,
 )
 from sqlalchemy.orm import Session, sessionmaker
@@ -28,6 +22,8 @@ from sqlalchemy.orm import Session, sessionmaker
 from certame.alerts.models import Alert, AlertKind, Device, PushDelivery
 from certame.alerts.push_messages import DueAlert, build_push_message, group_alerts
 from certame.core.clock import get_now
+from certame.core.database import build_key_condition
+from certame.core.leases import Lease
 from certame.core.metrics import PUSHES
 from certame.core.ports.push import PushOutcome, PushService
 from certame.notices.models import Notice
@@ -35,6 +31,7 @@ from certame.notices.service import build_recently_stored_condition
 
 DEVICE_BATCH_SIZE = 100
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15))
+LEASE = Lease(PushDelivery.next_attempt_at, [*RETRY_DELAYS, None], PushDelivery.attempt_count)
 # While new notices are being matched, a new match waits this long for others to share its push.
 MAX_GROUPING_DELAY = timedelta(seconds=5)
 
@@ -86,8 +83,6 @@ def _lock_due_devices(session: Session, now: datetime) -> Sequence[UUID]:
 def _claim_deliveries(
     session: Session, device_ids: Sequence[UUID], now: datetime
 ) -> dict[UUID, list[DueAlert]]:
-    retry_times = {index: now + delay for index, delay in enumerate(RETRY_DELAYS)}
-    next_retry_time = case(retry_times, value=PushDelivery.attempt_count)
     claimed = (
         update(PushDelivery)
         .where(
@@ -95,10 +90,7 @@ def _claim_deliveries(
             PushDelivery.next_attempt_at <= now,
             PushDelivery.alert_id == Alert.id,
         )
-        .values(
-            attempt_count=PushDelivery.attempt_count + 1,
-            next_attempt_at=case((_build_relevance_condition(now), next_retry_time)),
-        )
+        .values(LEASE.build_values(can_retry=_build_relevance_condition(now)))
         .returning(PushDelivery.device_id, PushDelivery.alert_id)
         .cte()
     )
@@ -130,13 +122,7 @@ def _record_outcomes(
             sent_alerts += group
         elif outcome is PushOutcome.INVALID_TOKEN:
             invalid_tokens.add(group[0].device.token)
-    sent_keys = select(
-        func.unnest(literal([due.device.auth_session_id for due in sent_alerts], ARRAY(Uuid))),
-        func.unnest(literal([due.alert.id for due in sent_alerts], ARRAY(Uuid))),
-    )
+    sent_keys = [(due.device.auth_session_id, due.alert.id) for due in sent_alerts]
+    is_sent = build_key_condition((PushDelivery.device_id, PushDelivery.alert_id), sent_keys)
     session.execute(delete(Device).where(Device.token.in_(invalid_tokens)))
-    session.execute(
-        delete(PushDelivery).where(
-            tuple_(PushDelivery.device_id, PushDelivery.alert_id).in_(sent_keys)
-        )
-    )
+    session.execute(delete(PushDelivery).where(is_sent))

@@ -8,15 +8,16 @@ from operator import itemgetter
 from typing import Any
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
-from sqlalchemy import ARRAY, JSON, Text, Uuid, any_, cast, func, literal, literal_column, select
+from sqlalchemy import Text, cast, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import AuthSession
 from certame.alerts.drafts import AlertDraft
 from certame.alerts.models import Alert, Device, DisabledAlertKind, PushDelivery
+from certame.core.bulk_insert import build_bulk_insert
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
 from certame.organizations.models import Member, MemberStatus, Organization
 
 MAX_PUSH_AGE = timedelta(hours=24)
@@ -65,7 +66,7 @@ def _load_recipients(session: Session, org_ids: set[UUID]) -> dict[UUID, list[Re
         .join(Organization, Organization.id == Member.org_id)
         .where(
             ~Organization.is_suspended,
-            Member.org_id == any_(literal(list(org_ids), ARRAY(Uuid))),
+            build_any_condition(Member.org_id, org_ids),
             Member.status == MemberStatus.ACTIVE,
         )
         # Omits a member who is being removed, which would otherwise violate the foreign key.
@@ -98,12 +99,7 @@ def _build_row(draft: AlertDraft, recipient: Recipient, now: datetime) -> dict[s
 def _insert_alerts(session: Session, rows: list[dict[str, Any]]) -> list[UUID]:
     # Two transactions that insert the same keys in the same order cannot deadlock.
     rows.sort(key=itemgetter("deduplication_key", "org_id", "user_id"))
-    column_names = Alert.__table__.columns.keys()
-    # One JSON parameter holds every row, since a statement takes at most 65,535 parameters.
-    records = func.json_populate_recordset(
-        literal_column("NULL::alerts"), cast(literal(to_json(rows).decode(), Text), JSON)
-    ).table_valued(*column_names)
-    statement = insert(Alert).from_select(column_names, select(records)).on_conflict_do_nothing()
+    statement = build_bulk_insert(Alert, rows).on_conflict_do_nothing()
     return list(session.scalars(statement.returning(Alert.id)))
 
 
@@ -112,7 +108,7 @@ def _insert_deliveries(session: Session, alert_ids: list[UUID]) -> None:
         select(Device.auth_session_id, Alert.id, Alert.created_at)
         .join(AuthSession, AuthSession.id == Device.auth_session_id)
         .join(Alert, Alert.user_id == AuthSession.user_id)
-        .where(Alert.id == any_(literal(alert_ids, ARRAY(Uuid))), ~Alert.read)
+        .where(build_any_condition(Alert.id, alert_ids), ~Alert.read)
         # Skips a device that is signing out, which would otherwise violate the foreign key.
         .with_for_update(read=True, key_share=True, of=Device)
     )

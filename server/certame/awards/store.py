@@ -2,11 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Text, func, literal, select, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from certame.awards.changes import mark_result_changes
 from certame.awards.duplicates import (
@@ -25,6 +22,7 @@ from certame.awards.withdrawals import (
     load_withdrawals,
     store_withdrawals,
 )
+from certame.core.database import build_key_condition
 
 # A leilão sells the agency's goods to the highest bidder.
 SALE_MODALITY_CODES = frozenset({1, 13})
@@ -44,7 +42,7 @@ def store_results(session: Session, source: AwardSource, entries: Sequence[ItemR
     lock_award_writes(session)
     stored_rows = load_item_rows(session, entries_by_key)
     key_columns = (WithdrawnResult.purchase_id, WithdrawnResult.item_number)
-    withdrawals = load_withdrawals(session, build_item_condition(*key_columns, entries_by_key))
+    withdrawals = load_withdrawals(session, build_key_condition(key_columns, entries_by_key))
     new_withdrawals = {}
     changes = RowChanges()
     for key, entry in entries_by_key.items():
@@ -96,24 +94,10 @@ def store_prices(session: Session, records: Iterable[PriceRecord]) -> int:
 def load_item_rows(session: Session, keys: Iterable[ItemKey]) -> dict[ItemKey, list[AwardRow]]:
     """Return the awards of each item. An item with none maps to an empty list."""
     rows_by_item = defaultdict(list)
-    condition = build_item_condition(Award.purchase_id, Award.item_number, keys)
+    condition = build_key_condition((Award.purchase_id, Award.item_number), list(keys))
     for row in load_rows(session, condition):
         rows_by_item[row["purchase_id"], row["item_number"]].append(row)
     return rows_by_item
-
-
-def build_item_condition(
-    id_column: InstrumentedAttribute[Any],
-    number_column: InstrumentedAttribute[Any],
-    keys: Iterable[ItemKey],
-) -> ColumnElement[bool]:
-    """Return `(id_column, number_column) IN keys` with two array parameters."""
-    keys = list(keys)
-    key_rows = func.unnest(
-        literal([purchase_id for purchase_id, _ in keys], ARRAY(Text)),
-        literal([number for _, number in keys], ARRAY(Integer)),
-    ).table_valued("purchase_id", "item_number")
-    return tuple_(id_column, number_column).in_(select(key_rows.render_derived()))
 
 
 def _absorb_researched_prices(session: Session, changes: RowChanges) -> None:

@@ -5,12 +5,12 @@ from dataclasses import replace
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from certame.awards.models import WithdrawnResult
 from certame.awards.records import ItemKey, ItemResults, ResultRecord
 from certame.awards.rows import AwardRow
+from certame.core.bulk_insert import build_bulk_insert
 
 # The `source_updated_at` of each withdrawn result of one item, by its number.
 Withdrawals = dict[int, datetime]
@@ -69,13 +69,13 @@ def store_withdrawals(session: Session, withdrawals_by_item: Mapping[ItemKey, Wi
     ]
     if not rows:
         return
-    statement = insert(WithdrawnResult)
+    statement = build_bulk_insert(WithdrawnResult, rows)
     latest = func.greatest(WithdrawnResult.source_updated_at, statement.excluded.source_updated_at)
     upsert = statement.on_conflict_do_update(
         index_elements=["purchase_id", "item_number", "result_number"],
         set_={"source_updated_at": latest},
     )
-    session.execute(upsert, rows)
+    session.execute(upsert)
 
 
 def _is_withdrawn(result: ResultRecord, withdrawals: Withdrawals) -> bool:

@@ -9,6 +9,7 @@ from certame.billing.models import Subscription
 from certame.billing.purchases import RETRY_INTERVAL, update_subscription
 from certame.core.clock import get_now
 from certame.core.jobs import Job
+from certame.core.leases import Lease
 from certame.core.ports.purchases import (
     InvalidPurchaseError,
     StoreClient,
@@ -17,6 +18,8 @@ from certame.core.ports.purchases import (
     SubscriptionState,
 )
 from certame.core.services import Services
+
+LEASE = Lease(Subscription.next_check_at, [RETRY_INTERVAL])
 
 logger = structlog.get_logger()
 
@@ -52,18 +55,14 @@ def sync_all_entitlements(services: Services) -> None:
 
 
 def _claim_due_subscription(services: Services) -> Subscription | None:
-    """Postpone one due check, so that it is retried if this attempt fails or is killed."""
+    oldest = (
+        select(Subscription)
+        .where(Subscription.next_check_at <= get_now())
+        .order_by(Subscription.next_check_at)
+        .limit(1)
+    )
     with services.session_factory.begin() as session:
-        subscription = session.scalar(
-            select(Subscription)
-            .where(Subscription.next_check_at <= get_now())
-            .order_by(Subscription.next_check_at)
-            .limit(1)
-            .with_for_update(skip_locked=True)
-        )
-        if subscription is not None:
-            subscription.next_check_at = get_now() + RETRY_INTERVAL
-        return subscription
+        return next((subscription for (subscription,) in LEASE.acquire(session, oldest)), None)
 
 
 def _fetch_report(client: StoreClient, subscription: Subscription) -> StoreSubscription:

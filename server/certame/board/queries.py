@@ -11,7 +11,6 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Uuid,
-    any_,
     bindparam,
     case,
     cast,
@@ -46,7 +45,7 @@ from certame.board.schemas import (
     OpportunityResponse,
 )
 from certame.board.task_models import Task, select_task_rows
-from certame.core.database import build_row_filter
+from certame.core.database import build_any_condition, build_row_filter
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.matching.models import NO_DEADLINE, Match
@@ -76,7 +75,7 @@ CARD_VALUE = func.coalesce(
     .where(Notice.tender_id == Opportunity.tender_id, IS_CURRENT_NOTICE)
     .scalar_subquery(),
 )
-ANY_OPPORTUNITY_ID = any_(bindparam("opportunity_ids", type_=ARRAY(Uuid)))
+OPPORTUNITY_IDS = bindparam("opportunity_ids", type_=ARRAY(Uuid))
 CARD_STATEMENT = (
     select(
         *Opportunity.__table__.columns,
@@ -90,13 +89,13 @@ CARD_STATEMENT = (
     .outerjoin(Opportunity.assignee)
     .where(
         build_row_filter(Opportunity.org_id == bindparam("org_id")),
-        Opportunity.id == ANY_OPPORTUNITY_ID,
+        build_any_condition(Opportunity.id, OPPORTUNITY_IDS),
     )
 )
 STAGE_LOG_STATEMENT = (
     select(*StageLog.__table__.columns, User.name.label("by_user_name"))
     .outerjoin(User, User.id == StageLog.by_user)
-    .where(StageLog.opportunity_id == ANY_OPPORTUNITY_ID)
+    .where(build_any_condition(StageLog.opportunity_id, OPPORTUNITY_IDS))
     .order_by(StageLog.sequence)
 )
 
@@ -122,23 +121,25 @@ FIELD_CHANGE_STATEMENT = (
         _select_assignee_name(FieldChange.new_value).label("new_assignee_name"),
     )
     .outerjoin(User, User.id == FieldChange.by_user)
-    .where(FieldChange.opportunity_id == ANY_OPPORTUNITY_ID)
+    .where(build_any_condition(FieldChange.opportunity_id, OPPORTUNITY_IDS))
     .order_by(FieldChange.sequence)
 )
 MERGED_CARD_STATEMENT = (
     select(*MergedOpportunity.__table__.columns, User.name.label("assignee_name"))
     .outerjoin(User, User.id == MergedOpportunity.assignee_id)
-    .where(MergedOpportunity.opportunity_id == ANY_OPPORTUNITY_ID)
+    .where(build_any_condition(MergedOpportunity.opportunity_id, OPPORTUNITY_IDS))
     .order_by(MergedOpportunity.merged_at)
 )
-TASK_STATEMENT = select_task_rows().where(Task.opportunity_id == ANY_OPPORTUNITY_ID)
+TASK_STATEMENT = select_task_rows().where(build_any_condition(Task.opportunity_id, OPPORTUNITY_IDS))
 
 
 def summarize_board(
     session: Session, org_id: UUID, assignee: AssigneeFilter, opportunity_ids: Sequence[UUID]
 ) -> BoardResponse:
     """Return the totals and, from the same snapshot, the part of each of `opportunity_ids`."""
-    requested_id = case((Opportunity.id == ANY_OPPORTUNITY_ID, Opportunity.id)).label("card_id")
+    requested_id = case(
+        (build_any_condition(Opportunity.id, OPPORTUNITY_IDS), Opportunity.id)
+    ).label("card_id")
     rows = session.execute(
         select(
             Opportunity.stage, requested_id, func.count(), func.coalesce(func.sum(CARD_VALUE), 0)

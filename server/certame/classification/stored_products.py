@@ -10,7 +10,7 @@ from functools import lru_cache
 from operator import attrgetter
 
 import structlog
-from sqlalchemy import any_, case, literal, select
+from sqlalchemy import case, select
 from sqlalchemy.orm import Session
 
 from certame.classification.classifier import get_classification_version
@@ -18,6 +18,7 @@ from certame.classification.item_index import ItemText
 from certame.classification.products import ProductIndex, index_notice
 from certame.classification.subjects import Confidence, Subjects
 from certame.classification.taxonomy import load_sectors
+from certame.core.database import build_any_condition
 from certame.core.ports.ai import NoticeText
 from certame.notices.models import Notice, NoticeItem
 
@@ -30,7 +31,7 @@ def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str
     product_index = case((is_current, Notice.product_index)).label("product_index")
     rows = session.execute(
         select(Notice.id, Notice.object, Notice.item_count, product_index).where(
-            Notice.id == any_(literal(list(notice_ids)))
+            build_any_condition(Notice.id, notice_ids)
         )
     ).all()
     unindexed_ids = [row.id for row in rows if row.item_count and row.product_index is None]
@@ -49,7 +50,7 @@ def load_item_texts(session: Session, notice_ids: list[str]) -> dict[str, list[I
     """Return the items of each notice that are not cancelled, by number."""
     rows = session.execute(
         select(NoticeItem.notice_id, *(getattr(NoticeItem, name) for name in ItemText._fields))
-        .where(NoticeItem.notice_id == any_(literal(notice_ids)), ~NoticeItem.is_cancelled)
+        .where(build_any_condition(NoticeItem.notice_id, notice_ids), ~NoticeItem.is_cancelled)
         .order_by(NoticeItem.number)
     )
     items_by_id = defaultdict(list)

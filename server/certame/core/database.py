@@ -1,6 +1,6 @@
 """The declarative base, shared column types and the engine."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -8,6 +8,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
     DateTime,
     Engine,
@@ -15,11 +16,16 @@ from sqlalchemy import (
     ForeignKey,
     MetaData,
     Numeric,
+    Select,
     Text,
     any_,
     bindparam,
     create_engine,
+    func,
     literal,
+    select,
+    tuple_,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine import make_url
@@ -32,6 +38,8 @@ from sqlalchemy.orm import (
 )
 
 from certame.core.clock import get_now
+
+Expression = ColumnElement[Any] | InstrumentedAttribute[Any]
 
 
 def get_enum_values(enum_type: type[StrEnum]) -> list[str]:
@@ -84,10 +92,27 @@ OptionalUserKey = Annotated[
 
 
 def build_any_condition(
-    column: InstrumentedAttribute[object], values: Collection[object]
+    column: Expression, values: Collection[object] | BindParameter[Any] | Select[Any]
 ) -> ColumnElement[bool]:
-    """Return `column IN values` with one array parameter, however many the values are."""
-    return column == any_(literal(list(values), ARRAY(column.type)))
+    """Return `column IN values` with one array, however many the values are.
+
+    A subquery runs once, and PostgreSQL then looks up its values in the index of `column`.
+    """
+    if isinstance(values, Select):
+        return column == any_(func.array(values.correlate(None).scalar_subquery()))
+    array = values if isinstance(values, BindParameter) else list(values)
+    return column == any_(type_coerce(array, ARRAY(column.type)))
+
+
+def build_key_condition(
+    columns: Sequence[Expression], keys: Collection[tuple[object, ...]]
+) -> ColumnElement[bool]:
+    """Return `columns IN keys` for a composite key, with one array for each column."""
+    arrays = (
+        literal([key[index] for key in keys], ARRAY(column.type))
+        for index, column in enumerate(columns)
+    )
+    return tuple_(*columns).in_(select(*map(func.unnest, arrays)))
 
 
 def build_row_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]:

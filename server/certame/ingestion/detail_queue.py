@@ -10,15 +10,16 @@ from sqlalchemy.orm import Session, undefer
 from certame.board.models import OPEN_STAGES, Opportunity
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
-from certame.ingestion.models import DetailFetch, FetchKind, ResultFetch
+from certame.core.leases import Lease
+from certame.ingestion.models import DetailFetch, FetchKind
 from certame.matching.models import Match
 from certame.notices.locks import lock_notice_writes
 from certame.notices.models import LIVE_STATUSES, DetailRequest, Notice, NoticeStatus
 
 CLAIM_BATCH_SIZE = 10
-# A claim is a lease. It doubles with each attempt, and so is also the backoff after a failure.
-LEASE_DURATION = timedelta(minutes=5)
-MAX_LEASE_DOUBLING_COUNT = 8
+# A lease doubles with each attempt, and so is also the backoff after a failure.
+LEASE_DURATIONS = [timedelta(minutes=5) * 2**attempt_count for attempt_count in range(9)]
+LEASE = Lease(DetailFetch.due_at, LEASE_DURATIONS, DetailFetch.attempt_count)
 # A fetch that is still leased after this long has probably failed.
 MAX_BATCH_DURATION = timedelta(minutes=1)
 BOARDED_RECHECK_INTERVAL = timedelta(hours=1)
@@ -78,7 +79,7 @@ def claim_fetches(
     for condition, order, max_claim_count in priorities:
         if len(claims) == CLAIM_BATCH_SIZE:
             break
-        rows = session.execute(
+        statement = (
             select(DetailFetch, Notice)
             .join(Notice)
             .options(undefer(Notice.attachments))
@@ -86,25 +87,17 @@ def claim_fetches(
             .where(DetailFetch.due_at <= now, condition)
             .order_by(order)
             .limit(max_claim_count - len(claims))
-            .with_for_update(of=DetailFetch, skip_locked=True)
         )
-        for fetch, notice in rows.all():
-            lease_fetch(fetch)
-            claims.append((fetch, notice))
+        claims += ((fetch, notice) for fetch, notice in LEASE.acquire(session, statement))
     return claims
-
-
-def lease_fetch(fetch: DetailFetch | ResultFetch) -> None:
-    doubling_count = min(fetch.attempt_count, MAX_LEASE_DOUBLING_COUNT)
-    fetch.due_at = get_now() + LEASE_DURATION * 2**doubling_count
-    fetch.attempt_count += 1
 
 
 def has_urgent_fetches(session: Session, portal: str) -> bool:
     """Return whether the items of a new or changed open notice are waiting or being read."""
     now = get_now()
+    lease_end = now + LEASE_DURATIONS[0]
     is_being_read = (DetailFetch.attempt_count == 1) & DetailFetch.due_at.between(
-        now + LEASE_DURATION - MAX_BATCH_DURATION, now + LEASE_DURATION
+        lease_end - MAX_BATCH_DURATION, lease_end
     )
     is_urgent = exists().where(
         DetailFetch.notice_id == Notice.id,

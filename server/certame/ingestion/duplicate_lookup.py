@@ -3,19 +3,14 @@
 from sqlalchemy import (
     ColumnElement,
     Numeric,
-    Text,
-    any_,
     exists,
     func,
-    literal,
     or_,
     select,
-    tuple_,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
-from certame.core.database import build_any_condition
+from certame.core.database import build_any_condition, build_key_condition
 from certame.notices.duplicates import build_number_key
 from certame.notices.models import LIVE_STATUSES, Notice
 
@@ -23,23 +18,14 @@ from certame.notices.models import LIVE_STATUSES, Notice
 def build_duplicate_condition(notices: list[Notice]) -> ColumnElement[bool]:
     """Match the stored notices that share a lookup key with one of `notices`."""
     number_keys = list(filter(None, map(build_number_key, notices)))
-    key_rows = func.unnest(
-        *(
-            literal([key[index] for key in number_keys], ARRAY(column_type))
-            for index, column_type in enumerate((Text, Text, Numeric))
-        )
-    )
-    stored_key = tuple_(
-        Notice.municipality_code, Notice.number, func.round(Notice.estimated_value, 2)
-    )
-    numbered_ids = select(Notice.id).where(
-        stored_key.in_(select(key_rows.table_valued("code", "number", "value").render_derived()))
-    )
+    rounded_value = func.round(Notice.estimated_value, 2, type_=Numeric)
+    key_columns = (Notice.municipality_code, Notice.number, rounded_value)
+    numbered_ids = select(Notice.id).where(build_key_condition(key_columns, number_keys))
     duplicate_keys = {notice.duplicate_key for notice in notices} - {None}
     pcp_ids = {notice.pcp_id for notice in notices} - {None}
     # With IN instead of an array, PostgreSQL could use no index for the three alternatives.
     return or_(
-        Notice.id == any_(func.array(numbered_ids.correlate(None).scalar_subquery())),
+        build_any_condition(Notice.id, numbered_ids),
         build_any_condition(Notice.duplicate_key, duplicate_keys),
         build_any_condition(Notice.pcp_id, pcp_ids) & Notice.pcp_id.is_not(None),
     )

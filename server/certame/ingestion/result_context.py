@@ -9,9 +9,9 @@ from sqlalchemy.orm import Session
 
 from certame.awards.models import Award, PriceCaveat
 from certame.awards.records import AwardedItem, Buyer, ItemKey, Purchase
-from certame.awards.store import build_item_condition, load_item_rows
+from certame.awards.store import load_item_rows
 from certame.core.clock import get_brasilia_date
-from certame.core.database import build_any_condition
+from certame.core.database import build_any_condition, build_key_condition
 from certame.ingestion.connectors.pncp_results import find_compras_gov_id
 from certame.ingestion.records import ItemRecord
 from certame.notices.models import Notice, NoticeItem
@@ -75,7 +75,7 @@ def load_awarded_items(session: Session, keys: Collection[ItemKey]) -> dict[Item
     """Return those of the items that are stored, with their notice or in an award."""
     if not keys:
         return {}
-    condition = build_item_condition(NoticeItem.notice_id, NoticeItem.number, keys)
+    condition = build_key_condition((NoticeItem.notice_id, NoticeItem.number), keys)
     items = {
         (item.notice_id, item.number): build_awarded_item(item)
         for item in session.scalars(select(NoticeItem).where(condition))

@@ -4,20 +4,23 @@ from collections.abc import Mapping
 from datetime import timedelta
 from enum import IntEnum
 
-from sqlalchemy import any_, func, select, true, update
+from sqlalchemy import select, true, update
 from sqlalchemy.orm import Session
 
 from certame.awards.store import SALE_MODALITY_CODES
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
+from certame.core.leases import Lease
 from certame.ingestion.detail_queue import (
+    LEASE_DURATIONS,
     build_boarded_condition,
     build_ever_matched_condition,
-    lease_fetch,
 )
 from certame.ingestion.models import ResultFetch
 from certame.ingestion.records import ItemState
 from certame.notices.models import LIVE_STATUSES, Notice
 
+LEASE = Lease(ResultFetch.due_at, LEASE_DURATIONS, ResultFetch.attempt_count)
 BOARDED_RECHECK_INTERVAL = timedelta(days=1)
 # On a slow day the queue of new notices is never empty, and a team waits for its outcome.
 MAX_BOARDED_DEFERRAL = timedelta(hours=1)
@@ -86,18 +89,17 @@ def claim_result_fetch(session: Session, *, is_deferred: bool) -> ResultFetch | 
     now = get_now()
     boarded_ids = select(Notice.id).where(build_boarded_condition())
     # As an array, the few boarded notices are looked up instead of the whole queue being scanned.
-    is_boarded = ResultFetch.notice_id == any_(func.array(boarded_ids.scalar_subquery()))
+    is_boarded = build_any_condition(ResultFetch.notice_id, boarded_ids)
     is_overdue = ResultFetch.due_at <= now - MAX_BOARDED_DEFERRAL
     for condition in [is_boarded & is_overdue] if is_deferred else [is_boarded, true()]:
-        fetch = session.scalar(
+        statement = (
             select(ResultFetch)
             .where(ResultFetch.due_at <= now, condition)
             .order_by(ResultFetch.priority, ResultFetch.due_at)
             .limit(1)
-            .with_for_update(of=ResultFetch, skip_locked=True)
         )
-        if fetch:
-            lease_fetch(fetch)
+        if rows := LEASE.acquire(session, statement):
+            fetch: ResultFetch = rows[0][0]
             return fetch
     return None
 

@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 
 from certame.awards.models import AwardSource
 from certame.awards.records import AwardedItem, ItemKey, ItemResults, Purchase, ResultRecord
-from certame.awards.store import build_item_condition, store_results
+from certame.awards.store import store_results
+from certame.core.database import build_key_condition
 from certame.ingestion.models import ResultFetch
 from certame.ingestion.result_context import load_awarded_items, load_purchases
 
@@ -41,6 +42,6 @@ def _list_items_read_from_pncp(session: Session, keys: Iterable[ItemKey]) -> set
     """The late copy would bring back a result that PNCP has since cancelled."""
     key_columns = (ResultFetch.notice_id, ResultFetch.item_number)
     statement = select(*key_columns).where(
-        build_item_condition(*key_columns, keys), ResultFetch.has_answer
+        build_key_condition(key_columns, list(keys)), ResultFetch.has_answer
     )
     return {(notice_id, number) for notice_id, number in session.execute(statement)}

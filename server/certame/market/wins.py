@@ -2,12 +2,11 @@
 
 from typing import Any
 
-from sqlalchemy import ARRAY, Row, Text, delete, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Row, delete, select
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award, PriceCaveat
-from certame.core.bulk_insert import copy_rows
+from certame.core.bulk_insert import build_bulk_insert, copy_rows
 from certame.core.database import build_any_condition
 from certame.core.locks import acquire_advisory_lock
 from certame.market.keys import build_buyer_key, build_supplier_key, identify_product
@@ -65,8 +64,5 @@ def _build_win(award: Row[*tuple[Any, ...]]) -> dict[str, Any]:
 
 
 def _mark_parties(session: Session, kind: PartyKind, keys: set[str | None]) -> None:
-    key_array = literal([key for key in keys if key], ARRAY(Text))
-    rows = select(literal(kind, PendingParty.kind.type), func.unnest(key_array))
-    session.execute(
-        insert(PendingParty).from_select(["kind", "key"], rows).on_conflict_do_nothing()
-    )
+    rows = [{"kind": kind, "key": key} for key in keys if key]
+    session.execute(build_bulk_insert(PendingParty, rows).on_conflict_do_nothing())

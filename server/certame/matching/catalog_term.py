@@ -5,13 +5,14 @@ from collections.abc import Collection
 from uuid import UUID
 
 import structlog
-from sqlalchemy import func, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.ai.similarity import CLEAR_MATCH
 from certame.catalog.models import CatalogItem
 from certame.classification.products import index_catalog
 from certame.classification.stored_products import load_notice_texts
+from certame.core.database import build_any_condition
 from certame.core.ports.ai import (
     AiService,
     AiUnavailableError,
@@ -104,7 +105,7 @@ def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
 def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, list[CatalogEntry]]:
     rows = session.execute(
         select(CatalogItem.org_id, CatalogItem.name, CatalogItem.description, CatalogItem.cnae)
-        .where(CatalogItem.org_id.in_(select(func.unnest(literal(list(org_ids))))))
+        .where(build_any_condition(CatalogItem.org_id, org_ids))
         .order_by(CatalogItem.org_id, CatalogItem.sort_name, CatalogItem.id)
     ).all()
     catalogs = defaultdict(list)

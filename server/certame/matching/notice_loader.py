@@ -6,7 +6,6 @@ from typing import Any
 from sqlalchemy import (
     ColumnElement,
     Text,
-    any_,
     cast,
     exists,
     false,
@@ -22,6 +21,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
 from certame.catalog.models import CatalogItem
+from certame.core.database import build_any_condition
 from certame.matching.lookups import Lookups, collect_lookups
 from certame.matching.models import MonitoringRule
 from certame.matching.notice_index import NoticeFacts, NoticeIndex
@@ -59,7 +59,7 @@ class NoticeLoader:
             statement = statement.where(_build_region_condition(rules))
             self._hit_ids = self._find_hit_ids(scope)
             if not self._lookups.needs_every_notice:
-                is_hit = Notice.id == any_(literal(list(self._hit_ids)))
+                is_hit = build_any_condition(Notice.id, self._hit_ids)
                 statement = statement.where(is_hit | _build_code_condition(rules, self._lookups))
         self.notice_ids = session.scalars(statement.order_by(Notice.published_at.desc())).all()
 
@@ -79,7 +79,7 @@ class NoticeLoader:
     def _load_notices(self, notice_ids: set[str], item_index: Any) -> list[NoticeFacts]:
         columns = {name: getattr(Notice, name) for name in NoticeFacts._fields}
         statement = select(*(columns | {"item_index": item_index}).values())
-        rows = self._session.execute(statement.where(Notice.id == any_(literal(list(notice_ids)))))
+        rows = self._session.execute(statement.where(build_any_condition(Notice.id, notice_ids)))
         return [NoticeFacts(*row) for row in rows]
 
     def _find_hit_ids(self, scope: NoticeScope) -> set[str]:
@@ -130,5 +130,5 @@ def _build_region_condition(rules: Sequence[MonitoringRule]) -> ColumnElement[bo
         if rule.search or not (rule_regions and rule.is_region_required):
             return true()
         regions.update(rule_regions)
-    any_region = any_(literal(list(regions)))
-    return or_(cast(Notice.uf, Text) == any_region, Notice.municipality_code == any_region)
+    columns = (cast(Notice.uf, Text), Notice.municipality_code)
+    return or_(*(build_any_condition(column, regions) for column in columns))

@@ -6,11 +6,12 @@ A notice's keys are its lexemes, item keys and CNAE codes. One that matches a ru
 import re
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import ColumnElement, any_, delete, func, literal, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.orm import Session
 
 from certame.classification.classifier import get_classification_version
 from certame.core.bulk_insert import copy_rows
+from certame.core.database import build_any_condition
 from certame.matching.lookups import collect_lookups
 from certame.matching.models import MonitoringRule, RuleKey
 from certame.matching.rule_terms import get_rule_terms
@@ -47,7 +48,7 @@ def build_shared_key_condition(notice_ids: Collection[str]) -> ColumnElement[boo
     keys = func.tsvector_to_array(Notice.search_vector)
     for column in (Notice.item_keys, Notice.cnae_codes, Notice.secondary_cnae_codes):
         keys = func.array_cat(keys, column)
-    notice_keys = select(func.unnest(keys)).where(Notice.id == any_(literal(list(notice_ids))))
+    notice_keys = select(func.unnest(keys)).where(build_any_condition(Notice.id, notice_ids))
     rule_ids = select(RuleKey.rule_id).where(RuleKey.key.in_(notice_keys))
     return MonitoringRule.id.in_(rule_ids) | _build_outdated_condition()
 

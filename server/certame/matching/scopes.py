@@ -4,10 +4,11 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, FromClause, any_, column, insert, literal, select, table, text
+from sqlalchemy import ColumnElement, FromClause, column, insert, select, table, text
 from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
 from certame.notices.models import OPEN_STATUSES, Notice
 from certame.notices.search_facets import get_day_number
 from certame.notices.service import build_open_condition
@@ -46,7 +47,7 @@ def create_batch_scope(session: Session, notice_ids: Collection[str]) -> NoticeS
     The batch gets an index of its own, so that looking up every keyword of every rule costs the
     same however many notices are stored.
     """
-    condition = Notice.id == any_(literal(list(notice_ids)))
+    condition = build_any_condition(Notice.id, notice_ids)
     documents = table("batch_documents", column("id"), column("search_vector"))
     session.execute(text(CREATE_BATCH_TABLE_SQL))
     session.execute(

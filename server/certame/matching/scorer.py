@@ -6,11 +6,11 @@ from itertools import chain
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, func, literal, select
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import select_premium_org_ids
 from certame.billing.models import Entitlement
+from certame.core.database import build_any_condition
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate, find_candidates
 from certame.matching.catalog_term import CatalogTerm
@@ -31,10 +31,8 @@ def score_rules(
     min_score: int = FEED_THRESHOLD,
 ) -> Iterator[Candidate]:
     """Yield each pair of rule and notice that scores at least `min_score`."""
-    org_ids = select(func.unnest(literal([rule.org_id for rule in rules], ARRAY(Uuid))))
-    premium_org_ids = set(
-        session.scalars(select_premium_org_ids().where(Entitlement.org_id.in_(org_ids)))
-    )
+    has_rule = build_any_condition(Entitlement.org_id, {rule.org_id for rule in rules})
+    premium_org_ids = set(session.scalars(select_premium_org_ids().where(has_rule)))
     free_rules = [rule for rule in rules if rule.org_id not in premium_org_ids]
     premium_rules = [rule for rule in rules if rule.org_id in premium_org_ids]
     # The rules of one organization then share a chunk, and with it their similarities.

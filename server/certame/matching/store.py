@@ -9,24 +9,19 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import (
     ColumnElement,
-    Integer,
-    Text,
-    Uuid,
-    any_,
-    cast,
-    column,
     delete,
     func,
-    literal,
     select,
     tuple_,
     update,
 )
-from sqlalchemy.dialects.postgresql import JSONB, insert
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 from typing_extensions import TypedDict
 
+from certame.core.bulk_insert import build_record_set
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
 from certame.matching.candidates import Candidate
 from certame.matching.models import IS_UNTRIAGED, NO_DEADLINE, Match
 from certame.matching.score import ALERT_THRESHOLD, Evidence
@@ -65,7 +60,7 @@ def replace_matches(
         match_id for org_id, notice_id, match_id, _ in rows if (org_id, notice_id) not in candidates
     ]
     session.execute(
-        delete(Match).where(Match.id == any_(literal(stale_ids)), IS_UNTRIAGED),
+        delete(Match).where(build_any_condition(Match.id, stale_ids), IS_UNTRIAGED),
         execution_options={"synchronize_session": False},
     )
     # Neighboring rows then share pages of the unique index.
@@ -89,7 +84,7 @@ def copy_notice_data(session: Session, tender_ids: Collection[str]) -> None:
     session.execute(
         update(Match)
         .where(
-            Match.tender_id == any_(literal(list(tender_ids))),
+            build_any_condition(Match.tender_id, tender_ids),
             Match.tender_id == Notice.tender_id,
             Notice.is_listed,
             tuple_(*columns) != tuple_(*values.values()),
@@ -121,18 +116,14 @@ def _build_copied_values() -> dict[str, Any]:
 
 
 def _upsert_matches(session: Session, candidates: list[Candidate]) -> None:
-    # One JSON parameter holds every row, since a statement takes at most 65,535 parameters.
-    records = (
-        func.jsonb_to_recordset(cast(literal(_serialize_candidates(candidates), Text), JSONB))
-        .table_valued(
-            column("org_id", Uuid),
-            column("notice_id", Text),
-            column("rule_id", Uuid),
-            column("score", Integer),
-            column("evidence", JSONB),
-        )
-        .render_derived(with_types=True)
+    columns = (
+        Match.org_id,
+        Notice.id.label("notice_id"),
+        Match.rule_id,
+        Match.score,
+        Match.evidence,
     )
+    records = build_record_set(columns, _serialize_candidates(candidates))
     values = {
         **{name: records.c[name] for name in ("org_id", "rule_id", "score", "evidence")},
         "tender_id": Notice.tender_id,
@@ -166,7 +157,7 @@ def _upsert_matches(session: Session, candidates: list[Candidate]) -> None:
     )
 
 
-def _serialize_candidates(candidates: list[Candidate]) -> str:
+def _serialize_candidates(candidates: list[Candidate]) -> bytes:
     records = [
         MatchRecord(
             org_id=candidate.rule.org_id,
@@ -177,4 +168,4 @@ def _serialize_candidates(candidates: list[Candidate]) -> str:
         )
         for candidate in candidates
     ]
-    return RECORDS_ADAPTER.dump_json(records, exclude_defaults=True).decode()
+    return RECORDS_ADAPTER.dump_json(records, exclude_defaults=True)

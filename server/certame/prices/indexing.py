@@ -4,13 +4,12 @@ from collections import Counter
 from datetime import date
 from typing import Any, cast
 
-from sqlalchemy import BigInteger, Text, delete, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award
 from certame.awards.rows import STORED_COLUMNS, lock_award_writes
-from certame.core.bulk_insert import copy_rows
+from certame.core.bulk_insert import build_bulk_insert, copy_rows
 from certame.core.database import build_any_condition
 from certame.prices.history import increase_revision
 from certame.prices.models import DiscountSample, PriceObservation, PriceTerm
@@ -95,18 +94,15 @@ def _build_sample(award: Award, product: Product) -> dict[str, Any]:
 
 def _store_samples(session: Session, rows: list[dict[str, Any]]) -> None:
     first_rows = {(row["purchase_id"], row["slot"]): row for row in reversed(rows)}
-    if first_rows:
-        statement = insert(DiscountSample).on_conflict_do_nothing()
-        session.connection().execute(statement, list(first_rows.values()))
+    statement = build_bulk_insert(DiscountSample, list(first_rows.values()))
+    session.connection().execute(statement.on_conflict_do_nothing())
 
 
 def _count_terms(session: Session, counts: Counter[str]) -> None:
-    words = [term for term in counts if term.isalpha()]
-    rows = select(
-        func.unnest(literal(words, ARRAY(Text))),
-        func.unnest(literal([counts[word] for word in words], ARRAY(BigInteger))),
-    )
-    statement = insert(PriceTerm).from_select(["term", "award_count"], rows)
+    rows = [
+        {"term": term, "award_count": count} for term, count in counts.items() if term.isalpha()
+    ]
+    statement = build_bulk_insert(PriceTerm, rows)
     session.connection().execute(
         statement.on_conflict_do_update(
             index_elements=[PriceTerm.term],

@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from datetime import timedelta
 from typing import NamedTuple
 
-from sqlalchemy import and_, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
+from certame.core.bulk_insert import build_bulk_insert
 from certame.core.clock import get_brasilia_date, get_now, get_today
+from certame.core.database import build_any_condition
 from certame.notices.models import Notice, NoticeItem
 from certame.prices.history import HistoryState, load_history_state
 from certame.prices.models import StoredPrediction
@@ -36,7 +37,7 @@ SELECT_FRESH = select(
     StoredPrediction.item_number, StoredPrediction.item_hash, StoredPrediction.price
 ).where(
     StoredPrediction.notice_id == bindparam("notice_id"),
-    StoredPrediction.item_number == any_(bindparam("item_numbers")),
+    build_any_condition(StoredPrediction.item_number, bindparam("item_numbers")),
     IS_FRESH,
 )
 
@@ -102,13 +103,12 @@ def store_prices(
         # One order of locks, so that two writers cannot deadlock.
         for item, price in sorted(pairs, key=lambda pair: pair[0].number)
     ]
-    statement = insert(StoredPrediction)
+    statement = build_bulk_insert(StoredPrediction, rows)
     session.connection().execute(
         statement.on_conflict_do_update(
             index_elements=[StoredPrediction.notice_id, StoredPrediction.item_number],
             set_={name: statement.excluded[name] for name in rows[0]},
-        ),
-        rows,
+        )
     )
 
 

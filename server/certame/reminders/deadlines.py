@@ -7,7 +7,7 @@ downtime, and one that became moot is not.
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
 from certame.alerts.drafts import AlertDraft
@@ -16,6 +16,7 @@ from certame.alerts.service import create_alerts
 from certame.board.challenge_deadlines import CHALLENGE_DEADLINE
 from certame.board.models import OPEN_STAGES, STAGES_BEFORE_SUBMISSION, Opportunity
 from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
+from certame.core.database import build_any_condition
 from certame.notices.deadlines import add_business_days
 from certame.notices.models import Notice
 from certame.notices.service import build_proposal_period_condition
@@ -73,7 +74,7 @@ def send_challenge_reminders(session: Session) -> int:
         for opportunity_id, deadline, uf, municipality_code in rows
         if deadline <= get_end_of_day(add_business_days(today, 1, uf, municipality_code))
     ]
-    due_subjects = upcoming_subjects.where(Opportunity.id == any_(literal(due_ids, ARRAY(Uuid))))
+    due_subjects = upcoming_subjects.where(build_any_condition(Opportunity.id, due_ids))
     reminders = claim_reminders(session, ReminderType.CHALLENGE_DEADLINE, due_subjects)
     return _create_reminder_alerts(session, reminders)
 

@@ -4,9 +4,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal
+from sqlalchemy import ColumnElement
 
 from certame.core.clock import get_start_of_day
+from certame.core.database import build_any_condition
 from certame.notices.models import Notice
 from certame.notices.search_facets import count_value_digits, get_day_number
 from certame.reference.distances import find_codes_within
@@ -77,11 +78,7 @@ def build_buyer_conditions(filters: NoticeFilters) -> list[Condition]:
     if filters.origin_municipality and filters.radius_km:
         nearby_codes = find_codes_within(filters.origin_municipality, filters.radius_km)
         values_by_column.append((Notice.municipality_code, nearby_codes))
-    return [
-        column == any_(literal(values, ARRAY(Text)))
-        for column, values in values_by_column
-        if values
-    ]
+    return [build_any_condition(column, values) for column, values in values_by_column if values]
 
 
 def build_facet_condition(name: str, values: Iterable[object]) -> Condition:

@@ -1,9 +1,10 @@
 """Writes the results of a search as an XLSX file."""
 
-from sqlalchemy import any_, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import Language
+from certame.core.database import build_any_condition
 from certame.core.errors import InvalidInputError
 from certame.notices.models import Notice, NoticeStatus
 from certame.search.planning import plan_search
@@ -67,7 +68,7 @@ def export_notices(session: Session, request: OrderedSearchRequest, language: La
         )
     rows = connection.execute(
         select(*(column.expression for column in COLUMNS)).where(
-            Notice.id == any_(literal(notice_ids))
+            build_any_condition(Notice.id, notice_ids)
         )
     )
     rows_by_id = {row.id: row for row in rows}

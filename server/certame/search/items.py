@@ -3,10 +3,11 @@
 import re
 from collections.abc import Collection
 
-from sqlalchemy import ARRAY, ColumnElement, Integer, and_, any_, literal, select, true
+from sqlalchemy import ColumnElement, and_, select, true
 from sqlalchemy.orm import Session
 
 from certame.awards.tender_awards import load_tender_awards
+from certame.core.database import build_any_condition
 from certame.core.pagination import Page, fetch_page
 from certame.notices.models import NoticeItem
 from certame.notices.tenders import get_listed_notice
@@ -33,7 +34,7 @@ def list_items(
     notice = get_listed_notice(session, notice_id)
     conditions = [NoticeItem.notice_id == notice.id, _build_query_condition(query)]
     if numbers is not None:
-        conditions.append(NoticeItem.number == any_(literal(list(numbers), ARRAY(Integer))))
+        conditions.append(build_any_condition(NoticeItem.number, numbers))
     page = fetch_page(
         session,
         select(NoticeItem).where(*conditions),

@@ -3,8 +3,9 @@
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import Connection, any_, func, select
+from sqlalchemy import Connection, select
 
+from certame.core.database import build_any_condition
 from certame.notices.models import Notice
 from certame.search.criteria import SearchCriteria
 from certame.search.planning import SearchPlan
@@ -73,7 +74,7 @@ def _build_newest_scans(criteria: SearchCriteria) -> list[NoticeScan]:
     late_ids = select(Notice.id).where(
         Notice.published_at > Notice.proposal_deadline, *criteria.deadline_conditions
     )
-    is_late = Notice.id == any_(func.array(late_ids.correlate(None).scalar_subquery()))
+    is_late = build_any_condition(Notice.id, late_ids)
     return [
         replace(
             scan,

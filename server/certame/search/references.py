@@ -3,10 +3,11 @@
 import re
 from urllib.parse import unquote
 
-from sqlalchemy import ColumnElement, any_, cast, func, select
+from sqlalchemy import ColumnElement, cast, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import aliased
 
+from certame.core.database import build_any_condition
 from certame.notices.models import Notice
 from certame.notices.search_codes import build_link_key
 from certame.notices.search_vector import KEY_PREFIX
@@ -31,7 +32,7 @@ def build_reference_condition(text: str) -> ColumnElement[bool] | None:
         record = aliased(Notice)
         tsquery = cast(KEY_PREFIX + build_link_key(link[0]), TSQUERY)
         tender_ids = select(record.tender_id).where(record.search_vector.bool_op("@@")(tsquery))
-        return Notice.tender_id == any_(func.array(tender_ids.scalar_subquery()))
+        return build_any_condition(Notice.tender_id, tender_ids)
     return None
 
 

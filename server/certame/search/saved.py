@@ -2,9 +2,10 @@
 
 from collections.abc import Collection, Mapping
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Text, any_, literal, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
+from certame.core.database import build_any_condition
 from certame.notices.models import Notice
 from certame.search.criteria import SearchCriteria
 from certame.search.planning import build_plan, plan_search
@@ -52,10 +53,6 @@ def select_matching_ids(
         return statement
     if not (candidate_ids := ids_by_tsquery.get(text.superset)):
         return None
-    is_certain = _build_id_condition(ids_by_tsquery.get(text.subset, ()))
+    is_certain = build_any_condition(Notice.id, ids_by_tsquery.get(text.subset, ()))
     is_match = is_certain | text.build_check(Notice.id.expression)
-    return statement.where(_build_id_condition(candidate_ids), is_match)
-
-
-def _build_id_condition(notice_ids: Collection[str]) -> ColumnElement[bool]:
-    return Notice.id == any_(literal(list(notice_ids), ARRAY(Text)))
+    return statement.where(build_any_condition(Notice.id, candidate_ids), is_match)

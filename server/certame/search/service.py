@@ -1,10 +1,11 @@
 from typing import NamedTuple
 
 from pydantic import AwareDatetime, NonNegativeInt
-from sqlalchemy import Connection, any_, bindparam, select
+from sqlalchemy import Connection, bindparam, select
 from sqlalchemy.orm import Session, undefer
 
 from certame.core.clock import get_now
+from certame.core.database import build_any_condition
 from certame.core.pagination import decode_cursor, encode_cursor
 from certame.core.schemas import InstantInput, NoticeId
 from certame.notices.modalities import MODALITY_LABELS
@@ -31,7 +32,7 @@ FREQUENT_MODALITY_CODES = (6, 8, 4, 12, 9, 7, 5)
 CURSOR_TYPES = (InstantInput, NonNegativeInt, AwareDatetime, NoticeId)
 SELECT_PAGE_NOTICES = (
     select(Notice)
-    .where(Notice.id == any_(bindparam("notice_ids")))
+    .where(build_any_condition(Notice.id, bindparam("notice_ids")))
     .options(undefer(Notice.attachments))
 )
 

@@ -6,10 +6,11 @@ from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass, field
 from functools import lru_cache
 
-from sqlalchemy import ARRAY, BigInteger, Connection, Select, Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Connection, Select, bindparam, select
 from sqlalchemy.orm import Session
 
+from certame.core.bulk_insert import build_bulk_insert
+from certame.core.database import build_any_condition
 from certame.notices.models import Notice
 from certame.notices.search_names import list_acronyms
 from certame.notices.search_vector import list_buyer_names, split_tokens
@@ -19,7 +20,7 @@ SPELLING_PATTERN = re.compile(r"\b[^\W\d_]{3,30}\b")
 MAX_PREFIX_ROW_COUNT = 60
 
 SELECT_WORDS = select(SearchWord.token, SearchWord.spelling, SearchWord.notice_count)
-SELECT_BY_TOKENS = SELECT_WORDS.where(SearchWord.token == any_(bindparam("tokens")))
+SELECT_BY_TOKENS = SELECT_WORDS.where(build_any_condition(SearchWord.token, bindparam("tokens")))
 SELECT_BY_PREFIX = (
     SELECT_WORDS.where(SearchWord.token >= bindparam("start"), SearchWord.token < bindparam("end"))
     .order_by(SearchWord.notice_count.desc(), SearchWord.spelling)
@@ -49,21 +50,13 @@ def record_words(session: Session, descriptions_by_notice: Mapping[Notice, Itera
         texts = [notice.object, notice.municipality or "", *names, *acronyms, *descriptions]
         counts.update(set(SPELLING_PATTERN.findall(" ".join(texts).lower())))
     rows = [
-        (token, spelling, count)
+        {"token": token, "spelling": spelling, "notice_count": count}
         for spelling, count in counts.items()
         if (token := _find_token(spelling))
     ]
     if not rows:
         return
-    arrays = [
-        func.unnest(bindparam(None, list(values), ARRAY(value_type)))
-        for values, value_type in zip(
-            zip(*rows, strict=True), (Text, Text, BigInteger), strict=True
-        )
-    ]
-    statement = insert(SearchWord).from_select(
-        SELECT_WORDS.selected_columns.keys(), select(*arrays)
-    )
+    statement = build_bulk_insert(SearchWord, rows)
     session.connection().execute(
         statement.on_conflict_do_update(
             index_elements=[SearchWord.token, SearchWord.spelling],

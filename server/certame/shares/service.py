@@ -1,12 +1,13 @@
 from uuid import UUID, uuid5
 
 from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
 
 from certame.alerts.drafts import build_share_draft
 from certame.alerts.models import Alert
 from certame.alerts.service import create_alerts
+from certame.core.bulk_insert import build_bulk_insert
+from certame.core.clock import get_now
 from certame.core.errors import NotFoundError
 from certame.core.pagination import Page, fetch_page
 from certame.notices.tenders import get_listed_notice, lock_tender
@@ -33,12 +34,12 @@ def share_notice(
             "from_user": sender_id,
             "to_user": user_id,
             "message": request.message,
+            "created_at": get_now(),
         }
         for user_id in sorted(set(request.to_users))
     ]
     statement = (
-        insert(Share)
-        .values(rows)
+        build_bulk_insert(Share, rows)
         .on_conflict_do_update(
             index_elements=[Share.id],
             set_={"message": request.message},

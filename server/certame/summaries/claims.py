@@ -10,6 +10,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session, sessionmaker
 
 from certame.core.clock import get_now
+from certame.core.leases import Lease
 from certame.notices.models import Notice
 from certame.notices.schemas import Attachment
 from certame.summaries.models import TenderSummary
@@ -18,6 +19,7 @@ from certame.summaries.service import ATTACHMENTS_DIGEST
 
 # A claim expires after this time without progress, so that another worker takes over.
 LEASE_DURATION = timedelta(minutes=10)
+LEASE = Lease(TenderSummary.run_at, [LEASE_DURATION], TenderSummary.attempt_count)
 SLOW_READING_SECONDS = 20
 # A page or two of OCR is as quick as a conversion.
 SLOW_OCR_PAGE_COUNT = 3
@@ -36,19 +38,17 @@ class SummaryClaim:
 
 
 def claim_summary(session: Session) -> SummaryClaim | None:
-    row = session.execute(
+    oldest = (
         select(TenderSummary, Notice.attachments, ATTACHMENTS_DIGEST)
         .join(TenderSummary.notice)
         .where(TenderSummary.run_at <= get_now())
         .order_by(TenderSummary.run_at)
         .limit(1)
-        .with_for_update(of=TenderSummary, skip_locked=True)
-    ).first()
-    if row is None:
+    )
+    rows = LEASE.acquire(session, oldest)
+    if not rows:
         return None
-    summary, attachment_values, digest = row
-    summary.run_at = get_now() + LEASE_DURATION
-    summary.attempt_count += 1
+    summary, attachment_values, digest = rows[0]
     attachments = [Attachment.model_validate(value) for value in attachment_values]
     return SummaryClaim(summary.tender_id, attachments, digest, summary.attempt_count)
 
