@@ -25,7 +25,7 @@ document.head.insertAdjacentHTML(
   </style>`,
 );
 
-// Chromium would take a finger that drags a lifted board card for a scroll.
+// Chromium would interpret a touch that drags a board card as a scroll.
 document.addEventListener(
   'touchmove',
   event => {

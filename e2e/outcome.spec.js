@@ -1,13 +1,14 @@
 import {expect, test} from './support';
 import {getButton, getField} from './support/locators';
-import {createSubmittedBid, RIVAL} from './support/outcomes';
+import {createSubmittedBid, COMPETITOR} from './support/outcomes';
 
 test('an alert leads to a partial win, which a person confirms', async ({
   app,
   page,
 }) => {
-  const {account, path, own, decideItems} = await createSubmittedBid();
-  await decideItems(own, RIVAL);
+  const {account, path, ownSupplier, publishItemResults} =
+    await createSubmittedBid();
+  await publishItemResults(ownSupplier, COMPETITOR);
   await app.open(account);
   await app.navigate('Alerts');
 
@@ -25,8 +26,11 @@ test('a lost bid shows by how much, and the winner of each item', async ({
   app,
   page,
 }) => {
-  const {account, card, decideItems} = await createSubmittedBid();
-  await decideItems(RIVAL, {...RIVAL, valorUnitarioHomologado: 8});
+  const {account, card, publishItemResults} = await createSubmittedBid();
+  await publishItemResults(COMPETITOR, {
+    ...COMPETITOR,
+    valorUnitarioHomologado: 8,
+  });
   await app.open(account);
   await app.navigate('OpportunityDetail', {opportunityId: card.id});
 

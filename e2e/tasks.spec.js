@@ -48,7 +48,7 @@ test('an appeal is counted around a holiday, and stored once after a lost respon
   await getButton(page, 'Intimação ou lavratura da ata').click();
   await app.pickDate('2027-04-19');
   await expect(page.getByText(/o feriado de 21 abr/)).toBeVisible();
-  await app.loseNextResponse('POST', `${card.path}/tasks`);
+  await app.dropNextResponse('POST', `${card.path}/tasks`);
   await getButton(page, 'Salvar').click();
   await expect(page.getByText(/Não conseguimos falar/)).toBeVisible();
   await getButton(page, 'Salvar').click();

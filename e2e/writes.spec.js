@@ -30,7 +30,7 @@ test('an item retried with an edit after a lost response is stored once', async 
   await app.navigate('CatalogItemForm');
   const nameField = page.getByRole('textbox', {name: 'Produto ou serviço'});
   await nameField.fill('Detergente');
-  await app.loseNextResponse('POST', '/catalog');
+  await app.dropNextResponse('POST', '/catalog');
   await getButton(page, 'Salvar').click();
   await expect(page.getByText(/Verifique sua conexão/)).toBeVisible();
 

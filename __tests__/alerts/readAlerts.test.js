@@ -27,7 +27,7 @@ function renderInbox(options) {
   );
 }
 
-async function readWithoutConnection() {
+async function readAlertOffline() {
   apiMock.onPost(READ_PATH).networkError();
   const {services} = await renderInbox();
   await screen.findByRole('button', {name: /^Não lido\./});
@@ -37,7 +37,7 @@ async function readWithoutConnection() {
 }
 
 test('an alert stays read when the request that marks it fails', async () => {
-  await readWithoutConnection();
+  await readAlertOffline();
 
   expect(
     screen.getByRole('button', {name: /^Nova licitação/}),
@@ -45,7 +45,7 @@ test('an alert stays read when the request that marks it fails', async () => {
 });
 
 test('an alert read without a connection is marked on the server after a restart', async () => {
-  const services = await readWithoutConnection();
+  const services = await readAlertOffline();
   await screen.unmountAsync();
   apiMock.resetHistory();
   apiMock.onPost(READ_PATH).reply(204);

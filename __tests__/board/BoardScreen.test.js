@@ -48,11 +48,11 @@ async function renderBoard(cards, options) {
   return result;
 }
 
-function withinColumn(stageName) {
+function getColumnQueries(stageName) {
   return within(screen.getByLabelText(`Coluna ${stageName}`));
 }
 
-function disconnect(services) {
+function goOffline(services) {
   return act(async () => services.device.setState({isOnline: false}));
 }
 
@@ -63,27 +63,29 @@ async function moveCardTo(stageName) {
 
 test('an offline move changes the cards, counts and totals at once', async () => {
   const {services} = await renderBoard([buildCard()]);
-  await disconnect(services);
+  await goOffline(services);
 
   await moveCardTo('Análise');
 
   expect(
-    await withinColumn('Análise').findByText('Aguardando envio'),
+    await getColumnQueries('Análise').findByText('Aguardando envio'),
   ).toBeOnTheScreen();
-  expect(withinColumn('Análise').getByText('R$ 100 mil')).toBeOnTheScreen();
-  expect(withinColumn('Monitorando').queryByText(TITLE)).toBeNull();
+  expect(getColumnQueries('Análise').getByText('R$ 100 mil')).toBeOnTheScreen();
+  expect(getColumnQueries('Monitorando').queryByText(TITLE)).toBeNull();
   expect(screen.getByRole('tab', {name: 'Monitorando 0'})).toBeOnTheScreen();
   expect(screen.getByRole('tab', {name: 'Análise 1'})).toBeOnTheScreen();
 });
 
 test('undo returns the card to its column', async () => {
   const {services} = await renderBoard([buildCard()]);
-  await disconnect(services);
+  await goOffline(services);
   await moveCardTo('Análise');
 
   await pressControl('Desfazer');
 
-  expect(await withinColumn('Monitorando').findByText(TITLE)).toBeOnTheScreen();
+  expect(
+    await getColumnQueries('Monitorando').findByText(TITLE),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('tab', {name: 'Análise 0'})).toBeOnTheScreen();
 });
 
@@ -96,7 +98,7 @@ test('a move that cannot be stored leaves the card and says so', async () => {
   expect(
     await screen.findByText(/Não foi possível salvar a movimentação/),
   ).toBeOnTheScreen();
-  expect(withinColumn('Monitorando').getByText(TITLE)).toBeOnTheScreen();
+  expect(getColumnQueries('Monitorando').getByText(TITLE)).toBeOnTheScreen();
 });
 
 test.each([
@@ -150,7 +152,7 @@ test('the assignee filter works offline from the cached cards', async () => {
     buildCard({assignee_id: USER.id}),
     otherCard,
   ]);
-  await disconnect(services);
+  await goOffline(services);
 
   await pressControl('Filtrar por responsável');
   await pressControl('Marina Duarte (você)', 'radio');
@@ -180,18 +182,18 @@ test('a move that a later one replaced is reported once, and stays for review', 
 
 test('undoing a move also undoes its value', async () => {
   const {services} = await renderBoard([buildCard()]);
-  await disconnect(services);
+  await goOffline(services);
   await moveCardTo('Enviada');
   fireEvent.changeText(
     await screen.findByLabelText('Valor da proposta'),
     '91.000',
   );
   await pressControl('Mover');
-  await withinColumn('Enviada').findByText(TITLE);
+  await getColumnQueries('Enviada').findByText(TITLE);
 
   await pressControl('Desfazer');
 
-  await withinColumn('Monitorando').findByText(TITLE);
+  await getColumnQueries('Monitorando').findByText(TITLE);
   expect(screen.queryByText(/R\$ 91/)).toBeNull();
   apiMock
     .onPost(MOVES_PATH)

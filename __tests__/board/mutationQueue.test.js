@@ -44,7 +44,7 @@ function enqueueMove(toStage, values = {}) {
   );
 }
 
-function reconnect(services) {
+function goOnline(services) {
   return act(async () => services.device.setState({isOnline: true}));
 }
 
@@ -68,7 +68,7 @@ test('a full queue survives a restart and is sent once, in order', async () => {
   await screen.unmountAsync();
   await renderQueue({services});
 
-  await reconnect(services);
+  await goOnline(services);
 
   await waitForEmptyQueue();
   expect(getRequestBodies('post', MOVES_PATH).map(move => move.reason)).toEqual(
@@ -98,7 +98,7 @@ test('an unavailable server holds back the later entries', async () => {
   await enqueueMove('analysis');
   await enqueueMove('preparing');
 
-  await reconnect(services);
+  await goOnline(services);
 
   await waitForEmptyQueue();
   expect(getSentStages()).toEqual(['analysis', 'analysis', 'preparing']);
@@ -117,7 +117,7 @@ test('an expired token is refreshed and the move is sent', async () => {
   const {services} = await renderQueue();
   await enqueueMove('analysis');
 
-  await reconnect(services);
+  await goOnline(services);
 
   expect(await waitForEmptyQueue()).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ test('the queue survives a forced sign-out for the same user', async () => {
   apiMock.onPost(MOVES_PATH).reply(200, APPLIED);
   const {services} = await renderQueue();
   await enqueueMove('analysis');
-  await reconnect(services);
+  await goOnline(services);
   await waitFor(() => expect(useSessionStore.getState().isExpired).toBe(true));
   await screen.unmountAsync();
 
@@ -144,7 +144,7 @@ test('another user neither sees nor sends the queue', async () => {
   await screen.unmountAsync();
   await renderQueue({services, user: {...USER, id: 'user-2'}});
 
-  await reconnect(services);
+  await goOnline(services);
 
   await waitForEmptyQueue();
   expect(getSentStages()).toEqual([]);
@@ -157,7 +157,7 @@ test('a move goes to its own organization after a switch', async () => {
   await act(async () => selectOrganization(OTHER_ORGANIZATION.id));
   await enqueueMove('preparing');
 
-  await reconnect(services);
+  await goOnline(services);
 
   await waitForEmptyQueue();
   expect(
@@ -172,7 +172,7 @@ test('a refusal is reported, keeps its text and does not block the next entry', 
   await enqueueMove('dropped', {reason: 'Frete inviável'});
   await enqueueMove('analysis');
 
-  await reconnect(services);
+  await goOnline(services);
 
   expect(
     await screen.findByText(
@@ -201,7 +201,7 @@ test('an entry that keeps causing a server error stops blocking the queue', asyn
   await enqueueMove('analysis');
   jest.useFakeTimers();
 
-  await reconnect(services);
+  await goOnline(services);
   await act(() => jest.advanceTimersByTimeAsync(32_000));
 
   expect(getSentStages()).toEqual([...Array(6).fill('dropped'), 'analysis']);
@@ -217,7 +217,7 @@ test('network failures do not count toward the limit of server errors', async ()
   await enqueueMove('analysis');
   jest.useFakeTimers();
 
-  await reconnect(services);
+  await goOnline(services);
   await act(() => jest.advanceTimersByTimeAsync(64_000));
 
   expect(screen.getByText('Tudo enviado')).toBeOnTheScreen();

@@ -39,17 +39,17 @@ async function fillCompany() {
   );
 }
 
-async function loseResponse(path, submitLabel) {
+async function dropResponse(path, submitLabel) {
   apiMock.onPost(path).timeoutOnce();
   await pressButton(submitLabel);
   await screen.findByText(/Verifique sua conexão/);
 }
 
-async function loseInvitationResponse() {
+async function dropInvitationResponse() {
   await renderScreen(<InviteSheet onClose={() => {}} />);
   await screen.findByLabelText('E-mail');
   await typeText('E-mail', INVITED.email);
-  await loseResponse('/members', 'Enviar convite');
+  await dropResponse('/members', 'Enviar convite');
   apiMock.onPost('/members').replyOnce(422, buildReuseError(INVITED));
 }
 
@@ -67,16 +67,16 @@ test('a double tap sends one request', async () => {
 
 test('a retry after a lost response has the same key', async () => {
   await fillCompany();
-  await loseResponse('/organizations', 'Continuar');
+  await dropResponse('/organizations', 'Continuar');
 
-  await loseResponse('/organizations', 'Continuar');
+  await dropResponse('/organizations', 'Continuar');
 
   expect(listKeys()).toEqual([expect.any(String), listKeys()[0]]);
 });
 
 test('an edited retry updates the company that the lost attempt created', async () => {
   await fillCompany();
-  await loseResponse('/organizations', 'Continuar');
+  await dropResponse('/organizations', 'Continuar');
   apiMock.onPost('/organizations').replyOnce(422, buildReuseError(CREATED));
   apiMock.onPatch('/organization').timeout();
 
@@ -94,7 +94,7 @@ test('an edited retry updates the company that the lost attempt created', async 
 });
 
 test('an invitation retried with another role changes the role', async () => {
-  await loseInvitationResponse();
+  await dropInvitationResponse();
 
   await fireEventAsync.press(screen.getByRole('radio', {name: 'Leitor'}));
   await pressButton('Enviar convite');
@@ -107,7 +107,7 @@ test('an invitation retried with another role changes the role', async () => {
 });
 
 test('an invitation retried with another address is sent with a new key', async () => {
-  await loseInvitationResponse();
+  await dropInvitationResponse();
 
   await typeText('E-mail', 'caio@example.com');
   await pressButton('Enviar convite');

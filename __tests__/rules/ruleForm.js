@@ -29,12 +29,12 @@ const PREVIEW = {
 };
 
 function buildDraft({text = '', keywords = [], trade_ids = [], cnae_codes}) {
-  const typed = [text, ...keywords].join();
+  const typedText = [text, ...keywords].join();
   const trades = TRADES.filter(
     ({id, examples, cnae}) =>
       trade_ids.includes(id) ||
       cnae_codes.includes(cnae.code) ||
-      typed.includes(examples[0]),
+      typedText.includes(examples[0]),
   );
   const unknownWords = text && trades.length === 0 ? [text] : [];
   return {

@@ -6,7 +6,7 @@ import {
 } from '../../src/offline/preferences';
 import {createTestDatabase} from '../support/database';
 
-/** On a phone, statements run on a thread pool and can overtake each other. */
+/** On a phone, statements run on a thread pool and can finish out of order. */
 async function openDatabaseWithSlowInserts() {
   const database = await createTestDatabase();
   return {

@@ -28,7 +28,7 @@ const EDITAL_FILE = {
   read_page_count: 89,
   ocr_page_count: 0,
 };
-const PARTLY_READ = {
+const PARTIAL_READING = {
   is_edital_read: false,
   files: [
     {
@@ -102,7 +102,7 @@ test('an empty search of a partly read tender says that pages are missing', asyn
   apiMock
     .onGet('/notices/1/summary/search', {params: {q: 'multa'}})
     .reply(200, {notice_id: '1', hits: [], page_count: 0});
-  await renderCard({...PARTLY_READ, is_partial: true});
+  await renderCard({...PARTIAL_READING, is_partial: true});
 
   fireEvent.press(await screen.findByText('Buscar nos documentos'));
   fireEvent.press(await screen.findByText('multa'));
@@ -117,7 +117,7 @@ test('marks the facts that were not found', async () => {
 });
 
 test('names the file that was partly read', async () => {
-  await renderCard(PARTLY_READ);
+  await renderCard(PARTIAL_READING);
 
   expect(await screen.findByText(/Edital: 70 de 89 páginas/)).toBeOnTheScreen();
 });
@@ -139,7 +139,7 @@ test('does not let a viewer request the summary', async () => {
 });
 
 test('does not say "not found" of an edital that was partly read', async () => {
-  await renderCard(PARTLY_READ);
+  await renderCard(PARTIAL_READING);
 
   expect(await screen.findAllByText('Não verificado')).toHaveLength(9);
   expect(screen.queryByText('Não encontrado')).toBeNull();

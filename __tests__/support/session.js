@@ -35,7 +35,7 @@ export function buildTokens({
   };
 }
 
-function stubUnlessStubbed(path, body) {
+function stubDefaultResponse(path, body) {
   if (!apiMock.handlers.get.some(({url}) => url === path)) {
     apiMock.onGet(path).reply(200, body);
   }
@@ -52,9 +52,9 @@ export async function prepareSession(
     isSignedIn = true,
   },
 ) {
-  stubUnlessStubbed('/me', user);
-  stubUnlessStubbed('/organizations', buildPage(organizations));
-  stubUnlessStubbed('/entitlement', {
+  stubDefaultResponse('/me', user);
+  stubDefaultResponse('/organizations', buildPage(organizations));
+  stubDefaultResponse('/entitlement', {
     tier,
     expires_at: null,
     is_premium: tier !== 'free',

@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import ContractEndRow from '../../src/screens/tasks/ContractEndRow';
 import {apiMock, buildPage, getRequestBodies, renderScreen} from '../support';
 import {pressButton, pressControl} from '../support/pressControl';
-import {fixClock, stubCard} from './fixtures';
+import {mockCurrentDate, stubCard} from './fixtures';
 
 const CARD_PATH = '/opportunities/card-1';
 const CONTRACT = {
@@ -13,7 +13,7 @@ const CONTRACT = {
   end_date: '2028-01-31',
 };
 
-fixClock();
+mockCurrentDate();
 
 function renderRow(overrides, options) {
   const card = stubCard({

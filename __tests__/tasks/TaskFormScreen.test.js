@@ -13,14 +13,14 @@ import {
   renderScreen,
 } from '../support';
 import {pressButton, pressControl} from '../support/pressControl';
-import {buildTask, fixClock, stubCard} from './fixtures';
+import {buildTask, mockCurrentDate, stubCard} from './fixtures';
 
 const TASKS_PATH = '/opportunities/card-1/tasks';
 const TASK_PATH = '/tasks/task-1';
 const TERM_PATH = '/opportunities/card-1/term-end';
 const TERM_END = {due_at: '2027-01-19T18:00:00-03:00', holidays: []};
 
-fixClock();
+mockCurrentDate();
 
 async function renderForm(params) {
   apiMock.onPost(TASKS_PATH).reply(201, buildTask());

@@ -4,7 +4,7 @@ import OpportunityDetailScreen from '../../src/screens/board/detail/OpportunityD
 import OpportunityCard from '../../src/screens/board/OpportunityCard';
 import {apiMock, getRequestBodies, renderScreen} from '../support';
 import {pressButton, pressControl} from '../support/pressControl';
-import {buildTask, fixClock, stubCard} from './fixtures';
+import {buildTask, mockCurrentDate, stubCard} from './fixtures';
 
 const OVERDUE_TASK = buildTask({
   id: 'task-2',
@@ -12,7 +12,7 @@ const OVERDUE_TASK = buildTask({
   due_at: '2027-01-14T12:30:00Z',
 });
 
-fixClock();
+mockCurrentDate();
 
 function renderTab(options) {
   const params = {opportunityId: 'card-1', tab: 'tasks'};

@@ -3,7 +3,7 @@ import {buildCard, stubBoard} from '../board/fixtures';
 const NOW = '2027-01-14T10:00:00-03:00';
 
 /** Starts each test on a Thursday morning. The timers stay real. */
-export function fixClock() {
+export function mockCurrentDate() {
   const readRealTime = Date.now;
   let clock;
   beforeEach(() => {

@@ -16,7 +16,7 @@ const DEVICE_STATE_KEY = 'preview.device';
 const API_URL_KEY = 'preview.apiUrl';
 const HAS_LAUNCHED_KEY = 'preview.hasLaunched';
 
-// A reload stands for a restart of the app, which the device's state outlives.
+// A reload simulates a restart of the app, so the device's state is persisted.
 const device = createDeviceStore(
   JSON.parse(localStorage.getItem(DEVICE_STATE_KEY)),
 );
@@ -24,7 +24,7 @@ device.subscribe(state => {
   localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
 });
 
-/** Tokens that a test stores before the first launch are not a reinstall's leftovers. */
+/** Tokens that a test stores before the first launch must not count as those of an earlier installation. */
 async function openPreviewDatabase() {
   const database = await openDatabase();
   if (!localStorage.getItem(HAS_LAUNCHED_KEY)) {

@@ -62,7 +62,7 @@ export function createBrowserFiles(device) {
     },
     save: createFakeSaveDialog(device),
     delete: deleteLocalFile,
-    // A leftover file costs the preview nothing.
+    // The preview does not delete unused files.
     retainUploads: async () => {},
     // Downloads are held in memory only.
     clearDownloads: async () => {},

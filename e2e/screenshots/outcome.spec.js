@@ -1,7 +1,7 @@
 import {expect, test} from '../support';
 import {getCard, openBoard} from '../support/boardDriver';
 import {getButton} from '../support/locators';
-import {createSubmittedBid, RIVAL} from '../support/outcomes';
+import {createSubmittedBid, COMPETITOR} from '../support/outcomes';
 
 async function openCard(app, account, card) {
   await app.open(account);
@@ -33,26 +33,30 @@ test('seeded loss', async ({app, capture, page, server}) => {
 });
 
 test('loss', async ({app, capture, page}) => {
-  const {account, card, decideItems} = await createSubmittedBid();
-  await decideItems(RIVAL, {tipoPessoa: 'PF', valorUnitarioHomologado: 8});
+  const {account, card, publishItemResults} = await createSubmittedBid();
+  await publishItemResults(COMPETITOR, {
+    tipoPessoa: 'PF',
+    valorUnitarioHomologado: 8,
+  });
   await openCard(app, account, card);
   await expect(getButton(page, 'Confirmar como Perdida')).toBeVisible();
   await capture('lost');
 });
 
 test('later items and a cancellation', async ({app, capture, page}) => {
-  const {account, card, path, own, decideItems} = await createSubmittedBid();
+  const {account, card, path, ownSupplier, publishItemResults} =
+    await createSubmittedBid();
   await account.api.post(`${path}/moves`, {
     to_stage: 'awarded',
     awarded_value: '900.00',
   });
-  await decideItems(own, own);
+  await publishItemResults(ownSupplier, ownSupplier);
   await openCard(app, account, card);
   await expect(getButton(page, 'Usar o valor do portal')).toBeVisible();
   await capture('other-value');
 
-  const cancelled = {...own, situacaoCompraItemResultadoId: 2};
-  await decideItems(cancelled, cancelled);
+  const cancelled = {...ownSupplier, situacaoCompraItemResultadoId: 2};
+  await publishItemResults(cancelled, cancelled);
   await app.navigate('Alerts');
   await getButton(page, /O resultado mudou/).waitFor();
   await capture('alerts');

@@ -2,7 +2,7 @@ import {expect, test} from '../support';
 import {getButton, getField} from '../support/locators';
 import {buildHospitalRecord, openSearch, submitSearch} from '../support/search';
 
-async function searchUntilText(page, text, expectedText) {
+async function searchAndWaitForText(page, text, expectedText) {
   await submitSearch(page, text);
   await expect(page.getByText(expectedText).last()).toBeVisible();
 }
@@ -11,16 +11,16 @@ test('results', async ({app, page, server, capture}) => {
   await openSearch(app, await server.createAccount());
   await expect(page.getByText(/^\d+ licitações/)).toBeVisible();
   await capture('start');
-  await searchUntilText(page, 'papel toalha', /^Item \d+:/);
+  await searchAndWaitForText(page, 'papel toalha', /^Item \d+:/);
   await capture('results');
-  await searchUntilText(page, 'xilofone', 'Nada encontrado');
+  await searchAndWaitForText(page, 'xilofone', 'Nada encontrado');
   await capture('empty-filtered');
   await getButton(page, 'Buscar sem filtros').click();
   await expect(page.getByText('busca a expressão exata')).toBeVisible();
   await capture('empty');
-  await searchUntilText(page, 'papel '.repeat(40), 'Busca longa demais');
+  await searchAndWaitForText(page, 'papel '.repeat(40), 'Busca longa demais');
   await capture('too-long');
-  await searchUntilText(page, '', 'Buscas recentes');
+  await searchAndWaitForText(page, '', 'Buscas recentes');
   await capture('recent');
 });
 
@@ -31,19 +31,23 @@ test('reading of the text', async ({app, page, server, capture}) => {
   await page.getByRole('searchbox').fill('dedetiz');
   await expect(page.getByText('Inclui dedetização.')).toBeVisible();
   await capture('completions');
-  await searchUntilText(page, 'detetização hospital dourados', /^Mostrando/);
+  await searchAndWaitForText(
+    page,
+    'detetização hospital dourados',
+    /^Mostrando/,
+  );
   await capture('corrected');
   await getButton(page, 'Remover controle de pragas').click();
   await getButton(page, 'Buscar como digitei').click();
   await expect(page.getByText(/como foi digitado/)).toBeVisible();
   await capture('exact');
-  await searchUntilText(
+  await searchAndWaitForText(
     page,
     record.numeroControlePNCP,
     /identifica a licitação/,
   );
   await capture('reference');
-  await searchUntilText(
+  await searchAndWaitForText(
     page,
     'https://example.com/edital/1',
     /Ainda não temos/,
@@ -109,7 +113,7 @@ test('saving', async ({app, page, server, capture}) => {
   await getButton(page, 'Prazo').click();
   await getButton(page, '30 dias').click();
   await getButton(page, 'Aplicar').click();
-  await searchUntilText(page, 'papel toalha', /^Item \d+:/);
+  await searchAndWaitForText(page, 'papel toalha', /^Item \d+:/);
   await getButton(page, 'Monitorar esta busca').click();
   await capture('save');
   await getButton(page, 'Criar regra').click();
@@ -123,9 +127,9 @@ test('failures', async ({app, page, server, capture}) => {
   await expect(page.getByText('Mais recentes')).toBeVisible();
   await capture('loading');
   await app.failRequests('/notices');
-  await searchUntilText(page, 'pneu', 'Não foi possível carregar');
+  await searchAndWaitForText(page, 'pneu', 'Não foi possível carregar');
   await capture('error');
   await app.goOffline();
-  await searchUntilText(page, 'luva', 'Tentar novamente');
+  await searchAndWaitForText(page, 'luva', 'Tentar novamente');
   await capture('offline');
 });

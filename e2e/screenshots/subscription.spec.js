@@ -78,7 +78,7 @@ test('consultancy', async ({app, capture, page, server}) => {
   await capture('offline');
 });
 
-async function subscribe(account, plan) {
+async function purchasePlan(account, plan) {
   const receipt = `fake:${plan}:${account.userId}:paid`;
   await account.api.post('/billing/purchases', {store: 'google_play', receipt});
 }
@@ -93,7 +93,7 @@ test('choice of organization', async ({app, capture, page, server}) => {
   ]) {
     await server.addOrganization(owner, {legalName, tier: 'free'});
   }
-  await subscribe(owner, 'consultancy');
+  await purchasePlan(owner, 'consultancy');
   await app.open(owner);
   await app.navigate('Subscription');
   await expect(page.getByText('5 de 20 empresas em uso')).toBeVisible();
@@ -118,7 +118,7 @@ test('choice of organization', async ({app, capture, page, server}) => {
 
 test('co-owner', async ({app, capture, page, server}) => {
   const payer = await server.createAccount({tier: 'free'});
-  await subscribe(payer, 'professional');
+  await purchasePlan(payer, 'professional');
   await app.open(await server.addMember(payer, {role: 'owner'}));
   await app.navigate('Subscription');
   await expect(page.getByText(/A assinatura de Marina Duarte/)).toBeVisible();

@@ -49,7 +49,7 @@ const UNREAD = {
   page_count: 0,
   read_page_count: 0,
 };
-const NOTHING_READ = {facts: [], is_edital_read: false};
+const EMPTY_READING = {facts: [], is_edital_read: false};
 
 function buildPartialSummary(summary) {
   const [firstFact, ...otherFacts] = summary.facts;
@@ -146,7 +146,7 @@ for (const [name, changes, text] of [
   test(name, async ({app, capture, page, server}) => {
     await openChangedSummary(
       {app, page, server},
-      () => ({...NOTHING_READ, ...changes}),
+      () => ({...EMPTY_READING, ...changes}),
       text,
     );
     await capture(name);

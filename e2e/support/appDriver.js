@@ -73,7 +73,7 @@ export function createAppDriver(page) {
       ),
 
     /** Lets the server process the next matching request, and drops its response. */
-    loseNextResponse(method, path) {
+    dropNextResponse(method, path) {
       let isLost = false;
       return page.route(apiUrl + path, async route => {
         if (isLost || route.request().method() !== method) {

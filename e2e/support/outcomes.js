@@ -6,7 +6,7 @@ import {
   runJobs,
 } from './serverDriver';
 
-export const RIVAL = {
+export const COMPETITOR = {
   niFornecedor: createCnpj(),
   nomeRazaoSocialFornecedor: 'Concorrente de Exemplo Ltda',
 };
@@ -40,7 +40,7 @@ export async function createSubmittedBid() {
   await account.api.post(`${path}/moves`, {to_stage: 'submitted'});
 
   /** Publishes one result for each item, in order, and raises the alerts. */
-  async function decideItems(...results) {
+  async function publishItemResults(...results) {
     await publishResults(
       noticeId,
       results.map((result, index) => ({
@@ -51,5 +51,11 @@ export async function createSubmittedBid() {
     );
     await runJobs();
   }
-  return {account, card, path, own: {niFornecedor: cnpj}, decideItems};
+  return {
+    account,
+    card,
+    path,
+    ownSupplier: {niFornecedor: cnpj},
+    publishItemResults,
+  };
 }

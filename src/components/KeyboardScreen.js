@@ -4,7 +4,7 @@ import {spacing} from '../styles';
 import Screen from './Screen';
 
 export default function KeyboardScreen({children, ...screenProps}) {
-  // The keyboard covers the home indicator, so its inset needs no more room.
+  // The keyboard covers the home indicator, so its inset needs no extra padding.
   const keyboardOffset = Math.min(0, spacing.md - useBottomInset());
 
   // An edge-to-edge Android window is not resized by the keyboard, so both

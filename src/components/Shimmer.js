@@ -21,8 +21,8 @@ export default function Shimmer({
   const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
 
   useEffect(() => {
-    const fade = withTiming(0.55, {duration: PULSE_DURATION_MS});
-    opacity.value = withRepeat(fade, -1, true);
+    const fadeAnimation = withTiming(0.55, {duration: PULSE_DURATION_MS});
+    opacity.value = withRepeat(fadeAnimation, -1, true);
     return () => cancelAnimation(opacity);
   }, [opacity]);
 

@@ -66,7 +66,7 @@ export function useSignUp(nextRoute) {
   return useSessionStart(signUp, {nextRoute});
 }
 
-/** Checks an e-mailed link and names its account, without using it up. */
+/** Checks an e-mailed link and names its account, without consuming it. */
 export function useLinkPreview(token) {
   const isSignedIn = Boolean(useCurrentUser());
   return useQuery({

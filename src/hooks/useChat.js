@@ -36,7 +36,7 @@ export function useChatMessages() {
  * @property {{kind: string, id: string, title?: string} | null} reference
  */
 
-/** Returns a function that forgets the unanswered question with `questionId`. */
+/** Returns a function that removes the unanswered question with `questionId`. */
 export function useDiscardQuestion() {
   const queryClient = useQueryClient();
   return useCallback(

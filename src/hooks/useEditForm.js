@@ -43,7 +43,7 @@ export function useEditForm({
     );
   }
 
-  const followRecord = useEffectEvent(() => {
+  const syncWithRecord = useEffectEvent(() => {
     const [seenValues, values] = [getSeenValues(), form.getValues()];
     const savedValues = toValues(record);
     const names = listChangedNames(seenValues, savedValues).filter(name =>
@@ -58,7 +58,7 @@ export function useEditForm({
   useEffect(() => {
     if (record) {
       seenRecords.current.push(record);
-      followRecord();
+      syncWithRecord();
     }
   }, [record]);
 
@@ -66,7 +66,7 @@ export function useEditForm({
     const values = form.getValues();
     const savedValues = toValues(current);
     seenRecords.current.push(current);
-    // A field of the form can stand for several fields of the API.
+    // A field of the form can map to several fields of the API.
     const isInConflict = name =>
       listChangedNames(
         toRequest(values),
@@ -76,7 +76,7 @@ export function useEditForm({
     setConflict({names, values, savedValues});
   }
 
-  /** The form can respell a value, and the server compares its own spelling. */
+  /** The form can reformat a value, and the server compares its stored format. */
   function getStoredValue(name, seenValue) {
     const seenRecord = seenRecords.current.findLast(other =>
       isSameValue(toRequest(toValues(other))[name], seenValue),

@@ -5,7 +5,7 @@ import {RECENT_SEARCHES_KEY} from '../api/queryKeys';
 const MAX_RECENT_SEARCH_COUNT = 8;
 
 /**
- * The texts live only in the persisted query cache, which is per user and
+ * The texts are stored only in the persisted query cache, which is per user and
  * organization and is cleared on sign-out.
  */
 export function useRecentSearches() {

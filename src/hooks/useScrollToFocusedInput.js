@@ -3,7 +3,7 @@ import {Keyboard, TextInput} from 'react-native';
 
 // On Android, the layout starts to change only after `keyboardDidShow`.
 const LAYOUT_DELAY_MS = 300;
-// Room for the field's hint or error.
+// Space for the field's hint or error.
 const BOTTOM_MARGIN = 32;
 
 function scrollToFocusedInput(scrollView, footerHeight) {

@@ -17,7 +17,7 @@ import {useScreenQuery} from './useScreenQuery';
 // Each pause in typing makes a query, so unused ones leave the cache soon.
 const SEARCH_GC_TIME_MS = 60_000;
 const COMPLETION_DEBOUNCE_MS = 150;
-const HALF_TYPED_WORD_PATTERN = /[a-zà-ÿ]{3}$/i;
+const PARTIAL_WORD_PATTERN = /[a-zà-ÿ]{3}$/i;
 
 export function useNoticeCount(params) {
   return useScreenQuery({
@@ -38,12 +38,12 @@ export function useNoticeSearch(params, order) {
 
   // The list has the only retry button, so results that arrive retry a count that failed earlier.
   const {refetch, isError, errorUpdatedAt} = countQuery;
-  const isCountBehind = isError && query.dataUpdatedAt >= errorUpdatedAt;
+  const shouldRetryCount = isError && query.dataUpdatedAt >= errorUpdatedAt;
   useEffect(() => {
-    if (isCountBehind) {
+    if (shouldRetryCount) {
       refetch();
     }
-  }, [isCountBehind, refetch]);
+  }, [shouldRetryCount, refetch]);
 
   return {query, countQuery, explanation: query.data?.pages[0].explanation};
 }
@@ -54,13 +54,13 @@ export function useCompletions(text) {
   const {data = []} = useQuery({
     queryKey: [...SEARCH_KEY, 'completions', debouncedText],
     queryFn: ({signal}) => fetchCompletions(debouncedText, signal),
-    enabled: HALF_TYPED_WORD_PATTERN.test(debouncedText),
+    enabled: PARTIAL_WORD_PATTERN.test(debouncedText),
     placeholderData: keepPreviousData,
     gcTime: SEARCH_GC_TIME_MS,
     retry: false,
   });
   // Those of an earlier text stay only while they still complete this one.
-  return HALF_TYPED_WORD_PATTERN.test(text)
+  return PARTIAL_WORD_PATTERN.test(text)
     ? data.filter(completion => foldText(completion).startsWith(foldText(text)))
     : [];
 }

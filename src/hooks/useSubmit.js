@@ -3,7 +3,7 @@ import {useCallback, useRef, useState} from 'react';
 import {getErrorCode} from '../utils/errors';
 import {createUuid} from '../utils/ids';
 
-/** The attempts to store one thing. `created` is what an unanswered attempt stored. */
+/** The attempts to store one record. `created` is what an unanswered attempt stored. */
 function createSubmission() {
   return {idempotencyKey: createUuid(), created: null};
 }

@@ -80,15 +80,15 @@ export default {
 
   resend({id, payload, error}) {
     const {settings, lines, lots} = payload.edit;
-    const override = edit => overrideConflicts(edit, getConflicts(error));
+    const overrideEdit = edit => overrideConflicts(edit, getConflicts(error));
     return requeueMutation(id, {
       ...payload,
       // They were computed from the sheet as it was before the refusal.
       cardValues: {},
       edit: {
-        settings: settings && override(settings),
-        lines: lines?.map(override),
-        lots: lots?.map(override),
+        settings: settings && overrideEdit(settings),
+        lines: lines?.map(overrideEdit),
+        lots: lots?.map(overrideEdit),
       },
     });
   },

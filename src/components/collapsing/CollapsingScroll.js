@@ -15,7 +15,11 @@ export function useCollapseDistance() {
   return useContext(CollapseContext)?.distance ?? 0;
 }
 
-function DrivingScroll({component: ScrollComponent, collapse, ...scrollProps}) {
+function HeaderLinkedScroll({
+  component: ScrollComponent,
+  collapse,
+  ...scrollProps
+}) {
   const {distance, offset} = collapse;
   const scrollY = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(event => {
@@ -54,7 +58,7 @@ export default function CollapsingScroll({
 }) {
   const collapse = useContext(CollapseContext);
   return collapse ? (
-    <DrivingScroll
+    <HeaderLinkedScroll
       component={animatedComponent}
       collapse={collapse}
       {...scrollProps}

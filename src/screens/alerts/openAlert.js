@@ -10,7 +10,7 @@ function getTargetRoute({kind, target_id, opportunity_id, attachment_id}) {
       params: {opportunityId: opportunity_id, tab},
     };
   }
-  // A push that stands for several alerts has no single target.
+  // A push that groups several alerts has no single target.
   if (!target_id) {
     return {name: 'Alerts'};
   }

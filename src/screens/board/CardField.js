@@ -4,7 +4,7 @@ import {Chip, ChipRow, MoneyField, TextField} from '../../components';
 import {formatMoney, formatMoneyInput, parseMoney} from '../../utils/money';
 import {MAX_REASON_LENGTH} from '../../utils/stages';
 
-const USUAL_REASONS = ['price', 'documents', 'specification'];
+const PRESET_REASONS = ['price', 'documents', 'specification'];
 
 export function formatFieldText(name, value) {
   return name === 'reason' ? (value ?? '') : formatMoneyInput(value);
@@ -17,7 +17,7 @@ export function parseFieldText(name, text) {
 function ReasonField({form: {control, setValue}, stage}) {
   const {t} = useTranslation('board');
   const text = useWatch({control, name: 'reason'});
-  const reasons = USUAL_REASONS.map(key => t(`reasons.${stage}.${key}`));
+  const reasons = PRESET_REASONS.map(key => t(`reasons.${stage}.${key}`));
   return (
     <>
       <TextField

@@ -49,7 +49,7 @@ export default function ConflictCard({conflict, move, onDiscard}) {
   const lostValues = getLostValues(conflict, card);
   const names = Object.keys(lostValues);
 
-  function applyAgain() {
+  function reapplyMove() {
     if (lostStage) {
       move.requestMove(card, lostStage, lostValues);
     } else {
@@ -76,7 +76,7 @@ export default function ConflictCard({conflict, move, onDiscard}) {
       onOpen={() =>
         navigation.navigate('OpportunityDetail', {opportunityId: card.id})
       }
-      onApply={applyAgain}
+      onApply={reapplyMove}
       onDiscard={onDiscard}>
       <ConflictSide
         isOwn

@@ -16,7 +16,7 @@ import {
 export function useCardMove() {
   const {t} = useTranslation('board');
   const {isOwner} = useRole();
-  const queueing = useQueueMove();
+  const queueMutation = useQueueMove();
   const [step, setStep] = useState(null);
 
   const chooseStage = useCallback(card => setStep({name: 'stage', card}), []);
@@ -26,7 +26,7 @@ export function useCardMove() {
   /** Resolves to whether the move was stored. */
   async function storeMove(card, toStage, values, undoneMove) {
     try {
-      const movedCard = await queueing.mutateAsync({
+      const movedCard = await queueMutation.mutateAsync({
         card,
         toStage,
         values,
@@ -80,7 +80,7 @@ export function useCardMove() {
 
   return {
     step,
-    queueing,
+    queueMutation,
     chooseStage,
     confirmReopen,
     closeStep,

@@ -15,7 +15,7 @@ function countDays({first_day, last_day}) {
 }
 
 /** Returns `count` evenly spaced days, from the first of the period to the last. */
-function spreadDays(dashboard, count) {
+function sampleDays(dashboard, count) {
   const dayCount = countDays(dashboard);
   return Array.from({length: count}, (_, index) =>
     toBrasiliaTime(dashboard.first_day)
@@ -26,7 +26,7 @@ function spreadDays(dashboard, count) {
 
 /** Returns the value won so far at evenly spaced points, starting from zero. */
 export function getCumulativeValues(dashboard) {
-  const [, ...days] = spreadDays(dashboard, SEGMENT_COUNT + 1);
+  const [, ...days] = sampleDays(dashboard, SEGMENT_COUNT + 1);
   const sumUntil = lastDay =>
     dashboard.daily_awarded_values
       .filter(({day}) => day <= lastDay)
@@ -36,7 +36,7 @@ export function getCumulativeValues(dashboard) {
 
 export function getAxisLabels(dashboard) {
   const dayCount = countDays(dashboard);
-  return spreadDays(dashboard, LABEL_COUNT).map(day =>
+  return sampleDays(dashboard, LABEL_COUNT).map(day =>
     dayCount <= MAX_DAYS_WITH_DAY_LABELS
       ? formatDay(day)
       : `${formatMonth(day)} ${toBrasiliaTime(day).year()}`,

@@ -76,7 +76,7 @@ export default function CompanyProfileForm({header, profile}) {
     record: profile,
     toValues: convertToFormValues,
     toRequest: convertToRequest,
-    // A banner at the top of so long a form would be out of sight.
+    // A banner at the top of this long form would be outside the viewport.
     callbacks: {
       onError: error => showErrorToast(error, 'documents'),
     },

@@ -46,11 +46,11 @@ function FileActions({file}) {
   const {t} = useTranslation('documents');
   const {files, share} = useServices();
   const onError = () => showToast({message: t('file.saveFailed')});
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => share.shareFile(file),
     onError,
   });
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: () => files.save(file),
     onSuccess: isSaved => isSaved && showToast({message: t('file.saved')}),
     onError,
@@ -61,14 +61,14 @@ function FileActions({file}) {
         isExpanded
         variant="secondary"
         label={t('common:actions.share')}
-        onPress={() => sharing.mutate()}
+        onPress={() => shareMutation.mutate()}
       />
       <Button
         isExpanded
         icon="download-outline"
         label={t('common:actions.save')}
-        isBusy={saving.isPending}
-        onPress={() => saving.mutate()}
+        isBusy={saveMutation.isPending}
+        onPress={() => saveMutation.mutate()}
       />
     </ActionBar>
   );

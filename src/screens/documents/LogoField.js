@@ -6,7 +6,7 @@ import {useSetLogo} from '../../hooks/useCompanyProfile';
 import {useServices} from '../../services/ServicesContext';
 import {createStyles} from '../../styles';
 import {getErrorMessage} from '../../utils/errors';
-import {findFileProblem} from '../vault/uploadLimits';
+import {getFileErrorCode} from '../vault/uploadLimits';
 
 const LOGO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
@@ -36,7 +36,7 @@ export default function LogoField({uri}) {
 
   function setLogo(file) {
     setPickError(null);
-    if (file && findFileProblem(file) === 'tooLarge') {
+    if (file && getFileErrorCode(file) === 'tooLarge') {
       files.delete(file);
       setPickError(t('errors.logo_too_large'));
     } else {

@@ -28,11 +28,11 @@ function NoMatchesState() {
     return <FeedSkeleton />;
   }
   const cause = rules.data ? findEmptyCause(rules.items, canEdit) : 'noResults';
-  const isOff = cause === 'allRulesOff';
+  const areAllRulesInactive = cause === 'allRulesOff';
   return (
     <EmptyState
-      illustration={isOff ? 'rules' : 'feed'}
-      title={t(isOff ? 'empty.all.offTitle' : 'empty.all.title')}
+      illustration={areAllRulesInactive ? 'rules' : 'feed'}
+      title={t(areAllRulesInactive ? 'empty.all.offTitle' : 'empty.all.title')}
       message={t(`empty.all.${cause}`, {count: rules.items.length})}
       actionLabel={t('empty.all.action')}
       actionIcon="options-outline"

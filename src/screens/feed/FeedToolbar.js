@@ -78,7 +78,7 @@ export default function FeedToolbar({query, filter, order, onOrderChange}) {
           isOnline && <PortalStatus />
         )}
       </View>
-      {/* It stays when another order fails to load, as the way back. */}
+      {/* It stays when another order fails to load, so that the user can change the order back. */}
       {(hasMatches || order !== ORDERS[0]) && (
         <OrderLink
           order={order}

@@ -28,7 +28,7 @@ export default function MatchList({query, visit, header, empty}) {
     [applyAction, canEdit],
   );
 
-  function refresh() {
+  function refreshFeed() {
     visit.restart();
     return query.refetch();
   }
@@ -41,7 +41,7 @@ export default function MatchList({query, visit, header, empty}) {
         header={header}
         skeleton={<FeedSkeleton />}
         empty={empty}
-        onRefresh={refresh}
+        onRefresh={refreshFeed}
         {...viewTrackingProps}
       />
       {menuMatch && (

@@ -3,7 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useMarkMatchesSeen} from '../../hooks/useMatches';
 
-// A card that only flies past during a scroll has not been seen.
+// A card that is visible only briefly during a scroll does not count as seen.
 const VIEWABILITY_CONFIG = {
   itemVisiblePercentThreshold: 60,
   minimumViewTime: 500,

@@ -7,7 +7,7 @@ import {formatWholeMoney} from '../../utils/money';
 import {joinParts} from '../../utils/text';
 import {formatPartyName} from '../prices/priceText';
 
-const SOON_DAY_COUNT = 30;
+const EXPIRY_WARNING_DAY_COUNT = 30;
 
 export function describeLeadKind(lead, t) {
   return t(`expiring.kinds.${lead.kind}`, {count: lead.contract_count});
@@ -37,7 +37,9 @@ export default function LeadCard({lead, onPress}) {
   const {t} = useTranslation('market');
   const styles = useStyles();
   const tone =
-    getDaysUntil(lead.end_date) <= SOON_DAY_COUNT ? 'warning' : 'primary';
+    getDaysUntil(lead.end_date) <= EXPIRY_WARNING_DAY_COUNT
+      ? 'warning'
+      : 'primary';
   return (
     <Card isPadded={false} onPress={() => onPress(lead)} style={styles.card}>
       <View style={[styles.date, styles[tone]]}>

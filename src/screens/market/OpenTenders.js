@@ -7,7 +7,7 @@ import {buildBuyerFilters, buildQuery} from '../search/searchFilters';
 import {formatPartyName} from '../prices/priceText';
 import {formatCountOf} from './marketText';
 
-/** A buyer's nearest deadlines, and the way to all of its tenders in Search. */
+/** A buyer's nearest deadlines, and a link to all of its tenders in Search. */
 export default function OpenTenders({profile, onRefresh}) {
   const {t} = useTranslation('market');
   const navigation = useNavigation();

@@ -48,8 +48,9 @@ export default function AttachmentFileList({source, contents, page}) {
   const {t} = useTranslation('notice');
   const {colors} = useTheme();
   const navigation = useNavigation();
-  const opening = useOpenAttachmentFile(source);
-  const isOpening = file => opening.isPending && opening.variables === file;
+  const openMutation = useOpenAttachmentFile(source);
+  const isOpening = file =>
+    openMutation.isPending && openMutation.variables === file;
 
   function openFile(file) {
     if (isViewable(file)) {
@@ -58,8 +59,10 @@ export default function AttachmentFileList({source, contents, page}) {
         entryName: file.entry_name,
         page,
       });
-    } else if (!opening.isPending) {
-      opening.mutate(file, {onError: error => showErrorToast(error, 'notice')});
+    } else if (!openMutation.isPending) {
+      openMutation.mutate(file, {
+        onError: error => showErrorToast(error, 'notice'),
+      });
     }
   }
 

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text, TextLink} from '../../components';
 import {spacing} from '../../styles';
 
-// More than a phone's line holds, so that a collapsed text is always cut.
+// Exceeds one line on a phone, so that a collapsed text is always truncated.
 const MAX_CHARACTERS_PER_LINE = 65;
 
 export default function ExpandableText({text, collapsedLineCount}) {

@@ -14,7 +14,7 @@ import MissingDetailsState from './MissingDetailsState';
 import {isUndecided} from './noticeText';
 
 const MAX_QUERY_LENGTH = 100;
-// A shorter list is read faster than it is searched.
+// A shorter list has no search field.
 const MIN_SEARCHABLE_ITEM_COUNT = 6;
 
 function MatchedItemsFilter({match, canFilter, isSelected, onChange}) {

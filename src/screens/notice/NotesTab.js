@@ -25,7 +25,7 @@ export default function NotesTab({notice, query}) {
     });
 
   function renderAnnotation(annotation) {
-    // A pending annotation may already be on its way, so it cannot be changed.
+    // A pending annotation may already be in flight, so it cannot be changed.
     const hasMenu = annotation.isUnsent
       ? Boolean(annotation.refusal)
       : canEdit && annotation.author_id === user.id;

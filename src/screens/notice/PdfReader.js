@@ -17,17 +17,17 @@ import GoToPageSheet from './GoToPageSheet';
 /** A converted document's original is the one to fill in, such as a proposal template. */
 function OriginalFileBanner({source, file}) {
   const {t} = useTranslation('notice');
-  const opening = useOpenAttachmentFile(source);
+  const openMutation = useOpenAttachmentFile(source);
   return (
     <Banner
       isStrip
       message={t('viewer.converted')}
       actionLabel={t(
-        opening.isPending ? 'common:loading' : 'viewer.openOriginal',
+        openMutation.isPending ? 'common:loading' : 'viewer.openOriginal',
       )}
       onAction={() =>
-        !opening.isPending &&
-        opening.mutate(file, {
+        !openMutation.isPending &&
+        openMutation.mutate(file, {
           onError: error => showErrorToast(error, 'notice'),
         })
       }

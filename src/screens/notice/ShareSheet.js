@@ -39,7 +39,7 @@ export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {
   const {isOwner} = useRole();
   const user = useCurrentUser();
   const membersQuery = useActiveMembers();
-  const sharing = useShareNotice(noticeId);
+  const shareMutation = useShareNotice(noticeId);
   const {field: recipients} = useController({
     control: form.control,
     name: 'to_users',
@@ -73,9 +73,9 @@ export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {
       icon="paper-plane-outline"
       label={t('common:actions.send')}
       disabled={recipients.value.length === 0}
-      isBusy={sharing.isPending}
+      isBusy={shareMutation.isPending}
       onPress={form.handleSubmit(request =>
-        sharing.mutate(request, {onSuccess: confirmShare}),
+        shareMutation.mutate(request, {onSuccess: confirmShare}),
       )}
     />
   );
@@ -86,7 +86,7 @@ export default function ShareSheet({noticeId, form, onShareOutside, onClose}) {
       title={t('share.title')}
       footer={otherMembers.length > 0 && sendButton}
       onClose={onClose}>
-      <ErrorBanner error={sharing.error} namespace="notice" />
+      <ErrorBanner error={shareMutation.error} namespace="notice" />
       <Button
         variant="outline"
         icon="share-outline"

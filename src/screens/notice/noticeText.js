@@ -12,13 +12,13 @@ export function formatBuyer({agency, unit_name: unitName}) {
   return joinParts(agency, unitName);
 }
 
-/** Returns the start of proposals while it is ahead and still applies. */
+/** Returns the start of proposals while it is in the future and still applies. */
 export function getUpcomingStart({proposal_start: start, status}) {
   const isRunning = status === 'open' || status === 'challenged';
   return isRunning && Date.parse(start) > Date.now() ? start : null;
 }
 
-/** Whether the tender has yet to get a winner. */
+/** Whether the tender has no winner yet. */
 export function isUndecided({status}) {
   return status !== 'awarded' && status !== 'revoked';
 }

@@ -102,17 +102,17 @@ export function buildTimelineEntries(notice, t, openFile) {
   const deadlines = ADVERSE_STATUSES.includes(notice.status)
     ? []
     : listDeadlines(notice, t);
-  const hasPassed = ({at}) => Date.parse(at) <= Date.now();
+  const isPastEntry = ({at}) => Date.parse(at) <= Date.now();
 
   const pastEntries = [
     publication,
-    ...deadlines.filter(hasPassed),
+    ...deadlines.filter(isPastEntry),
     ...changes,
   ].sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
   const upcomingEntries = deadlines
     .filter(
       deadline =>
-        !hasPassed(deadline) && RUNNING_STATUSES.includes(notice.status),
+        !isPastEntry(deadline) && RUNNING_STATUSES.includes(notice.status),
     )
     .map((deadline, index) => ({
       ...deadline,

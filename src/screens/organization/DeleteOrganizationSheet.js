@@ -11,7 +11,7 @@ export default function DeleteOrganizationSheet({onClose}) {
   const {t} = useTranslation('organization');
   const name = useOrganization().legal_name;
   const {entitlement, isPremium, isLoading} = useEntitlement();
-  const mayBeSubscribed = isPremium || (!entitlement && !isLoading);
+  const showsBillingWarning = isPremium || (!entitlement && !isLoading);
   const {control} = useForm({defaultValues: {typedName: ''}});
   const typedName = useWatch({control, name: 'typedName'});
   const deletion = useDeleteOrganization({
@@ -28,7 +28,7 @@ export default function DeleteOrganizationSheet({onClose}) {
       onSubmit={() => deletion.mutate(typedName)}
       onClose={onClose}>
       <Text>{t('delete.warning')}</Text>
-      {mayBeSubscribed && (
+      {showsBillingWarning && (
         <Banner tone="warning" message={t('delete.billingWarning')} />
       )}
       <TextField

@@ -37,7 +37,7 @@ function Confirmation({card, outcome, move}) {
   );
 }
 
-function Reopening({card, move}) {
+function ReopenAction({card, move}) {
   const {t} = useTranslation('outcome');
   const {isOwner} = useRole();
   return (
@@ -91,7 +91,7 @@ function ValueUpdate({card, outcome}) {
 
 const COMPONENTS = {
   confirm: Confirmation,
-  reopen: Reopening,
+  reopen: ReopenAction,
   updateValue: ValueUpdate,
 };
 

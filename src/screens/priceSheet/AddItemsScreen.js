@@ -123,7 +123,7 @@ function AddItems({card, sheet}) {
   const {t} = useTranslation('priceSheet');
   const closeScreen = useCloseScreen();
   const noticeQuery = useNotice(card.notice_id);
-  const {applyChange, editing} = useQuickEdit(card, sheet);
+  const {applyChange, editMutation} = useQuickEdit(card, sheet);
   const typedLineSheet = useDisclosure();
   const [text, setText] = useState('');
   const q = useDebouncedValue(text.trim());
@@ -181,7 +181,7 @@ function AddItems({card, sheet}) {
           <Button
             isExpanded
             label={t('add.submit', {count})}
-            isBusy={editing.isPending}
+            isBusy={editMutation.isPending}
             onPress={addLines}
           />
         ) : (

@@ -12,7 +12,7 @@ import ValueField, {FieldRow} from './ValueField';
 /** Corrects the quantity and the price at which `line` was won. */
 export default function AwardSheet({card, sheet, line, onClose}) {
   const {t} = useTranslation('priceSheet');
-  const {form, values, editing, save} = useSheetForm({
+  const {form, values, editMutation, save} = useSheetForm({
     card,
     sheet,
     record: line,
@@ -29,7 +29,7 @@ export default function AwardSheet({card, sheet, line, onClose}) {
   return (
     <FormSheet
       title={t('item', {number: line.item_number})}
-      mutation={editing}
+      mutation={editMutation}
       onSubmit={() => save(onClose)}
       onClose={onClose}>
       <Text color="textSecondary">{t('results.awardHint')}</Text>

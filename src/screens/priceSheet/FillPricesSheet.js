@@ -44,7 +44,7 @@ export default function FillPricesSheet({
   onClose,
 }) {
   const {t} = useTranslation('priceSheet');
-  const {editing, editLines} = useQuickEdit(card, sheet);
+  const {editMutation, editLines} = useQuickEdit(card, sheet);
   const listLines = key =>
     lines.filter(line => isPositive(line[SOURCE_FIELDS[key]]));
   const [source, setSource] = useState(
@@ -67,7 +67,7 @@ export default function FillPricesSheet({
   return (
     <FormSheet
       title={t('menu.fill')}
-      mutation={editing}
+      mutation={editMutation}
       submitLabel={t('applyTo', {count: filledLines.length})}
       canSubmit={filledLines.length > 0}
       onSubmit={handleSubmit(fillPrices)}

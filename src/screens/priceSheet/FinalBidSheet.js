@@ -62,7 +62,7 @@ export default function FinalBidSheet({
   const {t} = useTranslation('priceSheet');
   const priceName = lot ? 'final_total' : 'final_unit_price';
   const name = isDiscountSheet(sheet) ? 'final_discount_percent' : priceName;
-  const {form, values, editing, save} = useSheetForm({
+  const {form, values, editMutation, save} = useSheetForm({
     card,
     sheet,
     record: lot ?? line,
@@ -81,7 +81,7 @@ export default function FinalBidSheet({
       title={
         lot ? t('lot', {name: lot.name}) : t('item', {number: line.item_number})
       }
-      mutation={editing}
+      mutation={editMutation}
       onSubmit={submitForm}
       onClose={onClose}>
       <ValueField

@@ -49,7 +49,7 @@ function Fact({label, text}) {
   );
 }
 
-/** The lowest bid that keeps the margin, in type that is read at arm's length. */
+/** The lowest bid that keeps the margin, in a large font. */
 export default function FloorCard({
   title,
   description,

@@ -26,11 +26,11 @@ function References({line, noticeId}) {
   const {t} = useTranslation('priceSheet');
   const number = line.is_typed ? null : line.item_number;
   const prediction = useItemPriceSummary(noticeId, number)?.prediction;
-  const describe = (name, price) =>
+  const formatReferencePrice = (name, price) =>
     price && `${t(`references.${name}`)} ${formatUnitPrice(price)}`;
   const text = joinParts(
-    describe('minimum', line.minimum_price),
-    describe('estimate', line.estimated_unit_price),
+    formatReferencePrice('minimum', line.minimum_price),
+    formatReferencePrice('estimate', line.estimated_unit_price),
   );
   return (
     <View>

@@ -37,7 +37,7 @@ const FIELD_ROWS = [
 ];
 // A description of up to this length fits in the header.
 const HEADER_CHARACTER_COUNT = 20;
-// The editor shows the initial proposal, whatever the session made of it.
+// The editor shows the initial proposal, without the session's final bid.
 const NO_FINAL_BID = {final_unit_price: null, final_discount_percent: null};
 
 function describePriceHistory(line, t) {
@@ -82,7 +82,7 @@ function EditorFooter({position, canEdit, onOpen, onClose}) {
 }
 
 /**
- * Prices one line, and saves it on the way to another. The inputs stay mounted, so the
+ * Prices one line, and saves it before opening another. The inputs stay mounted, so the
  * keyboard stays on the same field, like the cursor in a spreadsheet's column.
  */
 export default function LineEditor({
@@ -99,7 +99,7 @@ export default function LineEditor({
   const [isDiscount] = useState(isDiscountSheet(sheet));
   const bidName = isDiscount ? 'discount_percent' : 'unit_price';
   const names = [...FIELD_ROWS.flat(), bidName];
-  const {form, values, editing, save} = useSheetForm({
+  const {form, values, editMutation, save} = useSheetForm({
     card,
     sheet,
     record: line,
@@ -108,7 +108,7 @@ export default function LineEditor({
   const {applyChange, removeLines} = useQuickEdit(card, sheet);
   const [isClosing, setIsClosing] = useState(false);
   const description = collapseWhitespace(line.description);
-  // On the way to 0,50 the price is zero, which deserves no warning.
+  // While 0,50 is being typed the price is zero, which must not show a warning.
   const typedValues =
     values.unit_price === '0.00' ? {...values, unit_price: null} : values;
   const preview = calculateLine(
@@ -190,7 +190,7 @@ export default function LineEditor({
         </View>
       }
       contentContainerStyle={styles.content}>
-      <ErrorBanner error={editing.error} />
+      <ErrorBanner error={editMutation.error} />
       {description.length > HEADER_CHARACTER_COUNT && (
         <ExpandableText text={description} collapsedLineCount={2} />
       )}

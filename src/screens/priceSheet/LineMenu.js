@@ -6,7 +6,7 @@ import {useSheetForm} from './useSheetForm';
 
 function ItemSheet({card, sheet, line, onClose}) {
   const {t} = useTranslation('priceSheet');
-  const {form, editing, save} = useSheetForm({
+  const {form, editMutation, save} = useSheetForm({
     card,
     sheet,
     record: line,
@@ -15,7 +15,7 @@ function ItemSheet({card, sheet, line, onClose}) {
   return (
     <FormSheet
       title={t('item', {number: line.item_number})}
-      mutation={editing}
+      mutation={editMutation}
       onSubmit={() => save(onClose)}
       onClose={onClose}>
       <ItemFields control={form.control} />

@@ -60,11 +60,11 @@ export default function LineResult({
 }) {
   const {t} = useTranslation('priceSheet');
   const {canEdit} = useRole();
-  const describe = (key, price) =>
+  const formatResultPrice = (key, price) =>
     price && t(`results.${key}`, {value: formatUnitPrice(price)});
   const prices = joinParts(
-    describe('yourPrice', line.price),
-    describe('winningPrice', line.portal_result?.winning_unit_price),
+    formatResultPrice('yourPrice', line.price),
+    formatResultPrice('winningPrice', line.portal_result?.winning_unit_price),
   );
   return (
     <Card style={styles.card}>

@@ -46,7 +46,7 @@ function LinePager({card, query, firstNumber, itemNumbers}) {
   );
 }
 
-/** Opens `itemNumber`, and walks through `itemNumbers` or else the whole sheet. */
+/** Opens `itemNumber`, and steps through `itemNumbers` or else the whole sheet. */
 export default function LineScreen({route}) {
   const {opportunityId, itemNumber, itemNumbers} = route.params;
   const {t} = useTranslation('priceSheet');

@@ -13,7 +13,7 @@ function suggestLotName({lots}) {
 /** Puts `lines` in one lot, or takes them out of theirs. */
 export default function LotSheet({card, sheet, lines, onSaved, onClose}) {
   const {t} = useTranslation('priceSheet');
-  const {editing, editLines} = useQuickEdit(card, sheet);
+  const {editMutation, editLines} = useQuickEdit(card, sheet);
   const {control, handleSubmit} = useForm({
     defaultValues: {lot: suggestLotName(sheet)},
   });
@@ -25,7 +25,7 @@ export default function LotSheet({card, sheet, lines, onSaved, onClose}) {
   return (
     <FormSheet
       title={t('menu.lot')}
-      mutation={editing}
+      mutation={editMutation}
       submitLabel={t('applyTo', {count: lines.length})}
       onSubmit={submitForm}
       onClose={onClose}>

@@ -57,7 +57,7 @@ function FilterChips({lines, filter, onChange}) {
   );
 }
 
-/** Returns a stable function that opens a line, from which the editor walks through `lines`. */
+/** Returns a stable function that opens a line, from which the editor steps through `lines`. */
 function useOpenLine(card, lines) {
   const navigation = useNavigation();
   const linesRef = useRef(lines);

@@ -52,8 +52,8 @@ function getFinalStage(lines, {awarded_total: awardedTotal}) {
   if (isPositive(awardedTotal)) {
     return 'awarded';
   }
-  const isOver = line => ['lost', 'void'].includes(getResult(line));
-  return lines.length > 0 && lines.every(isOver) ? 'lost' : null;
+  const isLostOrVoid = line => ['lost', 'void'].includes(getResult(line));
+  return lines.length > 0 && lines.every(isLostOrVoid) ? 'lost' : null;
 }
 
 function GroupResult({title, ...chipProps}) {

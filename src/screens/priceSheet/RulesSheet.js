@@ -13,7 +13,7 @@ const CHOICES = {
 /** Edits the sheet's settings, which the tender document states. */
 export default function RulesSheet({card, sheet, onSaved, onClose}) {
   const {t} = useTranslation('priceSheet');
-  const editing = useEditPriceSheet(card, sheet);
+  const editMutation = useEditPriceSheet(card, sheet);
   const [seenSettings] = useState(sheet.settings);
   const [settings, setSettings] = useState(seenSettings);
   const setValue = (name, value) => setSettings({...settings, [name]: value});
@@ -23,14 +23,14 @@ export default function RulesSheet({card, sheet, onSaved, onClose}) {
     if (Object.keys(edit.previous).length === 0) {
       onSaved();
     } else {
-      editing.mutate({edit: {settings: edit}}, {onSuccess: onSaved});
+      editMutation.mutate({edit: {settings: edit}}, {onSuccess: onSaved});
     }
   }
 
   return (
     <FormSheet
       title={t('rules.title')}
-      mutation={editing}
+      mutation={editMutation}
       onSubmit={saveSettings}
       onClose={onClose}>
       {Object.entries(CHOICES).map(([name, values]) => (

@@ -11,7 +11,7 @@ const MAX_NUMBER_LENGTH = 9;
 /** Adds a line that the user types, for an item that no portal lists. */
 export default function TypedLineSheet({card, sheet, onSaved, onClose}) {
   const {t} = useTranslation('priceSheet');
-  const editing = useEditPriceSheet(card, sheet);
+  const editMutation = useEditPriceSheet(card, sheet);
   const {control, handleSubmit} = useForm({
     defaultValues: {
       ...toTexts({}, ITEM_FIELDS),
@@ -24,7 +24,7 @@ export default function TypedLineSheet({card, sheet, onSaved, onClose}) {
 
   function addLine(texts) {
     const values = parseTexts(texts, ITEM_FIELDS);
-    editing.mutate(buildTypedLine(Number(texts.number), values, sheet), {
+    editMutation.mutate(buildTypedLine(Number(texts.number), values, sheet), {
       onSuccess: onSaved,
     });
   }
@@ -32,7 +32,7 @@ export default function TypedLineSheet({card, sheet, onSaved, onClose}) {
   return (
     <FormSheet
       title={t('add.type')}
-      mutation={editing}
+      mutation={editMutation}
       submitLabel={t('common:actions.add')}
       onSubmit={handleSubmit(addLine)}
       onClose={onClose}>

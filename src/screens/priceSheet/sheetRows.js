@@ -1,7 +1,7 @@
 import {groupByLot} from '../../utils/pricing/sheetCalculation';
 import {foldText} from '../../utils/text';
 
-// A shorter list is read faster than it is searched.
+// A shorter list has no search field.
 export const MIN_SEARCHABLE_COUNT = 6;
 export const MAX_QUERY_LENGTH = 100;
 

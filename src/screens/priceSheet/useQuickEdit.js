@@ -11,11 +11,11 @@ import {
 /** Edits without a form of their own. Each resolves to whether it was queued. */
 export function useQuickEdit(card, sheet) {
   const {t} = useTranslation('priceSheet');
-  const editing = useEditPriceSheet(card, sheet);
+  const editMutation = useEditPriceSheet(card, sheet);
 
   async function applyChange(change, {message, undo} = {}) {
     try {
-      await editing.mutateAsync(change);
+      await editMutation.mutateAsync(change);
     } catch {
       showToast({message: t('notSaved')});
       return false;
@@ -45,5 +45,5 @@ export function useQuickEdit(card, sheet) {
     });
   }
 
-  return {editing, applyChange, editLines, removeLines};
+  return {editMutation, applyChange, editLines, removeLines};
 }

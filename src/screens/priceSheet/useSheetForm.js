@@ -10,7 +10,7 @@ import {parseTexts, toTexts} from '../../utils/pricing/valueText';
  * `values` follows the typing. `save(onSaved)` queues what changed, with `addedValues`.
  */
 export function useSheetForm({card, sheet, record, names, addedValues}) {
-  const editing = useEditPriceSheet(card, sheet);
+  const editMutation = useEditPriceSheet(card, sheet);
   const onSavedRef = useRef(null);
   const toValues = source => toTexts(source, names);
   const toRequest = texts => parseTexts(texts, names);
@@ -40,7 +40,7 @@ export function useSheetForm({card, sheet, record, names, addedValues}) {
             ],
           }
         : {lots: [{name: record.name, ...changes, previous}]};
-    editing.mutate({edit}, {onSuccess});
+    editMutation.mutate({edit}, {onSuccess});
   }
 
   const {submit} = useEditForm({
@@ -63,5 +63,5 @@ export function useSheetForm({card, sheet, record, names, addedValues}) {
     form.handleSubmit(submit)();
   }
 
-  return {form, values, editing, save};
+  return {form, values, editMutation, save};
 }

@@ -22,7 +22,7 @@ import {
   getSupplier,
 } from './priceText';
 
-/** Everything about one award, with links to its winner, its buyer and its source. */
+/** The details of one award, with links to its winner, its buyer and its source. */
 export default function AwardSheet({award, onClose}) {
   const {t} = useTranslation('prices');
   const adjustedPrice = formatAdjustedPrice(award);

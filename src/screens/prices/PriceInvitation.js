@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListCard, ListRow} from '../../components';
 
-/** One row that tells the free tier what the items' cards would show. */
+/** One row that offers the free tier the items' likely prices. */
 export default function PriceInvitation() {
   const {t} = useTranslation('prices');
   const navigation = useNavigation();

@@ -24,7 +24,7 @@ function formatTick(price, ticks) {
   return isCompact ? formatCompactMoney(price) : formatUnitPrice(price);
 }
 
-function Drawing({series, ticks, xValues, width, selectedIndex}) {
+function PlotCanvas({series, ticks, xValues, width, selectedIndex}) {
   const {colors} = useTheme();
   const [min, max] = [ticks[0], ticks[ticks.length - 1]];
   const getY = price =>
@@ -115,7 +115,7 @@ export default function PricePlot({series, selectedIndex, onSelect}) {
           style={styles.touchArea}>
           {width > 0 && (
             <View style={styles.drawing}>
-              <Drawing
+              <PlotCanvas
                 series={series}
                 ticks={ticks}
                 xValues={xValues}

@@ -31,7 +31,7 @@ export function getPriceTicks(series) {
   );
 }
 
-/** Returns each point's position from 0 to 1, leaving room for the months without awards. */
+/** Returns each point's position from 0 to 1, leaving gaps for the months without awards. */
 export function getMonthPositions(series) {
   const firstMonth = toBrasiliaTime(series[0].month);
   const offsets = series.map(({month}) =>

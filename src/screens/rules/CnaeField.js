@@ -19,7 +19,7 @@ export default function CnaeField({control}) {
     COLLAPSED_COUNT,
     'cnaes.showAll',
   );
-  const listOthers = cnae => cnaes.filter(({code}) => code !== cnae.code);
+  const omitCnae = cnae => cnaes.filter(({code}) => code !== cnae.code);
 
   return (
     <FieldFrame label={t('cnaes.label')}>
@@ -30,7 +30,7 @@ export default function CnaeField({control}) {
           title={cnae.name ?? t('cnaes.unknown')}
           titleLines={4}
           subtitle={formatCnae(cnae.code)}
-          onRemove={() => field.onChange(listOthers(cnae))}
+          onRemove={() => field.onChange(omitCnae(cnae))}
         />
       ))}
       {toggle}
@@ -42,7 +42,7 @@ export default function CnaeField({control}) {
       />
       {sheet.isOpen && (
         <CnaeSheet
-          onSelect={cnae => field.onChange([cnae, ...listOthers(cnae)])}
+          onSelect={cnae => field.onChange([cnae, ...omitCnae(cnae)])}
           onClose={sheet.close}
         />
       )}

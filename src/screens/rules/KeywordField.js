@@ -34,7 +34,7 @@ export default function KeywordField({form, name, tone = 'primary'}) {
   );
   const changeField = changes =>
     field.onChange({...form.getValues(name), ...changes});
-  const listOthers = keyword =>
+  const omitKeyword = keyword =>
     form.getValues(name).keywords.filter(other => other !== keyword);
 
   function addDraft() {
@@ -54,7 +54,7 @@ export default function KeywordField({form, name, tone = 'primary'}) {
 
   function editKeyword(keyword) {
     addDraft();
-    changeField({keywords: listOthers(keyword), draft: keyword});
+    changeField({keywords: omitKeyword(keyword), draft: keyword});
   }
 
   return (
@@ -90,7 +90,7 @@ export default function KeywordField({form, name, tone = 'primary'}) {
               keyword={keyword}
               tone={tone}
               onEdit={() => editKeyword(keyword)}
-              onRemove={() => changeField({keywords: listOthers(keyword)})}
+              onRemove={() => changeField({keywords: omitKeyword(keyword)})}
             />
           ))}
         </View>

@@ -5,9 +5,9 @@ import {formatCount} from '../../utils/numbers';
 export default function KeywordJoinBanner({preview, onJoin}) {
   const {t} = useTranslation('rules');
   const join = preview.keyword_join;
-  const computeGain = name => join[name] - preview[name];
+  const computeCountIncrease = name => join[name] - preview[name];
   const countName =
-    computeGain('feed_count') > computeGain('alert_count')
+    computeCountIncrease('feed_count') > computeCountIncrease('alert_count')
       ? 'feed_count'
       : 'alert_count';
   return (

@@ -1,16 +1,22 @@
 import {removeRepeatedKeywords} from './keywordValues';
 
-function applyDifference(values, {previous, next, kept}) {
+function applyDifference(values, {previous, next, keptEntries}) {
   // An entry is a word or a CNAE.
   const getKey = entry => entry.code ?? entry;
-  const has = (list, entry) => list.map(getKey).includes(getKey(entry));
-  const remaining = values.filter(
-    entry => !has(previous, entry) || has(next, entry) || has(kept, entry),
+  const includesEntry = (list, entry) =>
+    list.map(getKey).includes(getKey(entry));
+  const remainingEntries = values.filter(
+    entry =>
+      !includesEntry(previous, entry) ||
+      includesEntry(next, entry) ||
+      includesEntry(keptEntries, entry),
   );
-  const added = next.filter(
-    entry => !has(previous, entry) && !has(remaining, entry),
+  const addedEntries = next.filter(
+    entry =>
+      !includesEntry(previous, entry) &&
+      !includesEntry(remainingEntries, entry),
   );
-  return [...remaining, ...added];
+  return [...remainingEntries, ...addedEntries];
 }
 
 /**
@@ -20,10 +26,10 @@ function applyDifference(values, {previous, next, kept}) {
 export function applyDraft({getValues, setValue}, previous, next, keptValues) {
   const changeValue = (name, value) =>
     setValue(name, value, {shouldDirty: true});
-  const listChanges = (draftField, kept) => ({
+  const listChanges = (draftField, keptEntries) => ({
     previous: previous[draftField],
     next: next[draftField],
-    kept,
+    keptEntries,
   });
 
   function changeKeywords(name, draftField) {

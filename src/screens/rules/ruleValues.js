@@ -31,7 +31,7 @@ export function convertToFormValues(partialRule) {
   const rule = {...EMPTY_CRITERIA, ...partialRule};
   return {
     name: rule.has_automatic_name ? '' : (rule.name ?? ''),
-    // The trades of an incomplete rule are only guesses from its terms.
+    // The trades of an incomplete rule are only inferred from its terms.
     offer: {
       ...EMPTY_OFFER,
       trade_ids: rule.is_incomplete ? [] : (rule.trade_ids ?? []),

@@ -9,7 +9,7 @@ import {convertToFormValues, convertToRequest, EMPTY_OFFER} from './ruleValues';
 const DEBOUNCE_MS = 400;
 
 /**
- * Keeps the form's codes and keywords in step with its `offer`: what the user
+ * Keeps the form's codes and keywords in sync with its `offer`: what the user
  * typed, the trades picked and the codes to start from.
  */
 export function useTradeDraft(form) {
@@ -59,15 +59,19 @@ export function useTradeDraft(form) {
   async function completeRule() {
     await applyOffer();
     const {keywords, cnae_codes} = convertToRequest(getValues());
-    const complete = await fetchDraft({keywords, cnae_codes});
+    const completedDraft = await fetchDraft({keywords, cnae_codes});
     const exclusions = removeRepeatedKeywords([
       ...listExclusions(getValues()),
-      ...complete.excluded_keywords,
+      ...completedDraft.excluded_keywords,
     ]);
-    setValue('included', {keywords: complete.words, draft: '', isJoined: true});
+    setValue('included', {
+      keywords: completedDraft.words,
+      draft: '',
+      isJoined: true,
+    });
     setValue('excluded', {keywords: exclusions, draft: ''});
-    setValue('cnaes', complete.cnae_details, {shouldDirty: true});
-    replaceOffer(complete.trades);
+    setValue('cnaes', completedDraft.cnae_details, {shouldDirty: true});
+    replaceOffer(completedDraft.trades);
   }
 
   const update = useMutation({mutationFn: action => action()});

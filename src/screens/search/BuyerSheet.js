@@ -12,13 +12,14 @@ function BuyerLookup(lookupProps) {
 
   function describeBuyer(buyer) {
     const {agency, unit_name: unitName, municipality, uf} = buyer;
-    const place = municipality && [municipality, uf].filter(Boolean).join('/');
+    const location =
+      municipality && [municipality, uf].filter(Boolean).join('/');
     return {
       icon: unitName ? 'git-branch-outline' : 'business-outline',
       label: unitName ?? agency,
       description: joinParts(
         unitName ? agency : formatCnpj(buyer.agency_cnpj),
-        place,
+        location,
       ),
     };
   }

@@ -21,7 +21,7 @@ import SearchChips from './SearchChips';
 import {
   buildSearchDefinition,
   buildSearchParams,
-  getLastingFilters,
+  omitStatusFilter,
 } from './searchFilters';
 import {useActiveFilters} from './useFilterLabels';
 
@@ -105,7 +105,7 @@ export default function SaveSearchSheet({
   const update = useUpdateRule(rule?.id);
   const mutation = rule ? update : creation;
   const mode = getSaveMode(query.q, filters, rule);
-  const activeFilters = useActiveFilters(getLastingFilters(filters));
+  const activeFilters = useActiveFilters(omitStatusFilter(filters));
   const {control, handleSubmit} = useForm({
     defaultValues: {
       name: rule?.name ?? suggestRuleName(query.q, activeFilters),

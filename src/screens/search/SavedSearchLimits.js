@@ -6,10 +6,10 @@ import {spacing} from '../../styles';
 /** What a rule made of this search leaves out. */
 export default function SavedSearchLimits({query, filters}) {
   const {t} = useTranslation('search');
-  const followsOpenOnly = filters.status.join() === 'open';
+  const isOpenOnly = filters.status.join() === 'open';
   const synonyms = query.excluded_synonym.join(', ');
   const limits = [
-    t(followsOpenOnly ? 'limits.notOpen' : 'limits.status'),
+    t(isOpenOnly ? 'limits.notOpen' : 'limits.status'),
     (filters.min_value || filters.max_value) && t('limits.value'),
     (filters.deadline_from || filters.deadline_to) && t('limits.deadline'),
     synonyms && t('limits.synonyms', {synonyms}),

@@ -1,10 +1,10 @@
 import {Chip, ChipRow} from '../../components';
-import {getLastingFilters} from './searchFilters';
+import {omitStatusFilter} from './searchFilters';
 import {useActiveFilters} from './useFilterLabels';
 
 /** The text and the filters that a saved search keeps. */
 export default function SearchChips({text, filters}) {
-  const activeFilters = useActiveFilters(getLastingFilters(filters));
+  const activeFilters = useActiveFilters(omitStatusFilter(filters));
   return (
     <ChipRow isWrapped>
       {Boolean(text) && <Chip icon="search" label={text} />}

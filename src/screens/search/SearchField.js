@@ -8,7 +8,7 @@ import {spacing} from '../../styles';
 const DEBOUNCE_MS = 500;
 
 /**
- * Keeps the typed text to itself until a pause, so a keystroke renders only this field.
+ * Debounces the typed text, so a keystroke renders only this field.
  * While the user types, completions take the place of `children`.
  */
 export default function SearchField({

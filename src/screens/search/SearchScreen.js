@@ -22,7 +22,7 @@ import {
   buildSearchParams,
   DEFAULT_FILTERS,
   EMPTY_FILTERS,
-  getLastingFilters,
+  omitStatusFilter,
   MAX_QUERY_LENGTH,
 } from './searchFilters';
 import SearchResults from './SearchResults';
@@ -47,9 +47,9 @@ export default function SearchScreen({navigation, route}) {
   const [openFilterName, setOpenFilterName] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
   const activeFilters = useActiveFilters(filters);
-  const hasLastingFilter =
-    useActiveFilters(getLastingFilters(filters)).length > 0;
-  const canSave = canEdit && (text !== '' || hasLastingFilter);
+  const hasSavableFilter =
+    useActiveFilters(omitStatusFilter(filters)).length > 0;
+  const canSave = canEdit && (text !== '' || hasSavableFilter);
 
   const openedSearch = route.params?.search;
   useEffect(() => {
@@ -152,7 +152,7 @@ export default function SearchScreen({navigation, route}) {
         <SearchResults
           params={buildSearchParams(query, filters)}
           order={order}
-          header={!text && !hasLastingFilter && suggestions}
+          header={!text && !hasSavableFilter && suggestions}
           tips={tips}
           saveAction={
             canSave && {

@@ -12,7 +12,7 @@ export function MunicipalitiesField({control}) {
   const {t} = useTranslation('search');
   const {field} = useController({control, name: 'municipalities'});
   const sheet = useDisclosure();
-  const listOthers = ({code}) =>
+  const omitMunicipality = ({code}) =>
     field.value.filter(other => other.code !== code);
   return (
     <>
@@ -32,7 +32,7 @@ export function MunicipalitiesField({control}) {
             <Chip
               key={municipality.code}
               label={formatMunicipality(municipality)}
-              onRemove={() => field.onChange(listOthers(municipality))}
+              onRemove={() => field.onChange(omitMunicipality(municipality))}
             />
           ))}
         </ChipRow>
@@ -41,7 +41,7 @@ export function MunicipalitiesField({control}) {
         <MunicipalitySheet
           title={t('filters.municipalities')}
           onSelect={selected =>
-            field.onChange([...listOthers(selected), selected])
+            field.onChange([...omitMunicipality(selected), selected])
           }
           onClose={sheet.close}
         />

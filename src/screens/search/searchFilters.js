@@ -40,7 +40,7 @@ export function buildSearchParams(
   query,
   {municipalities, distance, buyer, ...filters},
 ) {
-  // A challenged notice still takes proposals.
+  // A challenged notice still accepts proposals.
   const statuses = filters.status.flatMap(status =>
     status === 'open' ? ['open', 'challenged'] : status,
   );
@@ -58,7 +58,7 @@ export function buildSearchParams(
 }
 
 /** Drops the filter that a rule cannot have: it always follows open notices. */
-export function getLastingFilters(filters) {
+export function omitStatusFilter(filters) {
   return {...filters, status: []};
 }
 

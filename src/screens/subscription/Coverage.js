@@ -15,7 +15,7 @@ export default function Coverage({subscription, isPaidByOther}) {
   const fullList = useDisclosure();
   const {covered_organizations: covered, organization_limit: limit} =
     subscription;
-  const listed = fullList.isOpen
+  const visibleOrganizations = fullList.isOpen
     ? covered
     : covered.slice(0, COLLAPSED_NAME_COUNT);
   if (covered.length === 0) {
@@ -29,7 +29,7 @@ export default function Coverage({subscription, isPaidByOther}) {
             ? t('coverage.usage', {coveredCount: covered.length, limit})
             : t('coverage.single')}
         </Text>
-        {listed.map(({id, legal_name: name}) => (
+        {visibleOrganizations.map(({id, legal_name: name}) => (
           <IconText
             key={id}
             icon="checkmark-circle"
@@ -40,7 +40,7 @@ export default function Coverage({subscription, isPaidByOther}) {
             {name}
           </IconText>
         ))}
-        {listed.length < covered.length && (
+        {visibleOrganizations.length < covered.length && (
           <TextLink
             label={t('coverage.showAll', {coveredCount: covered.length})}
             onPress={fullList.open}

@@ -13,7 +13,7 @@ export function isSameFile(first, second) {
   );
 }
 
-/** Minutes, results and planning papers are left out on purpose. */
+/** Minutes, results and planning documents are excluded. */
 export function isTenderDocument(file) {
   return file.reason !== 'not_tender_document';
 }

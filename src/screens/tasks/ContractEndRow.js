@@ -18,7 +18,7 @@ export default function ContractEndRow({card}) {
   const emptyTitleKey = canEdit ? 'contract.set' : 'contract.unknown';
 
   function describeState() {
-    // The portal's date is news until it is taken, and again after an extension.
+    // The portal's date is shown while it differs from the card's, as after an extension.
     const isPublishedDate = contracts.some(
       ({end_date}) => end_date === endDate,
     );

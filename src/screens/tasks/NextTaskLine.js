@@ -8,7 +8,7 @@ import {
 } from '../../utils/tasks';
 import {joinParts} from '../../utils/text';
 
-/** The card's most urgent task, for its place on the board. */
+/** The card's most urgent task, as the board shows it. */
 export default function NextTaskLine({card}) {
   const {t} = useTranslation('tasks');
   const [task] = listOpenTasks(card);

@@ -5,7 +5,7 @@ import {NO_ASSIGNEE} from '../../offline/boardProjection';
 import {formatDateTime, toBrasiliaTime, toInstant} from '../../utils/dates';
 import {formatReminder} from './taskValues';
 
-const USUAL_MINUTES = [10, 30, 60, 180, 1440, 2880, 10080];
+const PRESET_REMINDER_MINUTES = [10, 30, 60, 180, 1440, 2880, 10080];
 
 function describeReminder({day, time, assignee, reminderMinutes}, t) {
   if (!reminderMinutes || !isValidTime(time)) {
@@ -25,7 +25,10 @@ function describeReminder({day, time, assignee, reminderMinutes}, t) {
 export default function ReminderField({control}) {
   const {t} = useTranslation('tasks');
   const values = useWatch({control});
-  const offeredMinutes = new Set([...USUAL_MINUTES, values.reminderMinutes]);
+  const offeredMinutes = new Set([
+    ...PRESET_REMINDER_MINUTES,
+    values.reminderMinutes,
+  ]);
   const options = [...offeredMinutes]
     .filter(Boolean)
     .map(value => ({value, label: formatReminder(value, t)}));

@@ -9,7 +9,7 @@ import {useServices} from '../../services/ServicesContext';
 import {radius, spacing} from '../../styles';
 import {formatFileSize} from '../../utils/numbers';
 import FileSourceButtons from './FileSourceButtons';
-import {findFileProblem} from './uploadLimits';
+import {getFileErrorCode} from './uploadLimits';
 
 function SelectedFile({file, isLocked, onRemove}) {
   const {t} = useTranslation('vault');
@@ -65,10 +65,10 @@ export default function FileField({control, isLocked, onChange}) {
   }
 
   function validateFile(newFile) {
-    const problem = findFileProblem(newFile);
-    if (problem) {
+    const errorCode = getFileErrorCode(newFile);
+    if (errorCode) {
       setRefusal(
-        t(`file.${problem}`, {
+        t(`file.${errorCode}`, {
           name: newFile.name,
           size: formatFileSize(newFile.sizeBytes),
         }),

@@ -42,7 +42,7 @@ export default function FileViewer({storedFile, title, actions, children}) {
   const [hasFailed, setHasFailed] = useState(false);
   const reportFailure = () => setHasFailed(true);
 
-  async function downloadAgain() {
+  async function retryDownload() {
     await query.refetch();
     setHasFailed(false);
   }
@@ -56,7 +56,7 @@ export default function FileViewer({storedFile, title, actions, children}) {
           message={t('viewer.failedMessage')}
           actionLabel={t('common:actions.retry')}
           actionIcon="refresh"
-          onAction={downloadAgain}
+          onAction={retryDownload}
         />
       );
     }

@@ -42,13 +42,13 @@ export function getDocumentState(document) {
   if (document.is_superseded) {
     return 'superseded';
   }
-  const isOldAndUndated =
+  const exceedsUndatedMaxAge =
     !document.expires_at &&
     isCertificate(getKind(document)) &&
     getDaysUntil(document.issued_at) < -UNDATED_CERTIFICATE_DAYS;
   return (
     getFlag(document) ??
-    (isOldAndUndated ? 'unknown_validity' : getExpiryStatus(document))
+    (exceedsUndatedMaxAge ? 'unknown_validity' : getExpiryStatus(document))
   );
 }
 

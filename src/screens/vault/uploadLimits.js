@@ -6,11 +6,11 @@ export const PDF_MIME_TYPE = 'application/pdf';
 export const ACCEPTED_MIME_TYPES = [PDF_MIME_TYPE, 'image/jpeg', 'image/png'];
 
 /**
- * Spares an upload that is certain to be refused. The server judges by content.
+ * Prevents an upload that the server would refuse. The server validates the content.
  *
  * @returns {'tooLarge' | 'wrongType' | 'empty' | null}
  */
-export function findFileProblem({sizeBytes, mimeType}) {
+export function getFileErrorCode({sizeBytes, mimeType}) {
   if (sizeBytes > MAX_FILE_BYTES) {
     return 'tooLarge';
   }

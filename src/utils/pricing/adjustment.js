@@ -3,7 +3,7 @@ import Big from 'big.js';
 import {
   computeTotal,
   divide,
-  getLowest,
+  findMinimum,
   sum,
   toAmount,
   truncate,
@@ -26,7 +26,7 @@ function reducePrices(items, bid, decimals) {
       second.quantity.cmp(first.quantity) || first.number - second.number,
   );
   for (const item of sortedItems) {
-    const increase = getLowest([
+    const increase = findMinimum([
       item.cap.minus(prices.get(item)),
       divide(remainder, item.quantity, decimals),
     ]);
@@ -37,7 +37,7 @@ function reducePrices(items, bid, decimals) {
 }
 
 /** Keeps `fixedPrices` unless they take the whole bid, and reduces the other items. */
-function spreadAround(items, fixedPrices, bid, decimals) {
+function reduceUnfixedPrices(items, fixedPrices, bid, decimals) {
   const available = bid.minus(
     sumTotals([...fixedPrices.keys()], item => fixedPrices.get(item)),
   );
@@ -51,7 +51,7 @@ function spreadAround(items, fixedPrices, bid, decimals) {
     .filter(item => prices.get(item).eq(0) && item.cap.gt(0))
     .map(item => [item, new Big(`1e-${decimals}`)]);
   return lowestPrices.length > 0
-    ? spreadAround(
+    ? reduceUnfixedPrices(
         items,
         new Map([...fixedPrices, ...lowestPrices]),
         bid,
@@ -80,6 +80,6 @@ export function spreadBid(lotItems, bid, decimals) {
   const pinnedPrices = indexCaps(items.filter(item => item.isPinned));
   const prices = cappedTotal.lte(bid)
     ? indexCaps(items)
-    : spreadAround(items, pinnedPrices, new Big(bid), decimals);
+    : reduceUnfixedPrices(items, pinnedPrices, new Big(bid), decimals);
   return new Map(items.map(item => [item.number, toAmount(prices.get(item))]));
 }

@@ -26,7 +26,7 @@ export function sum(values) {
   );
 }
 
-export function getLowest(values) {
+export function findMinimum(values) {
   return values
     .filter(Boolean)
     .map(value => new Big(value))
@@ -41,7 +41,7 @@ export function countDecimals(value) {
   return new Big(value).toFixed().split('.')[1]?.length ?? 0;
 }
 
-/** Returns the API's spelling of an amount: from two to four decimals. */
+/** Returns the API's format of an amount: from two to four decimals. */
 export function toAmount(value) {
   const amount = truncate(value, MAX_DECIMALS);
   return amount.toFixed(Math.max(MIN_DECIMALS, countDecimals(amount)));
@@ -49,8 +49,9 @@ export function toAmount(value) {
 
 /** Returns the decimals of a computed price: the tender's `limit`, or what `prices` need. */
 export function chooseDecimals(limit, prices) {
-  const needsMore = price => price && countDecimals(price) > MIN_DECIMALS;
-  return limit ?? (prices.some(needsMore) ? MAX_DECIMALS : MIN_DECIMALS);
+  const hasExtraDecimals = price =>
+    price && countDecimals(price) > MIN_DECIMALS;
+  return limit ?? (prices.some(hasExtraDecimals) ? MAX_DECIMALS : MIN_DECIMALS);
 }
 
 /** Returns 100 less each of `percents`, which can be null. */

@@ -51,14 +51,19 @@ export function hasFinalBid(line) {
 
 /** The prices before the bid for the line's lot is applied. */
 export function computeOwnPrices(line, {price_decimals: limit}) {
-  const initial = getPrice(line, line.unit_price, line.discount_percent, limit);
-  const final = getPrice(
+  const initialPrice = getPrice(
+    line,
+    line.unit_price,
+    line.discount_percent,
+    limit,
+  );
+  const finalPrice = getPrice(
     line,
     line.final_unit_price,
     line.final_discount_percent,
     limit,
   );
-  return {initial_price: initial, price: final ?? initial};
+  return {initial_price: initialPrice, price: finalPrice ?? initialPrice};
 }
 
 function computeFloors(line, {price_decimals: limit}) {

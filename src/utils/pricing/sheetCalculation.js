@@ -5,7 +5,7 @@ import {
   chooseDecimals,
   computePercent,
   computeTotal,
-  getLowest,
+  findMinimum,
   isPositive,
   sum,
   toAmount,
@@ -71,7 +71,7 @@ function spreadFinalTotal(lines, finalTotal, settings) {
     .map(line => ({
       number: line.item_number,
       quantity: line.quantity,
-      cap: getLowest(
+      cap: findMinimum(
         [line.price, line.initial_price, line.estimated_unit_price].filter(
           isPositive,
         ),

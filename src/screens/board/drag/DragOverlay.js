@@ -14,7 +14,7 @@ function LiftedCard({drag, width}) {
   const styles = useStyles();
   const {card, frame, targetStage, isOverChips} = useStore(drag.store);
   const {translation} = drag;
-  // Over the chips the card hangs below the pointer, so that they stay visible.
+  // Over the chips the card is drawn below the pointer, so that they stay visible.
   const offsetY = isOverChips ? frame.pointerOffsetY + CHIP_CLEARANCE : 0;
 
   const pointerStyle = useAnimatedStyle(() => ({

@@ -8,15 +8,15 @@ import OpportunityCard from '../OpportunityCard';
 const LONG_PRESS_MS = 300;
 
 function createDragGesture(card, {pointer, translation, liftCard, dropCard}) {
-  const liftThisCard = frame => liftCard(card, frame);
-  const dropThisCard = point => dropCard(card.id, point);
+  const handleLift = frame => liftCard(card, frame);
+  const handleDrop = point => dropCard(card.id, point);
   return Gesture.Pan()
     .withTestId(`drag-${card.id}`)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({absoluteX, absoluteY, x, y}) => {
       pointer.set({x: absoluteX, y: absoluteY});
       translation.set({x: 0, y: 0});
-      scheduleOnRN(liftThisCard, {
+      scheduleOnRN(handleLift, {
         x: absoluteX - x,
         y: absoluteY - y,
         pointerOffsetY: y,
@@ -32,7 +32,7 @@ function createDragGesture(card, {pointer, translation, liftCard, dropCard}) {
     })
     .onEnd(({absoluteX, absoluteY}, isCompleted) => {
       scheduleOnRN(
-        dropThisCard,
+        handleDrop,
         isCompleted ? {x: absoluteX, y: absoluteY} : null,
       );
     });
@@ -45,7 +45,7 @@ function DraggableCard({card, drag, onOpen, onMove}) {
   // A refetch can remove the card in the middle of its drag.
   useEffect(() => () => drag.dropCard(card.id, null), [card.id, drag]);
 
-  function openUnlessLifted() {
+  function handlePress() {
     if (!drag.store.getState().card) {
       onOpen(card);
     }
@@ -54,11 +54,7 @@ function DraggableCard({card, drag, onOpen, onMove}) {
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View collapsable={false} style={isLifted && styles.lifted}>
-        <OpportunityCard
-          card={card}
-          onOpen={openUnlessLifted}
-          onMove={onMove}
-        />
+        <OpportunityCard card={card} onOpen={handlePress} onMove={onMove} />
       </View>
     </GestureDetector>
   );
