@@ -28,6 +28,7 @@ from certame.production import create_services
 from certame.serving import (
     API_STATEMENT_TIMEOUT_SECONDS,
     WORKER_STATEMENT_TIMEOUT_SECONDS,
+    Address,
     configure_interpreter,
     parse_metrics_address,
     run_api,
@@ -48,7 +49,7 @@ ItemFile = Annotated[
 ]
 OrganizationReference = Annotated[str, typer.Argument(help="The organization's id or CNPJ.")]
 MetricsAddress = Annotated[
-    str | None,
+    Address | None,
     typer.Option(
         metavar="[HOST:]PORT", help="Serve Prometheus metrics there.", parser=parse_metrics_address
     ),

@@ -3,6 +3,8 @@
 import gc
 import os
 import sys
+from dataclasses import dataclass
+from functools import partial
 from tempfile import TemporaryDirectory
 
 import uvicorn
@@ -25,6 +27,12 @@ GC_ALLOCATION_THRESHOLD = 20_000
 WORKER_TIMEOUT_SECONDS = 60
 
 
+@dataclass(frozen=True)
+class Address:
+    host: str
+    port: int
+
+
 def configure_interpreter() -> None:
     # By default the collector scans every loaded module many times during a large batch.
     gc.freeze()
@@ -32,28 +40,29 @@ def configure_interpreter() -> None:
     sys.setswitchinterval(THREAD_SWITCH_SECONDS)
 
 
-def parse_metrics_address(text: str) -> str:
-    """Return `host:port`. Without a host in `text`, only this machine can connect."""
+def parse_metrics_address(text: str) -> Address:
+    """Parse `[host:]port`. Without a host, only this machine can connect."""
     host, _, port = text.rpartition(":")
-    return f"{host or '127.0.0.1'}:{int(port)}"
+    return Address(host or "127.0.0.1", int(port))
 
 
 def start_metrics_server(
-    services: Services, address: str | None, registry: CollectorRegistry = REGISTRY
+    services: Services, address: Address | None, registry: CollectorRegistry = REGISTRY
 ) -> None:
     if address:
-        host, _, port = address.rpartition(":")
         registry.register(DatabaseCollector(services))
-        start_http_server(int(port), host, registry)
+        start_http_server(address.port, address.host, registry)
 
 
 def run_api(
-    services: Services, host: str, port: int, process_count: int, metrics_address: str | None
+    services: Services, host: str, port: int, process_count: int, metrics_address: Address | None
 ) -> None:
+    run_uvicorn = partial(
+        uvicorn.run, host=host, port=port, access_log=False, log_config=None, log_level="info"
+    )
     if process_count == 1:
         start_metrics_server(services, metrics_address)
-        app = _load_app(services)
-        uvicorn.run(app, host=host, port=port, access_log=False, log_config=None, log_level="info")
+        run_uvicorn(_load_app(services))
         return
     with TemporaryDirectory(prefix="certame-metrics-") as directory:
         # Each child process writes its metrics to a file there.
@@ -61,16 +70,11 @@ def run_api(
         registry = CollectorRegistry()
         MultiProcessCollector(registry)  # type: ignore[no-untyped-call]
         start_metrics_server(services, metrics_address, registry)
-        uvicorn.run(
+        run_uvicorn(
             f"{__name__}:create_child_app",
             factory=True,
             workers=process_count,
             timeout_worker_healthcheck=WORKER_TIMEOUT_SECONDS,
-            host=host,
-            port=port,
-            access_log=False,
-            log_config=None,
-            log_level="info",
         )
 
 

@@ -7,12 +7,13 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Boolean, Row, Text, cast, column, func, select, table
+from sqlalchemy import Row, cast, func, select
 from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 from sqlalchemy.orm import Session
 
 from certame.board.models import Opportunity
 from certame.core.clock import get_brasilia_date, get_today
+from certame.summaries.models import SummaryStatus, TenderSummary
 from certame.vault.models import Document, DocumentType
 from certame.vault.queries import load_candidate_documents
 from certame.vault.requirements import (
@@ -23,15 +24,6 @@ from certame.vault.requirements import (
     get_requirement_state,
 )
 
-# Summaries import this package, so their table is named here instead of imported.
-SUMMARIES = table(
-    "tender_summaries",
-    column("tender_id", Text),
-    column("status"),
-    column("is_partial", Boolean),
-    column("required_documents", JSONB),
-    column("age_limits", JSONB),
-)
 # An Opportunity, or a row with its columns.
 Card = Opportunity | Row[*tuple[Any, ...]]
 
@@ -144,13 +136,13 @@ def _load_linked_documents(
 def _load_demands(session: Session, tender_ids: Collection[str]) -> dict[str, TenderDemands]:
     rows = session.execute(
         select(
-            SUMMARIES.c.tender_id,
+            TenderSummary.tender_id,
             func.jsonb_path_query_array(
-                SUMMARIES.c.required_documents, cast("$[*].requirement", JSONPATH), type_=JSONB
+                TenderSummary.required_documents, cast("$[*].requirement", JSONPATH), type_=JSONB
             ),
-            SUMMARIES.c.age_limits,
-            (cast(SUMMARIES.c.status, Text) == "ready") & ~SUMMARIES.c.is_partial,
-        ).where(SUMMARIES.c.tender_id.in_(tender_ids))
+            TenderSummary.age_limits,
+            (TenderSummary.status == SummaryStatus.READY) & ~TenderSummary.is_partial,
+        ).where(TenderSummary.tender_id.in_(tender_ids))
     )
     return {
         tender_id: TenderDemands(

@@ -14,11 +14,9 @@ from sqlalchemy import (
     bindparam,
     case,
     cast,
-    column,
     exists,
     func,
     select,
-    table,
     true,
 )
 from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
@@ -52,6 +50,7 @@ from certame.matching.models import NO_DEADLINE, Match
 from certame.notices.models import IS_CURRENT_NOTICE, Notice
 from certame.notices.schemas import NoticeSummary
 from certame.notices.tenders import select_tender_id
+from certame.price_sheets.models import SheetAction
 
 MAX_HISTORY_LENGTH = 100
 
@@ -106,11 +105,9 @@ def _select_assignee_name(value: InstrumentedAttribute[str | None]) -> ColumnEle
     return select(assignee.name).where(assignee.id == assignee_id).scalar_subquery()
 
 
-# Its package imports this one, so the table is named here instead of imported.
-SHEET_ACTIONS = table("sheet_actions", column("opportunity_id"), column("id"))
 IS_SHEET_CHANGE = exists().where(
-    SHEET_ACTIONS.c.opportunity_id == FieldChange.opportunity_id,
-    SHEET_ACTIONS.c.id == FieldChange.action_id,
+    SheetAction.opportunity_id == FieldChange.opportunity_id,
+    SheetAction.id == FieldChange.action_id,
 )
 FIELD_CHANGE_STATEMENT = (
     select(

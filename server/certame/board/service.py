@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import column, exists, or_, select, table
+from sqlalchemy import exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, selectinload
 
@@ -32,14 +32,12 @@ from certame.notices.models import Notice
 from certame.notices.private import check_notice_access, delete_private_notice
 from certame.notices.tenders import lock_tender, select_tender_id
 from certame.organizations.models import Member, MemberStatus
+from certame.price_sheets.models import PriceSheet
+from certame.proposals.models import BundleDownload, DeclarationConfirmation, ProposalTerms
 from certame.shares.models import Share
 from certame.vault.requirements import USUAL_REQUIREMENTS
 
-# Their packages import this one, so these tables are named here instead of imported.
-WORK_TABLES = [
-    table(name, column("opportunity_id"))
-    for name in ("price_sheets", "proposal_terms", "declaration_confirmations", "bundle_downloads")
-]
+WORK_MODELS = (PriceSheet, ProposalTerms, DeclarationConfirmation, BundleDownload)
 
 
 def get_opportunity(
@@ -98,7 +96,7 @@ def remove_opportunity(session: Session, org_id: UUID, user_id: UUID, opportunit
         FieldChange.opportunity_id == opportunity_id, FieldChange.by_user.is_distinct_from(user_id)
     )
     has_work = or_(
-        *(exists().where(rows.c.opportunity_id == opportunity_id) for rows in WORK_TABLES)
+        *(exists().where(model.opportunity_id == opportunity_id) for model in WORK_MODELS)
     )
     has_teammate_task = exists().where(
         Task.opportunity_id == opportunity_id,

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import column, select, table
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.accounts.models import AuthSession
@@ -25,9 +25,7 @@ from certame.idempotency.records import (
     find_exchange,
     store_exchange,
 )
-
-# Not the model, because the organizations feature imports this one.
-MEMBERS = table("members", column("org_id"), column("user_id"))
+from certame.organizations.models import Member
 
 
 @dataclass
@@ -112,6 +110,6 @@ def _find_user_id(session: Session, settings: Settings, access_token: str) -> UU
 def _check_membership(attempt: Attempt) -> None:
     """A stored response holds the organization's data, which a former member must not read."""
     user_id, org_id = attempt.user_id, attempt.fingerprint.org_id
-    statement = select(MEMBERS).filter_by(org_id=org_id, user_id=user_id)
+    statement = select(Member.org_id).filter_by(org_id=org_id, user_id=user_id)
     if user_id and org_id and not attempt.session.scalar(statement):
         raise NotFoundError("organization", org_id)

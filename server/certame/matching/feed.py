@@ -23,12 +23,12 @@ from certame.matching.feed_schemas import (
 from certame.matching.models import IS_PURSUED, Match, MatchState, MonitoringRule
 from certame.matching.reasons import build_reason_line, build_reasons, build_score_parts
 from certame.matching.views import build_unseen_condition
+from certame.notice_details.items import list_items
+from certame.notice_details.schemas import NoticeItemResponse
 from certame.notices.tenders import select_tender_id
 from certame.organizations.access import Membership
 from certame.reference.distances import get_distance_km
 from certame.reference.municipalities import get_municipality
-from certame.search.items import list_items
-from certame.search.schemas import NoticeItemResponse
 
 CLOSING_SOON_PERIOD = timedelta(hours=72)
 IS_BEFORE_DEADLINE = Match.is_open & (Match.closes_at > NOW)

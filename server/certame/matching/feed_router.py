@@ -17,10 +17,10 @@ from certame.matching.feed_schemas import (
     MatchStateRequest,
     MatchViewsRequest,
 )
+from certame.notice_details.schemas import NoticeItemResponse
 from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Editor, Reader
 from certame.reference.lookup import LookupQuery
-from certame.search.schemas import NoticeItemResponse
 
 router = APIRouter(tags=["matching"])
 

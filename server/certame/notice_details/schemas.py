@@ -1,8 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from certame.core.schemas import ResponseModel
-from certame.notices.models import NoticeEventType, NoticeStatus
+from pydantic import Field
+
+from certame.core.schemas import Money, ResponseModel
+from certame.notices.models import ItemOutcome, NoticeEventType, NoticeStatus, SmallBusinessBenefit
 from certame.notices.schemas import Attachment, NoticeSummary
 
 
@@ -52,3 +54,27 @@ class NoticeDetail(NoticeFields):
     # Oldest first.
     events: list[NoticeEventResponse]
     duplicates: list[DuplicateNotice]
+
+
+class ItemWinner(ResponseModel):
+    """Both `supplier_cnpj` and `supplier_name` are null for a natural person."""
+
+    supplier_cnpj: str | None
+    supplier_name: str | None
+    quantity: Money
+    unit_price: Money
+    discount_rate: float | None = Field(description="From the estimate, as a fraction.")
+    brand: str | None
+
+
+class NoticeItemResponse(ResponseModel):
+    number: int
+    description: str
+    quantity: Money | None
+    unit: str | None
+    unit_value: Money | None
+    total_value: Money | None
+    small_business_benefit: SmallBusinessBenefit | None
+    is_cancelled: bool
+    outcome: ItemOutcome | None
+    winners: list[ItemWinner] = []

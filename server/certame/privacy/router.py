@@ -5,6 +5,7 @@ from jinja2 import Environment, PackageLoader
 from certame.accounts.authentication import CurrentUser
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import AppServices, DatabaseSession
+from certame.core.downloads import build_download_headers
 from certame.organizations.access import Owner
 from certame.privacy import deletion, export
 from certame.privacy.schemas import AccountDeletionRequest, OrganizationDeletionRequest
@@ -35,7 +36,7 @@ def export_account(user: CurrentUser, session: DatabaseSession) -> Response:
     return Response(
         export.export_account(session, user),
         media_type="application/json",
-        headers={"Content-Disposition": 'attachment; filename="certame.json"'},
+        headers=build_download_headers("certame.json"),
     )
 
 

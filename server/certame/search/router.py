@@ -4,18 +4,15 @@ from fastapi import APIRouter, Query, Response
 
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import DatabaseSession
-from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from certame.core.schemas import NoticeId
-from certame.notices.paths import NOTICE_PATH
+from certame.core.downloads import build_download_headers
+from certame.core.pagination import Page
 from certame.organizations.access import Reader
-from certame.reference.lookup import LookupQuery
-from certame.search import buyers, export, items, service
+from certame.search import buyers, export, service
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import (
     Buyer,
     NoticeCount,
     NoticeFilters,
-    NoticeItemResponse,
     NoticeSearchRequest,
     OrderedSearchRequest,
     SearchFilterOptions,
@@ -67,22 +64,10 @@ def export_notices(
     return Response(
         export.export_notices(session, request, reader.language),
         media_type=XLSX_MEDIA_TYPE,
-        headers={"Content-Disposition": 'attachment; filename="certame-search.xlsx"'},
+        headers=build_download_headers("certame-search.xlsx"),
     )
 
 
 @router.get("/notices/filter-options")
 def get_search_filter_options(_member: Reader) -> SearchFilterOptions:
     return service.build_filter_options()
-
-
-@router.get(f"{NOTICE_PATH}/items")
-def list_notice_items(
-    notice_id: NoticeId,
-    _member: Reader,
-    session: DatabaseSession,
-    q: LookupQuery = "",
-    cursor: Cursor = None,
-    limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[NoticeItemResponse]:
-    return items.list_items(session, notice_id, q, cursor, limit)

@@ -8,13 +8,12 @@ from certame.core.cnpj import CNPJ_PATTERN, normalize_cnpj
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import (
     DateInput,
-    Money,
     MoneyInput,
     RequestModel,
     ResponseModel,
     ShortText,
 )
-from certame.notices.models import ItemOutcome, NoticeStatus, SmallBusinessBenefit
+from certame.notices.models import NoticeStatus
 from certame.notices.schemas import Attachment, ModalityCode, NoticeSummary
 from certame.reference.distances import RadiusKm
 from certame.reference.municipalities import MunicipalityCode, Uf
@@ -165,27 +164,3 @@ class ModalityOption(ResponseModel):
 class SearchFilterOptions(ResponseModel):
     modalities: list[ModalityOption]
     portals: list[str]
-
-
-class ItemWinner(ResponseModel):
-    """Both `supplier_cnpj` and `supplier_name` are null for a natural person."""
-
-    supplier_cnpj: str | None
-    supplier_name: str | None
-    quantity: Money
-    unit_price: Money
-    discount_rate: float | None = Field(description="From the estimate, as a fraction.")
-    brand: str | None
-
-
-class NoticeItemResponse(ResponseModel):
-    number: int
-    description: str
-    quantity: Money | None
-    unit: str | None
-    unit_value: Money | None
-    total_value: Money | None
-    small_business_benefit: SmallBusinessBenefit | None
-    is_cancelled: bool
-    outcome: ItemOutcome | None
-    winners: list[ItemWinner] = []

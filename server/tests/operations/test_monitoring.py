@@ -5,7 +5,7 @@ from prometheus_client import REGISTRY, CollectorRegistry
 from certame.core.clock import get_now
 from certame.core.jobs import Job
 from certame.operations.metrics import DatabaseCollector
-from certame.serving import parse_metrics_address
+from certame.serving import Address, parse_metrics_address
 from certame.worker import run_job
 from tests.notice_factories import create_notice
 
@@ -59,7 +59,7 @@ def test_api_does_not_serve_the_metrics(client):
 
 
 def test_metrics_are_on_loopback_by_default():
-    assert parse_metrics_address("9100") == "127.0.0.1:9100"
+    assert parse_metrics_address("9100") == Address("127.0.0.1", 9100)
 
 
 def test_health_names_a_delayed_queue(client, session):

@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 from certame.awards.tender_awards import load_tender_awards
 from certame.core.database import build_any_condition
 from certame.core.pagination import Page, fetch_page
+from certame.notice_details.schemas import ItemWinner, NoticeItemResponse
 from certame.notices.models import NoticeItem
 from certame.notices.tenders import get_listed_notice
 from certame.reference.lookup import build_lookup_terms
-from certame.search.schemas import ItemWinner, NoticeItemResponse
 
 ITEM_NUMBER_PATTERN = re.compile(r"\s*(?:item\s*)?([0-9]{1,9})\s*", re.IGNORECASE)
 # Both cases are listed because the database's locale may not fold accented letters.
