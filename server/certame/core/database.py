@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
@@ -132,6 +133,7 @@ def create_database_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         pool_pre_ping=True,
+        json_deserializer=from_json,
         # Bound values can be personal data or token hashes, and exceptions are logged.
         hide_parameters=True,
         connect_args={

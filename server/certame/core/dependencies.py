@@ -1,6 +1,6 @@
 """FastAPI dependencies for the services and for the request's database transaction."""
 
-from collections.abc import AsyncIterator, Callable, Iterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from typing import Annotated, TypeVar
 
@@ -22,20 +22,27 @@ async def get_services(request: Request) -> Services:
 AppServices = Annotated[Services, Depends(get_services)]
 
 
-async def acquire_database_permit(request: Request) -> AsyncIterator[None]:
+async def open_session(request: Request) -> AsyncIterator[Session]:
     # Requests wait for a connection on the event loop. If they waited in the thread pool, they
     # would occupy every thread and the requests that hold the connections could not finish.
     async with request.app.state.database_semaphore:
-        yield
+        session = request.app.state.services.session_factory()
+        is_successful = False
+        try:
+            yield session
+            is_successful = True
+        finally:
+            # Its own limiter, because every thread of the pool can be waiting for its locks.
+            with anyio.CancelScope(shield=True):
+                await anyio.to_thread.run_sync(
+                    _close_session, session, is_successful, limiter=anyio.CapacityLimiter(1)
+                )
 
 
-def open_session(
-    services: AppServices,
-    _permit: Annotated[None, Depends(acquire_database_permit, scope="function")],
-) -> Iterator[Session]:
-    with services.session_factory() as session:
-        yield session
-        session.commit()
+def _close_session(session: Session, should_commit: bool) -> None:
+    with session:
+        if should_commit:
+            session.commit()
 
 
 # The function scope commits before the response is sent, and releases the connection before a

@@ -1,20 +1,23 @@
 """Keyset pagination. A cursor holds the sort key of the last row of the previous page."""
 
 import base64
-from collections.abc import Callable, Sequence
-from functools import cache
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache, cached_property
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
 from pydantic import BaseModel, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, literal, tuple_
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy import BindParameter, Integer, Row, Select, asc, bindparam, desc, tuple_
+from sqlalchemy.orm import Session
 
+from certame.core.database import Expression
 from certame.core.errors import InvalidInputError
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+ROW_COUNT = bindparam("page_row_count", type_=Integer)
 
 ItemT = TypeVar("ItemT")
 RowT = TypeVar("RowT")
@@ -39,32 +42,78 @@ def decode_cursor(cursor: str, value_types: tuple[Any, ...]) -> tuple[Any, ...]:
         raise InvalidInputError("invalid_cursor", f"cursor {cursor!r} is malformed.") from error
 
 
+@dataclass(frozen=True)
+class PageQuery:
+    """The statements of a list. A frequent read keeps its instance, and binds its values."""
+
+    statement: Select[*tuple[Any, ...]]
+    # Not nullable, and together unique.
+    sort_columns: Sequence[Expression]
+    is_descending: bool = True
+    # Selected instead of `statement`, for the page's rows only. It has the last sort column.
+    details: Select[*tuple[Any, ...]] | None = None
+
+    def fetch_rows(
+        self, session: Session, parameters: Mapping[str, object], cursor: str | None, limit: int
+    ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+        """Return the rows of one page, which end with their sort key, and the next cursor."""
+        statement = self._later_page if cursor else self._first_page
+        values = {**parameters, ROW_COUNT.key: limit + 1}
+        if cursor:
+            value_types = tuple(column.type.python_type for column in self.sort_columns)
+            names = (parameter.key for parameter in self._last_key)
+            values |= zip(names, decode_cursor(cursor, value_types), strict=True)
+        rows = session.execute(statement, values).all()
+        if len(rows) <= limit:
+            return rows, None
+        return rows[:limit], encode_cursor(rows[limit - 1][-len(self.sort_columns) :])
+
+    @cached_property
+    def _last_key(self) -> list[BindParameter[Any]]:
+        return [
+            bindparam(f"last_key_{index}", type_=column.type)
+            for index, column in enumerate(self.sort_columns)
+        ]
+
+    @cached_property
+    def _first_page(self) -> Select[*tuple[Any, ...]]:
+        return self._select_page(self.statement)
+
+    @cached_property
+    def _later_page(self) -> Select[*tuple[Any, ...]]:
+        key, last_key = tuple_(*self.sort_columns), tuple_(*self._last_key)
+        is_later = key < last_key if self.is_descending else key > last_key
+        return self._select_page(self.statement.where(is_later))
+
+    def _select_page(self, statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+        direction = desc if self.is_descending else asc
+        keys = [column.label(f"key_{index}") for index, column in enumerate(self.sort_columns)]
+        page = statement.add_columns(*keys).order_by(*map(direction, keys)).limit(ROW_COUNT)
+        if self.details is None:
+            return page
+        subquery = page.subquery("page")
+        page_keys = [subquery.c[key.name] for key in keys]
+        return (
+            self.details.join(subquery, page_keys[-1] == self.sort_columns[-1])
+            .add_columns(*page_keys)
+            .order_by(*map(direction, page_keys))
+        )
+
+
 def fetch_page(
     session: Session,
     statement: Select[RowT],
     *,
-    sort_columns: Sequence[InstrumentedAttribute[Any] | ColumnElement[Any]],
+    sort_columns: Sequence[Expression],
     cursor: str | None,
     create_item: Callable[[RowT], ItemT],
     is_descending: bool = True,
     limit: int = DEFAULT_PAGE_SIZE,
 ) -> Page[ItemT]:
-    """Return one page of the entity that `statement` selects.
-
-    `sort_columns` are not nullable, and together they are unique.
-    """
-    if cursor:
-        values = decode_cursor(cursor, tuple(column.type.python_type for column in sort_columns))
-        pairs = zip(values, sort_columns, strict=True)
-        last_key = tuple_(*(literal(value, column.type) for value, column in pairs))
-        sort_key = tuple_(*sort_columns)
-        statement = statement.where(sort_key < last_key if is_descending else sort_key > last_key)
-    ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
-    rows = session.execute(
-        statement.add_columns(*sort_columns).order_by(*ordering).limit(limit + 1)
-    ).all()
-    next_cursor = encode_cursor(rows[limit - 1][1:]) if len(rows) > limit else None
-    return Page(items=[create_item(row[0]) for row in rows[:limit]], next_cursor=next_cursor)
+    """Return one page of the entity that `statement` selects. See PageQuery."""
+    query = PageQuery(statement, sort_columns, is_descending)
+    rows, next_cursor = query.fetch_rows(session, {}, cursor, limit)
+    return Page(items=[create_item(row[0]) for row in rows], next_cursor=next_cursor)
 
 
 @cache

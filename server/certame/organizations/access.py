@@ -42,7 +42,7 @@ class Membership:
 
 def load_membership(session: Session, auth_session_id: UUID, org_id: UUID) -> Membership:
     parameters = {"auth_session_id": auth_session_id, "org_id": org_id}
-    row = session.execute(MEMBERSHIP_STATEMENT, parameters).first()
+    row = session.connection().execute(MEMBERSHIP_STATEMENT, parameters).first()
     if row is None:
         raise SignedOutError
     if row.role is None:

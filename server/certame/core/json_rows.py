@@ -1,0 +1,34 @@
+"""Lets PostgreSQL return a row and its child rows as one JSON value, which a schema validates.
+
+In Python, each further statement or column costs more than parsing that value does.
+"""
+
+from itertools import chain
+from typing import Any
+
+from pydantic import BaseModel
+from sqlalchemy import JSON, ColumnElement, Numeric, Select, Text, cast, func, literal_column
+
+from certame.core.database import Base, Expression
+
+
+def list_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[Expression]:
+    """Return the columns of `model` that are fields of `schema`."""
+    return [column for column in model.__table__.columns if column.key in schema.model_fields]
+
+
+def build_json_object(*columns: Expression, **values: Expression) -> ColumnElement[dict[str, Any]]:
+    """Return an object with the key of each of `columns`, and with `values`."""
+    pairs = (
+        # A parser would round a decimal that is written as a JSON number.
+        (literal_column(f"'{key}'"), cast(value, Text) if type(value.type) is Numeric else value)
+        for key, value in ({column.key: column for column in columns} | values).items()
+    )
+    return func.json_build_object(*chain.from_iterable(pairs), type_=JSON)
+
+
+def build_json_array(statement: Select[*tuple[Any, ...]]) -> ColumnElement[list[dict[str, Any]]]:
+    """Return an object for each row of `statement`, in its order."""
+    row = build_json_object(*statement.selected_columns)
+    rows = statement.with_only_columns(row, maintain_column_froms=True)
+    return func.to_json(func.array(rows.scalar_subquery()), type_=JSON)
