@@ -2,59 +2,66 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
-from certame.board.challenge_deadlines import load_challenge_fields
+from certame.board.challenge_deadlines import build_user_fields
+from certame.board.models import Opportunity
+from certame.core.database import build_any_condition
+from certame.core.errors import NotFoundError
+from certame.core.json_rows import build_json_array, build_json_object, list_schema_columns
 from certame.core.ports.attachments import AttachmentDownloader
-from certame.notice_details.schemas import (
-    DuplicateNotice,
-    NoticeAttachment,
-    NoticeDetail,
-    NoticeEventResponse,
-    NoticeFields,
-)
+from certame.notice_details.schemas import NoticeDetail, NoticeEventResponse
 from certame.notices.models import FILE_EVENT_TYPES, DetailRequest, Notice, NoticeEvent
-from certame.notices.schemas import Attachment
-from certame.notices.tenders import get_listed_notice
+from certame.notices.tenders import LISTED_NOTICE_STATEMENT
 
 MAX_EVENT_COUNT = 200
 MAX_DUPLICATE_COUNT = 20
+
+RECORD = aliased(Notice)
+LATEST_EVENTS = (
+    select(*list_schema_columns(NoticeEvent, NoticeEventResponse))
+    .join(RECORD, RECORD.id == NoticeEvent.notice_id)
+    .where(RECORD.tender_id == Notice.tender_id)
+    # The other records repeat the listed one's changes, but can have files that it lacks.
+    .where((RECORD.id == Notice.id) | build_any_condition(NoticeEvent.type, FILE_EVENT_TYPES))
+    .order_by(NoticeEvent.at.desc(), NoticeEvent.type.desc())
+    .limit(MAX_EVENT_COUNT)
+)
+DUPLICATES = (
+    select(RECORD.id, RECORD.portal, RECORD.status, RECORD.source_url)
+    .where(RECORD.tender_id == Notice.tender_id, RECORD.id != Notice.id)
+    .order_by(RECORD.id)
+    .limit(MAX_DUPLICATE_COUNT)
+)
+DETAIL_STATEMENT = LISTED_NOTICE_STATEMENT.with_only_columns(
+    build_json_object(
+        *list_schema_columns(Notice, NoticeDetail),
+        is_manual=Notice.org_id.is_not(None),
+        events=build_json_array(LATEST_EVENTS),
+        duplicates=build_json_array(DUPLICATES),
+    ),
+    select(Opportunity.challenge_deadline)
+    .where(Opportunity.org_id == bindparam("org_id"), Opportunity.tender_id == Notice.tender_id)
+    .scalar_subquery(),
+    maintain_column_froms=True,
+)
 
 
 def load_notice_detail(
     session: Session, downloader: AttachmentDownloader, org_id: UUID, notice_id: str
 ) -> NoticeDetail:
     """Return the tender's listed notice, and request its items and files if it has none."""
-    notice = get_listed_notice(session, notice_id)
-    if notice.item_count is None:
-        session.execute(insert(DetailRequest).values(notice_id=notice.id).on_conflict_do_nothing())
-    latest_events = session.scalars(
-        select(NoticeEvent)
-        .join(Notice)
-        .where(Notice.tender_id == notice.tender_id)
-        # The other records repeat the listed one's changes, but can have files that it lacks.
-        .where((Notice.id == notice.id) | NoticeEvent.type.in_(FILE_EVENT_TYPES))
-        .order_by(NoticeEvent.at.desc(), NoticeEvent.type.desc())
-        .limit(MAX_EVENT_COUNT)
-    ).all()
-    duplicates = session.execute(
-        select(Notice.id, Notice.portal, Notice.status, Notice.source_url)
-        .where(Notice.tender_id == notice.tender_id, Notice.id != notice.id)
-        .order_by(Notice.id)
-        .limit(MAX_DUPLICATE_COUNT)
-    )
-    return NoticeDetail(
-        **dict(NoticeFields.model_validate(notice))
-        | load_challenge_fields(session, org_id, notice),
-        attachments=[_build_attachment(downloader, values) for values in notice.attachments],
-        events=[NoticeEventResponse.model_validate(event) for event in reversed(latest_events)],
-        duplicates=[DuplicateNotice.model_validate(row) for row in duplicates],
-    )
-
-
-def _build_attachment(downloader: AttachmentDownloader, values: object) -> NoticeAttachment:
-    attachment = Attachment.model_validate(values)
-    is_downloadable = attachment.url is not None and downloader.can_download(attachment.url)
-    return NoticeAttachment(**dict(attachment), is_downloadable=is_downloadable)
+    row = session.execute(DETAIL_STATEMENT, {"org_id": org_id, "notice_id": notice_id}).first()
+    if row is None:
+        raise NotFoundError("notice", notice_id)
+    fields, user_deadline = row
+    if fields["item_count"] is None:
+        request = insert(DetailRequest).values(notice_id=fields["id"])
+        session.execute(request.on_conflict_do_nothing())
+    fields["events"].reverse()
+    for attachment in fields["attachments"]:
+        url = attachment["url"]
+        attachment["is_downloadable"] = url is not None and downloader.can_download(url)
+    return NoticeDetail.model_validate(fields | build_user_fields(user_deadline))

@@ -12,7 +12,7 @@ from certame.search.schemas import TextRange
 from certame.search.tsqueries import Operand
 
 WORD_PATTERN = re.compile(
-    rf"(?:{COMPOUND_PREFIX_PATTERN.pattern})?(?:[^\W_]|[\u0300-\u036f])+", re.IGNORECASE
+    rf"(?:{COMPOUND_PREFIX_PATTERN.pattern})?(?:[^\W_]+|[\u0300-\u036f])+", re.IGNORECASE
 )
 
 _normalize_word = lru_cache(maxsize=50_000)(split_tokens)
