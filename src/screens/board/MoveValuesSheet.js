@@ -32,7 +32,7 @@ function ValuesSheet({
   return (
     <FormSheet
       title={t('move.toStage', {stage: t(`stages.${toStage}`)})}
-      mutation={move.queueing}
+      mutation={move.queueMutation}
       submitLabel={t('move.submit')}
       onSubmit={submitForm}
       onClose={move.closeStep}>
