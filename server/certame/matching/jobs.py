@@ -18,7 +18,8 @@ logger = structlog.get_logger()
 
 
 def create_jobs(services: Services) -> list[Job]:
-    sessions, match_batch = services.session_factory, partial(match_backlog, ai=services.ai)
+    sessions = services.session_factory
+    match_batch = partial(match_backlog, ai=services.ai, session_factory=sessions)
     return [
         Job("index_rules", 60, partial(process_batches, sessions, index_outdated_rules)),
         Job("match_notices", 1, partial(match_notices, services)),
@@ -43,7 +44,7 @@ def rescore_organizations(services: Services) -> None:
         ).all()
     for org_id in org_ids:
         try:
-            with services.session_factory.begin() as session:
+            with services.session_factory() as session:
                 run_requested_rescore(session, services.ai, org_id)
         # One organization's failure must not stop the others. Its request stays pending.
         except Exception:

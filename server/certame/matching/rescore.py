@@ -9,14 +9,14 @@ from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, cast, column, exists, func, select, update
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import has_premium
 from certame.core.database import build_any_condition
 from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate
-from certame.matching.locks import lock_organization_matches, wait_for_running_batches
+from certame.matching.locks import ROW_VERSION, lock_organization_matches, wait_for_running_batches
 from certame.matching.match_alerts import create_match_alerts
 from certame.matching.models import Match, MonitoringRule
 from certame.matching.notice_loader import NoticeLoader
@@ -30,13 +30,12 @@ from certame.organizations.models import Organization
 
 # A request scores the newest of the notices that its rule can match, and the worker the others.
 MAX_REQUEST_NOTICE_COUNT = 5000
-# Locking an organization's row would block catalog edits during the rescore. Instead, a request
-# made meanwhile changes the row's version.
-ROW_VERSION = cast(column("xmin"), Text)
+# Ingestion and the batches wait for the notices that a rescore is storing matches of.
+TRANSACTION_NOTICE_COUNT = 2000
 
 
 class Rescore:
-    """Call `score` for each set of rules, then `store` once."""
+    """Call `score` for each set of rules, then `store`."""
 
     def __init__(
         self, session: Session, ai: AiService, org_id: UUID, max_notice_count: int | None = None
@@ -59,24 +58,26 @@ class Rescore:
         self._unscored_ids.update(loader.notice_ids[len(notice_ids) :])
         return list(score_rules(self._session, self._ai, rules, loader.load_indexes(notice_ids)))
 
-    def store(
+    def list_affected_ids(
         self, candidates: list[Candidate], *conditions: ColumnElement[bool]
-    ) -> list[Candidate]:
-        """Replace the open matches that meet `conditions`. Return the new ones at alert level."""
-        is_own = Match.org_id == self._org_id
+    ) -> list[str]:
+        """Return the notices of `candidates`, and of the open matches that meet `conditions`."""
         matched_ids = self._session.scalars(
             select(Notice.id)
             .join_from(Match, Match.notice)
-            .where(is_own, Match.is_open, build_open_condition(), *conditions)
+            .where(Match.org_id == self._org_id, Match.is_open, build_open_condition(), *conditions)
         )
         notice_ids = {candidate.notice_id for candidate in candidates}.union(matched_ids)
-        locked_ids = self._lock_notices(notice_ids - self._unscored_ids)
+        return sorted(notice_ids - self._unscored_ids)
+
+    def store(self, candidates: list[Candidate], notice_ids: list[str]) -> list[Candidate]:
+        """Replace the matches of `notice_ids`. Return the new ones at alert level."""
+        locked_ids = self._lock_notices(set(notice_ids))
         best = select_best_candidates(
             entry for entry in candidates if entry.notice_id in locked_ids
         )
-        return replace_matches(
-            self._session, best, is_own & build_any_condition(Notice.id, locked_ids)
-        )
+        is_replaced = (Match.org_id == self._org_id) & build_any_condition(Notice.id, locked_ids)
+        return replace_matches(self._session, best, is_replaced)
 
     def _lock_notices(self, notice_ids: set[str]) -> set[str]:
         """Return those that no writer holds, and that no batch has matched since the start."""
@@ -89,7 +90,7 @@ class Rescore:
         )
         is_skipped = build_any_condition(Notice.id, notice_ids - locked_ids)
         is_missed = exists().where(is_skipped, is_unchanged, ~Notice.is_match_pending)
-        self.has_skipped_notice = self._session.scalars(select(is_missed)).one()
+        self.has_skipped_notice |= self._session.scalars(select(is_missed)).one()
         return locked_ids
 
 
@@ -106,9 +107,10 @@ def rescore_changed_rule(session: Session, ai: AiService, rule: MonitoringRule) 
         candidates += rescore.score(other_rules, scope)
         # The older rule wins a tie.
         candidates.sort(key=lambda candidate: rescore.rules.index(candidate.rule))
-        rescore.store(candidates, is_affected)
+        rescore.store(candidates, rescore.list_affected_ids(candidates, is_affected))
     else:
-        rescore.store(rescore.score(rescore.rules, scope))
+        candidates = rescore.score(rescore.rules, scope)
+        rescore.store(candidates, rescore.list_affected_ids(candidates))
     earliest_sequence = func.least(Organization.rule_change_sequence, rescore.start_sequence)
     session.execute(
         update(Organization)
@@ -118,8 +120,12 @@ def rescore_changed_rule(session: Session, ai: AiService, rule: MonitoringRule) 
 
 
 def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None:
-    """Rescore the organization and clear its request, unless another request is made meanwhile."""
+    """Rescore the organization and clear its request, unless another request is made meanwhile.
+
+    This commits `session` after each part of the matches.
+    """
     is_requested = (Organization.id == org_id) & Organization.is_rescore_pending
+    # A lock on the row would block catalog edits. Instead, a new request changes its version.
     statement = select(ROW_VERSION, Organization.rule_change_sequence).where(is_requested)
     request = session.execute(statement).first()
     if request is None:
@@ -128,18 +134,23 @@ def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None
     wait_for_running_batches(session)
     rescore = Rescore(session, ai, org_id)
     candidates = rescore.score(rescore.rules, build_open_scope())
-    lock_organization_matches(session, org_id)
-    if session.execute(statement).first() != request:
-        return
-    new_candidates = rescore.store(candidates)
-    if rule_change_sequence:
-        _alert_missed_notices(session, new_candidates, rule_change_sequence)
+    notice_ids = rescore.list_affected_ids(candidates)
+    for start in range(0, len(notice_ids), TRANSACTION_NOTICE_COUNT):
+        lock_organization_matches(session, org_id)
+        if session.execute(statement).first() != request:
+            return
+        stored_ids = notice_ids[start : start + TRANSACTION_NOTICE_COUNT]
+        new_candidates = rescore.store(candidates, stored_ids)
+        if rule_change_sequence:
+            _alert_missed_notices(session, new_candidates, rule_change_sequence)
+        session.commit()
     if not rescore.has_skipped_notice:
         session.execute(
             update(Organization)
             .where(is_requested, ROW_VERSION.is_not_distinct_from(row_version))
             .values(is_rescore_pending=False, rule_change_sequence=None)
         )
+        session.commit()
 
 
 def _alert_missed_notices(session: Session, candidates: list[Candidate], sequence: int) -> None:
