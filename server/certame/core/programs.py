@@ -75,12 +75,20 @@ def run_program(
     timeout_seconds: float,
     max_output_bytes: int = MAX_OUTPUT_BYTES,
 ) -> ProgramResult:
-    """Run `program` at low priority, without the server's environment, which holds its secrets.
+    if not is_installed(program):
+        raise UnreadableFileError(UnreadReason.PROGRAM_MISSING, f"{program} is not installed.")
+    with _process_semaphore:
+        command = [program, *arguments]
+        return run_limited_command(command, working_directory, timeout_seconds, max_output_bytes)
+
+
+def run_limited_command(
+    command: Sequence[str], working_directory: Path, timeout_seconds: float, max_output_bytes: int
+) -> ProgramResult:
+    """Run `command` at low priority, without the server's environment, which holds its secrets.
 
     `max_output_bytes` bounds the standard output and each file that the program writes.
     """
-    if not is_installed(program):
-        raise UnreadableFileError(UnreadReason.PROGRAM_MISSING, f"{program} is not installed.")
     limits = (
         f"ulimit -c 0; ulimit -d {MAX_MEMORY_BYTES // 1024};"
         f" ulimit -f {max_output_bytes // FILE_BLOCK_BYTES};"
@@ -95,9 +103,9 @@ def run_program(
         "OMP_THREAD_LIMIT": "1",
     }
     output_path = working_directory / "stdout"
-    with _process_semaphore, output_path.open("wb") as output_file:
+    with output_path.open("wb") as output_file:
         process = subprocess.Popen(
-            ["/bin/sh", "-c", f'{limits}; exec nice "$0" "$@"', program, *arguments],
+            ["/bin/sh", "-c", f'{limits}; exec nice "$0" "$@"', *command],
             stdin=subprocess.DEVNULL,
             stdout=output_file,
             stderr=subprocess.DEVNULL,

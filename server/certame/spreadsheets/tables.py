@@ -5,7 +5,10 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from itertools import islice
 
+XLSX_SIGNATURE = b"PK\x03\x04"
 MAX_COLUMN_COUNT = 80
+# Spreadsheets also save the empty rows that have formatting.
+MAX_SCANNED_ROW_COUNT = 65_536
 # A header is among this many first rows that are not blank.
 MAX_HEADER_ROW_COUNT = 50
 BLANK_PATTERN = re.compile(r"[\s\x00-\x1f\x7f\u200b\ufeff]+")
@@ -41,7 +44,7 @@ def iterate_rows(
     records: Iterable[Iterable[object]], *, keeps_errors: bool = False
 ) -> Iterator[Row]:
     """Yield the records that are not blank."""
-    for number, record in enumerate(records, start=1):
+    for number, record in enumerate(islice(records, MAX_SCANNED_ROW_COUNT), start=1):
         cells = [convert_cell(value) for value in islice(record, MAX_COLUMN_COUNT)]
         if not keeps_errors:
             cells = ["" if FORMULA_ERROR_PATTERN.fullmatch(cell) else cell for cell in cells]

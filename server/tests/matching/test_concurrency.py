@@ -9,11 +9,23 @@ from sqlalchemy import select, update
 from certame.matching import rescore, rules, service
 from certame.matching.jobs import match_notices, rescore_organizations
 from certame.matching.schemas import RuleRequest
+from certame.matching.store import replace_matches
 from certame.notices.models import Notice
 from certame.organizations.models import Organization
 from certame.organizations.service import request_rescore
 from tests.factories import create_rule, list_matched_notice_ids
 from tests.faults.synchronization import run_across_commit
+
+BACKLOG_TIME = "2026-01-01T00:00Z"
+
+
+@pytest.fixture
+def run_backlog_batch(services):
+    def run_backlog_batch():
+        with services.session_factory.begin() as batch_session:
+            service.match_backlog(batch_session, services.ai, services.session_factory)
+
+    return run_backlog_batch
 
 
 @pytest.fixture
@@ -186,14 +198,74 @@ def test_worker_completes_a_broad_rule_without_an_alert(
     assert (list_matched_notice_ids(session), list_alerted_ids()) == (["a", "b"], [])
 
 
-def test_new_notice_is_matched_apart_from_the_backlog(
-    services, session, owner, add_notice, list_alerted_ids
+def test_new_notice_is_matched_while_the_backlog_is_scored(
+    services, session, owner, add_notice, list_alerted_ids, run_after_scoring, run_backlog_batch
 ):
     create_rule(session, owner.org_id, keywords=["limpeza"])
-    add_notice(id="backlog", fetched_at="2026-01-01T00:00Z")
+    add_notice(id="backlog", fetched_at=BACKLOG_TIME)
+    add_notice(id="new")
+    alerted_ids = []
+    run_after_scoring(
+        service, lambda: (match_notices(services), alerted_ids.extend(list_alerted_ids()))
+    )
 
-    with services.session_factory.begin() as backlog_session:
-        add_notice(id="new")
-        service.match_backlog(backlog_session, services.ai)
-        match_notices(services)
-        assert list_alerted_ids() == ["new"]
+    run_backlog_batch()
+
+    assert (alerted_ids, list_alerted_ids()) == (["new"], ["backlog", "new"])
+
+
+def test_notice_changed_while_the_backlog_is_scored_stays_pending(
+    session, owner, add_notice, list_alerted_ids, run_after_scoring, run_backlog_batch
+):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    for notice_id in ("changed", "unchanged"):
+        add_notice(id=notice_id, fetched_at=BACKLOG_TIME)
+
+    def change_notice():
+        session.get(Notice, "changed", with_for_update={"nowait": True}).object = "Pneus"
+        session.commit()
+
+    run_after_scoring(service, change_notice)
+    run_backlog_batch()
+
+    assert session.scalars(select(Notice.id).where(Notice.is_match_pending)).all() == ["changed"]
+    assert list_alerted_ids() == ["unchanged"]
+
+
+def test_two_workers_score_different_parts_of_the_backlog(
+    session, owner, add_notice, list_alerted_ids, run_after_scoring, run_backlog_batch, monkeypatch
+):
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    for notice_id in "abcd":
+        add_notice(id=notice_id, fetched_at=BACKLOG_TIME)
+    run_after_scoring(service, run_backlog_batch)
+
+    run_backlog_batch()
+
+    assert list_alerted_ids() == ["a", "b", "c", "d"]
+
+
+@pytest.mark.parametrize("module", [service, rescore], ids=["backlog", "rescore"])
+def test_matches_are_stored_with_few_notices_locked(
+    services, session, owner, add_notice, run_backlog_batch, monkeypatch, module
+):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    request_rescore(session, owner.org_id)
+    for notice_id in "abc":
+        add_notice(id=notice_id, fetched_at=BACKLOG_TIME, is_match_pending=module is service)
+    unlocked_counts = []
+
+    def count_then_replace(*arguments):
+        with services.session_factory() as other_session:
+            unlocked_ids = select(Notice.id).with_for_update(skip_locked=True)
+            unlocked_counts.append(len(other_session.scalars(unlocked_ids).all()))
+        return replace_matches(*arguments)
+
+    monkeypatch.setattr(module, "TRANSACTION_NOTICE_COUNT", 1)
+    monkeypatch.setattr(module, "replace_matches", count_then_replace)
+    run_backlog_batch()
+    rescore_organizations(services)
+
+    assert unlocked_counts == [2, 2, 2]
+    assert list_matched_notice_ids(session) == ["a", "b", "c"]
