@@ -34,13 +34,15 @@ RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=15
 LEASE = Lease(PushDelivery.next_attempt_at, [*RETRY_DELAYS, None], PushDelivery.attempt_count)
 # While new notices are being matched, a new match waits this long for others to share its push.
 MAX_GROUPING_DELAY = timedelta(seconds=5)
+MAX_BACKLOG_GROUPING_DELAY = timedelta(minutes=1)
 
 
 def send_due_pushes(session_factory: sessionmaker[Session], push: PushService) -> None:
     while True:
         with session_factory.begin() as session:
             now = get_now()
-            device_ids = _lock_due_devices(session, now)
+            device_ids = _lock_due_devices(session, now, is_backlog=False)
+            device_ids = device_ids or _lock_due_devices(session, now, is_backlog=True)
             if not device_ids:
                 return
             alerts_by_device_id = _claim_deliveries(session, device_ids, now)
@@ -63,14 +65,17 @@ def remove_expired_deliveries(session: Session) -> None:
     )
 
 
-def _lock_due_devices(session: Session, now: datetime) -> Sequence[UUID]:
+def _lock_due_devices(session: Session, now: datetime, *, is_backlog: bool) -> Sequence[UUID]:
     """Lock whole devices, so that two workers never split the alerts of one shared push."""
-    due_device_ids = select(PushDelivery.device_id).where(PushDelivery.next_attempt_at <= now)
-    if session.scalar(
-        select(exists().where(Notice.is_match_pending, build_recently_stored_condition()))
-    ):
+    due_device_ids = select(PushDelivery.device_id).where(
+        PushDelivery.next_attempt_at <= now, PushDelivery.is_backlog == is_backlog
+    )
+    is_recent = build_recently_stored_condition()
+    is_being_matched = Notice.is_match_pending & (~is_recent if is_backlog else is_recent)
+    if session.scalar(select(exists().where(is_being_matched))):
+        max_delay = MAX_BACKLOG_GROUPING_DELAY if is_backlog else MAX_GROUPING_DELAY
         due_device_ids = due_device_ids.join(Alert).where(
-            (Alert.kind != AlertKind.NEW_MATCH) | (Alert.created_at <= now - MAX_GROUPING_DELAY)
+            (Alert.kind != AlertKind.NEW_MATCH) | (Alert.created_at <= now - max_delay)
         )
     return session.scalars(
         select(Device.auth_session_id)

@@ -103,5 +103,7 @@ class PushDelivery(Base):
         ForeignKey("alerts.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # The pushes of a backlog are sent after all others.
+    is_backlog: Mapped[bool] = mapped_column(server_default="false")
     # Null once the last attempt has started.
     next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -8,7 +8,7 @@ from operator import itemgetter
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -33,7 +33,9 @@ class Recipient:
         return is_addressed and draft.kind not in self.disabled_kinds
 
 
-def create_alerts(session: Session, drafts: Sequence[AlertDraft]) -> int:
+def create_alerts(
+    session: Session, drafts: Sequence[AlertDraft], *, is_backlog: bool = False
+) -> int:
     """Give each eligible member one alert per draft, and return the number of new alerts.
 
     The push deliveries are written in the same transaction. Any number of drafts takes three
@@ -51,7 +53,7 @@ def create_alerts(session: Session, drafts: Sequence[AlertDraft]) -> int:
     ]
     alert_ids = _insert_alerts(session, rows)
     if alert_ids:
-        _insert_deliveries(session, alert_ids)
+        _insert_deliveries(session, alert_ids, is_backlog=is_backlog)
     return len(alert_ids)
 
 
@@ -103,15 +105,14 @@ def _insert_alerts(session: Session, rows: list[dict[str, Any]]) -> list[UUID]:
     return list(session.scalars(statement.returning(Alert.id)))
 
 
-def _insert_deliveries(session: Session, alert_ids: list[UUID]) -> None:
+def _insert_deliveries(session: Session, alert_ids: list[UUID], *, is_backlog: bool) -> None:
     deliveries = (
-        select(Device.auth_session_id, Alert.id, Alert.created_at)
+        select(Device.auth_session_id, Alert.id, Alert.created_at, literal(is_backlog))
         .join(AuthSession, AuthSession.id == Device.auth_session_id)
         .join(Alert, Alert.user_id == AuthSession.user_id)
         .where(build_any_condition(Alert.id, alert_ids), ~Alert.read)
         # Skips a device that is signing out, which would otherwise violate the foreign key.
         .with_for_update(read=True, key_share=True, of=Device)
     )
-    session.execute(
-        insert(PushDelivery).from_select(["device_id", "alert_id", "next_attempt_at"], deliveries)
-    )
+    column_names = ["device_id", "alert_id", "next_attempt_at", "is_backlog"]
+    session.execute(insert(PushDelivery).from_select(column_names, deliveries))

@@ -11,7 +11,9 @@ from certame.notices.agencies import format_buyer
 from certame.notices.models import Notice
 
 
-def create_match_alerts(session: Session, candidates: Collection[Candidate]) -> None:
+def create_match_alerts(
+    session: Session, candidates: Collection[Candidate], *, is_backlog: bool = False
+) -> None:
     is_alerted = build_any_condition(Notice.id, {candidate.notice_id for candidate in candidates})
     notices = {notice.id: notice for notice in session.scalars(select(Notice).where(is_alerted))}
     drafts = [
@@ -25,4 +27,4 @@ def create_match_alerts(session: Session, candidates: Collection[Candidate]) -> 
         )
         for candidate in candidates
     ]
-    create_alerts(session, drafts)
+    create_alerts(session, drafts, is_backlog=is_backlog)

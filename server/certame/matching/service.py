@@ -65,7 +65,7 @@ def match_backlog(session: Session, ai: AiService, session_factory: sessionmaker
             locked_rows = _lock_notices(write_session, statement)
             unchanged_rows = [row for row in locked_rows if row.version == versions[row.id]]
             alerted = _store_matches(write_session, unchanged_rows, candidates)
-            create_match_alerts(write_session, alerted)
+            create_match_alerts(write_session, alerted, is_backlog=True)
     return len(rows)
 
 

@@ -13,10 +13,11 @@ from certame.alerts.drafts import AlertContent
 from certame.alerts.jobs import remove_old_rows
 from certame.alerts.models import Alert, AlertKind, Device, PushDelivery
 from certame.alerts.push_gateway import create_push_service
+from certame.alerts.service import create_alerts
 from certame.core.clock import get_now
 from certame.core.ports.push import PushMessage, PushOutcome
 from certame.organizations.models import Member
-from tests.alerts.factories import create_device, store_alerts
+from tests.alerts.factories import build_draft, create_device, store_alerts
 from tests.notice_factories import create_notice
 
 
@@ -107,6 +108,30 @@ def test_batches_of_one_matching_run_share_a_push_within_five_seconds(
     send_pushes(services)
     time_machine.shift(5)
     store_alerts(session, owner.org_id, [3, 4])
+
+    assert [message.title for message in send_pushes(services)] == ["4 novas licitações para você"]
+
+
+def store_backlog_alerts(session, org_id, numbers):
+    create_alerts(session, [build_draft(org_id, number) for number in numbers], is_backlog=True)
+    session.commit()
+
+
+def test_pushes_of_a_backlog_are_sent_after_the_others(services, session, owner, other_owner):
+    create_device(session, other_owner, "other-token")
+    store_backlog_alerts(session, owner.org_id, [1])
+    store_alerts(session, other_owner.org_id)
+
+    assert [message.token for message in send_pushes(services)] == ["other-token", "device-token"]
+
+
+def test_matches_of_a_backlog_share_a_push_within_a_minute(services, session, owner, time_machine):
+    create_notice(session, is_match_pending=True, fetched_at=get_now() - timedelta(hours=1))
+    store_backlog_alerts(session, owner.org_id, [1, 2])
+    time_machine.shift(59)
+    send_pushes(services)
+    store_backlog_alerts(session, owner.org_id, [3, 4])
+    time_machine.shift(1)
 
     assert [message.title for message in send_pushes(services)] == ["4 novas licitações para você"]
 

@@ -6,6 +6,7 @@ from functools import partial
 import pytest
 from sqlalchemy import select, update
 
+from certame.alerts.models import Alert, PushDelivery
 from certame.matching import rescore, rules, service
 from certame.matching.jobs import match_notices, rescore_organizations
 from certame.matching.schemas import RuleRequest
@@ -13,6 +14,7 @@ from certame.matching.store import replace_matches
 from certame.notices.models import Notice
 from certame.organizations.models import Organization
 from certame.organizations.service import request_rescore
+from tests.alerts.factories import create_device
 from tests.factories import create_rule, list_matched_notice_ids
 from tests.faults.synchronization import run_across_commit
 
@@ -212,6 +214,18 @@ def test_new_notice_is_matched_while_the_backlog_is_scored(
     run_backlog_batch()
 
     assert (alerted_ids, list_alerted_ids()) == (["new"], ["backlog", "new"])
+
+
+def test_only_the_pushes_of_the_backlog_are_marked(session, owner, add_notice, run_matching):
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    create_device(session, owner)
+    add_notice(id="backlog", fetched_at=BACKLOG_TIME)
+    add_notice(id="new")
+
+    run_matching()
+
+    rows = session.execute(select(Alert.target_id, PushDelivery.is_backlog).join(PushDelivery))
+    assert dict(rows.all()) == {"backlog": True, "new": False}
 
 
 def test_notice_changed_while_the_backlog_is_scored_stays_pending(
