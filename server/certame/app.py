@@ -19,6 +19,7 @@ from certame.core.logs import RequestLogMiddleware
 from certame.core.schemas import ErrorResponse
 from certame.core.services import Services
 from certame.dashboard.router import router as dashboard_router
+from certame.digests.router import router as digests_router
 from certame.health.router import router as health_router
 from certame.idempotency.routing import add_idempotency_keys
 from certame.ingestion.router import router as ingestion_router
@@ -38,6 +39,7 @@ from certame.proposals.router import router as proposals_router
 from certame.reference.router import router as reference_router
 from certame.search.router import router as search_router
 from certame.shares.router import router as shares_router
+from certame.shortlists.router import router as shortlists_router
 from certame.summaries.router import router as summaries_router
 from certame.tasks.router import router as tasks_router
 from certame.vault.router import router as vault_router
@@ -69,9 +71,11 @@ ROUTERS = (
     price_sheets_router,
     annotations_router,
     shares_router,
+    shortlists_router,
     ingestion_router,
     dashboard_router,
     agenda_router,
+    digests_router,
     overview_router,
     summaries_router,
     prices_router,

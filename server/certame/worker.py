@@ -16,6 +16,7 @@ from certame.core.clock import get_now
 from certame.core.jobs import Job
 from certame.core.metrics import JOB_FAILURES
 from certame.core.services import Services
+from certame.digests import jobs as digests_jobs
 from certame.idempotency import jobs as idempotency_jobs
 from certame.ingestion import jobs as ingestion_jobs
 from certame.manual_cards import jobs as manual_cards_jobs
@@ -45,6 +46,7 @@ JOB_FACTORIES = (
     vault_jobs.create_jobs,
     accounts_jobs.create_jobs,
     organizations_jobs.create_jobs,
+    digests_jobs.create_jobs,
     idempotency_jobs.create_jobs,
     operations_jobs.create_jobs,
 )

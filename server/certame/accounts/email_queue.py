@@ -40,6 +40,7 @@ class EmailHandler:
     # Stores the hash of a new token. Returns None when the e-mail is no longer to be sent.
     build_email: Callable[[Session, Settings, QueuedEmail], Email | None]
     record_delivery: Callable[[Session, QueuedEmail], None] | None = None
+    record_failure: Callable[[Session, QueuedEmail], None] | None = None
 
 
 def queue_email(session: Session, email: QueuedEmail) -> QueuedEmail:
@@ -79,6 +80,8 @@ def _send_next_email(
             services.mailer.send(email)
     except MailDeliveryError as error:
         with services.session_factory.begin() as session:
+            if handler.record_failure:
+                handler.record_failure(session, queued_email)
             _record_failure(session, queued_email, error)
     else:
         with services.session_factory.begin() as session:

@@ -13,6 +13,7 @@ from certame.core.ports.mail import Email
 from certame.core.settings import Settings
 
 templates = Environment(loader=PackageLoader("certame.accounts"), autoescape=True)
+LINK_PAGE_HEADERS = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
 
 
 @dataclass(frozen=True)
@@ -55,10 +56,13 @@ def build_link_email(
     )
 
 
-def render_link_page(kind: LinkKind, token: str, language: Language) -> str:
-    app_url = f"certame://{kind}?{urlencode({'token': token})}"
+def build_app_url(kind: LinkKind, token: str) -> str:
+    return f"certame://{kind}?{urlencode({'token': token})}"
+
+
+def render_link_page(app_url: str, language: Language) -> str:
     return _render_action(LINK_PAGE_CONTENTS[language], app_url)
 
 
 def _render_action(content: ActionContent, url: str) -> str:
-    return templates.get_template("action.html").render(content=content, url=url)
+    return templates.get_template("action.html").render(vars(content), url=url)

@@ -20,12 +20,13 @@ class EmailTokenPurpose(StrEnum):
 
 
 class LinkKind(StrEnum):
-    """The path of an e-mailed link."""
+    """The kind of an e-mail, which is also the path of its links."""
 
     MAGIC_LINK = "magic-link"
     PASSWORD_RESET = "reset-password"
     EMAIL_VERIFICATION = "verify-email"
     INVITATION = "invitation"
+    DIGEST = "digest"
 
 
 class User(Base):

@@ -6,7 +6,7 @@ from certame.accounts.authentication import AuthSessionId, CurrentUser, Optional
 from certame.accounts.client_limit import CLIENT_LIMIT
 from certame.accounts.email_queue import send_new_email
 from certame.accounts.email_tokens import ACCOUNT_EMAIL_HANDLER, request_link
-from certame.accounts.links import render_link_page
+from certame.accounts.links import LINK_PAGE_HEADERS, build_app_url, render_link_page
 from certame.accounts.models import Language, LinkKind
 from certame.accounts.schemas import (
     EmailLinkRequest,
@@ -103,8 +103,8 @@ def preview_link(
 def get_link_page(
     kind: LinkKind, token: Token, language: Language = Language.PORTUGUESE
 ) -> HTMLResponse:
-    headers = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
-    return HTMLResponse(render_link_page(kind, token, language), headers=headers)
+    page = render_link_page(build_app_url(kind, token), language)
+    return HTMLResponse(page, headers=LINK_PAGE_HEADERS)
 
 
 @router.get("/me")

@@ -43,9 +43,13 @@ def build_event(entry: AgendaEntry, language: Language) -> Event:
         # Free of the date and the title, so that a calendar app updates the event.
         uid=f"{entry.id.replace(':', '-')}@certame",
         start=entry.due_at or entry.due_date,
-        summary=f"{labels[_get_label_key(entry)]}: {entry.task_title or entry.title}",
+        summary=f"{get_entry_label(entry, language)}: {entry.task_title or entry.title}",
         description="\n".join(filter(None, description_lines)),
     )
+
+
+def get_entry_label(entry: AgendaEntry, language: Language) -> str:
+    return LABELS[language][_get_label_key(entry)]
 
 
 def _get_label_key(entry: AgendaEntry) -> str:

@@ -48,6 +48,14 @@ def list_today(
     return _list_entries(session, user_id, cursor, limit, end_of_today, TODAY_EXPIRY_HORIZON)
 
 
+def list_coming_entries(
+    session: Session, user_id: UUID, period: timedelta, limit: int
+) -> list[AgendaEntry]:
+    """List what is overdue, or due by the end of the day that is `period` from today."""
+    due_before = get_start_of_day(get_today() + period + timedelta(days=1))
+    return _list_entries(session, user_id, None, limit, due_before, period).items
+
+
 def _list_entries(
     session: Session,
     user_id: UUID,

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from certame.accounts.authentication import AuthSessionId, CurrentUser
 from certame.alerts import devices, inbox, preferences
 from certame.alerts.models import AlertKind
+from certame.alerts.push_gateway import NullPushService
 from certame.alerts.schemas import (
     AlertPreferenceRequest,
     AlertPreferences,
@@ -12,7 +13,7 @@ from certame.alerts.schemas import (
     DeviceRequest,
     UnreadAlertCount,
 )
-from certame.core.dependencies import DatabaseSession
+from certame.core.dependencies import AppServices, DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 
 router = APIRouter(tags=["alerts"])
@@ -45,8 +46,13 @@ def mark_alert_read(alert_id: UUID, user: CurrentUser, session: DatabaseSession)
 
 
 @router.get("/alert-preferences")
-def get_alert_preferences(user: CurrentUser, session: DatabaseSession) -> AlertPreferences:
-    return AlertPreferences(disabled_kinds=preferences.list_disabled_kinds(session, user.id))
+def get_alert_preferences(
+    user: CurrentUser, session: DatabaseSession, services: AppServices
+) -> AlertPreferences:
+    return AlertPreferences(
+        disabled_kinds=preferences.list_disabled_kinds(session, user.id),
+        is_push_available=not isinstance(services.push, NullPushService),
+    )
 
 
 @router.put("/alert-preferences/{kind}", status_code=204)

@@ -32,6 +32,7 @@ class UnreadAlertCount(ResponseModel):
 
 class AlertPreferences(ResponseModel):
     disabled_kinds: list[AlertKind]
+    is_push_available: bool = Field(description="False on a server that has no push gateway.")
 
 
 class AlertPreferenceRequest(RequestModel):

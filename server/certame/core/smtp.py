@@ -8,6 +8,9 @@ from certame.core.ports.mail import Email, MailDeliveryError
 from certame.core.settings import Settings
 
 TIMEOUT_SECONDS = 10
+# The limit of RFC 5322. At the default of 78, a long URL in a header becomes encoded words, which
+# mail programs do not read as an address.
+MAX_HEADER_LINE_LENGTH = 998
 
 
 class SmtpMailer:
@@ -47,6 +50,9 @@ class SmtpMailer:
         message["Subject"] = " ".join(email.subject.split())
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._domain)
+        for name, value in email.headers.items():
+            message[name] = value
         message.set_content(email.text)
         message.add_alternative(email.html, subtype="html")
+        message.policy = message.policy.clone(max_line_length=MAX_HEADER_LINE_LENGTH)
         return message

@@ -21,6 +21,7 @@ EXCLUDED_PATH_PREFIXES = (
     "/auth/",
     "/billing/notifications/",
     "/invitations/preview",
+    "/links/",
     "/me/deletion",
 )
 # Without a key, a repeat of these fails after a success. The anonymous ones return the tokens that

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import SQLColumnExpression, exists, func, select
 from sqlalchemy.orm import Session
 
-from certame.accounts.models import QueuedEmail
+from certame.accounts.models import LinkKind, QueuedEmail
 from certame.alerts.models import PushDelivery
 from certame.awards.models import Award
 from certame.core.clock import get_now
@@ -18,6 +18,8 @@ from certame.summaries.models import TenderSummary
 from certame.vault.models import FileRemoval
 
 MAX_NORMAL_WAIT = timedelta(minutes=5)
+IS_EMAIL_DUE = QueuedEmail.next_attempt_at <= NOW
+IS_DIGEST = QueuedEmail.kind == LinkKind.DIGEST
 
 
 @dataclass(frozen=True)
@@ -36,7 +38,7 @@ class TimedQueue(Queue):
 URGENT_QUEUES = {
     "matching": TimedQueue(Notice.is_match_pending, Notice.fetched_at),
     "pushes": TimedQueue(PushDelivery.next_attempt_at <= NOW, PushDelivery.next_attempt_at),
-    "emails": TimedQueue(QueuedEmail.next_attempt_at <= NOW, QueuedEmail.next_attempt_at),
+    "emails": TimedQueue(IS_EMAIL_DUE & ~IS_DIGEST, QueuedEmail.next_attempt_at),
 }
 QUEUES = {
     **URGENT_QUEUES,
@@ -48,6 +50,7 @@ QUEUES = {
     "results": TimedQueue(ResultFetch.due_at <= NOW, ResultFetch.due_at),
     "award_indexing": Queue(Award.is_index_pending),
     "summaries": TimedQueue(TenderSummary.run_at <= NOW, TenderSummary.run_at),
+    "digests": TimedQueue(IS_EMAIL_DUE & IS_DIGEST, QueuedEmail.next_attempt_at),
     "file_removals": TimedQueue(FileRemoval.due_at <= NOW, FileRemoval.due_at),
 }
 

@@ -17,6 +17,7 @@ from certame.billing.models import PurchaseIntent, Subscription
 from certame.board.models import FieldChange, MoveConflict, Opportunity, StageLog
 from certame.board.task_models import Task
 from certame.chat.models import ChatMessage
+from certame.digests.models import DigestSubscription
 from certame.matching.models import MatchView
 from certame.notices.models import Notice
 from certame.organizations.models import Member, Organization, Role
@@ -89,6 +90,7 @@ def export_account(session: Session, user: User) -> bytes:
         "calendar_subscriptions": select(
             CalendarToken.created_at, CalendarToken.last_read_at
         ).where(CalendarToken.user_id == user.id),
+        "digest_subscriptions": select(DigestSubscription.is_enabled).filter_by(user_id=user.id),
         "declarations": select(
             Opportunity.org_id,
             notice_id,

@@ -104,7 +104,9 @@ def _load_entry(
 
 def _get_current_status(session: Session, notice: Notice) -> NoticeStatus:
     """The stored status stays open past the deadline until the worker closes the notice."""
-    is_open = session.scalar(select(build_proposal_period_condition()).where(Notice.id == notice.id))
+    is_open = session.scalar(
+        select(build_proposal_period_condition()).where(Notice.id == notice.id)
+    )
     return NoticeStatus.CLOSED if notice.status in OPEN_STATUSES and not is_open else notice.status
 
 

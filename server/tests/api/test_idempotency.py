@@ -10,7 +10,13 @@ from certame.core.database import Base
 from tests.api.operations import OPERATIONS, build_request, send_request
 
 # These create nothing for a signed-in user.
-PATHS_WITHOUT_KEY = ("/auth/", "/billing/notifications/", "/invitations/preview", "/me/deletion")
+PATHS_WITHOUT_KEY = (
+    "/auth/",
+    "/billing/notifications/",
+    "/invitations/preview",
+    "/links/",
+    "/me/deletion",
+)
 # These count attempts, and list the files of rolled back uploads.
 BOOKKEEPING_TABLES = {"rate_limit_counters", "file_removals"}
 KEY_HEADER = {"Idempotency-Key": "7c1f0b0e-first"}

@@ -11,6 +11,7 @@ from certame.accounts.email_queue import RETRY_DELAYS, send_due_emails
 from certame.accounts.email_tokens import ACCOUNT_EMAIL_HANDLER
 from certame.core import smtp
 from certame.core.ports.mail import Email, MailDeliveryError
+from tests.digests.scheduling import SUNDAY_NOON, add_match, run_digest_jobs, set_digest_enabled
 from tests.faults.synchronization import wait_until
 
 EMAIL = Email("ana@example.com", "Convite de Açaí Ltda", "Olá.\n.\nAté já.\n", "<p>Olá.</p>")
@@ -36,6 +37,23 @@ def test_message_arrives_with_its_accents(services, smtp_server):
     [message] = smtp_server.messages
     assert (message["To"], message["Subject"]) == ("ana@example.com", "Convite de Açaí Ltda")
     assert get_text(message) == "Olá.\n.\nAté já.\n"
+
+
+def test_digest_arrives_with_unencoded_unsubscribe_headers(
+    client, session, services, owner, smtp_server, time_machine
+):
+    smtp_server.start()
+    time_machine.move_to(SUNDAY_NOON)
+    set_digest_enabled(client, owner)
+    add_match(session, owner.org_id)
+    time_machine.move_to("2027-01-11T07:00:00-03:00")
+
+    run_digest_jobs(services)
+
+    [message] = smtp_server.messages
+    headers = dict(message.raw_items())
+    assert headers["List-Unsubscribe"] == f"<{get_text(message).split()[-1]}>"
+    assert headers["List-Unsubscribe-Post"] == "List-Unsubscribe=One-Click"
 
 
 def test_password_is_not_sent_to_a_server_without_tls(settings, smtp_server):

@@ -1,25 +1,6 @@
-<!doctype html>
-<html lang="{{ content.language }}">
-  <head>
-    <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>{{ content.title }}</title>
-  </head>
-  <body style="margin: 0; padding: 24px 16px; background: #f8fafc; font-family: Inter, Helvetica, Arial, sans-serif">
-    <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 480px; background: #ffffff; border: 1px solid #e2e8f0; border-radius: 16px">
-      <tr>
-        <td style="padding: 24px; background: #1a508c; border-radius: 15px 15px 0 0; color: #ffffff; font-size: 24px; font-weight: 700">
-          Certame<span style="color: #ecad0d">.</span>
-        </td>
-      </tr>
-      <tr>
-        <td style="padding: 24px; color: #1e293b; font-size: 15px; line-height: 22px">
-          <h1 style="margin: 0 0 12px; font-size: 20px; line-height: 26px">{{ content.title }}</h1>
-          <p style="margin: 0 0 24px">{{ content.message }}</p>
-          <a href="{{ url }}" style="display: block; padding: 14px; background: #1a508c; border-radius: 12px; color: #ffffff; font-weight: 600; text-align: center; text-decoration: none">{{ content.action_label }}</a>
-          <p style="margin: 24px 0 0; color: #5b6b82; font-size: 13px; line-height: 18px">{{ content.footnote }}</p>
-        </td>
-      </tr>
-    </table>
-  </body>
-</html>
+{% extends "layout.html" %}
+{% block content %}
+<p style="margin: 0 0 24px">{{ message }}</p>
+<a href="{{ url }}" style="display: block; padding: 14px; background: #1a508c; border-radius: 12px; color: #ffffff; font-weight: 600; text-align: center; text-decoration: none">{{ action_label }}</a>
+<p style="margin: 24px 0 0; color: #5b6b82; font-size: 13px; line-height: 18px">{{ footnote }}</p>
+{% endblock %}

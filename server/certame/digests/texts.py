@@ -1,0 +1,58 @@
+from certame.accounts.models import Language
+
+TEXTS = {
+    Language.PORTUGUESE: {
+        "title": "Seu resumo de {date}",
+        "match_count_one": "1 licitação nova",
+        "match_count": "{count} licitações novas",
+        "entry_count_one": "1 prazo",
+        "entry_count": "{count} prazos",
+        "alert_count_one": "1 alerta",
+        "alert_count": "{count} alertas",
+        "agenda": "Prazos, tarefas e documentos",
+        "alerts": "Alertas",
+        "matches": "Novas licitações",
+        "today": "Hoje",
+        "overdue": "Vencido",
+        "score": "{score} pontos",
+        "deadline": "Propostas até {instant}",
+        "more": "Ver mais {count} no aplicativo",
+        "footnote": "Datas no horário de Brasília. Você ativou este resumo no Certame.",
+        "unsubscribe": "Cancelar o resumo diário",
+        "pending_title": "Cancelar o resumo diário",
+        "pending_message": "Se esta página não avançar sozinha, toque no botão.",
+        "done_title": "Resumo diário cancelado",
+        "done_message": "Você não vai mais receber este e-mail. Para voltar a recebê-lo, "
+        "abra Mais › Configurações no aplicativo.",
+        "unknown_title": "Este link não funciona",
+        "unknown_message": "Ele está incompleto, ou a conta foi excluída. Você também pode "
+        "cancelar o resumo em Mais › Configurações, no aplicativo.",
+    },
+    Language.ENGLISH: {
+        "title": "Your digest for {date}",
+        "match_count_one": "1 new tender",
+        "match_count": "{count} new tenders",
+        "entry_count_one": "1 deadline",
+        "entry_count": "{count} deadlines",
+        "alert_count_one": "1 alert",
+        "alert_count": "{count} alerts",
+        "agenda": "Deadlines, tasks and documents",
+        "alerts": "Alerts",
+        "matches": "New tenders",
+        "today": "Today",
+        "overdue": "Past due",
+        "score": "{score} points",
+        "deadline": "Proposals until {instant}",
+        "more": "See {count} more in the app",
+        "footnote": "Dates are in Brasília time. You turned this digest on in Certame.",
+        "unsubscribe": "Unsubscribe from the daily digest",
+        "pending_title": "Unsubscribe from the daily digest",
+        "pending_message": "If this page does not continue by itself, tap the button.",
+        "done_title": "You are unsubscribed",
+        "done_message": "You will no longer get this e-mail. To get it again, "
+        "open More › Settings in the app.",
+        "unknown_title": "This link does not work",
+        "unknown_message": "It is incomplete, or the account was deleted. You can also "
+        "unsubscribe under More › Settings in the app.",
+    },
+}
