@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from certame.matching.history import delete_matches
 from certame.matching.models import Match, MatchState
 from certame.matching.store import copy_notice_data
 
@@ -26,6 +27,6 @@ def merge_matches(session: Session, merged_tender_id: str, kept_tender_id: str) 
         if match.state is MatchState.DISMISSED:
             kept_match.state = MatchState.DISMISSED
         if match is not kept_match:
-            session.delete(match)
+            delete_matches(session, Match.id == match.id)
     session.flush()
     copy_notice_data(session, [kept_tender_id])

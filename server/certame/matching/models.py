@@ -11,6 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.clock import get_now
 from certame.core.database import (
+    NOTICE_ID_TYPE,
     Base,
     CreatedAt,
     DerivedTenderKey,
@@ -123,6 +124,18 @@ class Match(Base):
 
     def get_evidence(self) -> Evidence:
         return EVIDENCE_ADAPTER.validate_python(self.evidence)
+
+
+class DeletedMatch(Base):
+    """When a tender first matched, kept after its match is deleted so that the funnel counts it."""
+
+    __tablename__ = "deleted_matches"
+    __table_args__ = (Index("ix_deleted_matches_period", "org_id", "created_at"),)
+
+    org_id: Mapped[OrganizationKey] = mapped_column(primary_key=True)
+    # It has no foreign key, since a merge of tenders must not change a past count.
+    tender_id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True)
+    created_at: Mapped[datetime]
 
 
 class MatchView(Base):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from certame.billing.gates import FREE_RULE_LIMIT, require_premium
@@ -10,8 +10,9 @@ from certame.core.edits import merge_edit
 from certame.core.errors import ConflictError, NotFoundError
 from certame.core.ports.ai import AiService
 from certame.matching.drafts import is_incomplete, list_rule_trades
+from certame.matching.history import delete_matches
 from certame.matching.locks import lock_organization_matches
-from certame.matching.models import Match, MatchState, MonitoringRule
+from certame.matching.models import IS_UNTRIAGED, Match, MonitoringRule
 from certame.matching.rescore import rescore_changed_rule
 from certame.matching.rule_keys import store_rule_keys
 from certame.matching.rule_names import derive_name, has_automatic_name
@@ -84,7 +85,7 @@ def delete_rule(session: Session, ai: AiService, org_id: UUID, rule_id: UUID) ->
     _apply_rule(session, ai, rule)
     # Waits for a batch that is storing matches of the rule.
     session.refresh(rule, with_for_update=True)
-    session.execute(delete(Match).where(Match.rule_id == rule_id, Match.state == MatchState.NEW))
+    delete_matches(session, Match.rule_id == rule_id, IS_UNTRIAGED)
     session.delete(rule)
 
 

@@ -9,7 +9,6 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import (
     ColumnElement,
-    delete,
     func,
     select,
     tuple_,
@@ -23,6 +22,7 @@ from certame.core.bulk_insert import build_record_set
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
 from certame.matching.candidates import Candidate
+from certame.matching.history import delete_matches
 from certame.matching.models import IS_UNTRIAGED, NO_DEADLINE, Match
 from certame.matching.score import ALERT_THRESHOLD, Evidence
 from certame.notices.models import Notice
@@ -59,10 +59,7 @@ def replace_matches(
     stale_ids = [
         match_id for org_id, notice_id, match_id, _ in rows if (org_id, notice_id) not in candidates
     ]
-    session.execute(
-        delete(Match).where(build_any_condition(Match.id, stale_ids), IS_UNTRIAGED),
-        execution_options={"synchronize_session": False},
-    )
+    delete_matches(session, build_any_condition(Match.id, stale_ids), IS_UNTRIAGED)
     # Neighboring rows then share pages of the unique index.
     sorted_candidates = sorted(candidates.values(), key=attrgetter("notice_id"))
     for start in range(0, len(sorted_candidates), WRITE_CHUNK_SIZE):
@@ -97,12 +94,11 @@ def copy_notice_data(session: Session, tender_ids: Collection[str]) -> None:
 def expire_matches(session: Session) -> None:
     """Move the matches past their deadline out of the Feed's index range, and delete old ones."""
     now = get_now()
-    options = {"synchronize_session": False}
     is_old = (Match.closes_at < now - RETENTION_PERIOD) & IS_UNTRIAGED
-    session.execute(delete(Match).where(is_old), execution_options=options)
+    delete_matches(session, is_old)
     session.execute(
         update(Match).where(Match.is_open, Match.closes_at <= now).values(is_open=False),
-        execution_options=options,
+        execution_options={"synchronize_session": False},
     )
 
 

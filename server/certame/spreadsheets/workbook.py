@@ -1,4 +1,4 @@
-"""Writes rows as an XLSX file of one sheet, in which text always stays text."""
+"""Writes rows as a sheet of an XLSX file, in which text always stays text."""
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime
@@ -41,24 +41,38 @@ def write_workbook(
     language: Language,
 ) -> bytes:
     output = BytesIO()
-    with Workbook(output, {"in_memory": True, "remove_timezone": True}) as workbook:
-        sheet = workbook.add_worksheet(sheet_name)
-        heading_format = workbook.add_format(HEADING_STYLE)
-        for column_index, column in enumerate(columns):
-            cell_format = workbook.add_format({"num_format": column.number_format})
-            sheet.set_column(column_index, column_index, column.width, cell_format)
-            is_english = language == Language.ENGLISH
-            heading = column.english_heading if is_english else column.portuguese_heading
-            sheet.write_string(0, column_index, heading, heading_format)
-        for row_index, row in enumerate(rows, start=1):
-            for column_index, value in enumerate(row):
-                cell_value = _convert_value(value, columns[column_index], language)
-                # `write` would turn text such as "=1+1" or "{=A1}" into a formula.
-                write_cell = sheet.write_string if isinstance(cell_value, str) else sheet.write
-                write_cell(row_index, column_index, cell_value)
-        sheet.freeze_panes(1, 0)
-        sheet.autofilter(0, 0, len(rows), len(columns) - 1)
+    with create_workbook(output) as workbook:
+        add_table_sheet(workbook, sheet_name, columns, rows, language)
     return output.getvalue()
+
+
+def create_workbook(output: BytesIO) -> Workbook:
+    return Workbook(output, {"in_memory": True, "remove_timezone": True})
+
+
+def add_table_sheet(
+    workbook: Workbook,
+    sheet_name: str,
+    columns: Sequence[ExportColumn],
+    rows: Sequence[Sequence[object]],
+    language: Language,
+) -> None:
+    sheet = workbook.add_worksheet(sheet_name)
+    heading_format = workbook.add_format(HEADING_STYLE)
+    for column_index, column in enumerate(columns):
+        cell_format = workbook.add_format({"num_format": column.number_format})
+        sheet.set_column(column_index, column_index, column.width, cell_format)
+        is_english = language == Language.ENGLISH
+        heading = column.english_heading if is_english else column.portuguese_heading
+        sheet.write_string(0, column_index, heading, heading_format)
+    for row_index, row in enumerate(rows, start=1):
+        for column_index, value in enumerate(row):
+            cell_value = _convert_value(value, columns[column_index], language)
+            # `write` would turn text such as "=1+1" or "{=A1}" into a formula.
+            write_cell = sheet.write_string if isinstance(cell_value, str) else sheet.write
+            write_cell(row_index, column_index, cell_value)
+    sheet.freeze_panes(1, 0)
+    sheet.autofilter(0, 0, len(rows), len(columns) - 1)
 
 
 def escape_text(text: str) -> str:

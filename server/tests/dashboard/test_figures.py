@@ -5,12 +5,9 @@ import pytest
 from certame.core.clock import get_now
 from certame.notices.models import NoticeStatus
 from tests.board_requests import add_card, get_titles, patch_card, post_card, post_move, post_reopen
+from tests.dashboard.dashboard_requests import get_dashboard
 from tests.factories import create_match
 from tests.notice_factories import create_notice
-
-
-def get_dashboard(client, actor, period="30d"):
-    return client.get("/dashboard", params={"period": period}, headers=actor.headers).json()
 
 
 def test_two_wins_and_one_loss_give_67_percent_and_the_sum(client, viewer, close_card):
@@ -40,7 +37,7 @@ def test_organization_without_cards_has_no_rates(client, other_owner, close_card
     ("period", "first_day"), [("30d", "2027-02-09"), ("90d", "2026-12-11"), ("12m", "2026-03-11")]
 )
 def test_period_ends_on_the_brasilia_day(client, owner, period, first_day):
-    dashboard = get_dashboard(client, owner, period)
+    dashboard = get_dashboard(client, owner, period=period)
 
     assert (dashboard["first_day"], dashboard["last_day"]) == (first_day, "2027-03-10")
 

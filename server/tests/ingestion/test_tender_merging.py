@@ -6,6 +6,7 @@ from sqlalchemy import select
 from certame.board.merging import MODELS_WITH_OPPORTUNITY_KEY
 from certame.board.models import Opportunity
 from certame.core.database import Base
+from certame.dashboard.models import SheetResult
 from certame.ingestion.tender_merging import MODELS_WITHOUT_UNIQUE_KEY
 from certame.matching.models import Match, MatchState
 from certame.notices.models import Notice, Tender
@@ -31,7 +32,7 @@ from tests.responses import get_error
 
 FIRST_ID, SECOND_ID = build_control_number(1), build_control_number(2)
 # A merge discards these rows, which the worker derives again.
-DERIVED_CARD_TABLES = {SeenOutcome.__table__}
+DERIVED_CARD_TABLES = {SeenOutcome.__table__, SheetResult.__table__}
 MODELS_WITH_CARD_MERGER = (PriceSheet, ProposalTerms, DeclarationConfirmation, BundleDownload)
 
 

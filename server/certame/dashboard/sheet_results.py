@@ -1,0 +1,114 @@
+"""Each card's profit and price gap. A sheet is slow to read, so they are cached in a table."""
+
+from collections.abc import Collection
+from decimal import ROUND_HALF_UP, Decimal, localcontext
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
+from sqlalchemy.orm import Session
+
+from certame.awards.models import Award
+from certame.board.models import Opportunity
+from certame.board.service import get_opportunity
+from certame.dashboard.models import SheetResult
+from certame.notices.models import Notice, NoticeItem
+from certame.outcomes.service import describe_outcome
+from certame.price_sheets.models import LineResult, PriceSheet, SheetChange
+from certame.price_sheets.pricing import EXACT_CONTEXT, HUNDRED, MIN_DECIMALS, ZERO, round_to
+from certame.price_sheets.reading import load_sheet
+from certame.price_sheets.schemas import SheetLine
+
+# Increment it when a formula changes, so that the stored results are computed again.
+FORMULA_VERSION = 1
+
+
+def _concatenate_rows(*columns: Any) -> ColumnElement[Any]:
+    row = func.concat_ws(",", *columns)
+    return func.array_agg(aggregate_order_by(row, *columns))
+
+
+IS_TENDER_NOTICE = Notice.tender_id == Opportunity.tender_id
+SHEET_SOURCE = select(func.count()).where(SheetChange.opportunity_id == Opportunity.id)
+ITEM_SOURCE = (
+    select(_concatenate_rows(NoticeItem.number, NoticeItem.is_cancelled, NoticeItem.outcome))
+    .join(Notice, Notice.id == NoticeItem.notice_id)
+    .where(IS_TENDER_NOTICE, Notice.is_listed)
+)
+AWARD_SOURCE = (
+    select(
+        _concatenate_rows(
+            Award.id, Award.supplier_cnpj, Award.quantity, Award.unit_price, Award.price_caveat
+        )
+    )
+    .join(Notice, Notice.id == Award.purchase_id)
+    .where(IS_TENDER_NOTICE)
+)
+SOURCE_DIGEST = func.md5(
+    func.concat(
+        *(source.scalar_subquery() for source in (SHEET_SOURCE, ITEM_SOURCE, AWARD_SOURCE)),
+        FORMULA_VERSION,
+    )
+)
+RESULT_STATEMENT = (
+    select(Opportunity.id, SOURCE_DIGEST, SheetResult)
+    .join(PriceSheet, PriceSheet.opportunity_id == Opportunity.id)
+    .outerjoin(SheetResult, SheetResult.opportunity_id == Opportunity.id)
+    .where(Opportunity.id == any_(bindparam("opportunity_ids", type_=ARRAY(Uuid))))
+    # Concurrent requests then lock the results in the same order.
+    .order_by(Opportunity.id)
+    .execution_options(populate_existing=True)
+)
+
+
+def load_sheet_results(
+    session: Session, org_id: UUID, opportunity_ids: Collection[UUID]
+) -> dict[UUID, SheetResult]:
+    """Return the result of each card that has a stored sheet, and store the outdated ones anew."""
+    rows = session.execute(RESULT_STATEMENT, {"opportunity_ids": list(opportunity_ids)}).all()
+    return {
+        opportunity_id: result
+        if result and result.source_digest == source_digest
+        else _store_result(session, get_opportunity(session, org_id, opportunity_id), source_digest)
+        for opportunity_id, source_digest, result in rows
+    }
+
+
+def _store_result(session: Session, card: Opportunity, source_digest: str) -> SheetResult:
+    costed_lines = [
+        line
+        for line in load_sheet(session, card).lines
+        if line.awarded_total and line.unit_cost is not None
+    ]
+    gap = describe_outcome(session, card).gap
+    # An approximate gap compares a typed bid value, which need not be the final price.
+    exact_gap = gap if gap and not gap.is_approximate else None
+    values = {
+        "source_digest": source_digest,
+        "costed_value": sum((line.awarded_total or ZERO for line in costed_lines), ZERO),
+        "profit": sum(map(_compute_awarded_profit, costed_lines), ZERO),
+        "compared_item_count": exact_gap.item_count if exact_gap else 0,
+        "bid_total": exact_gap.bid_total if exact_gap else ZERO,
+        "winning_total": exact_gap.winning_total if exact_gap else ZERO,
+    }
+    statement = (
+        insert(SheetResult)
+        .values(opportunity_id=card.id, **values)
+        .on_conflict_do_update(index_elements=[SheetResult.opportunity_id], set_=values)
+        .returning(SheetResult)
+    )
+    return session.scalars(statement, execution_options={"populate_existing": True}).one()
+
+
+def _compute_awarded_profit(line: SheetLine) -> Decimal:
+    """Return the awarded total less its tax, and the cost and freight of the awarded quantity."""
+    portal_result = line.portal_result
+    typed_quantity = line.awarded_quantity if line.result is LineResult.WON else None
+    portal_quantity = portal_result.awarded_quantity if portal_result else None
+    quantity = typed_quantity or portal_quantity or line.quantity or ZERO
+    with localcontext(EXACT_CONTEXT):
+        net_share = (HUNDRED - (line.tax_percent or ZERO)) / HUNDRED
+        cost = quantity * ((line.unit_cost or ZERO) + (line.unit_freight or ZERO))
+        profit = (line.awarded_total or ZERO) * net_share - cost
+    return round_to(profit, MIN_DECIMALS, ROUND_HALF_UP)
