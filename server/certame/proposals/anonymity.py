@@ -29,6 +29,7 @@ COMMON_FIRST_WORDS = frozenset(
     {"santa", "santo", "sao", "nova", "novo", "boa", "bom", "rio", "vale", "super", "tres"}
 )
 WEB_ADDRESS_PATTERN = re.compile(r"\w@\w|www\.|https?:|\.com\b", re.IGNORECASE)
+BRAND_SEPARATOR_PATTERN = re.compile(r"[,;/\n]| e ")
 MIN_PREFIX_LENGTH = 6
 # A shorter number, such as a bank account, also occurs in specifications.
 MIN_NUMBER_LENGTH = 8
@@ -39,6 +40,8 @@ class IdentityFilter:
         profile = bidder.profile
         names = [fold_words(name).split() for name in (bidder.name, profile.trade_name or "")]
         self._name_words = set(filterfalse(_is_generic, chain(*names)))
+        brands = BRAND_SEPARATOR_PATTERN.split(profile.own_brands or "")
+        brand_words = [words for brand in brands if (words := fold_words(brand).split())]
         self._short_name_patterns = [_build_short_name_pattern(words) for words in names if words]
         phrases = [*names, *map(_remove_legal_form, names)] + [
             fold_words(text or "").split()
@@ -62,7 +65,8 @@ class IdentityFilter:
             )
         ]
         # One word alone, such as Alvorada, can be a town or a product in the agency's own text.
-        sequences = [words for words in phrases if len(words) > 1] + [
+        sequences = [words for words in phrases if len(words) > 1] + brand_words
+        sequences += [
             list(number)
             for number in numbers
             if len(number) >= MIN_NUMBER_LENGTH and not number.isalpha()
@@ -77,7 +81,7 @@ class IdentityFilter:
         self._pattern = re.compile(rf"\b(?:{'|'.join(alternatives)})\b")
 
     def redact_text(self, text: str, own_brand: str = "") -> str:
-        """Return `text` without the company's whole name, numbers and contacts, and `own_brand`."""
+        """Return `text` without `own_brand` and the company's names, numbers and contacts."""
         text = unicodedata.normalize("NFC", text)
         if own_brand:
             brand_pattern = rf"(?<!\w){re.escape(own_brand)}(?!\w)"

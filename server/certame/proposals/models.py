@@ -40,6 +40,8 @@ class CompanyProfile(Base):
 
     org_id: Mapped[OrganizationKey] = mapped_column(primary_key=True)
     trade_name: Mapped[str | None]
+    # As typed, with commas between them.
+    own_brands: Mapped[str | None]
     state_registration: Mapped[str | None]
     tax_regime: Mapped[TaxRegime | None]
     is_cooperative: Mapped[bool] = mapped_column(default=False)

@@ -57,6 +57,7 @@ def _compute_check_digit(digits: str) -> str:
 
 class CompanyProfileRequest(RequestModel):
     trade_name: ShortText | None
+    own_brands: ShortText | None
     state_registration: ShortText | None
     tax_regime: TaxRegime | None
     is_cooperative: bool
@@ -84,6 +85,7 @@ class CompanyProfileEdit(create_edit_model(CompanyProfileRequest)):  # type: ign
 
 class CompanyProfileResponse(ResponseModel):
     trade_name: str | None
+    own_brands: str | None
     state_registration: str | None
     tax_regime: TaxRegime | None
     is_cooperative: bool

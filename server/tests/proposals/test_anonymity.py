@@ -87,6 +87,16 @@ def test_own_brand_is_replaced_and_another_is_kept(client, session, owner, card)
     assert "2 Papel toalha Ypê" in text
 
 
+@pytest.mark.parametrize("own_brands", ["Neve Pura", "Lumi, neve pura", "Lumi e NEVE-PURA"])
+def test_brand_listed_in_the_profile_is_replaced(client, session, owner, card, own_brands):
+    edit_profile(client, owner, own_brands=own_brands)
+    create_line(session, card.id, 1, description="Papel Neve Pura", brand="NevePura")
+
+    text = read_proposal(client, owner, card, "xlsx", anonymous=True)
+
+    assert "1 Papel [omitido] Marca própria" in text
+
+
 def test_overview_reports_what_is_replaced(client, owner, identified_card):
     overview = get_resource(client, owner, identified_card, "proposal/overview").json()
 

@@ -42,6 +42,7 @@ const CODE = {input: {autoCapitalize: 'none', autoCorrect: false}};
 export const PROFILE_SECTIONS = {
   company: {
     trade_name: WORDS,
+    own_brands: WORDS,
     state_registration: CODE,
     tax_regime: {
       getOptions: t =>
