@@ -110,6 +110,24 @@ test('an empty search of a partly read tender says that pages are missing', asyn
   expect(await screen.findByText(/ficou de fora/)).toBeOnTheScreen();
 });
 
+test('a search marks a passage that an amendment changed', async () => {
+  const hit = {
+    page: AMENDMENT.page,
+    text: 'A multa é de 5%.',
+    highlights: [],
+    is_outdated: true,
+  };
+  apiMock
+    .onGet('/notices/1/summary/search')
+    .reply(200, {notice_id: '1', hits: [hit], page_count: 1});
+  await renderCard();
+
+  fireEvent.press(await screen.findByText('Buscar nos documentos'));
+  fireEvent.press(await screen.findByText('multa'));
+
+  expect(await screen.findByText('Alterado depois')).toBeOnTheScreen();
+});
+
 test('marks the facts that were not found', async () => {
   await renderCard();
 

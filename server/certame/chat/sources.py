@@ -117,6 +117,7 @@ def build_passage_source(notice: Notice, passage: Passage) -> Source:
     fields: dict[str, object] = {
         "page": passage.page.page,
         "amendment": passage.is_amendment or None,
+        "outdated": passage.is_outdated or None,
         "text": passage.text,
     }
     return Source(SourceKind.TENDER_PASSAGE, fields, cite_notice(notice, passage.page))

@@ -22,6 +22,11 @@ REMOVAL_PATTERN = re.compile(
     r"\b(?:(?:exclu|suprim|remov)(?:id[oa]s?|ir|er|[aei]m?-se|i)|(?:retir|revog)(?:ad[oa]s?|ar|a-se)"
     r"|exclusao|supressao|sem efeito|deixa\w* de|nao (?:\w+ )?mais)\b"
 )
+# "Fica excluída a exigência para o lote 2", "... a alínea b do item 9.5"
+PARTIAL_SCOPE_PATTERN = re.compile(
+    r"\b(?:(?:para|quanto) a?os? (?:ite(?:m|ns)|lotes?|grupos?)|apenas|somente|exceto"
+    r"|alineas?|incisos?|letras?|expressao|trecho|prazo)\b"
+)
 # "Fica alterado de 30 (trinta) para 5 dias", "passa a ser de 5 dias"
 CHANGED_TERM_PATTERN = re.compile(
     r"\b(?:de (?:ate )?(?:<\w+>|\d+(?: ?\([a-z ]+\))?),? (?:passa\w* )?para"
@@ -58,3 +63,9 @@ def split_corrections(clauses: Iterable[Clause]) -> tuple[list[Clause], list[Cla
         # "Ficam excluídos os itens:" introduces a list of old text.
         is_old |= text.endswith(":") and bool(REMOVAL_PATTERN.search(text))
     return old_clauses, new_clauses
+
+
+def is_whole_removal(old_clause: Clause) -> bool:
+    """Return whether `old_clause` removes what it names for every item, and not only a part."""
+    text = old_clause.search_text
+    return bool(REMOVAL_PATTERN.search(text)) and not PARTIAL_SCOPE_PATTERN.search(text)

@@ -39,3 +39,11 @@ class Finding:
     # The start and end offsets, in clause.search_text, of the words that state the fact.
     span: tuple[int, int]
     is_business_days: bool = False
+
+
+@dataclass(frozen=True)
+class DocumentDemand:
+    clause: Clause
+    # The offsets of the document's name in the clause's search text.
+    span: tuple[int, int]
+    is_list_item: bool

@@ -21,6 +21,7 @@ from certame.summaries.claims import (
 )
 from certame.summaries.documents import TenderText, read_tender_text
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
+from certame.summaries.outdated_clauses import find_outdated_clauses, mark_outdated_text
 from certame.summaries.qualification import build_required_documents
 from certame.summaries.required_documents import Qualification, extract_qualification
 from certame.summaries.schemas import TenderFact
@@ -85,7 +86,9 @@ def _summarize_tender(
         status = coverage.decide_status(tender_text.files)
     current = extract_current_facts(tender_text.pages)
     facts = build_facts(current, tender_text.pages)
-    qualification = extract_qualification([page.text for page in tender_text.pages])
+    outdated = find_outdated_clauses(current, tender_text.pages)
+    mark_outdated_text(tender_text.pages, outdated)
+    qualification = extract_qualification(current.revisions, outdated)
     with services.session_factory.begin() as session:
         # Ingestion takes this lock before any row's, and so must a job that changes notices.
         lock_notice_writes(session)

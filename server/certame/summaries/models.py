@@ -82,3 +82,7 @@ class TenderPage(Base):
     page: Mapped[int]
     text: Mapped[str]
     is_ocr: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # The start and end offset of each clause that a later file changes: see outdated_clauses.py.
+    outdated_ranges: Mapped[list[list[int]]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )

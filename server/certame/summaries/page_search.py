@@ -1,7 +1,6 @@
 """Finds words in the pages that a summary read, whatever their case, accents and number."""
 
 import re
-import unicodedata
 from functools import cache
 
 from sqlalchemy import select
@@ -11,6 +10,7 @@ from certame.core.text import STOP_WORDS, fold_accents, normalize_word
 from certame.notices.tenders import get_listed_notice
 from certame.search.schemas import TextRange
 from certame.summaries.models import SummaryStatus, TenderPage, TenderSummary
+from certame.summaries.outdated_clauses import has_outdated_text, normalize_page_text
 from certame.summaries.schemas import PageHit, PageReference, PageSearchResponse
 
 MAX_QUERY_LENGTH = 100
@@ -42,7 +42,7 @@ def search_pages(session: Session, notice_id: str, query: str) -> PageSearchResp
 
 
 def _search_page(page: TenderPage, terms: list[str]) -> PageHit | None:
-    text = " ".join(unicodedata.normalize("NFKC", page.text).split())
+    text = normalize_page_text(page.text)
     folded_text = text.translate({ord(letter): _fold_letter(letter) for letter in set(text)})
     words = set(TOKEN_PATTERN.findall(folded_text))
     words_by_term = []
@@ -114,4 +114,5 @@ def _build_hit(
             for match in matches
             if start <= match.start() and match.end() <= end
         ],
+        is_outdated=has_outdated_text(page, *span),
     )

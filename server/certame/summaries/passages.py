@@ -2,8 +2,7 @@
 
 from bisect import bisect_left
 
-from certame.summaries.findings import Finding
-from certame.summaries.required_documents import DocumentDemand
+from certame.summaries.findings import DocumentDemand, Finding
 from certame.summaries.search_text import build_search_text
 
 # A longer clause is cut to about this length, but never within the words that state the fact.

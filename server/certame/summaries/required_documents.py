@@ -4,7 +4,11 @@ import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from certame.summaries.clauses import Clause, split_clauses
+from certame.summaries.clauses import Clause
+from certame.summaries.corrections import is_whole_removal
+from certame.summaries.findings import DocumentDemand
+from certame.summaries.outdated_clauses import OutdatedClauses
+from certame.summaries.revisions import Revision
 from certame.summaries.rules import required_documents as rules
 from certame.vault.models import DocumentSubtype
 from certame.vault.requirements import CERTIFICATE_KINDS, AgeLimit, Requirement
@@ -23,32 +27,42 @@ SUBJECT_PATTERNS = {kind: _compile_pattern(pattern) for kind, pattern in rules.S
 
 
 @dataclass(frozen=True)
-class DocumentDemand:
-    clause: Clause
-    # The offsets of the document's name in the clause's search text.
-    span: tuple[int, int]
-    is_list_item: bool
-
-
-@dataclass(frozen=True)
 class Qualification:
     # At most MAX_PAGE_COUNT demands each, on different pages, with the clearest first.
     demands: dict[Requirement, list[DocumentDemand]]
     age_limits: dict[str, AgeLimit]
 
 
-def extract_qualification(page_texts: Sequence[str]) -> Qualification:
-    clauses = list(split_clauses(page_texts))
+def extract_qualification(
+    revisions: Sequence[Revision], outdated: OutdatedClauses
+) -> Qualification:
     demands: dict[Requirement, list[DocumentDemand]] = {}
-    for clause in filter(_may_demand, clauses):
-        for requirement, pattern in SUBJECT_PATTERNS.items():
-            match = pattern.search(clause.search_text)
-            if match and (demand := _read_demand(requirement, clause, match)):
-                demands.setdefault(requirement, []).append(demand)
+    unchanged_clauses: list[Clause] = []
+    for revision in revisions:
+        for requirement in _list_waived_requirements(revision):
+            demands.pop(requirement, None)
+        clauses = [clause for clause in revision.clauses if clause not in outdated.removed]
+        unchanged_clauses += (clause for clause in clauses if clause not in outdated.amended)
+        for clause in filter(_may_demand, clauses):
+            for requirement, pattern in SUBJECT_PATTERNS.items():
+                match = pattern.search(clause.search_text)
+                if match and (demand := _read_demand(requirement, clause, match)):
+                    demands.setdefault(requirement, []).append(demand)
     return Qualification(
         demands={kind: _select_demands(values) for kind, values in demands.items()},
-        age_limits=_find_age_limits(clauses, demands),
+        age_limits=_find_age_limits(unchanged_clauses, demands),
     )
+
+
+def _list_waived_requirements(revision: Revision) -> list[Requirement]:
+    """Return the documents that an errata removes by name, and does not mention otherwise."""
+    removals = list(filter(is_whole_removal, revision.old_clauses))
+    return [
+        requirement
+        for requirement, pattern in SUBJECT_PATTERNS.items()
+        if any(pattern.search(clause.search_text) for clause in removals)
+        and not any(pattern.search(clause.search_text) for clause in revision.clauses)
+    ]
 
 
 def _may_demand(clause: Clause) -> bool:
@@ -95,7 +109,8 @@ def _find_age_limits(
     general_limit = _find_shortest_limit(general_clauses)
     limits = dict.fromkeys(CERTIFICATE_KINDS, general_limit) if general_limit else {}
     for kind in demands.keys() & CERTIFICATE_KINDS:
-        if limit := _find_shortest_limit(demand.clause for demand in demands[kind]):
+        own_clauses = (demand.clause for demand in demands[kind] if demand.clause in clauses)
+        if limit := _find_shortest_limit(own_clauses):
             limits[kind] = limit
     return limits
 

@@ -45,6 +45,8 @@ class PageHit(ResponseModel):
     page: PageReference
     text: str
     highlights: list[TextRange]
+    # An errata or a republished edital changes the clause that has the words.
+    is_outdated: bool
 
 
 class PageSearchResponse(ResponseModel):

@@ -233,5 +233,17 @@ def test_amendment_is_quoted_first(session, notice, ask_about_notice):
     assert "**Retificação:** “A multa é de 20%.”" in answer["text"]
 
 
+def test_changed_passage_is_quoted_after_the_current_one_and_marked(
+    session, notice, ask_about_notice
+):
+    create_page(session, notice.id, 1, "A multa é de 5%.", outdated_ranges=[[0, 16]])
+    create_page(session, notice.id, 2, "A multa é de 20%.")
+
+    answer = ask_about_notice("qual a multa")
+
+    assert list_pages(answer) == [2, 1]
+    assert "**Alterado depois:** “A multa é de 5%.”" in answer["text"]
+
+
 def test_subject_of_an_unread_tender_is_not_reported_as_absent(ask_about_notice):
     assert "O edital ainda não foi lido" in ask_about_notice("Aceita consórcio?")["text"]

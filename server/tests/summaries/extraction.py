@@ -3,6 +3,8 @@ from datetime import UTC, datetime
 from certame.summaries.amendments import extract_current_facts
 from certame.summaries.facts import extract_facts
 from certame.summaries.models import FileRole, TenderPage
+from certame.summaries.outdated_clauses import find_outdated_clauses
+from certame.summaries.required_documents import extract_qualification
 
 
 def extract_values(*page_texts):
@@ -23,3 +25,8 @@ def extract_from_files(*pages):
     for index, page in enumerate(pages):
         page.file_index = index
     return extract_current_facts(pages)
+
+
+def read_qualification(*pages):
+    current = extract_from_files(*pages)
+    return extract_qualification(current.revisions, find_outdated_clauses(current, pages))

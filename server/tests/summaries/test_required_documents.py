@@ -1,6 +1,6 @@
 import pytest
 
-from certame.summaries.required_documents import extract_qualification
+from tests.summaries.extraction import build_page, read_qualification
 
 UNDATED_RULE = "Certidões sem prazo de validade valem por 90 (noventa) dias da emissão."
 
@@ -33,7 +33,7 @@ UNDATED_RULE = "Certidões sem prazo de validade valem por 90 (noventa) dias da 
     ],
 )
 def test_demanded_document_is_found(text, expected_requirements):
-    assert list(extract_qualification([text]).demands) == expected_requirements.split()
+    assert list(read_qualification(build_page(text)).demands) == expected_requirements.split()
 
 
 @pytest.mark.parametrize(
@@ -50,7 +50,7 @@ def test_demanded_document_is_found(text, expected_requirements):
     ],
 )
 def test_mention_is_no_demand(text):
-    assert extract_qualification([text]).demands == {}
+    assert read_qualification(build_page(text)).demands == {}
 
 
 @pytest.mark.parametrize(
@@ -64,4 +64,4 @@ def test_mention_is_no_demand(text):
     ],
 )
 def test_maximum_age_of_the_bankruptcy_certificate(text, expected_limit):
-    assert extract_qualification([text]).age_limits.get("bankruptcy") == expected_limit
+    assert read_qualification(build_page(text)).age_limits.get("bankruptcy") == expected_limit

@@ -47,6 +47,9 @@ function HitRow({hit, onPress}) {
           style={styles.fileName}>
           {joinParts(hit.page.is_ocr && t('ocr'), getFileName(hit.page))}
         </Text>
+        {hit.is_outdated && (
+          <Badge tone="warning" label={t('search.outdated')} />
+        )}
       </View>
       <Text>
         <HighlightedText text={hit.text} ranges={hit.highlights} />

@@ -10,7 +10,7 @@ from certame.chat.built_in.item_answers import write_items, write_matched_items,
 from certame.chat.built_in.notice_details import describe_deadline, describe_status, describe_value
 from certame.chat.built_in.topics import AnyTopic, Topic, parse_notice_question
 from certame.chat.built_in.writer import AnswerWriter, Markdown
-from certame.chat.passages import find_passages
+from certame.chat.passages import Passage, find_passages
 from certame.chat.ranking import rank_texts
 from certame.chat.retrieval import cite_notice
 from certame.core.formatting import shorten_text
@@ -131,7 +131,7 @@ class TenderAnswer:
 
     def _write_unread_amendment(self, amendment: FactAmendment) -> None:
         self._write_field(amendment.field, self._writer.format_text("facts.unread_amendment"))
-        self._write_quote(amendment.passage, amendment.page, is_amendment=True)
+        self._write_quote(amendment.passage, amendment.page, "tender.amendment_quote")
 
     def _write_fact_value(self, fact: TenderFact) -> None:
         if isinstance(fact.value, bool):
@@ -170,13 +170,12 @@ class TenderAnswer:
             clauses = passage.text.split("\n")
             [best_index] = rank_texts(text, clauses, limit=1)
             quote = " ".join(clauses[best_index:])
-            self._write_quote(quote, passage.page, is_amendment=passage.is_amendment)
+            self._write_quote(quote, passage.page, _choose_quote_key(passage))
         roles = {file.role for file in self._summary.files or []}
         if passages and (self._amendments or FileRole.AMENDMENT in roles):
             self._writer.add_text("tender.has_amendment")
 
-    def _write_quote(self, text: str, page: PageReference, *, is_amendment: bool = False) -> None:
-        key = "tender.amendment_quote" if is_amendment else "tender.quote"
+    def _write_quote(self, text: str, page: PageReference, key: str = "tender.quote") -> None:
         self._writer.add_text(key, cite_notice(self._notice, page), text=text, page=page.page)
 
     def _write_coverage(self) -> None:
@@ -185,3 +184,9 @@ class TenderAnswer:
             self._writer.add_text(f"coverage.{summary.status}")
         elif summary.is_partial or not summary.is_edital_read:
             self._writer.add_text("coverage.partial")
+
+
+def _choose_quote_key(passage: Passage) -> str:
+    if passage.is_outdated:
+        return "tender.outdated_quote"
+    return "tender.amendment_quote" if passage.is_amendment else "tender.quote"
