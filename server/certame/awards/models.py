@@ -114,6 +114,9 @@ class WithdrawnResult(Base):
     result_number: Mapped[int] = mapped_column(primary_key=True)
     # Only a later version of the result can be a winner.
     source_updated_at: Mapped[datetime]
+    # These two recognize it in the routes that state no result number.
+    supplier_cnpj: Mapped[str | None]
+    duplicate_key: Mapped[int | None] = mapped_column(BigInteger, index=True)
 
 
 class ResultChange(Base):

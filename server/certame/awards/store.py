@@ -17,6 +17,7 @@ from certame.awards.records import ItemKey, ItemResults, PriceRecord
 from certame.awards.rows import AwardRow, RowChanges, build_row, load_rows, lock_award_writes
 from certame.awards.winners import select_winners
 from certame.awards.withdrawals import (
+    drop_withdrawn_prices,
     drop_withdrawn_versions,
     find_withdrawals,
     load_withdrawals,
@@ -48,7 +49,7 @@ def store_results(session: Session, source: AwardSource, entries: Sequence[ItemR
     for key, entry in entries_by_key.items():
         entry = drop_withdrawn_versions(entry, withdrawals.get(key, {}))
         winners = select_winners(source, entry, stored_rows[key])
-        new_withdrawals[key] = find_withdrawals(entry, stored_rows[key], winners)
+        new_withdrawals[key] = find_withdrawals(source, entry, stored_rows[key], winners)
         stored_by_id = {row["id"]: row for row in stored_rows[key]}
         for row in winners:
             if "id" not in row:
@@ -87,6 +88,7 @@ def store_prices(session: Session, records: Iterable[PriceRecord]) -> int:
             duplicate.update(completed_row)
             if "id" in duplicate:
                 changes.updated.append(duplicate)
+    changes.inserted = drop_withdrawn_prices(session, changes.inserted)
     changes.save(session)
     return len(changes.list_rows())
 

@@ -1,19 +1,31 @@
-"""Remembers the results that are no longer winners, so that an older file cannot restore one."""
+"""Remembers the results that are no longer winners, so that no older copy can restore one."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import replace
 from datetime import datetime
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.orm import Session
 
-from certame.awards.models import WithdrawnResult
+from certame.awards.duplicates import add_duplicate_key
+from certame.awards.models import SUMMARY_RESULT_NUMBER, Award, AwardSource, WithdrawnResult
 from certame.awards.records import ItemKey, ItemResults, ResultRecord
-from certame.awards.rows import AwardRow
+from certame.awards.rows import AwardRow, build_row
 from certame.core.bulk_insert import build_bulk_insert
+from certame.core.database import build_any_condition, build_key_condition
 
-# The `source_updated_at` of each withdrawn result of one item, by its number.
-Withdrawals = dict[int, datetime]
+
+class Withdrawal(NamedTuple):
+    """Each field has the name of its WithdrawnResult column."""
+
+    source_updated_at: datetime
+    supplier_cnpj: str | None
+    duplicate_key: int | None
+
+
+# The withdrawn results of one item, by their number.
+Withdrawals = dict[int, Withdrawal]
 
 
 def load_withdrawals(
@@ -22,7 +34,9 @@ def load_withdrawals(
     withdrawals_by_item: dict[ItemKey, Withdrawals] = {}
     for row in session.execute(select(*WithdrawnResult.__table__.c).where(condition)):
         withdrawals = withdrawals_by_item.setdefault((row.purchase_id, row.item_number), {})
-        withdrawals[row.result_number] = row.source_updated_at
+        withdrawals[row.result_number] = Withdrawal(
+            row.source_updated_at, row.supplier_cnpj, row.duplicate_key
+        )
     return withdrawals_by_item
 
 
@@ -34,52 +48,84 @@ def drop_withdrawn_versions(entry: ItemResults, withdrawals: Withdrawals) -> Ite
     return replace(entry, results=results)
 
 
+def drop_withdrawn_prices(session: Session, rows: Sequence[AwardRow]) -> list[AwardRow]:
+    """Return the rows of price research that are not a withdrawn result."""
+    keys = {row["duplicate_key"] for row in rows}
+    statement = select(WithdrawnResult.duplicate_key, WithdrawnResult.supplier_cnpj).where(
+        build_any_condition(WithdrawnResult.duplicate_key, keys),
+        WithdrawnResult.supplier_cnpj.is_not(None),
+    )
+    withdrawn_keys = set(map(tuple, session.execute(statement)))
+    return [
+        row for row in rows if (row["duplicate_key"], row["supplier_cnpj"]) not in withdrawn_keys
+    ]
+
+
 def find_withdrawals(
-    entry: ItemResults, stored_rows: Sequence[AwardRow], winners: Sequence[AwardRow]
+    source: AwardSource,
+    entry: ItemResults,
+    stored_rows: Sequence[AwardRow],
+    winners: Sequence[AwardRow],
 ) -> Withdrawals:
     """Return the results that `entry` cancels, and the stored ones that it deletes by omission."""
-    versions = [
-        (result.number, result.updated_at) for result in entry.results if not result.can_win()
-    ]
+    stored_by_number = {row["result_number"]: row for row in stored_rows}
+    versions = []
+    for result in entry.results:
+        if result.number and result.updated_at and not result.can_win():
+            row = build_row(source, entry.purchase, entry.item, replace(result, is_active=True))
+            row = add_duplicate_key(row) if row else stored_by_number.get(result.number, {})
+            cnpj, key = result.supplier.supplier_cnpj, row.get("duplicate_key")
+            versions.append((result.number, Withdrawal(result.updated_at, cnpj, key)))
     if entry.is_complete:
         listed_numbers = {result.number for result in entry.results}
         versions += [
-            (row["result_number"], row["source_updated_at"])
-            for row in stored_rows
-            if row["result_number"] not in listed_numbers
+            (number, Withdrawal(*(row[name] for name in Withdrawal._fields)))
+            for number, row in stored_by_number.items()
+            if number and row["source_updated_at"] and number not in listed_numbers
         ]
     winner_numbers = {row["result_number"] for row in winners}
-    withdrawals: Withdrawals = {}
-    for number, updated_at in versions:
-        if number and updated_at and number not in winner_numbers:
-            withdrawals[number] = max(updated_at, withdrawals.get(number, updated_at))
-    return withdrawals
+    # The latest version of a number overwrites the others.
+    versions.sort(key=lambda version: version[1].source_updated_at)
+    return {number: withdrawal for number, withdrawal in versions if number not in winner_numbers}
 
 
 def store_withdrawals(session: Session, withdrawals_by_item: Mapping[ItemKey, Withdrawals]) -> None:
+    """Store them, and delete the rows of price research that state one."""
     rows = [
-        {
-            "purchase_id": purchase_id,
-            "item_number": item_number,
-            "result_number": result_number,
-            "source_updated_at": updated_at,
-        }
+        {"purchase_id": purchase_id, "item_number": item_number, "result_number": result_number}
+        | withdrawal._asdict()
         for (purchase_id, item_number), withdrawals in withdrawals_by_item.items()
-        for result_number, updated_at in withdrawals.items()
+        for result_number, withdrawal in withdrawals.items()
     ]
     if not rows:
         return
     statement = build_bulk_insert(WithdrawnResult, rows)
-    latest = func.greatest(WithdrawnResult.source_updated_at, statement.excluded.source_updated_at)
+    new = statement.excluded
     upsert = statement.on_conflict_do_update(
         index_elements=["purchase_id", "item_number", "result_number"],
-        set_={"source_updated_at": latest},
+        set_={
+            "source_updated_at": func.greatest(
+                WithdrawnResult.source_updated_at, new.source_updated_at
+            ),
+            "supplier_cnpj": func.coalesce(new.supplier_cnpj, WithdrawnResult.supplier_cnpj),
+            "duplicate_key": func.coalesce(new.duplicate_key, WithdrawnResult.duplicate_key),
+        },
     )
     session.execute(upsert)
+    _delete_researched_prices(session, rows)
+
+
+def _delete_researched_prices(session: Session, withdrawn_rows: Iterable[AwardRow]) -> None:
+    keys = [(row["duplicate_key"], row["supplier_cnpj"]) for row in withdrawn_rows]
+    is_withdrawn = build_key_condition((Award.duplicate_key, Award.supplier_cnpj), keys)
+    session.execute(delete(Award).where(is_withdrawn, Award.source == AwardSource.PRICE_RESEARCH))
 
 
 def _is_withdrawn(result: ResultRecord, withdrawals: Withdrawals) -> bool:
-    withdrawn_at = withdrawals.get(result.number) if result.number else None
-    if not (withdrawn_at and result.updated_at and result.can_win()):
+    if result.number == SUMMARY_RESULT_NUMBER:
+        cnpj = result.supplier.supplier_cnpj
+        return any(withdrawal.supplier_cnpj == cnpj for withdrawal in withdrawals.values())
+    withdrawal = withdrawals.get(result.number) if result.number else None
+    if not (withdrawal and result.updated_at and result.can_win()):
         return False
-    return result.updated_at <= withdrawn_at
+    return result.updated_at <= withdrawal.source_updated_at

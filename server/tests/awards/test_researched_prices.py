@@ -116,3 +116,37 @@ def test_pncp_prevails_over_its_copy_in_either_order(session, sources):
         store_result_payloads(session, result, source=source)
 
     assert [(award.source, award.unit_price) for award in list_awards(session)] == [("pncp", 2)]
+
+
+def test_price_of_a_cancelled_result_is_not_stored(session):
+    store_result_payloads(session, build_pncp_result(situacaoCompraItemResultadoId=2))
+
+    store_price_payloads(session, build_researched_price())
+
+    assert list_awards(session) == []
+
+
+def test_price_of_a_result_that_left_the_portal_is_not_stored(session):
+    store_result_payloads(session, build_pncp_result())
+    store_result_payloads(session)
+
+    store_price_payloads(session, build_researched_price())
+
+    assert list_awards(session) == []
+
+
+def test_cancelled_result_deletes_its_researched_price(session):
+    store_price_payloads(session, build_researched_price())
+
+    store_result_payloads(session, build_pncp_result(situacaoCompraItemResultadoId=2))
+
+    assert list_awards(session) == []
+
+
+def test_cancelled_result_keeps_an_equal_price_of_another_supplier(session):
+    store_price_payloads(session, build_researched_price())
+
+    cancelled = build_pncp_result(situacaoCompraItemResultadoId=2, **OTHER_SUPPLIER)
+    store_result_payloads(session, cancelled)
+
+    assert len(list_awards(session)) == 1

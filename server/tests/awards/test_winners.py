@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date
 from decimal import Decimal
 
@@ -5,7 +6,10 @@ import pytest
 from sqlalchemy import delete, select, update
 
 from certame.awards.links import build_source_url
-from certame.awards.models import Award, ResultChange
+from certame.awards.models import SUMMARY_RESULT_NUMBER, Award, AwardSource, ResultChange
+from certame.awards.records import AwardedItem, ItemResults
+from certame.awards.store import store_results
+from certame.ingestion.connectors.pncp_results import parse_purchase, parse_result
 from tests.portal_payloads import build_control_number, build_pncp_notice, store_payloads
 from tests.result_payloads import (
     OTHER_SUPPLIER,
@@ -172,6 +176,17 @@ def test_older_file_does_not_restore_a_cancelled_result(session, is_complete):
     store_result_payloads(session, build_pncp_result(), is_complete=False)
 
     assert list_winner_cnpjs(session) == [OTHER_CNPJ]
+
+
+def test_item_summary_does_not_restore_a_cancelled_result(session):
+    store_result_payloads(session, build_pncp_result(situacaoCompraItemResultadoId=2))
+    result = replace(parse_result(build_pncp_result()), number=SUMMARY_RESULT_NUMBER)
+    item = AwardedItem(number=1, description="Detergente")
+    summary = ItemResults(parse_purchase(build_pncp_notice()), item, [result])
+
+    store_results(session, AwardSource.COMPRAS_GOV, [summary])
+
+    assert list_awards(session) == []
 
 
 def test_older_file_does_not_restore_a_result_that_left_the_portal(session):
