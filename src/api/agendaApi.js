@@ -3,13 +3,21 @@ import {apiClient, NO_ORGANIZATION} from './client';
 /** @typedef {import('./schema').AgendaEntry} AgendaEntry */
 
 /** @returns {Promise<{items: AgendaEntry[], next_cursor: string | null}>} */
-export async function fetchAgenda({cursor, signal}) {
-  const {data} = await apiClient.get('/agenda', {
+async function fetchEntries(path, {cursor, signal}) {
+  const {data} = await apiClient.get(path, {
     ...NO_ORGANIZATION,
     params: {cursor},
     signal,
   });
   return data;
+}
+
+export function fetchAgenda(request) {
+  return fetchEntries('/agenda', request);
+}
+
+export function fetchTodayAgenda(request) {
+  return fetchEntries('/agenda/today', request);
 }
 
 /** @returns {Promise<import('./schema').CalendarSubscription>} */

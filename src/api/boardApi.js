@@ -27,10 +27,14 @@ export async function fetchOpportunity(opportunityId, signal, organizationId) {
 }
 
 /** @returns {Promise<Opportunity & {wasOnBoard: boolean}>} */
-export async function createOpportunity(noticeId) {
-  const {data, status} = await apiClient.post('/opportunities', {
-    notice_id: noticeId,
-  });
+export async function createOpportunity(noticeId, organizationId) {
+  const {data, status} = await apiClient.post(
+    '/opportunities',
+    {
+      notice_id: noticeId,
+    },
+    {organizationId},
+  );
   return {...data, wasOnBoard: status !== HttpStatusCode.Created};
 }
 
@@ -46,8 +50,8 @@ export async function updateOpportunity(opportunityId, changes) {
   return data;
 }
 
-export async function deleteOpportunity(opportunityId) {
-  await apiClient.delete(`/opportunities/${opportunityId}`);
+export async function deleteOpportunity(opportunityId, organizationId) {
+  await apiClient.delete(`/opportunities/${opportunityId}`, {organizationId});
 }
 
 /**

@@ -15,13 +15,13 @@ export async function fetchNoticeMatch(noticeId, signal) {
 }
 
 /** @param {import('./schema').MatchStateRequest['state']} state */
-export async function setMatchState(matchId, state) {
-  await apiClient.patch(`/matches/${matchId}`, {state});
+export async function setMatchState(matchId, state, organizationId) {
+  await apiClient.patch(`/matches/${matchId}`, {state}, {organizationId});
 }
 
-/** @param {import('./schema').MatchViewsRequest} request */
-export async function markMatchesSeen(request) {
-  await apiClient.post('/matches/views', request);
+/** @param {import('./schema').MatchViewsRequest & {organizationId?: string}} request */
+export async function markMatchesSeen({organizationId, ...request}) {
+  await apiClient.post('/matches/views', request, {organizationId});
 }
 
 export async function markAllMatchesSeen(listedAt) {

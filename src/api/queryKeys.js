@@ -23,6 +23,8 @@ export const CATALOG_IMPORT_PREVIEW_KEY = ['catalogImportPreview'];
 export const CATALOG_ITEM_KEY = ['catalogItem'];
 export const MATCHES_KEY = ['matches'];
 export const FEED_KEY = [...MATCHES_KEY, 'feed'];
+export const OVERVIEW_KEY = [...MATCHES_KEY, 'overview'];
+export const OVERVIEW_COUNTS_KEY = [...MATCHES_KEY, 'overviewCounts'];
 export const RULES_KEY = ['rules'];
 export const RULE_DRAFT_KEY = ['ruleDraft'];
 export const RULE_PREVIEW_KEY = ['rulePreview'];
@@ -42,6 +44,7 @@ export const TENDER_SUMMARY_KEY = ['tenderSummary'];
 // Board. A change to a card invalidates every key under BOARD_KEY.
 export const BOARD_KEY = ['board'];
 export const AGENDA_KEY = [...BOARD_KEY, 'agenda'];
+export const TODAY_AGENDA_KEY = [...AGENDA_KEY, 'today'];
 export const COLUMN_KEY = [...BOARD_KEY, 'column'];
 export const CONFLICTS_KEY = [...BOARD_KEY, 'conflicts'];
 export const DASHBOARD_KEY = [...BOARD_KEY, 'dashboard'];

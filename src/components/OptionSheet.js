@@ -14,6 +14,7 @@ export default function OptionSheet({
   value,
   onSelect,
   onClose,
+  header,
   children,
   ...sheetProps
 }) {
@@ -38,6 +39,7 @@ export default function OptionSheet({
 
   return (
     <Sheet onClose={onClose} {...sheetProps}>
+      {header}
       {query ? (
         <QueryView
           query={query}

@@ -10,16 +10,17 @@ export default function OrganizationSheet({isOpen, onClose}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const activeOrganization = useOrganization();
-  const options = useOrganizations().map(organization => ({
+  const organizations = useOrganizations();
+  const options = organizations.map(organization => ({
     value: organization.id,
     label: organization.legal_name,
     description: `${formatCnpj(organization.cnpj)} · ${t(`roles.${organization.role}`)}`,
     icon: 'business-outline',
   }));
 
-  function openSetup() {
+  function openScreen(name) {
     onClose();
-    navigation.navigate('AddOrganization');
+    navigation.navigate(name);
   }
 
   return (
@@ -30,13 +31,23 @@ export default function OrganizationSheet({isOpen, onClose}) {
       value={activeOrganization.id}
       onSelect={selectOrganization}
       onClose={onClose}
+      header={
+        organizations.length > 1 && (
+          <Button
+            variant="outline"
+            icon="layers-outline"
+            label={t('overview:entry.title', {count: organizations.length})}
+            onPress={() => openScreen('Overview')}
+          />
+        )
+      }
       footer={
         <Button
           isExpanded
           variant="secondary"
           icon="add"
           label={t('switcher.add')}
-          onPress={openSetup}
+          onPress={() => openScreen('AddOrganization')}
         />
       }
     />

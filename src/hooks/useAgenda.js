@@ -1,52 +1,40 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useEffect, useMemo} from 'react';
 import {
   createCalendarAddress,
   fetchAgenda,
   fetchCalendarSubscription,
+  fetchTodayAgenda,
   revokeCalendarAddress,
 } from '../api/agendaApi';
-import {AGENDA_KEY, CALENDAR_SUBSCRIPTION_KEY} from '../api/queryKeys';
-import {getCachedAgenda, saveAgenda} from '../offline/agendaCache';
-import {logStorageError} from '../offline/database';
-import {findOrganization} from '../stores/sessionStore';
-import {usePagedQuery, usePagePrefetch} from './usePagedQuery';
+import {
+  AGENDA_KEY,
+  CALENDAR_SUBSCRIPTION_KEY,
+  TODAY_AGENDA_KEY,
+} from '../api/queryKeys';
+import {usePagePrefetch} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
-import {useCurrentUser, useOrganizations} from './useSession';
 import {useSubmit} from './useSubmit';
+import {useUserList} from './useUserList';
 
 const OFFLINE_PAGE_COUNT = 3;
 
 export function useAgenda() {
-  const organizations = useOrganizations();
-  const query = usePagedQuery({
-    queryKey: AGENDA_KEY,
-    fetchPage: fetchAgenda,
-    initialData: () => getCachedAgenda()?.data,
-    initialDataUpdatedAt: () => getCachedAgenda()?.updatedAt,
-    staleTime: 0,
-  });
-  const items = useMemo(
-    () =>
-      query.items.filter(entry =>
-        findOrganization(organizations, entry.org_id),
-      ),
-    [organizations, query.items],
-  );
-  return {...query, items};
+  return useUserList('agenda', {queryKey: AGENDA_KEY, fetchPage: fetchAgenda});
 }
 
 /** Keeps the phone's copy of the agenda current, even if its screen is never opened. */
 export function useAgendaSync() {
-  const userId = useCurrentUser()?.id;
-  const query = useAgenda();
-  const {data, dataUpdatedAt: updatedAt} = query;
-  usePagePrefetch(query, OFFLINE_PAGE_COUNT);
-  useEffect(() => {
-    if (data) {
-      saveAgenda({userId, data, updatedAt}).catch(logStorageError);
-    }
-  }, [userId, data, updatedAt]);
+  usePagePrefetch(useAgenda(), OFFLINE_PAGE_COUNT);
+}
+
+/** Loads every page, because the entries are counted and filtered on the phone. */
+export function useTodayAgenda() {
+  const query = useUserList('todayAgenda', {
+    queryKey: TODAY_AGENDA_KEY,
+    fetchPage: fetchTodayAgenda,
+  });
+  usePagePrefetch(query, Infinity);
+  return query;
 }
 
 export function useCalendarSubscription() {

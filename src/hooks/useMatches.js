@@ -4,6 +4,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
+import {createOpportunity} from '../api/boardApi';
 import {
   fetchMatches,
   fetchNoticeMatch,
@@ -12,7 +13,14 @@ import {
   searchNoticeItems,
   setMatchState,
 } from '../api/matchesApi';
-import {FEED_KEY, MATCHES_KEY, SET_MATCH_STATE_KEY} from '../api/queryKeys';
+import {
+  AGENDA_KEY,
+  FEED_KEY,
+  MATCHES_KEY,
+  OVERVIEW_KEY,
+  SET_MATCH_STATE_KEY,
+} from '../api/queryKeys';
+import {getInactiveOrganizationId} from '../stores/sessionStore';
 import {useIsOnline} from './useIsOnline';
 import {useCreateOpportunity} from './useOpportunities';
 import {usePagedQuery} from './usePagedQuery';
@@ -25,6 +33,14 @@ function countUnseen(matches) {
   return matches.filter(match => match.is_unseen).length;
 }
 
+/** The ids of the matches whose change of state is being sent. */
+export function usePendingMatchIds() {
+  return useMutationState({
+    filters: {mutationKey: SET_MATCH_STATE_KEY, status: 'pending'},
+    select: mutation => mutation.state.variables.match.id,
+  });
+}
+
 /** Queries the Feed, without the matches whose change of state is being sent. */
 export function useMatches({filter, order, visit}) {
   const query = usePagedQuery({
@@ -35,10 +51,7 @@ export function useMatches({filter, order, visit}) {
     staleTime: 0,
     meta: {persist: true},
   });
-  const pendingIds = useMutationState({
-    filters: {mutationKey: SET_MATCH_STATE_KEY, status: 'pending'},
-    select: mutation => mutation.state.variables.match.id,
-  });
+  const pendingIds = usePendingMatchIds();
   const items = useMemo(
     () => query.items.filter(match => !pendingIds.includes(match.id)),
     [query.items, pendingIds],
@@ -99,7 +112,7 @@ export function useMarkAllMatchesSeen() {
   });
 }
 
-function removeMatch(feed, matchId) {
+function removeFromFeed(feed, matchId) {
   const removedItems = feed?.pages
     .flatMap(page => page.items)
     .filter(match => match.id === matchId);
@@ -115,19 +128,48 @@ function removeMatch(feed, matchId) {
   return {...feed, pages};
 }
 
-/** Takes `{match, state}`. For the state `pursued`, the result is the board's card. */
+function removeFromOverview(overview, matchId) {
+  if (!overview) {
+    return undefined;
+  }
+  const pages = overview.pages.map(page => ({
+    ...page,
+    items: page.items.filter(match => match.id !== matchId),
+  }));
+  return {...overview, pages};
+}
+
+/**
+ * Takes `{match, state}`, for a match of any of the user's organizations. For the
+ * state `pursued`, the result is the board's card.
+ */
 export function useSetMatchState() {
   const queryClient = useQueryClient();
-  const createOpportunity = useCreateOpportunity();
+  const {mutateAsync: addToActiveBoard} = useCreateOpportunity();
+
+  async function sendState({match, state}) {
+    const organizationId = getInactiveOrganizationId(match);
+    if (state !== 'pursued') {
+      return setMatchState(match.id, state, organizationId);
+    }
+    if (!organizationId) {
+      return addToActiveBoard(match.notice_id);
+    }
+    // Another organization's card must stay out of this one's cache.
+    const card = await createOpportunity(match.notice_id, organizationId);
+    queryClient.invalidateQueries({queryKey: AGENDA_KEY});
+    return card;
+  }
+
   return useMutation({
     mutationKey: SET_MATCH_STATE_KEY,
-    mutationFn: ({match, state}) =>
-      state === 'pursued'
-        ? createOpportunity.mutateAsync(match.notice_id)
-        : setMatchState(match.id, state),
+    mutationFn: sendState,
     onSuccess(_result, {match}) {
       queryClient.setQueriesData({queryKey: FEED_KEY}, feed =>
-        removeMatch(feed, match.id),
+        removeFromFeed(feed, match.id),
+      );
+      queryClient.setQueriesData({queryKey: OVERVIEW_KEY}, overview =>
+        removeFromOverview(overview, match.id),
       );
     },
     onSettled() {

@@ -18,6 +18,7 @@ import {findCachedCard, storeCard} from '../offline/boardCache';
 import {indexMovedCards} from '../offline/boardProjection';
 import {usePendingMutations} from '../offline/mutationQueue';
 import {applySheetValues} from '../offline/sheetProjection';
+import {getInactiveOrganizationId} from '../stores/sessionStore';
 import {usePendingMoves} from './useBoard';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
@@ -68,7 +69,7 @@ export function useNoticeOpportunity(noticeId) {
 export function useCreateOpportunity() {
   const queryClient = useQueryClient();
   return useSubmit({
-    mutationFn: createOpportunity,
+    mutationFn: noticeId => createOpportunity(noticeId),
     onSuccess({wasOnBoard, ...card}, noticeId) {
       queryClient.setQueryData([...NOTICE_OPPORTUNITY_KEY, noticeId], data =>
         data === undefined ? data : card,
@@ -82,7 +83,8 @@ export function useCreateOpportunity() {
 export function useDeleteOpportunity() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: card => deleteOpportunity(card.id),
+    mutationFn: card =>
+      deleteOpportunity(card.id, getInactiveOrganizationId(card)),
     onSuccess(_result, card) {
       queryClient.invalidateQueries({
         queryKey: BOARD_KEY,

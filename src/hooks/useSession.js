@@ -20,8 +20,11 @@ export function useClientName() {
   return useOrganizations().length > 1 ? organization?.legal_name : undefined;
 }
 
+export function canRoleEdit(role) {
+  return role === 'owner' || role === 'analyst';
+}
+
 export function useRole() {
   const role = useOrganization()?.role;
-  const isOwner = role === 'owner';
-  return {role, isOwner, canEdit: isOwner || role === 'analyst'};
+  return {role, isOwner: role === 'owner', canEdit: canRoleEdit(role)};
 }

@@ -13,6 +13,7 @@ import memberRoutes from '../screens/members/routes';
 import noticeRoutes from '../screens/notice/routes';
 import OrganizationSetupScreen from '../screens/organization/OrganizationSetupScreen';
 import organizationRoutes from '../screens/organization/routes';
+import overviewRoutes from '../screens/overview/routes';
 import priceRoutes from '../screens/prices/routes';
 import priceSheetRoutes from '../screens/priceSheet/routes';
 import ruleRoutes from '../screens/rules/routes';
@@ -47,6 +48,7 @@ export const ROUTES_BY_STAGE = {
     ...memberRoutes,
     ...noticeRoutes,
     ...organizationRoutes,
+    ...overviewRoutes,
     ...priceRoutes,
     ...priceSheetRoutes,
     ...ruleRoutes,

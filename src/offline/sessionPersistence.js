@@ -4,11 +4,11 @@ import {
   setAccount,
   useSessionStore,
 } from '../stores/sessionStore';
-import {pruneAgenda, restoreAgenda} from './agendaCache';
 import {logStorageError} from './database';
 import {queueSignOut, sendPendingSignOuts} from './pendingSignOuts';
 import {deletePreference, readPreference, writePreference} from './preferences';
 import {retainCachedQueries} from './queryPersister';
+import {pruneUserLists, restoreUserLists} from './userLists';
 
 const TOKENS_KEY = 'certame.tokens';
 const ACCOUNT_KEY = 'account';
@@ -54,7 +54,7 @@ export async function restoreSession(secureStorage) {
   if (account?.user.id === useSessionStore.getState().userId) {
     setAccount(account);
   }
-  await restoreAgenda().catch(logStorageError);
+  await restoreUserLists().catch(logStorageError);
 }
 
 function saveTokens(secureStorage, tokens) {
@@ -88,7 +88,7 @@ export function persistSessionChanges({secureStorage, files}) {
     }
     if (hasChanged('organizations')) {
       writes.push(retainCachedQueries(state.userId, organizationIds));
-      writes.push(pruneAgenda());
+      writes.push(pruneUserLists());
     }
     if (
       hasChanged('userId') ||

@@ -53,6 +53,12 @@ export function selectOrganization(organizationId) {
   setAccount({...useSessionStore.getState(), organizationId});
 }
 
+/** The `org_id` of `record` unless that organization is active, for a request's `organizationId`. */
+export function getInactiveOrganizationId(record) {
+  const {organizationId} = useSessionStore.getState();
+  return record.org_id === organizationId ? undefined : record.org_id;
+}
+
 /** `isExpired` means that the server, not the user, ended the session. */
 export function clearSession({isExpired = false} = {}) {
   useSessionStore.setState({...SIGNED_OUT_STATE, isExpired});

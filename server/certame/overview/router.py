@@ -13,6 +13,10 @@ from certame.overview.schemas import OverviewCounts, OverviewPage, OverviewViews
 
 router = APIRouter(prefix="/overview", tags=["overview"])
 
+FeedVisitId = Annotated[
+    UUID | None, Query(description="The views of this Feed visit do not count.")
+]
+
 
 @router.get("/matches")
 def list_overview_matches(
@@ -22,16 +26,20 @@ def list_overview_matches(
     as_of: Annotated[
         InstantInput | None, Query(description="Later views and matches do not change the list.")
     ] = None,
+    visit_id: FeedVisitId = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> OverviewPage:
     """The matches that the user has not seen, in all their organizations, best first."""
-    return service.list_unseen_matches(session, user, org_id, as_of or get_now(), cursor, limit)
+    visit = service.Visit(as_of or get_now(), visit_id)
+    return service.list_unseen_matches(session, user, org_id, visit, cursor, limit)
 
 
 @router.get("/counts")
-def count_overview_matches(user: CurrentUser, session: DatabaseSession) -> OverviewCounts:
-    return service.count_unseen_matches(session, user.id)
+def count_overview_matches(
+    user: CurrentUser, session: DatabaseSession, visit_id: FeedVisitId = None
+) -> OverviewCounts:
+    return service.count_unseen_matches(session, user.id, service.Visit(get_now(), visit_id))
 
 
 @router.post("/views", status_code=status.HTTP_204_NO_CONTENT)

@@ -9,7 +9,6 @@ from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.orm import Session, selectinload
 
 from certame.accounts.models import User
-from certame.core.clock import get_now
 from certame.core.errors import NotFoundError
 from certame.core.pagination import fetch_page
 from certame.matching.feed import IS_BEFORE_DEADLINE, build_match_fields
@@ -29,15 +28,18 @@ class OrganizationMatches:
     best_matches: list[MatchFields]
 
 
+@dataclass(frozen=True)
+class Visit:
+    """The views from `as_of` on do not count, nor do those of the Feed's visit in progress."""
+
+    as_of: datetime
+    feed_visit_id: UUID | None
+
+
 def list_unseen_matches(
-    session: Session,
-    user: User,
-    org_id: UUID | None,
-    as_of: datetime,
-    cursor: str | None,
-    limit: int,
+    session: Session, user: User, org_id: UUID | None, visit: Visit, cursor: str | None, limit: int
 ) -> OverviewPage:
-    """List the matches that were unseen at `as_of` and are still in a Feed.
+    """List the matches that were unseen at `visit.as_of` and are still in a Feed.
 
     An `org_id` that the user cannot read gives no matches, and the counts of the others.
     """
@@ -47,21 +49,23 @@ def list_unseen_matches(
     page = fetch_page(
         session,
         select(Match)
-        .where(_build_feed_condition(listed_org_ids), Match.created_at <= as_of)
-        .where(_build_unseen_condition(user.id, as_of))
+        .where(_build_feed_condition(listed_org_ids), Match.created_at <= visit.as_of)
+        .where(_build_unseen_condition(user.id, visit))
         .options(selectinload(Match.notice)),
         sort_columns=SCORE_SORT_COLUMNS,
         cursor=cursor,
         create_item=lambda match: build_match_fields(match, user.language, origins[match.org_id]),
         limit=limit,
     )
-    counts = None if cursor else _load_counts(session, user.id, org_ids, as_of)
-    return OverviewPage(items=page.items, next_cursor=page.next_cursor, as_of=as_of, counts=counts)
+    counts = None if cursor else _load_counts(session, user.id, org_ids, visit)
+    return OverviewPage(
+        items=page.items, next_cursor=page.next_cursor, as_of=visit.as_of, counts=counts
+    )
 
 
-def count_unseen_matches(session: Session, user_id: UUID) -> OverviewCounts:
+def count_unseen_matches(session: Session, user_id: UUID, visit: Visit) -> OverviewCounts:
     org_ids = list(load_organization_names(session, user_id))
-    return OverviewCounts(items=_load_counts(session, user_id, org_ids, get_now()))
+    return OverviewCounts(items=_load_counts(session, user_id, org_ids, visit))
 
 
 def mark_matches_seen(
@@ -112,16 +116,16 @@ def summarize_new_matches(
 
 
 def _load_counts(
-    session: Session, user_id: UUID, org_ids: Collection[UUID], as_of: datetime
+    session: Session, user_id: UUID, org_ids: Collection[UUID], visit: Visit
 ) -> list[OverviewCount]:
-    is_later = Match.created_at > as_of
+    is_later = Match.created_at > visit.as_of
     rows = session.execute(
         select(
             Match.org_id,
             func.count().filter(~is_later).label("match_count"),
             func.count().filter(is_later).label("later_count"),
         )
-        .where(_build_feed_condition(org_ids), _build_unseen_condition(user_id, as_of))
+        .where(_build_feed_condition(org_ids), _build_unseen_condition(user_id, visit))
         .group_by(Match.org_id)
     )
     counts = {row.org_id: OverviewCount.model_validate(row) for row in rows}
@@ -135,11 +139,14 @@ def _build_feed_condition(org_ids: Collection[UUID]) -> ColumnElement[bool]:
     return Match.org_id.in_(org_ids) & IS_UNTRIAGED & IS_BEFORE_DEADLINE
 
 
-def _build_unseen_condition(user_id: UUID, as_of: datetime) -> ColumnElement[bool]:
-    """A match that was created after `as_of` is seen as soon as it has a view."""
-    return ~exists().where(
+def _build_unseen_condition(user_id: UUID, visit: Visit) -> ColumnElement[bool]:
+    views = exists().where(
         MatchView.org_id == Match.org_id,
         MatchView.user_id == user_id,
         MatchView.tender_id == Match.tender_id,
-        (MatchView.seen_at < as_of) | (Match.created_at > as_of),
+        # A later match is not in the list, so any view of it counts.
+        (MatchView.seen_at < visit.as_of) | (Match.created_at > visit.as_of),
     )
+    if visit.feed_visit_id:
+        views = views.where(MatchView.visit_id.is_distinct_from(visit.feed_visit_id))
+    return ~views

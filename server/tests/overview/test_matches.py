@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete, update
@@ -12,6 +13,7 @@ from tests.responses import get_error
 from tests.statements import record_statements
 
 BOTUCATU_CODE = "3507506"
+FEED_VISIT_ID = str(uuid4())
 
 
 @pytest.fixture
@@ -41,8 +43,8 @@ def shared_matches(session, owner, second, add_match):
 
 @pytest.fixture
 def post_view(client):
-    def post_view(actor, match):
-        body = {"match_ids": [str(match.id)]}
+    def post_view(actor, match, visit_id=None):
+        body = {"match_ids": [str(match.id)], "visit_id": visit_id}
         client.post("/matches/views", json=body, headers=actor.headers).raise_for_status()
 
     return post_view
@@ -174,6 +176,17 @@ def test_view_after_as_of_keeps_the_match(owner, add_match, post_view, fetch_ove
     post_view(owner, match)
 
     assert list_ids(as_of=as_of) == ["a"]
+
+
+@pytest.mark.parametrize(
+    ("visit_id", "expected_ids"), [(FEED_VISIT_ID, ["a"]), (str(uuid4()), [])], ids=["same", "next"]
+)
+def test_view_counts_only_after_its_feed_visit(
+    owner, add_match, post_view, list_ids, visit_id, expected_ids
+):
+    post_view(owner, add_match(owner, "a"), FEED_VISIT_ID)
+
+    assert list_ids(visit_id=visit_id) == expected_ids
 
 
 def test_match_after_as_of_is_counted_but_not_listed(owner, add_match, fetch_overview):

@@ -14,6 +14,7 @@ export {default as more} from './more.json';
 export {default as notice} from './notice.json';
 export {default as organization} from './organization.json';
 export {default as outcome} from './outcome.json';
+export {default as overview} from './overview.json';
 export {default as prices} from './prices.json';
 export {default as priceSheet} from './priceSheet.json';
 export {default as priceSheetFile} from './priceSheetFile.json';

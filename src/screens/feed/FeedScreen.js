@@ -10,6 +10,7 @@ import {
 import {useMatches} from '../../hooks/useMatches';
 import {formatCount} from '../../utils/numbers';
 import AlertBell from '../alerts/AlertBell';
+import OverviewEntry from '../overview/OverviewEntry';
 import FeedEmptyState from './FeedEmptyState';
 import FeedToolbar from './FeedToolbar';
 import MatchList from './MatchList';
@@ -64,12 +65,15 @@ export default function FeedScreen() {
         query={query}
         visit={visit}
         header={
-          <FeedToolbar
-            query={query}
-            filter={filter}
-            order={order}
-            onOrderChange={setOrder}
-          />
+          <>
+            <OverviewEntry feedVisit={visit} />
+            <FeedToolbar
+              query={query}
+              filter={filter}
+              order={order}
+              onOrderChange={setOrder}
+            />
+          </>
         }
         empty={
           <FeedEmptyState

@@ -18,7 +18,14 @@ import ScoreColumn from './ScoreColumn';
 
 const MIN_COMPACT_VALUE = 1_000_000;
 
-export default function MatchCard({match, disabled, onOpenMenu}) {
+export default function MatchCard({
+  match,
+  header,
+  footer,
+  disabled,
+  onOpen,
+  onOpenMenu,
+}) {
   const {t} = useTranslation('feed');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -36,74 +43,80 @@ export default function MatchCard({match, disabled, onOpenMenu}) {
   const benefit = notice.small_business_benefit;
 
   return (
-    <Card isPadded={false} style={styles.row}>
-      <ScoreColumn
-        score={match.score}
-        isUnseen={match.is_unseen}
-        menuLabel={t('actions.menu', {title: notice.title})}
-        onOpenMenu={onOpenMenu && (() => onOpenMenu(match))}
-      />
-      <Touchable
-        disabled={disabled}
-        onPress={() =>
-          navigation.navigate('NoticeDetail', {noticeId: notice.id})
-        }
-        style={styles.content}>
-        <Text variant="cardTitle" numberOfLines={3}>
-          {notice.title}
-        </Text>
-        <View style={styles.agencyRow}>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.agency}>
-            {notice.agency}
+    <Card isPadded={false}>
+      {header}
+      <View style={styles.row}>
+        <ScoreColumn
+          score={match.score}
+          isUnseen={match.is_unseen}
+          menuLabel={t('actions.menu', {title: notice.title})}
+          onOpenMenu={onOpenMenu && (() => onOpenMenu(match))}
+        />
+        <Touchable
+          disabled={disabled}
+          onPress={() =>
+            onOpen
+              ? onOpen(match)
+              : navigation.navigate('NoticeDetail', {noticeId: notice.id})
+          }
+          style={styles.content}>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {notice.title}
           </Text>
-          {Boolean(location) && (
+          <View style={styles.agencyRow}>
             <Text
               variant="caption"
               color="textSecondary"
-              style={styles.location}>
-              · {location}
+              numberOfLines={1}
+              style={styles.agency}>
+              {notice.agency}
+            </Text>
+            {Boolean(location) && (
+              <Text
+                variant="caption"
+                color="textSecondary"
+                style={styles.location}>
+                · {location}
+              </Text>
+            )}
+          </View>
+          {Boolean(notice.unit_name) && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.unit}>
+              {notice.unit_name}
             </Text>
           )}
-        </View>
-        {Boolean(notice.unit_name) && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.unit}>
-            {notice.unit_name}
-          </Text>
-        )}
-        <View style={styles.facts}>
-          <Text variant="bodyStrong">
-            {formatValue(notice.estimated_value)}
-          </Text>
-          <DeadlineBadge
-            deadline={notice.proposal_deadline}
-            status={notice.status}
-          />
-        </View>
-        {match.item_count > 0 && (
-          <Badge
-            tone="success"
-            icon="cube-outline"
-            isUppercase={false}
-            label={describeMatchedItems(match, t)}
-          />
-        )}
-        <IconText
-          icon="sparkles"
-          iconColor="primary"
-          numberOfLines={3}
-          style={styles.reason}>
-          {benefit && `${t(`benefits.${benefit}`)} · `}
-          {match.reason_line}
-        </IconText>
-      </Touchable>
+          <View style={styles.facts}>
+            <Text variant="bodyStrong">
+              {formatValue(notice.estimated_value)}
+            </Text>
+            <DeadlineBadge
+              deadline={notice.proposal_deadline}
+              status={notice.status}
+            />
+          </View>
+          {match.item_count > 0 && (
+            <Badge
+              tone="success"
+              icon="cube-outline"
+              isUppercase={false}
+              label={describeMatchedItems(match, t)}
+            />
+          )}
+          <IconText
+            icon="sparkles"
+            iconColor="primary"
+            numberOfLines={3}
+            style={styles.reason}>
+            {benefit && `${t(`benefits.${benefit}`)} · `}
+            {match.reason_line}
+          </IconText>
+        </Touchable>
+      </View>
+      {footer}
     </Card>
   );
 }

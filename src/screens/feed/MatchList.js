@@ -12,7 +12,7 @@ export default function MatchList({query, visit, header, empty}) {
   const {canEdit} = useRole();
   const [menuMatch, setMenuMatch] = useState(null);
   const applyAction = useApplyMatchAction();
-  const viewTrackingProps = useViewTracking(query.items, visit);
+  const viewTrackingProps = useViewTracking(query.items, {visit});
 
   const renderMatch = useCallback(
     ({item}) =>

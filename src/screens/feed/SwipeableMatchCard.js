@@ -24,7 +24,7 @@ function ActionPanel({action, style}) {
   );
 }
 
-function SwipeableMatchCard({match, onAction, onOpenMenu}) {
+function SwipeableMatchCard({match, onAction, ...cardProps}) {
   const swipeableRef = useRef(null);
   const [isSwiping, setIsSwiping] = useState(false);
   const [rightwardAction, leftwardAction] = listMatchActions(match);
@@ -57,7 +57,7 @@ function SwipeableMatchCard({match, onAction, onOpenMenu}) {
       onSwipeableOpen={handleSwipe}
       onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}>
-      <MatchCard match={match} disabled={isSwiping} onOpenMenu={onOpenMenu} />
+      <MatchCard {...cardProps} match={match} disabled={isSwiping} />
     </Swipeable>
   );
 }

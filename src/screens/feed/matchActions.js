@@ -1,4 +1,4 @@
-const PURSUE = {
+export const PURSUE = {
   name: 'pursue',
   state: 'pursued',
   icon: 'albums-outline',

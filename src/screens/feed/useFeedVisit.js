@@ -3,6 +3,13 @@ import {focusManager} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import {createUuid} from '../../utils/ids';
 
+let mountedVisit = null;
+
+/** The id of the visit in progress, while the Feed is mounted. */
+export function getFeedVisitId() {
+  return mountedVisit?.getId();
+}
+
 /**
  * A match that the user sees keeps its mark until the visit ends: on leaving the
  * tab or the app, or with `restart`. Opening a notice does not end the visit.
@@ -19,6 +26,12 @@ export function useFeedVisit() {
     };
   }, []);
 
+  useEffect(() => {
+    mountedVisit = visit;
+    return () => {
+      mountedVisit = null;
+    };
+  }, [visit]);
   useEffect(
     () => focusManager.subscribe(isFocused => isFocused || visit.restart()),
     [visit],

@@ -10,7 +10,10 @@ const VIEWABILITY_CONFIG = {
 };
 
 /** Returns the props with which a list reports the unseen matches that it shows. */
-export function useViewTracking(matches, visit) {
+export function useViewTracking(
+  matches,
+  {visit, isUnseen = match => match.is_unseen, isEnabled = true},
+) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const {mutateAsync: markSeen} = useMarkMatchesSeen();
@@ -19,19 +22,30 @@ export function useViewTracking(matches, visit) {
   const reportedIds = useRef(new Set()).current;
 
   useEffect(() => {
-    const matchIds = visibleIndexes
+    if (!isFocused || !isOnline || !isEnabled) {
+      return;
+    }
+    const newMatches = visibleIndexes
       .map(index => matches[index])
-      .filter(match => match?.is_unseen && !reportedIds.has(match.id))
-      .map(match => match.id);
-    if (isFocused && isOnline && matchIds.length > 0) {
+      .filter(match => match && isUnseen(match) && !reportedIds.has(match.id));
+    for (const organizationId of new Set(
+      newMatches.map(({org_id}) => org_id),
+    )) {
+      const matchIds = newMatches
+        .filter(({org_id}) => org_id === organizationId)
+        .map(match => match.id);
       matchIds.forEach(id => reportedIds.add(id));
-      markSeen({match_ids: matchIds, visit_id: visit.getId()}).catch(() =>
-        matchIds.forEach(id => reportedIds.delete(id)),
-      );
+      markSeen({
+        organizationId,
+        match_ids: matchIds,
+        visit_id: visit?.getId(),
+      }).catch(() => matchIds.forEach(id => reportedIds.delete(id)));
     }
   }, [
+    isEnabled,
     isFocused,
     isOnline,
+    isUnseen,
     markSeen,
     matches,
     reportedIds,

@@ -15,7 +15,11 @@ import {
 } from '../../components';
 import {useUnreadAlertCount} from '../../hooks/useAlerts';
 import {useEntitlement} from '../../hooks/useEntitlement';
-import {useCurrentUser, useRole} from '../../hooks/useSession';
+import {
+  useCurrentUser,
+  useOrganizations,
+  useRole,
+} from '../../hooks/useSession';
 import {spacing} from '../../styles';
 import {formatBadgeCount} from '../../utils/numbers';
 import VerificationBanner from '../settings/VerificationBanner';
@@ -23,6 +27,7 @@ import VerificationBanner from '../settings/VerificationBanner';
 const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
 const MENU_SECTIONS = {
   work: [
+    {route: 'Overview', icon: 'layers-outline', isConsultancyOnly: true},
     {route: 'Dashboard', icon: 'stats-chart-outline'},
     {route: 'Agenda', icon: 'calendar-outline'},
     {route: 'Chat', icon: 'chatbubble-ellipses-outline'},
@@ -50,6 +55,7 @@ export default function MoreScreen({navigation}) {
   const {t} = useTranslation('more');
   const user = useCurrentUser();
   const {role, isOwner} = useRole();
+  const isConsultancy = useOrganizations().length > 1;
   const tier = useEntitlement().entitlement?.tier;
   const unreadCount = useUnreadAlertCount();
   const badgesByRoute = {
@@ -101,6 +107,7 @@ export default function MoreScreen({navigation}) {
             <ListCard>
               {entries
                 .filter(entry => isOwner || !entry.isOwnerOnly)
+                .filter(entry => isConsultancy || !entry.isConsultancyOnly)
                 .map(renderEntry)}
             </ListCard>
           </Fragment>
