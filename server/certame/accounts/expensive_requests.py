@@ -5,6 +5,7 @@ database connection.
 """
 
 import asyncio
+import sys
 from collections.abc import AsyncIterator
 from datetime import timedelta
 from uuid import UUID
@@ -18,6 +19,30 @@ from certame.core.dependencies import AppServices
 from certame.core.errors import InvalidInputError
 from certame.core.rate_limits import RateLimit, count_attempt
 from certame.core.services import Services
+
+# Another request gives up the GIL dozens of times, and each time waits this long for a thread that
+# computes. As a permanent setting, it would cost a busy process throughput.
+FAST_THREAD_SWITCH_SECONDS = 0.0001
+
+
+class FastThreadSwitching:
+    """Shortens the interpreter's switch interval while any request that lists it is running."""
+
+    def __init__(self) -> None:
+        self._request_count = 0
+        self._normal_seconds = 0.0
+
+    async def __call__(self) -> AsyncIterator[None]:
+        if self._request_count == 0:
+            self._normal_seconds = sys.getswitchinterval()
+            sys.setswitchinterval(FAST_THREAD_SWITCH_SECONDS)
+        self._request_count += 1
+        try:
+            yield
+        finally:
+            self._request_count -= 1
+            if self._request_count == 0:
+                sys.setswitchinterval(self._normal_seconds)
 
 
 class SignInLock:
@@ -56,4 +81,5 @@ SEQUENTIAL = [Depends(SignInLock(), scope="function")]
 EXPENSIVE = [
     Depends(SignInLock(), scope="function"),
     Depends(acquire_expensive_permit, scope="function"),
+    Depends(FastThreadSwitching(), scope="function"),
 ]

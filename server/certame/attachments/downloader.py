@@ -1,10 +1,12 @@
 """Downloads attachments from the configured portal hosts, and from no other host."""
 
+import shutil
 import time
 from contextlib import closing
 from functools import lru_cache
 from tempfile import TemporaryFile
-from threading import BoundedSemaphore
+from threading import BoundedSemaphore, Lock
+from typing import BinaryIO
 
 import httpx
 
@@ -22,6 +24,7 @@ MAX_REDIRECT_COUNT = 3
 MAX_CONCURRENT_DOWNLOAD_COUNT = 4
 # The app first asks what an attachment holds, then for the file or one of its entries.
 CACHED_DOWNLOAD_COUNT = 2
+COPY_CHUNK_BYTES = 1024 * 1024
 
 
 class PortalAttachmentDownloader:
@@ -33,18 +36,30 @@ class PortalAttachmentDownloader:
         ]
         self._headers = {"User-Agent": settings.portal_user_agent, "Accept-Encoding": "identity"}
         self._semaphore = BoundedSemaphore(MAX_CONCURRENT_DOWNLOAD_COUNT)
-        self._fetch_cached = lru_cache(CACHED_DOWNLOAD_COUNT)(self._fetch_content)
+        self._copy_lock = Lock()
+        self._fetch_cached = lru_cache(CACHED_DOWNLOAD_COUNT)(self._fetch_file)
 
     def can_download(self, url: str) -> bool:
         return self._find_origin(url) is not None
 
     def download(self, url: str) -> bytes:
-        return self._fetch_cached(url)
+        with self.open_file(url) as file:
+            return file.read()
+
+    def open_file(self, url: str) -> BinaryIO:
+        cached_file = self._fetch_cached(url)
+        # Each reader needs its own offset, and a file with no name cannot be opened again.
+        file = TemporaryFile()  # noqa: SIM115
+        with self._copy_lock:
+            cached_file.seek(0)
+            shutil.copyfileobj(cached_file, file, COPY_CHUNK_BYTES)
+        file.seek(0)
+        return file
 
     def _find_origin(self, url: str) -> PortalOrigin | None:
         return next((origin for origin in self._origins if origin.is_portal_url(url)), None)
 
-    def _fetch_content(self, url: str) -> bytes:
+    def _fetch_file(self, url: str) -> BinaryIO:
         deadline = time.monotonic() + TOTAL_TIMEOUT_SECONDS
         try:
             with (
@@ -55,7 +70,7 @@ class PortalAttachmentDownloader:
         except httpx.HTTPError as error:
             raise AttachmentUnavailableError(f"The download failed: {error!r}.") from error
 
-    def _follow_redirects(self, client: httpx.Client, url: str, deadline: float) -> bytes:
+    def _follow_redirects(self, client: httpx.Client, url: str, deadline: float) -> BinaryIO:
         for _ in range(MAX_REDIRECT_COUNT + 1):
             _check_deadline(deadline)
             origin = self._find_origin(url)
@@ -63,26 +78,25 @@ class PortalAttachmentDownloader:
                 raise AttachmentNotDownloadableError(url)
             with closing(origin.send_request(client, httpx.URL(url), stream=True)) as response:
                 if response.next_request is None:
-                    return _read_body(response, deadline)
+                    return _save_body(response, deadline)
                 url = str(response.next_request.url)
         raise AttachmentUnavailableError(f"The portal redirected over {MAX_REDIRECT_COUNT} times.")
 
 
-def _read_body(response: httpx.Response, deadline: float) -> bytes:
+def _save_body(response: httpx.Response, deadline: float) -> BinaryIO:
     if response.status_code in (httpx.codes.NOT_FOUND, httpx.codes.GONE):
         raise NotFoundError("attachment", response.url.path)
     if response.status_code != httpx.codes.OK or _is_maintenance_page(response):
         detail = f"The portal sent no file (status {response.status_code})."
         raise AttachmentUnavailableError(detail)
     _check_size(int(response.headers.get("Content-Length", 0)))
-    # A slow download then takes no memory until it is complete.
-    with TemporaryFile() as file:
-        for chunk in response.iter_bytes():
-            file.write(chunk)
-            _check_size(file.tell())
-            _check_deadline(deadline)
-        file.seek(0)
-        return file.read()
+    # The file is deleted with the last reference to it.
+    file = TemporaryFile()  # noqa: SIM115
+    for chunk in response.iter_bytes():
+        file.write(chunk)
+        _check_size(file.tell())
+        _check_deadline(deadline)
+    return file
 
 
 def _is_maintenance_page(response: httpx.Response) -> bool:

@@ -6,7 +6,7 @@ from certame.accounts.expensive_requests import SEQUENTIAL
 from certame.attachments import service
 from certame.attachments.schemas import AttachmentContents, AttachmentId, EntryName
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
-from certame.core.downloads import stream_from_disk
+from certame.core.downloads import FileDownload
 from certame.core.schemas import NoticeId
 from certame.notices.paths import NOTICE_PATH
 from certame.notices.schemas import Attachment
@@ -50,9 +50,8 @@ async def download_attachment(
     entry_name: EntryName | None = None,
     as_pdf: bool = False,
 ) -> Response:
-    def build_response() -> Response:
-        downloader = services.attachment_downloader
-        file, content = service.read_file(downloader, attachment, entry_name, as_pdf)
-        return stream_from_disk(content, file.media_type, file.file_name)
-
-    return await run_without_connection(request, session, build_response)
+    downloader = services.attachment_downloader
+    description, file = await run_without_connection(
+        request, session, lambda: service.open_file(downloader, attachment, entry_name, as_pdf)
+    )
+    return FileDownload(file, description.media_type, description.file_name)

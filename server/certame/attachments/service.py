@@ -1,5 +1,9 @@
+import os
 import re
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
+from tempfile import TemporaryFile
+from typing import BinaryIO
 
 from sqlalchemy.orm import Session
 
@@ -15,6 +19,7 @@ from certame.attachments.errors import AttachmentNotDownloadableError
 from certame.attachments.file_types import (
     ARCHIVE_TYPES,
     CONVERTIBLE_TYPES,
+    HEADER_BYTE_COUNT,
     PDF,
     ZIP,
     FileType,
@@ -34,6 +39,11 @@ UNSAFE_NAME_PATTERN = re.compile(r"[^\w .,()-]+")
 # Portals add an extension that is often wrong, such as a ZIP titled edital.pdf.
 EXTENSION_PATTERN = re.compile(r"\.(pdf|zip|rar|7z|docx?|xlsx?|od[st]|rtf|html?|jpe?g|png)$", re.I)
 
+# Only these threads hold a whole file in memory. A semaphore would not bound it, because the
+# allocator keeps what each thread has freed.
+_reading_threads = ThreadPoolExecutor(2)
+_conversion_threads = ThreadPoolExecutor(2)
+
 
 def get_attachment(session: Session, notice_id: str, attachment_id: str) -> Attachment:
     """Return the file of that notice, which an annotation can cite, or else of the listed one."""
@@ -47,7 +57,43 @@ def get_attachment(session: Session, notice_id: str, attachment_id: str) -> Atta
 def inspect_attachment(
     downloader: AttachmentDownloader, attachment: Attachment
 ) -> AttachmentContents:
-    content = _download_attachment(downloader, attachment)
+    with _open_attachment(downloader, attachment) as source:
+        if pdf := _describe_pdf(attachment, source):
+            return AttachmentContents(file=pdf, entries=[], omitted_entries=[])
+        return _reading_threads.submit(_list_contents, attachment, source).result()
+
+
+def open_file(
+    downloader: AttachmentDownloader, attachment: Attachment, entry_name: str | None, as_pdf: bool
+) -> tuple[AttachmentFile, BinaryIO]:
+    """Download `attachment`, and open it or its entry `entry_name`.
+
+    With `as_pdf`, a text document is converted.
+    """
+    source = _open_attachment(downloader, attachment)
+    if entry_name is None and (pdf := _describe_pdf(attachment, source)):
+        return pdf, source
+    with source:
+        threads = _conversion_threads if as_pdf else _reading_threads
+        return threads.submit(_extract_file, attachment, source, entry_name, as_pdf).result()
+
+
+def _open_attachment(downloader: AttachmentDownloader, attachment: Attachment) -> BinaryIO:
+    if attachment.url is None:
+        raise AttachmentNotDownloadableError(None)
+    return downloader.open_file(attachment.url)
+
+
+def _describe_pdf(attachment: Attachment, source: BinaryIO) -> AttachmentFile | None:
+    """Return None for another type of file. Only the header is read."""
+    is_pdf = detect_file_type(source.read(HEADER_BYTE_COUNT)) == PDF
+    size_bytes = source.seek(0, os.SEEK_END)
+    source.seek(0)
+    return _describe_file(None, attachment.title, PDF, size_bytes) if is_pdf else None
+
+
+def _list_contents(attachment: Attachment, source: BinaryIO) -> AttachmentContents:
+    content = source.read()
     file_type = detect_file_type(content)
     listing = list_archive(content) if is_archive(attachment.title, file_type) else ArchiveListing()
     return AttachmentContents(
@@ -63,14 +109,10 @@ def inspect_attachment(
     )
 
 
-def read_file(
-    downloader: AttachmentDownloader, attachment: Attachment, entry_name: str | None, as_pdf: bool
-) -> tuple[AttachmentFile, bytes]:
-    """Download `attachment`, and return it or its entry `entry_name`.
-
-    With `as_pdf`, a text document is converted.
-    """
-    content = _download_attachment(downloader, attachment)
+def _extract_file(
+    attachment: Attachment, source: BinaryIO, entry_name: str | None, as_pdf: bool
+) -> tuple[AttachmentFile, BinaryIO]:
+    content = source.read()
     try:
         if entry_name is not None:
             content = _get_entry(content, entry_name).read_content()
@@ -79,14 +121,10 @@ def read_file(
             content, file_type = convert_to_pdf(content, file_type), PDF
     except UnreadableFileError as error:
         raise InvalidInputError("attachment_damaged", str(error)) from error
+    output = TemporaryFile()  # noqa: SIM115
+    output.write(content)
     title = entry_name or attachment.title
-    return _describe_file(entry_name, title, file_type, len(content)), content
-
-
-def _download_attachment(downloader: AttachmentDownloader, attachment: Attachment) -> bytes:
-    if attachment.url is None:
-        raise AttachmentNotDownloadableError(None)
-    return downloader.download(attachment.url)
+    return _describe_file(entry_name, title, file_type, len(content)), output
 
 
 def _get_entry(content: bytes, entry_name: str) -> ArchiveEntry:

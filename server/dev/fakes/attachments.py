@@ -1,6 +1,7 @@
 from collections.abc import Mapping
 from functools import cache
 from io import BytesIO
+from typing import BinaryIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from certame.attachments.errors import AttachmentNotDownloadableError
@@ -35,6 +36,9 @@ class FakeAttachmentDownloader:
         if isinstance(content, Exception):
             raise content
         return content
+
+    def open_file(self, url: str) -> BinaryIO:
+        return BytesIO(self.download(url))
 
 
 def build_zip(contents_by_name: Mapping[str, bytes]) -> bytes:

@@ -1,3 +1,4 @@
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from threading import Event
 
@@ -49,6 +50,21 @@ def test_flood_of_previews_does_not_hold_up_another_user(
 
     assert (other_status, finished_count) == (200, 0)
     assert {request.result().status_code for request in flood} == {200}
+
+
+def test_threads_switch_faster_only_during_an_expensive_request(client, owner, monkeypatch):
+    intervals = [sys.getswitchinterval()]
+    preview_rule = preview.preview_rule
+
+    def record_interval(*arguments):
+        intervals.append(sys.getswitchinterval())
+        return preview_rule(*arguments)
+
+    monkeypatch.setattr(preview, "preview_rule", record_interval)
+    post_preview(client, owner)
+
+    before, during = intervals
+    assert (during, sys.getswitchinterval()) == pytest.approx((0.0001, before), rel=0.02)
 
 
 def test_statement_is_cancelled_at_the_timeout(database_url):

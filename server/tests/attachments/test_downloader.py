@@ -40,6 +40,13 @@ def test_file_is_downloaded_once_for_consecutive_requests(downloader, portal):
     assert portal.requested_paths == ["/1"]
 
 
+def test_readers_of_one_file_do_not_share_an_offset(downloader, portal):
+    url = f"{portal.url}/1"
+
+    with downloader.open_file(url) as first, downloader.open_file(url) as second:
+        assert (first.read(), second.read()) == (PDF_CONTENT, PDF_CONTENT)
+
+
 def test_attachment_url_drops_internal_port(downloader, portal, other_host):
     downloader.download(f"http://127.0.0.1:{other_host.server_port}/arquivos/1")
 

@@ -1,3 +1,6 @@
+from io import BytesIO
+from threading import current_thread
+
 import pytest
 
 from certame.attachments.errors import AttachmentUnavailableError
@@ -34,6 +37,43 @@ def test_pdf_is_served_with_its_type_and_name(client, viewer, create_attachment)
     assert response.headers["Content-Disposition"] == (
         "attachment; filename*=UTF-8''Preg%C3%A3o%2010-2027.pdf"
     )
+
+
+@pytest.fixture
+def reading_threads(services, monkeypatch):
+    """Collect the threads that read a whole attachment into memory."""
+    threads = []
+
+    class RecordingFile(BytesIO):
+        def read(self, size=-1):
+            if size < 0:
+                threads.append(current_thread())
+            return super().read(size)
+
+    downloader = services.attachment_downloader
+    monkeypatch.setattr(downloader, "open_file", lambda url: RecordingFile(downloader.files[url]))
+    return threads
+
+
+@pytest.mark.parametrize("path", [PATH, f"{PATH}/file"])
+def test_pdf_is_never_held_in_memory(client, viewer, create_attachment, reading_threads, path):
+    create_attachment()
+
+    assert client.get(path, headers=viewer.headers).status_code == 200
+    assert reading_threads == []
+
+
+@pytest.mark.parametrize("path", [PATH, f"{PATH}/file"])
+def test_only_two_threads_hold_an_archive_in_memory(
+    client, viewer, create_attachment, reading_threads, path
+):
+    create_attachment(build_zip({"Termo.pdf": PDF_CONTENT}))
+
+    for _ in range(3):
+        client.get(path, headers=viewer.headers)
+
+    assert len(reading_threads) == 3
+    assert len(set(reading_threads)) <= 2
 
 
 @pytest.mark.parametrize("title", ["edital", "edital.pdf"])

@@ -1,4 +1,4 @@
-from typing import Protocol
+from typing import BinaryIO, Protocol
 
 
 class AttachmentDownloader(Protocol):
@@ -7,3 +7,6 @@ class AttachmentDownloader(Protocol):
 
     def download(self, url: str) -> bytes:
         """Return the content of the notice attachment at `url`, or raise a DomainError."""
+
+    def open_file(self, url: str) -> BinaryIO:
+        """Return the same content as an open file, which takes no memory."""
