@@ -3,16 +3,18 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
-from functools import cache
+from functools import cache, cached_property
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, cast, func, select
+from sqlalchemy import Row, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 from sqlalchemy.orm import Session
 
 from certame.board.models import Opportunity
 from certame.core.clock import get_brasilia_date, get_today
+from certame.core.database import build_any_condition
+from certame.notices.models import Notice
 from certame.summaries.models import SummaryStatus, TenderSummary
 from certame.vault.models import Document, DocumentType
 from certame.vault.queries import load_candidate_documents
@@ -24,7 +26,24 @@ from certame.vault.requirements import (
     get_requirement_state,
 )
 
-# An Opportunity, or a row with its columns.
+DEMANDS_STATEMENT = select(
+    TenderSummary.tender_id,
+    func.jsonb_path_query_array(
+        TenderSummary.required_documents, cast("$[*].requirement", JSONPATH), type_=JSONB
+    ),
+    TenderSummary.age_limits,
+    (TenderSummary.status == SummaryStatus.READY) & ~TenderSummary.is_partial,
+).where(build_any_condition(TenderSummary.tender_id, bindparam("tender_ids")))
+# They need Opportunity joined to its notice.
+LINE_COLUMNS = (
+    Opportunity.tender_id,
+    Opportunity.required_doc_types,
+    Opportunity.dismissed_doc_types,
+    Opportunity.line_names,
+    Opportunity.chosen_document_ids,
+    Notice.proposal_deadline,
+)
+# An Opportunity, or a row with LINE_COLUMNS.
 Card = Opportunity | Row[*tuple[Any, ...]]
 
 
@@ -53,7 +72,8 @@ class LineBuilder:
     """Builds the lines of an organization's `cards`, with a fixed number of statements."""
 
     def __init__(self, session: Session, org_id: UUID, cards: Sequence[Card]) -> None:
-        self.documents = load_candidate_documents(session, org_id)
+        self._session = session
+        self._org_id = org_id
         self._demands = _load_demands(session, {card.tender_id for card in cards})
         linked_documents = _load_linked_documents(session, org_id, cards)
         self._documents_by_id = {str(document.id): document for document in linked_documents}
@@ -61,6 +81,10 @@ class LineBuilder:
         # Most lines repeat between cards.
         self._get_line = cache(self._build_line)
         self._today = get_today()
+
+    @cached_property
+    def documents(self) -> list[Document]:
+        return load_candidate_documents(self._session, self._org_id)
 
     def get_demands(self, card: Card) -> TenderDemands:
         return self._demands.get(card.tender_id) or TenderDemands()
@@ -134,16 +158,7 @@ def _load_linked_documents(
 
 
 def _load_demands(session: Session, tender_ids: Collection[str]) -> dict[str, TenderDemands]:
-    rows = session.execute(
-        select(
-            TenderSummary.tender_id,
-            func.jsonb_path_query_array(
-                TenderSummary.required_documents, cast("$[*].requirement", JSONPATH), type_=JSONB
-            ),
-            TenderSummary.age_limits,
-            (TenderSummary.status == SummaryStatus.READY) & ~TenderSummary.is_partial,
-        ).where(TenderSummary.tender_id.in_(tender_ids))
-    )
+    rows = session.execute(DEMANDS_STATEMENT, {"tender_ids": list(tender_ids)})
     return {
         tender_id: TenderDemands(
             requirements=requirements,

@@ -71,7 +71,8 @@ def collapse_sheet_changes(
     def get_group_key(change: dict[str, Any]) -> object:
         if not change["is_from_sheet"]:
             return change["id"]
-        earlier_entry_count = sum(entry["at"] <= change["at"] for entry in entries)
+        at = datetime.fromisoformat(change["at"])
+        earlier_entry_count = sum(datetime.fromisoformat(entry["at"]) <= at for entry in entries)
         return change["field"], change["by_user"], earlier_entry_count
 
     groups = [list(group) for _, group in groupby(changes, get_group_key)]

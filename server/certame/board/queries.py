@@ -1,8 +1,8 @@
 """The board's reads. Each runs a fixed number of statements."""
 
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -19,11 +19,11 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.orm import Bundle, InstrumentedAttribute, Session, aliased
+from sqlalchemy.orm import InstrumentedAttribute, Session, aliased
 
 from certame.accounts.models import User
 from certame.board.challenge_deadlines import build_user_fields
-from certame.board.checklist_lines import LineBuilder, count_pending_lines
+from certame.board.checklist_lines import LINE_COLUMNS, LineBuilder, count_pending_lines
 from certame.board.history import collapse_sheet_changes
 from certame.board.models import (
     OPEN_STAGES,
@@ -40,12 +40,16 @@ from certame.board.schemas import (
     BoardColumn,
     BoardResponse,
     CountedCard,
+    FieldChangeResponse,
+    MergedCardResponse,
     OpportunityResponse,
+    StageLogResponse,
 )
 from certame.board.task_models import Task, select_task_rows
-from certame.core.database import build_any_condition, build_row_filter
+from certame.core.database import Expression, build_any_condition, build_row_filter
 from certame.core.errors import NotFoundError
-from certame.core.pagination import Page, fetch_page
+from certame.core.json_rows import build_json_array, build_json_object, list_schema_columns
+from certame.core.pagination import Page, PageQuery
 from certame.matching.models import NO_DEADLINE, Match
 from certame.notices.models import IS_CURRENT_NOTICE, Notice
 from certame.notices.schemas import NoticeSummary
@@ -56,9 +60,6 @@ MAX_HISTORY_LENGTH = 100
 
 # A notice without a deadline sorts last.
 DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, NO_DEADLINE)
-NOTICE_SUMMARY: Bundle[Any] = Bundle(
-    "notice", *(getattr(Notice, field_name) for field_name in NoticeSummary.model_fields)
-)
 MATCH_SCORE = (
     select(Match.score)
     .where(Match.org_id == Opportunity.org_id, Match.tender_id == Opportunity.tender_id)
@@ -75,59 +76,70 @@ CARD_VALUE = func.coalesce(
     .scalar_subquery(),
 )
 OPPORTUNITY_IDS = bindparam("opportunity_ids", type_=ARRAY(Uuid))
-CARD_STATEMENT = (
-    select(
-        *Opportunity.__table__.columns,
-        NOTICE_SUMMARY,
-        Notice.org_id.is_not(None).label("is_manual"),
-        User.name.label("assignee_name"),
-        MATCH_SCORE.label("score"),
-    )
-    .select_from(Opportunity)
-    .join(Opportunity.notice)
-    .outerjoin(Opportunity.assignee)
-    .where(
-        build_row_filter(Opportunity.org_id == bindparam("org_id")),
-        build_any_condition(Opportunity.id, OPPORTUNITY_IDS),
-    )
-)
-STAGE_LOG_STATEMENT = (
-    select(*StageLog.__table__.columns, User.name.label("by_user_name"))
+ORG_ID = bindparam("org_id", type_=Uuid)
+STAGE_LOG = (
+    select(*list_schema_columns(StageLog, StageLogResponse), User.name.label("by_user_name"))
     .outerjoin(User, User.id == StageLog.by_user)
-    .where(build_any_condition(StageLog.opportunity_id, OPPORTUNITY_IDS))
+    .where(StageLog.opportunity_id == Opportunity.id)
     .order_by(StageLog.sequence)
 )
 
 
+def _select_user_name(user_id: Expression) -> ColumnElement[str]:
+    user = aliased(User)
+    return select(user.name).where(user.id == user_id).scalar_subquery()
+
+
 def _select_assignee_name(value: InstrumentedAttribute[str | None]) -> ColumnElement[str]:
-    assignee = aliased(User)
-    assignee_id = case((FieldChange.field == CardField.ASSIGNEE_ID, cast(value, Uuid)))
-    return select(assignee.name).where(assignee.id == assignee_id).scalar_subquery()
+    return _select_user_name(case((FieldChange.field == CardField.ASSIGNEE_ID, cast(value, Uuid))))
 
 
 IS_SHEET_CHANGE = exists().where(
     SheetAction.opportunity_id == FieldChange.opportunity_id,
     SheetAction.id == FieldChange.action_id,
 )
-FIELD_CHANGE_STATEMENT = (
+FIELD_CHANGES = (
     select(
-        *FieldChange.__table__.columns,
+        *list_schema_columns(FieldChange, FieldChangeResponse),
         IS_SHEET_CHANGE.label("is_from_sheet"),
         User.name.label("by_user_name"),
         _select_assignee_name(FieldChange.old_value).label("old_assignee_name"),
         _select_assignee_name(FieldChange.new_value).label("new_assignee_name"),
     )
     .outerjoin(User, User.id == FieldChange.by_user)
-    .where(build_any_condition(FieldChange.opportunity_id, OPPORTUNITY_IDS))
+    .where(FieldChange.opportunity_id == Opportunity.id)
     .order_by(FieldChange.sequence)
 )
-MERGED_CARD_STATEMENT = (
-    select(*MergedOpportunity.__table__.columns, User.name.label("assignee_name"))
+MERGED_CARDS = (
+    select(
+        *list_schema_columns(MergedOpportunity, MergedCardResponse),
+        User.name.label("assignee_name"),
+    )
     .outerjoin(User, User.id == MergedOpportunity.assignee_id)
-    .where(build_any_condition(MergedOpportunity.opportunity_id, OPPORTUNITY_IDS))
+    .where(MergedOpportunity.opportunity_id == Opportunity.id)
     .order_by(MergedOpportunity.merged_at)
 )
-TASK_STATEMENT = select_task_rows().where(build_any_condition(Task.opportunity_id, OPPORTUNITY_IDS))
+CARD_FIELDS = build_json_object(
+    *list_schema_columns(Opportunity, OpportunityResponse),
+    notice_id=Notice.id,
+    notice=build_json_object(*list_schema_columns(Notice, NoticeSummary)),
+    is_manual=Notice.org_id.is_not(None),
+    assignee_name=_select_user_name(Opportunity.assignee_id),
+    score=MATCH_SCORE,
+    stage_log=build_json_array(STAGE_LOG),
+    field_changes=build_json_array(FIELD_CHANGES),
+    merged_cards=build_json_array(MERGED_CARDS),
+    tasks=build_json_array(select_task_rows().where(Task.opportunity_id == Opportunity.id)),
+)
+CARDS = (
+    select(CARD_FIELDS.label("fields"), Opportunity.stage, *LINE_COLUMNS)
+    .select_from(Opportunity)
+    .join(Opportunity.notice)
+)
+CARDS_BY_ID = CARDS.where(
+    build_row_filter(Opportunity.org_id == ORG_ID),
+    build_any_condition(Opportunity.id, OPPORTUNITY_IDS),
+).order_by(func.array_position(OPPORTUNITY_IDS, Opportunity.id))
 
 
 def summarize_board(
@@ -165,15 +177,8 @@ def fetch_board_cards(
     cursor: str | None,
     limit: int,
 ) -> Page[OpportunityResponse]:
-    condition = _build_assignee_condition(assignee)
-    if stage:
-        condition &= Opportunity.stage == stage
-    if notice_id:
-        condition &= Opportunity.tender_id == select_tender_id(notice_id)
-    is_by_deadline = stage in STAGES_BEFORE_SUBMISSION
-    return fetch_card_page(
-        session, org_id, condition, is_by_deadline=is_by_deadline, cursor=cursor, limit=limit
-    )
+    query = _get_column_query(stage, assignee, notice_id)
+    return _fetch_cards(session, org_id, query, cursor, limit)
 
 
 def fetch_card_page(
@@ -186,21 +191,7 @@ def fetch_card_page(
     limit: int,
 ) -> Page[OpportunityResponse]:
     """Return the cards that meet `condition`, by nearest deadline or by latest stage change."""
-    statement = select(Opportunity.id).where(Opportunity.org_id == org_id, condition)
-    sort_key: ColumnElement[Any] = Opportunity.stage_changed_at.expression
-    if is_by_deadline:
-        statement = statement.join(Opportunity.notice)
-        sort_key = DEADLINE_SORT_KEY
-    id_page = fetch_page(
-        session,
-        statement,
-        sort_columns=[sort_key, Opportunity.id],
-        cursor=cursor,
-        create_item=lambda opportunity_id: opportunity_id,
-        is_descending=not is_by_deadline,
-        limit=limit,
-    )
-    return Page(items=load_cards(session, org_id, id_page.items), next_cursor=id_page.next_cursor)
+    return _fetch_cards(session, org_id, _build_query(condition, is_by_deadline), cursor, limit)
 
 
 def load_card(session: Session, org_id: UUID, opportunity_id: UUID) -> OpportunityResponse:
@@ -216,42 +207,58 @@ def load_cards(
     if not opportunity_ids:
         return []
     parameters = {"org_id": org_id, "opportunity_ids": opportunity_ids}
-    rows = session.execute(CARD_STATEMENT, parameters).all()
-    stage_logs = _group_by_card(session.execute(STAGE_LOG_STATEMENT, parameters))
-    field_changes = _group_by_card(session.execute(FIELD_CHANGE_STATEMENT, parameters))
-    merged_cards = _group_by_card(session.execute(MERGED_CARD_STATEMENT, parameters))
-    tasks = _group_by_card(session.execute(TASK_STATEMENT, parameters))
-    builder = LineBuilder(session, org_id, rows)
-    return [
-        OpportunityResponse(
-            **row._asdict()
-            | {
-                "required_doc_types": builder.list_requirements(row),
-                "notice": row.notice._asdict() | build_user_fields(row.challenge_deadline),
-            },
-            notice_id=row.notice.id,
-            merged_cards=merged_cards[row.id],
-            tasks=tasks[row.id],
-            stage_log=stage_logs[row.id][-MAX_HISTORY_LENGTH:],
-            field_changes=collapse_sheet_changes(field_changes[row.id], stage_logs[row.id])[
-                -MAX_HISTORY_LENGTH:
-            ],
-            pending_document_count=count_pending_lines(
-                builder.build_lines(row, row.notice.proposal_deadline)
-                if row.stage in OPEN_STAGES
-                else []
-            ),
-            is_tender_read=builder.get_demands(row).is_complete,
+    return _build_cards(session, org_id, session.execute(CARDS_BY_ID, parameters).all())
+
+
+@lru_cache(maxsize=256)
+def _get_column_query(
+    stage: Stage | None, assignee: AssigneeFilter, notice_id: str | None
+) -> PageQuery:
+    condition = _build_assignee_condition(assignee)
+    if stage:
+        condition &= Opportunity.stage == stage
+    if notice_id:
+        condition &= Opportunity.tender_id == select_tender_id(notice_id)
+    return _build_query(condition, is_by_deadline=stage in STAGES_BEFORE_SUBMISSION)
+
+
+def _build_query(condition: ColumnElement[bool], is_by_deadline: bool) -> PageQuery:
+    statement = select(Opportunity.id).where(Opportunity.org_id == ORG_ID, condition)
+    if is_by_deadline:
+        sort_columns = [DEADLINE_SORT_KEY, Opportunity.id.expression]
+        return PageQuery(
+            statement.join(Opportunity.notice), sort_columns, is_descending=False, details=CARDS
         )
-        for row in sorted(rows, key=lambda row: opportunity_ids.index(row.id))
-    ]
+    return PageQuery(statement, [Opportunity.stage_changed_at, Opportunity.id], details=CARDS)
 
 
-def _group_by_card(rows: Iterable[Row[*tuple[Any, ...]]]) -> dict[UUID, list[dict[str, Any]]]:
-    rows_by_card_id = defaultdict(list)
-    for row in rows:
-        rows_by_card_id[row.opportunity_id].append(row._asdict())
-    return rows_by_card_id
+def _fetch_cards(
+    session: Session, org_id: UUID, query: PageQuery, cursor: str | None, limit: int
+) -> Page[OpportunityResponse]:
+    rows, next_cursor = query.fetch_rows(session, {"org_id": org_id}, cursor, limit)
+    return Page(items=_build_cards(session, org_id, rows), next_cursor=next_cursor)
+
+
+def _build_cards(
+    session: Session, org_id: UUID, rows: Sequence[Row[*tuple[Any, ...]]]
+) -> list[OpportunityResponse]:
+    builder = LineBuilder(session, org_id, rows)
+    return [_build_card(row, builder) for row in rows]
+
+
+def _build_card(row: Row[*tuple[Any, ...]], builder: LineBuilder) -> OpportunityResponse:
+    fields = row.fields
+    lines = builder.build_lines(row, row.proposal_deadline) if row.stage in OPEN_STAGES else []
+    changes = collapse_sheet_changes(fields["field_changes"], fields["stage_log"])
+    fields["notice"] |= build_user_fields(fields["challenge_deadline"])
+    fields.update(
+        stage_log=fields["stage_log"][-MAX_HISTORY_LENGTH:],
+        field_changes=changes[-MAX_HISTORY_LENGTH:],
+        required_doc_types=builder.list_requirements(row),
+        pending_document_count=count_pending_lines(lines),
+        is_tender_read=builder.get_demands(row).is_complete,
+    )
+    return OpportunityResponse.model_validate(fields)
 
 
 def _build_assignee_condition(assignee: AssigneeFilter) -> ColumnElement[bool]:

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.board.checklist_lines import LineBuilder, count_pending_lines
+from certame.board.checklist_lines import LINE_COLUMNS, LineBuilder, count_pending_lines
 from certame.board.models import OPEN_STAGES, Opportunity, Stage
 from certame.board.service import get_opportunity
 from certame.checklists.schemas import (
@@ -112,7 +112,7 @@ def choose_document(
 
 def measure_expiry_impact(session: Session, org_id: UUID) -> ExpiryImpact:
     cards = session.execute(
-        select(*Opportunity.__table__.columns, Notice.proposal_deadline)
+        select(*LINE_COLUMNS)
         .select_from(Opportunity)
         .join(Opportunity.notice)
         .where(Opportunity.org_id == org_id, Opportunity.stage.in_(OPEN_STAGES))

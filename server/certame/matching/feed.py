@@ -1,16 +1,19 @@
 """Reads an organization's matches and changes their state."""
 
 from datetime import timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy import BindParameter, ColumnElement, Row, Select, Uuid, bindparam, func, select
+from sqlalchemy.orm import Bundle, Session, joinedload
 
 from certame.accounts.models import Language
 from certame.core.clock import get_now
 from certame.core.database import NOW, build_row_filter
 from certame.core.errors import ConflictError, NotFoundError
-from certame.core.pagination import Page, fetch_page
+from certame.core.json_rows import list_schema_columns
+from certame.core.pagination import Page, PageQuery
 from certame.matching.feed_orders import Origins, build_sort_key, load_origins
 from certame.matching.feed_schemas import (
     FeedFilter,
@@ -20,11 +23,13 @@ from certame.matching.feed_schemas import (
     MatchPage,
     MatchResponse,
 )
-from certame.matching.models import IS_PURSUED, Match, MatchState, MonitoringRule
+from certame.matching.models import EVIDENCE_ADAPTER, IS_PURSUED, Match, MatchState, MonitoringRule
 from certame.matching.reasons import build_reason_line, build_reasons, build_score_parts
-from certame.matching.views import build_unseen_condition
+from certame.matching.views import IS_UNSEEN
 from certame.notice_details.items import list_items
 from certame.notice_details.schemas import NoticeItemResponse
+from certame.notices.models import Notice
+from certame.notices.schemas import NoticeSummary
 from certame.notices.tenders import select_tender_id
 from certame.organizations.access import Membership
 from certame.reference.distances import get_distance_km
@@ -32,6 +37,22 @@ from certame.reference.municipalities import get_municipality
 
 CLOSING_SOON_PERIOD = timedelta(hours=72)
 IS_BEFORE_DEADLINE = Match.is_open & (Match.closes_at > NOW)
+ORG_ID = bindparam("org_id", type_=Uuid)
+NOTICE_COLUMNS = (
+    *list_schema_columns(Notice, NoticeSummary),
+    Notice.sectors,
+    Notice.municipality_code,
+)
+MATCH_ROWS = (
+    select(
+        *list_schema_columns(Match, MatchFields),
+        Match.evidence,
+        Bundle("notice", *NOTICE_COLUMNS),
+        IS_UNSEEN.label("is_unseen"),
+    )
+    .select_from(Match)
+    .join(Match.notice)
+)
 
 
 def list_matches(
@@ -44,32 +65,23 @@ def list_matches(
     limit: int,
 ) -> MatchPage:
     listed_at = get_now()
-    is_unseen = build_unseen_condition(membership, visit_id)
-    conditions = build_feed_conditions(membership.org_id, feed_filter)
-    if feed_filter == FeedFilter.UNSEEN:
-        conditions.append(is_unseen)
+    parameters = {"org_id": membership.org_id, "user_id": membership.user_id, "visit_id": visit_id}
     origins = load_origins(session, membership.org_id)
-    sort_columns, is_descending = build_sort_key(order, origins)
-    statement = select(Match).where(*conditions).options(selectinload(Match.notice))
-    page = fetch_page(
-        session,
-        statement.join(Match.notice) if order == FeedOrder.DISTANCE else statement,
-        sort_columns=sort_columns,
-        is_descending=is_descending,
-        cursor=cursor,
-        create_item=lambda match: build_match_fields(match, membership.language, origins),
-        limit=limit,
+    query = (
+        _build_page_query(feed_filter, order, origins)
+        if order == FeedOrder.DISTANCE
+        else _get_page_query(feed_filter, order)
     )
-    is_on_page = Match.id.in_([match.id for match in page.items])
-    unseen_ids = set(session.scalars(select(Match.id).where(is_on_page, is_unseen)))
-    total_count, unseen_count = session.execute(
-        select(func.count(), func.count().filter(is_unseen)).select_from(Match).where(*conditions)
-    ).one()
+    rows, next_cursor = query.fetch_rows(session, parameters, cursor, limit)
+    total_count, unseen_count = session.execute(_select_counts(feed_filter), parameters).one()
     return MatchPage(
         items=[
-            MatchResponse(**dict(match), is_unseen=match.id in unseen_ids) for match in page.items
+            MatchResponse(
+                **_build_values(row, membership.language, origins), is_unseen=row.is_unseen
+            )
+            for row in rows
         ],
-        next_cursor=page.next_cursor,
+        next_cursor=next_cursor,
         total_count=total_count,
         unseen_count=unseen_count,
         origins=[
@@ -128,14 +140,38 @@ def set_match_state(session: Session, org_id: UUID, match_id: UUID, state: Match
     match.state = state
 
 
-def build_feed_conditions(org_id: UUID, feed_filter: FeedFilter) -> list[ColumnElement[bool]]:
+def build_feed_conditions(
+    org_id: UUID | BindParameter[UUID], feed_filter: FeedFilter
+) -> list[ColumnElement[bool]]:
+    """FeedFilter.UNSEEN needs the parameters of IS_UNSEEN."""
     state = MatchState.DISMISSED if feed_filter == FeedFilter.DISMISSED else MatchState.NEW
     conditions = [Match.org_id == org_id, Match.state == state, ~IS_PURSUED, IS_BEFORE_DEADLINE]
+    if feed_filter == FeedFilter.UNSEEN:
+        conditions.append(IS_UNSEEN)
     if feed_filter == FeedFilter.CLOSING_SOON:
-        conditions.append(Match.closes_at <= get_now() + CLOSING_SOON_PERIOD)
+        conditions.append(Match.closes_at <= NOW + CLOSING_SOON_PERIOD)
     if feed_filter == FeedFilter.SMALL_BUSINESS:
         conditions.append(Match.has_small_business_benefit.expression)
     return conditions
+
+
+def _build_page_query(feed_filter: FeedFilter, order: FeedOrder, origins: Origins) -> PageQuery:
+    statement = select(Match.id).where(*build_feed_conditions(ORG_ID, feed_filter))
+    if order == FeedOrder.DISTANCE:
+        statement = statement.join(Match.notice)
+    return PageQuery(statement, *build_sort_key(order, origins), details=MATCH_ROWS)
+
+
+@cache
+def _get_page_query(feed_filter: FeedFilter, order: FeedOrder) -> PageQuery:
+    """`order` must not depend on the origins."""
+    return _build_page_query(feed_filter, order, Origins({}))
+
+
+@cache
+def _select_counts(feed_filter: FeedFilter) -> Select[int, int]:
+    counts = select(func.count(), func.count().filter(IS_UNSEEN)).select_from(Match)
+    return counts.where(*build_feed_conditions(ORG_ID, feed_filter))
 
 
 def _build_notice_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]:
@@ -145,20 +181,24 @@ def _build_notice_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]
 
 
 def build_match_fields(match: Match, language: Language, origins: Origins) -> MatchFields:
-    evidence = match.get_evidence()
-    return MatchFields(
-        id=match.id,
-        org_id=match.org_id,
-        notice_id=match.notice.id,
-        rule_id=match.rule_id,
-        score=match.score,
-        state=match.state,
-        reasons=build_reasons(evidence, match.notice.sectors, language),
-        reason_line=build_reason_line(evidence, language),
-        item_count=len(evidence.notice_item_numbers),
-        item_value=evidence.item_value,
-        distance_km=get_distance_km(
-            origins.get_code(match.rule_id), match.notice.municipality_code
-        ),
-        notice=match.notice,
-    )
+    return MatchFields(**_build_values(match, language, origins))
+
+
+def _build_values(
+    match: Match | Row[*tuple[Any, ...]], language: Language, origins: Origins
+) -> dict[str, Any]:
+    evidence, notice = EVIDENCE_ADAPTER.validate_python(match.evidence), match.notice
+    return {
+        "id": match.id,
+        "org_id": match.org_id,
+        "notice_id": notice.id,
+        "rule_id": match.rule_id,
+        "score": match.score,
+        "state": match.state,
+        "reasons": build_reasons(evidence, notice.sectors, language),
+        "reason_line": build_reason_line(evidence, language),
+        "item_count": len(evidence.notice_item_numbers),
+        "item_value": evidence.item_value,
+        "distance_km": get_distance_km(origins.get_code(match.rule_id), notice.municipality_code),
+        "notice": notice,
+    }

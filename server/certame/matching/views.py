@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, delete, exists, literal, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, delete, exists, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,17 +16,15 @@ from certame.organizations.access import Membership
 
 # Of one user, the latest first. PostgreSQL hashes a subquery only if it fits in work_mem.
 MAX_VIEW_COUNT = 60_000
-
-
-def build_unseen_condition(membership: Membership, visit_id: UUID | None) -> ColumnElement[bool]:
-    """A match stays unseen during the visit that showed it, so that the list does not shift."""
-    views = select(MatchView.tender_id).filter_by(
-        org_id=membership.org_id, user_id=membership.user_id
-    )
-    if visit_id:
-        views = views.where(MatchView.visit_id.is_distinct_from(visit_id))
-    # NOT IN builds one hash table. With stale statistics, NOT EXISTS rereads the views per match.
-    return Match.tender_id.not_in(views.order_by(MatchView.seen_at.desc()).limit(MAX_VIEW_COUNT))
+# NOT IN builds one hash table. With stale statistics, NOT EXISTS rereads the views per match.
+IS_UNSEEN = Match.tender_id.not_in(
+    select(MatchView.tender_id)
+    .where(MatchView.org_id == bindparam("org_id"), MatchView.user_id == bindparam("user_id"))
+    # A match stays unseen during the visit that showed it, so that the list does not shift.
+    .where((MatchView.visit_id == bindparam("visit_id")).is_not(True))
+    .order_by(MatchView.seen_at.desc())
+    .limit(MAX_VIEW_COUNT)
+)
 
 
 def mark_seen(

@@ -36,7 +36,7 @@ class NoticeAttachment(Attachment):
     is_downloadable: bool
 
 
-class NoticeFields(NoticeSummary):
+class NoticeDetail(NoticeSummary):
     object: str
     agency_cnpj: str | None
     unit_code: str | None
@@ -47,9 +47,6 @@ class NoticeFields(NoticeSummary):
     item_count: int | None
     fetched_at: datetime
     is_manual: bool
-
-
-class NoticeDetail(NoticeFields):
     attachments: list[NoticeAttachment]
     # Oldest first.
     events: list[NoticeEventResponse]

@@ -2,7 +2,7 @@ from typing import NamedTuple
 
 from pydantic import AwareDatetime, NonNegativeInt
 from sqlalchemy import Connection, bindparam, select
-from sqlalchemy.orm import Session, undefer
+from sqlalchemy.orm import Session, load_only
 
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
@@ -13,7 +13,7 @@ from certame.notices.models import Notice
 from certame.notices.portals import PORTAL_NAMES
 from certame.search.ordering import build_count_scans, build_scans
 from certame.search.planning import SearchPlan, plan_search
-from certame.search.results import build_results
+from certame.search.results import COLUMN_NAMES, build_results
 from certame.search.scan import SortKey, count_matches, fetch_sort_keys, prepare_connection
 from certame.search.schemas import (
     ModalityOption,
@@ -30,10 +30,15 @@ MAX_COUNT = 1000
 FREQUENT_MODALITY_CODES = (6, 8, 4, 12, 9, 7, 5)
 # When the first page was read, the index of the scan in progress, and its last sort key.
 CURSOR_TYPES = (InstantInput, NonNegativeInt, AwareDatetime, NoticeId)
+# What a result shows, and what `list_key_lexemes` reads.
+RESULT_LOADER = load_only(
+    *(getattr(Notice, name) for name in COLUMN_NAMES),
+    *(Notice.process_number, Notice.origin_url, Notice.unit_code),
+)
 SELECT_PAGE_NOTICES = (
     select(Notice)
     .where(build_any_condition(Notice.id, bindparam("notice_ids")))
-    .options(undefer(Notice.attachments))
+    .options(RESULT_LOADER)
 )
 
 
