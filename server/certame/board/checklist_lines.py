@@ -1,21 +1,18 @@
 """Joins a card's own requirements with its tender's, and links each to a vault document."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from functools import cache, cached_property
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, cast, func, select
-from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from certame.board.models import Opportunity
 from certame.core.clock import get_brasilia_date, get_today
-from certame.core.database import build_any_condition
 from certame.notices.models import Notice
-from certame.summaries.models import SummaryStatus, TenderSummary
 from certame.vault.models import Document, DocumentType
 from certame.vault.queries import load_candidate_documents
 from certame.vault.requirements import (
@@ -26,17 +23,10 @@ from certame.vault.requirements import (
     get_requirement_state,
 )
 
-DEMANDS_STATEMENT = select(
-    TenderSummary.tender_id,
-    func.jsonb_path_query_array(
-        TenderSummary.required_documents, cast("$[*].requirement", JSONPATH), type_=JSONB
-    ),
-    TenderSummary.age_limits,
-    (TenderSummary.status == SummaryStatus.READY) & ~TenderSummary.is_partial,
-).where(build_any_condition(TenderSummary.tender_id, bindparam("tender_ids")))
 # They need Opportunity joined to its notice.
 LINE_COLUMNS = (
     Opportunity.tender_id,
+    Opportunity.tender_demands,
     Opportunity.required_doc_types,
     Opportunity.dismissed_doc_types,
     Opportunity.line_names,
@@ -74,12 +64,17 @@ class LineBuilder:
     def __init__(self, session: Session, org_id: UUID, cards: Sequence[Card]) -> None:
         self._session = session
         self._org_id = org_id
-        self._demands = _load_demands(session, {card.tender_id for card in cards})
+        self._demands = {
+            card.tender_id: _parse_demands(card.tender_demands)
+            for card in cards
+            if card.tender_demands
+        }
         linked_documents = _load_linked_documents(session, org_id, cards)
         self._documents_by_id = {str(document.id): document for document in linked_documents}
         self._documents_by_title = {document.title: document for document in linked_documents}
         # Most lines repeat between cards.
         self._get_line = cache(self._build_line)
+        self._find_best_document = cache(self._search_documents)
         self._today = get_today()
 
     @cached_property
@@ -109,6 +104,9 @@ class LineBuilder:
             for line_id in [*self.list_requirements(card), *names]
         ]
 
+    def _search_documents(self, requirement: str, age_limit: AgeLimit | None) -> Document | None:
+        return find_best_document(requirement, self.documents, age_limit)
+
     def _build_line(
         self,
         line_id: str,
@@ -122,7 +120,7 @@ class LineBuilder:
         document = (
             chosen_document
             or self._documents_by_title.get(name or "")
-            or find_best_document(requirement, self.documents, age_limit)
+            or self._find_best_document(requirement, age_limit)
         )
         valid_until = get_last_valid_date(requirement, document, age_limit) if document else None
         is_limited = document is None or valid_until != document.expires_at
@@ -157,13 +155,9 @@ def _load_linked_documents(
     return session.scalars(statement.order_by(Document.issued_at, Document.id)).all()
 
 
-def _load_demands(session: Session, tender_ids: Collection[str]) -> dict[str, TenderDemands]:
-    rows = session.execute(DEMANDS_STATEMENT, {"tender_ids": list(tender_ids)})
-    return {
-        tender_id: TenderDemands(
-            requirements=requirements,
-            age_limits={kind: AgeLimit(*values) for kind, values in age_limits.items()},
-            is_complete=is_read and bool(requirements),
-        )
-        for tender_id, requirements, age_limits, is_read in rows
-    }
+def _parse_demands(values: dict[str, Any]) -> TenderDemands:
+    return TenderDemands(
+        requirements=values["requirements"],
+        age_limits={kind: AgeLimit(*limit) for kind, limit in values["age_limits"].items()},
+        is_complete=values["is_read"] and bool(values["requirements"]),
+    )

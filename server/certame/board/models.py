@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -11,12 +11,15 @@ from sqlalchemy import (
     Identity,
     Index,
     UniqueConstraint,
+    cast,
     false,
+    func,
     literal_column,
+    select,
     text,
 )
-from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from certame.accounts.models import User
 from certame.core.clock import get_now
@@ -29,12 +32,14 @@ from certame.core.database import (
     UserKey,
     UuidKey,
 )
+from certame.core.json_rows import build_json_object
 from certame.notices.models import (
     IS_CURRENT_NOTICE,
     OPEN_STATUSES,
     Notice,
     build_listed_notice_relationship,
 )
+from certame.summaries.models import SummaryStatus, TenderSummary
 
 
 class Stage(StrEnum):
@@ -72,6 +77,15 @@ class CardField(StrEnum):
     REASON = "reason"
     CHALLENGE_DEADLINE = "challenge_deadline"
     CONTRACT_END_DATE = "contract_end_date"
+
+
+TENDER_DEMANDS = build_json_object(
+    TenderSummary.age_limits,
+    requirements=func.jsonb_path_query_array(
+        TenderSummary.required_documents, cast("$[*].requirement", JSONPATH)
+    ),
+    is_read=(TenderSummary.status == SummaryStatus.READY) & ~TenderSummary.is_partial,
+)
 
 
 class Opportunity(Base):
@@ -130,6 +144,15 @@ class Opportunity(Base):
     stage_changed_at: Mapped[datetime] = mapped_column(default=get_now)
     # The time of the latest move, which decides conflicts. Other edits leave it unchanged.
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    # What the tender's documents demand. Null while it has no summary.
+    tender_demands: Mapped[dict[str, Any] | None] = column_property(
+        select(TENDER_DEMANDS)
+        .where(TenderSummary.tender_id == tender_id)
+        .correlate_except(TenderSummary)
+        .scalar_subquery(),
+        deferred=True,
+    )
 
     notice: Mapped[Notice] = build_listed_notice_relationship("Opportunity")
     assignee: Mapped[User | None] = relationship(lazy="raise")

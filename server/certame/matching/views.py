@@ -78,7 +78,7 @@ def _insert_views(
         .from_select(list(values), rows)
         .on_conflict_do_update(
             index_elements=MatchView.__table__.primary_key,
-            set_={"visit_id": None},
+            set_={"visit_id": None, "seen_at": get_now()},
             # A second view, outside the visit of the first, ends the mark at once.
             where=MatchView.visit_id.is_not(None) & MatchView.visit_id.is_distinct_from(visit_id),
         )

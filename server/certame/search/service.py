@@ -30,10 +30,10 @@ MAX_COUNT = 1000
 FREQUENT_MODALITY_CODES = (6, 8, 4, 12, 9, 7, 5)
 # When the first page was read, the index of the scan in progress, and its last sort key.
 CURSOR_TYPES = (InstantInput, NonNegativeInt, AwareDatetime, NoticeId)
-# What a result shows, and what `list_key_lexemes` reads.
+# What a result shows, and what ResultBuilder reads to explain its match.
 RESULT_LOADER = load_only(
     *(getattr(Notice, name) for name in COLUMN_NAMES),
-    *(Notice.process_number, Notice.origin_url, Notice.unit_code),
+    *(Notice.process_number, Notice.origin_url, Notice.unit_code, Notice.item_count),
 )
 SELECT_PAGE_NOTICES = (
     select(Notice)
