@@ -41,8 +41,9 @@ UNIVERSAL_LEXEME = "_"
 MISSING_PAIRS_LEXEME = "_pairs"
 MISSING_WORDS_LEXEME = "_words"
 
-# PostgreSQL keeps 255 positions of a lexeme, so items that far apart share a position.
-ITEM_POSITION_COUNT = 255
+# PostgreSQL's largest position, and the number of positions that it keeps for one lexeme.
+ITEM_POSITION_COUNT = 16_383
+MAX_LEXEME_POSITION_COUNT = 255
 # PostgreSQL refuses a document over 1 MB.
 MAX_DOCUMENT_BYTES = 1_000_000
 LEXEME_OVERHEAD_BYTES = 8
@@ -188,8 +189,8 @@ def _iterate_place_words(
 def _iterate_parts(heading: PositionsByLexeme, items: list[list[str]]) -> Iterator[str]:
     """Yield documents that fit and together have every item, each item at its usual position."""
     ranges = [
-        range(start, min(start + ITEM_POSITION_COUNT, len(items)))
-        for start in range(0, len(items), ITEM_POSITION_COUNT)
+        range(start, min(start + MAX_LEXEME_POSITION_COUNT, len(items)))
+        for start in range(0, len(items), MAX_LEXEME_POSITION_COUNT)
     ]
     while ranges:
         indexes = ranges.pop(0)
@@ -203,7 +204,7 @@ def _iterate_parts(heading: PositionsByLexeme, items: list[list[str]]) -> Iterat
 def _format_document(
     heading: PositionsByLexeme, items: list[list[str]], indexes: range | None = None
 ) -> tuple[str, bool]:
-    """Return the document of the items at `indexes`, and whether every lexeme fits in it."""
+    """Return the document of the items at `indexes`, and whether every position fits in it."""
     words: PositionsByLexeme = defaultdict(set, heading)
     pairs: PositionsByLexeme = defaultdict(set)
     for index in indexes or range(len(items)):
@@ -219,10 +220,11 @@ def _format_document(
     entries: list[str] = []
     byte_count = 0
     for lexeme, positions in words.items():
-        byte_count += len(lexeme) + LEXEME_OVERHEAD_BYTES + POSITION_BYTES * len(positions)
+        kept_positions = sorted(positions)[:MAX_LEXEME_POSITION_COUNT]
+        byte_count += len(lexeme) + LEXEME_OVERHEAD_BYTES + POSITION_BYTES * len(kept_positions)
         if byte_count > MAX_DOCUMENT_BYTES:
             marker = MISSING_WORDS_LEXEME if len(entries) < word_count else MISSING_PAIRS_LEXEME
             return " ".join([*entries, marker]), False
-        position_list = ",".join(map(str, sorted(positions)))
+        position_list = ",".join(map(str, kept_positions))
         entries.append(f"{lexeme}:{position_list}" if positions else lexeme)
-    return " ".join(entries), True
+    return " ".join(entries), max(map(len, words.values()), default=0) <= MAX_LEXEME_POSITION_COUNT

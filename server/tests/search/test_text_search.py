@@ -103,6 +103,19 @@ def test_phrase_is_found_in_the_last_of_thousands_of_similar_items(session, sear
     assert result["snippet"]["item_number"] == 3001
 
 
+def test_words_of_two_distant_items_are_not_one_item(session, search_ids):
+    descriptions = ["Dipirona 1g", *["Seringa"] * 254, "Paracetamol 500mg"]
+    create_notice(session, descriptions, id="large")
+
+    assert search_ids("dipirona 500mg") == []
+
+
+def test_word_that_most_items_have_is_found_with_a_word_of_the_last(session, search_ids):
+    create_notice(session, [*["Comprimido revestido"] * 300, "Comprimido dipirona"], id="large")
+
+    assert search_ids("dipirona comprimido") == ["large"]
+
+
 def test_oversized_document_keeps_the_words_of_its_last_item(session, search_ids):
     descriptions = [" ".join(f"ref{item}x{n}" for n in range(100)) for item in range(400)]
     create_notice(session, [*descriptions, "Estetoscópio"], id="large")
