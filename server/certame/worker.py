@@ -22,6 +22,7 @@ from certame.ingestion import jobs as ingestion_jobs
 from certame.manual_cards import jobs as manual_cards_jobs
 from certame.market import jobs as market_jobs
 from certame.matching import jobs as matching_jobs
+from certame.notice_events import jobs as notice_events_jobs
 from certame.operations import jobs as operations_jobs
 from certame.organizations import jobs as organizations_jobs
 from certame.outcomes import jobs as outcomes_jobs
@@ -37,6 +38,7 @@ JOB_FACTORIES = (
     classification_jobs.create_jobs,
     billing_jobs.create_jobs,
     matching_jobs.create_jobs,
+    notice_events_jobs.create_jobs,
     reminders_jobs.create_jobs,
     outcomes_jobs.create_jobs,
     alerts_jobs.create_jobs,

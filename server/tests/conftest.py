@@ -8,6 +8,7 @@ import structlog
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
+from certame.ai.similarity import compute_similarity
 from certame.app import attach_services, create_api
 from certame.core.clock import get_now
 from certame.core.database import Base, create_database_engine, create_session_factory
@@ -82,7 +83,7 @@ def services(settings, engine):
         session_factory=create_session_factory(engine),
         mailer=FakeMailer(),
         push=FakePushService(),
-        ai=FakeAiService(),
+        ai=FakeAiService(compute_similarity),
         purchase_verifier=FakePurchaseVerifier(),
         attachment_downloader=FakeAttachmentDownloader(),
     )

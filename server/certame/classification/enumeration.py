@@ -193,6 +193,6 @@ class EnumerationReader:
                 first.kind == "goods" and not self.frame.is_service
             )
             return is_named and is_sold
-        is_hired = mentioned.kind != "goods" or bool(self.frame.actions)
+        is_service_contract = mentioned.kind != "goods" or bool(self.frame.actions)
         is_accessory = first.kind == "goods" and (self.frame.is_purchase or self.frame.is_empty)
-        return term.is_keyword and is_hired and not is_accessory
+        return term.is_keyword and is_service_contract and not is_accessory

@@ -42,7 +42,7 @@ class Frame:
         return self.goods_head is not None and not self.is_service
 
     @property
-    def is_purchase_for_something(self) -> bool:
+    def is_purchase_with_complement(self) -> bool:
         return self.is_purchase and self.has_head_complement
 
     @property
@@ -71,7 +71,7 @@ class Frame:
         # A qualifier applies to every head of a list: "materiais e equipamentos odontológicos".
         continues_list = is_listed and "service" not in (head, *self.qualifiable_heads)
         self.qualifiable_heads = [*self.qualifiable_heads, head] if continues_list else [head]
-        if self.is_purchase_for_something:
+        if self.is_purchase_with_complement:
             return
         if head == "service":
             self.is_service, self.goods_head = True, None

@@ -62,16 +62,17 @@ def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
 
 
 def index_notice(notice: NoticeText) -> ProductIndex:
-    subjects = infer_sectors(notice.object, [description for _, description in notice.items])
+    items = list(notice.items)
+    subjects = infer_sectors(notice.object, [description for _, description in items])
     object_keys: set[ProductKey] = set(subjects.mentions)
     if not object_keys or subjects.confidence is not Confidence.PHRASE:
         words = _extract_product_words(notice.object[:MAX_OBJECT_LENGTH])
         object_keys = {(None, text) for text in (*words, *map(" ".join, pairwise(words)))}
     item_numbers_by_key = defaultdict(list)
-    for number, description in notice.items:
+    for number, description in items:
         for key in build_product_keys(description):
             item_numbers_by_key[key].append(number)
-    return ProductIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(notice.items))
+    return ProductIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(items))
 
 
 @lru_cache(maxsize=16)

@@ -5,7 +5,8 @@ Parsing a notice takes up to milliseconds, and saving a rule compares thousands 
 
 import json
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
+from dataclasses import dataclass
 from functools import lru_cache
 from operator import attrgetter
 
@@ -22,11 +23,31 @@ from certame.core.database import build_any_condition
 from certame.core.ports.ai import NoticeText
 from certame.notices.models import Notice, NoticeItem
 
+INDEX_CACHE_SIZE = 4096
+
 logger = structlog.get_logger()
 
 
+@dataclass(frozen=True)
+class LazyItems:
+    """The items of a notice, queried only by a similarity that iterates over them."""
+
+    session: Session
+    notice_id: str
+
+    def __iter__(self) -> Iterator[tuple[int, str]]:
+        items = load_item_texts(self.session, [self.notice_id])[self.notice_id]
+        return ((item.number, item.description) for item in items)
+
+
+@dataclass(frozen=True, kw_only=True)
+class IndexedNoticeText(NoticeText):
+    # `Notice.product_index`, which the built-in similarity reads instead of parsing the text.
+    product_index: str
+
+
 def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str, NoticeText]:
-    """Return each notice with its product index if that is current, or else with its items."""
+    """Return the text of each notice, with its product index if that is current."""
     is_current = Notice.classification_version == get_classification_version()
     product_index = case((is_current, Notice.product_index)).label("product_index")
     rows = session.execute(
@@ -36,14 +57,17 @@ def load_notice_texts(session: Session, notice_ids: Collection[str]) -> dict[str
     ).all()
     unindexed_ids = [row.id for row in rows if row.item_count and row.product_index is None]
     items_by_id = load_item_texts(session, unindexed_ids)
-    return {
-        row.id: NoticeText(
-            row.object,
-            tuple((item.number, item.description) for item in items_by_id.get(row.id, ())),
-            row.product_index,
-        )
-        for row in rows
-    }
+    texts: dict[str, NoticeText] = {}
+    for notice_id, object_text, _, stored_index in rows:
+        if stored_index:
+            lazy_items = LazyItems(session, notice_id)
+            texts[notice_id] = IndexedNoticeText(
+                object_text, lazy_items, product_index=stored_index
+            )
+        else:
+            items = tuple((item.number, item.description) for item in items_by_id[notice_id])
+            texts[notice_id] = NoticeText(object_text, items)
+    return texts
 
 
 def load_item_texts(session: Session, notice_ids: list[str]) -> dict[str, list[ItemText]]:
@@ -77,11 +101,18 @@ def serialize_product_index(notice: NoticeText) -> str | None:
     return json.dumps(values, default=attrgetter("id"), separators=(",", ":"))
 
 
-@lru_cache(maxsize=4096)
 def load_product_index(notice: NoticeText) -> ProductIndex:
-    return _parse_index(notice.product_index) if notice.product_index else index_notice(notice)
+    if isinstance(notice, IndexedNoticeText):
+        return _parse_index(notice.product_index)
+    return _compute_index(notice)
 
 
+@lru_cache(maxsize=INDEX_CACHE_SIZE)
+def _compute_index(notice: NoticeText) -> ProductIndex:
+    return index_notice(notice)
+
+
+@lru_cache(maxsize=INDEX_CACHE_SIZE)
 def _parse_index(content: str) -> ProductIndex:
     subject_values, object_keys, item_entries, item_count = json.loads(content)
     sector_ids, confidence, is_typical = subject_values

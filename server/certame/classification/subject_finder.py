@@ -160,7 +160,7 @@ class SubjectFinder:
             self.clause = Clause.PURPOSE
         if self.clause is not Clause.MAIN:
             return
-        starts_subject = term.action == "buy" or not frame.is_purchase_for_something
+        starts_subject = term.action == "buy" or not frame.is_purchase_with_complement
         if term.action:
             # "Aquisição com instalação" and "locação montagem e operação" are lists too.
             is_added = term.action in ("install", "maintain") and self.link in (

@@ -23,7 +23,7 @@ from certame.ingestion.models import FetchKind
 from certame.ingestion.records import NoticeRecord
 from certame.notices.models import ChallengeSource, Notice
 from certame.notices.search_vector import INDEXED_COLUMNS
-from certame.notices.statuses import build_expired_condition, derive_status
+from certame.notices.statuses import derive_status, find_expired_notice_ids
 from certame.search.vocabulary import record_words
 
 CLOSE_BATCH_SIZE = 500
@@ -71,7 +71,8 @@ def store_records(
 def close_expired_notices(session: Session) -> int:
     """Close one batch of the notices whose proposal period has ended, and return its size."""
     change_set = NoticeChangeSet(session)
-    notices = change_set.load_notices(build_expired_condition(change_set.now), CLOSE_BATCH_SIZE)
+    expired_ids = find_expired_notice_ids(session, change_set.now, CLOSE_BATCH_SIZE)
+    notices = change_set.load_notices(build_any_condition(Notice.id, expired_ids))
     for notice in notices.values():
         notice.status = derive_status(notice, change_set.now)
         change_set.add_derived_events(notice, change_set.now)

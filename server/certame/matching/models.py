@@ -5,10 +5,11 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import CHAR, ForeignKey, Index, Integer, UniqueConstraint, column, exists, table
+from sqlalchemy import CHAR, ForeignKey, Index, Integer, UniqueConstraint, exists
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from certame.board.models import Opportunity
 from certame.core.clock import get_now
 from certame.core.database import (
     NOTICE_ID_TYPE,
@@ -151,12 +152,10 @@ class MatchView(Base):
     seen_at: Mapped[CreatedAt]
 
 
-# The board imports this package, so its table is named here instead of imported.
-CARDS = table("opportunities", column("org_id"), column("tender_id"))
 IS_PURSUED = (
     exists()
-    .where(CARDS.c.org_id == Match.org_id, CARDS.c.tender_id == Match.tender_id)
-    .correlate_except(CARDS)
+    .where(Opportunity.org_id == Match.org_id, Opportunity.tender_id == Match.tender_id)
+    .correlate_except(Opportunity)
 )
 # Nobody has dismissed or boarded the tender.
 IS_UNTRIAGED = (Match.state == MatchState.NEW) & ~IS_PURSUED

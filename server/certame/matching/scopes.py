@@ -32,12 +32,12 @@ def build_open_scope() -> NoticeScope:
 
 
 def build_recent_scope(start: datetime) -> NoticeScope:
-    """Return the notices published since `start` that take, or once took, proposals."""
+    """Return the notices published since `start` that are open or had a proposal period."""
     day_numbers = range(get_day_number(start), get_day_number(get_now()) + 1)
-    took_proposals = Notice.is_listed & (Notice.proposal_deadline > Notice.published_at)
+    has_proposal_period = Notice.is_listed & (Notice.proposal_deadline > Notice.published_at)
     return _build_facet_scope(
         [f"published_at:{day_number}" for day_number in day_numbers],
-        (Notice.published_at >= start) & (build_open_condition() | took_proposals),
+        (Notice.published_at >= start) & (build_open_condition() | has_proposal_period),
     )
 
 

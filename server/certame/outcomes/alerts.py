@@ -86,8 +86,8 @@ def _choose_template(
     """A card that already agrees with the portal needs no alert."""
     if outcome.suggested_stage and outcome.status is not previous_status:
         is_reversal = previous_status in DECISIVE_STATUSES or card.stage is Stage.AWARDED
-        is_bad_news = is_reversal and outcome.status is OutcomeStatus.LOST
-        return "outcome_changed" if is_bad_news else f"outcome_{outcome.status}"
+        is_reversed_to_loss = is_reversal and outcome.status is OutcomeStatus.LOST
+        return "outcome_changed" if is_reversed_to_loss else f"outcome_{outcome.status}"
     if outcome.status not in DECISIVE_STATUSES:
         was_told = previous_status is OutcomeStatus.WON or (
             previous_status is OutcomeStatus.LOST and has_bid(card)

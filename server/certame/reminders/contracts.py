@@ -14,7 +14,7 @@ from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.reminders.claims import claim_reminders
 from certame.reminders.contents import build_notice_content
 from certame.reminders.models import ReminderType, SentReminder
-from certame.reminders.schedule import is_before_morning
+from certame.reminders.schedule import is_before_daily_send_time
 
 # A reminder is due while the number of remaining days is in its range, both ends included.
 REMAINING_DAY_RANGES = {
@@ -25,7 +25,7 @@ REMAINING_DAY_RANGES = {
 
 def send_contract_reminders(session: Session) -> int:
     now = get_now()
-    if is_before_morning(now):
+    if is_before_daily_send_time(now):
         return 0
     today = get_brasilia_date(now)
     reminders: dict[UUID, SentReminder] = {}

@@ -1,7 +1,7 @@
 """Reminders of the deadlines of boarded notices.
 
 Nothing is scheduled ahead. Each run selects what is due now, so a reminder is still sent after
-downtime, and one that became moot is not.
+downtime, and one whose condition no longer holds is not.
 """
 
 from datetime import timedelta
@@ -23,7 +23,7 @@ from certame.notices.service import build_proposal_period_condition
 from certame.reminders.claims import claim_reminders
 from certame.reminders.contents import build_challenge_deadline_content, build_notice_content
 from certame.reminders.models import ReminderType, SentReminder
-from certame.reminders.schedule import is_before_morning
+from certame.reminders.schedule import is_before_daily_send_time
 
 # A reminder is due while the remaining time is over the first value and at most the second.
 PROPOSAL_WINDOWS = {
@@ -55,7 +55,7 @@ def send_proposal_reminders(session: Session) -> int:
 def send_challenge_reminders(session: Session) -> int:
     """Remind of each challenge deadline from the morning of the business day before it."""
     now = get_now()
-    if is_before_morning(now):
+    if is_before_daily_send_time(now):
         return 0
     upcoming_subjects = (
         select(Opportunity.id, CHALLENGE_DEADLINE)

@@ -12,7 +12,7 @@ from certame.alerts.service import create_alerts
 from certame.core.clock import get_brasilia_date, get_end_of_day, get_now
 from certame.reminders.claims import RETENTION_PERIOD, claim_reminders
 from certame.reminders.models import ReminderType, SentReminder
-from certame.reminders.schedule import is_before_morning
+from certame.reminders.schedule import is_before_daily_send_time
 from certame.vault.expiry import EXPIRY_WARNING_PERIOD
 from certame.vault.models import Document, DocumentSubtype
 from certame.vault.queries import build_superseded_condition
@@ -25,7 +25,7 @@ MAX_ALERT_DELAY = RETENTION_PERIOD - timedelta(days=2)
 
 def send_expiry_reminders(session: Session) -> int:
     now = get_now()
-    if is_before_morning(now):
+    if is_before_daily_send_time(now):
         return 0
     reminders: dict[UUID, SentReminder] = {}
     for reminder_type, is_due in _build_due_conditions(get_brasilia_date(now)).items():

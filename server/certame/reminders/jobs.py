@@ -6,11 +6,9 @@ from certame.reminders.claims import remove_past_reminders
 from certame.reminders.contracts import send_contract_reminders
 from certame.reminders.deadlines import send_challenge_reminders, send_proposal_reminders
 from certame.reminders.documents import send_expiry_reminders
-from certame.reminders.events import process_notice_events
 from certame.reminders.tasks import send_task_reminders
 
 INTERVAL_SECONDS_BY_FUNCTION = {
-    process_notice_events: 2,
     send_task_reminders: 10,
     send_proposal_reminders: 30,
     send_challenge_reminders: 60,

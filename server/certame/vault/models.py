@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, false
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from certame.core.database import Base, CreatedAt, OptionalUserKey, OrganizationKey, UuidKey
@@ -64,9 +65,9 @@ class VersionColumns:
     is_positive: Mapped[bool] = mapped_column(default=False, server_default=false())
     other_cnpj: Mapped[str | None]
 
-    @property
+    @hybrid_property
     def is_flagged(self) -> bool:
-        return self.is_positive or self.other_cnpj is not None
+        return self.is_positive | (self.other_cnpj != None)  # noqa: E711
 
     def get_version_values(self) -> dict[str, Any]:
         return {name: getattr(self, name) for name in VersionColumns.__annotations__}

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, case, exists, func, select
-from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, aliased
 
 from certame.billing.gates import FREE_DOCUMENT_LIMIT, has_premium
@@ -15,19 +14,26 @@ from certame.vault.schemas import DocumentResponse, VaultSummary
 
 # A company needs one of each of these. It can need several state or municipal certificates.
 NATIONAL_SUBTYPES = (DocumentSubtype.FEDERAL, DocumentSubtype.FGTS, DocumentSubtype.CNDT)
-CANDIDATE_GROUP = (
-    Document.type,
-    Document.subtype,
-    Document.expires_at.is_(None),
-    Document.is_positive,
-    Document.other_cnpj.is_(None),
+# The latest issue date among the documents of the same kind that expire no sooner.
+LATEST_PRECEDING_ISSUE = func.max(Document.issued_at).over(
+    partition_by=(
+        Document.type,
+        Document.subtype,
+        Document.is_flagged,
+        Document.expires_at.is_(None),
+    ),
+    order_by=(Document.expires_at.desc(), Document.issued_at.desc(), Document.id),
+    rows=(None, -1),
 )
-CANDIDATE_STATEMENT = (
-    select(Document)
-    .ext(distinct_on(*CANDIDATE_GROUP))
+CANDIDATES = (
+    select(
+        Document,
+        func.coalesce(Document.issued_at > LATEST_PRECEDING_ISSUE, True).label("is_candidate"),
+    )
     .where(Document.org_id == bindparam("org_id"))
-    .order_by(*CANDIDATE_GROUP, Document.expires_at.desc(), Document.issued_at.desc(), Document.id)
+    .subquery()
 )
+CANDIDATE_STATEMENT = select(aliased(Document, CANDIDATES)).where(CANDIDATES.c.is_candidate)
 
 
 def get_document(
@@ -88,7 +94,10 @@ def summarize_vault(session: Session, org_id: UUID) -> VaultSummary:
 
 
 def load_candidate_documents(session: Session, org_id: UUID) -> list[Document]:
-    """Return the few documents among which `find_best_document` finds every best one."""
+    """Return the documents for `find_best_document`, which alone computes their validity.
+
+    A document is omitted if another of its kind is neither older nor expires sooner.
+    """
     return list(session.scalars(CANDIDATE_STATEMENT, {"org_id": org_id}))
 
 
@@ -97,8 +106,7 @@ def build_superseded_condition() -> ColumnElement[bool]:
     successor = aliased(Document)
     return exists().where(
         IS_CERTIFICATE,
-        ~successor.is_positive,
-        successor.other_cnpj.is_(None),
+        ~successor.is_flagged,
         successor.org_id == Document.org_id,
         _build_series_key(successor) == _build_series_key(Document),
         successor.expires_at > Document.expires_at,

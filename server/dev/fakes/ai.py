@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
 from certame.core.ports.ai import (
     AiUnavailableError,
@@ -10,18 +10,23 @@ from certame.core.ports.ai import (
 )
 from dev.fakes.similarity import compute_shared_word_similarity
 
+SimilarityFunction = Callable[[tuple[CatalogEntry, ...], NoticeText], Similarity]
+
 
 class FakeAiService:
     """A deterministic AiService that records its prompts and can be made unavailable."""
 
-    def __init__(self) -> None:
+    def __init__(
+        self, compute_similarity: SimilarityFunction = compute_shared_word_similarity
+    ) -> None:
+        self.compute_similarity = compute_similarity
         self.is_available = True
         self.reply = ChatReply("Sim.", ("S1",))
         self.prompts: list[Sequence[PromptMessage]] = []
 
     def similarity(self, catalog_items: tuple[CatalogEntry, ...], notice: NoticeText) -> Similarity:
         self._check_availability()
-        return compute_shared_word_similarity(catalog_items, notice)
+        return self.compute_similarity(catalog_items, notice)
 
     def chat(self, messages: Sequence[PromptMessage]) -> ChatReply:
         self._check_availability()

@@ -1,9 +1,11 @@
+import json
 from string import Formatter
 
 import pytest
 
 from certame.accounts.models import Language
 from certame.chat.texts import load_texts
+from certame.core.settings import SERVER_DIRECTORY
 from certame.notices.models import NoticeStatus
 from certame.summaries.findings import FactField
 from certame.summaries.models import SummaryStatus
@@ -35,3 +37,11 @@ def test_languages_have_the_same_keys_and_placeholders():
 )
 def test_every_value_has_a_text(section, values):
     assert values <= load_texts(Language.PORTUGUESE)[section].keys()
+
+
+@pytest.mark.parametrize("language", Language)
+def test_documents_have_the_names_that_the_app_shows(language):
+    path = SERVER_DIRECTORY.parent / "src" / "locales" / language / "vault.json"
+    app_texts = json.loads(path.read_text(encoding="utf-8"))
+
+    assert load_texts(language)["requirements"] == app_texts["kinds"]

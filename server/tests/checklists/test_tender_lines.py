@@ -65,3 +65,16 @@ def test_tenders_maximum_age_applies(session, owner, path, get_lines, fields, ex
     create_document(session, owner.org_id, **fields)
 
     assert get_lines(path)[fields["subtype"]]["state"] == expected_state
+
+
+def test_newer_certificate_meets_the_maximum_age_although_it_expires_sooner(
+    session, owner, path, get_lines
+):
+    fields = {"type": "other", "subtype": "bankruptcy"}
+    for issued_at, expires_at in (
+        (date(2026, 9, 1), date(2027, 9, 1)),
+        (date(2027, 1, 5), date(2027, 4, 5)),
+    ):
+        create_document(session, owner.org_id, **fields, issued_at=issued_at, expires_at=expires_at)
+
+    assert get_lines(path)["bankruptcy"]["state"] == "valid"

@@ -122,7 +122,7 @@ def test_worker_killed_between_revocation_alerts_and_their_pushes_drops_and_aler
     assert count_pushed_alerts(push_gateway) == 3
 
 
-def test_two_workers_double_nothing(
+def test_concurrent_workers_process_each_notice_once(
     start_worker, engine, portal_server, pncp, payloads, assert_each_notice_processed_once
 ):
     pncp.notices = payloads

@@ -3,8 +3,8 @@ from sqlalchemy import select
 
 from certame.alerts.models import Alert
 from certame.matching.service import match_pending_notices
+from certame.notice_events.processing import process_notice_events
 from certame.notices.models import Tender
-from certame.reminders.events import process_notice_events
 from tests.alerts.factories import read_alerts
 from tests.board_requests import post_card
 from tests.factories import create_opportunity, create_rule

@@ -4,7 +4,7 @@ import pytest
 from httpx import Response
 
 from certame.core.clock import get_now
-from certame.reminders.events import process_notice_events
+from certame.notice_events.processing import process_notice_events
 from tests.alerts.factories import read_alerts
 from tests.factories import create_match, create_opportunity
 from tests.portal_payloads import (

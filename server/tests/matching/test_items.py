@@ -3,7 +3,6 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import update
 
-from certame.ai.similarity import compute_similarity
 from certame.notices.models import NoticeItem
 from tests.factories import create_catalog_item, grant_premium
 
@@ -150,9 +149,8 @@ def test_catalog_of_another_trade_does_not_stop_alerts(session, owner, add_tende
 
 
 def test_catalog_product_is_named_only_if_the_tender_has_it(
-    services, session, owner, add_tender, score_rule, fetch_feed
+    session, owner, add_tender, score_rule, fetch_feed
 ):
-    services.ai.similarity = compute_similarity
     grant_premium(session, owner.org_id)
     create_catalog_item(session, owner.org_id, name="Detergente neutro")
     add_tender("has", "Material de limpeza", ["Detergente líquido"])

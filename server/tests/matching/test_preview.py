@@ -33,7 +33,7 @@ def test_preview_counts_the_feed_and_the_alerts(add_notice, fetch_preview):
     assert list_scores(preview["examples"]) == [("alert", 100), ("feed", 63)]
 
 
-def test_preview_covers_the_notices_of_seven_days_that_took_proposals(add_notice, fetch_preview):
+def test_preview_covers_the_notices_of_seven_days_with_a_proposal_period(add_notice, fetch_preview):
     now = get_now()
     add_notice(id="closed", status=NoticeStatus.CLOSED, proposal_deadline=now - timedelta(hours=1))
     add_notice(id="direct_award", status=NoticeStatus.AWARDED, proposal_deadline=None)

@@ -1,7 +1,6 @@
 import pytest
 
 from certame.accounts.models import Language, User
-from certame.ai.similarity import compute_similarity
 from certame.classification.classifier import classify_notice
 from tests.factories import create_catalog_item, grant_premium
 
@@ -77,10 +76,7 @@ def test_parts_are_scaled_on_the_free_tier(client, owner, add_notice, post_rule)
     assert [part["max_points"] for part in match["parts"]] == [50, 37.5, 12.5, 0]
 
 
-def test_notice_match_lists_the_items_of_the_rules_trade(
-    client, services, owner, notice, run_matching
-):
-    services.ai.similarity = compute_similarity
+def test_notice_match_lists_the_items_of_the_rules_trade(client, owner, notice, run_matching):
     run_matching()
 
     match = client.get(f"/notices/{notice.id}/match", headers=owner.headers).json()

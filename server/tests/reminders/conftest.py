@@ -1,23 +1,9 @@
 import pytest
 
 from certame.reminders.jobs import create_jobs
-from tests.alerts.factories import read_alerts
-from tests.reminders.times import parse_time
+from tests.reminders.job_runner import create_job_runner
 
 
 @pytest.fixture
 def run_reminders(services, session, time_machine):
-    """Return a function that runs the jobs at a Brasília time and gives the new headlines."""
-    seen_ids = set()
-
-    def run_jobs(local_time):
-        time_machine.move_to(parse_time(local_time), tick=False)
-        session.commit()
-        for job in create_jobs(services):
-            job.run()
-        session.expire_all()
-        alerts = [alert for alert in read_alerts(session) if alert.id not in seen_ids]
-        seen_ids.update(alert.id for alert in alerts)
-        return sorted(alert.headline for alert in alerts)
-
-    return run_jobs
+    return create_job_runner(create_jobs(services), session, time_machine)

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Literal, Protocol
 
@@ -18,9 +18,7 @@ class CatalogEntry:
 class NoticeText:
     object: str
     # Pairs of item number and description.
-    items: tuple[tuple[int, str], ...] = ()
-    # `Notice.product_index`. It stands for the items, which are then left empty.
-    product_index: str | None = None
+    items: Iterable[tuple[int, str]] = ()
 
 
 @dataclass(frozen=True)

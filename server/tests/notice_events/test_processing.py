@@ -2,8 +2,8 @@ import pytest
 from sqlalchemy import select
 
 from certame.alerts.models import Alert
+from certame.notice_events.processing import process_notice_events
 from certame.notices.models import NoticeEvent
-from certame.reminders.events import process_notice_events
 from tests.factories import create_match, create_opportunity, save_row
 from tests.notice_factories import create_duplicate, create_notice
 from tests.reminders.times import parse_time
@@ -47,12 +47,12 @@ def move_deadline(session, notice, local_time):
 
 
 def test_challenge_alerts_each_member_of_a_matched_organization_once(
-    session, notice, match, analyst, other_owner, run_reminders
+    session, notice, match, analyst, other_owner, process_events
 ):
     add_event(session, notice, "challenge")
 
-    assert run_reminders(NOW) == ["Edital impugnado", "Edital impugnado"]
-    assert run_reminders(NOW) == []
+    assert process_events(NOW) == ["Edital impugnado", "Edital impugnado"]
+    assert process_events(NOW) == []
 
 
 @pytest.mark.parametrize(
@@ -68,57 +68,61 @@ def test_challenge_alerts_each_member_of_a_matched_organization_once(
     ],
 )
 def test_status_change_of_a_matched_and_boarded_notice_gives_one_unread_alert(
-    session, notice, match, card, run_reminders, status, detail, expected_headline
+    session, notice, match, card, process_events, status, detail, expected_headline
 ):
     change_status(session, notice, status, detail=detail)
 
-    assert run_reminders(NOW) == [expected_headline]
+    assert process_events(NOW) == [expected_headline]
     assert session.execute(select(Alert.kind, Alert.read)).all() == [("status_change", False)]
 
 
-def test_routine_closing_of_a_match_enters_the_inbox_as_read(session, notice, match, run_reminders):
+def test_routine_closing_of_a_match_enters_the_inbox_as_read(
+    session, notice, match, process_events
+):
     change_status(session, notice, "closed")
 
-    run_reminders(NOW)
+    process_events(NOW)
 
     assert session.scalars(select(Alert.read)).all() == [True]
 
 
-def test_dismissed_match_gets_no_alert(session, notice, match, run_reminders):
+def test_dismissed_match_gets_no_alert(session, notice, match, process_events):
     match.state = "dismissed"
     change_status(session, notice, "suspended")
 
-    assert run_reminders(NOW) == []
+    assert process_events(NOW) == []
 
 
-def test_revocation_drops_the_card(session, notice, card, run_reminders):
+def test_revocation_drops_the_card(session, notice, card, process_events):
     change_status(session, notice, "revoked")
 
-    run_reminders(NOW)
+    process_events(NOW)
 
     assert card.stage == "dropped"
 
 
-def test_revoked_record_with_a_live_duplicate_changes_nothing(session, notice, card, run_reminders):
+def test_revoked_record_with_a_live_duplicate_changes_nothing(
+    session, notice, card, process_events
+):
     change_status(session, notice, "revoked")
     create_duplicate(session, notice.id, is_listed=True, proposal_deadline=notice.proposal_deadline)
 
-    assert run_reminders(NOW) == []
+    assert process_events(NOW) == []
     assert card.stage == "monitoring"
 
 
-def test_after_downtime_only_the_current_status_is_alerted(session, notice, card, run_reminders):
+def test_after_downtime_only_the_current_status_is_alerted(session, notice, card, process_events):
     for status in ["suspended", "open", "suspended"]:
         change_status(session, notice, status)
 
-    assert run_reminders(NOW) == ["Licitação suspensa"]
+    assert process_events(NOW) == ["Licitação suspensa"]
 
 
-def test_challenge_of_a_notice_revoked_since_is_not_alerted(session, notice, card, run_reminders):
+def test_challenge_of_a_notice_revoked_since_is_not_alerted(session, notice, card, process_events):
     add_event(session, notice, "challenge")
     change_status(session, notice, "revoked")
 
-    assert run_reminders(NOW) == ["Licitação revogada"]
+    assert process_events(NOW) == ["Licitação revogada"]
 
 
 @pytest.mark.parametrize(
@@ -130,41 +134,41 @@ def test_challenge_of_a_notice_revoked_since_is_not_alerted(session, notice, car
     ],
 )
 def test_moved_deadline_alerts_the_board(
-    session, notice, card, run_reminders, local_time, expected_headline
+    session, notice, card, process_events, local_time, expected_headline
 ):
     move_deadline(session, notice, local_time)
 
-    assert run_reminders(NOW) == [expected_headline]
+    assert process_events(NOW) == [expected_headline]
     assert session.scalar(select(Alert.kind)) == "deadline"
 
 
-def test_moved_deadline_does_not_alert_a_match(session, notice, match, run_reminders):
+def test_moved_deadline_does_not_alert_a_match(session, notice, match, process_events):
     move_deadline(session, notice, "2027-02-08T09:00")
 
-    assert run_reminders(NOW) == []
+    assert process_events(NOW) == []
 
 
 def test_moved_deadline_that_passed_during_downtime_is_not_alerted(
-    session, notice, card, run_reminders
+    session, notice, card, process_events
 ):
     move_deadline(session, notice, "2027-01-12T09:00")
 
-    assert run_reminders("2027-01-12T09:00") == []
+    assert process_events("2027-01-12T09:00") == []
 
 
 def test_second_worker_skips_a_claimed_event_and_takes_over_after_a_kill(
-    services, session, notice, card, run_reminders
+    services, session, notice, card, process_events
 ):
     change_status(session, notice, "revoked")
     with services.session_factory() as first_worker_session:
         assert process_notice_events(first_worker_session) == 1
-        assert run_reminders(NOW) == []
+        assert process_events(NOW) == []
 
-    assert run_reminders(NOW) == ["Licitação revogada"]
+    assert process_events(NOW) == ["Licitação revogada"]
 
 
-def test_withdrawn_deadline_alerts_the_boarded_organization(session, notice, card, run_reminders):
+def test_withdrawn_deadline_alerts_the_boarded_organization(session, notice, card, process_events):
     previous_deadline, notice.proposal_deadline = notice.proposal_deadline, None
     add_event(session, notice, "deadline_changed", previous_deadline=previous_deadline)
 
-    assert run_reminders(NOW) == ["Prazo retirado pelo órgão"]
+    assert process_events(NOW) == ["Prazo retirado pelo órgão"]

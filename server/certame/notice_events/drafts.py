@@ -1,4 +1,4 @@
-"""Turns notice events into alerts, and drops the cards of revoked notices."""
+"""Decides which organizations get an alert for each notice event."""
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
@@ -6,15 +6,18 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
 from certame.alerts.drafts import AlertContent, AlertDraft
 from certame.alerts.models import AlertKind
-from certame.alerts.service import create_alerts
 from certame.board.models import OPEN_STAGES, Opportunity, Stage
-from certame.board.revocations import drop_revoked_opportunities
 from certame.core.clock import get_now
 from certame.matching.models import Match, MatchState
+from certame.notice_events.contents import (
+    build_file_content,
+    build_moved_deadline_content,
+    build_status_content,
+)
 from certame.notices.models import (
     FILE_EVENT_TYPES,
     OPEN_STATUSES,
@@ -23,19 +26,13 @@ from certame.notices.models import (
     NoticeEventType,
     NoticeStatus,
 )
-from certame.reminders.contents import (
-    build_file_content,
-    build_moved_deadline_content,
-    build_status_content,
-)
 
-BATCH_SIZE = 100
 KINDS_BY_EVENT_TYPE = {
     NoticeEventType.DEADLINE_CHANGED: AlertKind.DEADLINE,
     NoticeEventType.CHALLENGE: AlertKind.CHALLENGE,
     NoticeEventType.STATUS_CHANGED: AlertKind.STATUS_CHANGE,
 }
-# Every tender ends in these, so they are news only to an organization that has it on the board.
+# Every tender ends in these, so only an organization with a card gets an unread alert.
 ROUTINE_STATUSES = (NoticeStatus.CLOSED, NoticeStatus.AWARDED)
 FINAL_STATUSES = (NoticeStatus.AWARDED, NoticeStatus.REVOKED)
 
@@ -48,17 +45,10 @@ class Subscriber(NamedTuple):
     stage: Stage | None = None
 
 
-def process_notice_events(session: Session) -> int:
-    events = session.scalars(
-        select(NoticeEvent)
-        .where(~NoticeEvent.is_processed)
-        .order_by(NoticeEvent.at)
-        .limit(BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    ).all()
-    if not events:
-        return 0
-    notices = _load_listed_notices(session, {event.notice_id for event in events})
+def build_event_drafts(
+    session: Session, events: Sequence[NoticeEvent], notices: dict[str, Notice]
+) -> list[AlertDraft]:
+    """`notices` maps the `notice_id` of each event to the listed notice of its tender."""
     subscribers = _load_subscribers(session, {notice.tender_id for notice in notices.values()})
     drafts = []
     for event in _filter_current_events(events, notices):
@@ -67,29 +57,7 @@ def process_notice_events(session: Session) -> int:
     for notice_id, file_events in _group_file_events(events).items():
         notice = notices[notice_id]
         drafts += _build_file_drafts(file_events, notice, subscribers[notice.tender_id].values())
-    # This locks the members before the cards, in the same order as the removal of a member.
-    create_alerts(session, drafts)
-    revoked_ids = {
-        notices[event.notice_id].tender_id
-        for event in events
-        if event.new_status is NoticeStatus.REVOKED
-    }
-    if revoked_ids:
-        drop_revoked_opportunities(session, revoked_ids)
-    for event in events:
-        event.is_processed = True
-    return len(events)
-
-
-def _load_listed_notices(session: Session, notice_ids: Collection[str]) -> dict[str, Notice]:
-    """Map each of `notice_ids` to the listed notice of its tender."""
-    record = aliased(Notice)
-    rows = session.execute(
-        select(record.id, Notice)
-        .join(Notice, Notice.tender_id == record.tender_id)
-        .where(record.id.in_(notice_ids), Notice.is_listed)
-    )
-    return dict(rows.all())
+    return drafts
 
 
 def _load_subscribers(
