@@ -1,5 +1,6 @@
 import {expect, test} from './support';
 import {createCard} from './support/boardDriver';
+import {chooseMonth} from './support/dashboardDriver';
 import {getButton} from './support/locators';
 
 test('acceptance 6: two wins and a loss give 67% and the sum of the wins', async ({
@@ -42,9 +43,41 @@ test('the export hands a spreadsheet to the share sheet', async ({
   await app.open(await server.signIn('viewer@example.com'));
   await app.navigate('Dashboard');
 
-  await getButton(page, 'Exportar planilha').click();
+  await getButton(page, 'Relatório e planilha').click();
+  await getButton(page, 'Planilha de licitações e indicadores').click();
 
   await expect
     .poll(async () => JSON.stringify((await app.getDevice()).sharedItems))
     .toMatch(/oportunidades-90d-[\d-]+\.xlsx/);
+});
+
+test('a month groups its loss reasons, and its report is shared', async ({
+  app,
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount();
+  await createCard(owner, 'Papel toalha', {
+    to_stage: 'lost',
+    reason: 'Frete caro',
+  });
+  await createCard(owner, 'Sabonete', {
+    to_stage: 'lost',
+    reason: 'FRETE  CARO',
+  });
+  await createCard(owner, 'Sacos de lixo', {to_stage: 'lost'});
+  await app.open(owner);
+  await app.navigate('Dashboard');
+
+  await chooseMonth(page, 0);
+  await page.getByRole('button', {name: /Frete caro/}).click();
+  await expect(page.getByRole('button', {name: /Perdida em/})).toHaveCount(2);
+
+  await getButton(page, 'Voltar').click();
+  await getButton(page, 'Relatório e planilha').click();
+  await getButton(page, 'Relatório mensal em PDF').click();
+  await getButton(page, 'Compartilhar').click();
+  await expect
+    .poll(async () => JSON.stringify((await app.getDevice()).sharedItems))
+    .toMatch(/relatorio-[a-z0-9-]+-\d{4}-\d{2}\.pdf/);
 });

@@ -1,5 +1,7 @@
 import {expect, test} from '../support';
 import {createCard} from '../support/boardDriver';
+import {chooseMonth} from '../support/dashboardDriver';
+import {getButton} from '../support/locators';
 
 async function openDashboard(app, account) {
   await app.open(account);
@@ -27,6 +29,38 @@ test('figures', async ({app, capture, page, server}) => {
   await score.click();
   await expect(page.getByText(/Pontuação \d+/).first()).toBeVisible();
   await capture('figure-cards');
+});
+
+test('month and report', async ({app, capture, page, server}) => {
+  await openDashboard(app, await server.signIn('consultancy@example.com'));
+  await chooseMonth(page, 1);
+  await expect(page.getByRole('button', {name: /Margem/})).toBeVisible();
+  await capture('month');
+
+  await page.getByRole('button', {name: /Ganhas/}).scrollIntoViewIfNeeded();
+  await capture('funnel');
+  await page.getByText('Por etapa').scrollIntoViewIfNeeded();
+  await capture('loss-reasons');
+
+  await getButton(page, 'Relatório e planilha').click();
+  await capture('export');
+  await getButton(page, 'Relatório mensal em PDF').click();
+  await expect(page.getByText(/Página 1 de/).first()).toBeVisible();
+  await capture('report');
+});
+
+test('range', async ({app, capture, page, server}) => {
+  await openDashboard(app, await server.signIn('owner@example.com'));
+  await page.getByRole('tab', {name: 'Mês'}).click();
+  await capture('period-sheet');
+
+  await page.getByRole('button', {name: /Ou as datas/}).click();
+  await app.pickDate('2015-01-01');
+  await getButton(page, 'Ver estas datas').click();
+  await expect(
+    page.getByText('Escolha um período de até 5 anos.'),
+  ).toBeVisible();
+  await capture('period-too-long');
 });
 
 test('empty', async ({app, capture, page, server}) => {

@@ -3,7 +3,7 @@ import {downloadFile} from './fileTransfer';
 
 /** @returns {Promise<import('./schema').DashboardResponse>} */
 export async function fetchDashboard(period, signal) {
-  const {data} = await apiClient.get('/dashboard', {params: {period}, signal});
+  const {data} = await apiClient.get('/dashboard', {params: period, signal});
   return data;
 }
 
@@ -19,7 +19,15 @@ export async function fetchFigureOpportunities(params, signal) {
 export function downloadDashboardExport(files, {period, fileName}) {
   return downloadFile(files, {
     path: '/dashboard/export',
-    params: {period},
+    params: period,
+    fileName,
+  });
+}
+
+export function downloadDashboardReport(files, {period, fileName}) {
+  return downloadFile(files, {
+    path: '/dashboard/report',
+    params: period,
     fileName,
   });
 }

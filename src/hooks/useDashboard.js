@@ -1,11 +1,13 @@
 import {useMutation} from '@tanstack/react-query';
 import {
   downloadDashboardExport,
+  downloadDashboardReport,
   fetchDashboard,
   fetchFigureOpportunities,
 } from '../api/dashboardApi';
 import {DASHBOARD_KEY} from '../api/queryKeys';
 import {useServices} from '../services/ServicesContext';
+import {useGeneratedFile} from './useGeneratedFile';
 import {usePagedQuery} from './usePagedQuery';
 import {useScreenQuery} from './useScreenQuery';
 
@@ -18,11 +20,11 @@ export function useDashboard(period) {
   });
 }
 
-export function useFigureOpportunities(period, figure) {
+export function useFigureOpportunities(params) {
   return usePagedQuery({
-    queryKey: [...DASHBOARD_KEY, period, figure],
+    queryKey: [...DASHBOARD_KEY, 'opportunities', params],
     fetchPage: ({cursor, signal}) =>
-      fetchFigureOpportunities({period, figure, cursor}, signal),
+      fetchFigureOpportunities({...params, cursor}, signal),
     staleTime: 0,
   });
 }
@@ -34,4 +36,10 @@ export function useExportDashboard() {
     mutationFn: async request =>
       share.shareFile(await downloadDashboardExport(files, request)),
   });
+}
+
+export function useDashboardReport(screenKey, request) {
+  return useGeneratedFile([screenKey, request], files =>
+    downloadDashboardReport(files, request),
+  );
 }

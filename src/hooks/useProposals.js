@@ -1,7 +1,6 @@
 import {
   useIsMutating,
   useMutation,
-  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
@@ -13,14 +12,10 @@ import {
   fetchProposalOverview,
   setConfirmation,
 } from '../api/proposalsApi';
-import {
-  BUNDLE_KEY,
-  DECLARATIONS_KEY,
-  GENERATED_FILE_KEY,
-  PROPOSAL_KEY,
-} from '../api/queryKeys';
+import {BUNDLE_KEY, DECLARATIONS_KEY, PROPOSAL_KEY} from '../api/queryKeys';
 import {usePendingMutations} from '../offline/mutationQueue';
 import {useServices} from '../services/ServicesContext';
+import {useGeneratedFile} from './useGeneratedFile';
 import {useScreenQuery} from './useScreenQuery';
 import {useSubmit} from './useSubmit';
 
@@ -106,15 +101,11 @@ export function useIsConfirming(opportunityId) {
   return useIsMutating({mutationKey: getDeclarationsKey(opportunityId)}) > 0;
 }
 
-/** Generates a proposal or the declarations, once for each screen that shows it. */
-export function useGeneratedFile(screenKey, request) {
-  const {files} = useServices();
-  return useQuery({
-    queryKey: [...GENERATED_FILE_KEY, screenKey, request],
-    queryFn: () => downloadBidFile(files, request),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+/** Generates a proposal or the declarations. */
+export function useBidFile(screenKey, request) {
+  return useGeneratedFile([screenKey, request], files =>
+    downloadBidFile(files, request),
+  );
 }
 
 /** Never cached, since it must name what the ZIP would lack now. */

@@ -15,7 +15,7 @@ function ChangeBadge({ratio}) {
   );
 }
 
-export default function AwardedCard({dashboard, onOpenFigure}) {
+export default function AwardedCard({dashboard, isMonth, onOpenFigure}) {
   const {t} = useTranslation('dashboard');
   const value = Number(dashboard.awarded_value);
   const previousValue = Number(dashboard.previous_awarded_value);
@@ -29,7 +29,7 @@ export default function AwardedCard({dashboard, onOpenFigure}) {
           </Text>
           {previousValue > 0 && (
             <Text variant="caption" color="textSecondary">
-              {t('awarded.change')}
+              {t(isMonth ? 'awarded.monthChange' : 'awarded.change')}
             </Text>
           )}
         </View>

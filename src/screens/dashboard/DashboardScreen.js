@@ -3,43 +3,39 @@ import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
   Header,
-  HeaderChoices,
-  IconButton,
   OfflineBanner,
   QueryView,
   Screen,
   ScreenScroll,
 } from '../../components';
-import {useDashboard, useExportDashboard} from '../../hooks/useDashboard';
+import {useDashboard} from '../../hooks/useDashboard';
 import {useClientName} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
-import {showErrorToast} from '../../stores/toastStore';
-import {getToday} from '../../utils/dates';
 import AwardedCard from './AwardedCard';
 import DashboardSkeleton from './DashboardSkeleton';
+import ExportButton from './ExportButton';
+import FunnelBars from './FunnelBars';
+import LossReasonBars from './LossReasonBars';
+import PeriodChoices from './PeriodChoices';
+import {isPastPeriod} from './periods';
+import PriceFigures from './PriceFigures';
 import RateCards from './RateCards';
 import StageBars from './StageBars';
 import UpcomingDeadlines from './UpcomingDeadlines';
 
-const PERIODS = ['30d', '90d', '12m'];
-
 export default function DashboardScreen({navigation}) {
   const {t} = useTranslation('dashboard');
   const clientName = useClientName();
-  const [period, setPeriod] = useState('90d');
+  const [period, setPeriod] = useState({period: '90d'});
   const query = useDashboard(period);
-  const spreadsheetExport = useExportDashboard();
+  const isPast = isPastPeriod(period);
 
-  function openFigure(figure) {
-    navigation.navigate('DashboardFigure', {period, figure});
+  function openFigure(figure, params) {
+    navigation.navigate('DashboardFigure', {period, figure, ...params});
   }
 
-  function exportSpreadsheet() {
-    const fileName = t('export.fileName', {period, date: getToday()});
-    spreadsheetExport.mutate(
-      {period, fileName},
-      {onError: error => showErrorToast(error, 'dashboard')},
-    );
+  function openReport(reportPeriod) {
+    navigation.navigate('DashboardReport', {period: reportPeriod});
   }
 
   return (
@@ -48,23 +44,8 @@ export default function DashboardScreen({navigation}) {
         hasBack
         title={t('title')}
         eyebrow={clientName}
-        actions={
-          <IconButton
-            variant="header"
-            icon="download-outline"
-            label={t('export.action')}
-            isBusy={spreadsheetExport.isPending}
-            onPress={exportSpreadsheet}
-          />
-        }>
-        <HeaderChoices
-          role="tablist"
-          chipRole="tab"
-          values={PERIODS}
-          value={period}
-          getLabel={value => t(`periods.${value}`)}
-          onChange={setPeriod}
-        />
+        actions={<ExportButton period={period} onOpenReport={openReport} />}>
+        <PeriodChoices period={period} onChange={setPeriod} />
       </Header>
       <OfflineBanner query={query} />
       <ScreenScroll onRefresh={query.refetch}>
@@ -85,16 +66,29 @@ export default function DashboardScreen({navigation}) {
           }>
           {dashboard => (
             <>
-              <AwardedCard dashboard={dashboard} onOpenFigure={openFigure} />
+              <AwardedCard
+                dashboard={dashboard}
+                isMonth={Boolean(period.month)}
+                onOpenFigure={openFigure}
+              />
               <RateCards dashboard={dashboard} onOpenFigure={openFigure} />
+              <PriceFigures dashboard={dashboard} onOpenFigure={openFigure} />
+              <FunnelBars funnel={dashboard.funnel} onOpenFigure={openFigure} />
+              <LossReasonBars
+                reasons={dashboard.loss_reasons}
+                onOpenFigure={openFigure}
+              />
               <StageBars
                 stageCounts={dashboard.stage_counts}
+                isPast={isPast}
                 onOpenFigure={openFigure}
               />
-              <UpcomingDeadlines
-                deadlines={dashboard.upcoming_deadlines}
-                onOpenFigure={openFigure}
-              />
+              {!isPast && (
+                <UpcomingDeadlines
+                  deadlines={dashboard.upcoming_deadlines}
+                  onOpenFigure={openFigure}
+                />
+              )}
             </>
           )}
         </QueryView>

@@ -4,22 +4,19 @@ import {
   ISO_DATE_FORMAT,
   toBrasiliaTime,
 } from '../../utils/dates';
+import {countDays} from './periods';
 
 const SEGMENT_COUNT = 12;
 // Four dates with their years do not fit a small phone.
 const LABEL_COUNT = 3;
 const MAX_DAYS_WITH_DAY_LABELS = 90;
 
-function countDays({first_day, last_day}) {
-  return toBrasiliaTime(last_day).diff(toBrasiliaTime(first_day), 'days');
-}
-
 /** Returns `count` evenly spaced days, from the first of the period to the last. */
 function sampleDays(dashboard, count) {
-  const dayCount = countDays(dashboard);
+  const lastIndex = countDays(dashboard) - 1;
   return Array.from({length: count}, (_, index) =>
     toBrasiliaTime(dashboard.first_day)
-      .add(Math.round((dayCount * index) / (count - 1)), 'days')
+      .add(Math.round((lastIndex * index) / (count - 1)), 'days')
       .format(ISO_DATE_FORMAT),
   );
 }
@@ -36,7 +33,8 @@ export function getCumulativeValues(dashboard) {
 
 export function getAxisLabels(dashboard) {
   const dayCount = countDays(dashboard);
-  return sampleDays(dashboard, LABEL_COUNT).map(day =>
+  // A range of one or two days has fewer labels.
+  return [...new Set(sampleDays(dashboard, LABEL_COUNT))].map(day =>
     dayCount <= MAX_DAYS_WITH_DAY_LABELS
       ? formatDay(day)
       : `${formatMonth(day)} ${toBrasiliaTime(day).year()}`,
