@@ -48,21 +48,22 @@ MAX_EXTERNAL_CALL_COUNT = 64
 # Python runs one thread at a time, so more would only slow the other requests.
 MAX_EXPENSIVE_REQUEST_COUNT = 2
 MAX_MAIL_CALL_COUNT = 64
+# A request is tested against each route in order, so the most used ones come first.
 ROUTERS = (
+    feed_router,
+    board_router,
+    search_router,
+    notice_details_router,
     health_router,
     reference_router,
     accounts_router,
     organizations_router,
     billing_router,
     alerts_router,
-    search_router,
-    notice_details_router,
     attachments_router,
     catalog_router,
     matching_router,
-    feed_router,
     vault_router,
-    board_router,
     manual_cards_router,
     checklists_router,
     profile_router,

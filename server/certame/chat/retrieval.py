@@ -22,6 +22,7 @@ from certame.matching.models import Match
 from certame.notices.models import Notice, NoticeItem, NoticeStatus
 from certame.notices.private import check_notice_access
 from certame.notices.schemas import NoticeSummary
+from certame.notices.service import get_notice
 from certame.notices.tenders import get_listed_notice
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import NoticeSearchRequest
@@ -78,7 +79,7 @@ def find_open_notices(session: Session, query: str, **filters: Any) -> list[Noti
         limit=NOTICE_COUNT,
         **filters,
     )
-    return list(find_notices(session, request).items)
+    return [get_notice(session, row.id) for row in find_notices(session, request).items]
 
 
 def fetch_upcoming_cards(session: Session, org_id: UUID) -> Page[OpportunityResponse]:

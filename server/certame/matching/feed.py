@@ -12,9 +12,9 @@ from certame.accounts.models import Language
 from certame.core.clock import get_now
 from certame.core.database import NOW, build_row_filter
 from certame.core.errors import ConflictError, NotFoundError
-from certame.core.json_rows import list_schema_columns
+from certame.core.json_rows import build_json_array, list_schema_columns
 from certame.core.pagination import Page, PageQuery
-from certame.matching.feed_orders import Origins, build_sort_key, load_origins
+from certame.matching.feed_orders import RULE_ORIGINS, Origins, build_sort_key, load_origins
 from certame.matching.feed_schemas import (
     FeedFilter,
     FeedOrder,
@@ -66,14 +66,16 @@ def list_matches(
 ) -> MatchPage:
     listed_at = get_now()
     parameters = {"org_id": membership.org_id, "user_id": membership.user_id, "visit_id": visit_id}
-    origins = load_origins(session, membership.org_id)
+    total_count, unseen_count, rules = session.execute(
+        _select_header(feed_filter), parameters
+    ).one()
+    origins = Origins({UUID(rule["id"]): rule["origin_municipality"] for rule in rules})
     query = (
         _build_page_query(feed_filter, order, origins)
         if order == FeedOrder.DISTANCE
         else _get_page_query(feed_filter, order)
     )
     rows, next_cursor = query.fetch_rows(session, parameters, cursor, limit)
-    total_count, unseen_count = session.execute(_select_counts(feed_filter), parameters).one()
     return MatchPage(
         items=[
             MatchResponse(
@@ -169,9 +171,11 @@ def _get_page_query(feed_filter: FeedFilter, order: FeedOrder) -> PageQuery:
 
 
 @cache
-def _select_counts(feed_filter: FeedFilter) -> Select[int, int]:
-    counts = select(func.count(), func.count().filter(IS_UNSEEN)).select_from(Match)
-    return counts.where(*build_feed_conditions(ORG_ID, feed_filter))
+def _select_header(feed_filter: FeedFilter) -> Select[int, int, list[dict[str, Any]]]:
+    """Select the count of matches, that of the unseen ones, and the rules that have an origin."""
+    rules = build_json_array(RULE_ORIGINS.where(MonitoringRule.org_id == ORG_ID))
+    header = select(func.count(), func.count().filter(IS_UNSEEN), rules).select_from(Match)
+    return header.where(*build_feed_conditions(ORG_ID, feed_filter))
 
 
 def _build_notice_condition(org_id: UUID, notice_id: str) -> ColumnElement[bool]:

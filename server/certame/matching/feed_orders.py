@@ -4,11 +4,11 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, bindparam, case, func, literal, select
+from sqlalchemy import ColumnElement, Integer, case, func, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
-from certame.core.database import Expression, build_any_condition
+from certame.core.database import Expression
 from certame.matching.feed_schemas import FeedOrder
 from certame.matching.models import Match, MonitoringRule
 from certame.notices.models import Notice
@@ -17,9 +17,8 @@ from certame.reference.distances import get_distances_km
 # Sorts after every real distance.
 UNKNOWN_DISTANCE_KM = 100_000
 SCORE_SORT_COLUMNS = (Match.score, Match.published_at, Match.id)
-ORIGINS_STATEMENT = (
+RULE_ORIGINS = (
     select(MonitoringRule.org_id, MonitoringRule.id, MonitoringRule.origin_municipality)
-    .where(build_any_condition(MonitoringRule.org_id, bindparam("org_ids")))
     .where(MonitoringRule.active, MonitoringRule.origin_municipality.is_not(None))
     .order_by(MonitoringRule.created_at, MonitoringRule.id)
 )
@@ -41,7 +40,7 @@ def load_origins(session: Session, org_id: UUID) -> Origins:
 
 
 def load_origins_by_org_id(session: Session, org_ids: Collection[UUID]) -> dict[UUID, Origins]:
-    rows = session.execute(ORIGINS_STATEMENT, {"org_ids": list(org_ids)})
+    rows = session.execute(RULE_ORIGINS.where(MonitoringRule.org_id.in_(org_ids)))
     origins_by_org_id = {org_id: Origins({}) for org_id in org_ids}
     for org_id, rule_id, code in rows:
         origins_by_org_id[org_id].codes_by_rule_id[rule_id] = code

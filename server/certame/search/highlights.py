@@ -56,6 +56,8 @@ class Highlighter:
         return Highlights(ranges, offsets_by_operand)
 
     def _iterate_matches(self, keys: list[str]) -> Iterator[tuple[Operand, range]]:
+        if self._spellings_by_start.keys().isdisjoint(keys):
+            return
         for index, key in enumerate(keys):
             for operand, lexemes in self._spellings_by_start.get(key, ()):
                 end = index + len(lexemes) + 1

@@ -10,7 +10,7 @@ from certame.notices.models import Notice
 from certame.search.criteria import SearchCriteria
 from certame.search.planning import SearchPlan
 from certame.search.relevance import list_tier_tsqueries
-from certame.search.scan import NoticeScan, has_few_matches
+from certame.search.scan import NoticeScan, fetch_start, has_few_matches
 from certame.search.schemas import SearchOrder
 from certame.search.tsqueries import join_all
 
@@ -19,21 +19,24 @@ def build_scans(
     connection: Connection, plan: SearchPlan, order: SearchOrder, started_at: datetime
 ) -> list[NoticeScan]:
     criteria, alternatives = plan.criteria, plan.interpretation.alternatives
+    scans = _build_newest_scans(criteria)
     if order is not SearchOrder.NEWEST and criteria.tsquery and not criteria.is_selective:
         # These orders have several scans, and few matches would take every window of each.
-        is_selective = has_few_matches(connection, _build_newest_scans(criteria)[-1])
-        criteria = replace(criteria, is_selective=is_selective)
+        scans[-1] = replace(scans[-1], start=fetch_start(connection, scans[-1]))
+        if has_few_matches(connection, scans[-1]):
+            criteria = replace(criteria, is_selective=True)
+            scans = _build_newest_scans(criteria)
     if order is SearchOrder.DEADLINE:
         return _build_deadline_scans(criteria, started_at)
     if order is SearchOrder.RELEVANCE and criteria.tsquery and alternatives:
         return [
-            scan
-            for tier in list_tier_tsqueries(alternatives)
-            for scan in _build_newest_scans(
-                replace(criteria, tsquery=join_all([tier, criteria.tsquery]))
+            replace(
+                scan, criteria=replace(scan.criteria, tsquery=join_all([tier, criteria.tsquery]))
             )
+            for tier in list_tier_tsqueries(alternatives)
+            for scan in scans
         ]
-    return _build_newest_scans(criteria)
+    return scans
 
 
 def build_count_scans(criteria: SearchCriteria) -> list[NoticeScan]:

@@ -2,9 +2,12 @@
 
 from collections.abc import Callable, Sequence
 from functools import cache
+from typing import Any, cast
 
+from sqlalchemy import Row
 from sqlalchemy.orm import Session
 
+from certame.core.json_rows import list_schema_columns
 from certame.notices.models import Notice
 from certame.notices.search_vector import list_key_lexemes
 from certame.search.highlights import Highlighter, Highlights
@@ -12,7 +15,16 @@ from certame.search.interpretation import Interpretation
 from certame.search.schemas import SearchResult, SearchSnippet
 from certame.search.snippets import build_snippet, fetch_candidate_items
 
-COLUMN_NAMES = [name for name in SearchResult.model_fields if hasattr(Notice, name)]
+RESULT_COLUMNS = list_schema_columns(Notice, SearchResult)
+RESULT_NAMES = [column.key for column in RESULT_COLUMNS]
+# The others serve to explain the match.
+ROW_COLUMNS = (
+    *RESULT_COLUMNS,
+    *(Notice.process_number, Notice.origin_url, Notice.unit_code, Notice.item_count),
+)
+
+# Has ROW_COLUMNS.
+NoticeRow = Row[*tuple[Any, ...]]
 
 
 class ResultBuilder:
@@ -20,7 +32,7 @@ class ResultBuilder:
 
     def __init__(
         self,
-        notice: Notice,
+        notice: NoticeRow,
         interpretation: Interpretation,
         find_highlights: Callable[[str], Highlights],
     ) -> None:
@@ -35,7 +47,8 @@ class ResultBuilder:
             )
         )
         keyed_operands = [operand for operand in interpretation.operands if operand.key_lexemes]
-        key_lexemes = list_key_lexemes(notice) if keyed_operands else set()
+        # The row has every column that the keys derive from.
+        key_lexemes = list_key_lexemes(cast(Notice, notice)) if keyed_operands else set()
         self._heading_operands = {
             *self._title.found_operands,
             *self._agency.found_operands,
@@ -66,7 +79,7 @@ class ResultBuilder:
 
     def build_result(self) -> SearchResult:
         return SearchResult(
-            **{name: getattr(self.notice, name) for name in COLUMN_NAMES},
+            **dict(zip(RESULT_NAMES, self.notice, strict=False)),
             title_highlights=self._title.ranges,
             agency_highlights=self._agency.ranges,
             unit_highlights=self._unit.ranges,
@@ -76,7 +89,7 @@ class ResultBuilder:
 
 
 def build_results(
-    session: Session, notices: Sequence[Notice], interpretation: Interpretation
+    session: Session, notices: Sequence[NoticeRow], interpretation: Interpretation
 ) -> list[SearchResult]:
     # The results of one page repeat their names and modalities.
     find_highlights = cache(Highlighter(interpretation.operands).find_highlights)

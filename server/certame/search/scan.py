@@ -60,6 +60,8 @@ class NoticeScan:
     date_conditions: tuple[Condition, ...] = ()
     # A last window, with no bound, follows these.
     window_day_counts: tuple[int, ...] = (2, 16)
+    # The date of the first stored row, if it is already known.
+    start: datetime | None = None
 
 
 def prepare_connection(session: Session) -> Connection:
@@ -109,6 +111,17 @@ def has_few_matches(connection: Connection, scan: NoticeScan) -> bool:
     return connection.scalar(statement) is None
 
 
+def fetch_start(
+    connection: Connection, scan: NoticeScan, last_key: SortKey | None = None
+) -> datetime | None:
+    """Return the date of the next stored row. Starting there skips the days with no notices."""
+    first_instant = func.max if scan.is_descending else func.min
+    bounds = [*scan.date_conditions, *_build_key_conditions(scan, last_key)]
+    return connection.scalar(
+        select(first_instant(scan.date_column)).where(*bounds, *scan.criteria.deadline_conditions)
+    )
+
+
 def _apply_check(
     candidates: Select[*tuple[Any, ...]], criteria: SearchCriteria, *columns: ColumnElement[Any]
 ) -> Select[*tuple[Any, ...]]:
@@ -141,10 +154,8 @@ def _iterate_windows(
         yield [*criteria.row_conditions, *bounds]
         return
     if scan.window_day_counts and not criteria.is_selective:
-        first_instant = func.max(column) if scan.is_descending else func.min(column)
-        # Starting at the next stored row skips the days that have no notices.
-        start = connection.scalar(
-            select(first_instant).where(*bounds, *criteria.deadline_conditions)
+        start = (
+            scan.start if scan.start and not last_key else fetch_start(connection, scan, last_key)
         )
         if start is None:
             return

@@ -2,7 +2,7 @@ from typing import NamedTuple
 
 from pydantic import AwareDatetime, NonNegativeInt
 from sqlalchemy import Connection, bindparam, select
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy.orm import Session
 
 from certame.core.clock import get_now
 from certame.core.database import build_any_condition
@@ -13,7 +13,7 @@ from certame.notices.models import Notice
 from certame.notices.portals import PORTAL_NAMES
 from certame.search.ordering import build_count_scans, build_scans
 from certame.search.planning import SearchPlan, plan_search
-from certame.search.results import COLUMN_NAMES, build_results
+from certame.search.results import ROW_COLUMNS, NoticeRow, build_results
 from certame.search.scan import SortKey, count_matches, fetch_sort_keys, prepare_connection
 from certame.search.schemas import (
     ModalityOption,
@@ -30,20 +30,13 @@ MAX_COUNT = 1000
 FREQUENT_MODALITY_CODES = (6, 8, 4, 12, 9, 7, 5)
 # When the first page was read, the index of the scan in progress, and its last sort key.
 CURSOR_TYPES = (InstantInput, NonNegativeInt, AwareDatetime, NoticeId)
-# What a result shows, and what ResultBuilder reads to explain its match.
-RESULT_LOADER = load_only(
-    *(getattr(Notice, name) for name in COLUMN_NAMES),
-    *(Notice.process_number, Notice.origin_url, Notice.unit_code, Notice.item_count),
-)
-SELECT_PAGE_NOTICES = (
-    select(Notice)
-    .where(build_any_condition(Notice.id, bindparam("notice_ids")))
-    .options(RESULT_LOADER)
+SELECT_PAGE_ROWS = select(*ROW_COLUMNS).where(
+    build_any_condition(Notice.id, bindparam("notice_ids"))
 )
 
 
 class NoticePage(NamedTuple):
-    items: list[Notice]
+    items: list[NoticeRow]
     next_cursor: str | None
     plan: SearchPlan
 
@@ -65,9 +58,8 @@ def find_notices(session: Session, request: NoticeSearchRequest) -> NoticePage:
     )
     if not notice_ids:
         return NoticePage([], None, plan)
-    notices = session.scalars(SELECT_PAGE_NOTICES, {"notice_ids": notice_ids})
-    ordered_notices = sorted(notices, key=lambda notice: notice_ids.index(notice.id))
-    return NoticePage(ordered_notices, next_cursor, plan)
+    rows = connection.execute(SELECT_PAGE_ROWS, {"notice_ids": notice_ids}).all()
+    return NoticePage(sorted(rows, key=lambda row: notice_ids.index(row.id)), next_cursor, plan)
 
 
 def fetch_page_ids(
