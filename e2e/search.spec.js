@@ -94,6 +94,7 @@ test('a mistyped search is corrected, exported, and saved with its results', asy
   await expect(
     page.getByText(/resultados para “espirômetros dourados”/),
   ).toBeVisible();
+  await getButton(page, 'Enviar ou exportar').click();
   await getButton(page, 'Exportar planilha').click();
   await expect
     .poll(async () => JSON.stringify((await app.getDevice()).sharedItems))

@@ -6,6 +6,7 @@ beforeEach(() => {
   apiMock
     .onGet('/alert-preferences')
     .reply(200, {disabled_kinds: ['deadline']});
+  apiMock.onGet('/me/digest').reply(200, {is_enabled: false});
 });
 
 test('a switch turns its kind on', async () => {
@@ -59,4 +60,14 @@ test('granting the permission removes the banner', async () => {
   await waitFor(() =>
     expect(screen.queryByText('Receba os alertas no celular')).toBeNull(),
   );
+});
+
+test('a server without push says so instead of asking for the permission', async () => {
+  apiMock
+    .onGet('/alert-preferences')
+    .reply(200, {disabled_kinds: [], is_push_available: false});
+  await renderScreen(NotificationSettings);
+
+  expect(await screen.findByText(/não envia notificações/)).toBeOnTheScreen();
+  expect(screen.queryByText('Ativar notificações')).not.toBeOnTheScreen();
 });

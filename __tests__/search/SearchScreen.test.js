@@ -191,6 +191,7 @@ test('the results are exported in their order and shared', async () => {
   submitSearch('pneu');
   await waitForSearch({q: 'pneu'});
 
+  await pressControl('Enviar ou exportar');
   await pressControl('Exportar planilha');
 
   await waitFor(() =>

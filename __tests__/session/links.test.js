@@ -9,8 +9,25 @@ test.each([
     'NoticeDetail',
     {noticeId: '46634101000115-1-000010/2027'},
   ],
+  [
+    'certame://opportunities/card-1',
+    'OpportunityDetail',
+    {opportunityId: 'card-1'},
+  ],
+  ['certame://documents/doc-1', 'DocumentDetail', {documentId: 'doc-1'}],
+  ['certame://feed', 'Home', {screen: 'Feed'}],
+  ['certame://agenda', 'Agenda', undefined],
+  ['certame://alerts', 'Alerts', undefined],
 ])('%s opens %s', (url, name, params) => {
   expect(parseLink(url)).toEqual({name, params});
+});
+
+test('a link can name the organization to open', () => {
+  expect(parseLink('certame://documents/doc-1?organization=org-2')).toEqual({
+    name: 'DocumentDetail',
+    params: {documentId: 'doc-1'},
+    organizationId: 'org-2',
+  });
 });
 
 test('a link cannot set other route parameters', () => {

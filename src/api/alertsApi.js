@@ -46,6 +46,19 @@ export async function setAlertPreference({kind, isEnabled}) {
   );
 }
 
+/** @returns {Promise<import('./schema').DigestPreference>} */
+export async function fetchDigestPreference({signal}) {
+  const {data} = await apiClient.get('/me/digest', {
+    ...NO_ORGANIZATION,
+    signal,
+  });
+  return data;
+}
+
+export async function setDigestEnabled(isEnabled) {
+  await apiClient.put('/me/digest', {is_enabled: isEnabled}, NO_ORGANIZATION);
+}
+
 /** @param {import('./schema').DeviceRequest} device */
 export async function registerDevice(device) {
   await apiClient.put('/devices/current', device, NO_ORGANIZATION);

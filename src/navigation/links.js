@@ -1,5 +1,6 @@
 import {getStateFromPath} from '@react-navigation/native';
 import {Linking} from 'react-native';
+import {useSessionStore} from '../stores/sessionStore';
 import {openRoute} from './openRoute';
 
 const LINK_PREFIX = /^(certame:\/\/|https?:\/\/[^/]+\/)/;
@@ -10,7 +11,22 @@ const LINK_CONFIG = {
     VerifyEmail: 'verify-email',
     Invitation: 'invitation',
     NoticeDetail: 'notices/:noticeId',
+    OpportunityDetail: 'opportunities/:opportunityId',
+    DocumentDetail: 'documents/:documentId',
+    Home: 'feed',
+    Agenda: 'agenda',
+    Alerts: 'alerts',
   },
+};
+// The one parameter that a link sets, which it must have.
+const PARAM_NAMES = {
+  MagicLink: 'token',
+  ResetPassword: 'token',
+  VerifyEmail: 'token',
+  Invitation: 'token',
+  NoticeDetail: 'noticeId',
+  OpportunityDetail: 'opportunityId',
+  DocumentDetail: 'documentId',
 };
 
 function findRoute(url) {
@@ -23,22 +39,41 @@ function findRoute(url) {
   }
 }
 
-/** Returns the `{name, params}` that `url` opens, or null for any other URL. */
+/** Returns the argument of `openRoute` for `url`, or null for any other URL. */
 export function parseLink(url) {
   const route = LINK_PREFIX.test(url) && findRoute(url);
   if (!route) {
     return null;
   }
-  const paramName = route.name === 'NoticeDetail' ? 'noticeId' : 'token';
-  const value = route.params?.[paramName];
+  const {name, params: {organization, ...values} = {}} = route;
+  const organizationId =
+    typeof organization === 'string' ? organization : undefined;
+  const paramName = PARAM_NAMES[name];
+  if (!paramName) {
+    const params = name === 'Home' ? {screen: 'Feed'} : undefined;
+    return {name, params, organizationId};
+  }
+  const value = values[paramName];
   return typeof value === 'string'
-    ? {name: route.name, params: {[paramName]: value}}
+    ? {name, params: {[paramName]: value}, organizationId}
     : null;
+}
+
+/** A switch of organization needs the user's memberships. */
+function openAfterSignIn(route) {
+  const unsubscribe = useSessionStore.subscribe(({user}) => {
+    if (user) {
+      unsubscribe();
+      openRoute(route);
+    }
+  });
 }
 
 function openLink(url) {
   const route = parseLink(url);
-  if (route) {
+  if (route?.organizationId && !useSessionStore.getState().user) {
+    openAfterSignIn(route);
+  } else if (route) {
     openRoute(route);
   }
 }

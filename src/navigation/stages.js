@@ -19,6 +19,7 @@ import priceSheetRoutes from '../screens/priceSheet/routes';
 import ruleRoutes from '../screens/rules/routes';
 import AccountScreen from '../screens/settings/AccountScreen';
 import settingsRoutes from '../screens/settings/routes';
+import shortlistRoutes from '../screens/shortlist/routes';
 import subscriptionRoutes from '../screens/subscription/routes';
 import taskRoutes from '../screens/tasks/routes';
 import vaultRoutes from '../screens/vault/routes';
@@ -53,6 +54,7 @@ export const ROUTES_BY_STAGE = {
     ...priceSheetRoutes,
     ...ruleRoutes,
     ...settingsRoutes,
+    ...shortlistRoutes,
     ...subscriptionRoutes,
     ...taskRoutes,
     ...vaultRoutes,

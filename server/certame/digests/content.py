@@ -21,10 +21,10 @@ from certame.overview.service import summarize_new_matches
 
 AGENDA_PERIOD = timedelta(days=7)
 MAX_LOADED_ROW_COUNT = 2000
+# A user's organizations share these rows of each section, because Gmail clips an e-mail at 102 kB.
+SHARED_ROW_COUNT = 40
+MIN_SECTION_ROW_COUNT = 2
 MAX_SECTION_ROW_COUNT = 8
-# Sections are shorter for a user of more organizations, because Gmail clips an e-mail at 102 kB.
-MAX_DETAILED_ORGANIZATION_COUNT = 5
-MAX_SHORT_SECTION_ROW_COUNT = 3
 ALERT_KINDS_BY_AGENDA_KIND = {
     AgendaKind.PROPOSAL_DEADLINE: AlertKind.DEADLINE,
     AgendaKind.CHALLENGE_DEADLINE: AlertKind.DEADLINE,
@@ -65,8 +65,10 @@ def load_digest(
 ) -> list[OrganizationDigest]:
     """Return the organizations that have a coming date, or an event in (`since`, `until`]."""
     names_by_org_id = load_organization_names(session, user.id)
-    is_detailed = len(names_by_org_id) <= MAX_DETAILED_ORGANIZATION_COUNT
-    limit = MAX_SECTION_ROW_COUNT if is_detailed else MAX_SHORT_SECTION_ROW_COUNT
+    if not names_by_org_id:
+        return []
+    row_share = SHARED_ROW_COUNT // len(names_by_org_id)
+    limit = min(max(row_share, MIN_SECTION_ROW_COUNT), MAX_SECTION_ROW_COUNT)
     kinds = set(AlertKind) - set(list_disabled_kinds(session, user.id))
     entries = _load_entries(session, user.id, kinds)
     alerts = _load_alerts(session, user.id, kinds, since, until)

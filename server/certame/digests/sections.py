@@ -106,6 +106,7 @@ def _build_alert_row(alert: Alert) -> Row:
 def _build_match_row(match: MatchFields, language: Language) -> Row:
     texts, notice = TEXTS[language], match.notice
     value, deadline = notice.estimated_value, notice.proposal_deadline
+    deadline_text = format_instant(deadline, language) if deadline else None
     return Row(
         label=join_present(
             " · ", texts["score"].format(score=match.score), format_money(value) if value else None
@@ -114,8 +115,9 @@ def _build_match_row(match: MatchFields, language: Language) -> Row:
         details=join_present(
             " · ",
             notice.agency,
+            notice.unit_name,
             notice.uf,
-            deadline and texts["deadline"].format(instant=format_instant(deadline, language)),
+            texts["deadline"].format(instant=deadline_text) if deadline_text else None,
         ),
         target=AppTarget(AppScreen.NOTICE, match.org_id, notice.id),
     )

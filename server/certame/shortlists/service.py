@@ -1,6 +1,6 @@
 """Reads what a shortlist shows: public facts and the reasons of a match, never the team's work."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -74,9 +74,12 @@ def _load_evidence(
     matches = session.scalars(
         select(Match).where(Match.org_id == reader.org_id, Match.tender_id.in_(tender_ids))
     )
+    evidence_by_tender_id = {match.tender_id: match.get_evidence() for match in matches}
     # A match keeps the evidence of an ended plan until it is scored again.
-    hidden_fields = {} if has_premium(session, reader.org_id) else {"catalog_item_names": ()}
-    return {match.tender_id: replace(match.get_evidence(), **hidden_fields) for match in matches}
+    if not has_premium(session, reader.org_id):
+        for evidence in evidence_by_tender_id.values():
+            evidence.catalog_item_names = ()
+    return evidence_by_tender_id
 
 
 def _load_entry(

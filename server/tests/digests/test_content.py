@@ -130,6 +130,15 @@ def test_long_section_links_to_the_other_rows(session, subscriber, run_jobs):
     assert "Ver mais 2 no aplicativo: http" in run_jobs()[0].text
 
 
+def test_sections_are_shorter_with_twenty_organizations(session, settings, subscriber, run_jobs):
+    for _ in range(19):
+        create_actor(session, settings, user=session.get(User, subscriber.user_id))
+    for _ in range(3):
+        add_match(session, subscriber.org_id)
+
+    assert "Ver mais 1 no aplicativo" in run_jobs()[0].text
+
+
 def test_html_escapes_titles(session, subscriber, run_jobs):
     add_match(session, subscriber.org_id, "<img src=x> & {{ 7 }}")
 

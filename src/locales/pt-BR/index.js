@@ -21,6 +21,7 @@ export {default as priceSheetFile} from './priceSheetFile.json';
 export {default as rules} from './rules.json';
 export {default as search} from './search.json';
 export {default as settings} from './settings.json';
+export {default as shortlist} from './shortlist.json';
 export {default as spreadsheet} from './spreadsheet.json';
 export {default as subscription} from './subscription.json';
 export {default as summary} from './summary.json';

@@ -12,6 +12,7 @@ import {
   PagedList,
   Screen,
 } from '../../components';
+import {useIsPushAvailable} from '../../hooks/useAlertPreferences';
 import {
   useAlerts,
   useInvalidateAlerts,
@@ -60,6 +61,7 @@ export default function AlertsScreen({navigation}) {
   const query = useAlerts({isUnreadOnly: filter === 'unread'});
   const invalidateAlerts = useInvalidateAlerts();
   const {permission} = usePushPermission();
+  const isPushAvailable = useIsPushAvailable();
   const rows = useMemo(
     () => groupRows(query.items, alert => formatDate(alert.created_at)),
     [query.items],
@@ -95,7 +97,10 @@ export default function AlertsScreen({navigation}) {
         renderItem={renderRow}
         onRefresh={invalidateAlerts}
         // A member who never saves a rule is asked here. A refusal shows in Settings.
-        header={permission === 'undetermined' && <PushPermissionBanner />}
+        header={
+          isPushAvailable &&
+          permission === 'undetermined' && <PushPermissionBanner />
+        }
         skeleton={<ListSkeleton variant="row" count={6} />}
         empty={
           <EmptyState

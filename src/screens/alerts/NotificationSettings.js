@@ -10,10 +10,12 @@ import {
 } from '../../components';
 import {
   useAlertPreferences,
+  useIsPushAvailable,
   useSetAlertPreference,
 } from '../../hooks/useAlertPreferences';
 import {showErrorToast} from '../../stores/toastStore';
 import {ALERT_KINDS} from './alertKinds';
+import DigestSwitch from './DigestSwitch';
 import PushPermissionBanner from './PushPermissionBanner';
 
 function KindSwitch({kind, preferences}) {
@@ -47,11 +49,20 @@ function KindSwitch({kind, preferences}) {
 export default function NotificationSettings() {
   const {t} = useTranslation('alerts');
   const query = useAlertPreferences();
+  const isPushAvailable = useIsPushAvailable();
   const isUnavailable = !query.data && (query.isError || query.isPaused);
   return (
     <>
       <SectionTitle title={t('settings.title')} />
-      <PushPermissionBanner />
+      {isPushAvailable ? (
+        <PushPermissionBanner />
+      ) : (
+        <Banner
+          icon="notifications-off-outline"
+          message={t('settings.noPush')}
+        />
+      )}
+      <DigestSwitch />
       {isUnavailable ? (
         <Banner
           tone="neutral"

@@ -8,6 +8,7 @@ import {useRole} from '../../hooks/useSession';
 import {createStyles, useTheme} from '../../styles';
 import {formatCompactMoney} from '../../utils/money';
 import {getLockCode} from '../../utils/stages';
+import SelectableNotice from '../shortlist/SelectableNotice';
 import {ColumnSkeleton} from './BoardSkeleton';
 import ColumnFrame from './ColumnFrame';
 import DraggableCard from './drag/DraggableCard';
@@ -80,17 +81,20 @@ function BoardColumn({stage, totalValue, assignee, drag, onOpen, onMove}) {
   const refreshBoard = useRefreshBoard();
 
   const renderCard = useCallback(
-    ({item: card}) =>
-      canEdit ? (
-        <DraggableCard
-          card={card}
-          drag={drag}
-          onOpen={onOpen}
-          onMove={getLockCode(card) ? undefined : onMove}
-        />
-      ) : (
-        <OpportunityCard card={card} onOpen={onOpen} />
-      ),
+    ({item: card}) => (
+      <SelectableNotice notice={card.notice}>
+        {canEdit ? (
+          <DraggableCard
+            card={card}
+            drag={drag}
+            onOpen={onOpen}
+            onMove={getLockCode(card) ? undefined : onMove}
+          />
+        ) : (
+          <OpportunityCard card={card} onOpen={onOpen} />
+        )}
+      </SelectableNotice>
+    ),
     [canEdit, drag, onMove, onOpen],
   );
 

@@ -18,6 +18,7 @@ import {useOrganizations, useRole} from '../../hooks/useSession';
 import {openTab} from '../../navigation/openRoute';
 import {formatCompactMoney} from '../../utils/money';
 import {OPEN_STAGES, STAGES} from '../../utils/stages';
+import ShortlistBar from '../shortlist/ShortlistBar';
 import BoardColumns from './BoardColumns';
 import BoardSkeleton from './BoardSkeleton';
 import DragOverlay from './drag/DragOverlay';
@@ -154,6 +155,7 @@ export default function BoardScreen({navigation, route: {params}}) {
           />
         )}
       </QueryView>
+      <ShortlistBar />
       <DragOverlay drag={drag} cardWidth={cardWidth} />
       <MoveSheets move={move} />
       <OptionSheet

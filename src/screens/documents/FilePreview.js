@@ -73,7 +73,7 @@ function FileActions({file}) {
 }
 
 /** A screen that shows the file of `query`, to be shared or saved. */
-export default function FilePreview({title, query, banner}) {
+export default function FilePreview({title, query, banner, actions}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {PdfView} = useServices();
@@ -109,6 +109,7 @@ export default function FilePreview({title, query, banner}) {
       <Header
         hasBack
         title={title}
+        actions={actions}
         eyebrow={position && t('vault:viewer.page', position)}
       />
       <QueryView query={query} skeleton={<Progress />}>

@@ -3,14 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {
   Header,
   HeaderChoices,
+  IconButton,
   OfflineBanner,
   OrganizationSwitcher,
   Screen,
 } from '../../components';
 import {useMatches} from '../../hooks/useMatches';
+import {startShortlist} from '../../stores/shortlistStore';
 import {formatCount} from '../../utils/numbers';
 import AlertBell from '../alerts/AlertBell';
 import OverviewEntry from '../overview/OverviewEntry';
+import ShortlistBar from '../shortlist/ShortlistBar';
 import FeedEmptyState from './FeedEmptyState';
 import FeedToolbar from './FeedToolbar';
 import MatchList from './MatchList';
@@ -51,7 +54,19 @@ export default function FeedScreen() {
       <Header
         title={formatTitle(filter, query, t)}
         eyebrow={<OrganizationSwitcher />}
-        actions={<AlertBell />}>
+        actions={
+          <>
+            {query.items.length > 0 && (
+              <IconButton
+                variant="header"
+                icon="share-outline"
+                label={t('shortlist:start')}
+                onPress={startShortlist}
+              />
+            )}
+            <AlertBell />
+          </>
+        }>
         <HeaderChoices
           values={FILTERS}
           value={filter}
@@ -82,6 +97,7 @@ export default function FeedScreen() {
           />
         }
       />
+      <ShortlistBar />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 import {PagedList} from '../../components';
 import {useRole} from '../../hooks/useSession';
+import SelectableNotice from '../shortlist/SelectableNotice';
 import FeedSkeleton from './FeedSkeleton';
 import MatchCard from './MatchCard';
 import MatchMenu from './MatchMenu';
@@ -15,16 +16,19 @@ export default function MatchList({query, visit, header, empty}) {
   const viewTrackingProps = useViewTracking(query.items, {visit});
 
   const renderMatch = useCallback(
-    ({item}) =>
-      canEdit ? (
-        <SwipeableMatchCard
-          match={item}
-          onAction={applyAction}
-          onOpenMenu={setMenuMatch}
-        />
-      ) : (
-        <MatchCard match={item} />
-      ),
+    ({item}) => (
+      <SelectableNotice notice={item.notice}>
+        {canEdit ? (
+          <SwipeableMatchCard
+            match={item}
+            onAction={applyAction}
+            onOpenMenu={setMenuMatch}
+          />
+        ) : (
+          <MatchCard match={item} />
+        )}
+      </SelectableNotice>
+    ),
     [applyAction, canEdit],
   );
 

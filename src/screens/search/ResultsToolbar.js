@@ -12,6 +12,7 @@ import {
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useExportSearch} from '../../hooks/useSearch';
 import {useIsNarrowWindow} from '../../hooks/useWindowSize';
+import {startShortlist} from '../../stores/shortlistStore';
 import {showErrorToast} from '../../stores/toastStore';
 import {spacing} from '../../styles';
 import {getToday} from '../../utils/dates';
@@ -40,6 +41,7 @@ function ResultCount({query}) {
 function ExportButton({params}) {
   const {t} = useTranslation('search');
   const spreadsheetExport = useExportSearch();
+  const menu = useDisclosure();
 
   function exportSpreadsheet() {
     spreadsheetExport.mutate(
@@ -48,15 +50,41 @@ function ExportButton({params}) {
     );
   }
 
+  const options = [
+    {
+      value: 'shortlist',
+      icon: 'document-text-outline',
+      label: t('shortlist:start'),
+      description: t('export.shortlistHint'),
+    },
+    {
+      value: 'spreadsheet',
+      icon: 'grid-outline',
+      label: t('export.action'),
+      description: t('export.spreadsheetHint'),
+    },
+  ];
+
   return (
-    <IconButton
-      icon="download-outline"
-      color="primary"
-      label={t('export.action')}
-      isBusy={spreadsheetExport.isPending}
-      onPress={exportSpreadsheet}
-      style={styles.exportButton}
-    />
+    <>
+      <IconButton
+        icon="share-outline"
+        color="primary"
+        label={t('export.title')}
+        isBusy={spreadsheetExport.isPending}
+        onPress={menu.open}
+        style={styles.exportButton}
+      />
+      <OptionSheet
+        isOpen={menu.isOpen}
+        title={t('export.title')}
+        options={options}
+        onSelect={value =>
+          value === 'shortlist' ? startShortlist() : exportSpreadsheet()
+        }
+        onClose={menu.close}
+      />
+    </>
   );
 }
 

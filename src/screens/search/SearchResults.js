@@ -4,6 +4,7 @@ import {EmptyState, OfflineBanner, PagedList} from '../../components';
 import {useNoticeSearch} from '../../hooks/useSearch';
 import NoticeCard from '../notice/NoticeCard';
 import PriceSearchLink from '../prices/PriceSearchLink';
+import SelectableNotice from '../shortlist/SelectableNotice';
 import QueryNotes from './QueryNotes';
 import ResultsToolbar from './ResultsToolbar';
 
@@ -44,7 +45,9 @@ export default function SearchResults({
   const {query, countQuery, explanation} = useNoticeSearch(params, order);
   const renderItem = useCallback(
     ({item}) => (
-      <NoticeCard notice={item} onPress={() => onOpenNotice(item.id)} />
+      <SelectableNotice notice={item}>
+        <NoticeCard notice={item} onPress={() => onOpenNotice(item.id)} />
+      </SelectableNotice>
     ),
     [onOpenNotice],
   );

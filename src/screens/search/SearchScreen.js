@@ -12,6 +12,7 @@ import {
 import {useRecentSearches} from '../../hooks/useRecentSearches';
 import {useRole} from '../../hooks/useSession';
 import {spacing} from '../../styles';
+import ShortlistBar from '../shortlist/ShortlistBar';
 import FilterChips from './FilterChips';
 import FilterSheet from './FilterSheet';
 import RecentSearches from './RecentSearches';
@@ -170,6 +171,7 @@ export default function SearchScreen({navigation, route}) {
           }
         />
       )}
+      <ShortlistBar />
       {openFilterName && (
         <FilterSheet
           name={openFilterName}

@@ -1,0 +1,46 @@
+import {screen} from '@testing-library/react-native';
+import ShortlistScreen from '../../src/screens/shortlist/ShortlistScreen';
+import {
+  startShortlist,
+  useShortlistStore,
+} from '../../src/stores/shortlistStore';
+import {createTestServices, renderScreen} from '../support';
+import {pressButton} from '../support/pressControl';
+
+const params = {
+  noticeIds: ['a-1', 'b-2'],
+  message: 'A&B',
+  fileName: 'lista.pdf',
+};
+
+test('the request names each tender and encodes the message', async () => {
+  const {services} = await renderScreen(ShortlistScreen, {params});
+
+  await screen.findByText('Compartilhar');
+
+  expect(services.files.download.mock.lastCall[0].url).toMatch(
+    /\/shortlist\?notice_id=a-1&notice_id=b-2&message=A%26B$/,
+  );
+});
+
+test('finishing ends the selection', async () => {
+  await renderScreen(ShortlistScreen, {params});
+  startShortlist();
+
+  await pressButton('Concluir');
+
+  expect(useShortlistStore.getState().isSelecting).toBe(false);
+});
+
+test('a refusal is shown with no file to share', async () => {
+  const services = createTestServices();
+  const body = JSON.stringify({code: 'notice_not_found'});
+  services.files.download.mockResolvedValue({status: 404, body});
+
+  await renderScreen(ShortlistScreen, {params, services});
+
+  expect(
+    await screen.findByText(/Não encontramos esta licitação/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Compartilhar')).not.toBeOnTheScreen();
+});

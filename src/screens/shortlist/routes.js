@@ -1,0 +1,3 @@
+import ShortlistScreen from './ShortlistScreen';
+
+export default [{name: 'Shortlist', component: ShortlistScreen}];
