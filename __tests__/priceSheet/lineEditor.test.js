@@ -153,3 +153,11 @@ test('a viewer cannot type', async () => {
 
   expect(screen.getByLabelText('Preço unitário')).toBeDisabled();
 });
+
+test('the price comes before the rates', async () => {
+  await openEditor(TWO_LINES);
+
+  const [firstInput] = screen.getAllByLabelText(/^(Imposto|Preço unitário)$/);
+
+  expect(firstInput).toHaveAccessibleName('Preço unitário');
+});

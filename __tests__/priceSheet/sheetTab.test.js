@@ -177,3 +177,20 @@ test("a recorded win shows the portal's other result", async () => {
 
   expect(screen.getByText('No portal: Perdido')).toBeOnTheScreen();
 });
+
+test('a fully priced sheet leads to its proposal', async () => {
+  await openSheet({lines: [PRICED_LINE]}, {readyText: /^Item 2/});
+
+  await pressControl('Montar a proposta');
+
+  expect(await screen.findByText('Proposta e declarações')).toBeOnTheScreen();
+});
+
+test('the sheet of a submitted bid leads to the session', async () => {
+  await openSheet(
+    {lines: [PRICED_LINE]},
+    {card: {stage: 'submitted'}, readyText: /^Item 2/},
+  );
+
+  expect(screen.getByRole('button', {name: 'Disputa'})).toBeOnTheScreen();
+});

@@ -76,6 +76,46 @@ test('only the first ten pages of a list are stored', async () => {
   expect(query.state.data.pages).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 });
 
+describe('a refetch of unchanged data', () => {
+  async function persistTwice() {
+    await renderMembers();
+    const persister = createQueryPersister(useSessionStore.getState());
+    const data = {total: 3};
+    const refetchedAt = Date.now();
+    const persistAt = dataUpdatedAt =>
+      persister.persistClient({
+        clientState: {
+          queries: [{queryHash: 'sheet', state: {data, dataUpdatedAt}}],
+        },
+      });
+    const readRow = () =>
+      getDatabase().getFirstAsync(
+        "SELECT payload FROM cached_queries WHERE query_hash = 'sheet'",
+      );
+    await persistAt(refetchedAt - 1000);
+    const firstRow = await readRow();
+    await persistAt(refetchedAt);
+    return {persister, refetchedAt, firstRow, secondRow: await readRow()};
+  }
+
+  test('does not rewrite the payload', async () => {
+    const {firstRow, secondRow} = await persistTwice();
+
+    expect(secondRow.payload).toBe(firstRow.payload);
+  });
+
+  test('is restored with its time', async () => {
+    const {persister, refetchedAt} = await persistTwice();
+
+    const {clientState} = await persister.restoreClient();
+
+    const query = clientState.queries.find(
+      ({queryHash}) => queryHash === 'sheet',
+    );
+    expect(query.state.dataUpdatedAt).toBe(refetchedAt);
+  });
+});
+
 test('the plan is known after a cold start with no network', async () => {
   const services = await renderMembers();
 

@@ -40,6 +40,11 @@ function serializeQuery({queryKey, queryHash, queryType, meta, state}) {
   });
 }
 
+function parseRow({payload, updated_at: dataUpdatedAt}) {
+  const query = JSON.parse(payload);
+  return {...query, state: {...query.state, dataUpdatedAt}};
+}
+
 /** Deletes every cached query outside the given user's organizations. */
 export async function retainCachedQueries(userId, organizationIds) {
   await getDatabase().runAsync(
@@ -73,6 +78,21 @@ export function createQueryPersister(scope) {
         serializeQuery(query),
         query.state.dataUpdatedAt,
       ],
+    );
+  }
+
+  /** Most refetches return the same data, which is a megabyte for a large price sheet. */
+  function storeQuery(query) {
+    const {queryHash, state} = query;
+    const storedState = storedStates.get(queryHash);
+    if (storedState?.data !== state.data) {
+      return writeQuery(query);
+    }
+    // The last condition excludes a row whose previous write failed.
+    return database.runAsync(
+      `UPDATE cached_queries SET updated_at = ?
+       WHERE ${IN_SCOPE} AND query_hash = ? AND updated_at = ?`,
+      [state.dataUpdatedAt, ...scopeIds, queryHash, storedState.dataUpdatedAt],
     );
   }
 
@@ -118,21 +138,20 @@ export function createQueryPersister(scope) {
       const removedHashes = [...storedStates.keys()].filter(
         queryHash => !states.has(queryHash),
       );
-      const changedQueries = queries.filter(hasChanged);
+      const writes = queries.filter(hasChanged).map(storeQuery);
       storedStates = states;
-      await Promise.all([
-        ...changedQueries.map(writeQuery),
-        ...removedHashes.map(deleteQuery),
-      ]).catch(logStorageError);
+      await Promise.all([...writes, ...removedHashes.map(deleteQuery)]).catch(
+        logStorageError,
+      );
     },
 
     async restoreClient() {
       await evictQueries();
       const rows = await database.getAllAsync(
-        `SELECT payload FROM cached_queries WHERE ${IN_SCOPE}`,
+        `SELECT payload, updated_at FROM cached_queries WHERE ${IN_SCOPE}`,
         scopeIds,
       );
-      const queries = rows.map(row => JSON.parse(row.payload));
+      const queries = rows.map(parseRow);
       storedStates = indexStates(queries);
       return {
         timestamp: Date.now(),

@@ -42,7 +42,6 @@ export default function BoardButton({noticeId}) {
       <Button
         isExpanded
         variant="secondary"
-        icon="albums"
         label={t('button.open', {stage: t(`stages.${opportunity.stage}`)})}
         onPress={() =>
           navigation.navigate(

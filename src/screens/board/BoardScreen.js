@@ -37,6 +37,16 @@ function sumOpenValue(columns = []) {
     .reduce((sum, column) => sum + Number(column.total_value), 0);
 }
 
+/** Starts at the first of `columns` that has a card. */
+function useVisibleStage(columns) {
+  const [stage, setStage] = useState(null);
+  const firstStage = columns?.find(({count}) => count > 0)?.stage;
+  if (!stage && firstStage) {
+    setStage(firstStage);
+  }
+  return [stage ?? STAGES[0], setStage];
+}
+
 function EmptyBoard({navigation}) {
   const {t} = useTranslation('board');
   const {canEdit} = useRole();
@@ -58,8 +68,8 @@ export default function BoardScreen({navigation, route: {params}}) {
   const {canEdit} = useRole();
   const hasSeveralOrganizations = useOrganizations().length > 1;
   const [assignee, setAssignee] = useState(null);
-  const [visibleStage, setVisibleStage] = useState(STAGES[0]);
   const totals = useBoardTotals(assignee);
+  const [visibleStage, setVisibleStage] = useVisibleStage(totals.columns);
   const assignees = useAssigneeOptions();
   const filterSheet = useDisclosure();
   const openCard = useOpenCard();
@@ -81,7 +91,7 @@ export default function BoardScreen({navigation, route: {params}}) {
       setVisibleStage(params.stage);
       drag.columnsRef.current?.scrollToStage(params.stage, false);
     }
-  }, [drag, params]);
+  }, [drag, params, setVisibleStage]);
 
   return (
     <Screen ref={drag.rootRef} collapsable={false}>

@@ -11,7 +11,10 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {useDeclarations, useProposalOverview} from '../../hooks/useProposals';
 import {useRole} from '../../hooks/useSession';
 import {PROFILE_SECTIONS} from './profileFields';
-import ProposalSheet, {describeVersion} from './ProposalSheet';
+import ProposalSheet, {
+  describeMissingSections,
+  describeVersion,
+} from './ProposalSheet';
 import TermsSheet from './TermsSheet';
 
 function DeclarationsRow({opportunityId}) {
@@ -39,19 +42,15 @@ function ProfileRow({missingSections}) {
   const isEmpty =
     missingSections.length === Object.keys(PROFILE_SECTIONS).length;
   const isComplete = missingSections.length === 0;
-  const sections = missingSections
-    .map(name => t(`profile.missing.${name}`))
-    .join(', ');
+  const missingText = isEmpty
+    ? t('profile.empty')
+    : describeMissingSections(t, missingSections);
   return (
     <ListRow
       icon="business-outline"
       tone={isComplete ? 'primary' : 'warning'}
       title={t('profile.title')}
-      subtitle={
-        isComplete
-          ? t('profile.summary')
-          : t(isEmpty ? 'profile.empty' : 'profile.incomplete', {sections})
-      }
+      subtitle={isComplete ? t('profile.summary') : missingText}
       onPress={() => navigation.navigate('CompanyProfile')}
     />
   );

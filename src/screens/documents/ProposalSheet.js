@@ -17,6 +17,11 @@ export function describeVersion(t, {item_count: count, total}) {
   );
 }
 
+export function describeMissingSections(t, names) {
+  const sections = names.map(name => t(`profile.missing.${name}`)).join(', ');
+  return t('profile.incomplete', {sections});
+}
+
 /** Only an initial proposal is ever sent without its bidder's name. */
 function listChoices(versions) {
   return versions.flatMap(version => [
@@ -43,7 +48,7 @@ function listNotes(t, {version, isAnonymous}, identifyingTerms) {
 export default function ProposalSheet({opportunityId, overview, onClose}) {
   const {t} = useTranslation('documents');
   const navigation = useNavigation();
-  const {versions} = overview;
+  const {versions, missing_profile_sections: missingSections} = overview;
   const [selectedKey, setSelectedKey] = useState(versions.at(-1).prices);
   const choices = listChoices(versions);
   const choice = choices.find(({key}) => key === selectedKey) ?? choices[0];
@@ -53,6 +58,11 @@ export default function ProposalSheet({opportunityId, overview, onClose}) {
   const isOnline = useIsOnline();
   const hasUnsentEdits = useHasUnsentSheetEdits(opportunityId);
   const canGenerate = isOnline && !hasUnsentEdits;
+
+  function openProfile() {
+    onClose();
+    navigation.navigate('CompanyProfile');
+  }
 
   function generateFile(format) {
     onClose();
@@ -109,6 +119,14 @@ export default function ProposalSheet({opportunityId, overview, onClose}) {
           />
         ))}
       </View>
+      {!isAnonymous && missingSections.length > 0 && (
+        <Banner
+          tone="warning"
+          message={describeMissingSections(t, missingSections)}
+          actionLabel={t('profile.title')}
+          onAction={openProfile}
+        />
+      )}
       {lots.length > 0 && (
         <Banner
           tone="warning"

@@ -33,8 +33,9 @@ import {WarningBanners} from './Warnings';
 const FIELD_ROWS = [
   ['brand', 'model'],
   ['unit_cost', 'unit_freight'],
-  ['tax_percent', 'margin_percent'],
 ];
+// These rarely differ from the company's defaults, so they follow the price.
+const RATE_FIELDS = ['tax_percent', 'margin_percent'];
 // A description of up to this length fits in the header.
 const HEADER_CHARACTER_COUNT = 20;
 // The editor shows the initial proposal, without the session's final bid.
@@ -98,7 +99,7 @@ export default function LineEditor({
   const closeScreen = useCloseScreen();
   const [isDiscount] = useState(isDiscountSheet(sheet));
   const bidName = isDiscount ? 'discount_percent' : 'unit_price';
-  const names = [...FIELD_ROWS.flat(), bidName];
+  const names = [...FIELD_ROWS.flat(), bidName, ...RATE_FIELDS];
   const {form, values, editMutation, save} = useSheetForm({
     card,
     sheet,
@@ -132,7 +133,7 @@ export default function LineEditor({
 
   function submitField(name) {
     if (name !== bidName) {
-      form.setFocus(names[names.indexOf(name) + 1]);
+      form.setFocus(names[names.indexOf(name) + 1] ?? bidName);
     } else if (!position.nextLine) {
       saveAndClose();
     } else {
@@ -148,6 +149,18 @@ export default function LineEditor({
     submitBehavior: 'submit',
     onSubmitEditing: () => submitField(name),
   });
+  const renderRow = row => (
+    <FieldRow key={row[0]}>
+      {row.map(name => (
+        <ValueField
+          key={name}
+          isInRow
+          validate={name === 'margin_percent' ? validateRates : undefined}
+          {...getFieldProps(name)}
+        />
+      ))}
+    </FieldRow>
+  );
   const setBid = value =>
     form.setValue(bidName, formatValueInput(bidName, value), {
       shouldDirty: true,
@@ -195,18 +208,7 @@ export default function LineEditor({
         <ExpandableText text={description} collapsedLineCount={2} />
       )}
       <ProductField line={line} disabled={!canEdit} onChange={applyChange} />
-      {FIELD_ROWS.map(row => (
-        <FieldRow key={row[0]}>
-          {row.map(name => (
-            <ValueField
-              key={name}
-              isInRow
-              validate={name === 'margin_percent' ? validateRates : undefined}
-              {...getFieldProps(name)}
-            />
-          ))}
-        </FieldRow>
-      ))}
+      {FIELD_ROWS.map(renderRow)}
       <PriceReferences
         noticeId={card.notice_id}
         line={preview}
@@ -231,6 +233,7 @@ export default function LineEditor({
         line={preview}
         onResolve={canEdit && (edit => applyChange({edit}))}
       />
+      {renderRow(RATE_FIELDS)}
       <DiscardGuard isEnabled={form.formState.isDirty && !isClosing} />
     </FormScreen>
   );

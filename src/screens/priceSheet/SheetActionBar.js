@@ -31,12 +31,13 @@ const ICONS = {
   rates: 'calculator-outline',
   select: 'checkbox-outline',
   rules: 'options-outline',
+  proposal: 'document-text-outline',
   session: 'hammer-outline',
   results: 'trophy-outline',
   file: 'grid-outline',
 };
 const EDITOR_ACTIONS = ['fill', 'rates', 'select', 'rules'];
-const READER_ACTIONS = ['session', 'results', 'file'];
+const READER_ACTIONS = ['proposal', 'session', 'results', 'file'];
 const ACTIONS_WITHOUT_LINES = ['rates', 'rules', 'file'];
 
 /** The next step of the bid. */
@@ -56,7 +57,10 @@ function getMainAction(
     STAGES_BEFORE_SUBMISSION.includes(card.stage) && !hasFinalBid;
   const isPricing =
     pricedCount === 0 || (isPreparing && pricedCount < totals.line_count);
-  return canEdit && isPricing ? 'price' : 'session';
+  if (canEdit && isPricing) {
+    return 'price';
+  }
+  return isPreparing ? 'proposal' : 'session';
 }
 
 export default function SheetActionBar({
@@ -78,6 +82,8 @@ export default function SheetActionBar({
   function startAction(action) {
     if (action === 'add' && card.is_manual) {
       setFormName('type');
+    } else if (action === 'proposal') {
+      navigation.setParams({tab: 'documents'});
     } else if (action in ROUTES) {
       navigation.navigate(ROUTES[action], {opportunityId: card.id});
     } else if (action in FORMS) {

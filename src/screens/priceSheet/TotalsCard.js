@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Figure, FigureGrid} from '../../components';
 import {formatMoney} from '../../utils/money';
+import {formatCount} from '../../utils/numbers';
 import {isPositive} from '../../utils/pricing/formulas';
 import {formatRate} from '../../utils/pricing/valueText';
 
@@ -26,8 +27,8 @@ export default function TotalsCard({sheet: {totals, has_final_bid: isFinal}}) {
             isFinal
               ? t('totals.initial', {value: formatMoney(totals.initial_total)})
               : t('totals.pricedCount', {
-                  number: totals.priced_line_count,
-                  total: totals.line_count,
+                  number: formatCount(totals.priced_line_count),
+                  total: formatCount(totals.line_count),
                 })
           }
         />

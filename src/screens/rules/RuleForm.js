@@ -102,6 +102,13 @@ export default function RuleForm({rule = {}, isFirstRun}) {
     !preview.isPlaceholderData && (
       <KeywordJoinBanner preview={preview.data} onJoin={joinKeywords} />
     );
+  const termsSection = (
+    <TermsSection
+      form={form}
+      isNewRule={!rule.id}
+      joinBanner={!previewSheet.isOpen && !rule.is_incomplete && joinBanner}
+    />
+  );
   const deleteButton = rule.id && (
     <HeaderDeleteButton
       label={t('form.delete')}
@@ -142,14 +149,12 @@ export default function RuleForm({rule = {}, isFirstRun}) {
       <FormSection>
         <OfferField control={control} tradeDraft={tradeDraft} />
       </FormSection>
-      <TermsSection
-        form={form}
-        isNewRule={!rule.id}
-        joinBanner={!previewSheet.isOpen && !rule.is_incomplete && joinBanner}
-      />
+      {!isFirstRun && termsSection}
       <FormSection title={t('region.title')}>
         <RegionFields control={control} />
       </FormSection>
+      {/* A first rule's terms are generated, and would push the region two screens down. */}
+      {isFirstRun && termsSection}
       <FormSection title={t('filters.title')}>
         <FilterFields
           form={form}
