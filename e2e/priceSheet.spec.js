@@ -104,7 +104,7 @@ test('a lot is priced, bid on and won offline, across a restart', async ({
   await priceLine(page, 3, '50,00');
   await app.restart();
   await openSheet(app, page, card);
-  await getButton(page, 'Disputa').click();
+  await chooseSheetOption(page, 'Disputa');
   await getButton(page, 'Registrar lance final').click();
   await submitDialog(page, 'Salvar', {'Total final do lote': '1.900'});
   await expect(getLine(page, 2)).toContainText('R$ 22,61');

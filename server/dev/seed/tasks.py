@@ -37,7 +37,7 @@ COMPANY_TASKS = (
 CLIENT_TASKS = (
     SampleTask(Stage.PREPARING, "Confirmar o preço com o distribuidor", 0),
     SampleTask(Stage.ANALYSIS, "Pedir os laudos ao fornecedor", 0),
-    SampleTask(Stage.PREPARING, "Agendar a visita técnica", 0),
+    SampleTask(Stage.PREPARING, "Agendar a visita técnica", -1),
 )
 DUE_HOUR = 18
 CONTRACT_DURATION = timedelta(days=365)

@@ -26,6 +26,10 @@ import VerificationBanner from '../settings/VerificationBanner';
 
 const TIER_TONES = {free: 'neutral', trial: 'warning', premium: 'success'};
 const MENU_SECTIONS = {
+  profile: [
+    {route: 'Rules', icon: 'options-outline'},
+    {route: 'Catalog', icon: 'cube-outline'},
+  ],
   work: [
     {route: 'Overview', icon: 'layers-outline', isConsultancyOnly: true},
     {route: 'Dashboard', icon: 'stats-chart-outline'},
@@ -38,10 +42,6 @@ const MENU_SECTIONS = {
     {route: 'PriceSearch', icon: 'pricetags-outline'},
     {route: 'Expiring', icon: 'hourglass-outline'},
     {route: 'PartySearch', icon: 'podium-outline'},
-  ],
-  profile: [
-    {route: 'Rules', icon: 'options-outline'},
-    {route: 'Catalog', icon: 'cube-outline'},
   ],
   administration: [
     {route: 'Organization', icon: 'business-outline'},
@@ -64,6 +64,11 @@ export default function MoreScreen({navigation}) {
     ),
     Subscription: tier && (
       <Badge label={t(`tiers.${tier}`)} tone={TIER_TONES[tier]} />
+    ),
+  };
+  const badgesBySection = {
+    market: tier === 'free' && (
+      <Badge icon="diamond-outline" label={t('subscribersOnly')} />
     ),
   };
 
@@ -102,6 +107,7 @@ export default function MoreScreen({navigation}) {
           <Fragment key={section}>
             <SectionTitle
               title={t(`sections.${section}`)}
+              trailing={badgesBySection[section]}
               style={styles.sectionTitle}
             />
             <ListCard>
