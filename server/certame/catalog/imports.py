@@ -8,9 +8,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.catalog.import_parser import parse_catalog_file
-from certame.catalog.models import CatalogItem
+from certame.catalog.models import CatalogItem, derive_columns
 from certame.catalog.schemas import CatalogImportResponse, CatalogItemRequest, ImportOptions
 from certame.catalog.service import PRICING_FIELDS, check_item_count
+from certame.core.bulk_insert import copy_rows
 from certame.core.text import fold_accents
 from certame.organizations.service import request_rescore
 
@@ -35,7 +36,8 @@ def import_items(
     new_items, changes_by_item = _compare_items(parsed_file.items, stored_items)
     check_item_count(len(stored_items) + len(new_items))
     if not is_preview:
-        session.add_all(CatalogItem(org_id=org_id, **item.model_dump()) for item in new_items)
+        rows = [item.model_dump() | {"org_id": org_id} for item in new_items]
+        copy_rows(session, CatalogItem, [row | derive_columns(row) for row in rows])
         for stored_item, changes in changes_by_item.items():
             for field, value in changes.items():
                 setattr(stored_item, field, value)

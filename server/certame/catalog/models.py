@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from decimal import Decimal
 
 from sqlalchemy import CHAR, Index
@@ -34,6 +35,13 @@ class CatalogItem(Base):
     @validates(*LOOKUP_FIELDS)
     def update_derived_columns(self, key: str, value: str) -> str:
         texts = {name: getattr(self, name) or "" for name in LOOKUP_FIELDS} | {key: value}
-        self.sort_name = fold_words(texts["name"])[:MAX_NAME_LENGTH]
-        self.lookup_text = build_lookup_text(" ".join(texts.values()))
+        for name, derived_value in derive_columns(texts).items():
+            setattr(self, name, derived_value)
         return value
+
+
+def derive_columns(values: Mapping[str, str]) -> dict[str, str]:
+    return {
+        "sort_name": fold_words(values["name"])[:MAX_NAME_LENGTH],
+        "lookup_text": build_lookup_text(" ".join(values[name] for name in LOOKUP_FIELDS)),
+    }
