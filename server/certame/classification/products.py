@@ -26,6 +26,8 @@ ProductKey = tuple[Sector | None, str]
 # A few misclassified items of a long catalog must not make it match a whole other trade.
 MIN_SECTOR_SHARE = 0.03
 SUFFICIENT_SECTOR_ITEM_COUNT = 20
+# About 60 MB.
+MAX_CACHED_KEY_COUNT = 250_000
 
 
 @dataclass(frozen=True, slots=True)
@@ -57,6 +59,30 @@ class CatalogReference:
         return isinstance(other, CatalogReference) and other.catalog_items is self.catalog_items
 
 
+class CatalogIndexCache:
+    """Every batch loads the catalogs again, and indexing a large one takes seconds.
+
+    Their sizes differ a thousandfold, so the limit counts product keys instead of catalogs.
+    """
+
+    def __init__(self) -> None:
+        self._indexes_by_hash: dict[int, CatalogIndex] = {}
+        self._key_count = 0
+
+    def get_index(self, entries: tuple[CatalogEntry, ...]) -> CatalogIndex:
+        content_hash = hash(entries)
+        if index := self._indexes_by_hash.get(content_hash):
+            return index
+        if self._key_count > MAX_CACHED_KEY_COUNT:
+            self._indexes_by_hash, self._key_count = {}, 0
+        index = self._indexes_by_hash[content_hash] = _build_catalog_index(entries)
+        self._key_count += 1 + len(index.name_by_key)
+        return index
+
+
+_index_cache = CatalogIndexCache()
+
+
 def index_catalog(catalog_items: tuple[CatalogEntry, ...]) -> CatalogIndex:
     return _index_catalog_reference(CatalogReference(catalog_items))
 
@@ -75,9 +101,12 @@ def index_notice(notice: NoticeText) -> ProductIndex:
     return ProductIndex(subjects, frozenset(object_keys), item_numbers_by_key, len(items))
 
 
-@lru_cache(maxsize=16)
+@lru_cache(maxsize=8)
 def _index_catalog_reference(reference: CatalogReference) -> CatalogIndex:
-    entries = reference.catalog_items
+    return _index_cache.get_index(reference.catalog_items)
+
+
+def _build_catalog_index(entries: tuple[CatalogEntry, ...]) -> CatalogIndex:
     entry_subjects = [_classify_entry(entry) for entry in entries]
     entry_sectors = resolve_ambiguous_subjects(entry_subjects)
     counts = Counter(chain.from_iterable(entry_sectors))

@@ -1,4 +1,5 @@
 from certame.ai.similarity import compute_similarity
+from certame.classification import products
 from certame.classification.products import index_catalog
 from certame.core.ports.ai import CatalogEntry, NoticeText, Similarity
 from dev.fakes.similarity import compute_shared_word_similarity
@@ -108,6 +109,22 @@ def test_empty_catalog_matches_nothing():
 
 def test_catalog_is_indexed_once():
     assert index_catalog(CLEANING_CATALOG) is index_catalog(CLEANING_CATALOG)
+
+
+def test_catalog_that_is_loaded_again_is_not_indexed_again():
+    loaded_catalog = tuple(CatalogEntry(entry.name) for entry in CLEANING_CATALOG)
+
+    assert index_catalog(loaded_catalog) is index_catalog(CLEANING_CATALOG)
+
+
+def test_full_cache_of_catalog_indexes_is_emptied(monkeypatch):
+    monkeypatch.setattr(products, "MAX_CACHED_KEY_COUNT", 1)
+    cache = products.CatalogIndexCache()
+    index = cache.get_index(CLEANING_CATALOG)
+
+    cache.get_index((CatalogEntry("Pneu"),))
+
+    assert cache.get_index(CLEANING_CATALOG) is not index
 
 
 def test_fake_returns_the_largest_share_of_shared_words():
