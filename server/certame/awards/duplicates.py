@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from datetime import timedelta
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import ROUND_HALF_UP
 from hashlib import blake2b
 
 from sqlalchemy.orm import Session
@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 from certame.awards.models import Award
 from certame.awards.rows import AwardRow, load_rows
 from certame.core.database import build_any_condition, build_row_filter
+from certame.core.decimals import CENT
 from certame.core.text import fold_words
 
-CENT = Decimal("0.01")
 # Price research can date an award by its purchase, and a result follows within about 90 days.
 MAX_DATE_DIFFERENCE = timedelta(days=120)
 # Two rows are different awards if both state one of these and the values differ.

@@ -4,10 +4,10 @@ import re
 from collections.abc import Iterable
 from decimal import Decimal
 
+from certame.core.decimals import CENT
 from certame.spreadsheets.amounts import find_evident_separators, parse_amount
 
 MAX_COST = 999_999_999_999
-CENT = Decimal("0.01")
 COST_PRECISION = Decimal("0.0001")
 # An amount, which can have a currency before it and a unit after it: "R$ 12,50/kg".
 CELL_PATTERN = re.compile(r"'?(?:R\$|BRL)? ?([\d.,][\d., ]{0,30}?) ?(?:R\$|BRL|/? ?[^\W\d]+\.?)?")

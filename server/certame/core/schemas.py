@@ -37,3 +37,4 @@ ShortText = Annotated[
     ),
 ]
 NoticeId = Annotated[str, StringConstraints(min_length=1, max_length=100)]
+ItemNumber = Annotated[int, Field(ge=0, le=2**31 - 1)]

@@ -1,12 +1,10 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.billing.dependencies import PremiumReader
 from certame.core.dependencies import AppServices, DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from certame.core.schemas import NoticeId
+from certame.core.schemas import ItemNumber, NoticeId
 from certame.market import competitors, leads, offers, profiles
 from certame.market.models import PartyKind
 from certame.market.schemas import (
@@ -25,8 +23,6 @@ from certame.organizations.access import Editor, Reader
 from certame.prices.schemas import AwardedPrice
 from certame.reference.lookup import LookupQuery
 from certame.search.schemas import AgencyCnpj
-
-MAX_ITEM_NUMBER = 2**31 - 1
 
 router = APIRouter(tags=["market"])
 
@@ -88,7 +84,7 @@ def list_competitors(
     notice_id: NoticeId,
     reader: PremiumReader,
     session: DatabaseSession,
-    item_number: Annotated[int | None, Query(ge=0, le=MAX_ITEM_NUMBER)] = None,
+    item_number: ItemNumber | None = None,
 ) -> CompetitorList:
     return competitors.list_competitors(session, reader.org_id, notice_id, item_number)
 

@@ -6,6 +6,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from operator import attrgetter
 
 from certame.core.clock import get_brasilia_date
+from certame.core.decimals import CENT
 from certame.core.text import normalize_text, normalize_tokens
 from certame.notices.models import LIVE_STATUSES, Notice, NoticeStatus
 from certame.notices.portals import PNCP_NAME
@@ -14,7 +15,6 @@ from certame.notices.portals import PNCP_NAME
 SOURCE_RANKS = {"pncp": 2, "compras_gov": 1, "pcp": 0}
 # Agencies enter R$ 0.01 or R$ 1.00 for a tender that has no price.
 MAX_PLACEHOLDER_VALUE = 1
-CENT = Decimal("0.01")
 ROUND_VALUE_STEP = 1000
 # The rest of a title is usually the buyer and the purpose, which different tenders share.
 SUBJECT_WORD_COUNT = 3

@@ -8,14 +8,13 @@ from hashlib import blake2b
 from itertools import pairwise
 from urllib.parse import unquote
 
-from certame.core.cnpj import is_valid_cnpj, normalize_cnpj
+from certame.core.cnpj import CNPJ_ROOT_LENGTH, is_valid_cnpj, normalize_cnpj
 from certame.notices.models import Notice
 
 DIGITS_PATTERN = re.compile(r"[0-9]+")
 YEAR_PATTERN = re.compile(r"20[0-9]{2}")
 # A shorter code without its mask is likely another code: 102027 is a UASG, and not 10/2027.
 MIN_UNMASKED_DIGIT_COUNT = 8
-CNPJ_ROOT_LENGTH = 8
 # Most small municipalities number their units from 1.
 MIN_UNIT_CODE_LENGTH = 3
 MAX_KEY_LENGTH = 60

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from decimal import ROUND_HALF_UP, Decimal, localcontext
 
+from certame.core.decimals import count_decimals
 from certame.price_sheets.adjustment import LotItem, spread_bid
 from certame.price_sheets.models import LineResult
 from certame.price_sheets.pricing import (
@@ -16,7 +17,6 @@ from certame.price_sheets.pricing import (
     compute_maximum_discount,
     compute_minimum_price,
     compute_total,
-    count_decimals,
     round_to,
 )
 from certame.price_sheets.schemas import (

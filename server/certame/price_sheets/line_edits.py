@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from certame.board.field_changes import Action
+from certame.core.decimals import count_decimals
 from certame.core.errors import InvalidInputError, NotFoundError
 from certame.price_sheets.changes import set_values
 from certame.price_sheets.defaults import (
@@ -17,7 +18,6 @@ from certame.price_sheets.defaults import (
     load_products,
 )
 from certame.price_sheets.models import LineResult, PriceLine
-from certame.price_sheets.pricing import count_decimals
 from certame.price_sheets.schemas import LineFields
 from certame.price_sheets.sheets import Sheet
 

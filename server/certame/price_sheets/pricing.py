@@ -2,6 +2,8 @@
 
 from decimal import ROUND_DOWN, ROUND_UP, Context, Decimal
 
+from certame.core.decimals import count_decimals
+
 MIN_DECIMALS = 2
 MAX_DECIMALS = 4
 ZERO = Decimal("0.00")
@@ -13,10 +15,6 @@ STEPS = {decimals: Decimal(1).scaleb(-decimals) for decimals in range(MAX_DECIMA
 
 def round_to(value: Decimal, decimals: int, rounding: str = ROUND_DOWN) -> Decimal:
     return value.quantize(STEPS[decimals], rounding, EXACT_CONTEXT)
-
-
-def count_decimals(value: Decimal) -> int:
-    return len(f"{value:f}".partition(".")[2].rstrip("0"))
 
 
 def normalize_number(value: Decimal, min_decimals: int = MIN_DECIMALS) -> Decimal:

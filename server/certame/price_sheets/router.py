@@ -1,6 +1,6 @@
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Form, Path, Response, UploadFile, status
+from fastapi import APIRouter, Form, Response, UploadFile, status
 
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.board.dependencies import OpportunityId
@@ -9,13 +9,13 @@ from certame.core.dependencies import DatabaseSession
 from certame.core.downloads import build_download_headers
 from certame.core.edits import EDIT_RESPONSES
 from certame.core.errors import NotFoundError
+from certame.core.schemas import ItemNumber
 from certame.organizations.access import Editor, Reader
 from certame.price_sheets import defaults, editing, reading
 from certame.price_sheets.files.export import FILE_NAMES, write_sheet_file
 from certame.price_sheets.files.importing import import_sheet_file
 from certame.price_sheets.files.schemas import SheetImportOptions, SheetImportResponse
 from certame.price_sheets.schemas import (
-    MAX_ITEM_NUMBER,
     LineResponse,
     LineUpdate,
     NumberedLineEdit,
@@ -37,7 +37,6 @@ OVERWRITE_DESCRIPTION = (
     "If the sheet has changed since, the answer is 409 `sheet_changed`."
 )
 
-ItemNumberPath = Annotated[int, Path(ge=0, le=MAX_ITEM_NUMBER)]
 
 router = APIRouter(tags=["price sheets"])
 
@@ -105,7 +104,7 @@ def import_sheet(
 @router.put(LINE_PATH, responses=CONFLICT_RESPONSES)
 def put_sheet_line(
     opportunity_id: OpportunityId,
-    item_number: ItemNumberPath,
+    item_number: ItemNumber,
     body: LineUpdate,
     editor: Editor,
     session: DatabaseSession,
@@ -123,7 +122,7 @@ def put_sheet_line(
 @router.delete(LINE_PATH, status_code=status.HTTP_204_NO_CONTENT)
 def delete_sheet_line(
     opportunity_id: OpportunityId,
-    item_number: ItemNumberPath,
+    item_number: ItemNumber,
     editor: Editor,
     session: DatabaseSession,
 ) -> None:

@@ -6,16 +6,21 @@ from pydantic import BeforeValidator, Field, StringConstraints
 
 from certame.catalog.schemas import CostInput
 from certame.core.edits import FieldConflict, create_edit_model
-from certame.core.schemas import ErrorResponse, Money, MoneyInput, RequestModel, ResponseModel
+from certame.core.schemas import (
+    ErrorResponse,
+    ItemNumber,
+    Money,
+    MoneyInput,
+    RequestModel,
+    ResponseModel,
+)
 from certame.price_sheets.models import MAX_LINE_COUNT, BidCriterion, LineResult
 
-MAX_ITEM_NUMBER = 2**31 - 1
 MAX_DESCRIPTION_LENGTH = 10_000
 MAX_UNIT_LENGTH = 100
 MAX_NAME_LENGTH = 100
 MAX_LOT_LENGTH = 30
 
-ItemNumber = Annotated[int, Field(ge=0, le=MAX_ITEM_NUMBER)]
 PriceInput = Annotated[CostInput, Field(gt=0)]
 QuantityInput = PriceInput
 PercentInput = Annotated[Money, Field(ge=0, lt=100, decimal_places=4)]

@@ -5,12 +5,11 @@ from fastapi import APIRouter, Path, Query
 from certame.billing.dependencies import PremiumEditor, PremiumReader
 from certame.core.dependencies import DatabaseSession
 from certame.core.pagination import Page
-from certame.core.schemas import NoticeId
+from certame.core.schemas import ItemNumber, NoticeId
 from certame.notices.paths import NOTICE_PATH
 from certame.prices import coverage, search, service
 from certame.prices.schemas import (
     AwardedPrice,
-    ItemNumber,
     ItemPrice,
     ItemPriceDetail,
     ItemPricesRequest,

@@ -1,16 +1,13 @@
 from datetime import date
 from enum import StrEnum
-from typing import Annotated
 
 from pydantic import Field
 
 from certame.core.pagination import MAX_PAGE_SIZE, Cursor
-from certame.core.schemas import DateInput, Money, RequestModel, ResponseModel
+from certame.core.schemas import DateInput, ItemNumber, Money, RequestModel, ResponseModel
 from certame.reference.municipalities import Uf
 
 MAX_QUERY_LENGTH = 500
-
-ItemNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
 
 class PredictionBasis(StrEnum):

@@ -5,9 +5,9 @@ from decimal import Decimal
 from operator import attrgetter
 from typing import NamedTuple
 
+from certame.core.decimals import count_decimals
 from certame.core.formatting import join_present
 from certame.pdf.table import Alignment
-from certame.proposals.formatting import count_decimals
 from certame.proposals.items import ProposalItem
 
 CellValue = str | int | Decimal | None

@@ -4,10 +4,11 @@ from dataclasses import dataclass, replace
 from decimal import Decimal
 from typing import NamedTuple
 
+from certame.core.decimals import count_decimals
 from certame.core.formatting import format_number, join_present
 from certame.notices.models import Notice
 from certame.proposals.anonymity import IdentityFilter
-from certame.proposals.formatting import count_decimals, format_days, format_money_with_words
+from certame.proposals.formatting import format_days, format_money_with_words
 from certame.proposals.items import ProposalItem, sum_totals
 from certame.proposals.number_words import spell_percentage
 from certame.proposals.parties import (

@@ -13,10 +13,6 @@ MONTH_NAMES = (
 )
 
 
-def count_decimals(value: Decimal) -> int:
-    return len(f"{value:f}".partition(".")[2].rstrip("0"))
-
-
 def format_money_with_words(amount: Decimal) -> str:
     return f"{format_money(amount)} ({spell_money(amount)})"
 

@@ -8,6 +8,7 @@ from reportlab.platypus import CondPageBreak, Flowable, HRFlowable, KeepTogether
 from certame.accounts.dates import format_date, format_instant
 from certame.accounts.models import Language
 from certame.core.clock import get_brasilia_date
+from certame.core.decimals import count_decimals
 from certame.core.formatting import (
     format_cnpj,
     format_money,
@@ -22,7 +23,6 @@ from certame.pdf import styles
 from certame.pdf.document import CONTENT_WIDTH, render_pdf
 from certame.pdf.styles import create_link, create_paragraph
 from certame.pdf.table import Column, Row, create_table
-from certame.proposals.formatting import count_decimals
 from certame.search.export import STATUS_LABELS
 from certame.shortlists.service import Shortlist, ShortlistEntry
 from certame.shortlists.texts import TEXTS

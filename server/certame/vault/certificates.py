@@ -6,7 +6,7 @@ The patterns run on the text that `build_certificate_text` returns.
 import re
 from typing import BinaryIO
 
-from certame.core.cnpj import is_valid_cnpj
+from certame.core.cnpj import CNPJ_ROOT_LENGTH, is_valid_cnpj
 from certame.core.ocr import extract_document_text
 from certame.core.unreadable_files import UnreadableFileError
 from certame.vault.certificate_dates import (
@@ -20,7 +20,6 @@ from certame.vault.schemas import CertificateReading
 
 MAX_PAGE_COUNT = 2
 MAX_TEXT_LENGTH = 20_000
-CNPJ_ROOT_LENGTH = 8
 # These cover the head office and all of its branches.
 COMPANY_WIDE_KINDS = (DocumentSubtype.FEDERAL, DocumentSubtype.CNDT)
 

@@ -64,10 +64,7 @@ async def create_document(
     session: DatabaseSession,
     services: AppServices,
 ) -> DocumentResponse:
-    file = await run_in_threadpool(validate_file, form.file.file)
-    reading = (
-        await _read_file(request, session, member.org_id, file) if is_certificate(form) else None
-    )
+    file, reading = await _inspect_upload(request, session, member.org_id, form)
     document = await run_in_threadpool(
         service.create_document,
         session,
@@ -143,10 +140,7 @@ async def renew_document(
     session: DatabaseSession,
     services: AppServices,
 ) -> DocumentResponse:
-    file = await run_in_threadpool(validate_file, form.file.file)
-    reading = (
-        await _read_file(request, session, member.org_id, file) if is_certificate(form) else None
-    )
+    file, reading = await _inspect_upload(request, session, member.org_id, form)
     document = await run_in_threadpool(
         versions.renew_document,
         session,
@@ -198,6 +192,14 @@ def delete_version(
     services: AppServices,
 ) -> None:
     versions.delete_version(session, services.settings, member.org_id, document_id, version_id)
+
+
+async def _inspect_upload(
+    request: Request, session: Session, org_id: UUID, form: NewDocumentForm | RenewalForm
+) -> tuple[AcceptedFile, CertificateReading | None]:
+    file = await run_in_threadpool(validate_file, form.file.file)
+    reading = await _read_file(request, session, org_id, file) if is_certificate(form) else None
+    return file, reading
 
 
 async def _read_file(

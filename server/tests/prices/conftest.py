@@ -1,6 +1,14 @@
+from datetime import datetime
+
 import pytest
 
 from tests.factories import grant_premium
+
+
+@pytest.fixture(autouse=True)
+def start_at_noon(time_machine):
+    """The date cannot change between two calls of `get_today`."""
+    time_machine.move_to(datetime.fromisoformat("2027-01-11T12:00-03:00"), tick=True)
 
 
 @pytest.fixture

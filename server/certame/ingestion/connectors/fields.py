@@ -9,6 +9,7 @@ from decimal import Decimal, InvalidOperation
 from urllib.parse import urlsplit
 
 from certame.core.clock import BRASILIA_TIMEZONE
+from certame.core.decimals import CENT
 from certame.ingestion.errors import InvalidRecordError
 from certame.notices.garbled_text import repair_text
 from certame.reference.municipalities import parse_uf
@@ -17,7 +18,6 @@ MAX_TEXT_LENGTH = 10_000
 MAX_NAME_LENGTH = 300
 MAX_AMOUNT = Decimal(10) ** 18
 AMOUNT_PRECISION = Decimal("0.0001")
-CENT = Decimal("0.01")
 # Publishing systems write years such as 0001, 1900, 2206 and 9999 for an unknown date.
 PLAUSIBLE_YEARS = range(2000, 2100)
 MAX_PROPOSAL_PERIOD = timedelta(days=11 * 365)

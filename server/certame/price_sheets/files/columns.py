@@ -7,10 +7,10 @@ from typing import NamedTuple
 from certame.core.errors import InvalidInputError
 from certame.core.text import STOP_WORDS, fold_words
 from certame.spreadsheets.tables import MAX_HEADER_ROW_COUNT, Row
+from certame.spreadsheets.workbook import TEXT_FORMAT
 
 # Without a thousands separator, so that a CSV saved from the file has no ambiguous number.
 PRICE_FORMAT = "0.00##"
-TEXT_FORMAT = "@"
 MAX_HEADING_LENGTH = 80
 PRICE = "(preco|valor|vlr?|v|p|prc)"
 UNIT = "(unitario|unit|un|und|unidade|u)"

@@ -7,13 +7,14 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from pydantic import ValidationError
 
+from certame.core.decimals import count_decimals
 from certame.core.text import normalize_tokens
 from certame.price_sheets.defaults import are_rates_valid
 from certame.price_sheets.files.control import compute_digest, format_value, read_control
 from certame.price_sheets.files.parsing import CellValue, FileRow, InvalidRowError
 from certame.price_sheets.files.schemas import RowErrorCode
 from certame.price_sheets.models import PriceLine
-from certame.price_sheets.pricing import MAX_DECIMALS, choose_decimals, count_decimals, round_to
+from certame.price_sheets.pricing import MAX_DECIMALS, choose_decimals, round_to
 from certame.price_sheets.schemas import LineFields, PortalItem
 from certame.price_sheets.sheets import Sheet
 
