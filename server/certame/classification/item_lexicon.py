@@ -1,4 +1,14 @@
-"""Indexes the names that an item can start with, from the sectors and from data/items/."""
+"""Indexes the names that an item can start with, from the sectors and from data/items/.
+
+A table of data/items/ has the id of a sector, and these fields:
+
+names: Item names of the sector. They override what a phrase means in an object.
+ambiguous_names: Names that belong to the sector only with a cue, or among its items.
+cues: Words of a specification that choose the sector.
+qualifiers: Words after a name that move a product to the sector.
+qualified: The sectors or domains that the qualifiers move products from.
+absorbs: Sectors or domains whose one-word names belong to this sector in its own tenders.
+"""
 
 import tomllib
 from collections import defaultdict

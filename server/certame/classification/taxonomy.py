@@ -18,24 +18,40 @@ SectorKind = Literal["goods", "service", "works"]
 
 @dataclass(frozen=True, eq=False)
 class Sector:
-    """One kind of supplier. docs/classification.md describes each field."""
+    """One kind of supplier: a table of data/sectors/DOMAIN.toml."""
 
     id: str
     domain: str
     kind: SectorKind
+    # From `name` and `name_en`. It is shown as the reason for a match.
     names: Mapping[str, str]
+    # The CNAE subclasses that describe this trade, most typical first.
     codes: tuple[str, ...]
+    # Subclasses that these suppliers also register, but that describe another trade or many.
     secondary_codes: tuple[str, ...]
+    # The codes of a drafted rule, when the first four would put makers before resellers.
     suggested_codes: tuple[str, ...]
+    # Sectors that this trade also supplies, as a grocer does meat. It is not transitive.
     includes: tuple[str, ...]
+    # Phrases that name the whole trade. Drafted rules have them, so they are spelled for display.
     keywords: tuple[str, ...]
+    # Other phrases that name a subject. The longest match wins. One that starts with "material",
+    # "equipamento", "peça" or "serviço" also matches that noun's synonyms in data/grammar.toml.
     phrases: tuple[str, ...]
+    # Ambiguous words, used when no phrase is found. A keyword that is also a hint is only a hint.
     hints: tuple[str, ...]
+    # Locations that are a subject after an action such as "construção" or "reforma".
     sites: tuple[str, ...]
+    # Word endings, for the names of drugs.
     suffixes: tuple[str, ...]
+    # The sectors that replace this one after rent, maintain, install, build, service, material,
+    # equipment or part.
     redirects: Mapping[str, str]
+    # The sectors that replace this one when the subject is for another sector or domain.
     complements: Mapping[str, str]
+    # Goods of other domains that are listed after the subject are its parts.
     has_components: bool
+    # A hint alone gives the sector, as it does for any work.
     has_reliable_hints: bool
 
     # Threads that load the taxonomy at the same time each get their own instances.

@@ -5,15 +5,22 @@ from certame.summaries.clauses import Clause
 
 
 class FactField(StrEnum):
+    # Not the validity of a certificate, a bond or a product.
     PROPOSAL_VALIDITY_DAYS = "proposal_validity_days"
+    # For goods. Not the term of a work, a service, a sample or a replacement, nor one in hours.
     DELIVERY_DAYS = "delivery_days"
+    # Not the term of liquidação, fines or wages, nor a day of the month.
     PAYMENT_DAYS = "payment_days"
+    # Counted back from the session. The bidder's term overrides the citizen's.
     CHALLENGE_BUSINESS_DAYS = "challenge_business_days"
     REQUIRES_ATTESTATION = "requires_attestation"
     REQUIRES_BALANCE_SHEET = "requires_balance_sheet"
     REQUIRES_BANKRUPTCY_CERTIFICATE = "requires_bankruptcy_certificate"
+    # A performance bond. Not a product warranty, a bid bond or the extra bond for a low bid.
     REQUIRES_CONTRACT_GUARANTEE = "requires_contract_guarantee"
+    # False when the visit is optional, or a declaration can replace it.
     REQUIRES_SITE_VISIT = "requires_site_visit"
+    # Not a sample that the agency only may ask for.
     REQUIRES_SAMPLE = "requires_sample"
 
 
