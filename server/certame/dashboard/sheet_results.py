@@ -5,13 +5,14 @@ from decimal import ROUND_HALF_UP, Decimal, localcontext
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award
 from certame.board.models import Opportunity
 from certame.board.service import get_opportunity
+from certame.core.database import build_any_condition
 from certame.dashboard.models import SheetResult
 from certame.notices.models import Notice, NoticeItem
 from certame.outcomes.service import describe_outcome
@@ -55,7 +56,7 @@ RESULT_STATEMENT = (
     select(Opportunity.id, SOURCE_DIGEST, SheetResult)
     .join(PriceSheet, PriceSheet.opportunity_id == Opportunity.id)
     .outerjoin(SheetResult, SheetResult.opportunity_id == Opportunity.id)
-    .where(Opportunity.id == any_(bindparam("opportunity_ids", type_=ARRAY(Uuid))))
+    .where(build_any_condition(Opportunity.id, bindparam("opportunity_ids")))
     # Concurrent requests then lock the results in the same order.
     .order_by(Opportunity.id)
     .execution_options(populate_existing=True)
