@@ -233,13 +233,18 @@ test('versions', async ({app, capture, page, server}) => {
   await createDocument(owner, {expires_at: formatDateInDays(-5)});
   const {id} = await createDocument(owner, {expires_at: formatDateInDays(10)});
   const {buffer} = await fetchSeedCertificate(server, 'federal');
-  for (const dayCount of [-120, -90, -60, -30]) {
+  for (const dayCount of [-120, -90, -60]) {
     await renewDocument(owner, id, {
       file: new Blob([buffer]),
       issued_at: formatDateInDays(dayCount),
       expires_at: formatDateInDays(dayCount + 180),
     });
   }
+  // The seed's certificate has another company's CNPJ, so it supersedes no document.
+  await renewDocument(owner, id, {
+    issued_at: formatDateInDays(-30),
+    expires_at: formatDateInDays(150),
+  });
   await app.open(owner);
   await app.navigate('Home', VAULT_TAB);
   await expect(page.getByText('Substituída')).toBeVisible();
