@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, spacing} from '../styles';
 import Card from './Card';
 import CardSkeleton from './CardSkeleton';
 import Shimmer from './Shimmer';
+import SkeletonFrame from './SkeletonFrame';
 
 function RowSkeleton() {
   return (
@@ -18,18 +18,13 @@ function RowSkeleton() {
 }
 
 export default function ListSkeleton({count = 4, variant = 'card', style}) {
-  const {t} = useTranslation();
   const Item = variant === 'row' ? RowSkeleton : CardSkeleton;
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[styles.list, style]}>
+    <SkeletonFrame style={[styles.list, style]}>
       {Array.from({length: count}, (_, index) => (
         <Item key={index} />
       ))}
-    </View>
+    </SkeletonFrame>
   );
 }
 

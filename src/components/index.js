@@ -45,6 +45,7 @@ export {default as ScreenScroll} from './ScreenScroll';
 export {default as SectionTitle} from './SectionTitle';
 export {default as Sheet} from './Sheet';
 export {default as Shimmer} from './Shimmer';
+export {default as SkeletonFrame} from './SkeletonFrame';
 export {default as StatusBadge} from './StatusBadge';
 export {default as SwitchRow} from './SwitchRow';
 export {default as TabStrip} from './TabStrip';
@@ -72,4 +73,8 @@ export {
   TextField,
 } from './form/textFields';
 export {default as PickedFileCard} from './spreadsheet/PickedFileCard';
-export {ReportSection, RowSection} from './spreadsheet/reportSections';
+export {
+  ReportSection,
+  RowErrorSection,
+  RowSection,
+} from './spreadsheet/reportSections';

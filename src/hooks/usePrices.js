@@ -59,7 +59,7 @@ function indexByItemNumber(batchQueries) {
  *
  * @returns {Map<number, import('../api/schema').ItemPrice>}
  */
-export function useItemPrices(noticeId, itemNumbers) {
+function useItemPrices(noticeId, itemNumbers) {
   const {isPremium} = useEntitlement();
   const batchIndexes = new Set(isPremium ? itemNumbers.map(getBatchIndex) : []);
   return useQueries({

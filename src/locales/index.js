@@ -3,7 +3,7 @@ import {initReactI18next} from 'react-i18next';
 import * as english from './en';
 import * as portuguese from './pt-BR';
 
-export const DEFAULT_LANGUAGE = 'pt-BR';
+const DEFAULT_LANGUAGE = 'pt-BR';
 export const LANGUAGE_NAMES = {'pt-BR': 'Português (Brasil)', en: 'English'};
 export const NAMESPACES = Object.keys(portuguese);
 

@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {lightTheme} from './theme';
 
-export {fonts, getToneColor, radius, spacing} from './theme';
+export {getToneColor, radius, spacing} from './theme';
 
 export const ThemeContext = createContext(lightTheme);
 

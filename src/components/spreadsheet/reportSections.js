@@ -47,4 +47,19 @@ export function RowSection({title, rows, rowCount, describeRow, ...rowProps}) {
   ) : null;
 }
 
+/** The rows that an import's `report` rejects. */
+export function RowErrorSection({report, describeRow}) {
+  const {t} = useTranslation('spreadsheet');
+  return (
+    <RowSection
+      title={t('errorsTitle')}
+      rows={report.first_errors}
+      rowCount={report.error_count}
+      icon="alert-circle-outline"
+      tone="error"
+      describeRow={describeRow}
+    />
+  );
+}
+
 const styles = StyleSheet.create({section: {gap: spacing.sm}});

@@ -1,6 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CardSkeleton, Shimmer} from '../../components';
+import {CardSkeleton, Shimmer, SkeletonFrame} from '../../components';
 import {spacing} from '../../styles';
 import ColumnFrame from './ColumnFrame';
 import {COLUMN_PADDING} from './useColumnLayout';
@@ -16,15 +15,14 @@ export function ColumnSkeleton() {
 }
 
 export default function BoardSkeleton() {
-  const {t} = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('loading')} style={styles.columns}>
+    <SkeletonFrame style={styles.columns}>
       {[0, 1].map(index => (
         <ColumnFrame key={index} header={<Shimmer width={120} />}>
           <ColumnSkeleton />
         </ColumnFrame>
       ))}
-    </View>
+    </SkeletonFrame>
   );
 }
 

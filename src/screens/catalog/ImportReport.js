@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, ReportSection, RowSection} from '../../components';
+import {
+  Banner,
+  ReportSection,
+  RowErrorSection,
+  RowSection,
+} from '../../components';
 import {formatCount} from '../../utils/numbers';
 import CatalogItemCard from './CatalogItemCard';
 
@@ -26,12 +31,8 @@ export default function ImportReport({report, children}) {
         message={sentences.filter(Boolean).join(' ')}
       />
       {children}
-      <RowSection
-        title={t('spreadsheet:errorsTitle')}
-        rows={report.first_errors}
-        rowCount={report.error_count}
-        icon="alert-circle-outline"
-        tone="error"
+      <RowErrorSection
+        report={report}
         describeRow={({code, value}) => t(`import.rowErrors.${code}`, {value})}
       />
       {report.first_items.length > 0 && (

@@ -1,18 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Shimmer} from '../../components';
+import {Card, Shimmer, SkeletonFrame} from '../../components';
 import {spacing} from '../../styles';
 
 const CARD_COUNT = 4;
 
 export default function FeedSkeleton() {
-  const {t} = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.list}>
+    <SkeletonFrame style={styles.list}>
       {Array.from({length: CARD_COUNT}, (_, index) => (
         <Card key={index} isPadded={false} style={styles.card}>
           <Shimmer width={54} height={148} borderRadius={0} />
@@ -25,7 +19,7 @@ export default function FeedSkeleton() {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonFrame>
   );
 }
 

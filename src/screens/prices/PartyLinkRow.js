@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '../../components';
 import {formatPartyName} from './priceText';
 
-export const PARTY_ROUTES = {supplier: 'Supplier', buyer: 'Buyer'};
+const PARTY_ROUTES = {supplier: 'Supplier', buyer: 'Buyer'};
 export const PARTY_ICONS = {
   supplier: 'trophy-outline',
   buyer: 'business-outline',

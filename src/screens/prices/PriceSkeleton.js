@@ -1,16 +1,10 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Card, CardSkeleton, Shimmer} from '../../components';
+import {StyleSheet} from 'react-native';
+import {Card, CardSkeleton, Shimmer, SkeletonFrame} from '../../components';
 import {radius, spacing} from '../../styles';
 
 export default function PriceSkeleton() {
-  const {t} = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.list}>
+    <SkeletonFrame style={styles.list}>
       <Card style={styles.card}>
         <Shimmer width="45%" height={10} />
         <Shimmer width="55%" height={34} />
@@ -19,7 +13,7 @@ export default function PriceSkeleton() {
       </Card>
       <CardSkeleton />
       <CardSkeleton />
-    </View>
+    </SkeletonFrame>
   );
 }
 

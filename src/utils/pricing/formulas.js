@@ -3,8 +3,8 @@
 import Big from 'big.js';
 
 export const MIN_DECIMALS = 2;
-export const MAX_DECIMALS = 4;
-export const ZERO = new Big(0);
+const MAX_DECIMALS = 4;
+const ZERO = new Big(0);
 const HUNDRED = new Big(100);
 // A constructor of its own, because a division takes its precision from the constructor.
 const Dividend = Big();

@@ -6,7 +6,7 @@ import {
   FigureGrid,
   ListCard,
   ReportSection,
-  RowSection,
+  RowErrorSection,
   SwitchRow,
   Text,
 } from '../../../components';
@@ -55,12 +55,8 @@ export default function ImportReport({
           </FigureGrid>
         </Card>
       )}
-      <RowSection
-        title={t('spreadsheet:errorsTitle')}
-        rows={report.first_errors}
-        rowCount={report.error_count}
-        icon="alert-circle-outline"
-        tone="error"
+      <RowErrorSection
+        report={report}
         describeRow={({code, field, value}) =>
           t(`rowErrors.${code}`, {
             value,
