@@ -23,23 +23,28 @@ async function readAppLink({request, server}, email, pattern = /invitation/) {
   return (await response.text()).match(/certame:\/\/[^"]+/)[0];
 }
 
-test('a session survives a restart and ends on sign-out', async ({
-  app,
-  page,
-  server,
-}) => {
+test('a session survives a restart', async ({app, page, server}) => {
   const owner = await server.createAccount();
   await app.open();
   await signIn(page, {...owner, email: owner.email.toUpperCase()});
   await expect(getFeedTab(page)).toBeVisible();
 
   await app.restart();
+
+  await expect(getFeedTab(page)).toBeVisible();
+});
+
+test('a sign-out survives a restart', async ({app, page, server}) => {
+  const owner = await server.createAccount();
+  await app.open();
+  await signIn(page, owner);
   await page.getByRole('tab', {name: 'Mais'}).click();
   await page.getByRole('button', {name: 'Configurações'}).click();
   await getButton(page, 'Sair da conta').click();
   await expect(getButton(page, 'Entrar')).toBeVisible();
 
   await app.restart();
+
   await expect(getButton(page, 'Entrar')).toBeVisible();
 });
 

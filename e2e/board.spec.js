@@ -20,14 +20,30 @@ async function getLoggedStages(account, card) {
   return data.stage_log.map(entry => entry.to_stage);
 }
 
+/** Opens a new Owner's board with one card, to which `move` was applied. */
+async function openBoardWithCard({app, page, server}, move) {
+  const owner = await server.createAccount();
+  const card = await createCard(owner, TITLE, move);
+  await openBoard(app, owner, move?.to_stage);
+  await expect(page.getByRole('button', {name: TITLE}).first()).toBeVisible();
+  return {owner, card};
+}
+
+async function moveToAnalysisOffline({app, page}) {
+  await app.goOffline();
+  await dragToChip(page, getCard(page, 'Monitorando', TITLE), 'Análise');
+  await expect(getChip(page, 'Análise 1')).toBeVisible();
+}
+
 test('acceptance 5: a card without a bid value is rejected by Submitted', async ({
   app,
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
-  const card = await createCard(owner, TITLE, {to_stage: 'preparing'});
-  await openBoard(app, owner, 'preparing');
+  const {owner, card} = await openBoardWithCard(
+    {app, page, server},
+    {to_stage: 'preparing'},
+  );
 
   await dragToNextColumn(page, getCard(page, 'Preparando', TITLE), 'Enviada');
 
@@ -54,10 +70,7 @@ test('acceptance 10: an offline move shows at once and syncs on reconnect', asyn
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
-  const card = await createCard(owner, TITLE);
-  await openBoard(app, owner);
-  await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
+  const {owner, card} = await openBoardWithCard({app, page, server});
   await app.goOffline();
 
   await dragToChip(page, getCard(page, 'Monitorando', TITLE), 'Análise');
@@ -142,17 +155,12 @@ test('an offline move that lost to a later one shows a toast and the winner', as
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
+  const {owner, card} = await openBoardWithCard({app, page, server});
   const analyst = await server.addMember(owner, {
     role: 'analyst',
     name: 'Rita Prado',
   });
-  const card = await createCard(owner, TITLE);
-  await openBoard(app, owner);
-  await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
-  await app.goOffline();
-  await dragToChip(page, getCard(page, 'Monitorando', TITLE), 'Análise');
-  await expect(getChip(page, 'Análise 1')).toBeVisible();
+  await moveToAnalysisOffline({app, page});
   await app.restart();
   await app.navigate('Home', {screen: 'Board'});
   await analyst.api.post(`${card.path}/moves`, {to_stage: 'preparing'});
@@ -171,9 +179,7 @@ test('a card held at the edge scrolls the board to the last column', async ({
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
-  await createCard(owner, TITLE);
-  await openBoard(app, owner);
+  await openBoardWithCard({app, page, server});
 
   await liftCard(page, getCard(page, 'Monitorando', TITLE));
   await page.mouse.move(384, 400, {steps: 8});
@@ -188,29 +194,36 @@ test('a card held at the edge scrolls the board to the last column', async ({
   );
 });
 
-test('a final card returns with the reason, and the owner can reopen it', async ({
+test('dragging a final card explains why it cannot move', async ({
   app,
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
-  await createCard(owner, TITLE, {to_stage: 'lost'});
-  await openBoard(app, owner, 'lost');
+  await openBoardWithCard({app, page, server}, {to_stage: 'lost'});
 
   await dragToNextColumn(page, getCard(page, 'Perdida', TITLE), 'Descartada');
 
   await expect(
     page.getByText(/Só o proprietário pode reabri-la/),
   ).toBeVisible();
+});
+
+test('the owner reopens a final card after dragging it', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openBoardWithCard({app, page, server}, {to_stage: 'lost'});
+  await dragToNextColumn(page, getCard(page, 'Perdida', TITLE), 'Descartada');
+
   await getButton(page, 'Reabrir').click();
   await getButton(page.getByRole('alertdialog'), 'Reabrir').click();
+
   await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
 });
 
-test('a finger drags a card', async ({app, page, server}) => {
-  const owner = await server.createAccount();
-  await createCard(owner, TITLE);
-  await openBoard(app, owner);
+test('a touch gesture drags a card', async ({app, page, server}) => {
+  await openBoardWithCard({app, page, server});
   const session = await page.context().newCDPSession(page);
   const {y: cardTop} = await getCard(page, 'Monitorando', TITLE).boundingBox();
   const sendTouch = (type, x) =>
@@ -237,13 +250,8 @@ test('a move refused on a closed card is applied by a resend after the reopening
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
-  const card = await createCard(owner, TITLE);
-  await openBoard(app, owner);
-  await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
-  await app.goOffline();
-  await dragToChip(page, getCard(page, 'Monitorando', TITLE), 'Análise');
-  await expect(getChip(page, 'Análise 1')).toBeVisible();
+  const {owner, card} = await openBoardWithCard({app, page, server});
+  await moveToAnalysisOffline({app, page});
   await owner.api.post(`${card.path}/moves`, {to_stage: 'lost'});
   await app.goOnline();
   await expect(page.getByText('1 alteração não foi aceita.')).toBeVisible();
@@ -256,16 +264,13 @@ test('a move refused on a closed card is applied by a resend after the reopening
   expect((await owner.api.get(card.path)).data.stage).toBe('analysis');
 });
 
-test('the loser of two bids keeps the typed one across a restart, and applies it again', async ({
+test('a bid that a teammate replaced can be applied again after a restart', async ({
   app,
   page,
   server,
 }) => {
-  const owner = await server.createAccount();
+  const {owner, card} = await openBoardWithCard({app, page, server});
   const analyst = await server.addMember(owner, {role: 'analyst'});
-  const card = await createCard(owner, TITLE);
-  await openBoard(app, owner);
-  await expect(getCard(page, 'Monitorando', TITLE)).toBeVisible();
   await app.goOffline();
   await getButton(page, 'Mover para…').click();
   await getButton(page, 'Enviada').click();

@@ -160,11 +160,7 @@ test('dismissing from the notice returns to the Feed and can be undone', async (
   await expect(card).toBeVisible();
 });
 
-test('a long Feed mounts only the visible cards and keeps its offset behind a notice', async ({
-  app,
-  page,
-  server,
-}) => {
+async function openLongFeed({app, page, server}) {
   const owner = await server.createAccount();
   const keyword = `lote${owner.userId.slice(0, 8)}`;
   await server.publishNotices(
@@ -176,7 +172,26 @@ test('a long Feed mounts only the visible cards and keeps its offset behind a no
   await server.runJobs();
   await app.open(owner);
   await expect(page.getByText('60 novas para você')).toBeVisible();
-  const titles = page.getByText(/^Vassouras \d/);
+  return page.getByText(/^Vassouras \d/);
+}
+
+test('a long Feed mounts only the visible cards', async ({
+  app,
+  page,
+  server,
+}) => {
+  const titles = await openLongFeed({app, page, server});
+
+  await expect(titles.first()).toBeVisible();
+  expect(await titles.count()).toBeLessThan(20);
+});
+
+test('a long Feed keeps its offset behind a notice', async ({
+  app,
+  page,
+  server,
+}) => {
+  const titles = await openLongFeed({app, page, server});
   const title = await titles.nth(5).textContent();
   const card = page.getByRole('button', {name: new RegExp(`^${title}`)});
 
@@ -185,5 +200,4 @@ test('a long Feed mounts only the visible cards and keeps its offset behind a no
   await getButton(page, 'Voltar').click();
 
   await expect(card).toBeInViewport();
-  expect(await titles.count()).toBeLessThan(20);
 });

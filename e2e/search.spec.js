@@ -79,7 +79,27 @@ test('results follow the value filter and the deadline order', async ({
   ]);
 });
 
-test('a mistyped search is corrected, exported, and saved with its results', async ({
+test('search results are exported to the share sheet', async ({
+  app,
+  page,
+  server,
+}) => {
+  await server.publishNotices([
+    buildHospitalRecord({objetoCompra: 'Aquisição de audiômetros'}),
+  ]);
+  await openSearch(app, await server.createAccount());
+  await submitSearch(page, 'audiômetros');
+  await expect(page.getByRole('button', {name: /^Audiômetros/})).toBeVisible();
+
+  await getButton(page, 'Enviar ou exportar').click();
+  await getButton(page, 'Exportar planilha').click();
+
+  await expect
+    .poll(async () => JSON.stringify((await app.getDevice()).sharedItems))
+    .toMatch(/licitacoes-[\d-]+\.xlsx/);
+});
+
+test('a corrected search is saved with its results', async ({
   app,
   page,
   server,
@@ -94,11 +114,6 @@ test('a mistyped search is corrected, exported, and saved with its results', asy
   await expect(
     page.getByText(/resultados para “espirômetros dourados”/),
   ).toBeVisible();
-  await getButton(page, 'Enviar ou exportar').click();
-  await getButton(page, 'Exportar planilha').click();
-  await expect
-    .poll(async () => JSON.stringify((await app.getDevice()).sharedItems))
-    .toMatch(/licitacoes-[\d-]+\.xlsx/);
   await getButton(page, 'Monitorar esta busca').click();
   await getButton(page, 'Criar regra').click();
 

@@ -34,29 +34,43 @@ async function openAgenda(app, page) {
   await expect(page.getByText('Horários de Brasília')).toBeVisible();
 }
 
-test('an appeal is counted around a holiday, and stored once after a lost response', async ({
-  app,
-  page,
-  server,
-}) => {
+async function fillAppealTask({app, page, server}) {
   const owner = await server.createAccount();
   const card = await createCard(owner, TITLE, SUBMISSION);
   await openTasks(app, owner, card);
-
   await getButton(page, 'Nova tarefa').click();
   await getButton(page, 'Apresentar razões do recurso').click();
   await getButton(page, 'Intimação ou lavratura da ata').click();
   await app.pickDate('2027-04-19');
   await expect(page.getByText(/o feriado de 21 abr/)).toBeVisible();
-  await app.dropNextResponse('POST', `${card.path}/tasks`);
-  await getButton(page, 'Salvar').click();
-  await expect(page.getByText(/Não conseguimos falar/)).toBeVisible();
+  return {owner, card};
+}
+
+test('an appeal is counted around a holiday', async ({app, page, server}) => {
+  const {owner, card} = await fillAppealTask({app, page, server});
+
   await getButton(page, 'Salvar').click();
 
   await expect(page.getByRole('checkbox', {name: /recurso/})).toBeVisible();
   expect(await listTasks(owner, card)).toMatchObject([
     {due_at: '2027-04-23T21:00:00Z', reminder_minutes: 1440},
   ]);
+});
+
+test('a task is stored once after a lost response', async ({
+  app,
+  page,
+  server,
+}) => {
+  const {owner, card} = await fillAppealTask({app, page, server});
+
+  await app.dropNextResponse('POST', `${card.path}/tasks`);
+  await getButton(page, 'Salvar').click();
+  await expect(page.getByText(/Não conseguimos falar/)).toBeVisible();
+  await getButton(page, 'Salvar').click();
+
+  await expect(page.getByRole('checkbox', {name: /recurso/})).toBeVisible();
+  expect(await listTasks(owner, card)).toHaveLength(1);
 });
 
 test('a reminder opens the task, whose completion takes it off the Agenda', async ({

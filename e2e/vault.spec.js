@@ -100,15 +100,19 @@ test('a certificate fills in the form and warns of another CNPJ', async ({
   ]);
 });
 
-test('an expired document is renewed, viewed, edited and deleted', async ({
+async function openDocument({app, page, server}, fields) {
+  const owner = await server.createAccount({cnpj: SEED_CNPJ});
+  await createDocument(owner, fields);
+  await openVault(app, owner);
+  await getButton(page, /Certidão federal/).click();
+}
+
+test('an expired document is renewed with a new file', async ({
   app,
   page,
   server,
 }) => {
-  const owner = await server.createAccount({cnpj: SEED_CNPJ});
-  await createDocument(owner, {expires_at: formatDateInDays(-1)});
-  await openVault(app, owner);
-  await getButton(page, /Certidão federal/).click();
+  await openDocument({app, page, server}, {expires_at: formatDateInDays(-1)});
 
   await getButton(page, 'Renovar').click();
   await app.pickFile(
@@ -123,17 +127,26 @@ test('an expired document is renewed, viewed, edited and deleted', async ({
 
   await getButton(page, 'Ver arquivo').click();
   await expect(page.getByText('Página 1 de 1')).toBeVisible();
-  await getButton(page, 'Voltar').click();
+});
+
+test('a document is renamed', async ({app, page, server}) => {
+  await openDocument({app, page, server}, {expires_at: formatDateInDays(60)});
 
   await getButton(page, 'Editar').click();
   await getField(page, 'Título').fill('CND da matriz');
   await getButton(page, 'Salvar no cofre').click();
+
   await expect(
     page.getByRole('heading', {name: 'CND da matriz'}),
   ).toBeVisible();
+});
+
+test('a document is deleted', async ({app, page, server}) => {
+  await openDocument({app, page, server}, {expires_at: formatDateInDays(60)});
 
   await getButton(page, 'Excluir documento').click();
   await getButton(page, 'Excluir').click();
+
   await expect(page.getByText('Seu cofre está vazio')).toBeVisible();
 });
 
