@@ -51,6 +51,6 @@ test('a revoked address leaves the screen', async () => {
   await pressButton(/Desativar endereço/);
   await pressButton('Desativar');
 
-  await waitFor(() => expect(screen.queryByText(URL)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(URL)).not.toBeOnTheScreen());
   expect(await screen.findByText('Criar endereço')).toBeOnTheScreen();
 });

@@ -73,7 +73,9 @@ test('marks all alerts as read', async () => {
     await screen.findByText(/foram marcados como lidos/),
   ).toBeOnTheScreen();
   await waitFor(() =>
-    expect(screen.queryByRole('button', {name: /^Não lido\./})).toBeNull(),
+    expect(
+      screen.queryByRole('button', {name: /^Não lido\./}),
+    ).not.toBeOnTheScreen(),
   );
 });
 

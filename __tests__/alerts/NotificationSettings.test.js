@@ -58,7 +58,9 @@ test('granting the permission removes the banner', async () => {
   );
 
   await waitFor(() =>
-    expect(screen.queryByText('Receba os alertas no celular')).toBeNull(),
+    expect(
+      screen.queryByText('Receba os alertas no celular'),
+    ).not.toBeOnTheScreen(),
   );
 });
 

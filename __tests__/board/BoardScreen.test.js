@@ -253,7 +253,7 @@ test('a drag does not render the lists again', async () => {
   ).toHaveLength(0);
 });
 
-test('a viewer opens cards but cannot move them', async () => {
+test('a viewer opens a card', async () => {
   const {navigate} = await renderBoard([buildCard()], {role: 'viewer'});
 
   fireEvent.press(screen.getByText(TITLE));
@@ -261,10 +261,16 @@ test('a viewer opens cards but cannot move them', async () => {
   expect(navigate).toHaveBeenCalledWith('OpportunityDetail', {
     opportunityId: 'card-1',
   });
+});
+
+test('a viewer cannot move a card', async () => {
+  await renderBoard([buildCard()], {role: 'viewer'});
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Mover para…'})).toBeNull();
 });
 
-test('a long column loads 100 cards for offline use and mounts only the visible ones', async () => {
+function stubLongColumn() {
   stubBoard([buildCard()]);
   apiMock.onGet('/opportunities').reply(({params: {stage, cursor}}) => {
     const offset = Number(cursor);
@@ -278,11 +284,25 @@ test('a long column loads 100 cards for offline use and mounts only the visible 
         : buildPage([]),
     ];
   });
-  const getCursors = () =>
-    apiMock.history.get.map(({params}) => params?.cursor).filter(Boolean);
+}
+
+function getCursors() {
+  return apiMock.history.get.map(({params}) => params?.cursor).filter(Boolean);
+}
+
+test('a long column loads 100 cards for offline use', async () => {
+  stubLongColumn();
 
   await renderScreen(SyncedBoard);
 
   await waitFor(() => expect(getCursors()).toEqual(['20', '40', '60', '80']));
+});
+
+test('a long column mounts only the visible cards', async () => {
+  stubLongColumn();
+
+  await renderScreen(SyncedBoard);
+  await waitFor(() => expect(getCursors()).toHaveLength(4));
+
   expect(screen.getAllByText(TITLE).length).toBeLessThan(20);
 });

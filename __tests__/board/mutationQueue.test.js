@@ -165,7 +165,7 @@ test('a move goes to its own organization after a switch', async () => {
   ).toEqual([ORGANIZATION.id, OTHER_ORGANIZATION.id]);
 });
 
-test('a refusal is reported, keeps its text and does not block the next entry', async () => {
+async function refuseFirstOfTwoMoves() {
   apiMock.onPost(MOVES_PATH).replyOnce(409, {code: 'opportunity_final'});
   apiMock.onPost(MOVES_PATH).reply(200, APPLIED);
   const {services} = await renderQueue();
@@ -174,17 +174,37 @@ test('a refusal is reported, keeps its text and does not block the next entry', 
 
   await goOnline(services);
 
+  return {services};
+}
+
+test('a refusal is reported', async () => {
+  await refuseFirstOfTwoMoves();
+
   expect(
     await screen.findByText(
       /^Movimentação não aceita\. Esta licitação já foi encerrada/,
     ),
   ).toBeOnTheScreen();
+});
+
+test('a refused entry keeps its text after a restart', async () => {
+  const {services} = await refuseFirstOfTwoMoves();
   await waitFor(() =>
-    expect(screen.queryByText('Aguardando envio')).toBeNull(),
+    expect(screen.queryByText('Aguardando envio')).not.toBeOnTheScreen(),
   );
+
   await screen.unmountAsync();
   await renderQueue({services});
+
   expect(screen.getByText(/Frete inviável/)).toBeOnTheScreen();
+});
+
+test('a refusal does not block the next entry', async () => {
+  await refuseFirstOfTwoMoves();
+
+  await waitFor(() =>
+    expect(screen.queryByText('Aguardando envio')).not.toBeOnTheScreen(),
+  );
   expect(getSentStages()).toEqual(['dropped', 'analysis']);
 });
 

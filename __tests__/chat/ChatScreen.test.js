@@ -124,7 +124,9 @@ test('a question whose answer was stored is no longer offered for retry', async 
 
   await screen.findByText('Exige visita?');
 
-  await waitFor(() => expect(screen.queryByText(/^Tentar/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^Tentar/)).not.toBeOnTheScreen(),
+  );
 });
 
 test('keeps a question over the length limit in the field, unsent', async () => {

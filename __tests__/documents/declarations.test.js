@@ -71,10 +71,15 @@ test('a text that changed meanwhile is shown again, unconfirmed', async () => {
   expect(screen.getByText(/O texto mudou/)).toBeOnTheScreen();
 });
 
-test('a viewer cannot confirm, and can open what was confirmed', async () => {
-  const {navigate} = await renderDeclarations(CONFIRMED, {role: 'viewer'});
+test('a viewer cannot confirm', async () => {
+  await renderDeclarations(CONFIRMED, {role: 'viewer'});
 
   expect(await findCheckbox()).toBeDisabled();
+});
+
+test('a viewer can open what was confirmed', async () => {
+  const {navigate} = await renderDeclarations(CONFIRMED, {role: 'viewer'});
+
   await pressButton('Gerar PDF com 1 declaração');
 
   expect(navigate).toHaveBeenCalledWith('GeneratedFile', {

@@ -69,18 +69,28 @@ describe('the proposal', () => {
     });
   });
 
-  test('the anonymous version reports replaced brands and has its own file name', async () => {
+  async function selectAnonymousVersion() {
     const {navigate} = await renderSection({
       versions: [buildVersion({own_brand_item_count: 2})],
     });
-
     await pressButton(/Proposta de preços/);
     await userEvent.press(
       screen.getByRole('radio', {name: 'Inicial, sem identificação'}),
     );
+    return {navigate};
+  }
+
+  test('the anonymous version reports replaced brands', async () => {
+    await selectAnonymousVersion();
+
     expect(
       screen.getByText(/Em 2 itens, a marca ou o modelo/),
     ).toBeOnTheScreen();
+  });
+
+  test('the anonymous version has its own file name', async () => {
+    const {navigate} = await selectAnonymousVersion();
+
     await pressButton('Gerar PDF');
 
     expect(navigate.mock.lastCall[1]).toMatchObject({

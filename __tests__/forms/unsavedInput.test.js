@@ -67,7 +67,7 @@ test('an upload that finishes behind another screen closes only its own form', a
   await waitFor(() =>
     expect(
       screen.queryByLabelText('Título', {includeHiddenElements: true}),
-    ).toBeNull(),
+    ).not.toBeOnTheScreen(),
   );
   expect(screen.getByRole('heading', {name: 'Alertas'})).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ test('a reply written offline is pending until the connection returns', async ()
   act(() => services.device.setState({isOnline: true}));
 
   await waitFor(() =>
-    expect(screen.queryByText('Aguardando envio')).toBeNull(),
+    expect(screen.queryByText('Aguardando envio')).not.toBeOnTheScreen(),
   );
   expect(screen.getByText('Já pedi.')).toBeOnTheScreen();
   expect(getRequestBodies('post', ANNOTATIONS_PATH)).toMatchObject([

@@ -127,14 +127,19 @@ test('a viewer sees the win and cannot confirm it', async () => {
   expect(screen.queryByRole('button', {name: /Confirmar/})).toBeNull();
 });
 
-test('a lost card shows by how much, and opens the winner', async () => {
-  const {navigate} = await renderOutcome(LOST, {stage: 'lost'});
+test('a lost card shows the gap to the winning price', async () => {
+  await renderOutcome(LOST, {stage: 'lost'});
 
   expect(
     await screen.findByText(
       /O preço vencedor ficou R\$\s300,00 \(15%\) abaixo do seu/,
     ),
   ).toBeOnTheScreen();
+});
+
+test('a lost card opens the winner', async () => {
+  const {navigate} = await renderOutcome(LOST, {stage: 'lost'});
+
   await pressControl(/Limpa Bem Ltda/);
 
   expect(navigate).toHaveBeenCalledWith('Supplier', {

@@ -56,7 +56,7 @@ async function chooseFileValues() {
   await waitFor(() => expect(screen.getByRole('switch')).toBeEnabled());
 }
 
-test('a viewer can export, but not import', async () => {
+test('a viewer can export', async () => {
   const {services} = await renderFileScreen({role: 'viewer'});
   const file = buildLocalFile();
   services.files.download.mockResolvedValue({status: 200, file});
@@ -66,6 +66,12 @@ test('a viewer can export, but not import', async () => {
   await waitFor(() =>
     expect(services.device.getState().sharedItems).toHaveLength(1),
   );
+});
+
+test('a viewer cannot import', async () => {
+  await renderFileScreen({role: 'viewer'});
+
+  expect(await screen.findByText('Exportar XLSX')).toBeOnTheScreen();
   expect(screen.queryByText('Escolher arquivo')).toBeNull();
 });
 

@@ -99,8 +99,8 @@ test('editing keeps the filters of a saved search that were not removed', async 
   });
 });
 
-test('saving the first rule asks for the push permission and closes the form', async () => {
-  const {services, goBack} = await renderForm({
+test('saving the first rule asks for the push permission', async () => {
+  const {services} = await renderForm({
     params: {isFirstRun: true},
     device: {pushPermission: 'undetermined'},
   });
@@ -111,7 +111,15 @@ test('saving the first rule asks for the push permission and closes the form', a
   await waitFor(() =>
     expect(services.device.getState().pushPermission).toBe('granted'),
   );
-  expect(goBack).toHaveBeenCalledTimes(1);
+});
+
+test('saving the first rule closes the form', async () => {
+  const {goBack} = await renderForm({params: {isFirstRun: true}});
+
+  await typeOffer('pneus');
+  await saveRule();
+
+  await waitFor(() => expect(goBack).toHaveBeenCalledTimes(1));
 });
 
 test('a failed save keeps the input', async () => {

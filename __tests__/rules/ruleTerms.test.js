@@ -136,7 +136,9 @@ test('typing a trade and erasing it keeps the saved words', async () => {
 
   await typeOffer('');
 
-  await waitFor(() => expect(screen.queryByText('câmara de ar')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('câmara de ar')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('pneu')).toBeOnTheScreen();
 });
 

@@ -28,18 +28,30 @@ test('a capped count has a plus sign', async () => {
   expect(await screen.findByText('1.000+ licitações')).toBeOnTheScreen();
 });
 
-test('keystrokes do not render the list, and a pause sends one search', async () => {
+function typeKeystrokes(texts) {
+  texts.forEach(text =>
+    fireEvent.changeText(screen.getByRole('searchbox'), text),
+  );
+}
+
+test('keystrokes do not render the list', async () => {
   const renderCard = jest.spyOn(NoticeCardModule, 'default');
   await renderScreen(SearchScreen);
   await screen.findByText('Materiais de limpeza');
   expect(renderCard).toHaveBeenCalled();
   renderCard.mockClear();
 
-  ['p', 'pn', 'pneu'].forEach(text =>
-    fireEvent.changeText(screen.getByRole('searchbox'), text),
-  );
+  typeKeystrokes(['p', 'pn', 'pneu']);
 
   expect(renderCard).not.toHaveBeenCalled();
+});
+
+test('a pause in typing sends one search', async () => {
+  await renderScreen(SearchScreen);
+  await screen.findByText('Materiais de limpeza');
+
+  typeKeystrokes(['p', 'pn', 'pneu']);
+
   await waitForSearch({q: 'pneu'});
   expect(listSearchParams().map(({q}) => q)).toEqual(['', 'pneu']);
 });

@@ -28,15 +28,25 @@ describe('plans', () => {
     expect(screen.queryByText(/grátis/)).toBeNull();
   });
 
-  test('an unreachable store keeps the known plan and can be retried', async () => {
+  async function renderWithUnreachableStore() {
     const {services} = await renderSubscription({
       billing: buildBilling(),
       device: {storeAvailability: 'unreachable'},
     });
     await screen.findByText(/Não conseguimos falar com a Play Store/);
+    return {services};
+  }
+
+  test('an unreachable store keeps the known plan', async () => {
+    await renderWithUnreachableStore();
+
     expect(
       screen.getByText('Renova automaticamente em 18 fev 2027.'),
     ).toBeOnTheScreen();
+  });
+
+  test('an unreachable store can be retried', async () => {
+    const {services} = await renderWithUnreachableStore();
 
     services.device.setState({storeAvailability: 'available'});
     await pressButton({name: /Tentar/});
@@ -153,7 +163,7 @@ describe('purchase', () => {
 
     expect(await screen.findByText(/Seu teste vai até/)).toBeOnTheScreen();
     await waitFor(() =>
-      expect(screen.queryByText(/Pagamento pendente/)).toBeNull(),
+      expect(screen.queryByText(/Pagamento pendente/)).not.toBeOnTheScreen(),
     );
   });
 

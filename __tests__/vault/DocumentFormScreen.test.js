@@ -200,12 +200,19 @@ test('a network failure moves the upload and its file to the retry list', async 
   expect(files.delete).not.toHaveBeenCalled();
 });
 
-test('a renewal warns of a file of another kind and keeps its own kind', async () => {
+test('a renewal warns of a file of another kind', async () => {
+  await renderForm({params: {documentId: 'document-1'}});
+
+  await pickCertificate();
+
+  expect(screen.getByText('Parece ser outro documento')).toBeOnTheScreen();
+});
+
+test('a renewal with a file of another kind keeps its own kind', async () => {
   const {goBack, uploadDocument} = await renderForm({
     params: {documentId: 'document-1'},
   });
   await pickCertificate();
-  expect(screen.getByText('Parece ser outro documento')).toBeOnTheScreen();
 
   await pressButton('Salvar no cofre');
 

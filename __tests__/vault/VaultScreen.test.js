@@ -57,15 +57,22 @@ test('a status tile filters the list', async () => {
   expect(screen.queryByText('Certidão federal')).toBeNull();
 });
 
-test('the free plan shows its usage and, when full, the plans', async () => {
+test('the free plan shows its usage', async () => {
+  stubVault(DOCUMENTS, {freeLimit: 3});
+
+  await renderScreen(VaultScreen, {tier: 'free'});
+
+  expect(
+    await screen.findByText('Plano gratuito: 3 de 3 documentos'),
+  ).toBeOnTheScreen();
+});
+
+test('a full free vault leads to the plans', async () => {
   stubVault(DOCUMENTS, {freeLimit: 3});
   const {navigate} = await renderScreen(VaultScreen, {tier: 'free'});
 
   await pressButton(/planos/);
 
-  expect(
-    screen.getByText('Plano gratuito: 3 de 3 documentos'),
-  ).toBeOnTheScreen();
   expect(navigate).toHaveBeenCalledWith('Subscription', {feature: 'vault'});
 });
 

@@ -62,7 +62,7 @@ test('a retry repeats the upload id', async () => {
   await pressButton('Reenviar');
 
   await waitFor(() =>
-    expect(screen.queryByText('Envios pendentes')).toBeNull(),
+    expect(screen.queryByText('Envios pendentes')).not.toBeOnTheScreen(),
   );
   expect(
     services.files.upload.mock.calls.map(([{fields}]) => fields.upload_id),
@@ -183,7 +183,7 @@ test('a queued renewal of a deleted document can be saved as a new one', async (
   await pressButton('Salvar como novo');
 
   await waitFor(() =>
-    expect(screen.queryByText('Envios pendentes')).toBeNull(),
+    expect(screen.queryByText('Envios pendentes')).not.toBeOnTheScreen(),
   );
   expect(services.files.upload).toHaveBeenLastCalledWith(
     expect.objectContaining({

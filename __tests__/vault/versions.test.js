@@ -59,7 +59,7 @@ test('versions after the third are shown on request', async () => {
   expect(screen.getAllByText('Emissão em 4 mar 2020')).toHaveLength(4);
 });
 
-test("a viewer sees a version's own file and cannot change it", async () => {
+test("a viewer sees a version's own file", async () => {
   const {services} = await renderVersion({role: 'viewer'});
 
   await screen.findByTestId('pdf-view');
@@ -67,6 +67,13 @@ test("a viewer sees a version's own file and cannot change it", async () => {
   expect(services.files.download.mock.calls).toMatchObject([
     [{url: `http://127.0.0.1:9${VERSIONS_PATH}/version-0/file`}],
   ]);
+});
+
+test('a viewer cannot change a version', async () => {
+  await renderVersion({role: 'viewer'});
+
+  await screen.findByTestId('pdf-view');
+
   expect(screen.queryByRole('button', {name: /Restaurar|Excluir/})).toBeNull();
 });
 
