@@ -19,6 +19,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+}));
+
 jest.mock('expo-linear-gradient', () => ({
   LinearGradient: require('react-native').View,
 }));

@@ -1,11 +1,11 @@
 import {hashKey, useMutation} from '@tanstack/react-query';
+import {randomUUID} from 'expo-crypto';
 import {useCallback, useRef, useState} from 'react';
 import {getErrorCode} from '../utils/errors';
-import {createUuid} from '../utils/ids';
 
 /** The attempts to store one record. `created` is what an unanswered attempt stored. */
 function createSubmission() {
-  return {idempotencyKey: createUuid(), created: null};
+  return {idempotencyKey: randomUUID(), created: null};
 }
 
 async function sendSubmission(submission, variables, {mutationFn, amend}) {

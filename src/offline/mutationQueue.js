@@ -1,7 +1,7 @@
+import {randomUUID} from 'expo-crypto';
 import {useMemo} from 'react';
 import {create} from 'zustand';
 import {useSessionStore} from '../stores/sessionStore';
-import {createUuid} from '../utils/ids';
 import {getDatabase} from './database';
 
 /**
@@ -45,7 +45,7 @@ export async function restoreMutationQueue() {
 /** Stores a mutation of the active user and organization. */
 export async function enqueueMutation({kind, payload}) {
   const {userId, organizationId} = useSessionStore.getState();
-  const id = createUuid();
+  const id = randomUUID();
   const createdAt = new Date().toISOString();
   await getDatabase().runAsync(
     `INSERT INTO queued_mutations

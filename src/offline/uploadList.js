@@ -1,9 +1,9 @@
+import {randomUUID} from 'expo-crypto';
 import {useMemo} from 'react';
 import {create} from 'zustand';
 import {uploadDocument} from '../api/documentsApi';
 import {isSameScope, useSessionStore} from '../stores/sessionStore';
 import {getErrorCode} from '../utils/errors';
-import {createUuid} from '../utils/ids';
 import {isRefusal} from '../utils/refusals';
 import {getDatabase} from './database';
 
@@ -72,7 +72,7 @@ function isSending(id) {
 export async function addUpload({documentId, file, fields}) {
   const {userId, organizationId} = useSessionStore.getState();
   const upload = {
-    id: createUuid(),
+    id: randomUUID(),
     userId,
     organizationId,
     createdAt: new Date().toISOString(),

@@ -1,6 +1,6 @@
+import {randomUUID} from 'expo-crypto';
 import BlobUtil from 'react-native-blob-util';
 
-import {createUuid} from '../utils/ids';
 
 // Each file is stored as <root>/<area>/<uuid>/<name>, so that it keeps its name
 // in other apps and never replaces another.
@@ -26,7 +26,7 @@ export function sanitizeFileName(name) {
 }
 
 export async function createFilePath(area, name) {
-  const directory = `${getAreaDirectory(area)}/${createUuid()}`;
+  const directory = `${getAreaDirectory(area)}/${randomUUID()}`;
   await fs.mkdir(directory);
   return `${directory}/${sanitizeFileName(name)}`;
 }

@@ -1,3 +1,4 @@
+import {randomUUID} from 'expo-crypto';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -16,7 +17,6 @@ import {
 } from '../../hooks/useChat';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {createStyles} from '../../styles';
-import {createUuid} from '../../utils/ids';
 import Composer from './Composer';
 import MessageList from './MessageList';
 import ReferenceCard from './ReferenceCard';
@@ -26,7 +26,7 @@ import UnansweredBanner from './UnansweredBanner';
 /** @returns {import('../../api/schema').QuestionRequest} */
 function buildQuestion(text, reference) {
   return {
-    id: createUuid(),
+    id: randomUUID(),
     text,
     notice_id: reference?.kind === 'notice' ? reference.id : null,
     catalog_item_ids: reference?.kind === 'catalogItem' ? [reference.id] : [],

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {focusManager} from '@tanstack/react-query';
+import {randomUUID} from 'expo-crypto';
 import {useEffect, useMemo} from 'react';
-import {createUuid} from '../../utils/ids';
 
 let mountedVisit = null;
 
@@ -17,11 +17,11 @@ export function getFeedVisitId() {
 export function useFeedVisit() {
   const navigation = useNavigation();
   const visit = useMemo(() => {
-    let id = createUuid();
+    let id = randomUUID();
     return {
       getId: () => id,
       restart() {
-        id = createUuid();
+        id = randomUUID();
       },
     };
   }, []);

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {randomUUID} from 'expo-crypto';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -18,13 +19,12 @@ import {useCurrentUser, useRole} from '../../hooks/useSession';
 import {useShareNotice} from '../../hooks/useShares';
 import {showToast} from '../../stores/toastStore';
 import {useUnsavedInput} from '../../stores/unsavedInputStore';
-import {createUuid} from '../../utils/ids';
 
 const MAX_MESSAGE_LENGTH = 500;
 
 /** @returns {import('../../api/schema').ShareRequest} */
 function createEmptyRequest() {
-  return {request_id: createUuid(), to_users: [], message: ''};
+  return {request_id: randomUUID(), to_users: [], message: ''};
 }
 
 export function useShareForm() {
