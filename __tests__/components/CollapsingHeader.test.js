@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {useContext} from 'react';
 import {CollapsingHeader, ScreenScroll} from '../../src/components';
 import {CollapseContext} from '../../src/components/collapsing/CollapseContext';
@@ -11,9 +11,9 @@ function Content() {
   return <ScreenScroll testID="list" />;
 }
 
-function setTitleHeight(height) {
+async function setTitleHeight(height) {
   const title = screen.getByText('Pneus');
-  fireEvent(title, 'layout', {nativeEvent: {layout: {height}}});
+  await fireEventAsync(title, 'layout', {nativeEvent: {layout: {height}}});
 }
 
 test.each([60, 120])(
@@ -24,13 +24,13 @@ test.each([60, 120])(
         <Content />
       </CollapsingHeader>,
     );
-    setTitleHeight(90);
-    fireEvent.scroll(screen.getByTestId('list'), {
+    await setTitleHeight(90);
+    await fireEventAsync.scroll(screen.getByTestId('list'), {
       nativeEvent: {contentOffset: {x: 0, y: 400}},
     });
     expect(offset.get()).toBe(90);
 
-    setTitleHeight(height);
+    await setTitleHeight(height);
 
     expect(offset.get()).toBe(height);
   },

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {apiMock, buildPage, getRequestBodies} from '../support';
-import {pressControl} from '../support/pressControl';
+import {pressButton, pressControl} from '../support/pressControl';
 import {
   COSTED_LINE,
   EDITS_PATH,
@@ -22,7 +22,7 @@ test('the minimum price follows the typed cost', async () => {
 test('a tap on the minimum price uses it', async () => {
   await openEditor(TWO_LINES);
 
-  await pressControl(/Mínimo/);
+  await pressButton(/Mínimo/);
 
   expect(screen.getByLabelText('Preço unitário')).toHaveDisplayValue('110,39');
 });

@@ -1,7 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import BlobUtil from 'react-native-blob-util';
 
-
 // Each file is stored as <root>/<area>/<uuid>/<name>, so that it keeps its name
 // in other apps and never replaces another.
 const SEGMENT_COUNT = 3;
