@@ -39,7 +39,9 @@ test('month and report', async ({app, capture, page, server}) => {
 
   await page.getByRole('button', {name: /Ganhas/}).scrollIntoViewIfNeeded();
   await capture('funnel');
-  await page.getByText('Por etapa').scrollIntoViewIfNeeded();
+  await page
+    .getByText('Motivos das perdas')
+    .evaluate(heading => heading.scrollIntoView());
   await capture('loss-reasons');
 
   await getButton(page, 'Relatório e planilha').click();

@@ -13,7 +13,8 @@ const STEPS = [
 export default function FunnelBars({funnel, onOpenFigure}) {
   const {t} = useTranslation('dashboard');
   const {matched_count: matchedCount, unmatched_count: unmatchedCount} = funnel;
-  if (matchedCount + funnel.submitted_count + funnel.won_count === 0) {
+  // With neither end, the funnel would repeat the stage counts.
+  if (matchedCount === 0 && funnel.won_count === 0) {
     return null;
   }
   return (

@@ -18,8 +18,7 @@ import {
   MAX_DAY_COUNT,
 } from './periods';
 
-// The current month and the twelve before it.
-const MONTH_COUNT = 13;
+const MONTH_COUNT = 12;
 
 /** An open sheet that chooses a calendar month or a range of days. */
 export default function PeriodSheet({period, onSelect, onClose}) {
@@ -57,7 +56,7 @@ export default function PeriodSheet({period, onSelect, onClose}) {
       }
       onClose={onClose}>
       <FieldFrame label={t('periodSheet.month')}>
-        <ChipRow>
+        <ChipRow isWrapped>
           {listRecentMonths(MONTH_COUNT).map(month => (
             <Chip
               key={month}
