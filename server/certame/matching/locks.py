@@ -25,7 +25,7 @@ WAIT_FOR_BATCHES_SQL = text(f"""
 # Workers claim a backlog by the hash of the notice id. A lock per notice could exhaust
 # PostgreSQL's lock table.
 PARTITION_LOCK_CLASS = 2
-PARTITION_COUNT = 256
+PARTITION_COUNT = 1024
 # Changes with each update of a row. Comparing it replaces a lock that would be held for long.
 ROW_VERSION = cast(column("xmin"), Text)
 
