@@ -189,6 +189,16 @@ def test_view_counts_only_after_its_feed_visit(
     assert list_ids(visit_id=visit_id) == expected_ids
 
 
+def test_second_view_after_as_of_keeps_the_match(owner, add_match, post_view, fetch_overview, list_ids):
+    match = add_match(owner, "a")
+    post_view(owner, match, FEED_VISIT_ID)
+    as_of = fetch_overview(visit_id=FEED_VISIT_ID)["as_of"]
+
+    post_view(owner, match)
+
+    assert list_ids(as_of=as_of, visit_id=FEED_VISIT_ID) == ["a"]
+
+
 def test_match_after_as_of_is_counted_but_not_listed(owner, add_match, fetch_overview):
     as_of = fetch_overview()["as_of"]
     add_match(owner, "a")

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner, EmptyState, PagedList} from '../../components';
 import {useOrganizations} from '../../hooks/useSession';
 import {findOrganization} from '../../stores/sessionStore';
+import {spacing} from '../../styles';
 import {useListPosition} from '../agenda/useListPosition';
 import FeedSkeleton from '../feed/FeedSkeleton';
 import {useApplyMatchAction} from '../feed/useApplyMatchAction';
@@ -85,17 +87,25 @@ export default function NewMatchList({
       query={query}
       renderItem={renderMatch}
       header={header}
-      skeleton={<FeedSkeleton />}
+      skeleton={
+        <View style={styles.skeleton}>
+          <FeedSkeleton />
+        </View>
+      }
       onRefresh={visit.restart}
       empty={
-        <EmptyState
-          illustration="feed"
-          title={t('empty.matches.title')}
-          message={t('empty.matches.message')}
-          actionLabel={t('empty.matches.action')}
-          onAction={onShowToday}
-        />
+        laterCount === 0 && (
+          <EmptyState
+            illustration="feed"
+            title={t('empty.matches.title')}
+            message={t('empty.matches.message')}
+            actionLabel={t('empty.matches.action')}
+            onAction={onShowToday}
+          />
+        )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({skeleton: {paddingTop: spacing.lg}});

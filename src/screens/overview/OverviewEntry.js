@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, ListRow} from '../../components';
+import {Card, Icon, ListRow} from '../../components';
 import {useTodayAgenda} from '../../hooks/useAgenda';
 import {sumCounts, useOverviewCounts} from '../../hooks/useOverview';
 import {useOrganizations} from '../../hooks/useSession';
@@ -24,9 +24,8 @@ function EntryCard({feedVisit, organizationCount}) {
     <Card isPadded={false} onPress={() => navigation.navigate('Overview')}>
       <ListRow
         hasChevron
-        icon="layers-outline"
+        leading={<Icon name="layers-outline" color="primary" />}
         title={t('entry.title', {count: organizationCount})}
-        titleLines={1}
         subtitle={subtitle}
         style={styles.row}
       />
