@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, status
 
 from certame.accounts.authentication import CurrentUser
+from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.clock import get_now
 from certame.core.dependencies import DatabaseSession
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
@@ -42,7 +43,7 @@ def count_overview_matches(
     return service.count_unseen_matches(session, user.id, service.Visit(get_now(), visit_id))
 
 
-@router.post("/views", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/views", status_code=status.HTTP_204_NO_CONTENT, dependencies=EXPENSIVE)
 def mark_overview_seen(
     request: OverviewViewsRequest, user: CurrentUser, session: DatabaseSession
 ) -> None:

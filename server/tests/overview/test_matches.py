@@ -189,7 +189,9 @@ def test_view_counts_only_after_its_feed_visit(
     assert list_ids(visit_id=visit_id) == expected_ids
 
 
-def test_second_view_after_as_of_keeps_the_match(owner, add_match, post_view, fetch_overview, list_ids):
+def test_second_view_after_as_of_keeps_the_match(
+    owner, add_match, post_view, fetch_overview, list_ids
+):
     match = add_match(owner, "a")
     post_view(owner, match, FEED_VISIT_ID)
     as_of = fetch_overview(visit_id=FEED_VISIT_ID)["as_of"]
