@@ -225,7 +225,7 @@ def _get_column_query(
 def _build_query(condition: ColumnElement[bool], is_by_deadline: bool) -> PageQuery:
     statement = select(Opportunity.id).where(Opportunity.org_id == ORG_ID, condition)
     if is_by_deadline:
-        sort_columns = [DEADLINE_SORT_KEY, Opportunity.id.expression]
+        sort_columns: list[Expression] = [DEADLINE_SORT_KEY, Opportunity.id]
         return PageQuery(
             statement.join(Opportunity.notice), sort_columns, is_descending=False, details=CARDS
         )

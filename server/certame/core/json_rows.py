@@ -19,11 +19,12 @@ def list_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[Expr
 
 def build_json_object(*columns: Expression, **values: Expression) -> ColumnElement[dict[str, Any]]:
     """Return an object with the key of each of `columns`, and with `values`."""
-    pairs = (
+    fields: dict[str, Expression] = {str(column.key): column for column in columns}
+    pairs: list[tuple[Expression, Expression]] = [
         # A parser would round a decimal that is written as a JSON number.
         (literal_column(f"'{key}'"), cast(value, Text) if type(value.type) is Numeric else value)
-        for key, value in ({column.key: column for column in columns} | values).items()
-    )
+        for key, value in (fields | values).items()
+    ]
     return func.json_build_object(*chain.from_iterable(pairs), type_=JSON)
 
 

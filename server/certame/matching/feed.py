@@ -9,6 +9,7 @@ from sqlalchemy import BindParameter, ColumnElement, Row, Select, Uuid, bindpara
 from sqlalchemy.orm import Bundle, Session, joinedload
 
 from certame.accounts.models import Language
+from certame.board.models import Opportunity
 from certame.core.clock import get_now
 from certame.core.database import NOW, build_row_filter
 from certame.core.errors import ConflictError, NotFoundError
@@ -147,7 +148,10 @@ def build_feed_conditions(
 ) -> list[ColumnElement[bool]]:
     """FeedFilter.UNSEEN needs the parameters of IS_UNSEEN."""
     state = MatchState.DISMISSED if feed_filter == FeedFilter.DISMISSED else MatchState.NEW
-    conditions = [Match.org_id == org_id, Match.state == state, ~IS_PURSUED, IS_BEFORE_DEADLINE]
+    # NOT IN builds one hash table. With ~IS_PURSUED, a plan for the typical organization compares
+    # every match of a large one with every card.
+    is_not_pursued = Match.tender_id.not_in(select(Opportunity.tender_id).filter_by(org_id=org_id))
+    conditions = [Match.org_id == org_id, Match.state == state, is_not_pursued, IS_BEFORE_DEADLINE]
     if feed_filter == FeedFilter.UNSEEN:
         conditions.append(IS_UNSEEN)
     if feed_filter == FeedFilter.CLOSING_SOON:

@@ -2,9 +2,10 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, case, func, literal, select
+from sqlalchemy import ColumnElement, Integer, Select, case, func, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
@@ -17,7 +18,7 @@ from certame.reference.distances import get_distances_km
 # Sorts after every real distance.
 UNKNOWN_DISTANCE_KM = 100_000
 SCORE_SORT_COLUMNS = (Match.score, Match.published_at, Match.id)
-RULE_ORIGINS = (
+RULE_ORIGINS: Select[*tuple[Any, ...]] = (
     select(MonitoringRule.org_id, MonitoringRule.id, MonitoringRule.origin_municipality)
     .where(MonitoringRule.active, MonitoringRule.origin_municipality.is_not(None))
     .order_by(MonitoringRule.created_at, MonitoringRule.id)

@@ -16,7 +16,7 @@ from certame.search.schemas import SearchResult, SearchSnippet
 from certame.search.snippets import build_snippet, fetch_candidate_items
 
 RESULT_COLUMNS = list_schema_columns(Notice, SearchResult)
-RESULT_NAMES = [column.key for column in RESULT_COLUMNS]
+RESULT_NAMES = [str(column.key) for column in RESULT_COLUMNS]
 # The others serve to explain the match.
 ROW_COLUMNS = (
     *RESULT_COLUMNS,
