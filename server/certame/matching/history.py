@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, except_, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,10 +19,12 @@ def _build_period_condition(model: type[Match | DeletedMatch]) -> ColumnElement[
     )
 
 
-HAS_MATCHED_BEFORE = exists().where(
-    DeletedMatch.org_id == Match.org_id, DeletedMatch.tender_id == Match.tender_id
+# With NOT EXISTS, a prepared plan can compare each match with each deleted one.
+FIRST_MATCHES = except_(
+    select(Match.tender_id).where(_build_period_condition(Match)),
+    select(DeletedMatch.tender_id).where(DeletedMatch.org_id == bindparam("org_id")),
 )
-STORED_COUNT = select(func.count()).where(_build_period_condition(Match), ~HAS_MATCHED_BEFORE)
+STORED_COUNT = select(func.count()).select_from(FIRST_MATCHES.subquery())
 DELETED_COUNT = select(func.count()).where(_build_period_condition(DeletedMatch))
 COUNT_STATEMENT = select(STORED_COUNT.scalar_subquery() + DELETED_COUNT.scalar_subquery())
 
