@@ -2,7 +2,9 @@
 
 from collections.abc import Sequence
 
+import structlog
 from sqlalchemy import delete, select
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, selectinload
 
 from certame.alerts.drafts import AlertDraft
@@ -20,6 +22,8 @@ from certame.reminders.contents import build_notice_content
 
 BATCH_SIZE = 50
 DECISIVE_STATUSES = (OutcomeStatus.WON, OutcomeStatus.LOST)
+
+logger = structlog.get_logger()
 
 
 def process_result_changes(session: Session) -> int:
@@ -55,7 +59,14 @@ def _lock_cards(session: Session, notice_ids: Sequence[str]) -> Sequence[Opportu
 
 
 def _record_outcome(session: Session, card: Opportunity) -> AlertDraft | None:
-    outcome = describe_outcome(session, card)
+    try:
+        outcome = describe_outcome(session, card)
+    except DBAPIError:
+        raise
+    except Exception:
+        # One organization's card must not block the alerts of the others.
+        logger.exception("outcome_failed", opportunity_id=str(card.id))
+        return None
     seen = session.get(SeenOutcome, card.id)
     if seen is None:
         if outcome.status not in DECISIVE_STATUSES:

@@ -5,6 +5,7 @@ import pytest
 from certame.board.models import Stage
 from certame.organizations.models import Organization
 from certame.outcomes.jobs import create_jobs
+from certame.outcomes.service import describe_outcome
 from tests.factories import create_opportunity
 from tests.outcomes.results import ALL_LOST, CANCELLED, OWN_CNPJ, build_result
 
@@ -40,6 +41,21 @@ def test_win_alerts_the_team_and_leaves_the_card(client, analyst, card, announce
 
     [alert] = client.get("/alerts", headers=analyst.headers).json()["items"]
     assert (alert["opportunity_id"], card.stage) == (str(card.id), Stage.SUBMITTED)
+
+
+def test_card_whose_outcome_raises_blocks_no_other_alert(
+    session, other_owner, notice, announce, monkeypatch
+):
+    failing_card = create_opportunity(session, other_owner.org_id, notice.id)
+
+    def describe_or_raise(session, card):
+        if card.id == failing_card.id:
+            raise ArithmeticError
+        return describe_outcome(session, card)
+
+    monkeypatch.setattr("certame.outcomes.alerts.describe_outcome", describe_or_raise)
+
+    assert announce(build_result(1, OWN_CNPJ)) == [WON]
 
 
 def test_later_items_of_a_win_raise_no_second_alert(announce):
