@@ -1,4 +1,8 @@
-"""How owners name each trade, and the words and codes that a rule for it gets."""
+"""How owners name each trade, and the words and codes that a rule for it gets.
+
+In data/trades.toml, `names` are what owners call the trade, and one name can be under several
+trades. `words` are typical products and topics, which a drafted rule adds to the keywords.
+"""
 
 import tomllib
 from collections import Counter
