@@ -5,16 +5,17 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, func, select, tuple_
 from sqlalchemy.orm import Session, selectinload
 
 from certame.accounts.models import User
+from certame.board.models import Opportunity
 from certame.core.errors import NotFoundError
 from certame.core.pagination import fetch_page
 from certame.matching.feed import IS_BEFORE_DEADLINE, build_match_fields
 from certame.matching.feed_orders import SCORE_SORT_COLUMNS, load_origins_by_org_id
 from certame.matching.feed_schemas import MatchFields
-from certame.matching.models import IS_UNTRIAGED, Match, MatchView
+from certame.matching.models import Match, MatchState, MatchView
 from certame.matching.views import mark_all_seen
 from certame.organizations.access import load_organization_names
 from certame.overview.schemas import OverviewCount, OverviewCounts, OverviewPage
@@ -136,7 +137,11 @@ def _load_counts(
 
 
 def _build_feed_condition(org_ids: Collection[UUID]) -> ColumnElement[bool]:
-    return Match.org_id.in_(org_ids) & IS_UNTRIAGED & IS_BEFORE_DEADLINE
+    # NOT IN builds one hash table, as in `build_feed_conditions`.
+    cards = select(Opportunity.org_id, Opportunity.tender_id).where(Opportunity.org_id.in_(org_ids))
+    is_not_pursued = tuple_(Match.org_id, Match.tender_id).not_in(cards)
+    is_new = Match.state == MatchState.NEW
+    return Match.org_id.in_(org_ids) & is_new & is_not_pursued & IS_BEFORE_DEADLINE
 
 
 def _build_unseen_condition(user_id: UUID, visit: Visit) -> ColumnElement[bool]:
