@@ -55,6 +55,16 @@ test('draws the headings and list markers of an answer', async () => {
   expect(screen.getByText('2.')).toBeOnTheScreen();
 });
 
+test('lists the matched notices as subjects', async () => {
+  const notice = {id: NOTICE_ID, title: 'Papel toalha', agency: 'Botucatu'};
+  apiMock.onGet('/matches').reply(200, buildPage([{id: 'match-1', notice}]));
+  await renderChat();
+
+  fireEvent.press(await screen.findByLabelText('Escolher o assunto'));
+
+  expect(await screen.findByText('Papel toalha')).toBeOnTheScreen();
+});
+
 test('tells a viewer that the assistant needs another role', async () => {
   await renderChat({role: 'viewer'});
 

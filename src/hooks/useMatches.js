@@ -46,7 +46,7 @@ export function useMatches({filter, order, visit}) {
   const query = usePagedQuery({
     queryKey: [...FEED_KEY, filter, order],
     fetchPage: ({cursor, signal}) =>
-      fetchMatches({filter, order, cursor, visit_id: visit.getId()}, signal),
+      fetchMatches({filter, order, cursor, visit_id: visit?.getId()}, signal),
     // Another filter or order of the same visit may have changed the marks.
     staleTime: 0,
     meta: {persist: true},

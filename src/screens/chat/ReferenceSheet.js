@@ -54,7 +54,7 @@ function NoticeOptions(optionProps) {
   return (
     <ReferenceOptions
       {...optionProps}
-      query={useMatches('all')}
+      query={useMatches({filter: 'all'})}
       getReference={({notice}) => ({
         id: notice.id,
         title: notice.title,
