@@ -136,7 +136,7 @@ test('the board, a card and a queued move survive a cold start offline', async (
   await app.navigate('Home', {screen: 'Board'});
 
   await expect(
-    page.getByText(/será enviada depois\. Atualizado/),
+    page.getByText(/será enviada depois\. Dados obtidos/),
   ).toBeVisible();
   await expect(getCard(page, 'Análise', TITLE)).toContainText(
     'Aguardando envio',

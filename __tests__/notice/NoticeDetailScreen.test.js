@@ -100,7 +100,9 @@ test('the offline copy says when it was updated', async () => {
 
   act(() => services.device.setState({isOnline: false}));
 
-  expect(screen.getByText('Sem conexão. Atualizado agora.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Sem conexão. Dados obtidos agora.'),
+  ).toBeOnTheScreen();
 });
 
 test('asking opens the chat about the notice', async () => {

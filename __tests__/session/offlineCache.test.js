@@ -58,7 +58,9 @@ test('cached data is readable after a cold start with no network', async () => {
   await restartApp(services, {route: 'Members'});
 
   expect(await screen.findByText('André Nogueira')).toBeOnTheScreen();
-  expect(screen.getByText('Sem conexão. Atualizado agora.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Sem conexão. Dados obtidos agora.'),
+  ).toBeOnTheScreen();
 });
 
 test('only the first ten pages of a list are stored', async () => {
@@ -131,7 +133,7 @@ test('a failed refetch keeps the data and stores no credentials', async () => {
   apiMock.onGet('/members').reply(500);
   await restartApp(services, {route: 'Members'});
 
-  await screen.findByText('Falha ao atualizar. Atualizado agora.');
+  await screen.findByText('Falha ao atualizar. Dados obtidos agora.');
   const [{payload}] = await readCachedMemberQueries();
   expect(payload).toContain('André Nogueira');
   expect(payload).not.toContain('Bearer');

@@ -35,12 +35,11 @@ function ProfileDetails({profile}) {
             {Object.keys(fields).map(name => (
               <ListRow
                 key={name}
-                title={
+                title={t(`profile.fields.${name}`)}
+                subtitle={
                   describeValue(t, name, values[name]) ||
                   t('common:notInformed')
                 }
-                titleColor={values[name] === '' ? 'textSecondary' : 'text'}
-                subtitle={t(`profile.fields.${name}`)}
               />
             ))}
           </ListCard>

@@ -16,7 +16,7 @@ export default function BidOutcome({totals}) {
       <Text variant="bodyStrong">
         {t('totalOf', {value: formatMoney(totals.total)})}
       </Text>
-      <Text variant="bodyStrong" color={getProfitColor(totals.profit)}>
+      <Text variant="bodyStrong" color={getProfitColor(totals)}>
         {describeMargin(totals)}
       </Text>
     </View>

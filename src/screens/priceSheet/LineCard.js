@@ -85,7 +85,7 @@ function LineState({line}) {
     );
   }
   return line.price ? (
-    <Text variant="captionStrong" color={getProfitColor(line.profit)}>
+    <Text variant="captionStrong" color={getProfitColor(line)}>
       {describeMargin(line)}
     </Text>
   ) : (
@@ -115,7 +115,7 @@ function LineCard({line, noticeId, isSelected, onPress, onLongPress}) {
         <Text
           variant="label"
           color="primary"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.title}>
           {describeLineName(line)}
         </Text>

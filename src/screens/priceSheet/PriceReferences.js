@@ -10,6 +10,11 @@ import {isPositive} from '../../utils/pricing/formulas';
 import {formatRate} from '../../utils/pricing/valueText';
 import {formatPriceRange} from '../prices/priceText';
 
+/** A no-break space keeps each currency symbol on the line of its amount. */
+function formatUnbrokenRange(prediction) {
+  return formatPriceRange(prediction).replace(/(R\$) /g, '$1\u00a0');
+}
+
 function Tile({label, text, emptyText, onPress}) {
   const {t} = useTranslation('priceSheet');
   const styles = useStyles();
@@ -61,7 +66,7 @@ function LikelyRange({noticeId, itemNumber}) {
       <Text variant="label" color="primary" style={styles.expanded}>
         {isLocked
           ? t('references.locked')
-          : t('references.likely', {range: formatPriceRange(prediction)})}
+          : t('references.likely', {range: formatUnbrokenRange(prediction)})}
       </Text>
       <Icon name="chevron-forward" size={16} color="primary" />
     </Touchable>

@@ -14,8 +14,12 @@ export function getWarningTone(warning) {
   return ERROR_WARNINGS.includes(warning) ? 'error' : 'warning';
 }
 
-export function getProfitColor(profit) {
-  return profit?.startsWith('-') ? 'error' : 'success';
+/** Takes a line, or totals, which have no `warnings`. */
+export function getProfitColor({profit, warnings}) {
+  if (profit?.startsWith('-')) {
+    return 'error';
+  }
+  return warnings?.includes('below_minimum') ? 'warning' : 'success';
 }
 
 /** Takes a line or totals. Returns null without a cost. */

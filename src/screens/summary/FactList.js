@@ -23,23 +23,29 @@ function FactRow({fact, mainFile, onPress}) {
       getFileName(source),
   );
   return (
-    <Touchable style={styles.row} onPress={onPress}>
-      <View style={styles.label}>
-        <Text color="textSecondary">{t(`fields.${fact.field}`)}</Text>
-        {Boolean(note) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {note}
-          </Text>
-        )}
+    <Touchable onPress={onPress}>
+      <View style={styles.row}>
+        <Text color="textSecondary" style={styles.label}>
+          {t(`fields.${fact.field}`)}
+        </Text>
+        <Text variant="bodyStrong">{formatFactValue(t, fact)}</Text>
+        <View>
+          <Badge
+            isUppercase={false}
+            tone={source.is_ocr || previous ? 'warning' : 'primary'}
+            label={t('pageShort', {page: source.page})}
+          />
+        </View>
       </View>
-      <Text variant="bodyStrong">{formatFactValue(t, fact)}</Text>
-      <View>
-        <Badge
-          isUppercase={false}
-          tone={source.is_ocr || previous ? 'warning' : 'primary'}
-          label={t('pageShort', {page: source.page})}
-        />
-      </View>
+      {Boolean(note) && (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.note}>
+          {note}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -103,4 +109,5 @@ const useStyles = createStyles(({spacing, touchTarget}) => ({
     minHeight: touchTarget,
   },
   label: {flex: 1},
+  note: {marginTop: -spacing.sm, marginBottom: spacing.xs},
 }));
