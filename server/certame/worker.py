@@ -66,7 +66,7 @@ def run_job(job: Job) -> None:
             with JOB_FAILURES.labels(job.name).count_exceptions():
                 job.run()
         except OperationalError as error:
-            # During an outage every job fails at every interval, so tracebacks would flood the log.
+            # During an outage every job fails at every interval, so tracebacks would fill the log.
             logger.error("job_failed", reason=str(error.orig).partition("\n")[0])
         except Exception:
             logger.exception("job_failed")

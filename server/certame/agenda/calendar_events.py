@@ -1,4 +1,4 @@
-"""Words agenda entries as calendar events, in the user's language."""
+"""Formats agenda entries as calendar events, in the user's language."""
 
 from certame.accounts.models import Language
 from certame.agenda.icalendar import Event
@@ -40,7 +40,7 @@ def build_event(entry: AgendaEntry, language: Language) -> Event:
         entry.legal_name,
     )
     return Event(
-        # Free of the date and the title, so that a calendar app updates the event.
+        # Independent of the date and the title, so that a calendar app updates the event.
         uid=f"{entry.id.replace(':', '-')}@certame",
         start=entry.due_at or entry.due_date,
         summary=f"{get_entry_label(entry, language)}: {entry.task_title or entry.title}",

@@ -9,7 +9,7 @@ from certame.alerts.schemas import DeviceRequest
 
 
 def register_device(session: Session, auth_session_id: UUID, device: DeviceRequest) -> None:
-    """Give the token to this sign-in, and take it from whoever used the phone before."""
+    """Assign the push token to this sign-in, and remove it from the phone's previous one."""
     session.execute(
         delete(Device).where(
             Device.token == device.token, Device.auth_session_id != auth_session_id

@@ -11,7 +11,7 @@ from certame.alerts.models import AlertKind
 
 
 class AlertContent(BaseModel, frozen=True):
-    """The facts of an alert, which `texts.format_alert` words on each reading."""
+    """The facts of an alert, which `texts.format_alert` renders on each read."""
 
     # A key of `texts.TEMPLATES`. An alert stored by version 1.0 has a `headline` instead.
     template: str | None = None

@@ -16,7 +16,7 @@ MAX_BATCH_SIZE = 100
 # The gateway replies once the platform has answered every notification, and goes on sending after
 # a timeout. The read timeout ends before the first retry of a delivery is due.
 TIMEOUT = httpx.Timeout(10, read=55)
-# The reasons of APNs, and the code and the messages with which FCM reports a dead token.
+# The reasons of APNs, and the code and the messages with which FCM reports an invalid token.
 INVALID_TOKEN_PATTERN = re.compile(
     r"Unregistered|ExpiredToken|BadDeviceToken|Not.?Registered"
     r"|Requested entity was not found|not a valid FCM registration token",
@@ -34,7 +34,7 @@ class GatewayLogEntry(BaseModel):
 
 class GatewayResponse(BaseModel):
     success: str
-    # How many notifications the gateway took.
+    # The number of notifications that the gateway accepted.
     counts: int | None = None
     logs: list[GatewayLogEntry] | None = None
 

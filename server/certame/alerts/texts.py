@@ -1,4 +1,4 @@
-"""Words a stored alert in the current language of its recipient."""
+"""Formats a stored alert in the current language of its recipient."""
 
 from dataclasses import dataclass
 

@@ -39,7 +39,7 @@ class Annotation(Base):
     # The PDF inside a ZIP attachment.
     entry_name: Mapped[str | None]
     page: Mapped[int | None]
-    # The row stays, without its content, so that its replies survive and a resend cannot revive it.
+    # A soft delete, which keeps the replies and prevents a resend from restoring the content.
     is_deleted: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
     edited_at: Mapped[datetime | None]

@@ -85,7 +85,7 @@ class _ArchiveReader:
         except UnreadableFileError as error:
             self.listing.omissions[archive_name] = error.reason
             if error.reason is UnreadReason.OVER_LIMIT:
-                # bsdtar's output used up the rest, and stays in memory.
+                # bsdtar's output stays in memory, and has exhausted the size limit.
                 self._remaining_bytes = 0
 
     def _reserve_name(self, member: ArchiveMember, archive_name: str | None) -> str:

@@ -58,7 +58,7 @@ def store_results(session: Session, source: AwardSource, entries: Sequence[ItemR
                 changes.updated.append(row)
         changes.deleted += stored_by_id.values()
     changed_rows = changes.list_rows()
-    _absorb_researched_prices(session, changes)
+    _replace_researched_prices(session, changes)
     changes.save(session)
     store_withdrawals(session, new_withdrawals)
     mark_result_changes(session, {row["purchase_id"] for row in changed_rows})
@@ -102,7 +102,7 @@ def load_item_rows(session: Session, keys: Iterable[ItemKey]) -> dict[ItemKey, l
     return rows_by_item
 
 
-def _absorb_researched_prices(session: Session, changes: RowChanges) -> None:
+def _replace_researched_prices(session: Session, changes: RowChanges) -> None:
     """Make a new award replace the price-research row of the same award, and keep that id."""
     candidates = load_candidates(session, changes.inserted, is_research_only=True)
     new_rows, changes.inserted = changes.inserted, []

@@ -46,7 +46,7 @@ def select_winners(
                 record=f"result of item {entry.item.number} of {entry.purchase.id}",
             )
     winners = _keep_best_ranked([rows[number] for number in sorted(rows)])
-    return _adopt_stored_rows(winners, stored_by_number)
+    return _merge_with_stored_rows(winners, stored_by_number)
 
 
 def _is_superseded(source: AwardSource, entry: ItemResults, stored_rows: list[AwardRow]) -> bool:
@@ -81,7 +81,7 @@ def _keep_best_ranked(rows: list[AwardRow]) -> list[AwardRow]:
     return list(distinct_rows.values())
 
 
-def _adopt_stored_rows(
+def _merge_with_stored_rows(
     winners: list[AwardRow], stored_by_number: dict[int, AwardRow]
 ) -> list[AwardRow]:
     """Keep the ids, which users' exclusions refer to, and what price research added."""

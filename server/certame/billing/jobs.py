@@ -69,7 +69,7 @@ def _fetch_report(client: StoreClient, subscription: Subscription) -> StoreSubsc
     try:
         return client.fetch_subscription(subscription.store_id)
     except InvalidPurchaseError:
-        # A store forgets a subscription some time after its end. A paid period is never cut short.
+        # A store deletes a subscription some time after its end. A paid period is never shortened.
         if subscription.expires_at > get_now():
             raise
         return StoreSubscription(

@@ -1,4 +1,4 @@
-"""Finds a table's header row, and what each of its labels announces."""
+"""Finds a table's header row, and the kind of column that each label names."""
 
 import re
 from enum import Enum, auto
@@ -110,7 +110,7 @@ def is_number(cell: str) -> bool:
 
 
 def rate_header(row: Row) -> int:
-    """Return how many kinds of column `row` announces, or 0 if it reads as data or a title."""
+    """Return how many kinds of column `row` names, or 0 if it reads as data or a title."""
     cells = row.list_filled_cells()
     number_count = sum(map(is_number, cells))
     labels = [cell for cell in cells if has_letters(cell) and not re.search(r": *\S", cell)]
@@ -123,7 +123,7 @@ def rate_header(row: Row) -> int:
 
 
 def find_header(rows: list[Row]) -> Row | None:
-    """Return the first row that announces the most kinds of column. A title gives way to it."""
+    """Return the first row that names the most kinds of column, in preference to a title."""
     header = max(rows[:MAX_HEADER_ROW_COUNT], key=rate_header, default=None)
     if header is None or not rate_header(header):
         return None

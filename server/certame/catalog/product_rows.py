@@ -1,4 +1,4 @@
-"""Tells the rows of products from headings, totals and notes."""
+"""Distinguishes the rows of products from headings, totals and notes."""
 
 import re
 from statistics import median

@@ -16,7 +16,7 @@ OBJECT_WEIGHT = 3
 # An ambiguous name needs this many items of one of its sectors, and this share of the main one's.
 MIN_SUPPORT_COUNT = 2
 MIN_SUPPORT_SHARE = 0.15
-# The share of the list that lets a sector of the object absorb names, and take unknown ones.
+# The share of the items at which the object's sector overrides one-word and unknown names.
 MIN_DOMINANT_SHARE = 0.5
 MIN_UNIFORM_SHARE = 0.85
 LABOR_PATTERN = re.compile(
@@ -53,8 +53,8 @@ class ItemContext:
         if not is_only_subject and main_share < MIN_DOMINANT_SHARE:
             return sectors
         # Among spare parts, "ventilador" is one too.
-        absorbed_sectors = load_item_lexicon().absorbed_sectors.get(main_sector, ())
-        if " " not in meaning.phrase and sectors[0] in absorbed_sectors:
+        overridden_sectors = load_item_lexicon().overridden_sectors.get(main_sector, ())
+        if " " not in meaning.phrase and sectors[0] in overridden_sectors:
             return (main_sector,)
         # A vet's "dipirona" is a veterinary product.
         return tuple(sectors[0].follow_complement(main_sector)) or sectors

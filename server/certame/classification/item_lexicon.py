@@ -39,7 +39,7 @@ class ItemLexicon:
     # The sectors whose products become the key's after one of its qualifiers.
     qualified_sectors: dict[Sector, set[Sector]]
     # The sectors whose one-word names become the key's in a list that it dominates.
-    absorbed_sectors: dict[Sector, set[Sector]]
+    overridden_sectors: dict[Sector, set[Sector]]
     # The sectors that have each word in any of their names and cues.
     sectors_by_word: dict[str, set[Sector]]
 
@@ -71,7 +71,7 @@ def load_item_lexicon() -> ItemLexicon:
         wrappers=PhraseTable(dict.fromkeys(map(build_phrase_key, wrappers), True)),
         polysemous_names=frozenset(map(normalize_text, polysemous_names)),
         qualified_sectors=_read_sector_field("qualified"),
-        absorbed_sectors=_read_sector_field("absorbs"),
+        overridden_sectors=_read_sector_field("absorbs"),
     )
 
 

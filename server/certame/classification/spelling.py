@@ -7,7 +7,7 @@ from certame.classification.lexicon import load_lexicon
 from certame.classification.tokenizer import Link, Token
 from certame.core.text import normalize_word
 
-# Shorter words have too many valid neighbours.
+# A shorter word is one edit away from too many valid words.
 MIN_CORRECTED_LENGTH = 9
 MIN_PART_LENGTH = 5
 JOINED_PREPOSITION = "de"

@@ -137,7 +137,7 @@ def create_database_engine(
         # Bound values can be personal data or token hashes, and exceptions are logged.
         hide_parameters=True,
         connect_args={
-            # The keepalives detect a host that vanished, whose locks would be held for two hours.
+            # The keepalives detect a disconnected host, whose locks would be held for two hours.
             "options": "-c timezone=UTC -c jit=off "
             f"-c statement_timeout={statement_timeout_seconds}s "
             "-c tcp_keepalives_idle=60 -c tcp_keepalives_interval=10",

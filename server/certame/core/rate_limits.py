@@ -61,7 +61,7 @@ def count_attempt(session: Session, limit: RateLimit, subject: object) -> None:
 
 
 def refund_attempt(session: Session, limit: RateLimit, subject: object) -> None:
-    """Take back one attempt that `count_attempt` counted for `subject`."""
+    """Subtract one attempt that `count_attempt` counted for `subject`."""
     session.execute(
         update(RateLimitCounter)
         .where(RateLimitCounter.key == _build_key(limit, subject))

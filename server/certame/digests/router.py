@@ -51,7 +51,7 @@ def unsubscribe_from_digest(
     token: Token, session: DatabaseSession, language: Language = Language.PORTUGUESE
 ) -> HTMLResponse:
     """The target of that form, and of a mail program's one-click request (RFC 8058)."""
-    is_found = subscriptions.unsubscribe(session, token)
+    is_found = subscriptions.disable_by_token(session, token)
     return HTMLResponse(
         render_unsubscribe_page("done" if is_found else "unknown", language),
         status.HTTP_200_OK if is_found else status.HTTP_404_NOT_FOUND,

@@ -1,4 +1,4 @@
-"""Words an organization's digest as the sections that the text and the HTML both list."""
+"""Formats an organization's digest as the sections that the text and the HTML both list."""
 
 from dataclasses import dataclass
 

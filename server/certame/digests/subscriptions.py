@@ -39,7 +39,7 @@ def set_digest_enabled(session: Session, user: User, is_enabled: bool) -> None:
     )
 
 
-def unsubscribe(session: Session, token: str) -> bool:
+def disable_by_token(session: Session, token: str) -> bool:
     """Disable the subscription of `token`, and return whether there is one."""
     statement = update(DigestSubscription).filter_by(unsubscribe_token=token)
     user_id = session.scalar(

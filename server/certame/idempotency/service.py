@@ -47,7 +47,7 @@ def start_attempt(
     fingerprint: Fingerprint,
 ) -> Attempt:
     user_id = _find_user_id(session, settings, access_token) if access_token else None
-    # Strangers can choose the same key, so an anonymous one is valid for one request only.
+    # Unrelated clients can choose the same key, so an anonymous one is valid for one request only.
     scope = str(user_id) if user_id else fingerprint.model_dump_json()
     key = derive_record_key(settings, scope, idempotency_key)
     return Attempt(session, settings, key, fingerprint, user_id)

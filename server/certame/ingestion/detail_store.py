@@ -146,5 +146,5 @@ def _apply_challenges(
 def _withdraw_notice(notice: Notice, now: datetime) -> None:
     if notice.source_status is not SourceStatus.WITHDRAWN:
         notice.source_status = SourceStatus.WITHDRAWN
-        # A list that still holds the notice is then older, and cannot bring it back.
+        # A list that still holds the notice is then older, and cannot restore it.
         notice.source_updated_at = now

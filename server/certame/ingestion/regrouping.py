@@ -110,7 +110,7 @@ def _store_tenders(
 
 
 def _is_alertable(event: NoticeEvent, notice: Notice, shown_state: NoticeState) -> bool:
-    """Return False for an event that repeats what another record of the tender already told."""
+    """Return False for an event that repeats what another record of the tender has reported."""
     if event.type is NoticeEventType.CHALLENGE:
         is_new = notice.challenge_count > shown_state.challenge_count
         return is_new and notice.status in LIVE_STATUSES

@@ -39,7 +39,7 @@ def store_copied_results(
 
 
 def _list_items_read_from_pncp(session: Session, keys: Iterable[ItemKey]) -> set[ItemKey]:
-    """The late copy would bring back a result that PNCP has since cancelled."""
+    """The late copy would restore a result that PNCP has since cancelled."""
     key_columns = (ResultFetch.notice_id, ResultFetch.item_number)
     statement = select(*key_columns).where(
         build_key_condition(key_columns, list(keys)), ResultFetch.has_answer

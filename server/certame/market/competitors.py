@@ -31,7 +31,7 @@ MAX_PRODUCT_COUNT = 12
 # How many wins are read in all, for each of the buyer, the state and the country.
 SAMPLE_SIZE = 200
 MAX_AGE = timedelta(days=3 * 365)
-# What one purchase won says about bidding again.
+# The weight of one won purchase as evidence that its supplier will bid again.
 BUYER_WEIGHT, STATE_WEIGHT, COUNTRY_WEIGHT = 9, 4, 0.25
 
 WinRow = Row[*tuple[Any, ...]]

@@ -1,4 +1,4 @@
-"""Puts the evidence of a match into words, in the reader's language."""
+"""Formats the evidence of a match as sentences, in the reader's language."""
 
 from collections.abc import Iterable
 

@@ -35,14 +35,14 @@ TRANSACTION_NOTICE_COUNT = 2000
 
 
 class Rescore:
-    """Call `score` for each set of rules, then `store`."""
+    """Call `score_notices` for each set of rules, then `store_matches`."""
 
     def __init__(
         self, session: Session, ai: AiService, org_id: UUID, max_notice_count: int | None = None
     ) -> None:
         self.start_sequence = session.scalars(select(MATCH_SEQUENCE.next_value())).one()
         self.rules = load_running_rules(session, MonitoringRule.org_id == org_id)
-        # Whether `store` left out a notice that no batch is going to match.
+        # Whether `store_matches` left out a notice that no batch is going to match.
         self.has_skipped_notice = False
         self._session = session
         self._ai = ai
@@ -50,7 +50,7 @@ class Rescore:
         self._max_notice_count = max_notice_count
         self._unscored_ids: set[str] = set()
 
-    def score(self, rules: Sequence[MonitoringRule], scope: NoticeScope) -> list[Candidate]:
+    def score_notices(self, rules: Sequence[MonitoringRule], scope: NoticeScope) -> list[Candidate]:
         if not rules:
             return []
         loader = NoticeLoader(self._session, rules, scope)
@@ -70,7 +70,7 @@ class Rescore:
         notice_ids = {candidate.notice_id for candidate in candidates}.union(matched_ids)
         return sorted(notice_ids - self._unscored_ids)
 
-    def store(self, candidates: list[Candidate], notice_ids: list[str]) -> list[Candidate]:
+    def store_matches(self, candidates: list[Candidate], notice_ids: list[str]) -> list[Candidate]:
         """Replace the matches of `notice_ids`. Return the new ones at alert level."""
         locked_ids = self._lock_notices(set(notice_ids))
         best = select_best_candidates(
@@ -101,16 +101,16 @@ def rescore_changed_rule(session: Session, ai: AiService, rule: MonitoringRule) 
     other_rules = [other for other in rescore.rules if other is not rule]
     # On the free tier, a change to one rule can make another the only running one.
     if other_rules and has_premium(session, rule.org_id):
-        candidates = rescore.score([rule] if rule in rescore.rules else [], scope)
+        candidates = rescore.score_notices([rule] if rule in rescore.rules else [], scope)
         is_affected = _build_affected_condition(session, rule, candidates)
         scope = replace(scope, condition=is_affected & build_open_condition())
-        candidates += rescore.score(other_rules, scope)
+        candidates += rescore.score_notices(other_rules, scope)
         # The older rule wins a tie.
         candidates.sort(key=lambda candidate: rescore.rules.index(candidate.rule))
-        rescore.store(candidates, rescore.list_affected_ids(candidates, is_affected))
+        rescore.store_matches(candidates, rescore.list_affected_ids(candidates, is_affected))
     else:
-        candidates = rescore.score(rescore.rules, scope)
-        rescore.store(candidates, rescore.list_affected_ids(candidates))
+        candidates = rescore.score_notices(rescore.rules, scope)
+        rescore.store_matches(candidates, rescore.list_affected_ids(candidates))
     earliest_sequence = func.least(Organization.rule_change_sequence, rescore.start_sequence)
     session.execute(
         update(Organization)
@@ -133,14 +133,14 @@ def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None
     row_version, rule_change_sequence = request
     wait_for_running_batches(session)
     rescore = Rescore(session, ai, org_id)
-    candidates = rescore.score(rescore.rules, build_open_scope())
+    candidates = rescore.score_notices(rescore.rules, build_open_scope())
     notice_ids = rescore.list_affected_ids(candidates)
     for start in range(0, len(notice_ids), TRANSACTION_NOTICE_COUNT):
         lock_organization_matches(session, org_id)
         if session.execute(statement).first() != request:
             return
         stored_ids = notice_ids[start : start + TRANSACTION_NOTICE_COUNT]
-        new_candidates = rescore.store(candidates, stored_ids)
+        new_candidates = rescore.store_matches(candidates, stored_ids)
         if rule_change_sequence:
             _alert_missed_notices(session, new_candidates, rule_change_sequence)
         session.commit()

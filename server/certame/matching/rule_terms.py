@@ -1,4 +1,4 @@
-"""What a rule's codes and keywords mean, worked out once for all the notices."""
+"""What a rule's codes and keywords mean, computed once for all the notices."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass

@@ -66,7 +66,7 @@ def format_name(name: str, municipality: str | None = None) -> str:
     """Return "Município de São Paulo" for "MUNICIPIO DE SAO PAULO". Mixed case is kept."""
     # Systems that convert only ASCII letters write "JUSTIçA".
     if not ASCII_LOWERCASE_PATTERN.search(name) or name.islower():
-        name = _capitalize_words(_lower_words(name.upper()))
+        name = _capitalize_words(_lowercase_words(name.upper()))
         name = capitalize_first(name.replace(" D'", " d'"))
     return _restore_names(name, municipality)
 
@@ -76,7 +76,7 @@ def format_sentence(text: str, municipality: str | None = None) -> str:
     if text.isascii():
         # Some publishing systems strip every accent.
         text = WORD_PATTERN.sub(_restore_accents, text)
-    return UPPERCASE_RUN_PATTERN.sub(lambda run: _lower_passage(run, municipality), text)
+    return UPPERCASE_RUN_PATTERN.sub(lambda run: _lowercase_passage(run, municipality), text)
 
 
 def capitalize_first(text: str) -> str:
@@ -92,7 +92,7 @@ def _restore_accents(word: re.Match[str]) -> str:
     return spelling.lower() if word[0].islower() else spelling.capitalize()
 
 
-def _lower_passage(run: re.Match[str], municipality: str | None) -> str:
+def _lowercase_passage(run: re.Match[str], municipality: str | None) -> str:
     passage = run[0]
     # An unknown word is a product when it opens the text, and more often an acronym after that.
     max_length = MAX_ACRONYM_LENGTH if run.start() else MAX_SHORT_WORD_LENGTH + 1
@@ -103,16 +103,16 @@ def _lower_passage(run: re.Match[str], municipality: str | None) -> str:
         return passage
     passage = PLACE_NAME_PATTERN.sub(
         lambda match: match[0].removesuffix(match[1]) + _capitalize_words(match[1]),
-        ABBREVIATION_PATTERN.sub(lambda match: match[0].lower(), _lower_words(passage)),
+        ABBREVIATION_PATTERN.sub(lambda match: match[0].lower(), _lowercase_words(passage)),
     )
     passage = INSTITUTION_PATTERN.sub(lambda match: _capitalize_words(match[0]), passage)
     return _restore_names(passage, municipality)
 
 
-def _lower_words(text: str) -> str:
+def _lowercase_words(text: str) -> str:
     uf_indexes = {match.start() for match in UF_PATTERN.finditer(text)}
 
-    def lower_word(match: re.Match[str]) -> str:
+    def lowercase_word(match: re.Match[str]) -> str:
         start, end = match.span()
         if start in uf_indexes:
             return match[0]
@@ -121,7 +121,7 @@ def _lower_words(text: str) -> str:
         )
         return _spell_word(match[0], is_set_apart or match[0] == text)
 
-    return WORD_PATTERN.sub(lower_word, text)
+    return WORD_PATTERN.sub(lowercase_word, text)
 
 
 @lru_cache(maxsize=50_000)

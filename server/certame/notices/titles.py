@@ -40,13 +40,13 @@ def derive_title(object_text: str, municipality: str | None = None) -> str:
     """Return what is bought, in sentence case and in at most MAX_TITLE_LENGTH characters."""
     text = remove_opening(object_text[:MAX_EXAMINED_LENGTH])
     text = COMMA_PATTERN.sub(r"\1 ", SPELLED_NUMBER_PATTERN.sub(r"\1", text))
-    title = _cut_title(text)
+    title = _truncate_title(text)
     if subject_start := find_subject_start(fold_letters(text), len(_trim_end(title))):
-        title = _cut_title(remove_opening(text[subject_start:]))
-    return capitalize_first(_trim_end(_lower_subject(format_sentence(title, municipality))))
+        title = _truncate_title(remove_opening(text[subject_start:]))
+    return capitalize_first(_trim_end(_lowercase_subject(format_sentence(title, municipality))))
 
 
-def _cut_title(text: str) -> str:
+def _truncate_title(text: str) -> str:
     return _shorten_text(remove_closing(text[: 2 * MAX_TITLE_LENGTH]))
 
 
@@ -62,7 +62,7 @@ def _shorten_text(text: str) -> str:
     return _trim_end(text[: MAX_TITLE_LENGTH - 1].rsplit(" ", 1)[0]) + "…"
 
 
-def _lower_subject(text: str) -> str:
+def _lowercase_subject(text: str) -> str:
     """Return "gêneros alimentícios para a Casa Lar" for "Gêneros Alimentícios para a Casa Lar"."""
     subject, *_ = SUBJECT_END_PATTERN.split(text, maxsplit=1)
     lowered_subject = WORD_PATTERN.sub(

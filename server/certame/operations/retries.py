@@ -24,7 +24,7 @@ def retry_failed_work(session: Session) -> dict[str, int]:
         "summaries": update(TenderSummary)
         .where(has_summary_failed | awaits_portal)
         .values(run_at=now, attempt_count=0, outage_count=0),
-        # A push or an e-mail on its first attempt may be on its way, and would be sent twice.
+        # A push or an e-mail on its first attempt may be in progress, and would be sent twice.
         "pushes": update(PushDelivery)
         .where(PushDelivery.attempt_count > 1, is_relevant)
         .values(next_attempt_at=now, attempt_count=0),

@@ -86,11 +86,11 @@ def accept_invitation(session: Session, user: User, token: str) -> OrganizationR
     """Admit `user`. A repeat by the same user succeeds, since its response can be lost."""
     member = _get_invited_member(session, token, accepted_by=user.id)
     if member.user_id is None:
-        _admit_user(session, user, member)
+        _activate_member(session, user, member)
     return build_organization_response(session.get_one(Organization, member.org_id), member.role)
 
 
-def _admit_user(session: Session, user: User, member: Member) -> None:
+def _activate_member(session: Session, user: User, member: Member) -> None:
     if members.find_member(session, member.org_id, user.id):
         raise ConflictError("already_member", f"User {user.id} is a member of {member.org_id}.")
     check_organization_limit(session, user.id)

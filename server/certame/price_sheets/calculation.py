@@ -118,8 +118,8 @@ def _apply_lot_bid(lines: Sequence[SheetLine], bid: LotValues, limit: int | None
 
 
 def _set_totals(line: SheetLine) -> None:
-    line.initial_total = _multiply(line.quantity, line.initial_price)
-    line.total = _multiply(line.quantity, line.price)
+    line.initial_total = _compute_line_total(line.quantity, line.initial_price)
+    line.total = _compute_line_total(line.quantity, line.price)
     line.awarded_total = _compute_awarded_total(line)
     cost = _get_cost(line)
     if line.total is not None and line.quantity and cost is not None:
@@ -141,7 +141,7 @@ def _compute_awarded_total(line: SheetLine) -> Decimal | None:
         quantity, price = line.quantity, line.price
     else:
         return None
-    return _multiply(line.awarded_quantity or quantity, line.awarded_unit_price or price)
+    return _compute_line_total(line.awarded_quantity or quantity, line.awarded_unit_price or price)
 
 
 def _find_item_warnings(line: SheetLine) -> Iterator[LineWarning]:
@@ -188,34 +188,34 @@ def _summarize_lot(lines: Sequence[SheetLine], bid: LotValues) -> SheetLot:
 def _add_lines(lines: Sequence[SheetLine]) -> Totals:
     priced_count = sum(line.total is not None for line in lines)
     costed_lines = [line for line in lines if line.profit is not None]
-    profit = _add(line.profit for line in costed_lines) if costed_lines else None
+    profit = _sum_amounts(line.profit for line in costed_lines) if costed_lines else None
     return Totals(
         line_count=len(lines),
         priced_line_count=priced_count,
-        estimated_total=_add_complete(lines, "estimated_unit_price"),
-        minimum_total=_add_complete(lines, "minimum_price"),
-        break_even_total=_add_complete(lines, "break_even_price"),
-        initial_total=_add(line.initial_total for line in lines),
-        total=_add(line.total for line in lines),
+        estimated_total=_sum_complete_totals(lines, "estimated_unit_price"),
+        minimum_total=_sum_complete_totals(lines, "minimum_price"),
+        break_even_total=_sum_complete_totals(lines, "break_even_price"),
+        initial_total=_sum_amounts(line.initial_total for line in lines),
+        total=_sum_amounts(line.total for line in lines),
         profit=profit,
-        profit_percent=_compute_percent(profit, _add(line.total for line in costed_lines)),
+        profit_percent=_compute_percent(profit, _sum_amounts(line.total for line in costed_lines)),
         uncosted_line_count=priced_count - len(costed_lines),
         warning_line_count=sum(bool(line.warnings) for line in lines),
-        awarded_total=_add(line.awarded_total for line in lines),
+        awarded_total=_sum_amounts(line.awarded_total for line in lines),
     )
 
 
-def _add(values: Iterable[Decimal | None]) -> Decimal:
+def _sum_amounts(values: Iterable[Decimal | None]) -> Decimal:
     return sum(filter(None, values), ZERO)
 
 
-def _add_complete(lines: Sequence[SheetLine], price_field: str) -> Decimal | None:
+def _sum_complete_totals(lines: Sequence[SheetLine], price_field: str) -> Decimal | None:
     """Return the total of `lines` at the price in `price_field`, or None if a line lacks it."""
-    totals = [_multiply(line.quantity, getattr(line, price_field)) for line in lines]
-    return _add(totals) if totals and all(total is not None for total in totals) else None
+    totals = [_compute_line_total(line.quantity, getattr(line, price_field)) for line in lines]
+    return _sum_amounts(totals) if totals and all(total is not None for total in totals) else None
 
 
-def _multiply(quantity: Decimal | None, unit_price: Decimal | None) -> Decimal | None:
+def _compute_line_total(quantity: Decimal | None, unit_price: Decimal | None) -> Decimal | None:
     return None if quantity is None or unit_price is None else compute_total(quantity, unit_price)
 
 

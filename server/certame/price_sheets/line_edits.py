@@ -71,7 +71,7 @@ def _collect_values(
 def _list_portal_values(
     line: PriceLine, item_values: dict[str, Any], copied_item: dict[str, Any]
 ) -> dict[str, Any]:
-    """Return only what the portal changed, so that a user's wording survives a new quantity."""
+    """Return only the fields that the portal changed, so that a user's other edits are kept."""
     old_item = line.copied_item or {}
     return {"copied_item": copied_item} | {
         name: value

@@ -55,14 +55,14 @@ class Match(NamedTuple):
 def choose_comparables(
     product: Product, candidates: list[Candidate], today: date
 ) -> list[WeightedComparable]:
-    """Return the closest candidates, heaviest first."""
+    """Return the closest candidates, by descending weight."""
     description = parse_description(" ".join(product.terms))
     matches = [_match_product(product, description, candidate) for candidate in candidates]
     min_likeness = _find_cutoff((match.likeness for match in matches), MIN_LIKENESS_SHARE)
     weighed = [
         _weigh_match(product, each, today) for each in matches if each.likeness > min_likeness
     ]
-    comparables = _lighten_repeated_purchases(weighed)
+    comparables = _downweight_repeated_purchases(weighed)
     min_weight = max(
         _find_cutoff((each.weight for each in comparables), MIN_WEIGHT_SHARE), MIN_WEIGHT
     )
@@ -74,16 +74,18 @@ def _find_cutoff(values: Iterable[float], share: float) -> float:
     return min(nlargest(MIN_COMPARABLE_COUNT, values), default=0) * share
 
 
-def _lighten_repeated_purchases(comparables: list[WeightedComparable]) -> list[WeightedComparable]:
-    """The items of one purchase share their bidders, and a reserved quota repeats its item."""
+def _downweight_repeated_purchases(
+    comparables: list[WeightedComparable],
+) -> list[WeightedComparable]:
+    """Drop a purchase's repeated prices and reduce its other weights: they are correlated."""
     prices_by_purchase: dict[object, set[float]] = defaultdict(set)
-    lightened = []
+    reweighted = []
     for comparable in sorted(comparables, key=_get_sort_key):
         prices = prices_by_purchase[comparable.candidate.purchase_key]
         if comparable.candidate.price not in prices:
             prices.add(comparable.candidate.price)
-            lightened.append(comparable._replace(weight=comparable.weight / len(prices)))
-    return lightened
+            reweighted.append(comparable._replace(weight=comparable.weight / len(prices)))
+    return reweighted
 
 
 def _get_sort_key(comparable: WeightedComparable) -> tuple[float, int]:

@@ -97,7 +97,7 @@ class PriceTerm(Base):
 
     # Byte order lets the index find the terms that start with a prefix.
     term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
-    # A weight rather than a census: an award counts again each time that it is indexed.
+    # A weight, not an exact count: an award counts again each time that it is indexed.
     award_count: Mapped[int] = mapped_column(BigInteger)
 
 

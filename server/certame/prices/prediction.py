@@ -21,7 +21,7 @@ OTHER_MODALITY_FACTOR = 0.25
 TOTAL_VALUE_EXPONENT = 0.35
 # The weight of a comparable's discount, as a share of that of its price.
 OWN_DISCOUNT_SHARE = 0.25
-# Light comparables that agree may do so by chance, so their spread starts from this one.
+# Low-weight comparables can agree by chance, so this is the prior of their spread.
 PRIOR_SPREAD = 0.8
 PRIOR_WEIGHT = 3.0
 MAX_SPREAD = 0.43

@@ -49,7 +49,9 @@ def resolve_query(session: Session, text: str) -> PriceQuery:
         for condition in (has_terms & is_product, has_terms):
             if session.scalar(select(exists().where(condition))):
                 is_changed = terms != typed_terms
-                return PriceQuery(condition, _spell(session, terms, text) if is_changed else None)
+                return PriceQuery(
+                    condition, _restore_spelling(session, terms, text) if is_changed else None
+                )
     return PriceQuery(false())
 
 
@@ -94,7 +96,7 @@ def _list_options(session: Session, term: str, award_count: int) -> list[str]:
     return [term, *replacements]
 
 
-def _spell(session: Session, terms: list[str], typed_text: str) -> str:
+def _restore_spelling(session: Session, terms: list[str], typed_text: str) -> str:
     """Return `terms`, which are comparison keys, as the user or an award wrote them."""
     award_id = select(PriceObservation.award_id).where(
         PriceObservation.search_terms.contains(terms)

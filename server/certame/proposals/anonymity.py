@@ -11,7 +11,7 @@ REDACTION = "[omitido]"
 LEGAL_FORM_WORDS = frozenset(
     {"ltda", "limitada", "me", "epp", "mei", "eireli", "slu", "s", "a", "sa", "cia", "ss"}
 )
-# They say what a company does, and so tell none apart.
+# These describe a company's activity, and so do not identify it.
 GENERIC_WORDS = (
     LEGAL_FORM_WORDS
     | STOP_WORDS

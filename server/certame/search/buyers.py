@@ -44,7 +44,7 @@ def find_buyers(session: Session, text: str) -> list[Buyer]:
     cnpjs = [cnpj for cnpj, _ in counts.most_common(MAX_BUYER_COUNT // MIN_OPTION_COUNT)]
     # An agency that has the words in its own name comes before one that only has a unit with them.
     cnpjs.sort(key=lambda cnpj: not _names_agency(text, units_by_cnpj[cnpj][0]))
-    # The agencies share the list, so that the units of the first do not crowd out the others.
+    # The agencies share the list, so that the units of the first do not displace the others.
     option_count = MAX_BUYER_COUNT // max(len(cnpjs), 1)
     return [buyer for cnpj in cnpjs for buyer in _list_options(units_by_cnpj[cnpj])[:option_count]]
 

@@ -13,5 +13,5 @@ class SearchWord(Base):
     token: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     # In lowercase, with its accents.
     spelling: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
-    # A weight rather than a census: a notice counts again each time that it is indexed.
+    # A weight, not an exact count: a notice counts again each time that it is indexed.
     notice_count: Mapped[int] = mapped_column(BigInteger)

@@ -13,7 +13,7 @@ from certame.search.tsqueries import Operand
 LEADING_CONTEXT_LENGTH = 16
 MAX_SNIPPET_LENGTH = 120
 
-# A document can have 50,000 lexemes. Marking the wanted ones with a weight and keeping that weight
+# A document can have 50,000 lexemes. Marking the queried ones with a weight and keeping that weight
 # is the only way to read their positions without unnesting them all.
 SELECT_POSITIONS = text("""
     SELECT notices.id, parts.number, entries.lexeme, entries.positions

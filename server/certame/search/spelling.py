@@ -21,7 +21,7 @@ from certame.search.vocabulary import WordUsage, fetch_prefix_usages, fetch_usag
 MIN_WORD_LENGTH = 4
 MAX_WORD_LENGTH = 30
 MAX_CHANGED_WORD_COUNT = 4
-# A shorter word has many valid neighbors.
+# A shorter word is one edit away from many valid words.
 MIN_LONG_WORD_LENGTH = 9
 # A word in this many notices is spelled as notices spell it.
 MIN_COMMON_NOTICE_COUNT = 200

@@ -11,7 +11,7 @@ from certame.spreadsheets.tables import MAX_COLUMN_COUNT
 
 def iterate_records(text: str, delimiter: str) -> Iterator[list[str]]:
     lines = io.StringIO(text, newline="")
-    # Without strict, a stray quote would silently merge the following rows into one cell.
+    # Without strict, an unclosed quote would silently merge the following rows into one cell.
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     while True:
         record_offset = lines.tell()

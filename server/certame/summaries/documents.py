@@ -15,7 +15,7 @@ from certame.summaries.schemas import FileStatus, ReadingProgress, TenderFile
 from certame.summaries.source_files import SourceFile, describe_attachment, open_attachment
 
 MAX_DOWNLOAD_COUNT = 20
-# Each role has its own limits, so that long annexes never crowd out an edital or an amendment.
+# Each role has its own limits, so that long annexes never displace an edital or an amendment.
 MAX_PAGE_COUNT = 400
 TIMEOUT_SECONDS_BY_ROLE = {FileRole.EDITAL: 900, FileRole.AMENDMENT: 300, FileRole.ANNEX: 240}
 READING_ORDER = (FileRole.EDITAL, FileRole.AMENDMENT, FileRole.ANNEX)

@@ -1,4 +1,4 @@
-"""Tells the role of a file in a tender from its name, its type on the portal and its heading."""
+"""Infers the role of a file in a tender from its name, its type on the portal and its heading."""
 
 import re
 from urllib.parse import unquote
@@ -46,18 +46,18 @@ HEADING_PATTERNS = {**ROLE_PATTERNS, FileRole.OTHER: f"{PLANNING}|{PROCEEDING_HE
 
 
 def classify_attachment(title: str, portal_type: str | None) -> FileRole | None:
-    """Return the attachment's role, or None if its labels do not tell."""
+    """Return the attachment's role, or None if its labels do not determine it."""
     name = _fold_name(title)
     type_role = classify_name(portal_type or "")
     role = classify_name(title)
     if type_role is FileRole.EDITAL:
         # The title often names the object, which can be a study, a report or a risk analysis.
-        is_other = (role is FileRole.AMENDMENT and not _search(REISSUE, name)) or (
+        is_other = (role is FileRole.AMENDMENT and not _search_name(REISSUE, name)) or (
             role in (FileRole.MINUTES, FileRole.OTHER)
             and _find_leading_role(name.lstrip("0123456789 "), ROLE_PATTERNS) is role
         )
         return role if is_other else FileRole.EDITAL
-    if portal_type and role is FileRole.EDITAL and not _search(REISSUE, name):
+    if portal_type and role is FileRole.EDITAL and not _search_name(REISSUE, name):
         # Agencies file every kind of paper under the edital's number: "Edital 12 - Parecer".
         remainder = name.partition("edital")[2].lstrip("0123456789 ")
         return _find_leading_role(remainder, ROLE_PATTERNS) or _find_result_role(name) or role
@@ -67,20 +67,24 @@ def classify_attachment(title: str, portal_type: str | None) -> FileRole | None:
 def classify_name(file_name: str) -> FileRole | None:
     """Return the role that the name states, or None. Of several, the first one counts."""
     name = _fold_name(file_name)
-    matches = {role: _search(pattern, name) for role, pattern in ROLE_PATTERNS.items()}
+    matches = {role: _search_name(pattern, name) for role, pattern in ROLE_PATTERNS.items()}
     starts = {role: match.start() for role, match in matches.items() if match}
     role = min(starts, key=starts.__getitem__, default=None)
-    if role is FileRole.EDITAL and _search(REISSUE, name):
+    if role is FileRole.EDITAL and _search_name(REISSUE, name):
         return FileRole.EDITAL
     if role in (FileRole.EDITAL, FileRole.ANNEX) and FileRole.AMENDMENT in starts:
         return FileRole.AMENDMENT
-    if role is FileRole.OTHER and _search(PLANNING, name):
+    if role is FileRole.OTHER and _search_name(PLANNING, name):
         # A file that joins the planning study to the tender is read.
-        if _search(rf"(?<!\bd[eo] )(?<!\bao )(?:{EDITAL})", name):
+        if _search_name(rf"(?<!\bd[eo] )(?<!\bao )(?:{EDITAL})", name):
             return FileRole.EDITAL
-        if _search(rf"(?<!\bd[eo] )(?<!\bao )(?:{TERMS_OF_REFERENCE})", name):
+        if _search_name(rf"(?<!\bd[eo] )(?<!\bao )(?:{TERMS_OF_REFERENCE})", name):
             return FileRole.ANNEX
-    if role is FileRole.ANNEX and _search(PLANNING, name) and not _search(TERMS_OF_REFERENCE, name):
+    if (
+        role is FileRole.ANNEX
+        and _search_name(PLANNING, name)
+        and not _search_name(TERMS_OF_REFERENCE, name)
+    ):
         return FileRole.OTHER
     return role
 
@@ -97,9 +101,9 @@ def classify_heading(first_page_text: str) -> FileRole | None:
 
 
 def _find_result_role(name: str) -> FileRole | None:
-    if _search(MINUTES, name):
+    if _search_name(MINUTES, name):
         return FileRole.MINUTES
-    return FileRole.OTHER if _search(PROCEEDINGS, name) else None
+    return FileRole.OTHER if _search_name(PROCEEDINGS, name) else None
 
 
 def _find_leading_role(text: str, patterns: dict[FileRole, str]) -> FileRole | None:
@@ -107,7 +111,7 @@ def _find_leading_role(text: str, patterns: dict[FileRole, str]) -> FileRole | N
     return next(roles, None)
 
 
-def _search(pattern: str, name: str) -> re.Match[str] | None:
+def _search_name(pattern: str, name: str) -> re.Match[str] | None:
     return re.search(rf"\b(?:{pattern})\b", name)
 
 

@@ -58,7 +58,7 @@ def _award_items(
     ).all()
     lines = session.scalars(select(PriceLine).filter_by(opportunity_id=card.id)) if card else []
     bid_prices = {line.item_number: line.unit_price for line in lines}
-    rivals = [choose_supplier(random, SECTOR_BY_OBJECT[notice.object]) for _ in range(2)]
+    competitors = [choose_supplier(random, SECTOR_BY_OBJECT[notice.object]) for _ in range(2)]
     result_date = min(get_brasilia_date(notice.proposal_deadline) + timedelta(days=2), get_today())
     records = []
     for item in items:
@@ -66,7 +66,7 @@ def _award_items(
         if is_won and is_won_item(item.number):
             winner = _build_own_supplier(session, card)
         else:
-            winner, price = random.choice(rivals), price * random.randint(90, 98) / 100
+            winner, price = random.choice(competitors), price * random.randint(90, 98) / 100
         fields = {"valorUnitarioHomologado": f"{price:.2f}", "dataResultado": str(result_date)}
         records.append({"numeroItem": item.number} | winner.build_fields() | fields)
     publish_results(session, notice.id, records)

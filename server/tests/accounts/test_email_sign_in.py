@@ -129,7 +129,7 @@ def test_first_magic_link_with_the_password_keeps_it_and_the_other_sign_ins(clie
     assert sign_in(client).status_code == 200
 
 
-def test_wrong_password_does_not_use_up_the_magic_link(client, request_token):
+def test_wrong_password_does_not_consume_the_magic_link(client, request_token):
     sign_up(client)
     token = request_token("magic-link")
 

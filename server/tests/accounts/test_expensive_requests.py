@@ -12,7 +12,7 @@ from tests.faults.synchronization import TIMEOUT_SECONDS
 from tests.responses import get_error
 
 # More than the process has database connections.
-FLOOD_SIZE = 20
+REQUEST_COUNT = 20
 
 
 def post_preview(client, actor):
@@ -27,7 +27,7 @@ def test_user_over_the_hourly_limit_is_refused(client, settings, owner, analyst)
     assert post_preview(client, analyst).status_code == 200
 
 
-def test_flood_of_previews_does_not_hold_up_another_user(
+def test_concurrent_previews_do_not_block_another_user(
     concurrent_client, owner, other_owner, monkeypatch
 ):
     has_started, may_finish = Event(), Event()
@@ -40,16 +40,18 @@ def test_flood_of_previews_does_not_hold_up_another_user(
         return preview_rule(session, ai, org_id, request)
 
     monkeypatch.setattr(preview, "preview_rule", stall_owner_preview)
-    with ThreadPoolExecutor(FLOOD_SIZE) as executor:
-        flood = [executor.submit(post_preview, concurrent_client, owner) for _ in range(FLOOD_SIZE)]
+    with ThreadPoolExecutor(REQUEST_COUNT) as executor:
+        previews = [
+            executor.submit(post_preview, concurrent_client, owner) for _ in range(REQUEST_COUNT)
+        ]
         has_started.wait(TIMEOUT_SECONDS)
 
         other_status = post_preview(concurrent_client, other_owner).status_code
-        finished_count = sum(request.done() for request in flood)
+        finished_count = sum(request.done() for request in previews)
         may_finish.set()
 
     assert (other_status, finished_count) == (200, 0)
-    assert {request.result().status_code for request in flood} == {200}
+    assert {request.result().status_code for request in previews} == {200}
 
 
 def test_threads_switch_faster_only_during_an_expensive_request(client, owner, monkeypatch):

@@ -30,7 +30,7 @@ def test_refresh_token_expires_after_sixty_days(client, running_clock):
     assert refresh_tokens(client, tokens).status_code == 401
 
 
-def test_refresh_token_survives_repeated_lost_responses(client):
+def test_refresh_token_stays_valid_after_repeated_lost_responses(client):
     tokens = sign_up(client).json()
 
     assert [refresh_tokens(client, tokens).status_code for _ in range(3)] == [200, 200, 200]

@@ -144,7 +144,7 @@ def test_reads_of_one_address_are_limited(client, url):
     assert statuses[-2:] == [200, 429]
 
 
-def test_reads_of_unknown_addresses_are_limited_apart(client, url):
+def test_reads_of_unknown_addresses_have_a_separate_limit(client, url):
     numbers = range(UNKNOWN_TOKEN_LIMIT.max_attempt_count + 1)
 
     statuses = [client.get(f"/calendars/{number}.ics").status_code for number in numbers]

@@ -172,7 +172,7 @@ def test_parallel_workers_send_each_push_once(services, session, owner, analyst)
     assert len(services.push.sent_messages) == 100
 
 
-def test_dead_token_is_dropped(services, session, owner):
+def test_invalid_token_is_deleted(services, session, owner):
     services.push.outcome = PushOutcome.INVALID_TOKEN
     store_alerts(session, owner.org_id)
 

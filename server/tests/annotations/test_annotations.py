@@ -101,7 +101,7 @@ def test_concurrent_resends_store_one_annotation(concurrent_client, owner):
     assert list_thread_bodies(concurrent_client, owner) == [["once"]]
 
 
-def test_resend_does_not_revive_a_deleted_annotation(client, owner):
+def test_resend_does_not_restore_a_deleted_annotation(client, owner):
     annotation_id = create_annotation_id(client, owner)
     client.delete(f"/annotations/{annotation_id}", headers=owner.headers)
 
@@ -137,7 +137,7 @@ def test_only_the_author_changes_an_annotation(client, owner, analyst, other_own
     assert status_codes == [403, 404]
 
 
-def test_replies_survive_a_deleted_parent(client, owner, analyst):
+def test_deleting_a_parent_keeps_its_replies(client, owner, analyst):
     parent_id = create_annotation_id(client, owner, "parent")
     post_annotation(client, analyst, "before", parent_id=parent_id)
 
@@ -148,7 +148,7 @@ def test_replies_survive_a_deleted_parent(client, owner, analyst):
     assert get_page(client, owner)["annotation_count"] == 2
 
 
-def test_annotation_survives_its_authors_account(session, client, owner, analyst):
+def test_deleting_an_account_keeps_its_annotation(session, client, owner, analyst):
     post_annotation(client, analyst, "kept")
 
     session.execute(delete(User).where(User.id == analyst.user_id))

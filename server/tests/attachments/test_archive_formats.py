@@ -56,7 +56,7 @@ def test_truncated_archive_is_reported(build_archive):
     assert list_archive(content[: len(content) // 2]).omissions == {None: "damaged"}
 
 
-def test_entries_with_one_name_are_told_apart():
+def test_entries_with_one_name_get_unique_paths():
     content = build_zip({"a.txt": b"1", "b.txt": b"2"}).replace(b"b.txt", b"a.txt")
 
     assert read_entries(list_archive(content)) == {"a.txt": b"1", "1/a.txt": b"2"}

@@ -52,7 +52,9 @@ def test_resend_does_not_undo_a_later_move(client, owner, analyst, card):
 
 
 @pytest.mark.parametrize("is_latest_first", [True, False])
-def test_latest_move_wins_and_only_the_loser_is_told(client, owner, analyst, card, is_latest_first):
+def test_latest_move_wins_and_only_the_loser_is_notified(
+    client, owner, analyst, card, is_latest_first
+):
     moves = [(owner, "preparing", 5), (analyst, "analysis", 10)]
 
     for actor, stage, minutes_ago in moves if is_latest_first else reversed(moves):

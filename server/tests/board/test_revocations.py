@@ -29,7 +29,7 @@ def test_second_run_drops_nothing(session, card):
     assert revoke_notice(session, card["notice_id"]) == []
 
 
-def test_awarded_card_survives_revocation(client, session, owner, card):
+def test_revocation_keeps_an_awarded_card(client, session, owner, card):
     post_move(client, owner, card, "awarded", awarded_value="100")
 
     revoke_notice(session, card["notice_id"])

@@ -1,4 +1,4 @@
-"""No value or reason that a user typed vanishes in a conflict."""
+"""No value or reason that a user typed is lost in a conflict."""
 
 import pytest
 
@@ -94,7 +94,7 @@ def test_older_move_to_submitted_is_refused_when_the_bid_was_cleared_later(clien
     assert get_card(client, owner, card)["stage"] == "monitoring"
 
 
-def test_editor_is_told_when_a_later_move_replaces_an_unseen_bid(client, owner, analyst, card):
+def test_editor_is_notified_when_a_later_move_replaces_an_unseen_bid(client, owner, analyst, card):
     patch_card(client, analyst, card, bid_value="91000")
 
     post_move(client, owner, card, "submitted", bid_value="97500")

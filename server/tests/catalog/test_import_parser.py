@@ -182,7 +182,7 @@ def test_product_without_a_price_is_kept():
         ('"Balde', "Balde"),
     ],
 )
-def test_stray_quote_loses_no_row(cell, expected_name):
+def test_unbalanced_quote_loses_no_row(cell, expected_name):
     text = f'"Código";"Descrição";"Unidade"\n"1";{cell};UN\n"2";"Trena";"UN"\n'
 
     assert parse_names(text) == [expected_name, "Trena"]

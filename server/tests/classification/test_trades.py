@@ -20,7 +20,7 @@ def list_sector_ids(text="", **arguments):
         ("carne bovina e suina", ["meat"]),
     ],
 )
-def test_careless_text_names_its_trade(text, expected_ids):
+def test_informal_text_names_its_trade(text, expected_ids):
     assert list_sector_ids(text) == expected_ids
 
 

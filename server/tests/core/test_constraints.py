@@ -18,7 +18,7 @@ def test_every_mapped_constraint_exists(session):
     assert CONFLICT_CODES.keys() - set(names) == set()
 
 
-def test_sign_up_beside_another_with_the_same_address_is_refused(concurrent_client, session):
+def test_concurrent_sign_up_with_the_same_address_is_refused(concurrent_client, session):
     session.add(User(name="Bia", email="bia@example.com"))
     session.flush()
     body = {"name": "Bia", "email": "bia@example.com", "password": "uma senha longa"}
@@ -30,7 +30,7 @@ def test_sign_up_beside_another_with_the_same_address_is_refused(concurrent_clie
     assert get_error(response) == (409, "email_taken")
 
 
-def test_write_beside_the_deletion_of_its_organization_gives_404(concurrent_client, session, owner):
+def test_write_during_the_deletion_of_its_organization_gives_404(concurrent_client, session, owner):
     path = f"/notices/{create_notice(session).id}/annotations"
     session.commit()
     session.execute(delete(Organization))

@@ -16,32 +16,32 @@ def freeze_clock(time_machine):
 
 
 @pytest.fixture
-def travel(time_machine):
+def set_clock(time_machine):
     """Return a context manager that sets the clock to a Brasília time, and then back to NOW."""
 
     @contextmanager
-    def travel(local_time):
+    def set_clock(local_time):
         time_machine.move_to(datetime.fromisoformat(f"{local_time}-03:00"), tick=False)
         yield
         time_machine.move_to(NOW, tick=False)
 
-    return travel
+    return set_clock
 
 
 @pytest.fixture
-def move_card(client, owner, travel):
+def move_card(client, owner, set_clock):
     """Return a function that moves a card at noon of `day`."""
 
     def move_card(card, day, stage, **values):
-        with travel(f"{day}T12:00"):
+        with set_clock(f"{day}T12:00"):
             post_move(client, owner, get_card(client, owner, card), stage, **values)
 
     return move_card
 
 
 @pytest.fixture
-def january_card(client, session, owner, travel):
-    with travel("2027-01-05T12:00"):
+def january_card(client, session, owner, set_clock):
+    with set_clock("2027-01-05T12:00"):
         return add_card(client, session, owner)
 
 

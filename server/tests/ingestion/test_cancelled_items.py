@@ -23,7 +23,7 @@ CANCELLED = {"situacaoCompraItem": 3}
 def publish_items(services, session, pncp, fetch_details):
     payloads = iter([build_pncp_notice(), build_pncp_update()])
 
-    def publish(*items):
+    def publish_items(*items):
         pncp.subresources["itens"] = list(items)
         pncp.notices = [next(payloads) | {"objetoCompra": "Materiais diversos"}]
         store_payloads(session, *pncp.notices)
@@ -32,7 +32,7 @@ def publish_items(services, session, pncp, fetch_details):
         match_pending_notices(session, services.ai)
         session.commit()
 
-    return publish
+    return publish_items
 
 
 def test_cancelled_item_is_listed_and_marked(client, owner, publish_items):

@@ -137,7 +137,7 @@ def test_boarded_then_matched_notices_are_fetched_first(session, owner):
     assert [notice.number for _, notice in claims[:2]] == ["30/2027", "20/2027"]
 
 
-def test_claim_of_a_dead_worker_expires(session, clock):
+def test_claim_of_a_killed_worker_expires(session, clock):
     assert [len(claim_fetches(session, "pncp")) for _ in range(2)] == [1, 0]
 
     clock.shift(timedelta(minutes=5))

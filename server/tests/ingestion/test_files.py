@@ -24,7 +24,7 @@ ERRATA = build_pncp_file(2, titulo="Errata", dataPublicacaoPncp="2027-01-11T11:0
 def publish_files(session, pncp, fetch_details, clock):
     """Return a function that lists `files` at the portal, and runs the jobs."""
 
-    def publish(*files, notices=None):
+    def publish_files(*files, notices=None):
         clock.shift(1)
         pncp.subresources["arquivos"] = list(files)
         updated_at = {"dataAtualizacaoGlobal": get_now().isoformat()}
@@ -34,8 +34,8 @@ def publish_files(session, pncp, fetch_details, clock):
         process_notice_events(session)
         session.commit()
 
-    publish(EDITAL)
-    return publish
+    publish_files(EDITAL)
+    return publish_files
 
 
 @pytest.fixture
@@ -104,19 +104,25 @@ def test_ruling_on_a_challenge_is_a_new_file(session, card, publish_files):
 
 
 def test_file_that_both_records_of_a_tender_publish_alerts_once(session, card, publish_files):
-    twins = [build_pncp_notice(), build_pncp_notice(2, numeroCompra="1", valorTotalEstimado=1000)]
-    publish_files(EDITAL, notices=twins)
+    duplicates = [
+        build_pncp_notice(),
+        build_pncp_notice(2, numeroCompra="1", valorTotalEstimado=1000),
+    ]
+    publish_files(EDITAL, notices=duplicates)
 
-    publish_files(EDITAL, ERRATA, notices=twins)
+    publish_files(EDITAL, ERRATA, notices=duplicates)
 
     assert list_alerts(session) == [("Novo arquivo", "Errata", "2")]
 
 
 def test_timeline_has_the_new_file_of_an_unlisted_record(session, client, owner, publish_files):
-    twins = [build_pncp_notice(), build_pncp_notice(2, numeroCompra="1", valorTotalEstimado=1000)]
-    publish_files(EDITAL, notices=twins)
+    duplicates = [
+        build_pncp_notice(),
+        build_pncp_notice(2, numeroCompra="1", valorTotalEstimado=1000),
+    ]
+    publish_files(EDITAL, notices=duplicates)
 
-    publish_files(EDITAL, ERRATA, notices=twins[1:])
+    publish_files(EDITAL, ERRATA, notices=duplicates[1:])
 
     notice = client.get(f"/notices/{build_control_number()}", headers=owner.headers).json()
     event = notice["events"][-1]

@@ -133,7 +133,7 @@ def test_notice_of_compras_gov_gets_its_lots_and_results(session, compras_gov, r
     assert [award.unit_price for award in list_awards(session)] == [2]
 
 
-def test_copy_does_not_bring_back_a_result_that_pncp_cancelled(session, pncp, compras_gov, run_job):
+def test_copy_does_not_restore_a_result_that_pncp_cancelled(session, pncp, compras_gov, run_job):
     store_payloads(session, build_pncp_notice(valorTotalHomologado=20))
     pncp.subresources["itens"] = [build_pncp_item(temResultado=True)]
     pncp.results[1, 1] = [build_pncp_result(situacaoCompraItemResultadoId=2)]

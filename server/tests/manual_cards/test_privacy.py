@@ -94,13 +94,13 @@ def test_jobs_leave_a_quotation_without_a_challenge_deadline(session, create_car
 
 def test_equal_portal_notice_is_not_joined_with_it(session, create_card):
     store_payloads(session, build_pncp_notice(1))
-    twin = session.scalars(select(Notice)).one()
+    portal_notice = session.scalars(select(Notice)).one()
     card = create_card(
-        title=twin.object,
-        number=twin.number,
-        municipality_code=twin.municipality_code,
-        estimated_value=f"{twin.estimated_value:.2f}",
-        proposal_deadline=twin.proposal_deadline.isoformat(),
+        title=portal_notice.object,
+        number=portal_notice.number,
+        municipality_code=portal_notice.municipality_code,
+        estimated_value=f"{portal_notice.estimated_value:.2f}",
+        proposal_deadline=portal_notice.proposal_deadline.isoformat(),
     )
 
     store_payloads(session, build_pncp_notice(2, numeroCompra="1"))

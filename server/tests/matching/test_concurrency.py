@@ -113,7 +113,7 @@ def test_worker_removes_what_a_batch_matched_with_the_earlier_rule(
 
 
 @pytest.mark.parametrize("model_name", ["rule", "organization"])
-def test_batch_survives_a_deletion(
+def test_batch_succeeds_during_a_deletion(
     services,
     session,
     owner,

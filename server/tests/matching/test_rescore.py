@@ -72,7 +72,7 @@ def test_request_made_during_a_rescore_stays_pending(services, session, owner, r
     assert session.get(Organization, owner.org_id).is_rescore_pending
 
 
-def test_dismissed_match_is_not_revived(client, owner, rule, post_rule, fetch_feed):
+def test_dismissed_match_stays_dismissed(client, owner, rule, post_rule, fetch_feed):
     match_id = fetch_feed()[0]["id"]
     client.patch(f"/matches/{match_id}", json={"state": "dismissed"}, headers=owner.headers)
 

@@ -77,7 +77,7 @@ def test_opening_a_match_ends_its_mark_within_the_visit(add_match, post_views, l
     assert list_unseen_ids(visit_id=VISIT_ID) == []
 
 
-def test_marking_all_spares_a_later_match(client, owner, add_match, list_unseen_ids):
+def test_marking_all_skips_a_later_match(client, owner, add_match, list_unseen_ids):
     add_match("listed")
     listed_at = client.get("/matches", headers=owner.headers).json()["listed_at"]
     add_match("later")

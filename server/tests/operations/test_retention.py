@@ -81,7 +81,7 @@ def test_tender_with_an_award_under_another_record_is_kept(
     session, create_old_notice, count_kept_items
 ):
     notice = create_old_notice()
-    twin = create_duplicate(session, notice.id, fetched_at=notice.fetched_at, status="closed")
-    create_award(session, purchase_id=twin.id)
+    duplicate = create_duplicate(session, notice.id, fetched_at=notice.fetched_at, status="closed")
+    create_award(session, purchase_id=duplicate.id)
 
     assert count_kept_items() == 1

@@ -27,9 +27,9 @@ def card(session, owner, notice):
 
 
 @pytest.fixture
-def publish(session, notice):
-    def publish(*results):
+def publish_item_results(session, notice):
+    def publish_item_results(*results):
         publish_results(session, notice.id, list(results))
         session.commit()
 
-    return publish
+    return publish_item_results

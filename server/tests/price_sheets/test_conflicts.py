@@ -1,4 +1,4 @@
-"""Edits that are resent, made from a stale screen, or made beside a teammate."""
+"""Edits that are resent, made from a stale screen, or made concurrently with a teammate."""
 
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4

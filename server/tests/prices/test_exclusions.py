@@ -67,7 +67,7 @@ def test_exclusion_does_not_reach_another_organization(
     assert response.json()["items"][0]["comparable_count"] == 4
 
 
-def test_exclusion_survives_a_change_of_the_listed_notice(
+def test_exclusion_persists_when_the_listed_notice_changes(
     session, item, award_ids, send_exclusion, get_price
 ):
     send_exclusion("PUT", award_ids[0])

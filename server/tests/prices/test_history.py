@@ -25,7 +25,7 @@ def test_little_history_keeps_the_default_calibration(session):
     assert calibrate_ranges(session, get_today()) == Calibration()
 
 
-def test_ranges_widen_after_prices_surprised(services, session, get_price):
+def test_ranges_widen_after_large_prediction_errors(services, session, get_price):
     store_month(session, days_ago=60, deviation=0.05)
     store_month(session, days_ago=10, deviation=0.3)
     item = create_item(session)

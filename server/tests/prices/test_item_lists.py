@@ -101,12 +101,21 @@ def test_opening_an_item_drops_a_cancelled_award_from_its_listed_price(
 
 
 @pytest.mark.parametrize("follow_notice", [create_match, create_opportunity])
-def test_worker_prices_followed_items_and_renews_them(services, session, owner, follow_notice):
+def test_worker_prices_followed_items(services, session, owner, follow_notice):
     grant_premium(session, owner.org_id)
     follow_notice(session, owner.org_id, create_item(session).notice_id)
     store_awards(session, ["2.00"] * 2)
+
     price_followed_notices(services.session_factory)
+
     assert list_stored_counts(session) == [2]
+
+
+def test_worker_refreshes_a_price_when_the_history_grows(services, session, owner):
+    grant_premium(session, owner.org_id)
+    create_match(session, owner.org_id, create_item(session).notice_id)
+    store_awards(session, ["2.00"] * 2)
+    price_followed_notices(services.session_factory)
 
     store_awards(session, ["2.00"] * 2)
     price_followed_notices(services.session_factory)

@@ -23,7 +23,7 @@ def test_secret_estimate_is_priced_from_the_comparables(session, get_price):
     assert (price["prediction"]["basis"], price["comparable_count"]) == ("comparables", 3)
 
 
-def test_stray_price_does_not_move_the_prediction(session, get_price):
+def test_outlier_does_not_change_the_prediction(session, get_price):
     store_awards(session, ["2.00"] * 6 + ["48.00"])
 
     assert get_price(create_item(session))["prediction"]["price"] == "2.00"

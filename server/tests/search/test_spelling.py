@@ -36,7 +36,7 @@ def test_other_words_choose_between_two_corrections(session, search_ids):
     assert search_ids("nadeira serrada") == ["expected"]
 
 
-def test_correction_beats_a_completion_that_is_itself_mistyped(session, search):
+def test_correction_takes_precedence_over_a_mistyped_completion(session, search):
     create_notice(session, object="Materiais odontológiocos")
     for _ in range(9):
         create_notice(session, object="Material odontológico")
@@ -63,7 +63,7 @@ def test_quoted_and_valid_words_are_not_corrected(session, search, query_text):
 
 
 @pytest.mark.parametrize("query_text", ["cadera", "cadei"])
-def test_exact_spelling_is_the_way_back(session, search_ids, query_text):
+def test_exact_spelling_disables_the_correction(session, search_ids, query_text):
     create_notice(session, object="Cadeira")
 
     assert search_ids(query_text, is_spelling_exact=True) == []

@@ -75,7 +75,7 @@ def test_second_completion_keeps_the_first(client, owner, analyst, task):
     assert second.json() == first
 
 
-def test_reopened_task_forgets_its_completion(client, owner, task):
+def test_reopening_a_task_clears_its_completion(client, owner, task):
     patch_task(client, owner, task, is_done=True)
 
     assert patch_task(client, owner, task, is_done=False).json() == task
@@ -103,7 +103,7 @@ def test_previous_due_time_can_have_another_offset(client, owner, task):
     assert patch_task(client, owner, task, due_at=None, previous=previous).json()["due_at"] is None
 
 
-def test_edit_does_not_revive_a_deleted_task(client, owner, analyst, card, task):
+def test_edit_does_not_restore_a_deleted_task(client, owner, analyst, card, task):
     delete_task(client, analyst, task)
 
     assert get_error(patch_task(client, owner, task, is_done=True)) == (404, "task_not_found")

@@ -19,7 +19,7 @@ def decrypt_bytes(stored_content, key=KEY, file_key="org/file"):
 
 
 @pytest.mark.parametrize("size", [0, 1, CHUNK_BYTES, CHUNK_BYTES + 1, 2 * CHUNK_BYTES])
-def test_content_survives_a_round_trip(size):
+def test_round_trip_preserves_the_content(size):
     assert decrypt_bytes(encrypt_bytes(b"x" * size)) == b"x" * size
 
 

@@ -1,4 +1,4 @@
-"""Words the portal's fields of a notice."""
+"""Formats the portal's fields of a notice."""
 
 from datetime import datetime
 

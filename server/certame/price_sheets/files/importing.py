@@ -103,7 +103,7 @@ def _remove_repeated_rows(rows: list[FileRow]) -> tuple[list[FileRow], list[RowE
             unique_rows.append(item_rows[0])
         else:
             error = InvalidRowError(RowErrorCode.REPEATED_ITEM, "item_number", number)
-            errors += [error.describe(row.location) for row in item_rows]
+            errors += [error.build_row_error(row.location) for row in item_rows]
     return unique_rows, errors
 
 
@@ -117,7 +117,7 @@ def _compare_rows(
         try:
             plans.append(compare_row(sheet, lines[number], row, imported_fields[number]))
         except InvalidRowError as error:
-            errors.append(error.describe(row.location))
+            errors.append(error.build_row_error(row.location))
     return plans, errors
 
 

@@ -43,7 +43,7 @@ class InvalidRowError(Exception):
         super().__init__(code)
         self.code, self.field, self.value = code, field, value
 
-    def describe(self, location: RowLocation) -> RowError:
+    def build_row_error(self, location: RowLocation) -> RowError:
         value = shorten_text(str(self.value), MAX_REPORTED_VALUE_LENGTH)
         return RowError(**dict(location), code=self.code, field=self.field, value=value)
 
@@ -114,7 +114,7 @@ def _parse_table(table: Table, header: Header, sheet_name: str, parsed_file: Par
                 if name in cells
             }
         except InvalidRowError as error:
-            parsed_file.errors.append(error.describe(location))
+            parsed_file.errors.append(error.build_row_error(location))
         else:
             parsed_file.rows.append(
                 FileRow(location, item_number, cells.get("control", ""), values)
