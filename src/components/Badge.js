@@ -3,6 +3,8 @@ import {getToneColor, radius, spacing, useTheme} from '../styles';
 import Icon from './Icon';
 import Text from './Text';
 
+const BORDER_WIDTH = 1;
+
 export default function Badge({
   label,
   tone = 'primary',
@@ -10,12 +12,16 @@ export default function Badge({
   isUppercase = true,
   style,
 }) {
-  const backgroundColor = useTheme().tones[tone].background;
+  const {colors, tones} = useTheme();
+  const pillColors = {
+    backgroundColor: tones[tone].background,
+    borderColor: colors.badgeBorder,
+  };
   const color = getToneColor(tone);
   // The outer view takes the parent's alignment, so the pill is never stretched.
   return (
     <View style={[styles.container, style]}>
-      <View style={[styles.pill, {backgroundColor}]}>
+      <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={12} color={color} />}
         <Text
           variant="badge"
@@ -37,8 +43,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs - BORDER_WIDTH,
+    paddingHorizontal: spacing.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radius.round,
   },
   label: {flexShrink: 1},

@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 46,
+    paddingVertical: spacing.sm,
   },
   value: {flex: 1},
   chevron: {marginRight: spacing.md},
