@@ -103,7 +103,7 @@ class FakePncp:
         """Answer the next requests for one page of the auctions with `responses`."""
         responses = iter(responses)
 
-        def respond(request, endpoint):
+        def handle_request(request, endpoint):
             query = request.url.params
             is_target = (query["codigoModalidadeContratacao"], query["pagina"]) == (
                 "6",
@@ -111,7 +111,7 @@ class FakePncp:
             )
             return (is_target and next(responses, None)) or self.list_notices(request, endpoint)
 
-        self.list_route.side_effect = respond
+        self.list_route.side_effect = handle_request
 
     def list_requested_pages(self):
         queries = [call.request.url.params for call in self.list_route.calls]

@@ -98,7 +98,7 @@ def _poll_from_cursor(
 def _hold_cursor(
     session_factory: sessionmaker[Session], cursor: PollCursor, query: ListQuery
 ) -> None:
-    """Do not move `cursor`. If the list stays incomplete, leave `query` to a background read."""
+    """Keep `cursor` for MAX_CURSOR_HOLD_DURATION, then leave `query` to a background read."""
     now = get_now()
     cursor.incomplete_since = cursor.incomplete_since or now
     with session_factory.begin() as session:

@@ -1,4 +1,4 @@
-"""Spreads a lot's final bid over its unit prices, for the adjusted proposal."""
+"""Allocates a lot's final bid to its unit prices, for the adjusted proposal."""
 
 from collections.abc import Mapping
 from decimal import Decimal, localcontext
@@ -21,7 +21,7 @@ class LotItem(NamedTuple):
     is_pinned: bool = False
 
 
-def spread_bid(items: Mapping[int, LotItem], bid: Decimal, decimals: int) -> dict[int, Decimal]:
+def allocate_bid(items: Mapping[int, LotItem], bid: Decimal, decimals: int) -> dict[int, Decimal]:
     """Return each item's unit price. None exceeds its cap, and their totals never exceed `bid`."""
     with localcontext(EXACT_CONTEXT):
         items = {
@@ -31,11 +31,11 @@ def spread_bid(items: Mapping[int, LotItem], bid: Decimal, decimals: int) -> dic
             prices = {key: item.cap for key, item in items.items()}
         else:
             pinned_prices = {key: item.cap for key, item in items.items() if item.is_pinned}
-            prices = _spread_around(items, pinned_prices, bid, decimals)
+            prices = _allocate_remaining_bid(items, pinned_prices, bid, decimals)
     return {key: normalize_number(prices[key]) for key in items}
 
 
-def _spread_around(
+def _allocate_remaining_bid(
     items: Mapping[int, LotItem], fixed_prices: dict[int, Decimal], bid: Decimal, decimals: int
 ) -> dict[int, Decimal]:
     """Keep `fixed_prices` unless they take the whole bid, and reduce the other items."""
@@ -49,7 +49,7 @@ def _spread_around(
         key: STEPS[decimals] for key, price in prices.items() if not price and items[key].cap
     }
     if lowest_prices:
-        return _spread_around(items, fixed_prices | lowest_prices, bid, decimals)
+        return _allocate_remaining_bid(items, fixed_prices | lowest_prices, bid, decimals)
     return fixed_prices | prices
 
 

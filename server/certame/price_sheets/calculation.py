@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from decimal import ROUND_HALF_UP, Decimal, localcontext
 
 from certame.core.decimals import count_decimals
-from certame.price_sheets.adjustment import LotItem, spread_bid
+from certame.price_sheets.adjustment import LotItem, allocate_bid
 from certame.price_sheets.models import LineResult
 from certame.price_sheets.pricing import (
     EXACT_CONTEXT,
@@ -112,7 +112,7 @@ def _apply_lot_bid(lines: Sequence[SheetLine], bid: LotValues, limit: int | None
         for line in lines
         for price in (line.estimated_unit_price, line.unit_price, line.final_unit_price)
     ]
-    prices = spread_bid(items, bid.final_total, choose_decimals(limit, typed_prices))
+    prices = allocate_bid(items, bid.final_total, choose_decimals(limit, typed_prices))
     for line in lines:
         line.price = prices.get(line.item_number, line.price)
 

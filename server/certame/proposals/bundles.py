@@ -35,7 +35,7 @@ logger = structlog.get_logger()
 def describe_bundle(session: Session, org_id: UUID, opportunity_id: UUID) -> BundleResponse:
     card = get_opportunity(session, org_id, opportunity_id)
     lines = _build_lines(session, card)
-    file_names = _name_files(lines)
+    file_names = _build_file_names(lines)
     downloads = session.execute(
         select(
             *BundleDownload.__table__.columns,
@@ -69,7 +69,7 @@ def open_bundle(
 ) -> tuple[str, Iterator[bytes]]:
     """Log a download, and return the ZIP's file stem and its chunks."""
     card = get_opportunity(session, member.org_id, opportunity_id, for_update=True)
-    file_names = _name_files(_build_lines(session, card))
+    file_names = _build_file_names(_build_lines(session, card))
     if not file_names:
         raise ConflictError("bundle_empty", f"The checklist of {card.id} has no file.")
     # An open file outlasts its deletion, and an unreadable one fails before the response starts.
@@ -93,7 +93,7 @@ def _build_lines(session: Session, card: Opportunity) -> list[Line]:
     return builder.build_lines(card, card.notice.proposal_deadline)
 
 
-def _name_files(lines: list[Line]) -> dict[Document, str]:
+def _build_file_names(lines: list[Line]) -> dict[Document, str]:
     """Number each document once. A positive certificate, or another company's, is left out."""
     documents = [line.document for line in lines if line.document and not line.document.is_flagged]
     return {

@@ -5,7 +5,7 @@ from tests.result_payloads import build_pncp_result, list_awards, store_result_p
 
 @pytest.fixture
 def store_award(session):
-    def store(price, *, quantity=10, stated_discount=0, notice=None, **item):
+    def store_award(price, *, quantity=10, stated_discount=0, notice=None, **item):
         result = build_pncp_result(
             valorUnitarioHomologado=price,
             quantidadeHomologada=quantity,
@@ -15,7 +15,7 @@ def store_award(session):
         [award] = list_awards(session)
         return award.price_caveat, award.discount_rate
 
-    return store
+    return store_award
 
 
 def test_discount_is_computed_although_the_portal_states_zero(store_award):

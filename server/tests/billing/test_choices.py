@@ -11,7 +11,7 @@ CONSULTANCY = {"productId": "consultancy"}
 
 
 @pytest.fixture
-def second(session, owner, clock):
+def second_membership(session, owner, clock):
     """The Owner in their newer organization."""
     clock.shift(timedelta(minutes=1))
     actor = add_organization(session, owner)
@@ -43,35 +43,35 @@ def get_tiers(client, *actors):
 
 
 def test_pending_purchase_approved_in_another_organization_covers_the_intended_one(
-    client, owner, second, google_play
+    client, owner, second_membership, google_play
 ):
-    save_intent(client, second, is_pending=True)
+    save_intent(client, second_membership, is_pending=True)
 
     submit_purchase(client, owner, google_play.set_subscription(owner))
 
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
     assert get_billing(client, owner)["pending_purchase"] is None
 
 
 def test_pending_purchase_approved_by_a_notification_covers_the_intended_one(
-    client, owner, second, google_play
+    client, owner, second_membership, google_play
 ):
-    save_intent(client, second, is_pending=True)
+    save_intent(client, second_membership, is_pending=True)
     google_play.set_subscription(owner, state="PENDING")
     google_play.send_notification(client)
 
     google_play.set_subscription(owner)
     google_play.send_notification(client)
 
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
 
 
-def test_pending_purchase_is_reported_in_every_organization(client, owner, second):
-    save_intent(client, second, is_pending=True)
+def test_pending_purchase_is_reported_in_every_organization(client, owner, second_membership):
+    save_intent(client, second_membership, is_pending=True)
 
     assert get_billing(client, owner)["pending_purchase"] == {
         "plan": "professional",
-        "organization": {"id": str(second.org_id), "legal_name": "Boa Vista Ltda"},
+        "organization": {"id": str(second_membership.org_id), "legal_name": "Boa Vista Ltda"},
     }
 
 
@@ -88,43 +88,45 @@ def test_purchase_stops_being_pending_after_seven_days(client, owner, clock):
 
 
 def test_dismissed_purchase_that_is_still_approved_covers_the_intended_one(
-    client, owner, second, google_play
+    client, owner, second_membership, google_play
 ):
-    save_intent(client, second, is_pending=True)
+    save_intent(client, second_membership, is_pending=True)
 
     billing = client.delete("/billing/pending-purchase", headers=owner.headers).json()
     submit_purchase(client, owner, google_play.set_subscription(owner))
 
     assert billing["pending_purchase"] is None
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
 
 
-def test_downgrade_on_google_play_keeps_the_chosen_organization(client, owner, second, google_play):
+def test_downgrade_on_google_play_keeps_the_chosen_organization(
+    client, owner, second_membership, google_play
+):
     submit_purchase(client, owner, google_play.set_subscription(owner, item=CONSULTANCY))
-    save_intent(client, owner, org_id=str(second.org_id))
+    save_intent(client, owner, org_id=str(second_membership.org_id))
 
     purchase = google_play.set_subscription(owner, token="token-2", linkedPurchaseToken="token-1")
     submit_purchase(client, owner, purchase)
 
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
 
 
 def test_downgrade_on_the_app_store_applies_the_choice_at_the_renewal(
-    client, owner, second, app_store
+    client, owner, second_membership, app_store
 ):
     purchase = app_store.set_subscription(owner, **CONSULTANCY)
     submit_purchase(client, owner, purchase)
-    save_intent(client, second)
-    submit_purchase(client, second, purchase)
-    assert get_tiers(client, owner, second) == ["premium", "premium"]
+    save_intent(client, second_membership)
+    submit_purchase(client, second_membership, purchase)
+    assert get_tiers(client, owner, second_membership) == ["premium", "premium"]
 
     app_store.set_subscription(owner, days_left=60)
     app_store.send_notification(client)
 
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
 
 
-def test_subscription_names_its_organizations(client, owner, second, google_play):
+def test_subscription_names_its_organizations(client, owner, second_membership, google_play):
     submit_purchase(client, owner, google_play.set_subscription(owner, item=CONSULTANCY))
 
     organizations = get_subscription(client, owner)["covered_organizations"]
@@ -135,15 +137,15 @@ def test_subscription_names_its_organizations(client, owner, second, google_play
     ]
 
 
-def test_moved_plan_stays_after_a_restore(client, owner, second, google_play):
+def test_moved_plan_stays_after_a_restore(client, owner, second_membership, google_play):
     purchase = google_play.set_subscription(owner)
     submit_purchase(client, owner, purchase)
 
-    choose_coverage(client, owner, [second])
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    choose_coverage(client, owner, [second_membership])
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
 
     submit_purchase(client, owner, purchase)
-    assert get_tiers(client, owner, second) == ["free", "premium"]
+    assert get_tiers(client, owner, second_membership) == ["free", "premium"]
 
 
 def test_buyer_chooses_which_twenty_organizations_are_covered(client, session, owner, google_play):
@@ -155,10 +157,10 @@ def test_buyer_chooses_which_twenty_organizations_are_covered(client, session, o
     assert get_tiers(client, owner, *others) == ["free"] + ["premium"] * 20
 
 
-def test_choice_beyond_the_plans_limit_is_refused(client, owner, second, google_play):
+def test_choice_beyond_the_plans_limit_is_refused(client, owner, second_membership, google_play):
     submit_purchase(client, owner, google_play.set_subscription(owner))
 
-    assert get_error(choose_coverage(client, owner, [owner, second])) == (
+    assert get_error(choose_coverage(client, owner, [owner, second_membership])) == (
         422,
         "plan_limit_exceeded",
     )
@@ -185,10 +187,10 @@ def test_co_owner_cannot_start_a_second_subscription(client, owner, co_owner, go
     assert get_error(save_intent(client, co_owner)) == (409, "already_covered")
 
 
-def test_buyer_cannot_start_the_plan_that_they_have(client, owner, second, google_play):
+def test_buyer_cannot_start_the_plan_that_they_have(client, owner, second_membership, google_play):
     submit_purchase(client, owner, google_play.set_subscription(owner))
 
-    assert get_error(save_intent(client, second)) == (409, "already_subscribed")
+    assert get_error(save_intent(client, second_membership)) == (409, "already_subscribed")
 
 
 def test_co_owner_is_told_who_pays(client, owner, co_owner, google_play):

@@ -85,7 +85,7 @@ class Phone:
         if self.is_online:
             post_reopen(self.client, self.actor, self.card)
 
-    def synchronize(self, loss_rate):
+    def synchronize_queue(self, loss_rate):
         while self.is_online and self.queue:
             response = post_move(
                 self.client, self.actor, sent_at=self.get_local_time(), **self.queue[0]
@@ -118,10 +118,10 @@ def phones(request, client, owner, analyst, old_card, time_machine):
         time_machine.shift(timedelta(minutes=1))
         phone = random.choice(phones)
         random.choice([*steps, Phone.undo_move])(phone)
-        phone.synchronize(loss_rate=0.2)
+        phone.synchronize_queue(loss_rate=0.2)
     for phone in random.sample(phones, 2):
         phone.is_online = True
-        phone.synchronize(loss_rate=0)
+        phone.synchronize_queue(loss_rate=0)
     return phones
 
 

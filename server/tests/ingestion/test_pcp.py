@@ -62,12 +62,12 @@ def store_pcp_notice(session):
 
 
 def serve_pages(respx_mock, page_count, page_limit):
-    def respond(request):
+    def handle_request(request):
         page_number = int(request.url.params["pagina"])
         entries = [build_pcp_notice(page_number)] if page_number <= page_limit else []
         return Response(200, json={"result": entries, "total": page_count, "pageCount": page_count})
 
-    respx_mock.get(path="/v2/licitacao/processos").mock(side_effect=respond)
+    respx_mock.get(path="/v2/licitacao/processos").mock(side_effect=handle_request)
 
 
 def test_list_is_read_until_last_page(services, session, connector, respx_mock):

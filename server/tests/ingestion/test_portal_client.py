@@ -25,11 +25,11 @@ def record_requests(respx_mock, responses):
     """Answer with `responses`, and return a list that receives each request's simulated time."""
     request_seconds = []
 
-    def respond(request):
+    def handle_request(request):
         request_seconds.append((get_now() - NOW) / timedelta(seconds=1))
         return responses.pop(0)
 
-    respx_mock.get().mock(side_effect=respond)
+    respx_mock.get().mock(side_effect=handle_request)
     return request_seconds
 
 

@@ -38,7 +38,7 @@ def publish_during_first_load(pncp, clock, **fields):
     """Publish one auction before each request for the open ones, and return the requested pages."""
     page_numbers = []
 
-    def respond(request, endpoint):
+    def handle_request(request, endpoint):
         if (endpoint, request.url.params["codigoModalidadeContratacao"]) == ("proposta", "6"):
             page_numbers.append(int(request.url.params["pagina"]))
             clock.shift(timedelta(seconds=1))
@@ -49,7 +49,7 @@ def publish_during_first_load(pncp, clock, **fields):
             )
         return pncp.list_notices(request, endpoint)
 
-    pncp.list_route.side_effect = respond
+    pncp.list_route.side_effect = handle_request
     return page_numbers
 
 

@@ -19,7 +19,7 @@ def add_client(session, settings, owner):
 
 
 @pytest.fixture
-def second(add_client):
+def second_membership(add_client):
     return add_client()
 
 

@@ -36,9 +36,11 @@ def list_org_ids(fetch_overview):
 
 
 @pytest.fixture
-def shared_matches(session, owner, second, add_match):
+def shared_matches(session, owner, second_membership, add_match):
     """One tender that matches two organizations, best in the first."""
-    return add_match(owner, "a", score=90), create_match(session, second.org_id, "a", score=60)
+    return add_match(owner, "a", score=90), create_match(
+        session, second_membership.org_id, "a", score=60
+    )
 
 
 @pytest.fixture
@@ -63,9 +65,11 @@ def get_counts(counts, name="match_count"):
     return [count[name] for count in counts]
 
 
-def test_matches_of_all_organizations_are_sorted_by_score(owner, second, add_match, list_ids):
+def test_matches_of_all_organizations_are_sorted_by_score(
+    owner, second_membership, add_match, list_ids
+):
     add_match(owner, "low", score=55)
-    add_match(second, "middle", score=70)
+    add_match(second_membership, "middle", score=70)
     add_match(owner, "high", score=95)
 
     assert list_ids() == ["high", "middle", "low"]
@@ -99,10 +103,10 @@ def test_filter_by_a_foreign_organization_lists_nothing(owner, other_owner, add_
     ids=["suspended", "removed", "invited"],
 )
 def test_unreadable_organization_is_omitted(
-    session, owner, second, add_match, fetch_overview, build_statement
+    session, owner, second_membership, add_match, fetch_overview, build_statement
 ):
-    add_match(second, "a")
-    session.execute(build_statement(second))
+    add_match(second_membership, "a")
+    session.execute(build_statement(second_membership))
 
     page = fetch_overview()
 
@@ -116,36 +120,38 @@ def test_viewer_reads_the_matches(add_client, add_match, list_ids):
     assert list_ids() == ["a"]
 
 
-def test_shared_tender_has_each_organizations_score(owner, second, shared_matches, fetch_overview):
+def test_shared_tender_has_each_organizations_score(
+    owner, second_membership, shared_matches, fetch_overview
+):
     assert [(match["org_id"], match["score"]) for match in fetch_overview()["items"]] == [
         (str(owner.org_id), 90),
-        (str(second.org_id), 60),
+        (str(second_membership.org_id), 60),
     ]
 
 
 def test_distance_is_measured_from_each_organizations_origin(
-    session, owner, second, fetch_overview
+    session, owner, second_membership, fetch_overview
 ):
-    create_rule(session, second.org_id, origin_municipality=BOTUCATU_CODE)
+    create_rule(session, second_membership.org_id, origin_municipality=BOTUCATU_CODE)
     notice = create_notice(session, municipality_code=BOTUCATU_CODE)
     create_match(session, owner.org_id, notice.id, score=90)
-    create_match(session, second.org_id, notice.id, score=60)
+    create_match(session, second_membership.org_id, notice.id, score=60)
 
     assert [match["distance_km"] for match in fetch_overview()["items"]] == [None, 0]
 
 
 def test_view_hides_the_tender_in_one_organization(
-    owner, second, shared_matches, post_view, list_org_ids
+    owner, second_membership, shared_matches, post_view, list_org_ids
 ):
     post_view(owner, shared_matches[0])
 
-    assert list_org_ids() == [str(second.org_id)]
+    assert list_org_ids() == [str(second_membership.org_id)]
 
 
 def test_card_hides_the_tender_in_one_organization(
-    session, owner, second, shared_matches, list_org_ids
+    session, owner, second_membership, shared_matches, list_org_ids
 ):
-    create_opportunity(session, second.org_id, "a")
+    create_opportunity(session, second_membership.org_id, "a")
 
     assert list_org_ids() == [str(owner.org_id)]
 
@@ -218,20 +224,24 @@ def test_seen_match_after_as_of_is_not_counted(owner, add_match, post_view, fetc
     assert get_counts(fetch_overview(as_of=as_of)["counts"], "later_count") == [0]
 
 
-def test_filter_keeps_the_counts_of_all_organizations(owner, second, add_match, fetch_overview):
+def test_filter_keeps_the_counts_of_all_organizations(
+    owner, second_membership, add_match, fetch_overview
+):
     add_match(owner, "a")
     add_match(owner, "b")
-    add_match(second, "c")
+    add_match(second_membership, "c")
 
-    page = fetch_overview(org_id=str(second.org_id))
+    page = fetch_overview(org_id=str(second_membership.org_id))
 
     assert [match["notice_id"] for match in page["items"]] == ["c"]
     assert get_counts(page["counts"]) == [2, 1]
 
 
-def test_next_page_continues_the_list(owner, second, add_match, fetch_overview, list_ids):
+def test_next_page_continues_the_list(
+    owner, second_membership, add_match, fetch_overview, list_ids
+):
     add_match(owner, "a", score=90)
-    add_match(second, "b", score=80)
+    add_match(second_membership, "b", score=80)
     add_match(owner, "c", score=70)
 
     page = fetch_overview(limit=2)
@@ -255,9 +265,9 @@ def test_statement_count_does_not_grow_with_organizations(
     assert count_statements() == initial_count
 
 
-def test_counts_omit_seen_matches(client, owner, second, add_match, post_view):
+def test_counts_omit_seen_matches(client, owner, second_membership, add_match, post_view):
     post_view(owner, add_match(owner, "a"))
-    add_match(second, "b")
+    add_match(second_membership, "b")
 
     assert get_counts(client.get("/overview/counts", headers=owner.headers).json()["items"]) == [
         0,
@@ -272,9 +282,9 @@ def test_marking_all_covers_every_organization(shared_matches, mark_all_seen, li
 
 
 def test_marking_one_organization_leaves_the_others(
-    owner, second, shared_matches, mark_all_seen, list_org_ids
+    owner, second_membership, shared_matches, mark_all_seen, list_org_ids
 ):
-    mark_all_seen(org_id=str(second.org_id))
+    mark_all_seen(org_id=str(second_membership.org_id))
 
     assert list_org_ids() == [str(owner.org_id)]
 

@@ -20,11 +20,11 @@ def summarize_last_day(session, owner):
 
 
 def test_each_organization_has_its_count_and_best_matches(
-    owner, second, other_owner, add_match, summarize_last_day
+    owner, second_membership, other_owner, add_match, summarize_last_day
 ):
     for score in (60, 90, 70):
         add_match(owner, f"score-{score}", score=score)
-    add_match(second, "second")
+    add_match(second_membership, "second")
     add_match(other_owner, "foreign")
 
     assert summarize_last_day() == [

@@ -33,7 +33,7 @@ LOT_LINES = st.fixed_dictionaries(
 )
 
 
-def calculate(line_values, lot_values=(), setting_values=None):
+def calculate_example(line_values, lot_values=(), setting_values=None):
     lines = [SheetLine(**BLANK_LINE | values) for values in line_values]
     bids = {values["name"]: LotValues(**values) for values in lot_values}
     sheet_settings = SheetSettings(**DEFAULT_SETTINGS | (setting_values or {}))
@@ -48,7 +48,7 @@ def select_fields(model, expected):
 def test_example_gives_its_expected_values(example):
     expected = {"lines": [], "lots": [], "totals": {}} | example["expected"]
 
-    lines, lots, totals = calculate(
+    lines, lots, totals = calculate_example(
         example["lines"], example.get("lots", []), example.get("settings")
     )
 
@@ -72,7 +72,7 @@ def test_adjusted_proposal_exceeds_neither_the_bid_nor_a_cap(line_values, bid_sh
         values | {"item_number": number, "lot": "1"} for number, values in enumerate(line_values)
     ]
 
-    lines, (lot,), _ = calculate(
+    lines, (lot,), _ = calculate_example(
         lot_lines, [{"name": "1", "final_total": bid}], {"price_decimals": limit}
     )
 

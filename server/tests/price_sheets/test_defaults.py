@@ -25,14 +25,17 @@ def patch_defaults(client, actor, **values):
     return client.patch("/pricing-defaults", json=values, headers=actor.headers)
 
 
-def pick(line, *names):
+def get_field_values(line, *names):
     return [line[name] for name in names]
 
 
 def test_line_starts_with_the_rates_of_the_company(client, owner, analyst, card):
     patch_defaults(client, analyst, tax_percent="8", margin_percent="15")
 
-    assert pick(get_line(client, owner, card, 1), "tax_percent", "margin_percent") == ["8", "15"]
+    assert get_field_values(get_line(client, owner, card, 1), "tax_percent", "margin_percent") == [
+        "8",
+        "15",
+    ]
 
 
 def test_rates_of_the_company_stay_below_100(client, owner):
@@ -44,13 +47,17 @@ def test_rates_of_the_company_stay_below_100(client, owner):
 def test_line_starts_with_its_catalog_product(client, owner, card, product):
     line = get_line(client, owner, card, 2)
 
-    assert pick(line, "catalog_item_name", "brand", "unit_cost") == [product.name, "Ypê", "18.00"]
+    assert get_field_values(line, "catalog_item_name", "brand", "unit_cost") == [
+        product.name,
+        "Ypê",
+        "18.00",
+    ]
 
 
 def test_cost_of_another_unit_is_not_copied(client, owner, card, product):
     product.unit = "Caixa"
 
-    assert pick(get_line(client, owner, card, 2), "brand", "unit_cost") == ["Ypê", None]
+    assert get_field_values(get_line(client, owner, card, 2), "brand", "unit_cost") == ["Ypê", None]
 
 
 def test_line_starts_with_the_latest_bid_but_not_its_price(
@@ -64,7 +71,7 @@ def test_line_starts_with_the_latest_bid_but_not_its_price(
 
     line = get_line(client, owner, card, 2)
 
-    assert pick(line, "model", "unit_freight", "last_unit_price", "unit_price") == [
+    assert get_field_values(line, "model", "unit_freight", "last_unit_price", "unit_price") == [
         "Pro",
         "1.50",
         "24.90",
@@ -80,7 +87,7 @@ def test_chosen_product_replaces_defaults_and_keeps_typed_values(
 
     line = put_line(client, owner, card, 2, catalog_item_id=str(other.id)).json()
 
-    assert pick(line, "brand", "unit_cost") == ["Limpol", "11.00"]
+    assert get_field_values(line, "brand", "unit_cost") == ["Limpol", "11.00"]
 
 
 def test_line_outlives_its_product(client, owner, card, product):
@@ -88,7 +95,10 @@ def test_line_outlives_its_product(client, owner, card, product):
 
     client.delete(f"/catalog/{product.id}", headers=owner.headers)
 
-    assert pick(get_line(client, owner, card, 2), "catalog_item_id", "unit_cost") == [None, "18.00"]
+    assert get_field_values(get_line(client, owner, card, 2), "catalog_item_id", "unit_cost") == [
+        None,
+        "18.00",
+    ]
 
 
 @pytest.mark.parametrize(

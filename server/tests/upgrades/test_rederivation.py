@@ -13,13 +13,13 @@ from tests.portal_payloads import build_control_number, load_notice
 def upgrade_notice(request, engine, services):
     """Return a function that changes the released notice 4, upgrades and runs the job."""
 
-    def upgrade(statement):
+    def upgrade_notice(statement):
         with engine.begin() as connection:
             connection.execute(text(statement), {"id": build_control_number(4)})
         request.getfixturevalue("owner")
         process_batches(services.session_factory, rederive_pending_notices)
 
-    return upgrade
+    return upgrade_notice
 
 
 def test_challenge_deadline_gains_the_municipal_holiday(session, upgrade_notice):
