@@ -17,6 +17,7 @@ import {
   AGENDA_KEY,
   FEED_KEY,
   MATCHES_KEY,
+  OVERVIEW_COUNTS_KEY,
   OVERVIEW_KEY,
   SET_MATCH_STATE_KEY,
 } from '../api/queryKeys';
@@ -104,11 +105,20 @@ export function useMarkNoticeSeen(noticeId) {
   }, [isOnline, markSeen, matchId]);
 }
 
-export function useMarkAllMatchesSeen() {
+/** Returns a function that refetches the Feed and the overview's counts above it. */
+export function useInvalidateFeed() {
   const queryClient = useQueryClient();
+  return () => {
+    queryClient.invalidateQueries({queryKey: OVERVIEW_COUNTS_KEY});
+    return queryClient.invalidateQueries({queryKey: FEED_KEY});
+  };
+}
+
+export function useMarkAllMatchesSeen() {
+  const invalidateFeed = useInvalidateFeed();
   return useMutation({
     mutationFn: markAllMatchesSeen,
-    onSuccess: () => queryClient.invalidateQueries({queryKey: FEED_KEY}),
+    onSuccess: invalidateFeed,
   });
 }
 

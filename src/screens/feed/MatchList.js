@@ -1,5 +1,6 @@
 import {useCallback, useState} from 'react';
 import {PagedList} from '../../components';
+import {useInvalidateFeed} from '../../hooks/useMatches';
 import {useRole} from '../../hooks/useSession';
 import SelectableNotice from '../shortlist/SelectableNotice';
 import FeedSkeleton from './FeedSkeleton';
@@ -13,6 +14,7 @@ export default function MatchList({query, visit, header, empty}) {
   const {canEdit} = useRole();
   const [menuMatch, setMenuMatch] = useState(null);
   const applyAction = useApplyMatchAction();
+  const invalidateFeed = useInvalidateFeed();
   const viewTrackingProps = useViewTracking(query.items, {visit});
 
   const renderMatch = useCallback(
@@ -34,7 +36,7 @@ export default function MatchList({query, visit, header, empty}) {
 
   function refreshFeed() {
     visit.restart();
-    return query.refetch();
+    return invalidateFeed();
   }
 
   return (
