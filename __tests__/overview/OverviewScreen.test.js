@@ -5,6 +5,7 @@ import {setAccount} from '../../src/stores/sessionStore';
 import {buildEntry, CLIENT} from '../agenda/fixtures';
 import {getRequestBodies, ORGANIZATION, USER} from '../support';
 import {pressButton, pressControl} from '../support/pressControl';
+import {mockCurrentDate} from '../tasks/fixtures';
 import {
   AS_OF,
   buildMatch,
@@ -18,10 +19,15 @@ const MATCHES = [
   buildMatch('Sabão', ORGANIZATION),
   buildMatch('Pneus', CLIENT),
 ];
-const ENTRIES = [
-  buildEntry('FGTS', {dayOffset: -2}),
-  buildEntry('CNDT', {organization: CLIENT}),
-];
+
+mockCurrentDate();
+
+function buildEntries() {
+  return [
+    buildEntry('FGTS', {dayOffset: -2}),
+    buildEntry('CNDT', {organization: CLIENT}),
+  ];
+}
 
 async function selectClient() {
   await pressButton('Todas as 2 empresas, filtrar por empresa');
@@ -58,7 +64,7 @@ test('each visible match is reported to its own client', async () => {
 });
 
 test('the filter gives the counts of each client', async () => {
-  await renderOverview(MATCHES.slice(1), {entries: ENTRIES});
+  await renderOverview(MATCHES.slice(1), {entries: buildEntries()});
 
   await pressButton('Todas as 2 empresas, filtrar por empresa');
 
@@ -71,7 +77,7 @@ test('the filter gives the counts of each client', async () => {
 });
 
 test("the filter also applies to today's entries", async () => {
-  await renderOverview(MATCHES, {entries: ENTRIES});
+  await renderOverview(MATCHES, {entries: buildEntries()});
   await selectClient();
 
   await pressControl('Para hoje 1', 'tab');
@@ -81,7 +87,7 @@ test("the filter also applies to today's entries", async () => {
 });
 
 test("today's entries precede the overdue ones", async () => {
-  await renderOverview(MATCHES, {entries: ENTRIES});
+  await renderOverview(MATCHES, {entries: buildEntries()});
 
   await pressControl('Para hoje 2', 'tab');
 
