@@ -15,6 +15,7 @@ from certame.board.service import get_opportunity
 from certame.core.database import build_any_condition
 from certame.dashboard.models import SheetResult
 from certame.notices.models import Notice, NoticeItem
+from certame.organizations.models import Organization
 from certame.outcomes.service import describe_outcome
 from certame.price_sheets.models import LineResult, PriceSheet, SheetChange
 from certame.price_sheets.pricing import EXACT_CONTEXT, HUNDRED, MIN_DECIMALS, ZERO, round_to
@@ -46,11 +47,11 @@ AWARD_SOURCE = (
     .join(Notice, Notice.id == Award.purchase_id)
     .where(IS_TENDER_NOTICE)
 )
+# The CNPJ decides which awards are the organization's, and an owner can correct it.
+CNPJ_SOURCE = select(Organization.cnpj).where(Organization.id == Opportunity.org_id)
+SOURCES = (SHEET_SOURCE, ITEM_SOURCE, AWARD_SOURCE, CNPJ_SOURCE)
 SOURCE_DIGEST = func.md5(
-    func.concat(
-        *(source.scalar_subquery() for source in (SHEET_SOURCE, ITEM_SOURCE, AWARD_SOURCE)),
-        FORMULA_VERSION,
-    )
+    func.concat(*(source.scalar_subquery() for source in SOURCES), FORMULA_VERSION)
 )
 RESULT_STATEMENT = (
     select(Opportunity.id, SOURCE_DIGEST, SheetResult)

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from certame.organizations.models import Organization
 from dev.fixtures.results import publish_results
 from tests.board_requests import get_card, post_move
 from tests.dashboard.dashboard_requests import get_dashboard, list_figure_titles
@@ -78,6 +80,17 @@ def test_corrected_cost_changes_the_margin(client, owner, edit_line, decide_card
     edit_line(1, unit_cost="7")
 
     assert get_dashboard(client, owner)["margin"]["percent"] == "30.0"
+
+
+def test_corrected_cnpj_changes_the_margin(client, session, owner, edit_line, decide_card):
+    session.execute(update(Organization).values(cnpj="00000000000191"))
+    edit_line(1, unit_cost="6")
+    decide_card("awarded", build_result(1, OWN_CNPJ, "8.00"), awarded_value="800")
+    assert get_dashboard(client, owner)["margin"] is None
+
+    session.execute(update(Organization).values(cnpj=OWN_CNPJ))
+
+    assert get_dashboard(client, owner)["margin"]["percent"] == "25.0"
 
 
 def test_unchanged_sheet_is_read_once(client, owner, edit_line, decide_card, monkeypatch):
