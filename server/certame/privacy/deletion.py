@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from certame.accounts.email_tokens import PURPOSES_BY_KIND, revoke_links
-from certame.accounts.models import User
+from certame.accounts.models import LinkKind, QueuedEmail, User
 from certame.accounts.service import confirm_password
 from certame.core.errors import InvalidInputError
 from certame.core.settings import Settings
@@ -52,5 +52,6 @@ def delete_account(session: Session, settings: Settings, user: User, password: s
         else:
             leave_organization(session, org_id, user.id)
     revoke_links(session, user.email, PURPOSES_BY_KIND.keys())
+    session.execute(delete(QueuedEmail).filter_by(kind=LinkKind.DIGEST, recipient=user.email))
     session.delete(user)
     commit_and_remove_organization_files(session, settings, deleted_org_ids)

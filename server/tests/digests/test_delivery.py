@@ -10,7 +10,7 @@ from certame.accounts.models import Language, LinkKind, QueuedEmail, User
 from certame.digests.delivery import queue_digests
 from certame.operations.queues import list_delayed_queues
 from tests.digests.scheduling import add_match, run_digest_jobs, set_digest_enabled
-from tests.factories import create_actor, create_document
+from tests.factories import PASSWORD, create_actor, create_document
 from tests.responses import get_error
 
 
@@ -141,6 +141,15 @@ def test_disabling_stops_a_queued_digest(client, session, services, subscriber, 
     set_digest_enabled(client, subscriber, is_enabled=False)
 
     assert run_jobs(time="07:01") == []
+
+
+def test_account_deletion_removes_a_queued_digest(client, session, subscriber, time_machine):
+    time_machine.move_to("2027-01-11T07:00:00-03:00")
+    assert queue_digests(session) == 1
+
+    client.post("/me/deletion", json={"password": PASSWORD}, headers=subscriber.headers)
+
+    assert session.scalar(select(func.count()).select_from(QueuedEmail)) == 0
 
 
 def test_sign_in_email_does_not_wait_for_digests(session, services, subscriber, time_machine):
