@@ -175,6 +175,17 @@ test('the owner can reopen a card whose result was withdrawn', async () => {
   expect(await screen.findByText('Reabrir esta licitação?')).toBeOnTheScreen();
 });
 
+test('a withdrawn result has no link to the item results', async () => {
+  await renderOutcome(
+    {...PENDING, is_withdrawn: true},
+    {stage: 'awarded', awarded_value: '950.00'},
+  );
+
+  await screen.findByText('Reabrir para corrigir');
+
+  expect(screen.queryByText('Ver o resultado de cada item')).toBeNull();
+});
+
 test('a failed read of a published result can be retried', async () => {
   apiMock.onGet(OUTCOME_PATH).reply(400);
   await renderCard();

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {openRoute} from '../../src/navigation/openRoute';
+import {useToastStore} from '../../src/stores/toastStore';
 import {apiMock} from '../support';
 import {pressControl} from '../support/pressControl';
 import {
@@ -79,4 +80,12 @@ test('a resent edit restores the line that a teammate removed', async () => {
     {},
     {lines: [{unit_price: '120.00', is_removed: false}]},
   ]);
+});
+
+test('the review screen hides the toast that points to it', async () => {
+  await openRefusedEdit(PRICE_CONFLICT);
+
+  await screen.findByText(/^Item 1: Preço unitário R\$ 120,00/);
+
+  expect(useToastStore.getState().toast).toBeNull();
 });

@@ -95,6 +95,15 @@ test('a superseded certificate is neither shown nor counted as expired', async (
   expect(screen.getByRole('button', {name: '0 vencidos'})).toBeOnTheScreen();
 });
 
+test('documents that no tile includes are counted below the tiles', async () => {
+  stubVault([...DOCUMENTS, buildDocument({id: 'old', is_superseded: true})]);
+  await renderScreen(VaultScreen);
+
+  expect(
+    await screen.findByText('Mais 1 documento substituído ou a conferir'),
+  ).toBeOnTheScreen();
+});
+
 test('a cached status follows the date', async () => {
   stubVault([buildDocument({status: 'valid', expires_at: '2021-01-01'})]);
   await renderScreen(VaultScreen);

@@ -11,6 +11,7 @@ function showRefusalToast(entry, error) {
   showToast({
     message: `${i18n.t(`board:unsent.refused.${entry.kind}`)} ${describeRefusal(entry, error)}`,
     actionLabel: i18n.t('board:unsent.review'),
+    targetRouteName: 'UnsentChanges',
     onAction: () => openRoute({name: 'UnsentChanges'}),
   });
 }

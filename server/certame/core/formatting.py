@@ -2,11 +2,15 @@ import textwrap
 from decimal import Decimal
 
 BRAZILIAN_SEPARATORS = str.maketrans(",.", ".,")
+TRAILING_PUNCTUATION = " ,;:.-·/("
 
 
 def shorten_text(text: str, max_length: int) -> str:
     """Cut `text` at a word to at most `max_length` characters, the ellipsis included."""
-    return textwrap.shorten(text, max_length, placeholder="…")
+    shortened = textwrap.shorten(text, max_length, placeholder="…")
+    if not shortened.endswith("…"):
+        return shortened
+    return shortened.removesuffix("…").rstrip(TRAILING_PUNCTUATION) + "…"
 
 
 def join_present(separator: str, *parts: str | None) -> str:

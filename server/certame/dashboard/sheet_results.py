@@ -10,20 +10,22 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.orm import Session
 
 from certame.awards.models import Award
+from certame.awards.tender_awards import load_tender_awards
 from certame.board.models import Opportunity
 from certame.board.service import get_opportunity
 from certame.core.database import build_any_condition
 from certame.dashboard.models import SheetResult
 from certame.notices.models import Notice, NoticeItem
 from certame.organizations.models import Organization
-from certame.outcomes.service import describe_outcome
+from certame.outcomes.gaps import compare_item_prices
+from certame.outcomes.service import list_lost_items
 from certame.price_sheets.models import LineResult, PriceSheet, SheetChange
 from certame.price_sheets.pricing import EXACT_CONTEXT, HUNDRED, MIN_DECIMALS, ZERO, round_to
 from certame.price_sheets.reading import load_sheet
 from certame.price_sheets.schemas import SheetLine
 
 # Increment it when a formula changes, so that the stored results are computed again.
-FORMULA_VERSION = 1
+FORMULA_VERSION = 2
 
 
 def _concatenate_rows(*columns: Any) -> ColumnElement[Any]:
@@ -78,21 +80,19 @@ def load_sheet_results(
 
 
 def _store_result(session: Session, card: Opportunity, source_digest: str) -> SheetResult:
-    costed_lines = [
-        line
-        for line in load_sheet(session, card).lines
-        if line.awarded_total and line.unit_cost is not None
-    ]
-    gap = describe_outcome(session, card).gap
-    # An approximate gap compares a typed bid value, which need not be the final price.
-    exact_gap = gap if gap and not gap.is_approximate else None
+    lines = load_sheet(session, card).lines
+    costed_lines = [line for line in lines if line.awarded_total and line.unit_cost is not None]
+    # As in the sheet's awarded total, a typed win overrides a loss on the portal.
+    unawarded_lines = [line for line in lines if not (line.awarded_total or line.is_cancelled)]
+    awards = load_tender_awards(session, card.notice)
+    gap = compare_item_prices(list_lost_items(unawarded_lines, awards))
     values = {
         "source_digest": source_digest,
         "costed_value": sum((line.awarded_total or ZERO for line in costed_lines), ZERO),
         "profit": sum(map(_compute_awarded_profit, costed_lines), ZERO),
-        "compared_item_count": exact_gap.item_count if exact_gap else 0,
-        "bid_total": exact_gap.bid_total if exact_gap else ZERO,
-        "winning_total": exact_gap.winning_total if exact_gap else ZERO,
+        "compared_item_count": gap.item_count if gap else 0,
+        "bid_total": gap.bid_total if gap else ZERO,
+        "winning_total": gap.winning_total if gap else ZERO,
     }
     statement = (
         insert(SheetResult)

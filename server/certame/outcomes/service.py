@@ -1,12 +1,14 @@
 """Reads a card's outcome from the portal's results. Only a person moves the card."""
 
 from collections import Counter
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
 from typing import Literal
 
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from certame.awards.models import Award
 from certame.awards.tender_awards import is_won_by, load_tender_awards
 from certame.board.models import Opportunity, Stage
 from certame.notices.models import ItemOutcome, NoticeItem
@@ -34,11 +36,7 @@ def describe_outcome(session: Session, card: Opportunity) -> Outcome:
     cnpj = session.get_one(Organization, card.org_id).cnpj
     line_awards = [award for line in lines for award in awards.get(line.item_number, [])]
     own_cnpjs = [award.supplier_cnpj for award in line_awards if is_won_by(award, cnpj)]
-    lost_items = [
-        LostItem(line, awards[line.item_number])
-        for line in lines
-        if line.item_number in awards and _get_result(line) is LineResult.LOST
-    ]
+    lost_items = list_lost_items(lines, awards)
     winners = list_winners(lost_items)
     gap = compare_item_prices(lost_items)
     if not has_priced_items and len(lost_items) == len(lines):
@@ -60,6 +58,17 @@ def describe_outcome(session: Session, card: Opportunity) -> Outcome:
         winners=winners[:MAX_WINNER_COUNT],
         gap=gap,
     )
+
+
+def list_lost_items(
+    lines: Iterable[SheetLine], awards: Mapping[int, list[Award]]
+) -> list[LostItem]:
+    """`awards` is keyed by item number."""
+    return [
+        LostItem(line, awards[line.item_number])
+        for line in lines
+        if line.item_number in awards and _get_result(line) is LineResult.LOST
+    ]
 
 
 def has_bid(card: Opportunity) -> bool:

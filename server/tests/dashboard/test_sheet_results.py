@@ -127,6 +127,18 @@ def test_partial_win_adds_its_lost_items_to_the_gap(client, owner, decide_card):
     assert (gap["percent"], gap["item_count"]) == ("-4.0", 1)
 
 
+def test_typed_win_lost_on_the_portal_counts_only_in_the_margin(
+    client, owner, edit_line, decide_card
+):
+    edit_line(1, result="won", unit_cost="6")
+    decide_card("awarded", build_result(1, price="9.00"), awarded_value="1000")
+
+    dashboard = get_dashboard(client, owner)
+
+    assert dashboard["margin"]["costed_value"] == "1000.00"
+    assert dashboard["price_gap"] is None
+
+
 def test_result_published_later_gives_the_gap(client, session, owner, priced_card, decide_card):
     decide_card("lost")
     assert get_dashboard(client, owner)["price_gap"] is None

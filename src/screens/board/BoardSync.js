@@ -41,6 +41,7 @@ function showConflictToast(conflicts) {
   showToast({
     message: describeConflicts(conflicts, t),
     actionLabel: t('unsent.review'),
+    targetRouteName: 'UnsentChanges',
     onAction: () => openRoute({name: 'UnsentChanges'}),
   });
 }

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ConfirmDialog,
@@ -14,7 +15,7 @@ import {
 } from '../../hooks/useMoveConflicts';
 import {discardMutation, useUserMutations} from '../../offline/mutationQueue';
 import {isActiveScope} from '../../stores/sessionStore';
-import {showErrorToast} from '../../stores/toastStore';
+import {hideToastForRoute, showErrorToast} from '../../stores/toastStore';
 import {getErrorCode} from '../../utils/errors';
 import {REQUIRED_FIELDS} from '../../utils/stages';
 import ConflictCard from './ConflictCard';
@@ -29,6 +30,7 @@ export default function UnsentChangesScreen() {
   const {mutateAsync: discardConflict} = useDiscardConflict();
   const move = useCardMove();
   const [discarded, setDiscarded] = useState(null);
+  useFocusEffect(useCallback(() => hideToastForRoute('UnsentChanges'), []));
 
   /** Returns a handler if the server refused the move for a value that the card had lost. */
   function createEnterValueHandler(entry) {

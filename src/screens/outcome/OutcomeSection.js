@@ -102,12 +102,14 @@ function OutcomeCard({card, outcome, stateName, move}) {
       {outcome.winners.map(winner => (
         <WinnerRow key={winner.cnpj ?? winner.name ?? ''} winner={winner} />
       ))}
-      <ListRow
-        title={t('openItems')}
-        titleColor="primary"
-        subtitle={otherCount > 0 && t('otherWinners', {count: otherCount})}
-        onPress={openItems}
-      />
+      {!outcome.is_withdrawn && (
+        <ListRow
+          title={t('openItems')}
+          titleColor="primary"
+          subtitle={otherCount > 0 && t('otherWinners', {count: otherCount})}
+          onPress={openItems}
+        />
+      )}
     </ListCard>
   );
 }

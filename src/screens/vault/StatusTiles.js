@@ -8,6 +8,13 @@ import {getDocumentState} from './documentStates';
 
 const STATUSES = ['valid', 'expiring_soon', 'expired'];
 
+/** Counts the documents whose state has no tile: superseded, flagged or of unknown validity. */
+export function countOtherDocuments(documents) {
+  return documents.filter(
+    document => !STATUSES.includes(getDocumentState(document)),
+  ).length;
+}
+
 function StatusTile({status, count, isSelected, onPress}) {
   const {t} = useTranslation('vault');
   const styles = useStyles();

@@ -6,6 +6,7 @@ import {
   GroupedRow,
   groupRows,
   Header,
+  IconText,
   ListSkeleton,
   OfflineBanner,
   OrganizationSwitcher,
@@ -21,7 +22,7 @@ import {usePendingUploads} from '../../offline/uploadList';
 import DocumentRow from './DocumentRow';
 import {filterDocuments} from './filterDocuments';
 import PendingUploads from './PendingUploads';
-import StatusTiles from './StatusTiles';
+import StatusTiles, {countOtherDocuments} from './StatusTiles';
 
 // A shorter list fits on the screen.
 const MIN_SEARCHABLE_COUNT = 6;
@@ -90,6 +91,8 @@ export default function VaultScreen({navigation}) {
   const hasPremiumBanner = canEdit && summary.isFull;
   const hasSearch =
     documents.items.length >= MIN_SEARCHABLE_COUNT || Boolean(searchText);
+  const otherCount = countOtherDocuments(documents.items);
+  const hasOtherCount = otherCount > 0 && !status && !searchText;
   const usage =
     summary.freeLimit !== null &&
     t('usage', {used: summary.documentCount, limit: summary.freeLimit});
@@ -119,8 +122,13 @@ export default function VaultScreen({navigation}) {
           )
         }
         header={
-          (hasSearch || hasPremiumBanner || hasUploads) && (
+          (hasOtherCount || hasSearch || hasPremiumBanner || hasUploads) && (
             <>
+              {hasOtherCount && (
+                <IconText icon="information-circle-outline">
+                  {t('tiles.others', {count: otherCount})}
+                </IconText>
+              )}
               {hasSearch && (
                 <SearchInput
                   value={searchText}
