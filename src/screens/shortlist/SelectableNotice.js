@@ -48,7 +48,8 @@ const useStyles = createStyles(({colors, radius}) => ({
   },
   indicator: {
     position: 'absolute',
-    top: -6,
+    // A board column clips what is above its first card.
+    top: 0,
     right: -6,
     width: 26,
     height: 26,
