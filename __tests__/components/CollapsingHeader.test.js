@@ -11,9 +11,8 @@ function Content() {
   return <ScreenScroll testID="list" />;
 }
 
-async function setTitleHeight(height) {
-  const title = screen.getByText('Pneus');
-  await fireEventAsync(title, 'layout', {nativeEvent: {layout: {height}}});
+function setHeight(title, height) {
+  return fireEventAsync(title, 'layout', {nativeEvent: {layout: {height}}});
 }
 
 test.each([60, 120])(
@@ -24,13 +23,15 @@ test.each([60, 120])(
         <Content />
       </CollapsingHeader>,
     );
-    await setTitleHeight(90);
+    // Once collapsed, this title is hidden and the bar shows another.
+    const title = screen.getByText('Pneus');
+    await setHeight(title, 90);
     await fireEventAsync.scroll(screen.getByTestId('list'), {
       nativeEvent: {contentOffset: {x: 0, y: 400}},
     });
     expect(offset.get()).toBe(90);
 
-    await setTitleHeight(height);
+    await setHeight(title, height);
 
     expect(offset.get()).toBe(height);
   },
