@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.board.checklist_lines import LINE_COLUMNS, LineBuilder, count_pending_lines
-from certame.board.models import OPEN_STAGES, Opportunity, Stage
+from certame.board.models import OPEN_STAGES, TENDER_DEMANDS, Opportunity, Stage
 from certame.board.service import get_opportunity
 from certame.checklists.schemas import (
     ChecklistEdit,
@@ -39,6 +39,9 @@ def list_tender_lines(session: Session, org_id: UUID, notice: Notice) -> list[Ch
     card = session.scalar(statement) or Opportunity(
         org_id=org_id,
         tender_id=notice.tender_id,
+        tender_demands=session.scalar(
+            select(TENDER_DEMANDS).where(TenderSummary.tender_id == notice.tender_id)
+        ),
         stage=Stage.MONITORING,
         required_doc_types=list(USUAL_REQUIREMENTS),
         dismissed_doc_types=[],
