@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, tuple_
+from sqlalchemy import ColumnElement, case, func, select, tuple_
 from sqlalchemy.orm import Session, selectinload
 
 from certame.accounts.models import User
@@ -16,7 +16,7 @@ from certame.matching.feed import IS_BEFORE_DEADLINE, build_match_fields
 from certame.matching.feed_orders import SCORE_SORT_COLUMNS, load_origins_by_org_id
 from certame.matching.feed_schemas import MatchFields
 from certame.matching.models import Match, MatchState, MatchView
-from certame.matching.views import mark_all_seen
+from certame.matching.views import MAX_VIEW_COUNT, mark_all_seen
 from certame.organizations.access import load_organization_names
 from certame.overview.schemas import OverviewCount, OverviewCounts, OverviewPage
 
@@ -145,13 +145,14 @@ def _build_feed_condition(org_ids: Collection[UUID]) -> ColumnElement[bool]:
 
 
 def _build_unseen_condition(user_id: UUID, visit: Visit) -> ColumnElement[bool]:
-    views = exists().where(
-        MatchView.org_id == Match.org_id,
-        MatchView.user_id == user_id,
-        MatchView.tender_id == Match.tender_id,
-        # A later match is not in the list, so any view of it counts.
-        (MatchView.seen_at < visit.as_of) | (Match.created_at > visit.as_of),
-    )
+    # NOT IN builds one hash table, as in IS_UNSEEN.
+    views = select(MatchView.org_id, MatchView.tender_id).filter_by(user_id=user_id)
     if visit.feed_visit_id:
         views = views.where(MatchView.visit_id.is_distinct_from(visit.feed_visit_id))
-    return ~views
+    views = views.order_by(MatchView.seen_at.desc()).limit(MAX_VIEW_COUNT)
+    key = tuple_(Match.org_id, Match.tender_id)
+    return case(
+        # A later match is not in the list, so any view of it counts.
+        (Match.created_at > visit.as_of, key.not_in(views)),
+        else_=key.not_in(views.where(MatchView.seen_at < visit.as_of)),
+    )
