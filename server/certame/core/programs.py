@@ -35,7 +35,7 @@ class Program(StrEnum):
 DEBIAN_PACKAGES = {
     Program.LIBREOFFICE: "libreoffice-writer-nogui",
     Program.BSDTAR: "libarchive-tools",
-    Program.TESSERACT: "tesseract-ocr-por",
+    Program.TESSERACT: "tesseract-ocr tesseract-ocr-por",
 }
 
 
@@ -56,9 +56,9 @@ def is_installed(program: Program) -> bool:
 
 
 def report_missing_programs() -> None:
-    for program, package in DEBIAN_PACKAGES.items():
+    for program, packages in DEBIAN_PACKAGES.items():
         if not is_installed(program):
-            logger.warning("program_missing", program=program.value, debian_package=package)
+            logger.warning("program_missing", program=program.value, debian_packages=packages)
 
 
 @contextmanager
