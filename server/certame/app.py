@@ -7,6 +7,7 @@ from certame.accounts.router import router as accounts_router
 from certame.agenda.router import router as agenda_router
 from certame.alerts.router import router as alerts_router
 from certame.annotations.router import router as annotations_router
+from certame.attachments.admission import MAX_ATTACHMENT_REQUEST_COUNT
 from certame.attachments.router import router as attachments_router
 from certame.billing.router import router as billing_router
 from certame.board.router import router as board_router
@@ -116,4 +117,5 @@ def attach_services(app: FastAPI, services: Services) -> None:
     app.state.database_semaphore = anyio.Semaphore(services.settings.database_pool_size)
     app.state.external_call_limiter = anyio.CapacityLimiter(MAX_EXTERNAL_CALL_COUNT)
     app.state.expensive_request_semaphore = anyio.Semaphore(MAX_EXPENSIVE_REQUEST_COUNT)
+    app.state.attachment_request_semaphore = anyio.Semaphore(MAX_ATTACHMENT_REQUEST_COUNT)
     app.state.mail_limiter = anyio.CapacityLimiter(MAX_MAIL_CALL_COUNT)

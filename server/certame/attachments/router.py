@@ -4,6 +4,7 @@ from fastapi import APIRouter, Depends, Request, Response
 
 from certame.accounts.expensive_requests import SEQUENTIAL
 from certame.attachments import service
+from certame.attachments.admission import acquire_attachment_permit
 from certame.attachments.schemas import AttachmentContents, AttachmentId, EntryName
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
 from certame.core.downloads import FileDownload
@@ -15,7 +16,8 @@ from certame.organizations.access import Reader
 router = APIRouter(
     prefix=f"{NOTICE_PATH}/attachments/{{attachment_id}}",
     tags=["attachments"],
-    dependencies=SEQUENTIAL,
+    # The function scope releases the permit before the file is sent.
+    dependencies=[*SEQUENTIAL, Depends(acquire_attachment_permit, scope="function")],
 )
 
 

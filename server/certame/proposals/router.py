@@ -7,7 +7,7 @@ from fastapi.responses import StreamingResponse
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.board.dependencies import OpportunityId
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
-from certame.core.downloads import build_download_headers
+from certame.core.downloads import StreamDownload, build_download_headers
 from certame.core.edits import EDIT_RESPONSES
 from certame.organizations.access import Editor, Reader
 from certame.pdf.document import PDF_MEDIA_TYPE
@@ -124,5 +124,4 @@ def download_bundle(
 ) -> StreamingResponse:
     """Stream the checklist's files as a ZIP, and log the download."""
     file_stem, chunks = bundles.open_bundle(session, services.settings, member, opportunity_id)
-    headers = build_download_headers(f"{file_stem}.zip")
-    return StreamingResponse(chunks, media_type=ZIP_MEDIA_TYPE, headers=headers)
+    return StreamDownload(chunks, ZIP_MEDIA_TYPE, f"{file_stem}.zip")

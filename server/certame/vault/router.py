@@ -11,7 +11,7 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy.orm import Session
 
 from certame.core.dependencies import AppServices, DatabaseSession, run_without_connection
-from certame.core.downloads import build_download_headers
+from certame.core.downloads import StreamDownload
 from certame.core.edits import EDIT_RESPONSES
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.rate_limits import RateLimit, count_attempt
@@ -223,5 +223,4 @@ def _stream_file(
         user_id=str(user_id),
     )
     file_name = f"{version.title}{mimetypes.guess_extension(version.mime)}"
-    headers = build_download_headers(file_name) | {"Content-Length": str(version.size_bytes)}
-    return StreamingResponse(chunks, media_type=version.mime, headers=headers)
+    return StreamDownload(chunks, version.mime, file_name, version.size_bytes)

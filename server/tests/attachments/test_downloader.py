@@ -1,5 +1,8 @@
 """The downloader against two HTTP servers on loopback: a portal, and a host that is not one."""
 
+import os
+from unittest.mock import Mock
+
 import httpx
 import pytest
 
@@ -45,6 +48,48 @@ def test_readers_of_one_file_do_not_share_an_offset(downloader, portal):
 
     with downloader.open_file(url) as first, downloader.open_file(url) as second:
         assert (first.read(), second.read()) == (PDF_CONTENT, PDF_CONTENT)
+
+
+def test_reader_seeks_from_the_end(downloader, portal):
+    with downloader.open_file(f"{portal.url}/1") as file:
+        assert (file.seek(-6, os.SEEK_END), file.read(3), file.read()) == (9, b"edi", b"tal")
+
+
+def test_readers_of_one_file_share_its_storage(downloader, portal):
+    url = f"{portal.url}/1"
+
+    with downloader.open_file(url) as first, downloader.open_file(url) as second:
+        assert os.path.sameopenfile(first.fileno(), second.fileno())
+
+
+def test_reader_outlives_the_cache_entry(downloader, portal):
+    with downloader.open_file(f"{portal.url}/first") as file:
+        for number in range(downloader_module.CACHED_DOWNLOAD_COUNT):
+            portal.responses[f"/{number}"] = (200, {}, b"other content")
+            downloader.download(f"{portal.url}/{number}")
+
+        assert file.read() == PDF_CONTENT
+
+
+def test_download_creates_no_http_client(downloader, portal, monkeypatch):
+    monkeypatch.delattr(httpx, "Client")
+
+    assert downloader.download(f"{portal.url}/1") == PDF_CONTENT
+
+
+@pytest.mark.parametrize(("max_bytes_per_second", "delays"), [(5, [3]), (1000, [])])
+def test_download_is_throttled_to_the_maximum_rate(
+    downloader, portal, monkeypatch, max_bytes_per_second, delays
+):
+    recorded_delays = []
+    monkeypatch.setattr(downloader_module, "MAX_BYTES_PER_SECOND", max_bytes_per_second)
+    monkeypatch.setattr(
+        downloader_module, "time", Mock(monotonic=lambda: 0, sleep=recorded_delays.append)
+    )
+
+    downloader.download(f"{portal.url}/1")
+
+    assert recorded_delays == delays
 
 
 def test_attachment_url_drops_internal_port(downloader, portal, other_host):

@@ -1,8 +1,10 @@
 from io import BytesIO
 from threading import current_thread
 
+import anyio
 import pytest
 
+from certame.attachments import admission
 from certame.attachments.errors import AttachmentUnavailableError
 from certame.core.programs import Program
 from dev.fakes.attachments import build_zip
@@ -37,6 +39,38 @@ def test_pdf_is_served_with_its_type_and_name(client, viewer, create_attachment)
     assert response.headers["Content-Disposition"] == (
         "attachment; filename*=UTF-8''Preg%C3%A3o%2010-2027.pdf"
     )
+
+
+@pytest.mark.parametrize("path", [PATH, f"{PATH}/file"])
+def test_request_without_a_permit_times_out(client, viewer, create_attachment, monkeypatch, path):
+    create_attachment()
+    client.app.state.attachment_request_semaphore = anyio.Semaphore(0)
+    monkeypatch.setattr(admission, "PERMIT_TIMEOUT_SECONDS", 0)
+
+    response = client.get(path, headers=viewer.headers)
+
+    assert get_error(response) == (503, "attachment_unavailable")
+
+
+def test_permit_is_released_before_the_file_is_sent(
+    client, viewer, services, create_attachment, monkeypatch
+):
+    create_attachment()
+    semaphore = client.app.state.attachment_request_semaphore = anyio.Semaphore(1)
+    permit_counts = []
+
+    class RecordingFile(BytesIO):
+        def read(self, size=-1):
+            permit_counts.append(semaphore.value)
+            return super().read(size)
+
+    downloader = services.attachment_downloader
+    monkeypatch.setattr(downloader, "open_file", lambda url: RecordingFile(PDF_CONTENT))
+
+    client.get(f"{PATH}/file", headers=viewer.headers)
+
+    # The reads return the header, the content and the end of the file.
+    assert permit_counts == [0, 1, 1]
 
 
 @pytest.fixture
