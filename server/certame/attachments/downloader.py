@@ -5,7 +5,7 @@ from contextlib import closing
 from functools import lru_cache
 from tempfile import TemporaryFile
 from threading import BoundedSemaphore
-from typing import BinaryIO
+from typing import IO, BinaryIO
 
 import httpx
 
@@ -58,7 +58,7 @@ class PortalAttachmentDownloader:
     def _find_origin(self, url: str) -> PortalOrigin | None:
         return next((origin for origin in self._origins if origin.is_portal_url(url)), None)
 
-    def _fetch_file(self, url: str) -> BinaryIO:
+    def _fetch_file(self, url: str) -> IO[bytes]:
         deadline = time.monotonic() + TOTAL_TIMEOUT_SECONDS
         try:
             with self._semaphore:
@@ -66,7 +66,7 @@ class PortalAttachmentDownloader:
         except httpx.HTTPError as error:
             raise AttachmentUnavailableError(f"The download failed: {error!r}.") from error
 
-    def _follow_redirects(self, url: str, deadline: float) -> BinaryIO:
+    def _follow_redirects(self, url: str, deadline: float) -> IO[bytes]:
         for _ in range(MAX_REDIRECT_COUNT + 1):
             _check_deadline(deadline)
             origin = self._find_origin(url)
@@ -80,7 +80,7 @@ class PortalAttachmentDownloader:
         raise AttachmentUnavailableError(f"The portal redirected over {MAX_REDIRECT_COUNT} times.")
 
 
-def _save_body(response: httpx.Response, deadline: float) -> BinaryIO:
+def _save_body(response: httpx.Response, deadline: float) -> IO[bytes]:
     if response.status_code in (httpx.codes.NOT_FOUND, httpx.codes.GONE):
         raise NotFoundError("attachment", response.url.path)
     if response.status_code != httpx.codes.OK or _is_maintenance_page(response):

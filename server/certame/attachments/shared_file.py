@@ -2,13 +2,13 @@
 
 import os
 from io import BufferedReader, RawIOBase
-from typing import TYPE_CHECKING, BinaryIO
+from typing import IO, TYPE_CHECKING, BinaryIO
 
 if TYPE_CHECKING:
     from _typeshed import WriteableBuffer
 
 
-def open_reader(file: BinaryIO) -> BinaryIO:
+def open_reader(file: IO[bytes]) -> BinaryIO:
     """Return a reader of the flushed `file` that has its own offset, and can outlive `file`."""
     return BufferedReader(_PositionalReader(os.dup(file.fileno())))
 
