@@ -19,7 +19,7 @@ from certame.notices.models import Notice, NoticeItem
 from certame.organizations.models import Organization
 from certame.outcomes.gaps import compare_item_prices
 from certame.outcomes.service import list_lost_items
-from certame.price_sheets.models import LineResult, PriceSheet, SheetChange
+from certame.price_sheets.models import LineResult, PriceLine, PriceSheet, SheetChange
 from certame.price_sheets.pricing import EXACT_CONTEXT, HUNDRED, MIN_DECIMALS, ZERO, round_to
 from certame.price_sheets.reading import load_sheet
 from certame.price_sheets.schemas import SheetLine
@@ -35,6 +35,7 @@ def _concatenate_rows(*columns: Any) -> ColumnElement[Any]:
 
 IS_TENDER_NOTICE = Notice.tender_id == Opportunity.tender_id
 SHEET_SOURCE = select(func.count()).where(SheetChange.opportunity_id == Opportunity.id)
+# A stored line has its own copy of the item's other columns, such as its lot and quantity.
 ITEM_SOURCE = (
     select(_concatenate_rows(NoticeItem.number, NoticeItem.is_cancelled, NoticeItem.outcome))
     .join(Notice, Notice.id == NoticeItem.notice_id)
@@ -43,7 +44,8 @@ ITEM_SOURCE = (
 AWARD_SOURCE = (
     select(
         _concatenate_rows(
-            Award.id, Award.supplier_cnpj, Award.quantity, Award.unit_price, Award.price_caveat
+            *(Award.id, Award.supplier_cnpj, Award.quantity, Award.unit_price),
+            *(Award.price_caveat, Award.unit_estimate, Award.discount_rate),
         )
     )
     .join(Notice, Notice.id == Award.purchase_id)
@@ -74,12 +76,14 @@ def load_sheet_results(
     return {
         opportunity_id: result
         if result and result.source_digest == source_digest
-        else _store_result(session, get_opportunity(session, org_id, opportunity_id), source_digest)
+        else _refresh_result(
+            session, get_opportunity(session, org_id, opportunity_id), source_digest
+        )
         for opportunity_id, source_digest, result in rows
     }
 
 
-def _store_result(session: Session, card: Opportunity, source_digest: str) -> SheetResult:
+def _refresh_result(session: Session, card: Opportunity, source_digest: str) -> SheetResult:
     lines = load_sheet(session, card).lines
     costed_lines = [line for line in lines if line.awarded_total and line.unit_cost is not None]
     # As in the sheet's awarded total, a typed win overrides a loss on the portal.
@@ -94,6 +98,8 @@ def _store_result(session: Session, card: Opportunity, source_digest: str) -> Sh
         "bid_total": gap.bid_total if gap else ZERO,
         "winning_total": gap.winning_total if gap else ZERO,
     }
+    if _has_unstored_line(session, card, lines):
+        return SheetResult(opportunity_id=card.id, **values)
     statement = (
         insert(SheetResult)
         .values(opportunity_id=card.id, **values)
@@ -101,6 +107,12 @@ def _store_result(session: Session, card: Opportunity, source_digest: str) -> Sh
         .returning(SheetResult)
     )
     return session.scalars(statement, execution_options={"populate_existing": True}).one()
+
+
+def _has_unstored_line(session: Session, card: Opportunity, lines: list[SheetLine]) -> bool:
+    """A won item that has no row takes its cost from the catalog, which the digest omits."""
+    statement = select(PriceLine.item_number).filter_by(opportunity_id=card.id)
+    return not {line.item_number for line in lines} <= set(session.scalars(statement))
 
 
 def _compute_awarded_profit(line: SheetLine) -> Decimal:

@@ -1,7 +1,11 @@
-import pytest
-from sqlalchemy import update
+from decimal import Decimal
 
+import pytest
+from sqlalchemy import delete, update
+
+from certame.awards.models import Award, PriceCaveat
 from certame.organizations.models import Organization
+from certame.price_sheets.models import PriceLine
 from dev.fixtures.results import publish_results
 from tests.board_requests import get_card, post_move
 from tests.dashboard.dashboard_requests import get_dashboard, list_figure_titles
@@ -91,6 +95,30 @@ def test_corrected_cnpj_changes_the_margin(client, session, owner, edit_line, de
     session.execute(update(Organization).values(cnpj=OWN_CNPJ))
 
     assert get_dashboard(client, owner)["margin"]["percent"] == "25.0"
+
+
+def test_catalog_cost_changes_the_margin_of_a_win_that_was_never_priced(client, session, owner):
+    card = add_item_card(client, session, owner)
+    put_line(client, owner, card, 1, unit_price="10")
+    session.execute(delete(PriceLine).filter_by(item_number=2))
+    publish_results(session, card["notice_id"], [build_result(2, OWN_CNPJ, "20.00")])
+    post_move(client, owner, get_card(client, owner, card), "awarded", awarded_value="600")
+    assert get_dashboard(client, owner)["margin"] is None
+
+    client.post("/catalog", json={"name": "Detergente neutro", "cost": "15"}, headers=owner.headers)
+
+    assert get_dashboard(client, owner)["margin"]["percent"] == "25.0"
+
+
+@pytest.mark.parametrize("values", [{"discount_rate": 0.4}, {"unit_estimate": Decimal("9.60")}])
+def test_corrected_discount_changes_the_gap(client, session, owner, decide_card, values):
+    decide_card("lost", build_result(1, price="9.00"))
+    session.execute(update(Award).values(price_caveat=PriceCaveat.DISCOUNT_ITEM))
+    assert get_dashboard(client, owner)["price_gap"]["percent"] == "10.0"
+
+    session.execute(update(Award).values(**values))
+
+    assert get_dashboard(client, owner)["price_gap"]["percent"] == "28.0"
 
 
 def test_unchanged_sheet_is_read_once(client, owner, edit_line, decide_card, monkeypatch):
