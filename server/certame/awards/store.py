@@ -47,7 +47,7 @@ def store_results(session: Session, source: AwardSource, entries: Sequence[ItemR
     new_withdrawals = {}
     changes = RowChanges()
     for key, entry in entries_by_key.items():
-        entry = drop_withdrawn_versions(entry, withdrawals.get(key, {}))
+        entry = drop_withdrawn_versions(source, entry, withdrawals.get(key, {}))
         winners = select_winners(source, entry, stored_rows[key])
         new_withdrawals[key] = find_withdrawals(source, entry, stored_rows[key], winners)
         stored_by_id = {row["id"]: row for row in stored_rows[key]}

@@ -40,11 +40,15 @@ def load_withdrawals(
     return withdrawals_by_item
 
 
-def drop_withdrawn_versions(entry: ItemResults, withdrawals: Withdrawals) -> ItemResults:
+def drop_withdrawn_versions(
+    source: AwardSource, entry: ItemResults, withdrawals: Withdrawals
+) -> ItemResults:
     """A complete entry is the portal's current answer, and is returned unchanged."""
     if entry.is_complete or not withdrawals:
         return entry
-    results = [result for result in entry.results if not _is_withdrawn(result, withdrawals)]
+    results = [
+        result for result in entry.results if not _is_withdrawn(source, entry, result, withdrawals)
+    ]
     return replace(entry, results=results)
 
 
@@ -72,9 +76,9 @@ def find_withdrawals(
     versions = []
     for result in entry.results:
         if result.number and result.updated_at and not result.can_win():
-            row = build_row(source, entry.purchase, entry.item, replace(result, is_active=True))
-            row = add_duplicate_key(row) if row else stored_by_number.get(result.number, {})
-            cnpj, key = result.supplier.supplier_cnpj, row.get("duplicate_key")
+            stored_key = stored_by_number.get(result.number, {}).get("duplicate_key")
+            key = _compute_duplicate_key(source, entry, result) or stored_key
+            cnpj = result.supplier.supplier_cnpj
             versions.append((result.number, Withdrawal(result.updated_at, cnpj, key)))
     if entry.is_complete:
         listed_numbers = {result.number for result in entry.results}
@@ -121,10 +125,24 @@ def _delete_researched_prices(session: Session, withdrawn_rows: Iterable[AwardRo
     session.execute(delete(Award).where(is_withdrawn, Award.source == AwardSource.PRICE_RESEARCH))
 
 
-def _is_withdrawn(result: ResultRecord, withdrawals: Withdrawals) -> bool:
+def _compute_duplicate_key(
+    source: AwardSource, entry: ItemResults, result: ResultRecord
+) -> int | None:
+    row = build_row(source, entry.purchase, entry.item, replace(result, is_active=True))
+    return add_duplicate_key(row)["duplicate_key"] if row else None
+
+
+def _is_withdrawn(
+    source: AwardSource, entry: ItemResults, result: ResultRecord, withdrawals: Withdrawals
+) -> bool:
     if result.number == SUMMARY_RESULT_NUMBER:
         cnpj = result.supplier.supplier_cnpj
-        return any(withdrawal.supplier_cnpj == cnpj for withdrawal in withdrawals.values())
+        keys = [each.duplicate_key for each in withdrawals.values() if each.supplier_cnpj == cnpj]
+        if cnpj:
+            return bool(keys)
+        # Only the quantity and the price tell apart two suppliers without a CNPJ.
+        key = _compute_duplicate_key(source, entry, result)
+        return key is not None and key in keys
     withdrawal = withdrawals.get(result.number) if result.number else None
     if not (withdrawal and result.updated_at and result.can_win()):
         return False

@@ -27,6 +27,13 @@ def build_second_result(**fields):
     return build_pncp_result(sequencialResultado=2, **OTHER_SUPPLIER | fields)
 
 
+def store_item_summary(session, **fields):
+    result = replace(parse_result(build_pncp_result(**fields)), number=SUMMARY_RESULT_NUMBER)
+    item = AwardedItem(number=1, description="Detergente")
+    summary = ItemResults(parse_purchase(build_pncp_notice()), item, [result])
+    store_results(session, AwardSource.COMPRAS_GOV, [summary])
+
+
 def list_winner_cnpjs(session):
     return [award.supplier_cnpj for award in list_awards(session)]
 
@@ -180,13 +187,22 @@ def test_older_file_does_not_restore_a_cancelled_result(session, is_complete):
 
 def test_item_summary_does_not_restore_a_cancelled_result(session):
     store_result_payloads(session, build_pncp_result(situacaoCompraItemResultadoId=2))
-    result = replace(parse_result(build_pncp_result()), number=SUMMARY_RESULT_NUMBER)
-    item = AwardedItem(number=1, description="Detergente")
-    summary = ItemResults(parse_purchase(build_pncp_notice()), item, [result])
 
-    store_results(session, AwardSource.COMPRAS_GOV, [summary])
+    store_item_summary(session)
 
     assert list_awards(session) == []
+
+
+@pytest.mark.parametrize(("price", "expected_prices"), [(2, []), (3, [3])])
+def test_item_summary_without_a_cnpj_is_withdrawn_only_at_the_cancelled_price(
+    session, price, expected_prices
+):
+    person = {"niFornecedor": "52998224725"}
+    store_result_payloads(session, build_pncp_result(situacaoCompraItemResultadoId=2, **person))
+
+    store_item_summary(session, valorUnitarioHomologado=price, **person)
+
+    assert [award.unit_price for award in list_awards(session)] == expected_prices
 
 
 def test_older_file_does_not_restore_a_result_that_left_the_portal(session):
