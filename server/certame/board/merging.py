@@ -99,6 +99,8 @@ def _merge_card(session: Session, card: Opportunity, kept_card: Opportunity) -> 
     )
     for history_model in (StageLog, FieldChange):
         _renumber_history(session, history_model, kept_card.id)
+        own_rows = update(history_model).filter_by(opportunity_id=card.id, merged_card_id=None)
+        session.execute(own_rows.values(merged_card_id=card.id))
     for model in MODELS_WITH_OPPORTUNITY_KEY:
         session.execute(
             update(model).filter_by(opportunity_id=card.id).values(opportunity_id=kept_card.id)

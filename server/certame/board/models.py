@@ -183,6 +183,8 @@ class StageLog(Base):
     # Orders the entries, because two of them can have the same `at`.
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     opportunity_id: Mapped[OpportunityKey]
+    # The MergedOpportunity that the row came from. Null for the card's own rows.
+    merged_card_id: Mapped[UUID | None]
     kind: Mapped[StageLogKind] = mapped_column(default=StageLogKind.MOVED)
     from_stage: Mapped[Stage | None]
     to_stage: Mapped[Stage]
@@ -197,6 +199,8 @@ class FieldChange(Base):
     id: Mapped[UuidKey]
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     opportunity_id: Mapped[OpportunityKey]
+    # The MergedOpportunity that the row came from. Null for the card's own rows.
+    merged_card_id: Mapped[UUID | None]
     # Shared by the changes of one edit or move, and by that move's stage log entry.
     action_id: Mapped[UUID]
     field: Mapped[CardField]

@@ -27,6 +27,7 @@ from certame.board.models import (
     OPEN_STAGES,
     CardField,
     FieldChange,
+    MergedOpportunity,
     Opportunity,
     Stage,
     StageLog,
@@ -50,6 +51,7 @@ def _select_last_log(
         .where(StageLog.opportunity_id == Opportunity.id, StageLog.at < before, *conditions)
         .order_by(StageLog.sequence.desc())
         .limit(1)
+        .correlate(Opportunity)
         .scalar_subquery()
     )
 
@@ -61,6 +63,7 @@ def _select_value_at_end(field: CardField) -> ColumnElement[Any]:
         select(func.coalesce(FieldChange.old_value, ""))
         .where(
             FieldChange.opportunity_id == Opportunity.id,
+            FieldChange.merged_card_id.is_not_distinct_from(MERGED_CARD_ID),
             FieldChange.field == field,
             FieldChange.at >= ENDS_AT,
         )
@@ -68,7 +71,13 @@ def _select_value_at_end(field: CardField) -> ColumnElement[Any]:
         .limit(1)
         .scalar_subquery()
     )
-    text = func.nullif(func.coalesce(replaced_value, cast(column, Text)), "")
+    merged_value = (
+        select(getattr(MergedOpportunity, field))
+        .where(MergedOpportunity.id == MERGED_CARD_ID)
+        .scalar_subquery()
+    )
+    last_value = case((MERGED_CARD_ID.is_(None), column), else_=merged_value)
+    text = func.nullif(func.coalesce(replaced_value, cast(last_value, Text)), "")
     return case((ENDS_AT > NOW, column), else_=cast(text, column.type))
 
 
@@ -93,6 +102,8 @@ STAGE = case(
 STAGE_CHANGED_AT = case(
     (HAS_SAME_STAGE, Opportunity.stage_changed_at), else_=_select_last_log(StageLog.at, ENDS_AT)
 )
+# Before a card was added, its stage and values are those of a card that was later merged into it.
+MERGED_CARD_ID = case((~HAS_SAME_STAGE, _select_last_log(StageLog.merged_card_id, ENDS_AT)))
 BID_VALUE = _select_value_at_end(CardField.BID_VALUE)
 AWARDED_VALUE = case((STAGE == Stage.AWARDED, _select_value_at_end(CardField.AWARDED_VALUE)))
 REASON = _select_value_at_end(CardField.REASON)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.matching.history import delete_matches
+from certame.matching.history import merge_match_history
 from certame.matching.models import Match, MatchState
 from certame.matching.store import copy_notice_data
 
@@ -19,14 +19,16 @@ def merge_matches(session: Session, merged_tender_id: str, kept_tender_id: str) 
         .order_by(Match.tender_id != kept_tender_id)
         .with_for_update()
     ).all()
+    merge_match_history(session, merged_tender_id, kept_tender_id)
     matches_by_org_id: dict[UUID, Match] = {}
     for match in matches:
         kept_match = matches_by_org_id.setdefault(match.org_id, match)
         kept_match.tender_id = kept_tender_id
+        kept_match.created_at = min(kept_match.created_at, match.created_at)
         kept_match.has_reached_alert_threshold |= match.has_reached_alert_threshold
         if match.state is MatchState.DISMISSED:
             kept_match.state = MatchState.DISMISSED
         if match is not kept_match:
-            delete_matches(session, Match.id == match.id)
+            session.delete(match)
     session.flush()
     copy_notice_data(session, [kept_tender_id])

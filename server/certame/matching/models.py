@@ -128,14 +128,14 @@ class Match(Base):
 
 
 class DeletedMatch(Base):
-    """When a tender first matched, kept after its match is deleted so that the funnel counts it."""
+    """When a tender first matched, kept for the funnel after its match is deleted or merged."""
 
     __tablename__ = "deleted_matches"
     __table_args__ = (Index("ix_deleted_matches_period", "org_id", "created_at"),)
 
     org_id: Mapped[OrganizationKey] = mapped_column(primary_key=True)
     # It has no foreign key, since a merge of tenders must not change a past count.
-    tender_id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True)
+    tender_id: Mapped[str] = mapped_column(NOTICE_ID_TYPE, primary_key=True, index=True)
     created_at: Mapped[datetime]
 
 

@@ -2,6 +2,7 @@ from datetime import datetime
 
 import pytest
 
+from certame.board.merging import merge_opportunities
 from certame.core.clock import get_now
 from certame.matching.merging import merge_matches
 from certame.matching.models import MatchState
@@ -12,6 +13,7 @@ from tests.factories import create_match, create_rule, list_matched_notice_ids
 from tests.notice_factories import create_notice
 
 JANUARY = datetime.fromisoformat("2027-01-15T12:00-03:00")
+FEBRUARY = datetime.fromisoformat("2027-02-15T12:00-03:00")
 EXPIRED_DEADLINE = datetime.fromisoformat("2026-11-01T12:00-03:00")
 MONTHS = ("2027-01", "2027-02", "2027-03")
 
@@ -146,6 +148,46 @@ def test_merged_tenders_keep_a_past_count(session, add_match, list_monthly_count
     merge_matches(session, add_match().tender_id, add_match().tender_id)
 
     assert list_monthly_counts("matched_count") == [2, 0, 0]
+
+
+def test_merge_into_a_tender_with_an_expired_match_keeps_a_past_count(
+    session, add_match, list_monthly_counts
+):
+    kept_notice = add_match(closes_at=EXPIRED_DEADLINE)
+    expire_matches(session)
+
+    merge_matches(session, add_match(FEBRUARY).tender_id, kept_notice.tender_id)
+
+    assert list_monthly_counts("matched_count") == [1, 1, 0]
+
+
+@pytest.mark.parametrize("is_matched_before_merge", [True, False])
+def test_merged_tender_that_matches_again_counts_once(
+    session, owner, add_match, list_monthly_counts, is_matched_before_merge
+):
+    notice, kept_notice = add_match(closes_at=EXPIRED_DEADLINE), create_notice(session)
+    expire_matches(session)
+
+    if is_matched_before_merge:
+        create_match(session, owner.org_id, notice.id, created_at=FEBRUARY)
+    merge_matches(session, notice.tender_id, kept_notice.tender_id)
+    if not is_matched_before_merge:
+        create_match(session, owner.org_id, kept_notice.id)
+
+    assert list_monthly_counts("matched_count") == [1, 0, 0]
+
+
+def test_card_from_a_match_stays_matched_after_a_merge(
+    client, session, owner, add_match, set_clock, list_monthly_counts
+):
+    notice, kept_notice = add_match(), add_match(FEBRUARY)
+    with set_clock("2027-01-20T12:00"):
+        post_card(client, owner, notice.id)
+
+    merge_matches(session, notice.tender_id, kept_notice.tender_id)
+    merge_opportunities(session, notice.tender_id, kept_notice.tender_id)
+
+    assert list_monthly_counts("unmatched_count") == [0, 0, 0]
 
 
 def test_other_organization_has_no_matches(client, other_owner, add_match):
