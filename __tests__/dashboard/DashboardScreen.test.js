@@ -117,6 +117,15 @@ test('a negative gap says that the winner was above', async () => {
   ).toHaveTextContent(/conhecidos4%/);
 });
 
+test('a period with matches and no cards shows its funnel', async () => {
+  await renderDashboard({
+    stage_counts: [{stage: 'analysis', count: 0}],
+    funnel: {...DASHBOARD.funnel, matched_count: 42},
+  });
+
+  expect(screen.getByText('42')).toBeOnTheScreen();
+});
+
 test('the funnel says how many cards had no match', async () => {
   await renderDashboard(RESULTS);
 

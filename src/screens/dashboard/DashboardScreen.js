@@ -53,6 +53,7 @@ export default function DashboardScreen({navigation}) {
           query={query}
           skeleton={<DashboardSkeleton />}
           isEmpty={dashboard =>
+            dashboard.funnel.matched_count === 0 &&
             dashboard.stage_counts.every(({count}) => count === 0)
           }
           empty={
