@@ -42,7 +42,7 @@ def get_digest_link_page(
 
 @router.get(UNSUBSCRIBE_PATH, response_class=HTMLResponse)
 def get_unsubscribe_page(token: Token, language: Language = Language.PORTUGUESE) -> HTMLResponse:
-    """Changes nothing, since mail scanners fetch links. A browser posts the page's form at once."""
+    """Only the page's button unsubscribes, since mail scanners open links and run scripts."""
     return HTMLResponse(render_unsubscribe_page("pending", language), headers=LINK_PAGE_HEADERS)
 
 

@@ -20,7 +20,7 @@ TEXTS = {
         "footnote": "Datas no horário de Brasília. Você ativou este resumo no Certame.",
         "unsubscribe": "Cancelar o resumo diário",
         "pending_title": "Cancelar o resumo diário",
-        "pending_message": "Se esta página não avançar sozinha, toque no botão.",
+        "pending_message": "Toque no botão para deixar de receber este e-mail.",
         "done_title": "Resumo diário cancelado",
         "done_message": "Você não vai mais receber este e-mail. Para voltar a recebê-lo, "
         "abra Mais › Configurações no aplicativo.",
@@ -47,7 +47,7 @@ TEXTS = {
         "footnote": "Dates are in Brasília time. You turned this digest on in Certame.",
         "unsubscribe": "Unsubscribe from the daily digest",
         "pending_title": "Unsubscribe from the daily digest",
-        "pending_message": "If this page does not continue by itself, tap the button.",
+        "pending_message": "Tap the button to stop getting this e-mail.",
         "done_title": "You are unsubscribed",
         "done_message": "You will no longer get this e-mail. To get it again, "
         "open More › Settings in the app.",

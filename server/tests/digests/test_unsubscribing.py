@@ -22,6 +22,10 @@ def test_loading_the_link_changes_nothing(client, subscriber, unsubscribe_url):
     assert is_enabled(client, subscriber)
 
 
+def test_page_has_no_script_that_could_submit_its_form(client, unsubscribe_url):
+    assert "<script" not in client.get(unsubscribe_url).text
+
+
 def test_post_unsubscribes_without_a_sign_in(client, subscriber, unsubscribe_url):
     assert "Resumo diário cancelado" in client.post(unsubscribe_url, data=ONE_CLICK_BODY).text
     assert not is_enabled(client, subscriber)

@@ -5,6 +5,5 @@
 <form method="post">
   <button style="width: 100%; margin-top: 24px; padding: 14px; background: #1a508c; border: 0; border-radius: 12px; color: #ffffff; font: inherit; font-weight: 600">{{ action_label }}</button>
 </form>
-<script>document.forms[0].submit();</script>
 {% endif %}
 {% endblock %}
