@@ -55,6 +55,11 @@ def extract_current_facts(pages: Sequence[TenderPage]) -> CurrentFacts:
     return current
 
 
+def is_within_clause(number: str, parent_number: str) -> bool:
+    """Return whether `number` is `parent_number` or one of its subclauses."""
+    return f"{number}.".startswith(f"{parent_number}.")
+
+
 def _apply_revision(current: CurrentFacts, revision: Revision, pages: Sequence[TenderPage]) -> None:
     findings_by_field = find_statements(revision.clauses)
     if revision.is_errata:
@@ -140,7 +145,7 @@ def _find_correction(errata: Revision, field: FactField, fact: Fact) -> Clause |
 def _cites_fact(clause: Clause, fact: Fact) -> bool:
     """Return whether `clause` has the number of a clause of `fact`, or of its parent."""
     return any(
-        f"{number}.".startswith(f"{cited_number}.")
+        is_within_clause(number, cited_number)
         for cited_number in CITED_NUMBER_PATTERN.findall(clause.text)
         for number in fact.clause_numbers
     )

@@ -1,12 +1,11 @@
 """Finds the clauses that a later file of the tender changes, and locates them in their pages."""
 
-import re
 import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from certame.core.text import fold_accents
-from certame.summaries.amendments import CITED_NUMBER_PATTERN, CurrentFacts
+from certame.core.text import fold_accents, fold_words
+from certame.summaries.amendments import CITED_NUMBER_PATTERN, CurrentFacts, is_within_clause
 from certame.summaries.clauses import Clause
 from certame.summaries.corrections import MARKER_PATTERN, is_whole_removal
 from certame.summaries.facts import CLAUSE_NUMBER_PATTERN
@@ -17,7 +16,6 @@ from certame.summaries.revisions import Revision
 MIN_QUOTED_WORD_COUNT = 4
 # A clause can continue on the next page, so only its start is looked up.
 LOCATED_PREFIX_LENGTH = 60
-WORD_PATTERN = re.compile(r"\w+")
 
 
 @dataclass(frozen=True)
@@ -94,19 +92,17 @@ def _find_amended_clauses(errata: Revision, clauses: Sequence[Clause]) -> Iterat
     for correction in (*errata.old_clauses, *corrections):
         for number in CITED_NUMBER_PATTERN.findall(correction.text):
             yield from _select_numbered_clauses(clauses, number)
-    quotations = [WORD_PATTERN.findall(clause.search_text) for clause in errata.old_clauses]
-    phrases = [" ".join(words) for words in quotations if len(words) >= MIN_QUOTED_WORD_COUNT]
+    quotations = [fold_words(clause.search_text) for clause in errata.old_clauses]
+    phrases = [text for text in quotations if len(text.split()) >= MIN_QUOTED_WORD_COUNT]
     for clause in clauses:
-        words = " ".join(WORD_PATTERN.findall(clause.search_text))
+        words = fold_words(clause.search_text)
         if any(phrase in words for phrase in phrases):
             yield clause
 
 
 def _select_numbered_clauses(clauses: Sequence[Clause], number: str) -> list[Clause]:
     """Return the clauses that have `number`, and their subclauses."""
-    return [
-        clause for clause in clauses if f"{_get_clause_number(clause)}.".startswith(f"{number}.")
-    ]
+    return [clause for clause in clauses if is_within_clause(_get_clause_number(clause), number)]
 
 
 def _get_clause_number(clause: Clause) -> str:
