@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.orm import Session
 
 from certame.board.models import Opportunity
@@ -50,6 +50,7 @@ def create_card(
     _apply_fields(notice, request)
     session.add(notice)
     session.flush()
+    close_expired_notices(session, Notice.id == notice.id)
     opportunity, _ = add_opportunity(session, org_id, user_id, notice_id)
     return _build_response(opportunity.id, notice)
 
@@ -63,13 +64,14 @@ def edit_card(
 ) -> ManualCardResponse:
     notice = _get_manual_opportunity(session, org_id, card_id, for_update=True).notice
     _apply_fields(notice, merge_edit(edit, _build_response(card_id, notice), ManualCardRequest))
+    close_expired_notices(session, Notice.id == notice.id)
     return _build_response(card_id, notice)
 
 
-def close_expired_notices(session: Session) -> int:
+def close_expired_notices(session: Session, *conditions: ColumnElement[bool]) -> int:
     """Close the private notices whose deadline has passed, and return their count."""
     is_expired = (Notice.status == NoticeStatus.OPEN) & (Notice.proposal_deadline <= get_now())
-    statement = update(Notice).where(Notice.org_id.is_not(None), is_expired)
+    statement = update(Notice).where(Notice.org_id.is_not(None), is_expired, *conditions)
     return len(
         session.scalars(statement.values(status=NoticeStatus.CLOSED).returning(Notice.id)).all()
     )
@@ -94,8 +96,7 @@ def _apply_fields(notice: Notice, request: ManualCardRequest) -> None:
     notice.estimated_value = request.estimated_value or None
     notice.object = request.title
     notice.fetched_at = get_now()
-    has_ended = request.proposal_deadline and request.proposal_deadline <= get_now()
-    notice.status = NoticeStatus.CLOSED if has_ended else NoticeStatus.OPEN
+    notice.status = NoticeStatus.OPEN
     if request.modality_code is None:
         notice.modality, notice.challenge_deadline = QUOTATION_LABEL, None
     else:

@@ -93,6 +93,20 @@ def test_card_closes_at_its_deadline(client, session, owner, create_card, clock)
     assert get_card(client, owner, card)["notice"]["status"] == "closed"
 
 
+def test_card_with_a_past_deadline_starts_closed(client, owner, create_card):
+    card = create_card(proposal_deadline="2027-01-08T12:00:00Z")
+
+    assert get_card(client, owner, card)["notice"]["status"] == "closed"
+
+
+def test_deadline_edited_into_the_past_closes_the_notice(client, owner, create_card):
+    card = create_card()
+
+    edit_card(client, owner, card, proposal_deadline="2027-01-08T12:00:00Z")
+
+    assert get_card(client, owner, card)["notice"]["status"] == "closed"
+
+
 def test_postponed_deadline_reopens_the_notice(client, owner, create_card):
     card = create_card(proposal_deadline="2027-01-08T12:00:00Z")
 
