@@ -25,13 +25,17 @@ test('tenders chosen in Search and on the board are shared as one PDF', async ({
   await page.getByRole('checkbox', {name: 'Xilofones'}).click();
   await getButton(page, 'Continuar com 2 licitações').click();
   await getField(page, 'Mensagem (opcional)').fill('Bom dia & até já');
-  const pendingResponse = page.waitForResponse(/\/shortlist\?/);
+  const pendingRequest = page.waitForRequest(
+    request =>
+      request.method() === 'POST' && request.url().endsWith('/shortlist'),
+  );
   await getButton(page, 'Gerar PDF').click();
   await getButton(page, 'Compartilhar').click();
 
-  const {searchParams} = new URL((await pendingResponse).url());
-  expect(searchParams.getAll('notice_id')).toEqual(noticeIds);
-  expect(searchParams.get('message')).toBe('Bom dia & até já');
+  expect((await pendingRequest).postDataJSON()).toEqual({
+    notice_ids: noticeIds,
+    message: 'Bom dia & até já',
+  });
   await expect
     .poll(async () => (await app.getDevice()).sharedItems)
     .toMatchObject([{mimeType: 'application/pdf'}]);

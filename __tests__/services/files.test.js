@@ -43,14 +43,14 @@ function stubSelection(overrides) {
 }
 
 function stubDownload(response) {
-  BlobUtil.config.mockImplementation(({path}) => ({
-    fetch() {
-      const task = createTask();
-      disk.set(path, response.body);
-      task.respond(response);
-      return task;
-    },
-  }));
+  const fetch = jest.fn(() => {
+    const task = createTask();
+    disk.set(BlobUtil.config.mock.lastCall[0].path, response.body);
+    task.respond(response);
+    return task;
+  });
+  BlobUtil.config.mockReturnValue({fetch});
+  return fetch;
 }
 
 async function startUpload(options) {
@@ -185,7 +185,15 @@ describe('upload', () => {
 });
 
 describe('download', () => {
-  const request = {...REQUEST, fileName: 'Edital 10/2027'};
+  const request = {...REQUEST, method: 'GET', fileName: 'Edital 10/2027'};
+
+  test('a POST sends its body', async () => {
+    const fetch = stubDownload({status: 200, body: 'PK'});
+
+    await files.download({...request, method: 'POST', body: '{"a":1}'});
+
+    expect(fetch).toHaveBeenCalledWith('POST', REQUEST.url, {}, '{"a":1}');
+  });
 
   test('the type comes from the response', async () => {
     stubDownload({

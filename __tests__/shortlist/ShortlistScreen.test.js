@@ -13,14 +13,17 @@ const params = {
   fileName: 'lista.pdf',
 };
 
-test('the request names each tender and encodes the message', async () => {
+test('the tenders and the message are in the body, not in the URL', async () => {
   const {services} = await renderScreen(ShortlistScreen, {params});
 
   await screen.findByText('Compartilhar');
 
-  expect(services.files.download.mock.lastCall[0].url).toMatch(
-    /\/shortlist\?notice_id=a-1&notice_id=b-2&message=A%26B$/,
-  );
+  expect(services.files.download.mock.lastCall[0]).toMatchObject({
+    method: 'POST',
+    url: expect.stringMatching(/\/shortlist$/),
+    headers: {'Content-Type': 'application/json'},
+    body: '{"notice_ids":["a-1","b-2"],"message":"A&B"}',
+  });
 });
 
 test('finishing ends the selection', async () => {

@@ -36,9 +36,19 @@ async function uploadFile({url, headers, file, fields, onProgress}) {
   return {status, body: data};
 }
 
-async function downloadFile({url, headers, fileName, onProgress}) {
-  const {status, data} = await transferClient.get(url, {
+async function downloadFile({
+  method,
+  url,
+  headers,
+  body,
+  fileName,
+  onProgress,
+}) {
+  const {status, data} = await transferClient.request({
+    method,
+    url,
     headers,
+    data: body,
     responseType: 'blob',
     onDownloadProgress: event => onProgress?.(event.progress ?? 0),
   });

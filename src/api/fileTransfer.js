@@ -8,11 +8,15 @@ import {apiClient} from './client';
  */
 function createAdapter(transfer) {
   return async config => {
-    // The file service sets the multipart type with its boundary.
-    config.headers.delete('Content-Type');
+    if (!config.data) {
+      // The file service sets an upload's multipart type with its boundary.
+      config.headers.delete('Content-Type');
+    }
     const request = {
+      method: config.method.toUpperCase(),
       url: apiClient.getUri(config),
       headers: {...config.headers.toJSON()},
+      body: config.data,
     };
     const {status, body, file} = await transfer(request).catch(error => {
       throw new AxiosError(error.message, AxiosError.ERR_NETWORK, config);
@@ -63,16 +67,25 @@ export async function uploadFile(
 }
 
 /**
+ * Sends a GET, or a POST if there is a `body`.
+ *
  * @param {import('../services/ServicesContext').FileService} files
  * @returns {Promise<import('../services/ServicesContext').LocalFile>}
  */
 export async function downloadFile(
   files,
-  {path, params, organizationId, fileName, onProgress},
+  {path, params, body, organizationId, fileName, onProgress},
 ) {
   const adapter = createAdapter(request =>
     files.download({...request, fileName, onProgress}),
   );
-  const {data} = await apiClient.get(path, {adapter, params, organizationId});
+  const {data} = await apiClient.request({
+    method: body ? 'post' : 'get',
+    url: path,
+    params,
+    data: body,
+    organizationId,
+    adapter,
+  });
   return data;
 }

@@ -1,6 +1,6 @@
 import {downloadFile} from './fileTransfer';
 
 export function downloadShortlist(files, {noticeIds, message, fileName}) {
-  const params = {notice_id: noticeIds, message};
-  return downloadFile(files, {path: '/shortlist', params, fileName});
+  const body = {notice_ids: noticeIds, message};
+  return downloadFile(files, {path: '/shortlist', body, fileName});
 }

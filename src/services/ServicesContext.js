@@ -110,7 +110,7 @@ import {createContext, useContext} from 'react';
  *   Resolves to null on cancel. The file survives restarts until `delete`.
  * @property {(request: TransferRequest & {file: LocalFile, fields: Record<string, string>})
  *   => Promise<TransferResponse>} upload Multipart POST; the file part is `file`.
- * @property {(request: TransferRequest & {fileName: string})
+ * @property {(request: TransferRequest & {method: string, body?: string, fileName: string})
  *   => Promise<TransferResponse>} download
  * @property {(file: LocalFile) => Promise<void>} open Opens the file in another
  *   app, or in the share sheet if none supports it.

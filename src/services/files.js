@@ -63,11 +63,18 @@ function getMimeType(headers) {
   return headers[name]?.split(';')[0];
 }
 
-async function downloadFile({url, headers, fileName, onProgress}) {
+async function downloadFile({
+  method,
+  url,
+  headers,
+  body,
+  fileName,
+  onProgress,
+}) {
   const path = await createFilePath('downloads', fileName);
   let file;
   try {
-    const task = BlobUtil.config({path}).fetch('GET', url, headers);
+    const task = BlobUtil.config({path}).fetch(method, url, headers, body);
     const response = await monitorTransfer(task, 'progress', onProgress);
     const {status, headers: responseHeaders} = response.info();
     if (status !== 200) {

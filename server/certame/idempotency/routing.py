@@ -16,13 +16,14 @@ from certame.core.errors import DomainError
 from certame.idempotency import service
 from certame.idempotency.fingerprints import read_fingerprint
 
-# A record belongs to a user. These routes have none, or delete it.
+# A record belongs to a user. These routes have none, delete it, or only return a file.
 EXCLUDED_PATH_PREFIXES = (
     "/auth/",
     "/billing/notifications/",
     "/invitations/preview",
     "/links/",
     "/me/deletion",
+    "/shortlist",
 )
 # Without a key, a repeat of these fails after a success. The anonymous ones return the tokens that
 # identify the user.

@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import DatabaseSession
@@ -14,16 +12,19 @@ from certame.shortlists.shortlist_pdf import write_shortlist_pdf
 router = APIRouter(tags=["shortlists"])
 
 
-@router.get(
+@router.post(
     "/shortlist",
     response_class=Response,
     responses={200: {"content": {PDF_MEDIA_TYPE: {}}}},
     dependencies=EXPENSIVE,
 )
 def download_shortlist(
-    request: Annotated[ShortlistRequest, Query()], reader: Reader, session: DatabaseSession
+    body: ShortlistRequest, reader: Reader, session: DatabaseSession
 ) -> Response:
-    """Return the chosen tenders as a PDF for a client. Nothing is stored."""
-    content = write_shortlist_pdf(load_shortlist(session, reader, request), reader.language)
+    """Return the chosen tenders as a PDF for a client. Nothing is stored.
+
+    It is a POST because proxies log a URL, which would hold the user's message.
+    """
+    content = write_shortlist_pdf(load_shortlist(session, reader, body), reader.language)
     headers = build_download_headers("certame-shortlist.pdf")
     return Response(content, media_type=PDF_MEDIA_TYPE, headers=headers)

@@ -51,7 +51,7 @@ class Shortlist:
 
 def load_shortlist(session: Session, reader: Membership, request: ShortlistRequest) -> Shortlist:
     chosen_ids_by_notice: dict[Notice, list[str]] = {}
-    for notice_id in dict.fromkeys(request.notice_id):
+    for notice_id in dict.fromkeys(request.notice_ids):
         check_notice_access(session, reader.org_id, notice_id)
         chosen_ids_by_notice.setdefault(get_listed_notice(session, notice_id), []).append(notice_id)
     evidence_by_tender_id = _load_evidence(session, reader, list(chosen_ids_by_notice))

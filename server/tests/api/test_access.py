@@ -27,7 +27,12 @@ ACCOUNT_PATH_PATTERN = re.compile(
 )
 OWNER_PATH_PATTERN = re.compile(r"/(billing|members(?!/active)|organization\b|.*/reopen)")
 EDITOR_READ_PATHS = ("/chat/messages", "/opportunities/{opportunity_id}/bundle/file")
-VIEWER_WRITE_PATHS = ("/organization/membership", "/matches/views", "/matches/views/all")
+VIEWER_WRITE_PATHS = (
+    "/organization/membership",
+    "/matches/views",
+    "/matches/views/all",
+    "/shortlist",
+)
 # Fields that do not name a row of an organization: public rows, and ids that the client generates.
 UNSCOPED_FIELDS = {
     "notice_id",

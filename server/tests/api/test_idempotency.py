@@ -16,6 +16,7 @@ PATHS_WITHOUT_KEY = (
     "/invitations/preview",
     "/links/",
     "/me/deletion",
+    "/shortlist",
 )
 # These count attempts, and list the files of rolled back uploads.
 BOOKKEEPING_TABLES = {"rate_limit_counters", "file_removals"}

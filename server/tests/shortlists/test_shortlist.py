@@ -23,17 +23,17 @@ def fixed_clock(time_machine):
 
 @pytest.fixture
 def request_shortlist(client, owner):
-    def request_shortlist(*notice_ids, actor=owner, **params):
-        params["notice_id"] = notice_ids
-        return client.get("/shortlist", params=params, headers=actor.headers)
+    def request_shortlist(*notice_ids, actor=owner, **fields):
+        body = {"notice_ids": notice_ids, **fields}
+        return client.post("/shortlist", json=body, headers=actor.headers)
 
     return request_shortlist
 
 
 @pytest.fixture
 def read_shortlist(request_shortlist):
-    def read_shortlist(*notice_ids, **params):
-        return read_text(request_shortlist(*notice_ids, **params).raise_for_status().content)
+    def read_shortlist(*notice_ids, **fields):
+        return read_text(request_shortlist(*notice_ids, **fields).raise_for_status().content)
 
     return read_shortlist
 
@@ -169,6 +169,16 @@ def test_merged_notices_are_one_entry(session, read_shortlist):
 
     assert "Publicada também como pcp-77." in text
     assert text.count("Valor estimado") == 1
+
+
+def test_idempotency_key_is_ignored(client, session, owner):
+    body = {"notice_ids": [create_notice(session).id]}
+
+    response = client.post(
+        "/shortlist", json=body, headers=owner.headers | {"Idempotency-Key": "1"}
+    )
+
+    assert response.headers["Content-Type"] == "application/pdf"
 
 
 def test_message_is_literal_text(session, read_shortlist):
