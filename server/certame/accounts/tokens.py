@@ -3,9 +3,11 @@
 import hashlib
 import secrets
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from certame.accounts.models import AuthSession
 from certame.core.clock import get_now
@@ -27,17 +29,27 @@ def create_access_token(settings: Settings, auth_session: AuthSession) -> str:
 
 
 def decode_auth_session_id(settings: Settings, access_token: str) -> UUID:
+    auth_session_id, expires_at = _verify_token(access_token, settings.jwt_secret)
+    if expires_at <= get_now().timestamp():
+        raise UnauthenticatedError("invalid_token", "The access token has expired.")
+    return auth_session_id
+
+
+# An app sends the same token with each request. A refused one is not cached.
+@lru_cache(maxsize=10_000)
+def _verify_token(access_token: str, secret: SecretStr) -> tuple[UUID, float]:
+    """Return the id of the sign-in and the expiry time."""
     try:
         claims = jwt.decode(
             access_token,
-            settings.jwt_secret.get_secret_value(),
+            secret.get_secret_value(),
             [JWT_ALGORITHM],
             # `iat` is for the app; checking it would fail between servers whose clocks differ.
             options={"require": ["exp", "sid"], "verify_iat": False},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("invalid_token", f"Invalid access token: {error}") from error
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), claims["exp"]
 
 
 def generate_token() -> str:

@@ -26,7 +26,7 @@ from certame.vault.requirements import (
 # They need Opportunity joined to its notice.
 LINE_COLUMNS = (
     Opportunity.tender_id,
-    Opportunity.tender_demands,
+    Opportunity.tender_demands.label("tender_demands"),
     Opportunity.required_doc_types,
     Opportunity.dismissed_doc_types,
     Opportunity.line_names,

@@ -76,7 +76,10 @@ def collapse_sheet_changes(
         return change["field"], change["by_user"], earlier_entry_count
 
     groups = [list(group) for _, group in groupby(changes, get_group_key)]
-    return [change for group in groups for change in _join_changes(group)]
+    joined_changes = [change for group in groups for change in _join_changes(group)]
+    for change in joined_changes:
+        del change["is_from_sheet"]
+    return joined_changes
 
 
 def _join_changes(changes: list[dict[str, Any]]) -> list[dict[str, Any]]:

@@ -58,6 +58,9 @@ from certame.price_sheets.models import SheetAction
 
 MAX_HISTORY_LENGTH = 100
 
+# An OpportunityResponse as the API sends it.
+CardJson = dict[str, Any]
+
 # A notice without a deadline sorts last.
 DEADLINE_SORT_KEY = func.coalesce(Notice.proposal_deadline, NO_DEADLINE)
 MATCH_SCORE = (
@@ -176,7 +179,8 @@ def fetch_board_cards(
     notice_id: str | None,
     cursor: str | None,
     limit: int,
-) -> Page[OpportunityResponse]:
+) -> Page[CardJson]:
+    """The cards are left as JSON values, since a model of their histories doubles the cost."""
     query = _get_column_query(stage, assignee, notice_id)
     return _fetch_cards(session, org_id, query, cursor, limit)
 
@@ -191,7 +195,8 @@ def fetch_card_page(
     limit: int,
 ) -> Page[OpportunityResponse]:
     """Return the cards that meet `condition`, by nearest deadline or by latest stage change."""
-    return _fetch_cards(session, org_id, _build_query(condition, is_by_deadline), cursor, limit)
+    page = _fetch_cards(session, org_id, _build_query(condition, is_by_deadline), cursor, limit)
+    return Page[OpportunityResponse](items=page.items, next_cursor=page.next_cursor)
 
 
 def load_card(session: Session, org_id: UUID, opportunity_id: UUID) -> OpportunityResponse:
@@ -207,7 +212,8 @@ def load_cards(
     if not opportunity_ids:
         return []
     parameters = {"org_id": org_id, "opportunity_ids": opportunity_ids}
-    return _build_cards(session, org_id, session.execute(CARDS_BY_ID, parameters).all())
+    cards = _build_cards(session, org_id, session.execute(CARDS_BY_ID, parameters).all())
+    return list(map(OpportunityResponse.model_validate, cards))
 
 
 @lru_cache(maxsize=256)
@@ -234,20 +240,20 @@ def _build_query(condition: ColumnElement[bool], is_by_deadline: bool) -> PageQu
 
 def _fetch_cards(
     session: Session, org_id: UUID, query: PageQuery, cursor: str | None, limit: int
-) -> Page[OpportunityResponse]:
-    rows, next_cursor = query.fetch_rows(session, {"org_id": org_id}, cursor, limit)
+) -> Page[CardJson]:
+    rows, next_cursor = query.fetch_rows(session.connection(), {"org_id": org_id}, cursor, limit)
     return Page(items=_build_cards(session, org_id, rows), next_cursor=next_cursor)
 
 
 def _build_cards(
     session: Session, org_id: UUID, rows: Sequence[Row[*tuple[Any, ...]]]
-) -> list[OpportunityResponse]:
+) -> list[CardJson]:
     builder = LineBuilder(session, org_id, rows)
     return [_build_card(row, builder) for row in rows]
 
 
-def _build_card(row: Row[*tuple[Any, ...]], builder: LineBuilder) -> OpportunityResponse:
-    fields = row.fields
+def _build_card(row: Row[*tuple[Any, ...]], builder: LineBuilder) -> CardJson:
+    fields: CardJson = row.fields
     lines = builder.build_lines(row, row.proposal_deadline) if row.stage in OPEN_STAGES else []
     changes = collapse_sheet_changes(fields["field_changes"], fields["stage_log"])
     fields["notice"] |= build_user_fields(fields["challenge_deadline"])
@@ -258,7 +264,7 @@ def _build_card(row: Row[*tuple[Any, ...]], builder: LineBuilder) -> Opportunity
         pending_document_count=count_pending_lines(lines),
         is_tender_read=builder.get_demands(row).is_complete,
     )
-    return OpportunityResponse.model_validate(fields)
+    return fields
 
 
 def _build_assignee_condition(assignee: AssigneeFilter) -> ColumnElement[bool]:

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -18,6 +19,7 @@ from certame.board.schemas import (
 )
 from certame.core.dependencies import DatabaseSession
 from certame.core.edits import EDIT_RESPONSES
+from certame.core.frequent_reads import run_frequent_read
 from certame.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.organizations.access import Editor, Owner, Reader
@@ -35,8 +37,8 @@ def get_board(
     return queries.summarize_board(session, reader.org_id, assignee, opportunity_id or [])
 
 
-@router.get("/opportunities")
-def list_opportunities(
+@router.get("/opportunities", response_model=Page[OpportunityResponse])
+async def list_opportunities(
     reader: Reader,
     session: DatabaseSession,
     stage: Stage | None = None,
@@ -44,8 +46,9 @@ def list_opportunities(
     notice_id: NoticeId | None = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[OpportunityResponse]:
-    return queries.fetch_board_cards(
+) -> Response:
+    read = partial(
+        queries.fetch_board_cards,
         session,
         reader.org_id,
         stage=stage,
@@ -54,6 +57,7 @@ def list_opportunities(
         cursor=cursor,
         limit=limit,
     )
+    return await run_frequent_read(session, read)
 
 
 @router.post(

@@ -8,7 +8,9 @@ from sqlalchemy.orm import Mapped, aliased, mapped_column
 
 from certame.accounts.models import User
 from certame.board.models import Opportunity, OpportunityKey, Stage
+from certame.board.schemas import TaskResponse
 from certame.core.database import Base, CreatedAt, OptionalUserKey, OrganizationKey, UuidKey
+from certame.core.json_rows import list_schema_columns
 
 
 class Task(Base):
@@ -52,7 +54,7 @@ def select_task_rows() -> Select[*tuple[Any, ...]]:
     completer = aliased(User)
     return (
         select(
-            *Task.__table__.columns,
+            *list_schema_columns(Task, TaskResponse),
             Task.completed_at.is_not(None).label("is_done"),
             User.name.label("assignee_name"),
             completer.name.label("completed_by_name"),

@@ -17,7 +17,6 @@ from certame.core.errors import NotFoundError
 from certame.core.pagination import Page
 from certame.matching.feed import build_feed_conditions
 from certame.matching.feed_orders import SCORE_SORT_COLUMNS
-from certame.matching.feed_schemas import FeedFilter
 from certame.matching.models import Match
 from certame.notices.models import Notice, NoticeItem, NoticeStatus
 from certame.notices.private import check_notice_access
@@ -93,7 +92,7 @@ def list_best_matches(session: Session, org_id: UUID) -> list[Match]:
     return list(
         session.scalars(
             select(Match)
-            .where(*build_feed_conditions(org_id, FeedFilter.ALL))
+            .where(*build_feed_conditions([org_id]))
             .options(selectinload(Match.notice))
             .order_by(*(column.desc() for column in SCORE_SORT_COLUMNS))
             .limit(NOTICE_COUNT)

@@ -72,6 +72,9 @@ NOTICE_ID_TYPE = Text(collation="C")
 # The time of execution, for the statements that are built once. Building one takes a millisecond.
 NOW = bindparam("now", callable_=get_now, type_=DateTime(timezone=True))
 
+# One statement uses one core. Beyond work_mem a bitmap turns lossy, and a subquery is not hashed.
+PLANNER_OPTIONS = "-c jit=off -c max_parallel_workers_per_gather=0 -c work_mem=64MB"
+
 UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_now)]
 # Deleting an organization, a user or a notice deletes the rows that reference it through these.
@@ -137,8 +140,10 @@ def create_database_engine(
         # Bound values can be personal data or token hashes, and exceptions are logged.
         hide_parameters=True,
         connect_args={
+            # A prepared statement gets a generic plan, made for the typical organization or word.
+            "prepare_threshold": None,
             # The keepalives detect a disconnected host, whose locks would be held for two hours.
-            "options": "-c timezone=UTC -c jit=off "
+            "options": f"-c timezone=UTC {PLANNER_OPTIONS} "
             f"-c statement_timeout={statement_timeout_seconds}s "
             "-c tcp_keepalives_idle=60 -c tcp_keepalives_interval=10",
             "keepalives_idle": 60,

@@ -32,11 +32,12 @@ async def open_session(request: Request) -> AsyncIterator[Session]:
             yield session
             is_successful = True
         finally:
-            # Its own limiter, because every thread of the pool can be waiting for its locks.
-            with anyio.CancelScope(shield=True):
-                await anyio.to_thread.run_sync(
-                    _close_session, session, is_successful, limiter=anyio.CapacityLimiter(1)
-                )
+            if session.in_transaction():
+                # Its own limiter, because every thread of the pool can be waiting for its locks.
+                with anyio.CancelScope(shield=True):
+                    await anyio.to_thread.run_sync(
+                        _close_session, session, is_successful, limiter=anyio.CapacityLimiter(1)
+                    )
 
 
 def _close_session(session: Session, should_commit: bool) -> None:

@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Query
 from pydantic import BaseModel, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import BindParameter, Integer, Row, Select, asc, bindparam, desc, tuple_
+from sqlalchemy import BindParameter, Connection, Integer, Row, Select, asc, bindparam, desc, tuple_
 from sqlalchemy.orm import Session
 
 from certame.core.database import Expression
@@ -54,16 +54,23 @@ class PageQuery:
     details: Select[*tuple[Any, ...]] | None = None
 
     def fetch_rows(
-        self, session: Session, parameters: Mapping[str, object], cursor: str | None, limit: int
+        self,
+        database: Session | Connection,
+        parameters: Mapping[str, object],
+        cursor: str | None,
+        limit: int,
     ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-        """Return the rows of one page, which end with their sort key, and the next cursor."""
+        """Return the rows of one page, which end with their sort key, and the next cursor.
+
+        A Connection skips the ORM, which costs a statement without entities as much as the driver.
+        """
         statement = self._later_page if cursor else self._first_page
         values = {**parameters, ROW_COUNT.key: limit + 1}
         if cursor:
             value_types = tuple(column.type.python_type for column in self.sort_columns)
             names = (parameter.key for parameter in self._last_key)
             values |= zip(names, decode_cursor(cursor, value_types), strict=True)
-        rows = session.execute(statement, values).all()
+        rows = database.execute(statement, values).all()
         if len(rows) <= limit:
             return rows, None
         return rows[:limit], encode_cursor(rows[limit - 1][-len(self.sort_columns) :])

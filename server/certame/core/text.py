@@ -40,6 +40,7 @@ PLURAL_SUFFIXES = (
     ("ns", "m"),
     ("s", ""),
 )
+OPTIONAL_E_ENDINGS = tuple(f"{vowel}{consonant}e" for vowel in "aeiou" for consonant in "rzs")
 COMBINING_MARK_PATTERN = re.compile("[\u0300-\u036f]")
 WORD_PATTERN = re.compile(r"[a-z0-9]+")
 MAX_TOKEN_LENGTH = 60
@@ -72,9 +73,10 @@ def normalize_word(word: str) -> str:
         return word[:MAX_TOKEN_LENGTH]
     key = _remove_plural_suffix(word)
     # motor(es) and árvore(s), civil and civis, hífen and hifens each end in one key.
-    key = re.sub(r"(?<=.[aeiou][rzs])e$", "", key)
-    key = re.sub(r"(?<=...)il$", "i", key)
-    key = re.sub(r"(?<=[aeiou])n$", "m", key)
+    if (len(key) > 3 and key.endswith(OPTIONAL_E_ENDINGS)) or (len(key) > 4 and key[-2:] == "il"):
+        key = key[:-1]
+    elif key.endswith(("an", "en", "in", "on", "un")):
+        key = key[:-1] + "m"
     # Adjective gender: elétrica and elétrico.
     if len(key) > 5 and key.endswith(("ica", "iva", "ada")) and key not in FEMININE_NOUNS:
         key = key[:-1] + "o"
@@ -84,7 +86,7 @@ def normalize_word(word: str) -> str:
 def _remove_plural_suffix(word: str) -> str:
     if word in IRREGULAR_PLURALS:
         return IRREGULAR_PLURALS[word]
-    if len(word) > 3 and not word.endswith("ss"):
+    if len(word) > 3 and word.endswith("s") and not word.endswith("ss"):
         for plural_suffix, singular_suffix in PLURAL_SUFFIXES:
             if word.endswith(plural_suffix):
                 return word.removesuffix(plural_suffix) + singular_suffix

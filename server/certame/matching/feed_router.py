@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from certame.core.clock import get_now
 from certame.core.dependencies import DatabaseSession
+from certame.core.frequent_reads import run_frequent_read
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.matching import feed, views
@@ -25,8 +26,8 @@ from certame.reference.lookup import LookupQuery
 router = APIRouter(tags=["matching"])
 
 
-@router.get("/matches")
-def list_matches(
+@router.get("/matches", response_model=MatchPage)
+async def list_matches(
     membership: Reader,
     session: DatabaseSession,
     feed_filter: Annotated[FeedFilter, Query(alias="filter")] = FeedFilter.ALL,
@@ -34,8 +35,11 @@ def list_matches(
     visit_id: Annotated[UUID | None, Query(description="Its views do not count yet.")] = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> MatchPage:
-    return feed.list_matches(session, membership, feed_filter, order, visit_id, cursor, limit)
+) -> Response:
+    return await run_frequent_read(
+        session,
+        lambda: feed.list_matches(session, membership, feed_filter, order, visit_id, cursor, limit),
+    )
 
 
 @router.post("/matches/views", status_code=204)

@@ -4,7 +4,19 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, delete, exists, literal, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    Uuid,
+    bindparam,
+    delete,
+    exists,
+    literal,
+    select,
+    tuple_,
+    type_coerce,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -15,15 +27,34 @@ from certame.notices.models import Tender
 from certame.organizations.access import Membership
 
 # Of one user, the latest first. PostgreSQL hashes a subquery only if it fits in work_mem.
-MAX_VIEW_COUNT = 60_000
-# NOT IN builds one hash table. With stale statistics, NOT EXISTS rereads the views per match.
-IS_UNSEEN = Match.tender_id.not_in(
-    select(MatchView.tender_id)
-    .where(MatchView.org_id == bindparam("org_id"), MatchView.user_id == bindparam("user_id"))
-    # A match stays unseen during the visit that showed it, so that the list does not shift.
-    .where((MatchView.visit_id == bindparam("visit_id")).is_not(True))
-    .order_by(MatchView.seen_at.desc())
-    .limit(MAX_VIEW_COUNT)
+MAX_VIEW_COUNT = 500_000
+
+
+def build_absence_condition(keys: Select[UUID, str]) -> ColumnElement[bool]:
+    """Match those whose organization and tender are not among `keys`.
+
+    NOT IN builds one hash table. With stale statistics, NOT EXISTS rereads `keys` for each match.
+    """
+    return tuple_(Match.org_id, Match.tender_id).not_in(keys)
+
+
+def build_unseen_condition(
+    user_id: UUID | BindParameter[UUID],
+    visit_id: UUID | BindParameter[UUID] | None,
+    *view_conditions: ColumnElement[bool],
+) -> ColumnElement[bool]:
+    """A match stays unseen during the visit that showed it, so that the list does not shift."""
+    is_other_visit = (MatchView.visit_id == type_coerce(visit_id, Uuid)).is_not(True)
+    return build_absence_condition(
+        select(MatchView.org_id, MatchView.tender_id)
+        .where(MatchView.user_id == user_id, is_other_visit, *view_conditions)
+        .order_by(MatchView.seen_at.desc())
+        .limit(MAX_VIEW_COUNT)
+    )
+
+
+IS_UNSEEN = build_unseen_condition(
+    bindparam("user_id"), bindparam("visit_id"), MatchView.org_id == bindparam("org_id")
 )
 
 

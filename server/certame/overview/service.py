@@ -1,22 +1,23 @@
 """The new matches of all the organizations of a user."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, select, tuple_
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy import ColumnElement, Row, case, func, select
+from sqlalchemy.orm import Session
 
-from certame.accounts.models import User
-from certame.board.models import Opportunity
+from certame.accounts.models import Language, User
 from certame.core.errors import NotFoundError
-from certame.core.pagination import fetch_page
-from certame.matching.feed import IS_BEFORE_DEADLINE, build_match_fields
+from certame.core.pagination import PageQuery
+from certame.matching.feed import build_feed_conditions
 from certame.matching.feed_orders import SCORE_SORT_COLUMNS, load_origins_by_org_id
+from certame.matching.feed_rows import MATCH_ROWS, describe_match
 from certame.matching.feed_schemas import MatchFields
-from certame.matching.models import Match, MatchState, MatchView
-from certame.matching.views import MAX_VIEW_COUNT, mark_all_seen
+from certame.matching.models import Match, MatchView
+from certame.matching.views import build_unseen_condition, mark_all_seen
 from certame.organizations.access import load_organization_names
 from certame.overview.schemas import OverviewCount, OverviewCounts, OverviewPage
 
@@ -46,21 +47,18 @@ def list_unseen_matches(
     """
     org_ids = list(load_organization_names(session, user.id))
     listed_org_ids = [other_id for other_id in org_ids if org_id in (None, other_id)]
-    origins = load_origins_by_org_id(session, listed_org_ids)
-    page = fetch_page(
-        session,
-        select(Match)
-        .where(_build_feed_condition(listed_org_ids), Match.created_at <= visit.as_of)
-        .where(_build_unseen_condition(user.id, visit))
-        .options(selectinload(Match.notice)),
-        sort_columns=SCORE_SORT_COLUMNS,
-        cursor=cursor,
-        create_item=lambda match: build_match_fields(match, user.language, origins[match.org_id]),
-        limit=limit,
+    statement = select(Match.id).where(
+        *build_feed_conditions(listed_org_ids),
+        Match.created_at <= visit.as_of,
+        _build_unseen_condition(user.id, visit),
     )
-    counts = None if cursor else _load_counts(session, user.id, org_ids, visit)
+    query = PageQuery(statement, SCORE_SORT_COLUMNS, details=MATCH_ROWS.add_columns(Match.org_id))
+    rows, next_cursor = query.fetch_rows(session, {}, cursor, limit)
     return OverviewPage(
-        items=page.items, next_cursor=page.next_cursor, as_of=visit.as_of, counts=counts
+        items=_build_matches(session, user.language, rows),
+        next_cursor=next_cursor,
+        as_of=visit.as_of,
+        counts=None if cursor else _load_counts(session, user.id, org_ids, visit),
     )
 
 
@@ -93,20 +91,18 @@ def summarize_new_matches(
             func.row_number().over(partition_by=Match.org_id, order_by=best_first).label("rank"),
             func.count().over(partition_by=Match.org_id).label("match_count"),
         )
-        .where(_build_feed_condition(list(names_by_org_id)))
+        .where(*build_feed_conditions(list(names_by_org_id)))
         .where(Match.created_at > since, Match.created_at <= until)
         .subquery()
     )
     rows = session.execute(
-        select(Match, ranked.c.match_count)
+        MATCH_ROWS.add_columns(Match.org_id, ranked.c.match_count)
         .join(ranked, ranked.c.id == Match.id)
         .where(ranked.c.rank <= limit)
         .order_by(ranked.c.rank)
-        .options(selectinload(Match.notice))
     ).all()
-    counts = {match.org_id: match_count for match, match_count in rows}
-    origins = load_origins_by_org_id(session, list(counts))
-    matches = [build_match_fields(match, user.language, origins[match.org_id]) for match, _ in rows]
+    counts = {row.org_id: row.match_count for row in rows}
+    matches = _build_matches(session, user.language, rows)
     return [
         OrganizationMatches(
             org_id, name, counts[org_id], [match for match in matches if match.org_id == org_id]
@@ -126,7 +122,7 @@ def _load_counts(
             func.count().filter(~is_later).label("match_count"),
             func.count().filter(is_later).label("later_count"),
         )
-        .where(_build_feed_condition(org_ids), _build_unseen_condition(user_id, visit))
+        .where(*build_feed_conditions(org_ids), _build_unseen_condition(user_id, visit))
         .group_by(Match.org_id)
     )
     counts = {row.org_id: OverviewCount.model_validate(row) for row in rows}
@@ -136,23 +132,19 @@ def _load_counts(
     ]
 
 
-def _build_feed_condition(org_ids: Collection[UUID]) -> ColumnElement[bool]:
-    # NOT IN builds one hash table, as in `build_feed_conditions`.
-    cards = select(Opportunity.org_id, Opportunity.tender_id).where(Opportunity.org_id.in_(org_ids))
-    is_not_pursued = tuple_(Match.org_id, Match.tender_id).not_in(cards)
-    is_new = Match.state == MatchState.NEW
-    return Match.org_id.in_(org_ids) & is_new & is_not_pursued & IS_BEFORE_DEADLINE
-
-
 def _build_unseen_condition(user_id: UUID, visit: Visit) -> ColumnElement[bool]:
-    # NOT IN builds one hash table, as in IS_UNSEEN.
-    views = select(MatchView.org_id, MatchView.tender_id).filter_by(user_id=user_id)
-    if visit.feed_visit_id:
-        views = views.where(MatchView.visit_id.is_distinct_from(visit.feed_visit_id))
-    views = views.order_by(MatchView.seen_at.desc()).limit(MAX_VIEW_COUNT)
-    key = tuple_(Match.org_id, Match.tender_id)
     return case(
         # A later match is not in the list, so any view of it counts.
-        (Match.created_at > visit.as_of, key.not_in(views)),
-        else_=key.not_in(views.where(MatchView.seen_at < visit.as_of)),
+        (Match.created_at > visit.as_of, build_unseen_condition(user_id, visit.feed_visit_id)),
+        else_=build_unseen_condition(user_id, visit.feed_visit_id, MatchView.seen_at < visit.as_of),
     )
+
+
+def _build_matches(
+    session: Session, language: Language, rows: Sequence[Row[*tuple[Any, ...]]]
+) -> list[MatchFields]:
+    """`rows` are of MATCH_ROWS, with the `org_id`."""
+    origins = load_origins_by_org_id(session, {row.org_id for row in rows})
+    return [
+        MatchFields(**describe_match(row.fields, language, origins[row.org_id])) for row in rows
+    ]

@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, KeysView, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
@@ -16,6 +16,7 @@ WORD_PATTERN = re.compile(
 )
 
 _normalize_word = lru_cache(maxsize=50_000)(split_tokens)
+_list_name_tokens = lru_cache(maxsize=20_000)(split_tokens)
 
 
 @dataclass(frozen=True)
@@ -25,8 +26,11 @@ class Highlights:
     offsets_by_operand: dict[Operand, int]
 
     @property
-    def found_operands(self) -> set[Operand]:
-        return set(self.offsets_by_operand)
+    def found_operands(self) -> KeysView[Operand]:
+        return self.offsets_by_operand.keys()
+
+
+NO_HIGHLIGHTS = Highlights([], {})
 
 
 class Highlighter:
@@ -54,6 +58,12 @@ class Highlighter:
             else:
                 ranges.append(TextRange(start=start, end=end))
         return Highlights(ranges, offsets_by_operand)
+
+    def find_name_highlights(self, name: str | None) -> Highlights:
+        """For a text that many notices share, and that seldom has a term."""
+        if name is None or self._spellings_by_start.keys().isdisjoint(_list_name_tokens(name)):
+            return NO_HIGHLIGHTS
+        return self.find_highlights(name)
 
     def _iterate_matches(self, keys: list[str]) -> Iterator[tuple[Operand, range]]:
         if self._spellings_by_start.keys().isdisjoint(keys):

@@ -1,7 +1,6 @@
 """Adds to each found notice the evidence of its match: highlights and a snippet."""
 
-from collections.abc import Callable, Sequence
-from functools import cache
+from collections.abc import Sequence
 from typing import Any, cast
 
 from sqlalchemy import Row
@@ -10,7 +9,7 @@ from sqlalchemy.orm import Session
 from certame.core.json_rows import list_schema_columns
 from certame.notices.models import Notice
 from certame.notices.search_vector import list_key_lexemes
-from certame.search.highlights import Highlighter, Highlights
+from certame.search.highlights import Highlighter
 from certame.search.interpretation import Interpretation
 from certame.search.schemas import SearchResult, SearchSnippet
 from certame.search.snippets import build_snippet, fetch_candidate_items
@@ -34,17 +33,15 @@ class ResultBuilder:
         self,
         notice: NoticeRow,
         interpretation: Interpretation,
-        find_highlights: Callable[[str], Highlights],
+        highlighter: Highlighter,
     ) -> None:
         self.notice = notice
         self._alternatives = interpretation.alternatives
-        self._find_highlights = find_highlights
-        self._title, self._agency, self._unit, self._municipality, modality = (
-            find_highlights(text or "")
-            for text in (
-                *(notice.title, notice.agency, notice.unit_name),
-                *(notice.municipality, notice.modality),
-            )
+        self._highlighter = highlighter
+        self._title = highlighter.find_highlights(notice.title)
+        self._agency, self._unit, self._municipality, modality = map(
+            highlighter.find_name_highlights,
+            (notice.agency, notice.unit_name, notice.municipality, notice.modality),
         )
         keyed_operands = [operand for operand in interpretation.operands if operand.key_lexemes]
         # The row has every column that the keys derive from.
@@ -69,7 +66,7 @@ class ResultBuilder:
     def add_passage(self, text: str, item_number: int | None) -> None:
         if self.is_match_shown:
             return
-        highlights = self._find_highlights(text)
+        highlights = self._highlighter.find_highlights(text)
         shown_operands = self._heading_operands | highlights.found_operands
         if len(shown_operands) > len(self.shown_operands):
             new_operands = highlights.found_operands - self._heading_operands
@@ -91,11 +88,8 @@ class ResultBuilder:
 def build_results(
     session: Session, notices: Sequence[NoticeRow], interpretation: Interpretation
 ) -> list[SearchResult]:
-    # The results of one page repeat their names and modalities.
-    find_highlights = cache(Highlighter(interpretation.operands).find_highlights)
-    builders = {
-        notice.id: ResultBuilder(notice, interpretation, find_highlights) for notice in notices
-    }
+    highlighter = Highlighter(interpretation.operands)
+    builders = {notice.id: ResultBuilder(notice, interpretation, highlighter) for notice in notices}
     for builder in builders.values():
         builder.add_passage(builder.notice.object, item_number=None)
     shown_operands_by_id = {

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Response
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import DatabaseSession
 from certame.core.downloads import build_download_headers
+from certame.core.frequent_reads import run_frequent_read
 from certame.core.pagination import Page
 from certame.organizations.access import Reader
 from certame.search import buyers, export, service
@@ -26,11 +27,11 @@ router = APIRouter(tags=["notices"])
 TypedText = Annotated[str, Query(max_length=MAX_QUERY_LENGTH)]
 
 
-@router.get("/notices")
-def search_notices(
+@router.get("/notices", response_model=SearchPage)
+async def search_notices(
     request: Annotated[NoticeSearchRequest, Query()], _member: Reader, session: DatabaseSession
-) -> SearchPage:
-    return service.search_notices(session, request)
+) -> Response:
+    return await run_frequent_read(session, lambda: service.search_notices(session, request))
 
 
 @router.get("/notices/count")
