@@ -1,5 +1,6 @@
 """Joins a card's own requirements with its tender's, and links each to a vault document."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
@@ -45,6 +46,9 @@ class TenderDemands:
     is_complete: bool = False
 
 
+NO_DEMANDS = TenderDemands()
+
+
 @dataclass(frozen=True)
 class Line:
     # The requirement, or the UUID of a named line.
@@ -81,8 +85,16 @@ class LineBuilder:
     def documents(self) -> list[Document]:
         return load_candidate_documents(self._session, self._org_id)
 
+    @cached_property
+    def _documents_by_requirement(self) -> dict[str | None, list[Document]]:
+        groups: dict[str | None, list[Document]] = defaultdict(list)
+        for document in self.documents:
+            groups[document.type].append(document)
+            groups[document.subtype].append(document)
+        return groups
+
     def get_demands(self, card: Card) -> TenderDemands:
-        return self._demands.get(card.tender_id) or TenderDemands()
+        return self._demands.get(card.tender_id) or NO_DEMANDS
 
     def list_requirements(self, card: Card) -> list[str]:
         demanded = self.get_demands(card).requirements
@@ -105,7 +117,9 @@ class LineBuilder:
         ]
 
     def _search_documents(self, requirement: str, age_limit: AgeLimit | None) -> Document | None:
-        return find_best_document(requirement, self.documents, age_limit)
+        return find_best_document(
+            requirement, self._documents_by_requirement[requirement], age_limit
+        )
 
     def _build_line(
         self,

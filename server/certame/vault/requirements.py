@@ -87,12 +87,12 @@ def get_kind(version: VersionColumns) -> str:
 def find_best_document(
     requirement: str, documents: Iterable[Document], age_limit: AgeLimit | None
 ) -> Document | None:
-    """Return the document of `requirement` that stays valid longest. A flagged one comes last."""
+    """Return which of the `documents` of `requirement` lasts longest. A flagged one comes last."""
     # OTHER is no category, so only the user can tell which document meets it.
     if requirement == DocumentType.OTHER:
         return None
     return max(
-        (document for document in documents if requirement in (document.type, document.subtype)),
+        documents,
         key=lambda document: (
             not document.is_flagged,
             get_last_valid_date(requirement, document, age_limit) or date.max,

@@ -15,6 +15,15 @@ def test_access_token_expires_after_fifteen_minutes(client, running_clock):
     assert get_account(client, tokens).status_code == 401
 
 
+def test_access_token_that_was_accepted_still_expires(client, running_clock):
+    tokens = sign_up(client).json()
+    get_account(client, tokens).raise_for_status()
+
+    running_clock.shift(timedelta(minutes=15, seconds=1))
+
+    assert get_account(client, tokens).status_code == 401
+
+
 def test_refresh_returns_a_valid_access_token(client, running_clock):
     tokens = sign_up(client).json()
     running_clock.shift(timedelta(days=59))

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from certame.core.clock import get_now
-from tests.board_requests import add_card, get_titles, patch_card, post_move
+from tests.board_requests import add_card, get_card, get_titles, patch_card, post_move
 from tests.statements import record_statements
 
 
@@ -12,6 +12,21 @@ def get_totals(client, actor, **params):
 
 def get_column(client, actor, **params):
     return client.get("/opportunities", params=params, headers=actor.headers)
+
+
+def test_column_sends_a_card_exactly_as_its_validated_route_does(client, session, owner, card):
+    tomorrow = (get_now() + timedelta(days=1)).isoformat()
+    task = {"title": "Visita técnica", "due_at": tomorrow, "assignee_id": str(owner.user_id)}
+    for response in (
+        client.post(f"/opportunities/{card['id']}/tasks", json=task, headers=owner.headers),
+        post_move(client, owner, card, "submitted", bid_value="80.50"),
+        patch_card(
+            client, owner, card, assignee_id=str(owner.user_id), challenge_deadline=tomorrow
+        ),
+    ):
+        response.raise_for_status()
+
+    assert get_column(client, owner).json()["items"] == [get_card(client, owner, card)]
 
 
 def test_column_totals_use_the_most_definite_value(client, session, owner, other_owner):
