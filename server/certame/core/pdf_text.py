@@ -33,10 +33,15 @@ class PdfContents(BaseModel):
 
 
 def inspect_pdf(
-    content: bytes, *, max_page_count: int, timeout_seconds: float = TIMEOUT_SECONDS
+    content: bytes,
+    *,
+    max_page_count: int,
+    timeout_seconds: float = TIMEOUT_SECONDS,
+    omits_struck_text: bool = False,
 ) -> PdfContents:
     """Return the number of pages, and the first `max_page_count` of them."""
-    output = _run_child_process(content, ["inspect", str(max_page_count)], timeout_seconds)
+    command = "inspect-unstruck" if omits_struck_text else "inspect"
+    output = _run_child_process(content, [command, str(max_page_count)], timeout_seconds)
     return PdfContents.model_validate_json(output)
 
 

@@ -57,8 +57,7 @@ def read_file_pages(content: bytes, budget: ReadingBudget, on_ocr: OcrListener) 
         elif file_type.extension in IMAGE_EXTENSIONS:
             pages = _read_image(content, file_type, on_ocr)
         else:
-            pdf_content = content if file_type == PDF else convert_to_pdf(content, file_type)
-            pages = _read_pdf(pdf_content, budget.page_count, end_time, on_ocr)
+            pages = _read_document(content, file_type, budget.page_count, end_time, on_ocr)
     except UnreadableFileError as error:
         pages = FilePages(reason=error.reason)
     budget.page_count -= pages.page_count
@@ -73,10 +72,14 @@ def _read_image(content: bytes, file_type: FileType, on_ocr: OcrListener) -> Fil
     return FilePages(1, {1: recognize_photo(content)}, reason)
 
 
-def _read_pdf(
-    content: bytes, max_page_count: int, end_time: float, on_ocr: OcrListener
+def _read_document(
+    content: bytes, file_type: FileType, max_page_count: int, end_time: float, on_ocr: OcrListener
 ) -> FilePages:
-    pdf = inspect_pdf(content, max_page_count=max_page_count)
+    is_converted = file_type != PDF
+    if is_converted:
+        content = convert_to_pdf(content, file_type)
+    # The detection relies on LibreOffice, which writes each formatted run as its own object.
+    pdf = inspect_pdf(content, max_page_count=max_page_count, omits_struck_text=is_converted)
     pages = FilePages(pdf.page_count)
     if pdf.page_count > max_page_count:
         pages.reason = UnreadReason.OVER_LIMIT
