@@ -126,6 +126,8 @@ class Notice(Base):
         Index(
             "ix_notices_published_late",
             "proposal_deadline",
+            # The planner expects a third of the rows, and would prefer any index that has the id.
+            postgresql_include=["id"],
             postgresql_where=text("published_at > proposal_deadline"),
         ),
         Index(
