@@ -23,6 +23,11 @@ def load_history_state(session: Session) -> HistoryState:
     return HistoryState(revision, Calibration(**calibration or {}))
 
 
+def create_history(session: Session) -> None:
+    """Store the row of an empty history, unless there is one."""
+    session.execute(insert(PriceHistory).values(id=HISTORY_ID, revision=0).on_conflict_do_nothing())
+
+
 def increase_revision(session: Session, award_count: int) -> None:
     session.execute(
         insert(PriceHistory)

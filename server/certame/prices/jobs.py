@@ -16,7 +16,7 @@ from certame.notices.models import Notice, NoticeItem
 from certame.notices.service import build_open_condition
 from certame.prices.calibration import calibrate_ranges
 from certame.prices.coverage import measure_coverage
-from certame.prices.history import load_history_state
+from certame.prices.history import create_history, load_history_state
 from certame.prices.indexing import index_awards
 from certame.prices.models import PriceHistory, StoredPrediction
 from certame.prices.stored_predictions import (
@@ -46,9 +46,12 @@ def create_jobs(services: Services) -> list[Job]:
 
 def measure_history(session_factory: sessionmaker[Session]) -> None:
     """Calibrate the ranges and measure the coverage, once a day or when the history has grown."""
+    # An empty history is measured too, or each request for its coverage would count the tenders.
     with session_factory.begin() as session:
-        history = session.scalar(select(PriceHistory))
-        if history is None or _is_measured(history):
+        create_history(session)
+    with session_factory.begin() as session:
+        history = session.scalars(select(PriceHistory)).one()
+        if _is_measured(history):
             return
         calibration = calibrate_ranges(session, get_today() + timedelta(days=1))
         coverage = measure_coverage(session)

@@ -67,6 +67,23 @@ def test_empty_history_covers_nothing(get_json):
     assert (coverage["award_count"], coverage["covered_share"]) == (0, None)
 
 
+def test_coverage_of_an_empty_history_is_read_from_the_measurement(services, session, get_json):
+    measure_history(services.session_factory)
+    deadline = get_now() - timedelta(days=40)
+    create_notice(session, status=NoticeStatus.CLOSED, proposal_deadline=deadline)
+
+    assert get_json("/prices/coverage")["ended_tender_count"] == 0
+
+
+def test_first_award_outdates_the_measurement_of_an_empty_history(services, session, get_json):
+    measure_history(services.session_factory)
+    store_awards(session, ["2.00"])
+
+    measure_history(services.session_factory)
+
+    assert get_json("/prices/coverage")["award_count"] == 1
+
+
 def test_measured_coverage_follows_a_growing_history(services, session, get_json):
     for award_count in (1, 2):
         store_awards(session, ["2.00"])
