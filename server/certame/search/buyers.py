@@ -2,7 +2,7 @@
 
 from collections import Counter
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from certame.core.text import normalize_word
@@ -31,16 +31,21 @@ def find_buyers(session: Session, text: str) -> list[Buyer]:
         return []
     conditions = [_format_operand(operand, operand is operands[-1]) for operand in operands]
     conditions += [f"!{lexeme}" for operand in operands for lexeme in operand.excluded_lexemes]
-    rows = prepare_connection(session).execute(
+    sample = (
         select(Notice.agency_cnpj, Notice.agency, Notice.unit_name, Notice.municipality, Notice.uf)
         .where(build_tsquery_condition(join_all(conditions)), Notice.agency_cnpj.is_not(None))
         .limit(SAMPLE_SIZE)
+        .subquery()
+    )
+    notice_count = func.count().label("notice_count")
+    rows = prepare_connection(session).execute(
+        select(sample, notice_count).group_by(*sample.c).order_by(notice_count.desc(), *sample.c)
     )
     units_by_cnpj: dict[str, list[Buyer]] = {}
     counts: Counter[str] = Counter()
-    for row, count in Counter(rows.all()).most_common():
+    for row in rows.all():
         units_by_cnpj.setdefault(row.agency_cnpj, []).append(Buyer.model_validate(row))
-        counts[row.agency_cnpj] += count
+        counts[row.agency_cnpj] += row.notice_count
     cnpjs = [cnpj for cnpj, _ in counts.most_common(MAX_BUYER_COUNT // MIN_OPTION_COUNT)]
     # An agency that has the words in its own name comes before one that only has a unit with them.
     cnpjs.sort(key=lambda cnpj: not _names_agency(text, units_by_cnpj[cnpj][0]))

@@ -69,3 +69,22 @@ def test_lookup_offers_the_agency_and_its_units(client, viewer, typed_text, expe
 
     buyers = response.json()["items"]
     assert [(buyer["agency_cnpj"], buyer["unit_name"]) for buyer in buyers] == expected
+
+
+@pytest.mark.usefixtures("notices")
+def test_lookup_lists_the_unit_with_most_notices_first(session, client, viewer):
+    create_notice(
+        session,
+        unit_name="Hospital Universitário de Niterói",
+        municipality="Niterói",
+        municipality_code="3303302",
+        **EBSERH,
+    )
+
+    response = client.get("/notices/buyers", params={"q": "ebserh"}, headers=viewer.headers)
+
+    assert [buyer["unit_name"] for buyer in response.json()["items"]] == [
+        None,
+        "Hospital Universitário de Niterói",
+        "Hospital Universitário de Dourados",
+    ]
