@@ -3,12 +3,13 @@
 import re
 from collections import defaultdict
 from collections.abc import Mapping
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.catalog.models import CatalogItem
+from certame.catalog.models import MAX_ITEM_COUNT, CatalogItem
 from certame.classification.item_names import extract_item_name, remove_item_prefix
 from certame.core.text import normalize_tokens
 
@@ -31,8 +32,8 @@ def match_products(
     if descriptions:
         statement = select(CatalogItem.id, CatalogItem.name).filter_by(org_id=org_id)
         for product_id, name in session.execute(statement):
-            if words := _split_words(name):
-                products_by_head[words[0]].append((product_id, frozenset(words)))
+            if words := _split_product_name(name):
+                products_by_head[words[0]].append((product_id, words))
     if not products_by_head:
         return {}
     matches = {}
@@ -45,15 +46,21 @@ def match_products(
 
 
 def _choose_product(
-    products: list[tuple[UUID, frozenset[str]]], name_words: list[str], description: str
+    products: list[tuple[UUID, tuple[str, ...]]], name_words: list[str], description: str
 ) -> UUID | None:
     item_words = set(_split_words(remove_item_prefix(description)))
     ids_by_length = defaultdict(list)
     for product_id, words in products:
-        if words <= item_words and words.issuperset(name_words):
-            ids_by_length[len(words)].append(product_id)
+        if item_words.issuperset(words) and all(word in words for word in name_words):
+            ids_by_length[len(set(words))].append(product_id)
     best_ids = ids_by_length[max(ids_by_length, default=0)]
     return best_ids[0] if len(best_ids) == 1 else None
+
+
+# Each read of a sheet that is not started compares its items with the whole catalog.
+@lru_cache(maxsize=2 * MAX_ITEM_COUNT)
+def _split_product_name(name: str) -> tuple[str, ...]:
+    return tuple(_split_words(name))
 
 
 def _split_words(text: str) -> list[str]:

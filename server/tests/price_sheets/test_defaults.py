@@ -126,3 +126,13 @@ def test_product_is_matched_only_without_doubt(session, owner, names, descriptio
     product_id = match_products(session, owner.org_id, {1: description}).get(1)
 
     assert names_by_id.get(product_id) == expected_name
+
+
+def test_renamed_product_is_matched_by_its_new_name(session, owner):
+    product = create_catalog_item(session, owner.org_id, name="Detergente")
+    descriptions = {1: "Detergente", 2: "Vassoura"}
+    match_products(session, owner.org_id, descriptions)
+
+    product.name = "Vassoura"
+
+    assert match_products(session, owner.org_id, descriptions) == {2: product.id}
