@@ -146,6 +146,13 @@ class Notice(Base):
             postgresql_with={"gin_pending_list_limit": 1024},
             postgresql_where=text("item_keys IS NOT NULL"),
         ),
+        Index(
+            "ix_notices_cnae_codes",
+            "cnae_codes",
+            "secondary_cnae_codes",
+            postgresql_using="gin",
+            postgresql_with={"gin_pending_list_limit": 256},
+        ),
         Index("ix_notices_agency_cnpj", "agency_cnpj"),
         Index(
             "ix_notices_reindex_pending",
