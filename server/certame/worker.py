@@ -30,6 +30,7 @@ from certame.prices import jobs as prices_jobs
 from certame.reminders import jobs as reminders_jobs
 from certame.summaries import jobs as summaries_jobs
 from certame.vault import jobs as vault_jobs
+from certame.worker_memory import create_release_job, limit_malloc_arenas
 
 # In pipeline order: the output of a job is the input of a later one.
 JOB_FACTORIES = (
@@ -78,6 +79,8 @@ def run_scheduler(jobs: list[Job]) -> None:
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
     # Every job is safe to interrupt, so Ctrl-C ends the process without waiting for its threads.
     signal.signal(signal.SIGINT, signal.SIG_DFL)
+    limit_malloc_arenas()
+    jobs = [*jobs, create_release_job()]
     scheduler = BlockingScheduler(
         executors={"default": ThreadPoolExecutor(len(jobs))},
         job_defaults={"coalesce": True, "misfire_grace_time": None},

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from certame.matching.item_hits import NAME_PREFIXES, find_items
 from certame.matching.keyword_hits import KeywordFinder
-from certame.matching.models import MonitoringRule
+from certame.matching.models import Rule
 from certame.matching.notice_index import NoticeFacts
 from certame.matching.rule_hits import NoticeHits, find_rule_hits, has_cnae_hit
 from certame.matching.rule_terms import RuleTerms, get_rule_terms
@@ -18,7 +18,7 @@ from certame.matching.score import Evidence, compute_keyword_share, compute_scor
 class Candidate:
     """A notice that passes a rule's filters and has something in common with it."""
 
-    rule: MonitoringRule
+    rule: Rule
     notice_id: str
     evidence: Evidence
     score: int
@@ -27,7 +27,7 @@ class Candidate:
 
 
 def find_candidates(
-    rule: MonitoringRule, finder: KeywordFinder, min_score: int, *, is_premium: bool
+    rule: Rule, finder: KeywordFinder, min_score: int, *, is_premium: bool
 ) -> Iterator[Candidate]:
     """Yield the candidates that could reach `min_score`, scored by the rule terms alone."""
     if rule.search:
@@ -109,7 +109,7 @@ def _is_in_range(
     return not value or ((min_value or 0) <= value and (max_value is None or value <= max_value))
 
 
-def _filter_notices(rule: MonitoringRule, notices: list[NoticeFacts]) -> list[NoticeFacts]:
+def _filter_notices(rule: Rule, notices: list[NoticeFacts]) -> list[NoticeFacts]:
     if modality_codes := rule.modality_codes:
         notices = [notice for notice in notices if notice.modality_code in modality_codes]
     if portals := rule.portals:

@@ -27,27 +27,39 @@ from certame.notices.search_vector import split_tokens
 
 MAX_NAMED_ITEM_COUNT = 3
 
+Catalog = tuple[CatalogEntry, ...]
+
 logger = structlog.get_logger()
 
 
 class CatalogTerm:
-    """Keeps the notice texts that it loads, so one instance serves one notice index."""
+    """Keeps the catalogs of its last call, and the notice texts until `clear_texts`."""
 
     def __init__(self, session: Session, ai: AiService) -> None:
         self._session = session
         self._ai = ai
         self._texts: dict[str, NoticeText] = {}
+        self._catalogs: dict[UUID, Catalog] = {}
+
+    def clear_texts(self) -> None:
+        self._texts.clear()
 
     def update_scores(self, candidates_by_org_id: dict[UUID, list[Candidate]]) -> None:
-        catalogs = _load_catalogs(self._session, candidates_by_org_id)
+        if candidates_by_org_id.keys() - self._catalogs.keys():
+            self._catalogs = _load_catalogs(self._session, candidates_by_org_id)
+        catalogs = {
+            org_id: catalog
+            for org_id, catalog in self._catalogs.items()
+            if catalog and org_id in candidates_by_org_id
+        }
         notice_ids = {
             candidate.notice_id for org_id in catalogs for candidate in candidates_by_org_id[org_id]
         }
         if missing_ids := notice_ids - self._texts.keys():
             self._texts |= load_notice_texts(self._session, missing_ids)
-        for org_id, entries in catalogs.items():
+        for org_id, catalog in catalogs.items():
             try:
-                self._compare_catalog(tuple(entries), candidates_by_org_id[org_id])
+                self._compare_catalog(catalog, candidates_by_org_id[org_id])
             except AiUnavailableError:
                 logger.warning("similarity_unavailable")
                 return
@@ -55,9 +67,7 @@ class CatalogTerm:
             except Exception:
                 logger.exception("similarity_failed", org_id=str(org_id))
 
-    def _compare_catalog(
-        self, catalog: tuple[CatalogEntry, ...], candidates: list[Candidate]
-    ) -> None:
+    def _compare_catalog(self, catalog: Catalog, candidates: list[Candidate]) -> None:
         rules = {candidate.rule for candidate in candidates}
         compared_rules = {rule for rule in rules if _covers_rule(catalog, get_rule_terms(rule))}
         candidates = [candidate for candidate in candidates if candidate.rule in compared_rules]
@@ -69,7 +79,7 @@ class CatalogTerm:
             _add_similarity(candidate, similarities[candidate.notice_id])
 
 
-def _covers_rule(catalog: tuple[CatalogEntry, ...], terms: RuleTerms) -> bool:
+def _covers_rule(catalog: Catalog, terms: RuleTerms) -> bool:
     """Whether the catalog has something of the rule's trade. If not, it only lowers scores."""
     if terms.matches_everything or any(entry.cnae in terms.codes for entry in catalog):
         return True
@@ -102,7 +112,7 @@ def _add_similarity(candidate: Candidate, similarity: Similarity) -> None:
     candidate.score = compute_score(*evidence.rule_terms, evidence.similarity)
 
 
-def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, list[CatalogEntry]]:
+def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, Catalog]:
     rows = session.execute(
         select(CatalogItem.org_id, CatalogItem.name, CatalogItem.description, CatalogItem.cnae)
         .where(build_any_condition(CatalogItem.org_id, org_ids))
@@ -111,4 +121,4 @@ def _load_catalogs(session: Session, org_ids: Collection[UUID]) -> dict[UUID, li
     catalogs = defaultdict(list)
     for org_id, name, description, cnae in rows:
         catalogs[org_id].append(CatalogEntry(name, description, cnae))
-    return catalogs
+    return {org_id: tuple(catalogs[org_id]) for org_id in org_ids}

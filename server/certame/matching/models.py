@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -65,11 +66,44 @@ class MonitoringRule(Base):
     created_at: Mapped[CreatedAt]
 
     def list_regions(self) -> list[str]:
-        """Return the states and the municipality codes whose union is the rule's region."""
-        regions = self.ufs + self.municipalities
-        if self.origin_municipality and self.radius_km:
-            regions += find_codes_within(self.origin_municipality, self.radius_km)
-        return regions
+        return _list_regions(self)
+
+
+@dataclass(eq=False, slots=True)
+class RuleSnapshot:
+    """The columns of a rule that scoring reads, in a tenth of the memory of a MonitoringRule."""
+
+    id: UUID
+    org_id: UUID
+    cnae_codes: tuple[str, ...]
+    keywords: tuple[str, ...]
+    excluded_keywords: tuple[str, ...]
+    ufs: tuple[str, ...]
+    municipalities: tuple[str, ...]
+    origin_municipality: str | None
+    radius_km: int | None
+    is_region_required: bool
+    min_value: Decimal | None
+    max_value: Decimal | None
+    modality_codes: tuple[int, ...]
+    portals: tuple[str, ...]
+    is_small_business_only: bool
+    is_price_registration_only: bool
+    search: dict[str, Any] | None
+
+    def list_regions(self) -> list[str]:
+        return _list_regions(self)
+
+
+Rule = MonitoringRule | RuleSnapshot
+
+
+def _list_regions(rule: Rule) -> list[str]:
+    """Return the states and the municipality codes whose union is the rule's region."""
+    regions = [*rule.ufs, *rule.municipalities]
+    if rule.origin_municipality and rule.radius_km:
+        regions += find_codes_within(rule.origin_municipality, rule.radius_km)
+    return regions
 
 
 class RuleKey(Base):

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from certame.classification.item_index import ItemIndex
-from certame.matching.models import MonitoringRule
+from certame.matching.models import Rule
 from certame.notices.models import SmallBusinessBenefit
 
 
@@ -32,7 +32,7 @@ class NoticeIndex:
         notices: list[NoticeFacts],
         ids_by_tsquery: dict[str, set[str]],
         item_keys: set[str],
-        ids_by_search_rule: dict[MonitoringRule, set[str]],
+        ids_by_search_rule: dict[Rule, set[str]],
     ) -> None:
         self.notices = {notice.id: notice for notice in notices}
         self.ids = set(self.notices)

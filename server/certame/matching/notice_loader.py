@@ -23,7 +23,7 @@ from sqlalchemy.orm import Session
 from certame.catalog.models import CatalogItem
 from certame.core.database import build_any_condition
 from certame.matching.lookups import Lookups, collect_lookups
-from certame.matching.models import MonitoringRule
+from certame.matching.models import MonitoringRule, Rule
 from certame.matching.notice_index import NoticeFacts, NoticeIndex
 from certame.matching.rule_terms import get_rule_terms
 from certame.matching.saved_searches import collect_search_tsqueries, find_search_hits
@@ -31,7 +31,7 @@ from certame.matching.scopes import NoticeScope
 from certame.notices.models import Notice
 
 # Bounds the memory that the notice texts of one index take.
-MAX_INDEX_SIZE = 5000
+MAX_INDEX_SIZE = 1000
 # With more rules than this, nearly every notice is a candidate, and selecting them costs more.
 MAX_SELECTIVE_RULE_COUNT = 100
 
@@ -39,9 +39,7 @@ MAX_SELECTIVE_RULE_COUNT = 100
 class NoticeLoader:
     """`notice_ids` are the notices of `scope` that a rule can match, newest first."""
 
-    def __init__(
-        self, session: Session, rules: Sequence[MonitoringRule], scope: NoticeScope
-    ) -> None:
+    def __init__(self, session: Session, rules: Sequence[Rule], scope: NoticeScope) -> None:
         self._session = session
         self._lookups = collect_lookups(get_rule_terms(rule) for rule in rules if not rule.search)
         self._ids_by_tsquery = _find_tsquery_hits(session, self._lookups.tsqueries, scope)
@@ -109,7 +107,7 @@ def _find_tsquery_hits(
     return {tsquery: set(ids) for tsquery, ids in rows if ids}
 
 
-def _build_code_condition(rules: Sequence[MonitoringRule], lookups: Lookups) -> ColumnElement[bool]:
+def _build_code_condition(rules: Sequence[Rule], lookups: Lookups) -> ColumnElement[bool]:
     if not lookups.codes:
         return false()
     codes = list(lookups.codes)
@@ -120,7 +118,7 @@ def _build_code_condition(rules: Sequence[MonitoringRule], lookups: Lookups) -> 
     return or_(Notice.cnae_codes.overlap(codes), has_secondary_code)
 
 
-def _build_region_condition(rules: Sequence[MonitoringRule]) -> ColumnElement[bool]:
+def _build_region_condition(rules: Sequence[Rule]) -> ColumnElement[bool]:
     regions: set[str] = set()
     for rule in rules:
         rule_regions = rule.list_regions()

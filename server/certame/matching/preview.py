@@ -30,12 +30,12 @@ from certame.matching.schemas import (
 )
 from certame.matching.scopes import build_recent_scope
 from certame.matching.score import ALERT_THRESHOLD, FEED_THRESHOLD
-from certame.matching.scorer import score_rules
+from certame.matching.scorer import Scorer
 from certame.notices.models import Notice
 from certame.reference.cnae import get_cnae
 
 PREVIEW_PERIOD = timedelta(days=7)
-SAMPLE_STEP = 600
+SAMPLE_STEP = 300
 # A count estimated from this many matches has a standard error of at most 7%.
 SUFFICIENT_MATCH_COUNT = 200
 EXAMPLE_COUNT = 4
@@ -137,12 +137,12 @@ def _score_sample(session: Session, ai: AiService, rules: list[MonitoringRule]) 
     loader = NoticeLoader(session, rules, build_recent_scope(get_now() - PREVIEW_PERIOD))
     # The same order each time, so that a count changes only with the rule or the notices.
     notice_ids = sorted(loader.notice_ids, key=lambda notice_id: crc32(notice_id.encode()))
-    sample = Sample([])
+    scorer, sample = Scorer(session, ai, rules, min_score=0), Sample([])
     for start in range(0, len(notice_ids), SAMPLE_STEP):
         if len(sample.select_candidates(rules[0], FEED_THRESHOLD)) >= SUFFICIENT_MATCH_COUNT:
             return Sample(sample.candidates, scale=len(notice_ids) / start)
         index = loader.load_index(notice_ids[start : start + SAMPLE_STEP])
-        sample.candidates.extend(score_rules(session, ai, rules, [index], min_score=0))
+        sample.candidates.extend(scorer.score_index(index))
     return sample
 
 

@@ -5,7 +5,7 @@ matched meanwhile. It also requests a rescore from the worker, which starts once
 could have read the old rules have ended, and so corrects what either of the two missed.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from uuid import UUID
 
@@ -18,11 +18,12 @@ from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate
 from certame.matching.locks import ROW_VERSION, lock_organization_matches, wait_for_running_batches
 from certame.matching.match_alerts import create_match_alerts
-from certame.matching.models import Match, MonitoringRule
+from certame.matching.models import Match, MonitoringRule, Rule
 from certame.matching.notice_loader import NoticeLoader
 from certame.matching.running_rules import load_running_rules
 from certame.matching.scopes import NoticeScope, build_open_scope
-from certame.matching.scorer import score_rules, select_best_candidates
+from certame.matching.score import FEED_THRESHOLD
+from certame.matching.scorer import Scorer, score_rules, select_best_candidates
 from certame.matching.store import replace_matches
 from certame.notices.models import MATCH_SEQUENCE, Notice
 from certame.notices.service import build_open_condition
@@ -30,12 +31,12 @@ from certame.organizations.models import Organization
 
 # A request scores the newest of the notices that its rule can match, and the worker the others.
 MAX_REQUEST_NOTICE_COUNT = 5000
-# Ingestion and the batches wait for the notices that a rescore is storing matches of.
-TRANSACTION_NOTICE_COUNT = 2000
+# The worker holds this many notices in memory. Ingestion and the batches wait while it stores them.
+TRANSACTION_NOTICE_COUNT = 1000
 
 
 class Rescore:
-    """Call `score_notices` for each set of rules, then `store_matches`."""
+    """Call `score_notices` for each set of rules, or `score_parts`, then `store_matches`."""
 
     def __init__(
         self, session: Session, ai: AiService, org_id: UUID, max_notice_count: int | None = None
@@ -51,12 +52,28 @@ class Rescore:
         self._unscored_ids: set[str] = set()
 
     def score_notices(self, rules: Sequence[MonitoringRule], scope: NoticeScope) -> list[Candidate]:
+        """Return the best candidate of each notice."""
         if not rules:
             return []
         loader = NoticeLoader(self._session, rules, scope)
         notice_ids = loader.notice_ids[: self._max_notice_count]
         self._unscored_ids.update(loader.notice_ids[len(notice_ids) :])
-        return list(score_rules(self._session, self._ai, rules, loader.load_indexes(notice_ids)))
+        candidates = score_rules(self._session, self._ai, rules, loader.load_indexes(notice_ids))
+        return list(select_best_candidates(candidates).values())
+
+    def score_parts(self) -> Iterator[tuple[list[Candidate], list[str]]]:
+        """Yield the arguments of `store_matches` for one part of the open notices at a time."""
+        stale_ids = set(self.list_affected_ids([]))
+        if self.rules:
+            loader = NoticeLoader(self._session, self.rules, build_open_scope())
+            scorer = Scorer(self._session, self._ai, self.rules, FEED_THRESHOLD)
+            for notice_ids in _split_ids(loader.notice_ids):
+                best = select_best_candidates(scorer.score_index(loader.load_index(notice_ids)))
+                affected_ids = stale_ids.intersection(notice_ids) | {id_ for _, id_ in best}
+                stale_ids -= affected_ids
+                yield list(best.values()), list(affected_ids)
+        for notice_ids in _split_ids(sorted(stale_ids)):
+            yield [], list(notice_ids)
 
     def list_affected_ids(
         self, candidates: list[Candidate], *conditions: ColumnElement[bool]
@@ -106,7 +123,8 @@ def rescore_changed_rule(session: Session, ai: AiService, rule: MonitoringRule) 
         scope = replace(scope, condition=is_affected & build_open_condition())
         candidates += rescore.score_notices(other_rules, scope)
         # The older rule wins a tie.
-        candidates.sort(key=lambda candidate: rescore.rules.index(candidate.rule))
+        positions: dict[Rule, int] = {entry: index for index, entry in enumerate(rescore.rules)}
+        candidates.sort(key=lambda candidate: positions[candidate.rule])
         rescore.store_matches(candidates, rescore.list_affected_ids(candidates, is_affected))
     else:
         candidates = rescore.score_notices(rescore.rules, scope)
@@ -133,14 +151,11 @@ def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None
     row_version, rule_change_sequence = request
     wait_for_running_batches(session)
     rescore = Rescore(session, ai, org_id)
-    candidates = rescore.score_notices(rescore.rules, build_open_scope())
-    notice_ids = rescore.list_affected_ids(candidates)
-    for start in range(0, len(notice_ids), TRANSACTION_NOTICE_COUNT):
+    for candidates, notice_ids in rescore.score_parts():
         lock_organization_matches(session, org_id)
         if session.execute(statement).first() != request:
             return
-        stored_ids = notice_ids[start : start + TRANSACTION_NOTICE_COUNT]
-        new_candidates = rescore.store_matches(candidates, stored_ids)
+        new_candidates = rescore.store_matches(candidates, notice_ids)
         if rule_change_sequence:
             _alert_missed_notices(session, new_candidates, rule_change_sequence)
         session.commit()
@@ -151,6 +166,11 @@ def run_requested_rescore(session: Session, ai: AiService, org_id: UUID) -> None
             .values(is_rescore_pending=False, rule_change_sequence=None)
         )
         session.commit()
+
+
+def _split_ids(notice_ids: Sequence[str]) -> Iterator[Sequence[str]]:
+    for start in range(0, len(notice_ids), TRANSACTION_NOTICE_COUNT):
+        yield notice_ids[start : start + TRANSACTION_NOTICE_COUNT]
 
 
 def _alert_missed_notices(session: Session, candidates: list[Candidate], sequence: int) -> None:

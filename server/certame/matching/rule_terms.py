@@ -9,7 +9,7 @@ from certame.classification.rule_sectors import infer_rule_sectors, is_broad_wor
 from certame.classification.taxonomy import get_sectors
 from certame.classification.trade_lexicon import find_drafted_sectors
 from certame.matching.keywords import Alternative, list_alternatives, split_exclusions
-from certame.matching.models import MonitoringRule
+from certame.matching.models import Rule
 
 
 @dataclass(frozen=True, eq=False, slots=True)
@@ -35,7 +35,7 @@ class RuleTerms:
         return chain.from_iterable(self.keywords)
 
 
-def get_rule_terms(rule: MonitoringRule) -> RuleTerms:
+def get_rule_terms(rule: Rule) -> RuleTerms:
     return _build_terms(tuple(rule.cnae_codes), tuple(rule.keywords), tuple(rule.excluded_keywords))
 
 

@@ -7,7 +7,7 @@ from typing import Any
 from pydantic_core import to_json
 from sqlalchemy.orm import Session
 
-from certame.matching.models import MonitoringRule
+from certame.matching.models import Rule
 from certame.matching.schemas import RuleRequest, remove_duplicates
 from certame.matching.scopes import NoticeScope
 from certame.matching.score import Evidence
@@ -35,7 +35,7 @@ def build_rule_values(
     return values | _describe_as_fields(search) | {"search": search.model_dump(mode="json")}
 
 
-def has_own_terms(rule: MonitoringRule) -> bool:
+def has_own_terms(rule: Rule) -> bool:
     """Whether an edit gave the rule terms or filters other than those of its search."""
     values = _describe_as_fields(get_saved_search(rule))
     return any(getattr(rule, name) != value for name, value in values.items())
@@ -62,18 +62,18 @@ def _describe_as_fields(search: SearchDefinition) -> dict[str, Any]:
     }
 
 
-def get_saved_search(rule: MonitoringRule) -> SavedSearch:
+def get_saved_search(rule: Rule) -> SavedSearch:
     return _read_search(to_json(rule.search))[0]
 
 
-def get_search_label(rule: MonitoringRule) -> str | None:
+def get_search_label(rule: Rule) -> str | None:
     """Return what the search looks for, unless it only has filters."""
     search = get_saved_search(rule)
     text = apply_corrections(search.q, search.spelling_changes)
     return text or next(iter(search.unit_name), None) or search.agency_name
 
 
-def build_search_evidence(rule: MonitoringRule) -> Evidence:
+def build_search_evidence(rule: Rule) -> Evidence:
     """The text or the buyer counts as a keyword. Filters alone fill the Feed but raise no alert."""
     label = get_search_label(rule)
     return Evidence(
@@ -85,16 +85,16 @@ def build_search_evidence(rule: MonitoringRule) -> Evidence:
     )
 
 
-def collect_search_tsqueries(rules: Iterable[MonitoringRule]) -> set[str]:
+def collect_search_tsqueries(rules: Iterable[Rule]) -> set[str]:
     return {tsquery for rule in rules for tsquery in list_index_tsqueries(_get_criteria(rule))}
 
 
 def find_search_hits(
     session: Session,
-    rules: Iterable[MonitoringRule],
+    rules: Iterable[Rule],
     scope: NoticeScope,
     ids_by_tsquery: Mapping[str, set[str]],
-) -> dict[MonitoringRule, set[str]]:
+) -> dict[Rule, set[str]]:
     """Return the ids of the notices of `scope` that the search of each rule finds."""
     ids_by_search: dict[bytes, set[str]] = {}
     ids_by_rule = {}
@@ -108,7 +108,7 @@ def find_search_hits(
     return ids_by_rule
 
 
-def _get_criteria(rule: MonitoringRule) -> SearchCriteria:
+def _get_criteria(rule: Rule) -> SearchCriteria:
     return _read_search(to_json(rule.search))[1]
 
 

@@ -16,10 +16,10 @@ from certame.core.ports.ai import AiService
 from certame.matching.candidates import Candidate
 from certame.matching.locks import ROW_VERSION, claim_backlog, register_batch
 from certame.matching.match_alerts import create_match_alerts
-from certame.matching.models import MonitoringRule
+from certame.matching.models import MonitoringRule, Rule
 from certame.matching.notice_loader import NoticeLoader
 from certame.matching.rule_keys import build_shared_key_condition
-from certame.matching.running_rules import load_running_rules
+from certame.matching.running_rules import load_rule_snapshots
 from certame.matching.scopes import NoticeScope, create_batch_scope
 from certame.matching.scorer import score_rules, select_best_candidates
 from certame.matching.store import copy_notice_data, replace_matches
@@ -123,7 +123,7 @@ def score_batch(
     if not notice_ids:
         return {}
     is_keyed = len(notice_ids) <= MAX_KEYED_NOTICE_COUNT
-    rules = load_running_rules(
+    rules = load_rule_snapshots(
         session, build_shared_key_condition(notice_ids) if is_keyed else true()
     )
     return find_best_candidates(session, ai, rules, create_batch_scope(session, notice_ids))
@@ -133,13 +133,13 @@ def score_notices(
     session: Session, ai: AiService, org_id: UUID, notice_ids: Collection[str]
 ) -> list[Candidate]:
     """Return the given notices, open or not, that reach the Feed's threshold. Store nothing."""
-    rules = load_running_rules(session, MonitoringRule.org_id == org_id)
+    rules = load_rule_snapshots(session, MonitoringRule.org_id == org_id)
     scope = create_batch_scope(session, notice_ids)
     return list(find_best_candidates(session, ai, rules, scope).values())
 
 
 def find_best_candidates(
-    session: Session, ai: AiService, rules: Sequence[MonitoringRule], scope: NoticeScope
+    session: Session, ai: AiService, rules: Sequence[Rule], scope: NoticeScope
 ) -> dict[tuple[UUID, str], Candidate]:
     if not rules:
         return {}

@@ -10,12 +10,13 @@ from certame.alerts.models import Alert, PushDelivery
 from certame.matching import rescore, rules, service
 from certame.matching.jobs import match_notices, rescore_organizations
 from certame.matching.schemas import RuleRequest
+from certame.matching.scorer import Scorer
 from certame.matching.store import replace_matches
 from certame.notices.models import Notice
 from certame.organizations.models import Organization
 from certame.organizations.service import request_rescore
 from tests.alerts.factories import create_device
-from tests.factories import create_rule, list_matched_notice_ids
+from tests.factories import create_match, create_rule, list_matched_notice_ids
 from tests.faults.synchronization import run_across_commit
 
 BACKLOG_TIME = "2026-01-01T00:00Z"
@@ -45,18 +46,18 @@ def run_open_batch(services):
 
 @pytest.fixture
 def run_after_scoring(monkeypatch):
-    """Return a function that makes the next scoring in `module` call `action` before it returns."""
+    """Return a function that makes the next scoring call `action` before it returns."""
 
-    def run_after_scoring(module, action):
-        score_rules = module.score_rules
+    def run_after_scoring(action):
+        score_index = Scorer.score_index
 
         def score_then_act(*arguments):
-            candidates = list(score_rules(*arguments))
-            monkeypatch.setattr(module, "score_rules", score_rules)
+            candidates = list(score_index(*arguments))
+            monkeypatch.setattr(Scorer, "score_index", score_index)
             action()
             return candidates
 
-        monkeypatch.setattr(module, "score_rules", score_then_act)
+        monkeypatch.setattr(Scorer, "score_index", score_then_act)
 
     return run_after_scoring
 
@@ -105,7 +106,7 @@ def test_worker_removes_what_a_batch_matched_with_the_earlier_rule(
     path = f"/rules/{create_rule(session, owner.org_id, keywords=['limpeza']).id}"
     add_notice(id="a")
     edit = {"keywords": ["pneu"]}
-    run_after_scoring(service, lambda: client.patch(path, json=edit, headers=owner.headers))
+    run_after_scoring(lambda: client.patch(path, json=edit, headers=owner.headers))
 
     run_matching()
 
@@ -131,7 +132,7 @@ def test_batch_succeeds_during_a_deletion(
         session.delete(rule if model_name == "rule" else session.get(Organization, owner.org_id))
         session.commit()
 
-    run_after_scoring(service, delete_row)
+    run_after_scoring(delete_row)
     match_notices(services)
 
     assert list_alerted_ids() == ["a"]
@@ -141,13 +142,25 @@ def test_rescore_keeps_a_match_that_a_batch_made_meanwhile(
     services, session, owner, add_notice, run_after_scoring
 ):
     create_rule(session, owner.org_id, keywords=["limpeza"])
+    unchanged = add_notice(id="unchanged", is_match_pending=False)
+    add_notice(id="changed", object="Pneus", is_match_pending=False)
+    create_match(session, owner.org_id, "changed")
     request_rescore(session, owner.org_id)
     session.commit()
-    run_after_scoring(rescore, lambda: (add_notice(id="new"), match_notices(services)))
+
+    def change_and_match_notice():
+        changes = {"object": unchanged.object, "search_vector": unchanged.search_vector}
+        session.execute(
+            update(Notice).filter_by(id="changed").values(is_match_pending=True, **changes)
+        )
+        session.commit()
+        match_notices(services)
+
+    run_after_scoring(change_and_match_notice)
 
     rescore_organizations(services)
 
-    assert list_matched_notice_ids(session) == ["new"]
+    assert list_matched_notice_ids(session) == ["changed", "unchanged"]
 
 
 def test_rescore_stays_requested_if_ingestion_held_a_notice(services, session, owner, add_notice):
@@ -207,9 +220,7 @@ def test_new_notice_is_matched_while_the_backlog_is_scored(
     add_notice(id="backlog", fetched_at=BACKLOG_TIME)
     add_notice(id="new")
     alerted_ids = []
-    run_after_scoring(
-        service, lambda: (match_notices(services), alerted_ids.extend(list_alerted_ids()))
-    )
+    run_after_scoring(lambda: (match_notices(services), alerted_ids.extend(list_alerted_ids())))
 
     run_backlog_batch()
 
@@ -239,7 +250,7 @@ def test_notice_changed_while_the_backlog_is_scored_stays_pending(
         session.get(Notice, "changed", with_for_update={"nowait": True}).object = "Pneus"
         session.commit()
 
-    run_after_scoring(service, change_notice)
+    run_after_scoring(change_notice)
     run_backlog_batch()
 
     assert session.scalars(select(Notice.id).where(Notice.is_match_pending)).all() == ["changed"]
@@ -253,7 +264,7 @@ def test_two_workers_score_different_parts_of_the_backlog(
     create_rule(session, owner.org_id, keywords=["limpeza"])
     for notice_id in "abcd":
         add_notice(id=notice_id, fetched_at=BACKLOG_TIME)
-    run_after_scoring(service, run_backlog_batch)
+    run_after_scoring(run_backlog_batch)
 
     run_backlog_batch()
 
