@@ -5,15 +5,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from functools import cache, cached_property
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from certame.board.models import Opportunity
 from certame.core.clock import get_brasilia_date, get_today
-from certame.notices.models import Notice
+from certame.core.json_rows import build_json_object
 from certame.vault.models import Document, DocumentType
 from certame.vault.queries import load_candidate_documents
 from certame.vault.requirements import (
@@ -24,18 +24,22 @@ from certame.vault.requirements import (
     get_requirement_state,
 )
 
-# They need Opportunity joined to its notice.
-LINE_COLUMNS = (
-    Opportunity.tender_id,
-    Opportunity.tender_demands.label("tender_demands"),
-    Opportunity.required_doc_types,
-    Opportunity.dismissed_doc_types,
-    Opportunity.line_names,
-    Opportunity.chosen_document_ids,
-    Notice.proposal_deadline,
+
+class CardRequirements(NamedTuple):
+    """The attributes of Opportunity that its lines derive from."""
+
+    tender_id: str
+    tender_demands: dict[str, Any] | None
+    required_doc_types: list[str]
+    dismissed_doc_types: list[str]
+    line_names: dict[str, str]
+    chosen_document_ids: dict[str, str]
+
+
+REQUIREMENT_FIELDS = build_json_object(
+    **{name: getattr(Opportunity, name) for name in CardRequirements._fields}
 )
-# An Opportunity, or a row with LINE_COLUMNS.
-Card = Opportunity | Row[*tuple[Any, ...]]
+Card = Opportunity | CardRequirements
 
 
 @dataclass(frozen=True)

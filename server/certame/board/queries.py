@@ -23,7 +23,12 @@ from sqlalchemy.orm import InstrumentedAttribute, Session, aliased
 
 from certame.accounts.models import User
 from certame.board.challenge_deadlines import build_user_fields
-from certame.board.checklist_lines import LINE_COLUMNS, LineBuilder, count_pending_lines
+from certame.board.checklist_lines import (
+    REQUIREMENT_FIELDS,
+    CardRequirements,
+    LineBuilder,
+    count_pending_lines,
+)
 from certame.board.history import collapse_sheet_changes
 from certame.board.models import (
     OPEN_STAGES,
@@ -132,10 +137,11 @@ CARD_FIELDS = build_json_object(
     stage_log=build_json_array(STAGE_LOG),
     field_changes=build_json_array(FIELD_CHANGES),
     merged_cards=build_json_array(MERGED_CARDS),
+    requirements=REQUIREMENT_FIELDS,
     tasks=build_json_array(select_task_rows().where(Task.opportunity_id == Opportunity.id)),
 )
 CARDS = (
-    select(CARD_FIELDS.label("fields"), Opportunity.stage, *LINE_COLUMNS)
+    select(CARD_FIELDS.label("fields"), Notice.proposal_deadline)
     .select_from(Opportunity)
     .join(Opportunity.notice)
 )
@@ -248,21 +254,25 @@ def _fetch_cards(
 def _build_cards(
     session: Session, org_id: UUID, rows: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[CardJson]:
-    builder = LineBuilder(session, org_id, rows)
-    return [_build_card(row, builder) for row in rows]
+    cards = [CardRequirements(**row.fields.pop("requirements")) for row in rows]
+    builder = LineBuilder(session, org_id, cards)
+    return [_build_card(row, card, builder) for row, card in zip(rows, cards, strict=True)]
 
 
-def _build_card(row: Row[*tuple[Any, ...]], builder: LineBuilder) -> CardJson:
+def _build_card(
+    row: Row[*tuple[Any, ...]], card: CardRequirements, builder: LineBuilder
+) -> CardJson:
     fields: CardJson = row.fields
-    lines = builder.build_lines(row, row.proposal_deadline) if row.stage in OPEN_STAGES else []
+    is_open = fields["stage"] in OPEN_STAGES
+    lines = builder.build_lines(card, row.proposal_deadline) if is_open else []
     changes = collapse_sheet_changes(fields["field_changes"], fields["stage_log"])
     fields["notice"] |= build_user_fields(fields["challenge_deadline"])
     fields.update(
         stage_log=fields["stage_log"][-MAX_HISTORY_LENGTH:],
         field_changes=changes[-MAX_HISTORY_LENGTH:],
-        required_doc_types=builder.list_requirements(row),
+        required_doc_types=builder.list_requirements(card),
         pending_document_count=count_pending_lines(lines),
-        is_tender_read=builder.get_demands(row).is_complete,
+        is_tender_read=builder.get_demands(card).is_complete,
     )
     return fields
 

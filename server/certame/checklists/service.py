@@ -5,7 +5,12 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from certame.board.checklist_lines import LINE_COLUMNS, LineBuilder, count_pending_lines
+from certame.board.checklist_lines import (
+    REQUIREMENT_FIELDS,
+    CardRequirements,
+    LineBuilder,
+    count_pending_lines,
+)
 from certame.board.models import OPEN_STAGES, TENDER_DEMANDS, Opportunity, Stage
 from certame.board.service import get_opportunity
 from certame.checklists.schemas import (
@@ -114,16 +119,17 @@ def choose_document(
 
 
 def measure_expiry_impact(session: Session, org_id: UUID) -> ExpiryImpact:
-    cards = session.execute(
-        select(*LINE_COLUMNS)
+    rows = session.execute(
+        select(REQUIREMENT_FIELDS, Notice.proposal_deadline)
         .select_from(Opportunity)
         .join(Opportunity.notice)
         .where(Opportunity.org_id == org_id, Opportunity.stage.in_(OPEN_STAGES))
     ).all()
+    cards = [CardRequirements(**fields) for fields, _ in rows]
     builder = LineBuilder(session, org_id, cards)
     counts: Counter[UUID] = Counter()
-    for card in cards:
-        lines = builder.build_lines(card, card.proposal_deadline)
+    for card, (_, proposal_deadline) in zip(cards, rows, strict=True):
+        lines = builder.build_lines(card, proposal_deadline)
         counts.update(
             {line.document.id for line in lines if line.document and line.state in EXPIRY_STATES}
         )

@@ -35,9 +35,9 @@ def get_day_number(instant: datetime) -> int:
     return (instant - EPOCH).days
 
 
-def build_day_start(day_number: int) -> ColumnElement[datetime]:
+def build_day_start(day_number: ColumnElement[int]) -> ColumnElement[datetime]:
     # In SQL, because a scan's window can end after the year 9999, where Python's dates end.
-    return func.to_timestamp(timedelta(days=day_number).total_seconds())
+    return func.to_timestamp(day_number * timedelta(days=1).total_seconds())
 
 
 def count_value_digits(value: Decimal) -> int:

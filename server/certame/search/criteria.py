@@ -1,8 +1,9 @@
 """Translates the text and filters of a search into SQL conditions."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
+from functools import lru_cache
 
 from sqlalchemy import ColumnElement
 
@@ -18,6 +19,7 @@ from certame.search.text_condition import TextCondition
 MAX_VALUE_DIGIT_COUNT = 20
 # GIN checks every day of the range for each candidate, so a longer range uses the B-tree.
 MAX_DEADLINE_FACET_COUNT = 45
+FILTER_NAMES = NoticeFilters.model_fields.keys() - {"q", "is_spelling_exact", "excluded_synonym"}
 
 Condition = ColumnElement[bool]
 
@@ -48,6 +50,14 @@ def build_criteria(filters: NoticeFilters, text: TextCondition | None) -> Search
     # A reference names one tender, so filters left from an earlier search must not hide it.
     if (is_tender := build_reference_condition(filters.q)) is not None:
         return SearchCriteria((is_tender,), (Notice.is_listed.expression,), is_selective=True)
+    criteria = _get_filter_criteria(filters.model_dump_json(include=FILTER_NAMES))
+    return replace(criteria, tsquery=text.superset, checked_text=text) if text else criteria
+
+
+# The statements of a scan are cached by the identity of these conditions.
+@lru_cache(maxsize=256)
+def _get_filter_criteria(filters_json: str) -> SearchCriteria:
+    filters = NoticeFilters.model_validate_json(filters_json)
     deadline_conditions = build_deadline_conditions(filters)
     value_conditions = build_value_conditions(filters)
     # The facet is about as selective as one bound, but two bounds can be far more so.
@@ -59,8 +69,6 @@ def build_criteria(filters: NoticeFilters, text: TextCondition | None) -> Search
             *(value_conditions if has_value_range else ()),
         ),
         row_conditions=(Notice.is_listed.expression, *value_conditions, *deadline_conditions),
-        tsquery=text.superset if text else None,
-        checked_text=text,
         deadline_conditions=tuple(deadline_conditions),
         deadline_end=_get_deadline_end(filters),
         deadline_index_conditions=tuple(
@@ -82,7 +90,11 @@ def build_buyer_conditions(filters: NoticeFilters) -> list[Condition]:
 
 
 def build_facet_condition(name: str, values: Iterable[object]) -> Condition:
-    return Notice.search_facets.bool_op("&&")([f"{name}:{value}" for value in values])
+    return Notice.search_facets.bool_op("&&")(list_facets(name, values))
+
+
+def list_facets(name: str, values: Iterable[object]) -> list[str]:
+    return [f"{name}:{value}" for value in values]
 
 
 def build_deadline_conditions(filters: NoticeFilters) -> list[Condition]:

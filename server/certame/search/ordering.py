@@ -60,7 +60,7 @@ def _build_deadline_scans(criteria: SearchCriteria, started_at: datetime) -> lis
         upcoming_criteria = replace(criteria, deadline_index_conditions=(is_upcoming,))
     upcoming_scan = NoticeScan(
         upcoming_criteria,
-        Notice.proposal_deadline,
+        Notice.proposal_deadline.expression,
         is_descending=False,
         date_conditions=(is_upcoming, *criteria.deadline_conditions),
     )
@@ -69,7 +69,7 @@ def _build_deadline_scans(criteria: SearchCriteria, started_at: datetime) -> lis
 
 
 def _build_newest_scans(criteria: SearchCriteria) -> list[NoticeScan]:
-    scan = NoticeScan(criteria, Notice.published_at, is_descending=True)
+    scan = NoticeScan(criteria, Notice.published_at.expression, is_descending=True)
     if criteria.deadline_end is None:
         return [scan]
     # The few matches newer than the deadline range were published after their own deadline, and

@@ -60,7 +60,7 @@ def plan_search(connection: Connection, filters: NoticeFilters) -> SearchPlan:
     def has_results(changes: SpellingChanges) -> bool:
         attempt = build_plan(NoticeFilters(q=filters.q), changes)
         criteria = _estimate_selectivity(attempt, _fetch_plan_usages(connection, attempt)).criteria
-        scan = NoticeScan(criteria, Notice.published_at, is_descending=True)
+        scan = NoticeScan(criteria, Notice.published_at.expression, is_descending=True)
         return count_matches(connection, scan, limit=1) > 0
 
     if not filters.is_spelling_exact:

@@ -6,9 +6,19 @@ would read one for every candidate of a phrase, or of two words that only the it
 
 import re
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cache
 
-from sqlalchemy import ColumnElement, Text, any_, cast, func, literal_column, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from certame.notices.models import Notice
@@ -35,6 +45,8 @@ CHECKED_DOCUMENTS = func.array_append(
     CHECKED_NOTICES.c.search_parts, CHECKED_NOTICES.c.search_vector
 )
 
+Tsquery = str | BindParameter[str]
+
 
 @dataclass(frozen=True)
 class TextCondition:
@@ -46,20 +58,17 @@ class TextCondition:
     superset: str
     subset: str
 
-    @cached_property
-    def candidate_check(self) -> ColumnElement[bool]:
-        """Built once, because one search sends several statements."""
-        return self.build_check(CANDIDATE_ID)
+    @property
+    def needs_positions(self) -> bool:
+        return bool(POSITION_OPERATOR_PATTERN.search(f"{self.required} {self.excluded}"))
 
     def build_check(self, notice_id: ColumnElement[str]) -> ColumnElement[bool]:
         """Return the exact condition for a notice of the superset. It reads the document."""
-        is_match = _match_any_document(self.required)
-        if self.excluded:
-            is_match &= ~_match_any_document(self.excluded)
-        if not POSITION_OPERATOR_PATTERN.search(f"{self.required} {self.excluded}"):
-            # The superset is then exact, unless the document overflowed.
-            is_match = CHECKED_NOTICES.c.search_parts.is_(None) | is_match
-        return select(is_match).where(CHECKED_NOTICES.c.id == notice_id).scalar_subquery()
+        return _build_check(notice_id, self.required, self.excluded, self.needs_positions)
+
+    def get_candidate_check(self) -> ColumnElement[bool]:
+        """Return that condition for CANDIDATE_ID, with `required` and `excluded` as parameters."""
+        return _get_candidate_check(bool(self.excluded), self.needs_positions)
 
 
 def build_text_condition(interpretation: Interpretation) -> TextCondition:
@@ -79,9 +88,31 @@ def build_text_condition(interpretation: Interpretation) -> TextCondition:
     )
 
 
-def build_tsquery_condition(tsquery: str) -> ColumnElement[bool]:
+def build_tsquery_condition(tsquery: Tsquery) -> ColumnElement[bool]:
     return Notice.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
 
 
-def _match_any_document(tsquery: str) -> ColumnElement[bool]:
+@cache
+def _get_candidate_check(has_exclusions: bool, needs_positions: bool) -> ColumnElement[bool]:
+    excluded = bindparam("excluded", type_=TSQUERY) if has_exclusions else None
+    required = bindparam("required", type_=TSQUERY)
+    return _build_check(CANDIDATE_ID, required, excluded, needs_positions)
+
+
+def _build_check(
+    notice_id: ColumnElement[str],
+    required: Tsquery,
+    excluded: Tsquery | None,
+    needs_positions: bool,
+) -> ColumnElement[bool]:
+    is_match = _match_any_document(required)
+    if excluded is not None:
+        is_match &= ~_match_any_document(excluded)
+    if not needs_positions:
+        # The superset is then exact, unless the document overflowed.
+        is_match = CHECKED_NOTICES.c.search_parts.is_(None) | is_match
+    return select(is_match).where(CHECKED_NOTICES.c.id == notice_id).scalar_subquery()
+
+
+def _match_any_document(tsquery: Tsquery) -> ColumnElement[bool]:
     return cast(tsquery, TSQUERY).bool_op("@@")(any_(CHECKED_DOCUMENTS))
