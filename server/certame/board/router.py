@@ -1,4 +1,3 @@
-from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -19,10 +18,10 @@ from certame.board.schemas import (
 )
 from certame.core.dependencies import DatabaseSession
 from certame.core.edits import EDIT_RESPONSES
-from certame.core.frequent_reads import run_frequent_read
 from certame.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.organizations.access import Editor, Owner, Reader
+from certame.organizations.frequent_reads import FrequentRead
 
 router = APIRouter(tags=["board"])
 
@@ -39,25 +38,24 @@ def get_board(
 
 @router.get("/opportunities", response_model=Page[OpportunityResponse])
 async def list_opportunities(
-    reader: Reader,
-    session: DatabaseSession,
+    run_read: FrequentRead,
     stage: Stage | None = None,
     assignee: AssigneeFilter = None,
     notice_id: NoticeId | None = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Response:
-    read = partial(
-        queries.fetch_board_cards,
-        session,
-        reader.org_id,
-        stage=stage,
-        assignee=assignee,
-        notice_id=notice_id,
-        cursor=cursor,
-        limit=limit,
+    return await run_read(
+        lambda session, reader: queries.fetch_board_cards(
+            session,
+            reader.org_id,
+            stage=stage,
+            assignee=assignee,
+            notice_id=notice_id,
+            cursor=cursor,
+            limit=limit,
+        )
     )
-    return await run_frequent_read(session, read)
 
 
 @router.post(

@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query, Response
 
 from certame.core.clock import get_now
 from certame.core.dependencies import DatabaseSession
-from certame.core.frequent_reads import run_frequent_read
 from certame.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from certame.core.schemas import NoticeId
 from certame.matching import feed, views
@@ -21,6 +20,7 @@ from certame.matching.feed_schemas import (
 from certame.notice_details.schemas import NoticeItemResponse
 from certame.notices.paths import NOTICE_PATH
 from certame.organizations.access import Editor, Reader
+from certame.organizations.frequent_reads import FrequentRead
 from certame.reference.lookup import LookupQuery
 
 router = APIRouter(tags=["matching"])
@@ -28,17 +28,17 @@ router = APIRouter(tags=["matching"])
 
 @router.get("/matches", response_model=MatchPage)
 async def list_matches(
-    membership: Reader,
-    session: DatabaseSession,
+    run_read: FrequentRead,
     feed_filter: Annotated[FeedFilter, Query(alias="filter")] = FeedFilter.ALL,
     order: FeedOrder = FeedOrder.SCORE,
     visit_id: Annotated[UUID | None, Query(description="Its views do not count yet.")] = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Response:
-    return await run_frequent_read(
-        session,
-        lambda: feed.list_matches(session, membership, feed_filter, order, visit_id, cursor, limit),
+    return await run_read(
+        lambda session, membership: feed.list_matches(
+            session, membership, feed_filter, order, visit_id, cursor, limit
+        )
     )
 
 

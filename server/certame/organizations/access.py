@@ -84,6 +84,7 @@ class RoleRequirement:
         return membership
 
 
-Reader = Annotated[Membership, Depends(RoleRequirement(frozenset(Role)))]
+READER_REQUIREMENT = RoleRequirement(frozenset(Role))
+Reader = Annotated[Membership, Depends(READER_REQUIREMENT)]
 Editor = Annotated[Membership, Depends(RoleRequirement(frozenset({Role.OWNER, Role.ANALYST})))]
 Owner = Annotated[Membership, Depends(RoleRequirement(frozenset({Role.OWNER})))]

@@ -5,9 +5,9 @@ from fastapi import APIRouter, Query, Response
 from certame.accounts.expensive_requests import EXPENSIVE
 from certame.core.dependencies import DatabaseSession
 from certame.core.downloads import build_download_headers
-from certame.core.frequent_reads import run_frequent_read
 from certame.core.pagination import Page
 from certame.organizations.access import Reader
+from certame.organizations.frequent_reads import FrequentRead
 from certame.search import buyers, export, service
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.schemas import (
@@ -29,9 +29,9 @@ TypedText = Annotated[str, Query(max_length=MAX_QUERY_LENGTH)]
 
 @router.get("/notices", response_model=SearchPage)
 async def search_notices(
-    request: Annotated[NoticeSearchRequest, Query()], _member: Reader, session: DatabaseSession
+    request: Annotated[NoticeSearchRequest, Query()], run_read: FrequentRead
 ) -> Response:
-    return await run_frequent_read(session, lambda: service.search_notices(session, request))
+    return await run_read(lambda session, _member: service.search_notices(session, request))
 
 
 @router.get("/notices/count")
