@@ -4,7 +4,6 @@ A route declares `FrequentRead` instead of `Reader` and `DatabaseSession`.
 """
 
 from collections.abc import Awaitable, Callable
-from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -36,7 +35,7 @@ async def create_read_runner(
         session.commit()
         return Response(to_json(content), media_type="application/json")
 
-    return partial(run_in_threadpool, build_response)
+    return lambda read: run_in_threadpool(build_response, read)
 
 
 FrequentRead = Annotated[ReadRunner, Depends(create_read_runner)]

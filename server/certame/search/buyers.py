@@ -10,7 +10,7 @@ from certame.notices.models import Notice
 from certame.notices.search_names import list_acronyms, list_name_variants
 from certame.notices.search_vector import NAME_PREFIX, split_tokens, split_words
 from certame.search.interpretation import interpret_text
-from certame.search.scan import prepare_connection
+from certame.search.scan import begin_search
 from certame.search.schemas import Buyer, SpellingChanges
 from certame.search.text_condition import build_tsquery_condition
 from certame.search.tsqueries import Operand, Precision, TsqueryFormatter, join_all, join_any
@@ -38,7 +38,9 @@ def find_buyers(session: Session, text: str) -> list[Buyer]:
         .subquery()
     )
     notice_count = func.count().label("notice_count")
-    rows = prepare_connection(session).execute(
+    connection = session.connection()
+    begin_search(connection)
+    rows = connection.execute(
         select(sample, notice_count).group_by(*sample.c).order_by(notice_count.desc(), *sample.c)
     )
     units_by_cnpj: dict[str, list[Buyer]] = {}

@@ -40,6 +40,8 @@ class SearchCriteria:
     deadline_end: datetime | None = None
     # Conditions that an index answers with a superset of the deadline range.
     deadline_index_conditions: tuple[Condition, ...] = ()
+    # Of all notices. Most scans start there.
+    latest_published_at: datetime | None = None
 
     @property
     def has_lookup(self) -> bool:

@@ -8,7 +8,6 @@ from certame.core.database import build_any_condition
 from certame.core.errors import InvalidInputError
 from certame.notices.models import Notice, NoticeStatus
 from certame.search.planning import plan_search
-from certame.search.scan import prepare_connection
 from certame.search.schemas import OrderedSearchRequest
 from certame.search.service import fetch_page_ids
 from certame.spreadsheets.workbook import (
@@ -57,7 +56,7 @@ COLUMNS = (
 
 
 def export_notices(session: Session, request: OrderedSearchRequest, language: Language) -> bytes:
-    connection = prepare_connection(session)
+    connection = session.connection()
     plan = plan_search(connection, request)
     notice_ids, next_cursor = fetch_page_ids(
         connection, plan, request.order, cursor=None, limit=MAX_EXPORT_ROW_COUNT

@@ -22,7 +22,8 @@ def build_scans(
     scans = _build_newest_scans(criteria)
     if order is not SearchOrder.NEWEST and criteria.tsquery and not criteria.is_selective:
         # These orders have several scans, and few matches would take every window of each.
-        scans[-1] = replace(scans[-1], start=fetch_start(connection, scans[-1]))
+        if scans[-1].start is None:
+            scans[-1] = replace(scans[-1], start=fetch_start(connection, scans[-1]))
         if has_few_matches(connection, scans[-1]):
             criteria = replace(criteria, is_selective=True)
             scans = _build_newest_scans(criteria)
@@ -69,7 +70,8 @@ def _build_deadline_scans(criteria: SearchCriteria, started_at: datetime) -> lis
 
 
 def _build_newest_scans(criteria: SearchCriteria) -> list[NoticeScan]:
-    scan = NoticeScan(criteria, Notice.published_at.expression, is_descending=True)
+    start = None if criteria.deadline_conditions else criteria.latest_published_at
+    scan = NoticeScan(criteria, Notice.published_at.expression, is_descending=True, start=start)
     if criteria.deadline_end is None:
         return [scan]
     # The few matches newer than the deadline range were published after their own deadline, and

@@ -13,7 +13,7 @@ from certame.search.criteria import SearchCriteria, build_criteria
 from certame.search.interpretation import Interpretation, interpret_text
 from certame.search.query import MAX_QUERY_LENGTH
 from certame.search.references import is_reference
-from certame.search.scan import NoticeScan, count_matches
+from certame.search.scan import NoticeScan, begin_search, count_matches
 from certame.search.schemas import NoticeFilters, QueryExplanation, SpellingChanges
 from certame.search.spelling import apply_corrections, choose_changes, list_changeable_words
 from certame.search.text_condition import build_text_condition
@@ -52,6 +52,12 @@ def plan_search(connection: Connection, filters: NoticeFilters) -> SearchPlan:
     if len(filters.q) > MAX_QUERY_LENGTH:
         detail = f"q has {len(filters.q)} characters; the limit is {MAX_QUERY_LENGTH}."
         raise InvalidInputError("query_too_long", detail)
+    latest_published_at = begin_search(connection)
+    plan = _choose_plan(connection, filters)
+    return replace(plan, criteria=replace(plan.criteria, latest_published_at=latest_published_at))
+
+
+def _choose_plan(connection: Connection, filters: NoticeFilters) -> SearchPlan:
     plan = build_plan(filters, SpellingChanges())
     if not plan.interpretation.alternatives:
         return plan

@@ -9,7 +9,6 @@ from certame.core.database import build_any_condition
 from certame.notices.models import Notice
 from certame.search.criteria import SearchCriteria
 from certame.search.planning import build_plan, plan_search
-from certame.search.scan import prepare_connection
 from certame.search.schemas import NoticeFilters, SearchDefinition, SpellingChanges
 
 
@@ -28,7 +27,7 @@ def save_search(session: Session, definition: SearchDefinition) -> SavedSearch:
     definition = definition.model_copy(update={"q": definition.q.replace("\x00", " ")})
     # The savepoint ends the search's planner settings, which would otherwise last to the commit.
     savepoint = session.begin_nested()
-    plan = plan_search(prepare_connection(session), NoticeFilters(**dict(definition)))
+    plan = plan_search(session.connection(), NoticeFilters(**dict(definition)))
     savepoint.rollback()
     agency_name = session.scalar(
         select(Notice.agency).where(Notice.agency_cnpj.in_(definition.agency_cnpj[:1])).limit(1)

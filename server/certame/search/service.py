@@ -14,7 +14,7 @@ from certame.notices.portals import PORTAL_NAMES
 from certame.search.ordering import build_count_scans, build_scans
 from certame.search.planning import SearchPlan, plan_search
 from certame.search.results import ROW_COLUMNS, NoticeRow, build_results
-from certame.search.scan import SortKey, count_matches, fetch_sort_keys, prepare_connection
+from certame.search.scan import SortKey, count_matches, fetch_sort_keys
 from certame.search.schemas import (
     ModalityOption,
     NoticeCount,
@@ -51,7 +51,7 @@ def search_notices(session: Session, request: NoticeSearchRequest) -> SearchPage
 
 
 def find_notices(session: Session, request: NoticeSearchRequest) -> NoticePage:
-    connection = prepare_connection(session)
+    connection = session.connection()
     plan = plan_search(connection, request)
     notice_ids, next_cursor = fetch_page_ids(
         connection, plan, request.order, request.cursor, request.limit
@@ -89,7 +89,7 @@ def fetch_page_ids(
 
 
 def count_notices(session: Session, filters: NoticeFilters) -> NoticeCount:
-    connection = prepare_connection(session)
+    connection = session.connection()
     count = 0
     for scan in build_count_scans(plan_search(connection, filters).criteria):
         count += count_matches(connection, scan, MAX_COUNT + 1 - count)
