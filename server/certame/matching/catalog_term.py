@@ -21,6 +21,7 @@ from certame.core.ports.ai import (
     Similarity,
 )
 from certame.matching.candidates import Candidate
+from certame.matching.models import Rule
 from certame.matching.rule_terms import RuleTerms, get_rule_terms
 from certame.matching.score import compute_score
 from certame.notices.search_vector import split_tokens
@@ -40,6 +41,7 @@ class CatalogTerm:
         self._ai = ai
         self._texts: dict[str, NoticeText] = {}
         self._catalogs: dict[UUID, Catalog] = {}
+        self._is_covered_by_rule: dict[Rule, bool] = {}
 
     def clear_texts(self) -> None:
         self._texts.clear()
@@ -68,9 +70,10 @@ class CatalogTerm:
                 logger.exception("similarity_failed", org_id=str(org_id))
 
     def _compare_catalog(self, catalog: Catalog, candidates: list[Candidate]) -> None:
-        rules = {candidate.rule for candidate in candidates}
-        compared_rules = {rule for rule in rules if _covers_rule(catalog, get_rule_terms(rule))}
-        candidates = [candidate for candidate in candidates if candidate.rule in compared_rules]
+        is_covered = self._is_covered_by_rule
+        for rule in {candidate.rule for candidate in candidates} - is_covered.keys():
+            is_covered[rule] = _covers_rule(catalog, get_rule_terms(rule))
+        candidates = [candidate for candidate in candidates if is_covered[candidate.rule]]
         similarities = {
             notice_id: self._ai.similarity(catalog, self._texts[notice_id])
             for notice_id in {candidate.notice_id for candidate in candidates}

@@ -7,7 +7,7 @@ from typing import Any
 from pydantic_core import to_json
 from sqlalchemy.orm import Session
 
-from certame.matching.models import Rule
+from certame.matching.models import MonitoringRule, Rule
 from certame.matching.schemas import RuleRequest, remove_duplicates
 from certame.matching.scopes import NoticeScope
 from certame.matching.score import Evidence
@@ -35,7 +35,7 @@ def build_rule_values(
     return values | _describe_as_fields(search) | {"search": search.model_dump(mode="json")}
 
 
-def has_own_terms(rule: Rule) -> bool:
+def has_own_terms(rule: MonitoringRule) -> bool:
     """Whether an edit gave the rule terms or filters other than those of its search."""
     values = _describe_as_fields(get_saved_search(rule))
     return any(getattr(rule, name) != value for name, value in values.items())

@@ -17,6 +17,7 @@ from certame.matching.catalog_term import CatalogTerm
 from certame.matching.keyword_hits import KeywordFinder
 from certame.matching.models import Rule
 from certame.matching.notice_index import NoticeIndex
+from certame.matching.priority import wait_for_recent_batch
 from certame.matching.score import FEED_THRESHOLD
 
 # Bounds the number of catalogs in memory at once.
@@ -46,12 +47,14 @@ class Scorer:
 
     def _score_free_rules(self, finder: KeywordFinder) -> Iterator[Candidate]:
         for rule in self._free_rules:
+            wait_for_recent_batch()
             yield from find_candidates(rule, finder, self._min_score, is_premium=False)
 
     def _score_premium_rules(self, finder: KeywordFinder) -> Iterator[Candidate]:
         for start in range(0, len(self._premium_rules), RULE_CHUNK_SIZE):
             candidates_by_org_id: dict[UUID, list[Candidate]] = defaultdict(list)
             for rule in self._premium_rules[start : start + RULE_CHUNK_SIZE]:
+                wait_for_recent_batch()
                 for candidate in find_candidates(rule, finder, self._min_score, is_premium=True):
                     candidates_by_org_id[rule.org_id].append(candidate)
             self._catalog_term.update_scores(candidates_by_org_id)

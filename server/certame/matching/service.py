@@ -18,6 +18,7 @@ from certame.matching.locks import ROW_VERSION, claim_backlog, register_batch
 from certame.matching.match_alerts import create_match_alerts
 from certame.matching.models import MonitoringRule, Rule
 from certame.matching.notice_loader import NoticeLoader
+from certame.matching.priority import RECENT_BATCH_LOCK, wait_for_recent_batch
 from certame.matching.rule_keys import build_shared_key_condition
 from certame.matching.running_rules import load_rule_snapshots
 from certame.matching.scopes import NoticeScope, create_batch_scope
@@ -43,7 +44,8 @@ def match_pending_notices(session: Session, ai: AiService) -> int:
 
 
 def match_recent_notices(session: Session, ai: AiService) -> int:
-    return _match_batch(session, ai, build_recently_stored_condition(), RECENT_BATCH_SIZE)
+    with RECENT_BATCH_LOCK:
+        return _match_batch(session, ai, build_recently_stored_condition(), RECENT_BATCH_SIZE)
 
 
 def match_backlog(session: Session, ai: AiService, session_factory: sessionmaker[Session]) -> int:
@@ -60,6 +62,7 @@ def match_backlog(session: Session, ai: AiService, session_factory: sessionmaker
     candidates = score_batch(session, ai, [row.id for row in rows if row.is_open])
     for start in range(0, len(rows), TRANSACTION_NOTICE_COUNT):
         versions = {row.id: row.version for row in rows[start : start + TRANSACTION_NOTICE_COUNT]}
+        wait_for_recent_batch()
         with session_factory.begin() as write_session:
             statement = _select_notices().where(build_any_condition(Notice.id, versions))
             locked_rows = _lock_notices(write_session, statement)
