@@ -27,3 +27,14 @@ def test_blocked_recent_batch_does_not_stop_other_scoring(monkeypatch):
 
     with ThreadPoolExecutor() as executor, RECENT_BATCH_LOCK:
         assert executor.submit(wait_for_recent_batch).exception(timeout=30) is None
+
+
+def test_thread_that_has_just_waited_does_not_wait_again(monkeypatch):
+    monkeypatch.setattr(priority, "MAX_WAIT_SECONDS", 0.01)
+    monkeypatch.setattr(priority, "MIN_RUN_SECONDS", 600)
+
+    with ThreadPoolExecutor(max_workers=1) as executor, RECENT_BATCH_LOCK:
+        executor.submit(wait_for_recent_batch).result()
+        monkeypatch.setattr(priority, "MAX_WAIT_SECONDS", 600)
+
+        assert executor.submit(wait_for_recent_batch).exception(timeout=30) is None
