@@ -62,7 +62,7 @@ class PageQuery:
     ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
         """Return the rows of one page, which end with their sort key, and the next cursor.
 
-        A Connection skips the ORM, which costs a statement without entities as much as the driver.
+        A Connection as `database` skips the ORM, so it loads no entities and flushes nothing.
         """
         statement = self._later_page if cursor else self._first_page
         values = {**parameters, ROW_COUNT.key: limit + 1}

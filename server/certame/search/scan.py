@@ -12,6 +12,7 @@ from typing import NamedTuple
 
 from sqlalchemy import Connection, text
 
+from certame.core.pagination import ROW_COUNT
 from certame.notices.search_facets import get_day_number
 from certame.search import scan_statements as statements
 from certame.search.criteria import Condition, SearchCriteria, list_facets
@@ -60,7 +61,7 @@ def fetch_sort_keys(
     keys: list[SortKey] = []
     for window, parameters in _iterate_windows(connection, scan, last_key):
         rows = connection.execute(
-            statements.select_ordered_keys(window), parameters | {"row_count": limit - len(keys)}
+            statements.select_ordered_keys(window), parameters | {ROW_COUNT.key: limit - len(keys)}
         )
         keys += map(SortKey._make, rows.all())
         if len(keys) == limit:
@@ -73,7 +74,7 @@ def count_matches(connection: Connection, scan: NoticeScan, limit: int) -> int:
     match_count = 0
     for window, parameters in _iterate_windows(connection, scan, last_key=None):
         match_count += connection.scalars(
-            statements.select_match_count(window), parameters | {"row_count": limit - match_count}
+            statements.select_match_count(window), parameters | {ROW_COUNT.key: limit - match_count}
         ).one()
         if match_count == limit:
             break
@@ -88,7 +89,7 @@ def has_few_matches(connection: Connection, scan: NoticeScan) -> bool:
         return True
     window, parameters = first_window
     statement = statements.select_surplus_candidate(window)
-    return connection.scalar(statement, parameters | {"row_count": MAX_FEW_MATCH_COUNT}) is None
+    return connection.scalar(statement, parameters | {ROW_COUNT.key: MAX_FEW_MATCH_COUNT}) is None
 
 
 def fetch_start(

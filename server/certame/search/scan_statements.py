@@ -1,4 +1,4 @@
-"""The statements of a scan. Building one costs more than executing it, so each is cached.
+"""The statements of a scan. Each is cached, since a search sends several.
 
 The values of the text and of the window are parameters. Conditions are compared by identity.
 """
@@ -22,13 +22,13 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from certame.core.database import build_row_filter
+from certame.core.pagination import ROW_COUNT
 from certame.notices.models import Notice
 from certame.notices.search_facets import build_day_start
 from certame.search.criteria import Condition
 from certame.search.text_condition import CANDIDATE_ID, CANDIDATES_NAME, build_tsquery_condition
 
 CACHE_SIZE = 256
-ROW_COUNT = bindparam("row_count", type_=Integer)
 HAS_TEXT = build_tsquery_condition(bindparam("tsquery", type_=TSQUERY))
 IS_IN_WINDOW = Notice.search_facets.bool_op("&&")(bindparam("window_facets"))
 
@@ -75,7 +75,7 @@ def select_start(
 
 @lru_cache(CACHE_SIZE)
 def select_ordered_keys(window: Window) -> Select[*tuple[Any, ...]]:
-    """Select the date and the id of the first `row_count` matches."""
+    """Select the date and the id of the first ROW_COUNT matches."""
     date_column = window.date_column
     columns = (date_column, Notice.id.expression)
     statement = _select_candidates(window, *columns).order_by(*_build_order(window, *columns))
@@ -93,7 +93,7 @@ def select_ordered_keys(window: Window) -> Select[*tuple[Any, ...]]:
 
 @lru_cache(CACHE_SIZE)
 def select_match_count(window: Window) -> Select[int]:
-    """Count up to `row_count` matches."""
+    """Count up to ROW_COUNT matches."""
     candidates = _select_candidates(window, Notice.id.expression).subquery(CANDIDATES_NAME)
     matches = select(candidates) if window.check is None else select(candidates).where(window.check)
     return select(func.count()).select_from(matches.limit(ROW_COUNT).subquery())
@@ -101,7 +101,7 @@ def select_match_count(window: Window) -> Select[int]:
 
 @lru_cache(CACHE_SIZE)
 def select_surplus_candidate(window: Window) -> Select[*tuple[Any, ...]]:
-    """Select a row if there are more than `row_count` candidates."""
+    """Select a row if there are more than ROW_COUNT candidates."""
     return _select_candidates(window, Notice.id.expression).offset(ROW_COUNT).limit(1)
 
 
