@@ -294,3 +294,17 @@ def test_matches_are_stored_with_few_notices_locked(
 
     assert unlocked_counts == [2, 2, 2]
     assert list_matched_notice_ids(session) == ["a", "b", "c"]
+
+
+def test_rescore_keeps_the_match_of_a_notice_that_arrives_meanwhile(
+    services, session, owner, add_notice, run_after_scoring
+):
+    add_notice(id="stored", is_match_pending=False)
+    create_rule(session, owner.org_id, keywords=["limpeza"])
+    request_rescore(session, owner.org_id)
+    session.commit()
+    run_after_scoring(lambda: (add_notice(id="new"), match_notices(services)))
+
+    rescore_organizations(services)
+
+    assert list_matched_notice_ids(session) == ["new", "stored"]
